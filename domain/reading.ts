@@ -1,0 +1,86 @@
+/** Why a claim goes to staff instead of being approved automatically. */
+export const REVIEW_REASONS = [
+  'total_mismatch',
+  'number_mismatch',
+  'tenant_mismatch',
+  'outlet_missing',
+  'date_mismatch',
+  'repeat',
+  'unpaid',
+  'void',
+  'copy',
+  'card_slip',
+  'below_minimum',
+  'above_ceiling',
+  'no_number',
+  'unreadable',
+  'reader_failed',
+] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+/** A rectangle on the photo as it was taken, in fractions (0 to 1) of its width and height. */
+export interface PhotoBox {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface ReadField<Value> {
+  value: Value;
+  /** From 0 to 1. Under SURE_CONFIDENCE the form asks the member to double-check. */
+  confidence: number;
+  box: PhotoBox | null;
+}
+
+export const SURE_CONFIDENCE = 0.8;
+
+export interface KnownTenant {
+  id: string;
+  name: string;
+  aliases: string[];
+}
+
+/** What is wrong with a photo that could not be read, so that the retake hint can be specific. */
+export type PhotoProblem = 'no_text' | 'too_small' | 'blurry' | 'cut_off';
+
+/** What the claim form is prefilled with. A field that was not read is null. */
+export interface Prefill {
+  tenantId: ReadField<string> | null;
+  receiptNo: ReadField<string> | null;
+  /** YYYY-MM-DD. */
+  purchaseDate: ReadField<string> | null;
+  totalIdr: ReadField<number> | null;
+  problem: PhotoProblem | null;
+}
+
+/** A claim, as the photo is checked against it. */
+export interface ClaimToCheck {
+  /** The tenant's name, then its aliases. */
+  tenantNames: string[];
+  /** Text that a chain store's receipt must also show, such as the mall's name. */
+  outletText?: string | null;
+  /** Null when the member ticked "no number printed". */
+  receiptNo: string | null;
+  purchaseDate: string;
+  amountIdr: number;
+}
+
+/** What the server read on a photo, whatever was typed: shown to staff, and used to recognise the same receipt again. */
+export interface Reading {
+  totalIdr: number | null;
+  /** Every receipt number printed, best first. */
+  receiptNos: string[];
+  purchaseDate: string | null;
+  /** HH:mm, or HH:mm:ss where seconds are printed. */
+  purchaseTime: string | null;
+  /** The shop's name as printed, which staff can keep as an alias. */
+  heading: string | null;
+}
+
+/** The comparison of photo and claim, without the rules that need a database, a clock or the minimum. */
+export interface Verdict {
+  match: boolean;
+  reasons: ReviewReason[];
+  reading: Reading;
+}

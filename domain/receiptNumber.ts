@@ -1,0 +1,13 @@
+/**
+ * The form in which receipt numbers are compared: without case, spaces, punctuation or leading zeros,
+ * and with the characters that print alike (O and 0, I and 1) as equal.
+ */
+export function receiptNumberKey(receiptNo: string): string {
+  return receiptNo
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/O/g, '0')
+    .replace(/I/g, '1')
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/^0+(?=.)/, '');
+}

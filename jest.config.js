@@ -1,0 +1,26 @@
+const inNode = {
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': '<rootDir>/tests/setup/esbuildTransform.js' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,reader,scripts}/**/*.test.ts', '<rootDir>/tests/receipts/**/*.test.ts'],
+    },
+    { ...inNode, displayName: 'api', testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/tests/api/**/*.test.ts'] },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      modulePathIgnorePatterns: ['<rootDir>/dist'],
+      setupFiles: ['<rootDir>/tests/setup/app.ts'],
+      testMatch: ['<rootDir>/{components,contexts,hooks,locales,navigation,repositories,screens,services,utils}/**/*.test.{ts,tsx}'],
+    },
+    { ...inNode, displayName: 'system', testMatch: ['<rootDir>/tests/system/**/*.test.ts'] },
+    { ...inNode, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,67 @@
+// Builds each part of dist/ when one of its sources has changed since its last build.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const APP_FOLDERS = ['assets', 'components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
+
+const runNode = (args, env = {}) =>
+  execFileSync(process.execPath, args, { cwd: root, env: { ...process.env, ...env }, stdio: ['ignore', 2, 2] });
+const runScript = script => () => runNode(['--import', 'tsx', script]);
+
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  const entryPoints = readdirSync(join(root, 'server/entries')).map(entry => join('server/entries', entry));
+  await build({
+    absWorkingDir: root,
+    entryPoints,
+    outdir: 'dist',
+    outExtension: { '.js': '.cjs' },
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node20',
+    supported: { 'dynamic-import': false },
+  });
+}
+
+const TARGETS = {
+  server: { sources: ['server', 'domain', 'reader'], build: bundleServer },
+  models: { sources: ['scripts/models'], build: runScript('scripts/models/build.ts') },
+  web: {
+    sources: [...APP_FOLDERS, 'domain', 'reader', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'],
+    build: () => runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE),
+  },
+};
+
+function filesAt(path) {
+  if (!existsSync(path)) return [];
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path).flatMap(name => (name.includes('.test.') ? [] : filesAt(join(path, name))));
+}
+
+function fingerprint(sources) {
+  const hash = createHash('sha1');
+  for (const file of [...sources, 'package-lock.json', 'scripts/build.mjs'].flatMap(source => filesAt(join(root, source)))) {
+    const { size, mtimeMs } = statSync(file);
+    hash.update(`${file} ${size} ${mtimeMs}\n`);
+  }
+  return hash.digest('hex');
+}
+
+/** Builds the named targets, or all of them when none is named. */
+export async function buildStale(names) {
+  mkdirSync(join(root, 'dist/.built'), { recursive: true });
+  for (const name of names.length > 0 ? names : Object.keys(TARGETS)) {
+    const stamp = join(root, 'dist/.built', name);
+    const current = fingerprint(TARGETS[name].sources);
+    if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;
+    process.stderr.write(`Building ${name}…\n`);
+    await TARGETS[name].build();
+    writeFileSync(stamp, current);
+  }
+}

@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+import { OperatorError } from './OperatorError';
+import { addReceiptCommands } from './receiptCommands';
+
+/** Each command imports what it needs inside its action, so that the others start without it. */
+export async function runProgram(argv: string[]): Promise<void> {
+  const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').showHelpAfterError();
+  addReceiptCommands(program);
+  try {
+    await program.parseAsync(argv);
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    process.stderr.write(`${error.message}\n`);
+    process.exit(1);
+  }
+}
