@@ -2,8 +2,8 @@
 //   detect.onnx     [1, 3, height, width], both multiples of 32  ->  text probabilities [1, 1, height, width]
 //   recognize.onnx  [1, 3, 32 or 48, width]                      ->  class probabilities [1, width / 8, classes]
 //   alphabet.json   each class's character: "" for the CTC blank at index 0, then printable ASCII with the space
-import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+import { copyFileSync, readFileSync } from 'node:fs';
+import { writeServed } from '../writeServed';
 import { deriveDetector } from './detector';
 import { PACKAGED, readDictionary } from './packaged';
 import { asciiClasses, deriveRecognizer } from './recognizer';
@@ -15,9 +15,5 @@ const files = {
   'alphabet.json': JSON.stringify(classes.map(({ character }) => character)),
 };
 
-mkdirSync('dist/models', { recursive: true });
-for (const [name, content] of Object.entries(files)) {
-  writeFileSync(`dist/models/${name}`, content);
-  writeFileSync(`dist/models/${name}.gz`, gzipSync(content));
-}
+for (const [name, content] of Object.entries(files)) writeServed(`dist/models/${name}`, content);
 for (const name of ['NOTICE.txt', 'LICENSE.txt']) copyFileSync(`scripts/models/${name}`, `dist/models/${name}`);
