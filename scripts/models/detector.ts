@@ -1,6 +1,7 @@
 import { at, newConv, tensor, vector } from './convolution';
 import { foldBackbone } from './folds';
 import { Graph, inputOf, outputOf, required } from './Graph';
+import { thinPyramid } from './pyramid';
 
 const NORMALIZATION_EPSILON = 1e-5;
 
@@ -65,5 +66,6 @@ export function deriveDetector(packaged: Uint8Array): Uint8Array {
   const graph = new Graph(packaged);
   foldBackbone(graph);
   flattenHead(graph);
+  thinPyramid(graph);
   return graph.save();
 }

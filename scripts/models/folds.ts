@@ -69,7 +69,16 @@ function foldAffines(graph: Graph): void {
   }
 }
 
+/** Unused channels have decayed to subnormal weights, which many processors multiply a hundred times slower than zeros. */
+function flushVanishedWeights(graph: Graph): void {
+  for (const conv of graph.ofType('Conv')) {
+    const { kernel, bias } = readConv(graph, conv);
+    writeConv(graph, conv, { ...kernel, data: kernel.data.map(weight => (Math.abs(weight) < 1e-20 ? 0 : weight)) }, bias);
+  }
+}
+
 export function foldBackbone(graph: Graph): void {
   shortenHardSwish(graph);
   foldAffines(graph);
+  flushVanishedWeights(graph);
 }
