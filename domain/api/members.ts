@@ -1,0 +1,14 @@
+import { memberChangesSchema, memberSchema } from '../member';
+import { endpoint } from './endpoint';
+
+export const membersApi = {
+  me: endpoint({ method: 'GET', path: '/me', access: 'member', summary: 'The signed-in member', response: memberSchema }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    access: 'member',
+    summary: 'Change the profile or preferences',
+    body: memberChangesSchema,
+    response: memberSchema,
+  }),
+};

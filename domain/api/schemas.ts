@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+// A check's message, where it has one, is a key under `validation` in the app's texts.
+
+export const MAX_PAGE_SIZE = 100;
+
+/** Ids that people choose or read: malls, tenants, promos. */
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const dateSchema = z.iso.date().refine(date => date >= '1900' && date < '2200', 'date');
+/** An instant as the API writes it. */
+export const instantSchema = z.iso.datetime({ offset: true });
+/** An instant as the API accepts it. */
+export const instantInputSchema = instantSchema.refine(instant => instant >= '1970' && instant < '2200', 'date');
+
+/** Trimmed text of limited length. PostgreSQL can store neither NUL nor half of a surrogate pair. */
+export const optionalText = (max: number) =>
+  z
+    .string()
+    .trim()
+    .max(max)
+    .refine(value => !/[\0\p{Surrogate}]/u.test(value), 'characters');
+export const text = (max: number) => optionalText(max).min(1);
+
+export const idParams = z.object({ id: idSchema });
+export const uuidParams = z.object({ id: z.guid() });
+export const mallQuery = z.object({ mallId: idSchema.optional() });
+export const flagSchema = z.union([z.boolean(), z.stringbool()]);
+
+export const pageQuery = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(30),
+});
+
+export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+export interface List<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const doneSchema = z.object({ ok: z.literal(true) });
+
+/** Every answer with a 4xx or 5xx status. Some refusals add fields of their own. */
+export const refusalSchema = z.looseObject({ code: z.string(), reason: z.string() });

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { TIME_ZONE_NAMES } from '../time';
+import { endpoint } from './endpoint';
+import { doneSchema } from './schemas';
+
+export const systemApi = {
+  health: endpoint({
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    summary: 'Whether the database answers and claims are being read',
+    response: doneSchema,
+  }),
+  programme: endpoint({
+    method: 'GET',
+    path: '/programme',
+    access: 'public',
+    summary: "The installation's settings that the app needs",
+    response: z.object({ isDemo: z.boolean(), timeZone: z.enum(TIME_ZONE_NAMES) }),
+  }),
+};

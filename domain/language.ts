@@ -1,0 +1,4 @@
+export const LANGUAGES = ['en', 'id'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type InLanguages<Value = string> = Record<Language, Value>;

@@ -1,0 +1,42 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** Indonesia has no daylight saving, so fixed offsets are exact and avoid the phone's patchy time-zone support. */
+export const TIME_ZONES = {
+  'Asia/Jakarta': { offsetMinutes: 420, label: 'WIB' },
+  'Asia/Pontianak': { offsetMinutes: 420, label: 'WIB' },
+  'Asia/Makassar': { offsetMinutes: 480, label: 'WITA' },
+  'Asia/Jayapura': { offsetMinutes: 540, label: 'WIT' },
+} as const;
+export type TimeZone = keyof typeof TIME_ZONES;
+export const TIME_ZONE_NAMES = Object.keys(TIME_ZONES) as [TimeZone, ...TimeZone[]];
+
+export const DEFAULT_PROGRAMME_ZONE: TimeZone = 'Asia/Jakarta';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+export type Instant = Date | string | number;
+
+/** What a clock on the wall in that zone shows, for reading fields and formatting. It is not the same instant. */
+export const wallClock = (instant: Instant, zone: TimeZone) => dayjs.utc(instant).add(TIME_ZONES[zone].offsetMinutes, 'minute');
+
+export const dateIn = (instant: Instant, zone: TimeZone) => wallClock(instant, zone).format(DATE_FORMAT);
+
+/** The instant at which a wall clock in that zone shows this date (YYYY-MM-DD) and time (HH:mm or HH:mm:ss). */
+export const instantAt = (date: string, time: string, zone: TimeZone) =>
+  dayjs.utc(`${date}T${time}`).subtract(TIME_ZONES[zone].offsetMinutes, 'minute').toDate();
+
+export const addDays = (date: string, days: number) => dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);
+
+/** A day that the later month lacks becomes its last. */
+export const addMonths = (date: string, months: number) => dayjs.utc(date).add(months, 'month').format(DATE_FORMAT);
+
+export const daysBetween = (from: string, to: string) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
+export const later = (instant: Date, ms: number) => new Date(instant.getTime() + ms);
