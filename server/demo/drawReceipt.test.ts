@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { drawReceipt, drawSampleReceipt } from './drawReceipt';
+import { fillBasket } from './receipt/basket';
+import { GOODS } from './receipt/goods';
+
+const TENANT = { id: 'tenant', name: 'Griya Kenari' };
+const NOW = new Date('2027-01-05T16:30:00Z');
+const sampleIn = (timeZone: 'Asia/Jakarta' | 'Asia/Makassar') =>
+  drawSampleReceipt(TENANT, { id: 'mall', name: 'Plaza Contoh', timeZone }, NOW);
+
+test('the items add up to any total', () =>
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1_000_000_000 }), totalIdr => {
+      const prices = fillBasket(GOODS.culinary, totalIdr).map(item => item.quantity * item.unitPriceIdr);
+      expect(Math.min(...prices)).toBeGreaterThan(0);
+      expect(prices.reduce((sum, price) => sum + price)).toBe(totalIdr);
+    }),
+    { seed: 1 }
+  ));
+
+test("each sample has a number of its own and is dated by its mall's clock", async () => {
+  const [west, central] = [await sampleIn('Asia/Jakarta'), await sampleIn('Asia/Makassar')];
+  expect(west.fields).toMatchObject({ purchaseDate: '2027-01-05', purchaseTime: '23:30:00' });
+  expect(central.fields).toMatchObject({ purchaseDate: '2027-01-06', purchaseTime: '00:30:00' });
+  expect(west.fields.receiptNo).not.toBe(central.fields.receiptNo);
+});
+
+test("a sample's fields draw the same photo again", async () => {
+  const { photo, fields } = await sampleIn('Asia/Jakarta');
+  expect(photo.equals(await drawReceipt(fields))).toBe(true);
+});
