@@ -1,0 +1,10 @@
+import type { KnownTenant, Prefill } from '../../../domain/reading';
+
+export interface ReadRequest {
+  id: number;
+  photo: Blob;
+  tenants: KnownTenant[];
+}
+
+export type WorkerMessage =
+  { type: 'progress'; fraction: number } | { type: 'ready' } | { type: 'failed' } | { type: 'read'; id: number; prefill: Prefill | null };
