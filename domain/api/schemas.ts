@@ -7,10 +7,11 @@ export const MAX_PAGE_SIZE = 100;
 /** Ids that people choose or read: malls, tenants, promos. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 export const dateSchema = z.iso.date().refine(date => date >= '1900' && date < '2200', 'date');
-/** An instant as the API writes it. */
-export const instantSchema = z.iso.datetime({ offset: true });
-/** An instant as the API accepts it. */
-export const instantInputSchema = instantSchema.refine(instant => instant >= '1970' && instant < '2200', 'date');
+const isoInstant = z.iso.datetime({ offset: true });
+/** An instant in an answer. A handler may give a Date, which is written as ISO text. */
+export const instantSchema = z.union([z.string(), z.date().transform(date => date.toISOString())]).pipe(isoInstant);
+/** An instant in a request. */
+export const instantInputSchema = isoInstant.refine(instant => instant >= '1970' && instant < '2200', 'date');
 
 /** Trimmed text of limited length. PostgreSQL can store neither NUL nor half of a surrogate pair. */
 export const optionalText = (max: number) =>

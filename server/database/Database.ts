@@ -1,0 +1,33 @@
+import type { SQL } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** The database or an open transaction. Inside a transaction always use the latter: the embedded database has one connection. */
+export type Database = PgDatabase<PgQueryResultHKT>;
+
+export interface DatabaseConnection {
+  db: Database;
+  /** Runs SQL as text, for pg-boss. Without values it may hold several statements. */
+  executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  close(): Promise<void>;
+}
+
+/** The rows of a raw query. Instants and dates come back as text, and counts need a cast to `::int`. */
+export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** The one row that an insert, an aggregate or a look-up by foreign key is sure to give. */
+export function single<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The query returned no row');
+  return row;
+}
+
+/** Builds a prepared statement once per database, which saves building and planning it on every request. */
+export function prepared<Statement>(prepare: (db: Database) => Statement): (db: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return db => {
+    const statement = statements.get(db) ?? prepare(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,126 @@
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid,
+	"action" text NOT NULL,
+	"target_id" text NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"code_challenge" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"member_id" uuid,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"answer" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "nightly_runs" (
+	"day" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "malls" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"format" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"floors" text[] DEFAULT '{}' NOT NULL,
+	"plan_image_keys" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tenants" (
+	"id" text PRIMARY KEY NOT NULL,
+	"mall_id" text NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"floor" text NOT NULL,
+	"unit" text NOT NULL,
+	"map_node_id" text,
+	"hours" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"logo_key" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"outlet_text" text,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"email" text,
+	"birth_date" date,
+	"interests" text[] DEFAULT '{}' NOT NULL,
+	"staff_mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"tier" text DEFAULT 'silver' NOT NULL,
+	"points_balance" integer DEFAULT 0 NOT NULL,
+	"points_earned_12m" integer DEFAULT 0 NOT NULL,
+	"notif_prefs" jsonb DEFAULT '{"promos":true,"events":true,"voucherExpiry":true,"news":true}'::jsonb NOT NULL,
+	"push_tokens" text[] DEFAULT '{}' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"mall_id" text,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "members_email_unique" UNIQUE("email"),
+	CONSTRAINT "members_balance_not_negative" CHECK ("members"."points_balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"occasion" text NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tenants" ADD CONSTRAINT "tenants_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "one_time_codes_address_index" ON "one_time_codes" USING btree ("address");--> statement-breakpoint
+CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "tenants_mall_id_index" ON "tenants" USING btree ("mall_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_occasion_member_id_index" ON "notifications" USING btree ("occasion","member_id");--> statement-breakpoint
+CREATE INDEX "notifications_member_id_sent_at_id_index" ON "notifications" USING btree ("member_id","sent_at","id");

@@ -1,0 +1,2 @@
+-- Triggers, which the table definitions cannot express.
+SELECT 1;

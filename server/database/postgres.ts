@@ -1,0 +1,35 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DatabaseConnection } from './Database';
+import { MIGRATIONS, refuseNewerSchema } from './migrations';
+
+const MIGRATION_LOCK = 7_201;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Nodes that start together take turns. */
+async function migrateAlone(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await refuseNewerSchema(drizzle(client));
+    await migrate(drizzle(client), MIGRATIONS);
+  } finally {
+    client.release(true);
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<DatabaseConnection> {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db: drizzle(pool, { casing: 'snake_case' }), executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
+}
