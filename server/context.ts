@@ -1,0 +1,25 @@
+import type { Logger } from 'pino';
+import type { TimeZone } from '../domain/time';
+import type { Database } from './database/Database';
+import type { JobQueue } from './jobs/Job';
+import type { MediaStore } from './media/MediaStore';
+import type { ReceiptReader } from './reading/ReceiptReader';
+
+export interface Programme {
+  /** Decides the day for the daily claim limit, point expiry and the nightly run. */
+  timeZone: TimeZone;
+  /** A receipt above this always goes to staff. */
+  reviewCeilingIdr: number;
+  isDemo: boolean;
+}
+
+/** Everything outside itself that a route or a job may use. */
+export interface Context {
+  db: Database;
+  media: MediaStore;
+  jobs: JobQueue;
+  reader: ReceiptReader;
+  programme: Programme;
+  log: Logger;
+  now(): Date;
+}

@@ -1,0 +1,22 @@
+import type { z } from 'zod';
+import type { List } from '../../domain/api/schemas';
+import { invalidField } from './Refusal';
+
+/** The position that a list continues after, or undefined on its first page. */
+export function readCursor<Position>(cursor: string | undefined, schema: z.ZodType<Position>): Position | undefined {
+  if (!cursor) return undefined;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalidField('cursor');
+  }
+}
+
+/** A page from rows that were fetched with `limit + 1`, the extra one showing that more follow. */
+export function pageOf<Row>(rows: Row[], limit: number, positionOf: (row: Row) => unknown): List<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') };
+}
+
+export const wholeList = <Row>(items: Row[]): List<Row> => ({ items, nextCursor: null });

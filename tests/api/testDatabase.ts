@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import type { DatabaseConnection } from '../../server/database/Database';
+import { openEmbedded } from '../../server/database/embedded';
+import { openPostgres } from '../../server/database/postgres';
+import { createLog } from '../../server/log';
+
+const { TEST_DATABASE_URL } = process.env;
+
+export const isOnPostgres = TEST_DATABASE_URL !== undefined;
+
+/** Creates an empty database on the given PostgreSQL server and returns its address. */
+export async function createPostgresDatabase(serverUrl = TEST_DATABASE_URL!): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return new URL(`/${name}`, serverUrl).href;
+}
+
+export async function openTestDatabase(): Promise<DatabaseConnection> {
+  return isOnPostgres ? openPostgres(await createPostgresDatabase(), createLog('silent')) : openEmbedded();
+}

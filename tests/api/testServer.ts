@@ -1,0 +1,123 @@
+import type { FastifyInstance } from 'fastify';
+import type { ClaimToCheck, Verdict } from '../../domain/reading';
+import { DAY_MS, later } from '../../domain/time';
+import { startSession } from '../../server/auth/sessions';
+import { sessions } from '../../server/auth/tables';
+import type { Context } from '../../server/context';
+import { single } from '../../server/database/Database';
+import { seedDemo } from '../../server/demo/seedDemo';
+import { buildApp } from '../../server/http/buildApp';
+import { BossQueue } from '../../server/jobs/BossQueue';
+import { JOBS, runNightly, runSweeps } from '../../server/jobs/schedule';
+import { createLog } from '../../server/log';
+import { memoryMediaStore } from '../../server/media/MediaStore';
+import { members } from '../../server/members/tables';
+import { type Client, clientOf } from './client';
+import { addTestMalls } from './fixtures';
+import { openTestDatabase } from './testDatabase';
+
+/** 12:00 WIB on a Wednesday. */
+export const START = new Date('2027-01-06T05:00:00Z');
+
+export type MemberClient = Client & { id: string; token: string };
+
+/** What a perfect reader says of an honest claim. */
+export const honestVerdict = (claim: ClaimToCheck): Verdict => ({
+  match: claim.receiptNo !== null,
+  reasons: claim.receiptNo === null ? ['no_number'] : [],
+  reading: {
+    totalIdr: claim.amountIdr,
+    receiptNos: claim.receiptNo === null ? [] : [claim.receiptNo],
+    purchaseDate: claim.purchaseDate,
+    purchaseTime: null,
+    heading: claim.tenantNames[0] ?? null,
+  },
+});
+
+/** The real app on a fresh database, with a clock that the test moves and jobs that run when the test says so. */
+export class TestServer {
+  now = START;
+  read: (photo: Buffer, claim: ClaimToCheck) => Promise<Verdict> = async (_photo, claim) => honestVerdict(claim);
+  ctx!: Context;
+  app!: FastifyInstance;
+  guest!: Client;
+  stop!: () => Promise<void>;
+  private queue!: BossQueue;
+
+  async start({ isDemo = false } = {}): Promise<this> {
+    const connection = await openTestDatabase();
+    const log = createLog(process.env.TEST_LOG ? 'warn' : 'silent');
+    this.queue = await BossQueue.open(connection, JOBS, log);
+    this.ctx = {
+      db: connection.db,
+      media: memoryMediaStore(),
+      jobs: this.queue,
+      reader: { capacity: 1, check: (photo, claim) => this.read(photo, claim), close: async () => undefined },
+      programme: { timeZone: 'Asia/Jakarta', reviewCeilingIdr: 10_000_000, isDemo },
+      log,
+      now: () => this.now,
+    };
+    await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
+    this.app = await buildApp(this.ctx);
+    this.guest = clientOf(this.app);
+    this.stop = async () => {
+      await this.app.close();
+      await this.queue.close();
+      await connection.close();
+    };
+    return this;
+  }
+
+  async clientFor(memberId: string): Promise<MemberClient> {
+    const { token } = await startSession(this.ctx.db, memberId, this.now);
+    return { ...clientOf(this.app, token), id: memberId, token };
+  }
+
+  async addMember(fields: Partial<typeof members.$inferInsert> = {}): Promise<MemberClient> {
+    const member = single(
+      await this.ctx.db
+        .insert(members)
+        .values({ name: 'Test Member', createdAt: this.now, ...fields })
+        .returning()
+    );
+    return this.clientFor(member.id);
+  }
+
+  addStaff(...staffMallIds: string[]): Promise<MemberClient> {
+    return this.addMember({ name: 'Test Staff', staffMallIds });
+  }
+
+  /** Moves the clock and keeps everybody signed in. Assign `now` to let tokens age. */
+  async travelTo(instant: Date | string): Promise<void> {
+    this.now = new Date(instant);
+    await this.ctx.db.update(sessions).set({ lastUsedAt: this.now });
+  }
+
+  travelDays(days: number): Promise<void> {
+    return this.travelTo(later(this.now, days * DAY_MS));
+  }
+
+  /** Runs the sweeps once, then every job that is due. */
+  async runJobs(): Promise<void> {
+    await runSweeps(this.ctx);
+    await this.queue.drain(this.ctx);
+  }
+
+  async runNightly(): Promise<void> {
+    await runNightly(this.ctx);
+    await this.queue.drain(this.ctx);
+  }
+}
+
+/** One server for a test file. Each test starts at START with an honest reader, and adds the members and records that it needs. */
+export function setUpServer(options?: Parameters<TestServer['start']>[0]): TestServer {
+  const server = new TestServer();
+  const { read } = server;
+  beforeAll(() => server.start(options));
+  beforeEach(() => {
+    server.now = START;
+    server.read = read;
+  });
+  afterAll(() => server.stop());
+  return server;
+}
