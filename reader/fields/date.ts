@@ -1,0 +1,75 @@
+import { best, sum } from '../statistics';
+import { datesIn, embedsDate, isoDate, timeIn, type PrintedDate } from './dateForms';
+import type { Found } from './found';
+import { linesAt, type Row } from './rows';
+import { mentionOf } from './spelling';
+import { OTHER_DATE_LABELS, PURCHASE_DATE_LABELS, SECONDARY_DATE_LABELS } from './vocabulary/dates';
+
+export interface FoundDate extends Found<string> {
+  time: string | null;
+  /** The month-first meaning, where a till that prints in the American style leaves both open. */
+  alternative: string | null;
+}
+
+export const mentionsPurchaseDate = mentionOf(PURCHASE_DATE_LABELS);
+const mentionsSecondaryDate = mentionOf(SECONDARY_DATE_LABELS);
+const mentionsOtherDate = mentionOf(OTHER_DATE_LABELS);
+
+const WEIGHT = { printed: 1, label: 2, time: 2, timeNearby: 1, inCode: 2, repeated: 1, secondary: -1.5, partOfCode: -2.5 };
+const LONG_CODE = /\d{6,}/g;
+
+/** An expiry, a deadline or a promotion's period. Its words may end the row above. */
+function isOtherDate(rows: Row[], index: number, { start, end }: PrintedDate): boolean {
+  const text = rows[index]?.text ?? '';
+  const before = text.slice(0, start).replace(/\bS[./] ?D\b/, 'SD');
+  const above = (rows[index - 1]?.text ?? '').replace(/\bS[./] ?D\b/, 'SD');
+  const isRunOn = !timeIn(text) && !mentionsPurchaseDate(before) && !/\d{3}/.test(above) && mentionsOtherDate(above);
+  const isRange = /^ ?(S[./]? ?D|SAMPAI|HINGGA)/.test(text.slice(end)) || /(?<![\d:])\d{1,2}(?: ?[A-Z]{3,9})? - ?$/.test(before);
+  return mentionsOtherDate(before) || isRunOn || (isRange && !timeIn(text));
+}
+
+function candidatesOn(rows: Row[], index: number, codes: string) {
+  const row = rows[index];
+  if (!row) return [];
+  return datesIn(row.text)
+    .filter(date => !isOtherDate(rows, index, date))
+    .map(({ meanings, start, end }) => {
+      const [before, after] = [row.text.slice(0, start), row.text.slice(end)];
+      const value = meanings.find(meaning => embedsDate(codes, meaning)) ?? meanings[0] ?? '';
+      const ownTime = timeIn(after) ?? timeIn(before);
+      const time = ownTime ?? timeIn(rows[index + 1]?.text ?? '') ?? timeIn(rows[index - 1]?.text ?? '');
+      const score = sum([
+        WEIGHT.printed,
+        mentionsPurchaseDate(before) ? WEIGHT.label : 0,
+        mentionsSecondaryDate(before) ? WEIGHT.secondary : 0,
+        ownTime ? WEIGHT.time : time ? WEIGHT.timeNearby : 0,
+        embedsDate(codes, value) ? WEIGHT.inCode : 0,
+        !ownTime && (/\w[/-]$/.test(before) || /^[/-]\w/.test(after)) ? WEIGHT.partOfCode : 0,
+      ]);
+      const isAmerican = /\d\/\d+\/\d.*\d ?[AP]M/.test(row.text) && !embedsDate(codes, value);
+      const monthFirst = isoDate(value.slice(0, 4), value.slice(8), value.slice(5, 7));
+      return { value, score, time, alternative: isAmerican ? monthFirst : null, lines: linesAt(row, start, end) };
+    });
+}
+
+/** Where no date is legible, many receipt numbers still spell it out as YYYYMMDD. */
+function dateInCode(rows: Row[]): FoundDate | null {
+  for (const row of rows) {
+    const match = /(?<=^|[A-Z./ -])(20\d\d)(\d\d)(\d\d)(?=[./-]?\d{3})/.exec(row.text);
+    const value = match && isoDate(match[1] ?? '', match[2] ?? '', match[3] ?? '');
+    if (value) return { value, confidence: 0.5, lines: linesAt(row, match.index, match.index + 8), time: null, alternative: null };
+  }
+  return null;
+}
+
+/** The purchase date: the one with a label, a time beside it, or its echo in a receipt number. */
+export function findDate(rows: Row[]): FoundDate | null {
+  const codes = rows.flatMap(({ text }) => text.match(LONG_CODE) ?? []).join(' ');
+  const candidates = rows.flatMap((_, index) => candidatesOn(rows, index, codes));
+  const isRepeated = (value: string) => candidates.filter(other => other.value === value).length > 1;
+  const winner = best(candidates, ({ value, score }) => score + (isRepeated(value) ? WEIGHT.repeated : 0));
+  if (!winner) return dateInCode(rows);
+  const { score, ...date } = winner;
+  const isContested = date.alternative !== null || candidates.some(other => other.value !== date.value && other.score > score - 1);
+  return { ...date, confidence: isContested ? 0.5 : score > WEIGHT.printed ? 0.95 : 0.7 };
+}

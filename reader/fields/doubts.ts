@@ -1,0 +1,44 @@
+import { SURE_CONFIDENCE } from '../../domain/reading';
+import type { TextLine } from '../lines';
+import { mentionsPurchaseDate } from './date';
+import { timeIn } from './dateForms';
+import { kindOfLabel } from './figures';
+import { mentionsNumberLabel } from './numbers';
+import type { Receipt } from './receipt';
+import type { Row } from './rows';
+
+const MOST_SUSPECT_ROWS = 3;
+const MOST_SUMMARY_ROWS = 7;
+
+const digitLines = (rows: Row[]) => rows.flatMap(({ lines }) => lines).filter(({ text }) => /\d.*\d/.test(text));
+const margins = ({ layout, sections }: Receipt) => layout.rows.filter((_, index) => !sections.isBody(index));
+
+/** The lines that hold the date, or else those that look as if they should. */
+export function dateLines(receipt: Receipt): TextLine[] {
+  if (receipt.date && receipt.date.confidence >= SURE_CONFIDENCE) return receipt.date.lines;
+  const suspects = margins(receipt).filter(
+    ({ text }) => timeIn(text) || mentionsPurchaseDate(text) || /\d[-/]\d+[-/]\d|\d\d\.\d\d\.\d\d\b/.test(text)
+  );
+  return [...(receipt.date?.lines ?? []), ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
+}
+
+/** The lines that hold a receipt number, or else those that look as if they should. */
+export function numberLines(receipt: Receipt): TextLine[] {
+  const found = receipt.numbers.flatMap(({ lines }) => lines);
+  if (receipt.numbers.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) return found;
+  const suspects = margins(receipt).filter(({ text }) => mentionsNumberLabel(text) || (timeIn(text) && text.includes('/')));
+  return [...found, ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
+}
+
+/** The lines of the sums and the payment, unless they already add up. */
+export function totalLines({ total, figures, layout: { rows } }: Receipt): TextLine[] {
+  if (total && total.confidence > 0.9) return [];
+  const labelled = rows.filter(({ text }) => !['other', 'note'].includes(kindOfLabel(text)));
+  const last = figures.slice(-3).flatMap(({ row }) => rows[row] ?? []);
+  const summary = labelled.slice(-MOST_SUMMARY_ROWS);
+  return [...(total?.lines ?? []), ...digitLines(summary), ...(total?.isPayable ? [] : last.flatMap(({ lines }) => lines))];
+}
+
+/** The lines where the shop's name is likeliest. */
+export const headingLines = ({ shopTexts }: Receipt) =>
+  shopTexts.filter(({ prominence }) => prominence === 1).flatMap(({ lines }) => lines);

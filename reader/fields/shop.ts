@@ -1,0 +1,128 @@
+import type { KnownTenant } from '../../domain/reading';
+import { legibilityOf, type TextLine } from '../lines';
+import { best } from '../statistics';
+import type { Found } from './found';
+import { mentionsAddress } from './numbers';
+import type { Layout, Row } from './rows';
+import type { Sections } from './sections';
+import { compact, distance, distanceWithin, mentionOf, patternOf, wordsOf } from './spelling';
+import { GREETINGS, NOT_THE_SHOP, TRADE_WORDS } from './vocabulary/shops';
+
+/** A row outside the body, where the shop may name itself. */
+export interface ShopText {
+  words: string[];
+  joined: string;
+  /** Its text run on into the next row's, for a name that takes two. */
+  runOn: string;
+  /** 1 at the top of the paper, and less further down. */
+  prominence: number;
+  lines: TextLine[];
+}
+
+const HEADING_ROWS = 4;
+const MOST_ROWS = 60;
+const SHORT_NAME = 5;
+const MISTAKES_PER_LETTER = 0.17;
+
+const SOMEONE_ELSE = new RegExp(`(?<![A-Z])${patternOf(NOT_THE_SHOP)}(?![A-Z]| (?:CARE|SERVICE)).*$`);
+const mentionsGreeting = mentionOf(GREETINGS);
+
+/** Leaves out the items, so that a drink or a book named like a tenant does not pass for that tenant. */
+export function shopTextsOf({ rows, asides }: Layout, sections: Sections): ShopText[] {
+  const ownText = (row: Row | undefined, index: number) => (row && !sections.isBody(index) ? row.text.replace(SOMEONE_ELSE, '') : '');
+  const shopText = (row: Row, text: string, next: string, prominence: number): ShopText => {
+    return { words: wordsOf(text), joined: compact(text), runOn: compact(text + next), prominence, lines: row.lines };
+  };
+  const prominenceAt = (index: number) => (index >= sections.start ? 0.5 : index < HEADING_ROWS ? 1 : 0.7);
+  return [
+    ...rows.map((row, index) =>
+      shopText(row, ownText(row, index), index < HEADING_ROWS ? ownText(rows[index + 1], index + 1) : '', prominenceAt(index))
+    ),
+    ...asides.map(row => shopText(row, row.text, '', 0.5)),
+  ]
+    .filter(({ joined }) => joined.length >= 2)
+    .slice(0, MOST_ROWS);
+}
+
+const allowance = (name: string) => MISTAKES_PER_LETTER * name.length;
+
+/** A short name hides inside too many words, so it must be made of whole ones. */
+function distanceToWords(words: string[], name: string): number {
+  const runs = words.flatMap((_, first) => [1, 2, 3].map(count => words.slice(first, first + count).join('')));
+  return Math.min(Infinity, ...runs.filter(run => run.length === name.length).map(run => distance(run, name)));
+}
+
+function distinctivePart(name: string): string {
+  const words = name.split(/\s+/).map(compact);
+  return words.filter(word => !TRADE_WORDS.includes(word)).join('') || words.join('');
+}
+
+/** How well a row shows the name, from 0 (it does not) to 1. */
+function likeness(text: ShopText, whole: string, distinctive: string): number {
+  if (whole.length <= SHORT_NAME) {
+    const opensHeading = text.prominence === 1 && whole.length > 3 && text.joined.startsWith(whole);
+    return opensHeading || distanceToWords(text.words, whole) <= allowance(whole) - 0.2 ? 1 : 0;
+  }
+  const searched = distanceWithin(text.runOn.slice(text.joined.length), whole) <= allowance(whole) ? text.joined : text.runOn;
+  const mistakes = distanceWithin(searched, whole);
+  if (mistakes <= allowance(whole) && distanceWithin(searched, distinctive) <= allowance(distinctive) + 0.2)
+    return 1 - mistakes / whole.length;
+  // A heading often leaves out the trade: "Melati" for "Melati Bakery".
+  const isBareHeading =
+    text.prominence === 1 && distinctive.length >= SHORT_NAME && distance(text.joined, distinctive) <= allowance(distinctive);
+  return isBareHeading ? 0.75 : 0;
+}
+
+/** The row that best shows this name, allowing for misread letters and lost spaces. */
+export function findName(texts: ShopText[], name: string): Found<number> | null {
+  const [whole, distinctive] = [compact(name), distinctivePart(name)];
+  if (whole === '') return null;
+  const matches = texts.map(text => ({ text, score: likeness(text, whole, distinctive) })).filter(({ score }) => score > 0);
+  const match = best(matches, ({ text, score }) => score * text.prominence);
+  if (!match) return null;
+  // Of two names in one place, the longer is the shop's: "Kopi Senja Roastery" before "Kopi Senja".
+  const strength = match.score * match.text.prominence + whole.length / 200;
+  return { value: strength, confidence: match.score * (0.7 + 0.3 * match.text.prominence), lines: match.text.lines };
+}
+
+const triplesOf = (text: string) => Array.from({ length: Math.max(0, text.length - 2) }, (_, at) => text.slice(at, at + 3));
+
+/** The tenant that the paper names most prominently, unless two tie. */
+export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<string> | null {
+  // Spelling out every name against every row is slow, so a name is tried only on rows that share some of its letter triples.
+  const rowsWith = new Map<string, Set<ShopText>>();
+  for (const text of texts) for (const triple of triplesOf(text.runOn)) rowsWith.set(triple, (rowsWith.get(triple) ?? new Set()).add(text));
+  const likelyRows = (name: string) => {
+    const triples = triplesOf(distinctivePart(name));
+    if (triples.length === 0) return texts.filter(({ joined }) => joined.includes(compact(name)));
+    const shared = new Map<ShopText, number>();
+    for (const triple of triples) rowsWith.get(triple)?.forEach(text => shared.set(text, (shared.get(text) ?? 0) + 1));
+    return [...shared].filter(([, count]) => count >= triples.length / 4).map(([text]) => text);
+  };
+
+  const matches = tenants.flatMap(({ id, name, aliases }) =>
+    [name, ...aliases].flatMap(spelling => {
+      const rows = likelyRows(spelling);
+      const found = rows.length > 0 && findName(rows, spelling);
+      return found ? [{ id, ...found }] : [];
+    })
+  );
+  const winner = best(matches, ({ value }) => value);
+  if (!winner || matches.some(({ id, value }) => id !== winner.id && value === winner.value)) return null;
+  return { value: winner.id, confidence: winner.confidence, lines: winner.lines };
+}
+
+/** The shop's name as printed: the first of the opening rows that reads like one, unless another is clearly larger. */
+export function findHeading({ rows }: Layout, sections: Sections): string | null {
+  const named = rows.slice(0, Math.min(HEADING_ROWS, sections.start)).filter(({ text, lines }) => {
+    const letters = text.replace(/[^A-Z]/g, '').length;
+    return letters >= 3 && letters > text.length / 3 && legibilityOf(lines) > 0.7 && !mentionsGreeting(text) && !mentionsAddress(text);
+  });
+  const heading = best(named, row => row.height * (row === named[0] ? 1.4 : 1));
+  return heading
+    ? heading.lines
+        .map(({ text }) => text.trim())
+        .join(' ')
+        .slice(0, 80)
+    : null;
+}

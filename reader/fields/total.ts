@@ -1,0 +1,121 @@
+import { legibilityOf, type TextLine } from '../lines';
+import { sum } from '../statistics';
+import { followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
+import { ADJUSTMENT_KINDS, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS, type Figure } from './figures';
+import type { Found } from './found';
+import { distance } from './spelling';
+
+export interface FoundTotal extends Found<number> {
+  /** The paper shows this to be the amount payable, and no smaller amount has nearly as good a case. */
+  isPayable: boolean;
+}
+
+/** How much each kind of label says that its amount is the one payable. */
+const LABEL_WEIGHT: Partial<Record<Figure['kind'], number>> = { grandTotal: 4, total: 3, sum: 2.5, cashless: 1.5, subtotal: 1, cash: 0.5 };
+const WEIGHT = {
+  paidLessChange: 3,
+  paidExactly: 1.5,
+  unprinted: 1.9,
+  repair: 1,
+  triple: 2,
+  adjusted: 2,
+  items: 1.5,
+  repeated: 0.3,
+  clearer: 0.5,
+};
+/** What is left of a label's weight when a later figure takes its place. */
+const SUPERSEDED = 0.3;
+const ENOUGH_TO_SHOW = 1;
+const ENOUGH_TO_PAY = 2.5;
+const CONFIRMED = 4;
+/** Tills round the change to the coins in the drawer. */
+const COIN_ROUNDING = 500;
+
+const isTotal = ({ kind }: Figure) => TOTAL_KINDS.includes(kind);
+const isSettlement = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';
+
+/** The last total before the payment counts; one above it is a step on the way, and one after it is a summary of something else. */
+function labelWeight(figures: Figure[], figure: Figure): number {
+  const weight = LABEL_WEIGHT[figure.kind] ?? 0;
+  if (!isTotal(figure)) return weight;
+  const firstTotal = figures.find(isTotal) ?? figure;
+  const paymentRow = figures.find(other => other.row > firstTotal.row && isSettlement(other))?.row ?? Infinity;
+  if (figure.row > paymentRow) return figure.kind === 'grandTotal' ? weight : weight * SUPERSEDED;
+  const later = figures.filter(({ row }) => row > figure.row && row < paymentRow);
+  const isReplaced = later.some(
+    other =>
+      other.value !== figure.value &&
+      ((isTotal(other) && (LABEL_WEIGHT[other.kind] ?? 0) >= weight) ||
+        (!ADJUSTMENT_KINDS.includes(other.kind) && followsFromAbove(figures, other)))
+  );
+  const isAdjusted = figure.kind === 'sum' && later.some(({ kind, value }) => ADJUSTMENT_KINDS.includes(kind) && value >= SMALLEST_TOTAL);
+  return isReplaced || isAdjusted ? weight * SUPERSEDED : weight;
+}
+
+interface Candidate {
+  value: number;
+  score: number;
+  lines: TextLine[];
+}
+
+function printedCandidates(figures: Figure[]): Candidate[] {
+  const triples = tenderTriples(figures);
+  const items = itemsSum(figures);
+  const eligible = figures.filter(
+    figure => triples.some(({ total }) => total === figure) || !['note', 'change', ...ADJUSTMENT_KINDS].includes(figure.kind)
+  );
+  return [...new Set(eligible.map(({ value }) => value))].map(value => {
+    const printings = eligible
+      .filter(figure => figure.value === value)
+      .map(figure => ({ figure, weight: labelWeight(figures, figure) }))
+      .sort((a, b) => b.weight - a.weight);
+    const isStep = printings.every(({ figure, weight }) => figure.kind === 'subtotal' || (isTotal(figure) && weight < 2));
+    const heaviest = (isOfKind: (figure: Figure) => boolean) => printings.find(({ figure }) => isOfKind(figure))?.weight ?? 0;
+    const score = sum([
+      heaviest(figure => !isSettlement(figure)),
+      heaviest(isSettlement),
+      printings.length > 1 ? WEIGHT.repeated : 0,
+      !isStep && printings.some(({ figure }) => followsFromAbove(figures, figure)) ? WEIGHT.adjusted : 0,
+      !isStep && value === items ? WEIGHT.items : 0,
+      triples.some(({ total }) => total.value === value) ? WEIGHT.triple : 0,
+      triples.some(({ total, tender }) => total.value !== value && tender.some(paid => paid.value === value)) ? -WEIGHT.triple : 0,
+    ]);
+    return { value, score, lines: printings[0]?.figure.lines ?? [] };
+  });
+}
+
+/** Cash less change confirms a printed amount, or else stands in for one that was misread. */
+function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
+  const candidates = [...printed].sort((a, b) => b.score - a.score);
+  const [leader] = candidates;
+  const payments = paidLessChange(figures).filter(({ value }) => value >= SMALLEST_TOTAL);
+  const confirmed = candidates.find(({ value }) => payments.some(payment => payment.value === value));
+  const rounded = leader && payments.some(({ value }) => Math.abs(value - leader.value) < COIN_ROUNDING) ? leader : undefined;
+  const supported = rounded && rounded.score >= ENOUGH_TO_PAY ? rounded : (confirmed ?? rounded);
+  const hasChange = figures.some(({ kind, value }) => kind === 'change' && value > 0);
+  if (supported) supported.score += hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly;
+  const payment = payments[payments.length - 1];
+  if (supported || !payment) return candidates;
+
+  const isRepair = leader && distance(String(leader.value), String(payment.value)) <= 1;
+  const paymentLines = payment.from.flatMap(({ lines }) => lines);
+  // When the two are one digit apart, the fainter print is the one that was misread.
+  const isClearer = isRepair && legibilityOf(paymentLines) > legibilityOf(leader.lines);
+  const score = sum([
+    WEIGHT.unprinted,
+    isRepair ? WEIGHT.repair : 0,
+    isClearer ? WEIGHT.clearer : 0,
+    payment.value === itemsSum(figures) ? WEIGHT.items : 0,
+  ]);
+  return [...candidates, { value: payment.value, score, lines: isRepair ? leader.lines : paymentLines }];
+}
+
+/** Weighs each amount by its label and by the receipt's own arithmetic, and gives the one with the best case. */
+export function findTotal(figures: Figure[]): FoundTotal | null {
+  const [winner, ...rivals] = withPayments(figures, printedCandidates(figures)).sort((a, b) => b.score - a.score);
+  if (!winner || winner.score < ENOUGH_TO_SHOW) return null;
+  const closeRivals = rivals.filter(({ score }) => score > winner.score - 1);
+  const isPayable = winner.score >= ENOUGH_TO_PAY && !closeRivals.some(({ value }) => value < winner.value - COIN_ROUNDING);
+  const confidence = !isPayable || closeRivals.length > 0 ? 0.5 : winner.score >= CONFIRMED ? 0.98 : 0.85;
+  return { value: winner.value, confidence, lines: winner.lines, isPayable };
+}

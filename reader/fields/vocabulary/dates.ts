@@ -1,0 +1,28 @@
+import { phrases } from './phrases';
+
+/** January first, in Indonesian and English. */
+export const MONTH_NAMES = [
+  'JANUARI, JANUARY, JAN',
+  'FEBRUARI, FEBRUARY, PEBRUARI, FEB, PEB',
+  'MARET, MARCH, MAR, MRT',
+  'APRIL, APR',
+  'MEI, MAY',
+  'JUNI, JUNE, JUN',
+  'JULI, JULY, JUL',
+  'AGUSTUS, AUGUST, AGUST, AGU, AGS, AGT, AUG',
+  'SEPTEMBER, SEPT, SEP',
+  'OKTOBER, OCTOBER, OKT, OCT',
+  'NOVEMBER, NOPEMBER, NOV, NOP',
+  'DESEMBER, DECEMBER, DES, DEC',
+].map(phrases);
+
+export const PURCHASE_DATE_LABELS = phrases('TANGGAL, TGL, DATE, WAKTU, TIME, CLOSED, PAID, TRANSAKSI');
+
+/** Usually the purchase date too, but any other date is preferred. */
+export const SECONDARY_DATE_LABELS = phrases('PRINTED, PRINT, CETAK, OPEN, OPENED, MASUK, TIME IN, CHECK IN, SHOW, TAYANG');
+
+/** A date after one of these is never the purchase date. */
+export const OTHER_DATE_LABELS =
+  phrases(`EXP, EXPIRED, EXPIRY, EXPIRES, ED, KADALUARSA, KEDALUWARSA, BERLAKU, VALID, UNTIL, HINGGA, SAMPAI, SD,
+  SEBELUM, BEFORE, TUKAR, PERIODE, PERIOD, PROMO, JATUH TEMPO, TEMPO, DUE DATE, GARANSI, WARRANTY, PENGUKUHAN, PKP, NPWP, LAHIR, SEJAK, SINCE,
+  BATAS, PALING LAMBAT, HANGUS, BERAKHIR, ESTIMASI, AMBIL, KIRIM, VER, VERSI, VERSION`);

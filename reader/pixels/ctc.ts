@@ -1,0 +1,61 @@
+import type { Tensor } from './engine';
+
+/** The recogniser's output for one strip, read as text. */
+export interface Recognition {
+  text: string;
+  /** The mean probability of its characters. */
+  confidence: number;
+  /** The probability of its least certain letter or digit. */
+  weakest: number;
+  steps: Tensor;
+}
+
+/** Takes the likeliest class at each step, and drops repeats and blanks. */
+export function decode(steps: Tensor, alphabet: readonly string[]): Recognition {
+  const { data } = steps;
+  const classes = steps.dims[2]!;
+  const read: { character: string; probability: number }[] = [];
+  for (let start = 0, previous = 0; start < data.length; start += classes) {
+    let top = 0;
+    for (let k = 1; k < classes; k++) if (data[start + k]! > data[start + top]!) top = k;
+    if (top !== 0 && top !== previous) read.push({ character: alphabet[top]!, probability: 0 });
+    const last = read[read.length - 1];
+    if (top !== 0 && last) last.probability = Math.max(last.probability, data[start + top]!);
+    previous = top;
+  }
+  const text = read.map(({ character }) => character).join('');
+  const confidence = read.reduce((total, { probability }) => total + probability, 0) / Math.max(1, read.length);
+  const weakest = Math.min(1, ...read.filter(({ character }) => /\w/.test(character)).map(({ probability }) => probability));
+  return { text: text.trim(), confidence, weakest, steps };
+}
+
+/** The log of the probability that a strip says this text, summed over every way of aligning the two. */
+export function logLikelihood(steps: Tensor, text: string, alphabet: readonly string[]): number {
+  const classes = steps.dims[2]!;
+  const space = alphabet.indexOf(' ');
+  // Spaces come and go between looks and case is never compared, so a space counts as a blank and both cases as one letter.
+  const letters = [...text.toUpperCase().replace(/ /g, '')].map(
+    letter => [alphabet.indexOf(letter), alphabet.indexOf(letter.toLowerCase())] as const
+  );
+  if (letters.some(([upper]) => upper < 0)) return -Infinity;
+
+  // Even states are the blanks around the letters.
+  let paths = new Float64Array(2 * letters.length + 1);
+  paths[0] = 1;
+  let logScale = 0;
+  for (let start = 0; start < steps.data.length; start += classes) {
+    const at = (index: number) => steps.data[start + index]! + 1e-9;
+    const before = paths;
+    paths = before.map((staying, state) => {
+      const arriving = staying + (before[state - 1] ?? 0);
+      if (state % 2 === 0) return arriving * (at(0) + at(space));
+      const [upper, lower] = letters[state >> 1]!;
+      const skipping = state > 1 && letters[(state >> 1) - 1]![0] !== upper ? before[state - 2]! : 0;
+      return (arriving + skipping) * (at(upper) + (lower === upper ? 0 : at(lower)));
+    });
+    const scale = Math.max(...paths);
+    logScale += Math.log(scale);
+    for (let state = 0; state < paths.length; state++) paths[state]! /= scale;
+  }
+  return logScale + Math.log(paths[paths.length - 1]! + (paths[paths.length - 2] ?? 0));
+}

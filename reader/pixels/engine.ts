@@ -1,0 +1,37 @@
+/** A float tensor in row-major order. */
+export interface Tensor {
+  data: Float32Array;
+  dims: readonly number[];
+}
+
+/** The two OCR networks. Both take [1, 3, height, width], scaled to [-1, 1]. */
+export interface Engine {
+  /** Gives each pixel's probability of lying at the core of a text line: [1, 1, height, width]. */
+  detect(input: Tensor): Promise<Tensor>;
+  /** Gives the probability of each character at each step along a strip that is 32 or 48 high: [1, steps, classes]. */
+  recognize(input: Tensor): Promise<Tensor>;
+  /** The character of each class. Class 0 is the CTC blank. */
+  alphabet: readonly string[];
+}
+
+interface OnnxSession<Value> {
+  readonly inputNames: readonly string[];
+  run(feeds: Record<string, Value>): Promise<Record<string, Value>>;
+}
+
+interface OnnxRuntime<Value> {
+  Tensor: new (type: 'float32', data: Float32Array, dims: readonly number[]) => Value;
+}
+
+/** Makes an engine of two sessions of onnxruntime-node or onnxruntime-web. */
+export function onnxEngine<Value extends { data: unknown; dims: readonly number[] }>(
+  runtime: OnnxRuntime<NoInfer<Value>>,
+  models: { detect: OnnxSession<Value>; recognize: OnnxSession<Value>; alphabet: readonly string[] }
+): Engine {
+  const runner = (session: OnnxSession<Value>) => async (input: Tensor) => {
+    const outputs = await session.run({ [session.inputNames[0]!]: new runtime.Tensor('float32', input.data, input.dims) });
+    const { data, dims } = Object.values(outputs)[0]!;
+    return { data: data as Float32Array, dims };
+  };
+  return { detect: runner(models.detect), recognize: runner(models.recognize), alphabet: models.alphabet };
+}

@@ -1,0 +1,42 @@
+import { best, sum } from '../statistics';
+import { logLikelihood, type Recognition } from './ctc';
+import type { Engine } from './engine';
+import type { Photo } from './photo';
+import { recognize, type Look } from './recognize';
+import type { ScannedLine } from './scan';
+
+const CLOSER_LOOKS: Look[] = [
+  { height: 32, band: 1.1, characterWidth: 19 },
+  { height: 48, band: 1.1, characterWidth: 22 },
+  { height: 48, band: 0.95, characterWidth: 26 },
+];
+/** A look is believed once even its least certain character has this probability. */
+const SURE = 0.9;
+
+/** How well a text explains the closer looks at a line, as a mean log-likelihood. The squeezed first glance has no vote. */
+export function supportFor(engine: Engine, { reads }: ScannedLine, text: string): number {
+  const voters = reads.length > 1 ? reads.slice(1) : reads;
+  return sum(voters.map(({ steps }) => logLikelihood(steps, text, engine.alphabet))) / voters.length;
+}
+
+const gist = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').replace(/ /g, '');
+
+function isSettled(reads: Recognition[]): boolean {
+  const [last, ...earlier] = [...reads].reverse();
+  return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => gist(read) === gist(last!)));
+}
+
+/**
+ * The line after closer looks, with the text that explains them best.
+ * A quick reread stops as soon as a look is sure or two agree; a thorough one takes every look.
+ */
+export async function reread(engine: Engine, photo: Photo, line: ScannedLine, depth: 'quick' | 'thorough'): Promise<ScannedLine> {
+  const reads = [...line.reads];
+  for (const look of CLOSER_LOOKS.slice(reads.length - 1, depth === 'quick' ? 2 : undefined)) {
+    if (depth === 'quick' && isSettled(reads)) break;
+    reads.push(await recognize(engine, photo, line.region, look));
+  }
+  // Among equally likely texts, the one that kept more of its spaces is easier to parse.
+  const { text, confidence } = best(reads, read => supportFor(engine, { ...line, reads }, read.text) + read.text.length * 1e-6)!;
+  return { ...line, text, confidence, reads };
+}

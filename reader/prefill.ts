@@ -1,0 +1,44 @@
+import type { KnownTenant, PhotoBox, PhotoProblem, Prefill, ReadField } from '../domain/reading';
+import type { Found } from './fields/found';
+import { parseReceipt, type Receipt } from './fields/receipt';
+import { findTenant } from './fields/shop';
+import { legibilityOf, type Page, type TextLine } from './lines';
+import { median } from './statistics';
+
+const FEWEST_ROWS = 3;
+const SMALLEST_LETTER_PIXELS = 11;
+const BLURRY_CONFIDENCE = 0.85;
+
+function boxAround(lines: TextLine[], { width, height }: Page): PhotoBox | null {
+  const points = lines.flatMap(({ corners }) => corners ?? []);
+  if (points.length === 0 || !(width > 0 && height > 0)) return null;
+  const within = (share: number) => Math.max(0, Math.min(1, share));
+  const xs = points.map(({ x }) => within(x / width));
+  const ys = points.map(({ y }) => within(y / height));
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+function problemOf({ layout: { rows }, total, date, numbers }: Receipt, page: Page): PhotoProblem | null {
+  if (total && (date || numbers.length > 0)) return null;
+  if (rows.length < FEWEST_ROWS) return 'no_text';
+  const letterHeight = median(rows.map(({ height }) => height));
+  if (letterHeight > 0 && letterHeight < SMALLEST_LETTER_PIXELS) return 'too_small';
+  return median(page.lines.map(({ confidence = 1 }) => confidence)) < BLURRY_CONFIDENCE ? 'blurry' : 'cut_off';
+}
+
+/** The claim form's values from a page's lines, whichever recogniser read them. */
+export function prefillFromPage(page: Page, tenants: KnownTenant[]): Prefill {
+  const receipt = parseReceipt(page);
+  const field = <Value>(found: Found<Value> | null | undefined): ReadField<Value> | null => {
+    if (!found) return null;
+    return { value: found.value, confidence: found.confidence * legibilityOf(found.lines), box: boxAround(found.lines, page) };
+  };
+  return {
+    tenantId: field(findTenant(receipt.shopTexts, tenants)),
+    receiptNo: field(receipt.numbers[0]),
+    purchaseDate: field(receipt.date),
+    totalIdr: field(receipt.total),
+    problem: problemOf(receipt, page),
+  };
+}

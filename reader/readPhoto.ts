@@ -1,0 +1,83 @@
+import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '../domain/reading';
+import { dateLines, headingLines, numberLines, totalLines } from './fields/doubts';
+import { parseReceipt, type Receipt } from './fields/receipt';
+import type { Page, TextLine } from './lines';
+import type { Engine } from './pixels/engine';
+import { Photo, type Pixels } from './pixels/photo';
+import { reread, supportFor } from './pixels/reread';
+import { scanLines, type ScannedLine } from './pixels/scan';
+import { prefillFromPage } from './prefill';
+import { lineAsClaimed } from './verdict/misreadNumber';
+import { readingOf, reasonsAgainst } from './verdict/verdict';
+
+interface ScannedPage extends Page {
+  lines: ScannedLine[];
+}
+
+/** A photo as read with no claim in mind. Any number of claims can be checked against it. */
+export interface Scan {
+  engine: Engine;
+  photo: Photo;
+  page: ScannedPage;
+}
+
+const SMALLEST_SIDE = 32;
+/** A claimed letter is believed when it is at least a thousandth as likely as the look-alike that was read. */
+const PLAUSIBLE = Math.log(1 / 1000);
+
+/** Where to look again when a claim fails for each reason. The total is left out: a claim never sways it. */
+const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt) => TextLine[]>> = {
+  number_mismatch: numberLines,
+  date_mismatch: dateLines,
+  tenant_mismatch: headingLines,
+  outlet_missing: headingLines,
+};
+
+async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thorough'): Promise<Scan> {
+  const lines = [];
+  for (const line of scan.page.lines) lines.push(doubted.includes(line) ? await reread(scan.engine, scan.photo, line, depth) : line);
+  return { ...scan, page: { ...scan.page, lines } };
+}
+
+/** Glances at every line, then looks closer at the few that hold the date, the number and a total that does not add up. */
+export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
+  const { width, height } = pixels;
+  const photo = new Photo(pixels);
+  const page = { width, height, lines: Math.min(width, height) < SMALLEST_SIDE ? [] : await scanLines(engine, photo) };
+  const receipt = parseReceipt(page);
+  return lookAgain({ engine, photo, page }, [...dateLines(receipt), ...numberLines(receipt), ...totalLines(receipt)], 'quick');
+}
+
+/** The page with the claimed number in place of one that differs by a look-alike letter, where the print bears that out. */
+function withClaimedLetters({ engine, page }: Scan, claimedNumber: string): Page {
+  const { numbers } = parseReceipt(page);
+  const lines = page.lines.map(line => {
+    const number = numbers.find(({ lines }) => lines.includes(line));
+    const text = number && lineAsClaimed(line.text, number.value, claimedNumber);
+    return text && supportFor(engine, line, text) - supportFor(engine, line, line.text) > PLAUSIBLE ? { ...line, text } : line;
+  });
+  return { ...page, lines };
+}
+
+/** Compares a claim with the scan. A mismatch earns the lines concerned a closer look, which changes nothing in the reading. */
+export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdict> {
+  const receipt = parseReceipt(scan.page);
+  let reasons = reasonsAgainst(receipt, claim);
+  if (reasons.length > 0 && reasons.every(reason => reason in LINES_TO_DOUBT)) {
+    const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(receipt) ?? []);
+    const closer = await lookAgain(scan, doubted, 'thorough');
+    reasons = reasonsAgainst(parseReceipt(withClaimedLetters(closer, claim.receiptNo ?? '')), claim);
+  }
+  return { match: reasons.length === 0, reasons, reading: readingOf(receipt) };
+}
+
+export const checkPhoto = async (engine: Engine, pixels: Pixels, claim: ClaimToCheck) => checkScan(await scanPhoto(engine, pixels), claim);
+
+export async function readPage(engine: Engine, pixels: Pixels): Promise<Page> {
+  const { page } = await scanPhoto(engine, pixels);
+  return { ...page, lines: page.lines.map(({ text, corners, confidence }) => ({ text, corners, confidence })) };
+}
+
+export async function prefillFromPhoto(engine: Engine, pixels: Pixels, tenants: KnownTenant[]): Promise<Prefill> {
+  return prefillFromPage(await readPage(engine, pixels), tenants);
+}

@@ -1,0 +1,50 @@
+import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/reading';
+import { receiptNumberKey } from '../../domain/receiptNumber';
+import { findMarks } from '../fields/marks';
+import type { Receipt } from '../fields/receipt';
+import { findHeading, findName } from '../fields/shop';
+import { compact, distanceWithin } from '../fields/spelling';
+
+const TOTAL_TOLERANCE_IDR = 1000;
+const OUTLET_MISTAKES_PER_LETTER = 0.12;
+
+export const UNREADABLE: Verdict = {
+  match: false,
+  reasons: ['unreadable'],
+  reading: { totalIdr: null, receiptNos: [], purchaseDate: null, purchaseTime: null, heading: null },
+};
+
+export function readingOf({ total, numbers, date, layout, sections }: Receipt): Reading {
+  return {
+    totalIdr: total?.value ?? null,
+    receiptNos: numbers.map(({ value }) => value),
+    purchaseDate: date?.value ?? null,
+    purchaseTime: date?.time ?? null,
+    heading: findHeading(layout, sections),
+  };
+}
+
+/** Unlike the shop's name, the outlet may well be part of the address, and may wrap. */
+function showsOutlet({ layout, sections }: Receipt, outletText: string): boolean {
+  const outlet = compact(outletText);
+  const paper = compact(layout.rows.map(({ text }, index) => (sections.isBody(index) ? '' : text)).join(''));
+  return distanceWithin(paper, outlet) <= OUTLET_MISTAKES_PER_LETTER * outlet.length;
+}
+
+/** Each way in which the receipt fails to bear the claim out. None means that it may be approved automatically. */
+export function reasonsAgainst(receipt: Receipt, claim: ClaimToCheck): ReviewReason[] {
+  const { total, numbers, date, shopTexts, layout, figures, sections } = receipt;
+  const marks = findMarks(layout, figures, sections);
+  if (!total && !date && numbers.length === 0) return [...marks, 'unreadable'];
+
+  const claimedKey = claim.receiptNo === null ? null : receiptNumberKey(claim.receiptNo);
+  const failures: [ReviewReason, boolean][] = [
+    ['total_mismatch', !total?.isPayable || !(Math.abs(total.value - claim.amountIdr) <= TOTAL_TOLERANCE_IDR)],
+    ['number_mismatch', claimedKey !== null && !numbers.some(({ value }) => receiptNumberKey(value) === claimedKey)],
+    ['tenant_mismatch', !claim.tenantNames.some(name => findName(shopTexts, name))],
+    ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
+    ['date_mismatch', ![date?.value, date?.alternative].includes(claim.purchaseDate)],
+    ['no_number', claimedKey === null],
+  ];
+  return [...failures.filter(([, hasFailed]) => hasFailed).map(([reason]) => reason), ...marks];
+}
