@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useResponsive } from '../contexts/useResponsive';
+import { makeStyles, useTheme } from '../contexts/ThemeContext';
+import type { Tone } from '../utils/theme';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  info: 'info-outline',
+  success: 'check-circle-outline',
+  warning: 'warning-amber',
+  error: 'error-outline',
+  neutral: 'info-outline',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone], action }: BannerProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isStacked = useResponsive().isCramped || (action?.label.length ?? 0) > 12;
+  const button = action && <Button variant="text" size="small" {...action} style={isStacked ? styles.below : styles.beside} />;
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}
+    >
+      <Icon name={icon} color={tone} size={20} />
+      <Stack grow gap="none">
+        {title ? <Text variant="label">{title}</Text> : null}
+        <Text variant="small">{message}</Text>
+        {isStacked && button}
+      </Stack>
+      {!isStacked && button}
+    </View>
+  );
+}
+
+/** Why a write failed. Nothing while there is no error. */
+export function ErrorBanner({ error }: { error: { message: string } | null | undefined }) {
+  return error ? <Banner tone="error" message={error.message.charAt(0).toUpperCase() + error.message.slice(1)} /> : null;
+}
+
+const useStyles = makeStyles(({ spacing, radius }) => ({
+  banner: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, padding: 12, borderRadius: radius.control },
+  beside: { alignSelf: 'center', marginVertical: -12 },
+  below: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+}));

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../contexts/ThemeContext';
+import type { Option } from '../Chip';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { SearchBar } from '../SearchBar';
+import { Sheet, type SheetProps } from '../Sheet';
+import { Text } from '../Text';
+import { Field, type Labelling } from './Field';
+import { PickerButton } from './PickerButton';
+import { useField, type FieldProps } from './useField';
+
+const SEARCH_FROM = 8;
+
+interface Choice<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+const searchable = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s'’.-]/g, '')
+    .toLowerCase();
+
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: Choice<Value> & Pick<SheetProps, 'isOpen' | 'title' | 'onClose'>) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const matches = options.filter(option => searchable(`${option.label} ${option.detail ?? ''}`).includes(searchable(search)));
+
+  function choose(option: Option<Value>) {
+    setSearch('');
+    sheet.onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      header={options.length >= SEARCH_FROM && <SearchBar label={t('common.search')} value={search} onChange={setSearch} />}
+    >
+      <View role="radiogroup" aria-label={sheet.title} style={styles.options}>
+        {matches.map(option => (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            subtitle={option.detail}
+            icon={option.icon}
+            trailing={option.value === value ? <Icon name="check" color="info" /> : null}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && <Text color="textSecondary">{t('common.noMatches')}</Text>}
+    </Sheet>
+  );
+}
+
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  ...labelling
+}: Choice<Value> & Labelling & { placeholder?: string }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, error } = labelling;
+  const text = options.find(option => option.value === value)?.label;
+  return (
+    <Field {...labelling}>
+      <PickerButton
+        label={label}
+        text={text}
+        placeholder={placeholder}
+        icon="expand-more"
+        isInvalid={Boolean(error)}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+/** An optional field also offers "None", whose value is null. */
+export function SelectField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & { options: readonly Option<unknown>[]; placeholder?: string }
+) {
+  const { t } = useTranslation();
+  const { field, labelling } = useField(props);
+  const options = props.isOptional ? [{ value: null, label: props.placeholder ?? t('common.none') }, ...props.options] : props.options;
+  return (
+    <Select<unknown>
+      {...labelling}
+      options={options}
+      placeholder={props.placeholder}
+      value={field.value ?? null}
+      onChange={field.onChange}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ options: { marginHorizontal: -spacing.md } }));

@@ -1,0 +1,51 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The content's scale, and how far its middle lies from the view's. */
+export interface Pose {
+  scale: number;
+  x: number;
+  y: number;
+}
+
+export interface Stage {
+  view: Size;
+  content: Size;
+  maxScale: number;
+}
+
+export function fitInto(view: Size, aspectRatio: number): Size {
+  const width = Math.min(view.width, view.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
+/** Keeps the content from leaving the view. */
+export function confine(pose: Pose, { view, content }: Stage): Pose {
+  'worklet';
+  const reachX = Math.max(0, (content.width * pose.scale - view.width) / 2);
+  const reachY = Math.max(0, (content.height * pose.scale - view.height) / 2);
+  return { scale: pose.scale, x: Math.min(reachX, Math.max(-reachX, pose.x)), y: Math.min(reachY, Math.max(-reachY, pose.y)) };
+}
+
+/** Zooms so that what lies under that point of the view stays there. */
+export function zoomAt(pose: Pose, factor: number, pointX: number, pointY: number, stage: Stage): Pose {
+  'worklet';
+  const scale = Math.min(stage.maxScale, Math.max(1, pose.scale * factor));
+  const growth = scale / pose.scale;
+  const anchorX = pointX - stage.view.width / 2;
+  const anchorY = pointY - stage.view.height / 2;
+  return confine({ scale, x: anchorX + (pose.x - anchorX) * growth, y: anchorY + (pose.y - anchorY) * growth }, stage);
+}
+
+export function centerOn(x: number, y: number, scale: number, stage: Stage): Pose {
+  return confine({ scale, x: (0.5 - x) * stage.content.width * scale, y: (0.5 - y) * stage.content.height * scale }, stage);
+}
+
+export function contentPointAt(pose: Pose, pointX: number, pointY: number, { view, content }: Stage) {
+  return {
+    x: 0.5 + (pointX - view.width / 2 - pose.x) / (content.width * pose.scale),
+    y: 0.5 + (pointY - view.height / 2 - pose.y) / (content.height * pose.scale),
+  };
+}

@@ -1,0 +1,31 @@
+import { account } from './en/account';
+import { claims } from './en/claims';
+import { common, nav, validation } from './en/common';
+import { directory } from './en/directory';
+import { events } from './en/events';
+import { notifications } from './en/notifications';
+import { points } from './en/points';
+import { profile } from './en/profile';
+import { promos } from './en/promos';
+import { review } from './en/review';
+import { rewards } from './en/rewards';
+import { support } from './en/support';
+import { vouchers } from './en/vouchers';
+
+export const en = {
+  common,
+  nav,
+  validation,
+  account,
+  claims,
+  review,
+  points,
+  promos,
+  vouchers,
+  notifications,
+  rewards,
+  directory,
+  events,
+  support,
+  profile,
+};

@@ -1,0 +1,43 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import 'dayjs/locale/id';
+import type { Language } from '../domain/language';
+import { groupDigits } from '../domain/money';
+import { dateIn, TIME_ZONES, wallClock, type Instant, type TimeZone } from '../domain/time';
+
+const DAY = 'D MMM YYYY';
+const A_SUNDAY = '2023-01-01';
+
+// Hermes has only part of Intl, so nothing here uses it.
+function formatsFor(language: Language) {
+  const clock = language === 'id' ? 'HH.mm' : 'HH:mm';
+  const write = (moment: Dayjs, pattern: string) => moment.locale(language).format(pattern);
+  const inZone = (instant: Instant, zone: TimeZone, pattern: string) => write(wallClock(instant, zone), pattern);
+  const labelled = (instant: Instant, zone: TimeZone, pattern: string) => `${inZone(instant, zone, pattern)} ${TIME_ZONES[zone].label}`;
+  const count = (value: number) => (language === 'id' ? groupDigits(value) : groupDigits(value).replace(/\./g, ','));
+  return {
+    count,
+    /** `+23` or `−300`. */
+    signed: (value: number) => `${value < 0 ? '−' : value > 0 ? '+' : ''}${count(Math.abs(value))}`,
+    /** A YYYY-MM-DD date as `5 Jan 2027`, or in another dayjs pattern. */
+    date: (date: string, pattern = DAY) => write(dayjs.utc(date), pattern),
+    /** YYYY-MM or YYYY-MM-DD as `January 2027`. */
+    month: (date: string) => write(dayjs.utc(`${date.slice(0, 7)}-01`), 'MMMM YYYY'),
+    /** Day 0 is Sunday. */
+    weekday: (day: number, pattern: 'dddd' | 'ddd' = 'dddd') => write(dayjs.utc(A_SUNDAY).add(day, 'day'), pattern),
+    /** An HH:mm time as the language writes it. */
+    clock: (time: string) => write(dayjs.utc(`${A_SUNDAY}T${time}`), clock),
+    dateIn: (instant: Instant, zone: TimeZone, pattern = DAY) => inZone(instant, zone, pattern),
+    /** `14:05 WIB`. */
+    time: (instant: Instant, zone: TimeZone) => labelled(instant, zone, clock),
+    /** `5 Jan 2027, 14:05 WIB`. */
+    dateTime: (instant: Instant, zone: TimeZone) => labelled(instant, zone, `${DAY}, ${clock}`),
+    /** `5 Jan 2027, 14:00 – 16:00 WIB`, with both dates when they differ. */
+    range: (from: Instant, to: Instant, zone: TimeZone) =>
+      `${inZone(from, zone, `${DAY}, ${clock}`)} – ${labelled(to, zone, dateIn(from, zone) === dateIn(to, zone) ? clock : `${DAY}, ${clock}`)}`,
+    /** By the device's own clock, for things that happened on the device. */
+    deviceTime: (instant: Instant) => write(dayjs(instant), `D MMM, ${clock}`),
+  };
+}
+
+export type Formats = ReturnType<typeof formatsFor>;
+export const FORMATS: Record<Language, Formats> = { en: formatsFor('en'), id: formatsFor('id') };

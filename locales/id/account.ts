@@ -1,0 +1,53 @@
+import type { account as en } from '../en/account';
+
+export const account: typeof en = {
+  gate: {
+    title: 'Masuk untuk melanjutkan',
+    message: 'Jadi member itu gratis. Cukup dengan email atau nomor ponsel Anda.',
+    staffTitle: 'Khusus staf mal',
+    staffMessage: 'Akun ini tidak punya akses staf. Mintalah akses kepada admin mal Anda.',
+  },
+  signIn: {
+    action: 'Masuk atau daftar',
+    failed: 'Proses masuk belum selesai. Silakan coba lagi.',
+    expired: 'Sesi Anda berakhir. Masuk lagi untuk melanjutkan.',
+  },
+  malls: {
+    welcome: 'Selamat datang di Mall Loyalty',
+    intro: 'Pilih mal untuk melihat promo, tenant, dan acaranya. Poin Anda berlaku di semua mal.',
+    useLocation: 'Urutkan dari yang terdekat',
+    locationOff: 'Lokasi Anda tidak tersedia, jadi mal diurutkan menurut abjad.',
+    nearest: 'Terdekat',
+    distance: '{{km, number}} km',
+    veryNear: 'Kurang dari 1 km',
+    emptyTitle: 'Belum ada mal',
+    emptyMessage: 'Program ini belum dibuka. Silakan cek lagi nanti.',
+    change: 'Ganti mal. Saat ini: {{name}}',
+    current: 'Mal Anda',
+  },
+  firstProfile: {
+    title: 'Kenalan dulu, yuk',
+    intro: 'Satu langkah lagi, dan Anda bisa mulai mengumpulkan poin.',
+    name: 'Nama lengkap',
+    birthDate: 'Tanggal lahir',
+    interests: 'Minat',
+    interestsHint: 'Kami memakainya untuk merekomendasikan acara.',
+    submit: 'Simpan dan lanjut',
+    otherAccount: 'Pakai akun lain',
+  },
+  home: {
+    greeting: 'Halo, {{name}}',
+    guestTitle: 'Masuk untuk mengumpulkan poin',
+    guestMessage: 'Dapatkan 1 poin setiap belanja {{amount}}, dan nikmati promo khusus member.',
+    scan: 'Pindai struk',
+  },
+  menu: {
+    membership: 'Keanggotaan',
+    visit: 'Di mal',
+    settings: 'Pengaturan dan bantuan',
+    language: 'Bahasa',
+    appearance: 'Tampilan',
+    desk: 'Layanan pelanggan',
+    content: 'Konten',
+  },
+};

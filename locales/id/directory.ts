@@ -1,0 +1,3 @@
+import type { directory as en } from '../en/directory';
+
+export const directory: typeof en = {};

@@ -1,0 +1,3 @@
+import type { promos as en } from '../en/promos';
+
+export const promos: typeof en = {};

@@ -1,0 +1,3 @@
+import type { rewards as en } from '../en/rewards';
+
+export const rewards: typeof en = {};

@@ -1,0 +1,3 @@
+import type { vouchers as en } from '../en/vouchers';
+
+export const vouchers: typeof en = {};

@@ -1,0 +1,7 @@
+import { usePreferenceSync } from '../hooks/usePreferences';
+
+/** What runs whichever screen is shown. Each feature adds one hook. */
+export function BackgroundWork() {
+  usePreferenceSync();
+  return null;
+}

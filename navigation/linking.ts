@@ -1,0 +1,15 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { LINK_SCHEME, SIGNED_IN_PATH } from '../domain/api/auth';
+import { stackRoutes, tabRoutes } from './allRoutes';
+import type { Route } from './route';
+import type { RootParams } from './types';
+
+// The API's routes sit at the root of the same address, so the screens' paths go under /app.
+const pathsOf = (routes: Record<string, Route>) =>
+  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path && `app/${path}`]));
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: [`${LINK_SCHEME}://`],
+  filter: url => !url.includes(`/${SIGNED_IN_PATH}`),
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) } },
+};

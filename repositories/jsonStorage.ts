@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Small records as JSON. A row that is missing or damaged reads as null. */
+export const jsonStorage = {
+  read: <Value>(key: string): Promise<Value | null> =>
+    AsyncStorage.getItem(key)
+      .then(row => (row === null ? null : (JSON.parse(row) as Value)))
+      .catch(() => null),
+  write: (key: string, value: unknown) => AsyncStorage.setItem(key, JSON.stringify(value)),
+  remove: (key: string) => AsyncStorage.removeItem(key),
+};

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Screen } from '../components/Screen';
+import { Row } from '../components/Stack';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { makeStyles } from '../contexts/ThemeContext';
+import { useMall } from '../hooks/useMall';
+import { useRefreshAll } from '../hooks/useRefreshAll';
+import { useSession } from '../hooks/useSession';
+import { GuestCard } from './account/GuestCard';
+import { ClaimsSection } from './home/ClaimsSection';
+import { EventsSection } from './home/EventsSection';
+import { InboxButton } from './home/InboxButton';
+import { PointsSection } from './home/PointsSection';
+import { PromosSection } from './home/PromosSection';
+import { Shortcuts } from './home/Shortcuts';
+
+export function HomeScreen() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mall } = useMall();
+  const { member, isSignedIn } = useSession();
+  const everything = useRefreshAll();
+  return (
+    <Screen hasTopInset resource={everything}>
+      <Row>
+        <Touchable
+          aria-label={t('account.malls.change', { name: mall.name })}
+          onPress={() => navigation.navigate('MallPicker')}
+          style={styles.switcher}
+        >
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {member?.name ? t('account.home.greeting', { name: member.name }) : t('account.malls.current')}
+          </Text>
+          <Row gap="xs">
+            <Text variant="title" style={styles.name}>
+              {mall.name}
+            </Text>
+            <Icon name="expand-more" color="info" />
+          </Row>
+        </Touchable>
+        {isSignedIn && <InboxButton />}
+      </Row>
+      {isSignedIn ? <PointsSection /> : <GuestCard />}
+      <ClaimsSection />
+      <Button
+        size="large"
+        icon="document-scanner"
+        label={t('account.home.scan')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Scan' })}
+      />
+      <Shortcuts />
+      <PromosSection />
+      <EventsSection />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({ switcher: { flex: 1 }, name: { flexShrink: 1 } }));

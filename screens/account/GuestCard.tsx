@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatRupiah } from '../../domain/money';
+import { RUPIAH_PER_POINT } from '../../domain/points';
+import { useSession } from '../../hooks/useSession';
+
+export function GuestCard() {
+  const { t } = useTranslation();
+  const { signIn, isSigningIn, isExpired } = useSession();
+  return (
+    <Card>
+      <Stack>
+        <Row gap="md" align="flex-start">
+          <Stack grow gap="xs">
+            <Text variant="title" role="heading">
+              {t('account.home.guestTitle')}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {isExpired ? t('account.signIn.expired') : t('account.home.guestMessage', { amount: formatRupiah(RUPIAH_PER_POINT) })}
+            </Text>
+          </Stack>
+          <IconTile name="stars" tone="warning" size={56} />
+        </Row>
+        <Button variant="secondary" label={t('account.signIn.action')} isLoading={isSigningIn} onPress={signIn} />
+      </Stack>
+    </Card>
+  );
+}

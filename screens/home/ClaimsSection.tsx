@@ -1,0 +1,3 @@
+export function ClaimsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventsSection() {
+  return null;
+}

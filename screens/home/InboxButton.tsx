@@ -1,0 +1,3 @@
+export function InboxButton() {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { makeStyles } from '../../contexts/ThemeContext';
+import { useResponsive } from '../../contexts/useResponsive';
+import { DESTINATIONS } from '../menu/destinations';
+
+const SHORTCUTS = ['Rewards', 'Vouchers', 'Directory', 'FloorPlan', 'Events'] as const;
+
+export function Shortcuts() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCramped } = useResponsive();
+  return (
+    <Card isFlush style={styles.card}>
+      {SHORTCUTS.map(name => (
+        <Touchable key={name} onPress={() => navigation.navigate(name)} style={[styles.shortcut, isCramped && styles.roomy]}>
+          <IconTile name={DESTINATIONS[name].icon} size={44} />
+          <Text variant="tag" align="center" maxFontSizeMultiplier={1.6}>
+            {t(`nav.${DESTINATIONS[name].title}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: spacing.xs },
+  shortcut: { width: '20%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  roomy: { width: '33%' },
+}));

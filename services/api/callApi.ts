@@ -1,0 +1,94 @@
+import axios, { type AxiosResponse } from 'axios';
+import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
+import { refusalSchema } from '../../domain/api/schemas';
+import { currentLanguage } from '../../locales/i18n';
+import { expireSession, session } from '../session/session';
+import { ApiError } from './ApiError';
+import { baseUrl } from './baseUrl';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  /** A file on the phone, or a Blob in a browser. */
+  image?: { uri: string } | Blob;
+  /** From 0 to 1. */
+  onUploadProgress?: (fraction: number) => void;
+  /** In place of the session's. */
+  token?: string;
+  signal?: AbortSignal;
+}
+
+type Fields = Record<string, unknown>;
+interface Parts {
+  params?: Fields;
+  query?: Fields;
+  body?: Fields;
+}
+
+const presentFields = (fields: Fields = {}) => Object.entries(fields).filter(([, value]) => value != null);
+
+/** The path and query of a call. Equal inputs give equal text. */
+export function pathFor(endpoint: Endpoint, input: unknown): string {
+  const { params, query } = input as Parts;
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params?.[name])));
+  const pairs = presentFields(query).map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return pairs.length > 0 ? `${path}?${pairs.sort().join('&')}` : path;
+}
+
+function multipart(fields: Fields | undefined, image: CallOptions['image']): FormData {
+  const form = new FormData();
+  for (const [name, value] of presentFields(fields)) form.append(name, String(value));
+  // React Native's FormData streams a file that is described this way.
+  if (image && 'uri' in image) form.append('image', { uri: image.uri, name: 'image.jpg', type: 'image/jpeg' } as unknown as Blob);
+  else if (image) form.append('image', image, 'image.jpg');
+  return form;
+}
+
+async function send(endpoint: Endpoint, input: unknown, token: string | null, options: CallOptions): Promise<AxiosResponse<unknown>> {
+  const { body } = input as Parts;
+  const { onUploadProgress } = options;
+  const baseURL = baseUrl();
+  try {
+    return await axios.request({
+      baseURL,
+      url: pathFor(endpoint, input),
+      method: endpoint.method,
+      data: endpoint.hasImage ? multipart(body, options.image) : (body ?? (endpoint.method === 'GET' ? undefined : {})),
+      headers: {
+        'Accept-Language': currentLanguage(),
+        ...(endpoint.hasImage && { 'Content-Type': 'multipart/form-data' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(options.idempotencyKey && { 'Idempotency-Key': options.idempotencyKey }),
+      },
+      timeout: endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+      signal: options.signal,
+      onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
+      validateStatus: null,
+    });
+  } catch (error) {
+    if (axios.isCancel(error)) throw new ApiError('cancelled');
+    throw new ApiError(axios.isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  }
+}
+
+/** Calls the API and checks its answer against the endpoint's schema. It rejects with an ApiError. */
+export async function callApi<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: CallOptions = {}
+): Promise<EndpointResponse<E>> {
+  const token = endpoint.access === 'public' ? null : (options.token ?? session.getState().token);
+  const { status, data } = await send(endpoint, input, token, options);
+  if (status >= 500) throw new ApiError('server', status);
+  if (status >= 400) {
+    const refusal = refusalSchema.safeParse(data).data;
+    if (refusal && status === 401 && token) expireSession(token);
+    throw new ApiError(refusal ?? 'unexpected', status);
+  }
+  const answer = endpoint.response.safeParse(data);
+  if (!answer.success) throw new ApiError('unexpected', status);
+  return answer.data as EndpointResponse<E>;
+}

@@ -1,0 +1,30 @@
+import { createStore } from 'zustand/vanilla';
+import type { Language } from '../domain/language';
+import { deviceLanguage, i18n } from '../locales/i18n';
+import { jsonStorage } from '../repositories/jsonStorage';
+import { log } from '../utils/log';
+import type { ThemeMode } from '../utils/theme';
+
+interface Preferences {
+  themeMode: ThemeMode;
+  /** Null follows the device. */
+  language: Language | null;
+  mallId: string | null;
+}
+
+const KEY = 'preferences';
+
+export const preferences = createStore<Preferences>(() => ({ themeMode: 'system', language: null, mallId: null }));
+
+preferences.subscribe(({ language }, before) => {
+  if (language !== before.language) void i18n.changeLanguage(language ?? deviceLanguage());
+});
+
+export async function restorePreferences(): Promise<void> {
+  preferences.setState((await jsonStorage.read<Preferences>(KEY)) ?? {});
+}
+
+export function setPreferences(changes: Partial<Preferences>): void {
+  preferences.setState(changes);
+  jsonStorage.write(KEY, preferences.getState()).catch(error => log.warn('Preferences could not be stored', error));
+}

@@ -1,0 +1,29 @@
+import { AuthRequest } from 'expo-auth-session';
+import { AUTHORIZE_PATH, LINK_SCHEME } from '../../domain/api/auth';
+import { currentLanguage } from '../../locales/i18n';
+import { baseUrl } from '../api/baseUrl';
+
+export interface Grant {
+  code: string;
+  codeVerifier: string;
+  redirectUri: string;
+}
+
+/** What must outlive the visit to the sign-in page. */
+export interface SignInRequest extends Omit<Grant, 'code'> {
+  url: string;
+  state: string;
+}
+
+export async function makeSignInRequest(redirectUri: string): Promise<SignInRequest> {
+  const request = new AuthRequest({ clientId: LINK_SCHEME, redirectUri, usePKCE: true, extraParams: { ui_locales: currentLanguage() } });
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint: baseUrl() + AUTHORIZE_PATH });
+  return { url, redirectUri, state: request.state, codeVerifier: request.codeVerifier ?? '' };
+}
+
+export function grantFrom(returnUrl: string, request: SignInRequest | null): Grant {
+  const answer = new URL(returnUrl).searchParams;
+  const code = answer.get('code');
+  if (!code || answer.get('state') !== request?.state) throw new Error('The answer does not belong to this sign-in');
+  return { code, codeVerifier: request.codeVerifier, redirectUri: request.redirectUri };
+}
