@@ -22,3 +22,13 @@ export const pointsToTier = (tier: Tier, pointsEarned12m: number) => Math.max(0,
 
 /** The last day on which points credited on that date can be spent. */
 export const lastUsableDate = (creditedOn: string) => addMonths(creditedOn, POINT_LIFE_MONTHS);
+
+/** What a row of the ledger points at. An `adjust` row that points at a receipt is its reversal. */
+export const TXN_REF_TYPES = ['receipt', 'voucher', 'draw_entry'] as const;
+export type TxnRefType = (typeof TXN_REF_TYPES)[number];
+
+export interface Standing {
+  balance: number;
+  tier: Tier;
+  pointsEarned12m: number;
+}

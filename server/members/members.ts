@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { type Database, single } from '../database/Database';
 import { found, invalidField } from '../http/Refusal';
 import { requireMall } from '../malls/queries';
+import { standingOf } from '../points/ledger';
 import { type MemberRow, members } from './tables';
 
 /** Holds the member's row until the transaction ends, which puts their claims, spending and collecting in single file. */
@@ -14,7 +15,8 @@ export async function lockMember(tx: Database, memberId: string): Promise<Member
 
 export async function memberProfile(ctx: Context, memberId: string) {
   const member = single(await ctx.db.select().from(members).where(eq(members.id, memberId)));
-  return { ...member, role: member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const) };
+  const { balance: pointsBalance, ...standing } = await standingOf(ctx.db, ctx, memberId);
+  return { ...member, ...standing, pointsBalance, role: member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const) };
 }
 
 export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {

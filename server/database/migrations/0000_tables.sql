@@ -114,13 +114,61 @@ CREATE TABLE "notifications" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "point_lots" (
+	"txn_id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"expires_at" date NOT NULL,
+	"remaining" integer NOT NULL,
+	"lapsed" integer DEFAULT 0 NOT NULL,
+	"qualifying" integer NOT NULL,
+	"is_open" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "point_lots_not_negative" CHECK (least("point_lots"."remaining", "point_lots"."lapsed", "point_lots"."qualifying") >= 0),
+	CONSTRAINT "point_lots_closed_is_empty" CHECK ("point_lots"."is_open" or "point_lots"."remaining" = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "point_notes" (
+	"txn_id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "point_txns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"type" text NOT NULL,
+	"points" integer NOT NULL,
+	"balance_after" integer NOT NULL,
+	"ref_type" text,
+	"ref_id" text,
+	"title" text,
+	"mall_id" text,
+	"shortfall" integer DEFAULT 0 NOT NULL,
+	"expires_at" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "point_txns_balance_not_negative" CHECK ("point_txns"."balance_after" >= 0 and "point_txns"."shortfall" >= 0),
+	CONSTRAINT "point_txns_sign_fits_type" CHECK (case "point_txns"."type" when 'earn' then "point_txns"."points" > 0 when 'adjust' then true else "point_txns"."points" < 0 end),
+	CONSTRAINT "point_txns_earn_has_receipt" CHECK ("point_txns"."type" <> 'earn' or ("point_txns"."ref_type" is not distinct from 'receipt' and "point_txns"."ref_id" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tenants" ADD CONSTRAINT "tenants_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_lots" ADD CONSTRAINT "point_lots_txn_id_point_txns_id_fk" FOREIGN KEY ("txn_id") REFERENCES "public"."point_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_lots" ADD CONSTRAINT "point_lots_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_notes" ADD CONSTRAINT "point_notes_txn_id_point_txns_id_fk" FOREIGN KEY ("txn_id") REFERENCES "public"."point_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_notes" ADD CONSTRAINT "point_notes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_txns" ADD CONSTRAINT "point_txns_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_codes_address_index" ON "one_time_codes" USING btree ("address");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "tenants_mall_id_index" ON "tenants" USING btree ("mall_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_occasion_member_id_index" ON "notifications" USING btree ("occasion","member_id");--> statement-breakpoint
-CREATE INDEX "notifications_member_id_sent_at_id_index" ON "notifications" USING btree ("member_id","sent_at","id");
+CREATE INDEX "notifications_member_id_sent_at_id_index" ON "notifications" USING btree ("member_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "point_lots_open_by_member" ON "point_lots" USING btree ("member_id","expires_at","seq") WHERE "point_lots"."is_open";--> statement-breakpoint
+CREATE INDEX "point_lots_open_by_date" ON "point_lots" USING btree ("expires_at","member_id") WHERE "point_lots"."is_open";--> statement-breakpoint
+CREATE INDEX "point_notes_member_id_index" ON "point_notes" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "point_txns_member_id_seq_index" ON "point_txns" USING btree ("member_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "point_txns_once_per_receipt" ON "point_txns" USING btree ("ref_id","type") WHERE "point_txns"."ref_type" = 'receipt';

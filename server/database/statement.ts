@@ -1,0 +1,17 @@
+import type { SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { Database } from './Database';
+
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/**
+ * Raw SQL with `sql.placeholder`s, built once and prepared once per connection. Unlike `prepared`, it also saves that work
+ * inside transactions. Rows come back as from `rowsOf`.
+ */
+export function statement<Values extends Record<string, unknown>, Row = never>(name: string, query: SQL) {
+  const built = dialect.sqlToQuery(query);
+  return async (db: Database, values: Values): Promise<Row[]> => {
+    const result = await db._.session.prepareQuery(built, undefined, name, false).execute(values);
+    return (result as { rows: Row[] }).rows;
+  };
+}

@@ -1,0 +1,110 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { type Standing, type Tier, tierFor, type TxnRefType } from '../../domain/points';
+import { dateIn } from '../../domain/time';
+import type { Context } from '../context';
+import type { Database } from '../database/Database';
+import { statement } from '../database/statement';
+import { found } from '../http/Refusal';
+import type { Account } from './Account';
+import { type Needs, openAccounts, saveAccounts } from './accountStore';
+import { pointNotes, pointTxns, type TxnRow } from './tables';
+
+// The only writer of points. Each posting locks the member itself, and first posts whatever has lapsed.
+
+export interface Posted extends Standing {
+  previousTier: Tier;
+  txn: TxnRow;
+}
+
+interface Posting {
+  memberId: string;
+  at: Date;
+  needs?: Needs;
+  reason?: string;
+}
+
+async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
+  const account = found(await openAccounts(tx, ctx, [memberId], at, needs));
+  const previousTier = account.standing.tier;
+  const txn = change(account);
+  await saveAccounts(tx, [account], at);
+  if (reason) await tx.insert(pointNotes).values({ txnId: txn.id, memberId, reason });
+  return { ...account.standing, previousTier, txn };
+}
+
+export function earnPoints(
+  tx: Database,
+  ctx: Context,
+  { memberId, receiptId, points, at = ctx.now() }: { memberId: string; receiptId: string; points: number; at?: Date }
+): Promise<Posted> {
+  return post(tx, ctx, { memberId, at }, account => account.credit({ type: 'earn', points, refType: 'receipt', refId: receiptId }, at));
+}
+
+export interface Spending {
+  memberId: string;
+  points: number;
+  refId: string;
+  refType: Exclude<TxnRefType, 'receipt'>;
+  title: string;
+  mallId?: string | null;
+}
+
+/** Refuses with 409 `insufficient_points` and the `shortfall`. */
+export function spendPoints(tx: Database, ctx: Context, { memberId, points, ...reward }: Spending): Promise<Posted> {
+  const at = ctx.now();
+  return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
+}
+
+/** Goodwill, or a correction. Points taken off must be there to take. */
+export function adjustPoints(
+  tx: Database,
+  ctx: Context,
+  { memberId, points, reason }: { memberId: string; points: number; reason: string }
+): Promise<Posted> {
+  const at = ctx.now();
+  const entry = { type: 'adjust', points } as const;
+  return post(tx, ctx, { memberId, at, reason, needs: { points: -points } }, account =>
+    points > 0 ? account.credit(entry, at) : account.debit(entry, at)
+  );
+}
+
+/** The answer's `txn` holds the points taken back and the shortfall. The database refuses a second reversal. */
+export async function reverseEarning(
+  tx: Database,
+  ctx: Context,
+  { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: string }
+): Promise<Posted> {
+  const isItsEarning = and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.type, 'earn'));
+  const earning = found(
+    await tx
+      .select()
+      .from(pointTxns)
+      .where(and(isItsEarning, eq(pointTxns.memberId, memberId)))
+  );
+  const at = ctx.now();
+  const needs = { points: earning.points, txnId: earning.id };
+  return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(earning, at));
+}
+
+/** Posts what has lapsed for these members, and moves their tiers. */
+export async function expirePoints(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
+  const at = ctx.now();
+  await saveAccounts(tx, await openAccounts(tx, ctx, memberIds, at), at);
+}
+
+const readStanding = statement<{ memberId: string; today: string }, Omit<Standing, 'tier'>>(
+  'points_standing',
+  sql`
+  select (m.points_balance - lapsed.points)::int as balance, (m.points_earned_12m - lapsed.qualifying)::int as "pointsEarned12m"
+  from members m, lateral (
+    select coalesce(sum(remaining), 0) as points, coalesce(sum(qualifying), 0) as qualifying
+    from point_lots where member_id = m.id and is_open and expires_at < ${sql.placeholder('today')}::date
+  ) lapsed
+  where m.id = ${sql.placeholder('memberId')}`
+);
+
+/** As of now, whether or not the nightly run has posted what lapsed. It neither locks nor writes. */
+export async function standingOf(db: Database, ctx: Context, memberId: string): Promise<Standing> {
+  const figures = found(await readStanding(db, { memberId, today: dateIn(ctx.now(), ctx.programme.timeZone) }));
+  return { ...figures, tier: tierFor(figures.pointsEarned12m) };
+}
