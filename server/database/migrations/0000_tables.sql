@@ -152,6 +152,65 @@ CREATE TABLE "point_txns" (
 	CONSTRAINT "point_txns_earn_has_receipt" CHECK ("point_txns"."type" <> 'earn' or ("point_txns"."ref_type" is not distinct from 'receipt' and "point_txns"."ref_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "promo_openings" (
+	"promo_id" text NOT NULL,
+	"member_id" uuid NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "promo_openings_promo_id_member_id_pk" PRIMARY KEY("promo_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "promos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_key" text,
+	"member_only" boolean NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"voucher_template_id" text,
+	"category" text,
+	"featured" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'published' NOT NULL,
+	"tenant_id" text,
+	"min_tier" text,
+	"announced_at" timestamp (3) with time zone,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "promos_end_after_start" CHECK ("promos"."ends_at" > "promos"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "voucher_templates" (
+	"id" text PRIMARY KEY NOT NULL,
+	"mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"title" text NOT NULL,
+	"terms" text NOT NULL,
+	"per_member_limit" integer NOT NULL,
+	"total_limit" integer NOT NULL,
+	"issued" integer DEFAULT 0 NOT NULL,
+	"valid_days" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "voucher_templates_within_limit" CHECK ("voucher_templates"."issued" between 0 and "voucher_templates"."total_limit")
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"template_id" text,
+	"promo_id" text,
+	"code" text NOT NULL,
+	"title" text NOT NULL,
+	"terms" text NOT NULL,
+	"mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"source" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"valid_until" timestamp (3) with time zone NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"used_at" timestamp (3) with time zone,
+	"used_at_tenant_id" text,
+	CONSTRAINT "vouchers_code_unique" UNIQUE("code"),
+	CONSTRAINT "vouchers_used_somewhere" CHECK (("vouchers"."used_at" is null) = ("vouchers"."used_at_tenant_id" is null))
+);
+--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -162,6 +221,13 @@ ALTER TABLE "point_lots" ADD CONSTRAINT "point_lots_member_id_members_id_fk" FOR
 ALTER TABLE "point_notes" ADD CONSTRAINT "point_notes_txn_id_point_txns_id_fk" FOREIGN KEY ("txn_id") REFERENCES "public"."point_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_notes" ADD CONSTRAINT "point_notes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_txns" ADD CONSTRAINT "point_txns_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promo_openings" ADD CONSTRAINT "promo_openings_promo_id_promos_id_fk" FOREIGN KEY ("promo_id") REFERENCES "public"."promos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promo_openings" ADD CONSTRAINT "promo_openings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promos" ADD CONSTRAINT "promos_voucher_template_id_voucher_templates_id_fk" FOREIGN KEY ("voucher_template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promos" ADD CONSTRAINT "promos_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_template_id_voucher_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_used_at_tenant_id_tenants_id_fk" FOREIGN KEY ("used_at_tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_codes_address_index" ON "one_time_codes" USING btree ("address");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "tenants_mall_id_index" ON "tenants" USING btree ("mall_id");--> statement-breakpoint
@@ -171,4 +237,12 @@ CREATE INDEX "point_lots_open_by_member" ON "point_lots" USING btree ("member_id
 CREATE INDEX "point_lots_open_by_date" ON "point_lots" USING btree ("expires_at","member_id") WHERE "point_lots"."is_open";--> statement-breakpoint
 CREATE INDEX "point_notes_member_id_index" ON "point_notes" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_txns_member_id_seq_index" ON "point_txns" USING btree ("member_id","seq");--> statement-breakpoint
-CREATE UNIQUE INDEX "point_txns_once_per_receipt" ON "point_txns" USING btree ("ref_id","type") WHERE "point_txns"."ref_type" = 'receipt';
+CREATE UNIQUE INDEX "point_txns_once_per_receipt" ON "point_txns" USING btree ("ref_id","type") WHERE "point_txns"."ref_type" = 'receipt';--> statement-breakpoint
+CREATE INDEX "promo_openings_member_id_index" ON "promo_openings" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "promos_ends_at_index" ON "promos" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "promos_image_key_index" ON "promos" USING btree ("image_key");--> statement-breakpoint
+CREATE INDEX "promos_starts_at_index" ON "promos" USING btree ("starts_at") WHERE "promos"."announced_at" is null;--> statement-breakpoint
+CREATE INDEX "vouchers_member_id_template_id_index" ON "vouchers" USING btree ("member_id","template_id");--> statement-breakpoint
+CREATE INDEX "vouchers_template_id_index" ON "vouchers" USING btree ("template_id");--> statement-breakpoint
+CREATE INDEX "vouchers_promo_id_index" ON "vouchers" USING btree ("promo_id");--> statement-breakpoint
+CREATE INDEX "vouchers_remind_at_index" ON "vouchers" USING btree ("remind_at") WHERE "vouchers"."remind_at" is not null;

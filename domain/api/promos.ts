@@ -1,0 +1,89 @@
+import { categorySchema } from '../category';
+import { promoChangesSchema, promoInputSchema, promoResultsSchema, promoSchema, staffPromoSchema } from '../promo';
+import { voucherSchema } from '../voucher';
+import { endpoint } from './endpoint';
+import { doneSchema, flagSchema, idParams, listOf, mallQuery, pageQuery } from './schemas';
+
+export const promosApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/promos',
+    access: 'optional',
+    summary: "The running promos that the caller may see, in one page, with a member's interests first",
+    query: mallQuery.extend({ category: categorySchema.optional(), memberOnly: flagSchema.optional() }),
+    response: listOf(promoSchema),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/promos/:id',
+    access: 'optional',
+    summary: 'A running or ended promo, or 404 when the caller may not see it',
+    params: idParams,
+    response: promoSchema,
+  }),
+  markOpened: endpoint({
+    method: 'POST',
+    path: '/promos/:id/opened',
+    access: 'member',
+    summary: 'Count the member, once, among those who opened this promo',
+    params: idParams,
+    response: doneSchema,
+  }),
+  collect: endpoint({
+    method: 'POST',
+    path: '/promos/:id/collect',
+    access: 'member',
+    summary: "Collect the promo's voucher",
+    params: idParams,
+    response: voucherSchema,
+  }),
+};
+
+const onePromo = { access: 'staff', params: idParams, response: staffPromoSchema } as const;
+
+export const staffPromosApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/staff/promos',
+    access: 'staff',
+    summary: 'The promos that the caller may edit, drafts too, the last to end first',
+    query: pageQuery,
+    response: listOf(staffPromoSchema),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/staff/promos',
+    access: 'staff',
+    summary: 'Create a promo',
+    body: promoInputSchema,
+    response: staffPromoSchema,
+  }),
+  get: endpoint({ ...onePromo, method: 'GET', path: '/staff/promos/:id', summary: 'A promo, for editing' }),
+  update: endpoint({
+    ...onePromo,
+    method: 'PATCH',
+    path: '/staff/promos/:id',
+    summary: 'Change a promo, or publish or withdraw it through its status',
+    body: promoChangesSchema,
+  }),
+  end: endpoint({
+    ...onePromo,
+    method: 'POST',
+    path: '/staff/promos/:id/end',
+    summary: 'End a running promo now. Its vouchers stay valid',
+  }),
+  archive: endpoint({
+    ...onePromo,
+    method: 'DELETE',
+    path: '/staff/promos/:id',
+    summary: 'Archive a promo, which hides it from everyone. Its vouchers stay valid',
+    response: doneSchema,
+  }),
+  results: endpoint({
+    ...onePromo,
+    method: 'GET',
+    path: '/staff/promos/:id/results',
+    summary: 'Members notified and who opened it, and vouchers collected and used, by day',
+    response: promoResultsSchema,
+  }),
+};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { redemptionSchema, VOUCHER_STATUSES, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../voucher';
+import { endpoint } from './endpoint';
+import { idParams, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
+
+export const vouchersApi = {
+  mine: endpoint({
+    method: 'GET',
+    path: '/me/vouchers',
+    access: 'member',
+    summary: "The member's vouchers: the active ones, then the others by when they were used or expired",
+    query: pageQuery.extend({ status: z.enum(VOUCHER_STATUSES).optional(), limit: pageQuery.shape.limit.unwrap().default(MAX_PAGE_SIZE) }),
+    response: listOf(voucherSchema),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/me/vouchers/:id',
+    access: 'member',
+    summary: "One of the member's vouchers",
+    params: uuidParams,
+    response: voucherSchema,
+  }),
+  redeem: endpoint({
+    method: 'POST',
+    path: '/staff/vouchers/redeem',
+    access: 'staff',
+    summary: 'Use a voucher at a tenant, by its scanned or typed code',
+    body: redemptionSchema,
+    response: voucherSchema,
+  }),
+  templates: endpoint({
+    method: 'GET',
+    path: '/staff/voucher-templates',
+    access: 'staff',
+    summary: 'The voucher templates that the caller may use and edit, newest first, in one page',
+    response: listOf(voucherTemplateSchema),
+  }),
+  createTemplate: endpoint({
+    method: 'POST',
+    path: '/staff/voucher-templates',
+    access: 'staff',
+    summary: 'Create a voucher template',
+    body: voucherTemplateInputSchema,
+    response: voucherTemplateSchema,
+  }),
+  updateTemplate: endpoint({
+    method: 'PATCH',
+    path: '/staff/voucher-templates/:id',
+    access: 'staff',
+    summary: 'Change a template. Vouchers already issued keep their title, terms, malls and expiry',
+    params: idParams,
+    body: voucherTemplateInputSchema.partial(),
+    response: voucherTemplateSchema,
+  }),
+};

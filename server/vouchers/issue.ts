@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { DAY_MS, later } from '../../domain/time';
+import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../domain/voucher';
+import type { Context } from '../context';
+import { type Database, single } from '../database/Database';
+import { found, Refusal } from '../http/Refusal';
+import { lockMember } from '../members/members';
+import { vouchers, voucherTemplates } from './tables';
+import { type PresentedVoucher, presentVoucher } from './wallet';
+
+interface Wording {
+  memberId: string;
+  title: string;
+  terms: string;
+  mallIds: string[];
+  validDays: number;
+}
+
+interface Origin {
+  templateId: string;
+  source: VoucherSource;
+  promoId?: string;
+}
+
+const allGone = () => new Refusal(409, 'all_gone', { en: 'all vouchers are gone', id: 'voucher sudah habis' });
+
+const atMemberLimit = (source: VoucherSource) =>
+  source === 'collected'
+    ? new Refusal(409, 'already_collected', { en: 'already collected', id: 'sudah diambil' })
+    : new Refusal(409, 'member_limit', {
+        en: 'already collected as often as one member may',
+        id: 'batas penukaran per member sudah tercapai',
+      });
+
+const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
+
+async function insertVoucher(tx: Database, now: Date, wording: Wording, origin: Origin | { source: VoucherSource }) {
+  const { memberId, title, terms, mallIds, validDays } = wording;
+  const validUntil = later(now, validDays * DAY_MS);
+  const remindAt = later(validUntil, -REMINDER_LEAD_MS);
+  const voucher = { ...origin, memberId, title, terms, mallIds, code: newCode(), issuedAt: now, validUntil, remindAt };
+  return presentVoucher(single(await tx.insert(vouchers).values(voucher).returning()), now);
+}
+
+/** Issues one of a template's vouchers within both of its limits. Its refusals are thrown, so that the transaction is undone. */
+export async function issueVoucher(
+  tx: Database,
+  ctx: Context,
+  { memberId, ...origin }: Origin & { memberId: string }
+): Promise<PresentedVoucher> {
+  await lockMember(tx, memberId);
+  const thisTemplate = eq(voucherTemplates.id, origin.templateId);
+  const held = tx.$count(vouchers, and(eq(vouchers.memberId, memberId), eq(vouchers.templateId, origin.templateId)));
+  const { template, heldCount } = found(
+    await tx.select({ template: voucherTemplates, heldCount: held }).from(voucherTemplates).where(thisTemplate)
+  );
+  if (heldCount >= template.perMemberLimit) throw atMemberLimit(origin.source);
+  if (template.issued >= template.totalLimit) throw allGone();
+
+  const voucher = await insertVoucher(tx, ctx.now(), { ...template, memberId }, origin);
+  // Last, because everyone in a rush waits for this row until its holder commits.
+  const counted = await tx
+    .update(voucherTemplates)
+    .set({ issued: sql`${voucherTemplates.issued} + 1` })
+    .where(and(thisTemplate, lt(voucherTemplates.issued, voucherTemplates.totalLimit)))
+    .returning({ id: voucherTemplates.id });
+  if (counted.length === 0) throw allGone();
+  return voucher;
+}
+
+/** The voucher with which a gift is picked up. It has no template: the reward's stock is its limit. */
+export const issuePickUpVoucher = (tx: Database, ctx: Context, wording: Wording): Promise<PresentedVoucher> =>
+  insertVoucher(tx, ctx.now(), wording, { source: 'redeemed' });
