@@ -179,6 +179,43 @@ CREATE TABLE "promos" (
 	CONSTRAINT "promos_end_after_start" CHECK ("promos"."ends_at" > "promos"."starts_at")
 );
 --> statement-breakpoint
+CREATE TABLE "receipt_fingerprints" (
+	"hash" text NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"seconds" integer,
+	CONSTRAINT "receipt_fingerprints_hash_receipt_id_pk" PRIMARY KEY("hash","receipt_id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"mall_id" text NOT NULL,
+	"tenant_id" text NOT NULL,
+	"receipt_no" text,
+	"number_key" text,
+	"purchase_date" date NOT NULL,
+	"amount_idr" integer NOT NULL,
+	"image_key" text,
+	"status" text NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_refused" boolean DEFAULT false NOT NULL,
+	"requeued_at" timestamp (3) with time zone,
+	"reading" jsonb,
+	"review_reasons" text[] DEFAULT '{}' NOT NULL,
+	"sent_to_review_at" timestamp (3) with time zone,
+	"corrected_from" jsonb,
+	"decided_at" timestamp (3) with time zone,
+	"decided_by" uuid,
+	"reject_code" text,
+	"reject_reason" text,
+	"new_balance" integer,
+	"tier_gained" text,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "receipts_imageKey_unique" UNIQUE("image_key"),
+	CONSTRAINT "receipts_reversed_is_rejected" CHECK ("receipts"."reversed_at" is null or "receipts"."status" = 'rejected')
+);
+--> statement-breakpoint
 CREATE TABLE "voucher_templates" (
 	"id" text PRIMARY KEY NOT NULL,
 	"mall_ids" text[] DEFAULT '{}' NOT NULL,
@@ -225,6 +262,11 @@ ALTER TABLE "promo_openings" ADD CONSTRAINT "promo_openings_promo_id_promos_id_f
 ALTER TABLE "promo_openings" ADD CONSTRAINT "promo_openings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promos" ADD CONSTRAINT "promos_voucher_template_id_voucher_templates_id_fk" FOREIGN KEY ("voucher_template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promos" ADD CONSTRAINT "promos_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_fingerprints" ADD CONSTRAINT "receipt_fingerprints_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_template_id_voucher_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_used_at_tenant_id_tenants_id_fk" FOREIGN KEY ("used_at_tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +284,13 @@ CREATE INDEX "promo_openings_member_id_index" ON "promo_openings" USING btree ("
 CREATE INDEX "promos_ends_at_index" ON "promos" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "promos_image_key_index" ON "promos" USING btree ("image_key");--> statement-breakpoint
 CREATE INDEX "promos_starts_at_index" ON "promos" USING btree ("starts_at") WHERE "promos"."announced_at" is null;--> statement-breakpoint
+CREATE INDEX "receipt_fingerprints_receipt_id_index" ON "receipt_fingerprints" USING btree ("receipt_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_number_held" ON "receipts" USING btree ("tenant_id","purchase_date","number_key") WHERE "receipts"."status" <> 'rejected' or "receipts"."reversed_at" is not null;--> statement-breakpoint
+CREATE INDEX "receipts_of_member" ON "receipts" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_of_mall" ON "receipts" USING btree ("mall_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_by_number" ON "receipts" USING btree ("number_key");--> statement-breakpoint
+CREATE INDEX "receipts_pending" ON "receipts" USING btree ("created_at") WHERE "receipts"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "receipts_in_review" ON "receipts" USING btree ("created_at","id") WHERE "receipts"."status" = 'in_review';--> statement-breakpoint
 CREATE INDEX "vouchers_member_id_template_id_index" ON "vouchers" USING btree ("member_id","template_id");--> statement-breakpoint
 CREATE INDEX "vouchers_template_id_index" ON "vouchers" USING btree ("template_id");--> statement-breakpoint
 CREATE INDEX "vouchers_promo_id_index" ON "vouchers" USING btree ("promo_id");--> statement-breakpoint
