@@ -1,7 +1,9 @@
-import { mallSchema } from '../mall';
-import { tenantSchema } from '../tenant';
+import { z } from 'zod';
+import { floorPlanSchema } from '../floorPlan';
+import { floorNameSchema, mallSchema } from '../mall';
+import { newTenantSchema, staffTenantSchema, tenantChangesSchema, tenantSchema } from '../tenant';
 import { endpoint } from './endpoint';
-import { listOf, mallQuery } from './schemas';
+import { idParams, listOf, mallQuery } from './schemas';
 
 export const mallsApi = {
   list: endpoint({ method: 'GET', path: '/malls', access: 'public', summary: 'Every mall, by name', response: listOf(mallSchema) }),
@@ -12,5 +14,50 @@ export const mallsApi = {
     summary: 'The tenants of one mall or of all, by name, in one page',
     query: mallQuery,
     response: listOf(tenantSchema),
+  }),
+  plan: endpoint({
+    method: 'GET',
+    path: '/malls/:id/plan',
+    access: 'public',
+    summary: "A mall's units and walkways",
+    params: idParams,
+    response: floorPlanSchema,
+  }),
+  drawing: endpoint({
+    method: 'GET',
+    path: '/malls/:id/drawing',
+    access: 'public',
+    summary: "The SVG drawing under one floor's units, or null when it has none",
+    params: idParams,
+    query: z.object({ floor: floorNameSchema }),
+    response: z.object({ svg: z.string().nullable() }),
+  }),
+};
+
+export const staffTenantsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/staff/tenants',
+    access: 'staff',
+    summary: "The tenants of the caller's malls or of one of them, archived ones too, in one page",
+    query: mallQuery,
+    response: listOf(staffTenantSchema),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/staff/tenants',
+    access: 'staff',
+    summary: 'Add a tenant',
+    body: newTenantSchema,
+    response: staffTenantSchema,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/staff/tenants/:id',
+    access: 'staff',
+    summary: 'Change, archive or restore a tenant',
+    params: idParams,
+    body: tenantChangesSchema,
+    response: staffTenantSchema,
   }),
 };

@@ -5,6 +5,7 @@ export const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 50_000_000;
 /** Photos are kept, and sent by the app, at no more than this on the long edge. */
 export const IMAGE_LONG_EDGE = 1600;
+export const LOGO_LONG_EDGE = 320;
 
 export const mediaKeySchema = z.string().regex(/^[\w-]{1,100}\.(jpg|png|webp|svg)$/);
 export const mediaPath = (key: string) => `/media/${key}`;

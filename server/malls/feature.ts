@@ -1,18 +1,21 @@
-import { mallsApi } from '../../domain/api/malls';
-import { DEMO_MALLS, DEMO_TENANTS } from '../demo/malls';
+import { mallsApi, staffTenantsApi } from '../../domain/api/malls';
 import type { Feature } from '../Feature';
 import { wholeList } from '../http/cursor';
+import { createTenant, listForStaff, updateTenant } from './editTenants';
+import { showDrawing, showPlan } from './plans';
 import { listMalls, listTenants } from './queries';
-import { malls, tenants } from './tables';
 
 export const mallsFeature: Feature = {
-  routes(router, { db }) {
+  routes(router, ctx) {
+    const { db } = ctx;
     router.handle(mallsApi.list, async () => wholeList(await listMalls(db)));
     router.handle(mallsApi.tenants, async ({ query }) => wholeList(await listTenants(db, query.mallId)));
+    router.handle(mallsApi.plan, ({ params }) => showPlan(ctx, params.id));
+    router.handle(mallsApi.drawing, ({ params, query }) => showDrawing(ctx, params.id, query.floor));
+    router.handle(staffTenantsApi.list, async ({ caller, query }) => wholeList(await listForStaff(db, caller, query.mallId)));
+    router.handle(staffTenantsApi.create, ({ caller, body, once }) => once(tx => createTenant(tx, ctx, caller, body)));
+    router.handle(staffTenantsApi.update, ({ caller, params, body, once }) => once(tx => updateTenant(tx, ctx, caller, params.id, body)));
   },
   media: { logo: async () => 'public', plan: async () => 'public' },
-  async seedDemo({ db }) {
-    await db.insert(malls).values(DEMO_MALLS);
-    await db.insert(tenants).values(DEMO_TENANTS);
-  },
+  seedDemo: async ctx => (await import('../demo/seedMalls')).seedMalls(ctx),
 };

@@ -1,5 +1,6 @@
 import { doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { Category } from '../../domain/category';
+import type { FloorPlan } from '../../domain/floorPlan';
 import type { Mall } from '../../domain/mall';
 import type { Hours } from '../../domain/tenant';
 import type { TimeZone } from '../../domain/time';
@@ -15,6 +16,14 @@ export const malls = pgTable('malls', {
   floors: textList(),
   planImageKeys: jsonb().$type<Mall['planImageKeys']>().notNull().default({}),
   timeZone: text().$type<TimeZone>().notNull(),
+});
+
+/** A plan is always read and replaced whole. */
+export const floorPlans = pgTable('floor_plans', {
+  mallId: text()
+    .primaryKey()
+    .references(() => malls.id),
+  plan: jsonb().$type<FloorPlan>().notNull(),
 });
 
 export const tenants = pgTable(

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { IMAGE_LONG_EDGE, mediaApi, mediaKeySchema } from '../../domain/api/media';
+import { IMAGE_LONG_EDGE, LOGO_LONG_EDGE, mediaApi, mediaKeySchema } from '../../domain/api/media';
 import { admit } from '../auth/admit';
 import type { Context } from '../context';
 import type { Feature } from '../Feature';
@@ -10,7 +10,7 @@ import { newMediaKey, reencodeImage } from './images';
 
 const CONTENT_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png', webp: 'image/webp', svg: 'image/svg+xml' };
 const CACHE_CONTROL = { public: 'public, max-age=31536000, immutable', private: 'private, no-store' };
-const LONG_EDGES = { logo: 320, promo: IMAGE_LONG_EDGE };
+const LONG_EDGES = { logo: LOGO_LONG_EDGE, promo: IMAGE_LONG_EDGE };
 
 export function addMediaRoutes(app: FastifyInstance, router: Router, ctx: Context, features: Feature[]): void {
   const rules = new Map(features.flatMap(feature => Object.entries(feature.media ?? {})));

@@ -1,0 +1,33 @@
+import type { MapNode, Point } from '../floorPlan';
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export function boundsOf(points: readonly Point[]): Box {
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+export const centreOf = ({ x, y, width, height }: Box): Point => [x + width / 2, y + height / 2];
+
+export const pointOf = ({ x, y }: MapNode): Point => [x, y];
+
+export const extentOf = (node: MapNode): Point[] => node.outline ?? [pointOf(node)];
+
+/** A ray from a point inside crosses the walls an odd number of times. */
+function encloses(outline: readonly Point[], [x, y]: Point): boolean {
+  const crossed = outline.filter(([x1, y1], index) => {
+    const [x2, y2] = outline.at(index - 1) ?? [x1, y1];
+    return y1 > y !== y2 > y && x < x1 + ((x2 - x1) * (y - y1)) / (y2 - y1);
+  });
+  return crossed.length % 2 === 1;
+}
+
+/** The last drawn wins, so a kiosk inside a larger unit can be tapped. */
+export const unitAt = (nodes: readonly MapNode[], point: Point) =>
+  nodes.filter(node => node.outline && encloses(node.outline, point)).at(-1);

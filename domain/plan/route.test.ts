@@ -1,0 +1,72 @@
+import { changesFloor, type FloorPlan, type MapNode } from '../floorPlan';
+import { DEMO_FLOORS } from './demoLayout';
+import { bundledPlan, demoDrawingKey } from './demoPlans';
+import { boundsOf, centreOf, unitAt } from './geometry';
+import { createRouter } from './route';
+
+describe.each(['griya-nusa', 'lontara-square'])('%s', id => {
+  const { plan } = bundledPlan({ id, planImageKeys: Object.fromEntries(DEMO_FLOORS.map(floor => [floor, demoDrawingKey(id, floor)])) })!;
+  const units = plan.nodes.filter(node => node.kind === 'unit');
+
+  test('a route leads from every unit to every other, along edges, changing floor only by lift or escalator', () => {
+    const route = createRouter(plan);
+    const isEdge = (a: MapNode, b: MapNode) => a.edges.includes(b.id) || b.edges.includes(a.id);
+    const isSound = (from: MapNode, to: MapNode) => {
+      const legs = route(from.id, to.id) ?? [];
+      return (
+        legs[0]?.nodes[0] === from &&
+        legs.at(-1)!.nodes.at(-1) === to &&
+        legs.every(({ nodes }) => nodes.slice(1).every((node, index) => isEdge(nodes[index]!, node))) &&
+        legs.slice(1).every((leg, index) => changesFloor(leg.nodes[0]!) && changesFloor(legs[index]!.nodes.at(-1)!))
+      );
+    };
+    expect(units).toHaveLength(54);
+    expect(units.flatMap(from => units.filter(to => !isSound(from, to)).map(to => `${from.id} to ${to.id}`))).toEqual([]);
+  });
+
+  test('a tap in the middle of a unit finds it, and one in the atrium finds none', () => {
+    const onFloor = units.filter(unit => unit.floor === 'G');
+    expect(onFloor.map(unit => unitAt(onFloor, centreOf(boundsOf(unit.outline!))))).toEqual(onFloor);
+    expect(unitAt(onFloor, [360, 540])).toBeUndefined();
+  });
+
+  test('an imported plan replaces the bundled one', () => {
+    expect(bundledPlan({ id, planImageKeys: { G: 'plan-1234.svg' } })).toBeNull();
+  });
+});
+
+type Row = [id: string, kind: MapNode['kind'], floor: string, x: number, y: number, ...edges: string[]];
+function walk(rows: Row[], from: string, to: string) {
+  const nodes = rows.map(([id, kind, floor, x, y, ...edges]) => ({ id, mallId: 'm', kind, floor, x, y, edges }));
+  const plan: FloorPlan = { floors: [{ name: 'G', width: 100, height: 100 }], nodes };
+  return createRouter(plan)(from, to)?.map(leg => leg.nodes.map(node => node.id).join(' '));
+}
+
+test('the shortest walk wins over the fewest steps, and never cuts through a shop', () => {
+  const rows: Row[] = [
+    ['a', 'walkway', 'G', 0, 0, 'far', 'near1', 'shop'],
+    ['far', 'walkway', 'G', 15, 90, 'b'],
+    ['near1', 'walkway', 'G', 10, 5, 'near2'],
+    ['near2', 'walkway', 'G', 20, 5, 'b'],
+    ['shop', 'unit', 'G', 15, 0, 'b'],
+    ['b', 'walkway', 'G', 30, 0],
+    ['island', 'walkway', 'G', 50, 50],
+  ];
+  expect(walk(rows, 'b', 'a')).toEqual(['b near2 near1 a']);
+  expect([walk(rows, 'a', 'island'), walk(rows, 'a', 'unknown')]).toEqual([undefined, undefined]);
+});
+
+test('floors change at the nearest lift or escalator, and one that is ridden through gets no leg', () => {
+  const shaft = (name: string, kind: MapNode['kind'], x: number): Row[] => [
+    [`${name}G`, kind, 'G', x, 0, 'a', `${name}1`],
+    [`${name}1`, kind, '1', x, 0, `${name}2`],
+    [`${name}2`, kind, '2', x, 0, 'b'],
+  ];
+  const rows: Row[] = [
+    ['a', 'unit', 'G', 0, 0],
+    ['b', 'unit', '2', 0, 0],
+    ...shaft('stairs', 'escalator', 80),
+    ...shaft('lift', 'lift', 10),
+  ];
+  expect(walk(rows, 'a', 'b')).toEqual(['a liftG', 'lift2 b']);
+});
