@@ -50,6 +50,11 @@ CREATE TABLE "nightly_runs" (
 	"day" date PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "floor_plans" (
+	"mall_id" text PRIMARY KEY NOT NULL,
+	"plan" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "malls" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -251,6 +256,7 @@ CREATE TABLE "vouchers" (
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "floor_plans" ADD CONSTRAINT "floor_plans_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tenants" ADD CONSTRAINT "tenants_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_lots" ADD CONSTRAINT "point_lots_txn_id_point_txns_id_fk" FOREIGN KEY ("txn_id") REFERENCES "public"."point_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
