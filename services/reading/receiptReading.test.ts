@@ -1,0 +1,102 @@
+import TextRecognition from '@react-native-ml-kit/text-recognition';
+import type { Page, TextLine } from '../../reader/lines';
+import { asMlKit, type Recast } from '../../tests/receipts/asMlKit';
+import { prepareReading, readReceipt } from './receiptReading';
+
+const TENANTS = [
+  { id: 'kenari', name: 'Griya Kenari', aliases: [] },
+  { id: 'rempah', name: 'Kedai Rempah Biru', aliases: [] },
+];
+const ROWS = [
+  ['KEDAI REMPAH BIRU'],
+  ['Telp 021-5550142'],
+  ['No. Struk: INV-20481'],
+  ['05/01/2027 14:05'],
+  ['2 Nasi Liwet', '200.000'],
+  ['SUBTOTAL', '200.000'],
+  ['PB1', '20.000'],
+  ['TOTAL', '220.000'],
+  ['TUNAI', '300.000'],
+  ['KEMBALI', '80.000'],
+  ['Tukar s.d. 12/01/2027'],
+];
+const URI = 'file:///receipt.jpg';
+
+function lineAt(text: string, left: number, top: number): TextLine {
+  const [right, bottom] = [left + 16 * text.length, top + 30];
+  return {
+    text,
+    corners: [
+      { x: left, y: top },
+      { x: right, y: top },
+      { x: right, y: bottom },
+      { x: left, y: bottom },
+    ],
+  };
+}
+
+const PAGE: Page = {
+  width: 900,
+  height: 1200,
+  lines: ROWS.flatMap((cells, row) => cells.map((text, column) => lineAt(text, 120 + 520 * column, 200 + 50 * row))),
+};
+
+function readAs(recast: Recast, page = PAGE) {
+  const { result, size } = asMlKit(page, recast);
+  jest.spyOn(TextRecognition, 'recognize').mockResolvedValue(result);
+  return readReceipt({ uri: URI, ...size }, TENANTS);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each([0, 1, 2, 3])('a receipt at %i quarter turns', quarterTurns => {
+  test.each<[string, Recast['omit']]>([
+    ['frames and corner points', []],
+    ['frames alone', ['cornerPoints']],
+    ['corner points alone', ['frame']],
+  ])('is prefilled from %s', async (_, omit) => {
+    expect(await readAs({ quarterTurns, omit })).toMatchObject({
+      tenantId: { value: 'rempah' },
+      receiptNo: { value: 'INV-20481' },
+      purchaseDate: { value: '2027-01-05' },
+      totalIdr: { value: 220_000 },
+      problem: null,
+    });
+    expect(TextRecognition.recognize).toHaveBeenCalledWith(URI);
+  });
+});
+
+test('a field points at its place on the photo as it was taken', async () => {
+  const upright = (await readAs({}))!.purchaseDate!.box!;
+  const turned = (await readAs({ quarterTurns: 1 }))!.purchaseDate!.box!;
+  expect(upright.y).toBeCloseTo(350 / 1200);
+  expect(turned.x).toBeCloseTo(1 - upright.y - upright.height);
+  expect(turned.y).toBeCloseTo(upright.x);
+});
+
+test('lines with no geometry still give the fields that stand on one line', async () => {
+  expect(await readAs({ omit: ['frame', 'cornerPoints'] })).toMatchObject({
+    receiptNo: { value: 'INV-20481', box: null },
+    purchaseDate: { value: '2027-01-05' },
+  });
+});
+
+test('a photo with no text asks for a retake', async () => {
+  expect(await readAs({}, { ...PAGE, lines: [] })).toMatchObject({ totalIdr: null, problem: 'no_text' });
+});
+
+test('reading is unavailable where ML Kit is not linked', async () => {
+  expect(() => TextRecognition.recognize(URI)).toThrow(/linked/);
+  expect(await readReceipt({ uri: URI, width: 900, height: 1200 }, TENANTS)).toBeNull();
+});
+
+test('reading is unavailable when ML Kit fails', async () => {
+  jest.spyOn(TextRecognition, 'recognize').mockRejectedValue(new Error('Text recognition failed'));
+  expect(await readReceipt({ uri: URI, width: 900, height: 1200 }, TENANTS)).toBeNull();
+});
+
+test('there is nothing to download on a phone', async () => {
+  const onProgress = jest.fn();
+  await prepareReading(onProgress);
+  expect(onProgress.mock.calls).toEqual([[1]]);
+});
