@@ -1,0 +1,30 @@
+/** The app's look (LOOK.md), in the system's font so that the page is one small request. */
+export const STYLE = `
+:root { color-scheme: light dark; --page: #f5f5f5; --card: #fff; --text: #212121; --soft: #616161; --line: #8a8a8a;
+  --primary: #1976d2; --link: #1565c0; --on-primary: #fff; --error: #b00020; --note: #e3f2fd; }
+@media (prefers-color-scheme: dark) { :root { --page: #121212; --card: #1e1e1e; --text: #fff; --soft: #b0b0b0; --line: #808080;
+  --primary: #90caf9; --link: #90caf9; --on-primary: #000; --error: #ff8a9b; --note: #16283a; } }
+* { box-sizing: border-box; }
+body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
+main { max-width: 26rem; margin: 0 auto; padding: 32px 16px; }
+header { display: flex; align-items: center; gap: 12px; margin-bottom: 24px; font-size: 1.125rem; font-weight: 700; }
+header svg { flex: none; }
+section { padding: 24px; border-radius: 16px; background: var(--card); box-shadow: 0 1px 3px rgb(0 0 0 / 0.16); }
+h1 { margin: 0 0 8px; font-size: 1.5rem; line-height: 1.25; }
+p { margin: 0 0 24px; color: var(--soft); }
+strong { color: var(--text); }
+label { display: block; margin-bottom: 4px; font-size: 0.875rem; font-weight: 600; }
+input, button { width: 100%; min-height: 48px; padding: 8px 12px; border-radius: 8px; font: inherit; }
+input { border: 1px solid var(--line); background: none; color: inherit; }
+input[aria-invalid] { border-color: var(--error); }
+input[name='code'] { font-size: 1.5rem; letter-spacing: 0.3em; text-align: center; }
+button { margin-top: 16px; border: 0; background: var(--primary); color: var(--on-primary); font-weight: 600; cursor: pointer; }
+button.quiet { margin-top: 8px; background: none; color: var(--link); }
+button:active, a:active { opacity: 0.7; }
+:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+.error { margin: 8px 0 0; color: var(--error); font-size: 0.875rem; }
+.error::first-letter { text-transform: uppercase; }
+.note { margin: 16px 0 0; padding: 12px 16px; border-radius: 8px; background: var(--note); color: var(--text); font-size: 0.875rem; }
+nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 16px; margin-top: 8px; }
+a { padding: 12px 8px; color: var(--link); font-weight: 600; text-decoration: none; }
+`;
