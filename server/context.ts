@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { TimeZone } from '../domain/time';
+import type { CodeDelivery } from './auth/delivery';
 import type { Database } from './database/Database';
 import type { JobQueue } from './jobs/Job';
 import type { MediaStore } from './media/MediaStore';
@@ -19,6 +20,7 @@ export interface Context {
   media: MediaStore;
   jobs: JobQueue;
   reader: ReceiptReader;
+  codes: CodeDelivery;
   programme: Programme;
   log: Logger;
   now(): Date;

@@ -1,3 +1,4 @@
+import { authFeature } from './auth/feature';
 import type { Feature } from './Feature';
 import { eventsFeature } from './events/feature';
 import { mallsFeature } from './malls/feature';
@@ -14,6 +15,7 @@ import { vouchersFeature } from './vouchers/feature';
 import { idempotencyFeature } from './idempotency/feature';
 
 export const FEATURES: Feature[] = [
+  authFeature,
   mallsFeature,
   membersFeature,
   vouchersFeature,

@@ -1,10 +1,14 @@
 import { Command } from 'commander';
 import { OperatorError } from './OperatorError';
 import { addReceiptCommands } from './receiptCommands';
+import { addServeCommands } from './serveCommands';
+import { addStaffCommands } from './staffCommands';
 
 /** Each command imports what it needs inside its action, so that the others start without it. */
 export async function runProgram(argv: string[]): Promise<void> {
   const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').showHelpAfterError();
+  addServeCommands(program);
+  addStaffCommands(program);
   addReceiptCommands(program);
   try {
     await program.parseAsync(argv);

@@ -1,23 +1,41 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { addSignInPage } from '../auth/page/routes';
 import type { Context } from '../context';
 import { FEATURES } from '../features';
 import { addMediaRoutes } from '../media/routes';
+import type { Settings } from '../settings';
 import { addSystemRoutes } from '../system/routes';
+import { limitUnderWay } from './capacity';
 import { createRouter } from './createRouter';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from './errors';
 import { setUpSchemas } from './openApi';
 import { setUpSecurityHeaders } from './securityHeaders';
 
-export async function buildApp(ctx: Context): Promise<FastifyInstance> {
+const MAX_REQUESTS_UNDER_WAY = 2_000;
+/** Long enough for a photo on one bar of signal. */
+const REQUEST_TIMEOUT_MS = 180_000;
+
+export async function buildApp(
+  ctx: Context,
+  settings: Pick<Settings, 'TRUSTED_PROXIES' | 'EXTRA_REDIRECT_URIS'>
+): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     disableRequestLogging: true,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: (_address, hop) => hop < settings.TRUSTED_PROXIES,
     frameworkErrors: answerError,
   });
   setUpErrors(app);
   await setUpSecurityHeaders(app);
   await setUpSchemas(app);
+  app.addHook('onRequest', limitUnderWay(MAX_REQUESTS_UNDER_WAY));
+  // The route's pattern and not its address, whose query may hold a phone number or a code.
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+  });
+  await addSignInPage(app, ctx, settings.EXTRA_REDIRECT_URIS);
 
   const router = createRouter(app, ctx);
   addSystemRoutes(router, ctx);

@@ -9,11 +9,14 @@ import type { Caller } from '../auth/Caller';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
 import { runOnce } from '../idempotency/runOnce';
+import { limitUnderWay } from './capacity';
 import { languageOf } from './language';
 import type { Call, Router } from './Router';
 
 const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
 const MULTIPART_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 20, fieldSize: 2_000 };
+/** Each is held in memory while it arrives. */
+const MAX_UPLOADS_UNDER_WAY = 200;
 
 function schemaOf({ summary, access, path, params, query, body, hasImage, response }: Endpoint) {
   return {
@@ -31,6 +34,7 @@ function schemaOf({ summary, access, path, params, query, body, hasImage, respon
 
 export function createRouter(app: FastifyInstance, ctx: Context): Router {
   const callers = new WeakMap<FastifyRequest, Caller | null>();
+  const limitUploads = limitUnderWay(MAX_UPLOADS_UNDER_WAY);
 
   function callOf<E extends Endpoint>(endpoint: E, request: FastifyRequest): Call<E> {
     const { params, query, body, ip, headers } = request;
@@ -51,6 +55,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
         onRequest: async (request, reply) => {
           reply.header('cache-control', 'no-store');
           callers.set(request, await admit(ctx, endpoint.access, request.headers.authorization));
+          if (endpoint.hasImage) await limitUploads(request, reply);
         },
         handler: request => handler(callOf(endpoint, request)),
       };

@@ -41,7 +41,7 @@ export function sendRefusal({ status, code, reasons, details }: Refusal, request
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = refusalFor(error);
-  if (!refusal) request.log.error({ err: error }, 'request failed');
+  if (!refusal || refusal.cause) request.log.error({ err: error }, 'request failed');
   return sendRefusal(refusal ?? unavailable(), request, reply);
 }
 

@@ -8,6 +8,7 @@ import type { Job, JobQueue } from './Job';
 const POLL_SECONDS = 0.5;
 /** How often pg-boss looks for the jobs of dead workers. */
 const MAINTENANCE_SECONDS = 10;
+const STALL_SECONDS = 120;
 const RETRIES = { retryLimit: 15, retryDelay: 1, retryBackoff: true };
 
 /** Lets pg-boss write inside our transaction, by turning its `$1` placeholders back into Drizzle parameters. */
@@ -23,6 +24,7 @@ export class BossQueue implements JobQueue {
 
   private constructor(
     private readonly boss: PgBoss,
+    private readonly db: Database,
     private readonly jobs: Job<never>[]
   ) {}
 
@@ -37,7 +39,7 @@ export class BossQueue implements JobQueue {
     boss.on('error', err => log.error({ err }, 'job queue failed'));
     await boss.start();
     for (const { name } of jobs) await boss.createQueue(name);
-    return new BossQueue(boss, jobs);
+    return new BossQueue(boss, connection.db, jobs);
   }
 
   async enqueue<Data extends object>(tx: Database, job: Job<Data>, data: Data): Promise<void> {
@@ -46,6 +48,16 @@ export class BossQueue implements JobQueue {
 
   wake(job: Job<never>): void {
     for (const workerId of this.workerIds.get(job.name) ?? []) this.boss.notifyWorker(workerId);
+  }
+
+  async isStalled(): Promise<boolean> {
+    const since = sql`now() - ${STALL_SECONDS} * interval '1 second'`;
+    const stalled = await rowsOf(
+      this.db,
+      sql`select name from pgboss.job group by name
+          having bool_or(state < 'active' and start_after < ${since}) and not bool_or(state = 'completed' and completed_on > ${since})`
+    );
+    return stalled.length > 0;
   }
 
   async startWorking(ctx: Context): Promise<void> {

@@ -16,4 +16,6 @@ export interface JobQueue {
   enqueue<Data extends object>(tx: Database, job: Job<Data>, data: Data): Promise<void>;
   /** After the commit, spares this process's workers the wait for their next poll. */
   wake(job: Job<never>): void;
+  /** Whether jobs of some kind have waited for minutes while none of that kind was finished. */
+  isStalled(): Promise<boolean>;
 }

@@ -1,4 +1,5 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
+import { type FormFields, formWithImage } from '../support/httpClient';
 
 type Headers = Record<string, string>;
 
@@ -19,12 +20,7 @@ export function clientOf(app: FastifyInstance, token?: string) {
     get: (url: string, headers?: Headers) => send('GET', url, undefined, headers),
     post: (url: string, body?: object, headers?: Headers) => send('POST', url, body, headers),
     patch: (url: string, body: object) => send('PATCH', url, body),
-    upload(url: string, fields: Record<string, string | number | boolean>, image: Buffer, headers?: Headers) {
-      const form = new FormData();
-      for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-      form.append('image', new Blob([new Uint8Array(image)], { type: 'image/jpeg' }), 'photo.jpg');
-      return send('POST', url, form, headers);
-    },
+    upload: (url: string, fields: FormFields, image: Buffer, headers?: Headers) => send('POST', url, formWithImage(fields, image), headers),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ClaimToCheck, Verdict } from '../../domain/reading';
 import { DAY_MS, later } from '../../domain/time';
+import { standInDelivery } from '../../server/auth/delivery';
 import { startSession } from '../../server/auth/sessions';
 import { sessions } from '../../server/auth/tables';
 import type { Context } from '../../server/context';
@@ -12,6 +13,7 @@ import { JOBS, runNightly, runSweeps } from '../../server/jobs/schedule';
 import { createLog } from '../../server/log';
 import { memoryMediaStore } from '../../server/media/MediaStore';
 import { members } from '../../server/members/tables';
+import { parseSettings } from '../../server/settings';
 import { type Client, clientOf } from './client';
 import { addTestMalls } from './fixtures';
 import { openTestDatabase } from './testDatabase';
@@ -53,12 +55,13 @@ export class TestServer {
       media: memoryMediaStore(),
       jobs: this.queue,
       reader: { capacity: 1, check: (photo, claim) => this.read(photo, claim), close: async () => undefined },
+      codes: standInDelivery(),
       programme: { timeZone: 'Asia/Jakarta', reviewCeilingIdr: 10_000_000, isDemo },
       log,
       now: () => this.now,
     };
     await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
-    this.app = await buildApp(this.ctx);
+    this.app = await buildApp(this.ctx, parseSettings());
     this.guest = clientOf(this.app);
     this.stop = async () => {
       await this.app.close();
