@@ -221,6 +221,11 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_reversed_is_rejected" CHECK ("receipts"."reversed_at" is null or "receipts"."status" = 'rejected')
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"is_the_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"is_demo" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "voucher_templates" (
 	"id" text PRIMARY KEY NOT NULL,
 	"mall_ids" text[] DEFAULT '{}' NOT NULL,
