@@ -1,0 +1,21 @@
+import type { KnownTenant } from '../../domain/reading';
+import type { Engine } from '../../reader/pixels/engine';
+import { prefillFromPhoto } from '../../reader/readPhoto';
+import { decodePhoto, loadEngine } from '../../server/reading/localReader';
+import { startReaderPool } from '../../server/reading/readerPool';
+import { loadOnnxRuntime } from './onnxRuntime';
+
+/** The real reader for one test file. Checks go to a reader process built in dist/, as the server's do. */
+export function useReader() {
+  const pool = startReaderPool({ processes: 1, threads: 1 });
+  afterAll(() => pool.close());
+  let engine: Engine | undefined;
+  return {
+    check: pool.check,
+    async prefill(photo: Buffer, tenants: KnownTenant[]) {
+      loadOnnxRuntime();
+      engine ??= await loadEngine(1);
+      return prefillFromPhoto(engine, (await decodePhoto(photo))!, tenants);
+    },
+  };
+}
