@@ -1,0 +1,155 @@
+import { mkdirSync } from 'node:fs';
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import type { Language } from '../../domain/language';
+import { packagePath } from '../../server/paths';
+import { httpClient, type HttpMember, signInOverHttp } from '../support/httpClient';
+import { findChromium } from '../support/installed';
+import { RunningProgram } from '../support/program';
+
+export const DEMO_MALL = 'griya-nusa';
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+const WAIT_MS = 30_000;
+const OUTPUT = packagePath('tests/browser/output');
+
+export interface Visit extends BrowserContextOptions {
+  /** Starts signed in as this member. */
+  as?: HttpMember;
+  /** Null starts at the mall picker. */
+  mallId?: string | null;
+  language?: Language;
+  themeMode?: 'light' | 'dark';
+  /** A JPEG named `.mjpeg`, which Chromium plays as its camera. */
+  cameraFile?: string;
+}
+
+const fakeCamera = (file: string) => [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  `--use-file-for-fake-video-capture=${file}`,
+];
+
+/** The built stand-in, with the real reader, and Chromium to visit it with. */
+export class Site {
+  server!: RunningProgram;
+  guest!: ReturnType<typeof httpClient>;
+  private readonly browsers = new Map<string | undefined, Browser>();
+  private contexts: BrowserContext[] = [];
+  private faults: string[] = [];
+  private registered = 0;
+
+  async start(): Promise<this> {
+    this.server = await RunningProgram.start(['stand-in']);
+    this.guest = httpClient(this.server.url);
+    return this;
+  }
+
+  signIn(email: string): Promise<HttpMember> {
+    return signInOverHttp(this.server, email);
+  }
+
+  /** A member with no points, who is past the first profile form. */
+  async newMember(name = 'Test Member'): Promise<HttpMember> {
+    const member = await this.signIn(`shopper${++this.registered}@example.org`);
+    await member.patch('/me', { name });
+    return member;
+  }
+
+  private async browserWith(cameraFile: string | undefined): Promise<Browser> {
+    const browser =
+      this.browsers.get(cameraFile) ??
+      (await chromium.launch({ executablePath: findChromium(), args: cameraFile ? fakeCamera(cameraFile) : [] }));
+    this.browsers.set(cameraFile, browser);
+    return browser;
+  }
+
+  /** Opens a path on a fresh phone. */
+  async open(
+    path: string,
+    { as, mallId = DEMO_MALL, language = 'en', themeMode = 'light', cameraFile, ...options }: Visit = {}
+  ): Promise<Page> {
+    const origin = this.server.url;
+    const stored = {
+      preferences: { mallId, language, themeMode },
+      ...(as && { session: { token: as.token, memberId: as.id, expiredMemberId: null } }),
+    };
+    const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+    const browser = await this.browserWith(cameraFile);
+    const context = await browser.newContext({
+      baseURL: origin,
+      viewport: PHONE,
+      colorScheme: themeMode,
+      storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      ...options,
+    });
+    this.contexts.push(context);
+    context.setDefaultTimeout(WAIT_MS);
+    context.on('weberror', failure => this.faults.push(`Uncaught: ${failure.error().message}`));
+    context.on('request', request => {
+      if (/^(http|ws)/.test(request.url()) && new URL(request.url()).origin !== origin)
+        this.faults.push(`Left our origin: ${request.url()}`);
+    });
+    // The content security policy stops most requests to other origins before they are made.
+    context.on('console', message => {
+      if (message.text().includes('Content Security Policy')) this.faults.push(message.text());
+    });
+    const page = await context.newPage();
+    await page.goto(path);
+    return page;
+  }
+
+  /** Closes every page, and returns what went wrong on them. */
+  async closePages(): Promise<string[]> {
+    const { contexts, faults } = this;
+    this.contexts = [];
+    await Promise.all(contexts.map(context => context.close()));
+    this.faults = [];
+    return faults;
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([...[...this.browsers.values()].map(browser => browser.close()), this.server.stop()]);
+  }
+}
+
+/** One site for a test file. A test fails on an uncaught error, and on any request that leaves our own origin. */
+export function setUpSite(): Site {
+  const site = new Site();
+  jest.setTimeout(180_000);
+  beforeAll(() => site.start());
+  afterEach(async () => expect(await site.closePages()).toEqual([]));
+  afterAll(() => site.stop());
+  return site;
+}
+
+/** Screens that lie under the current one stay in the page, hidden. */
+export const shownText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+
+/** Fails, with what the screen says instead, unless the text appears. */
+export async function expectText(page: Page, text: string | RegExp): Promise<void> {
+  await shownText(page, text)
+    .waitFor()
+    .catch(async () => {
+      throw new Error(`Expected to see ${String(text)}, but the screen says:\n${await page.locator('body').innerText()}`);
+    });
+}
+
+export const tap = (page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') =>
+  page.getByRole(role, { name }).filter({ visible: true }).first().click();
+
+/** Fills in the sign-in page, which the app has opened. */
+export async function passSignInPage(page: Page, address: string, code = '000000'): Promise<void> {
+  await page.locator('input[name=address]').fill(address);
+  await page.keyboard.press('Enter');
+  await page.locator('input[name=code]').fill(code);
+  await page.keyboard.press('Enter');
+}
+
+/** Saves a picture to look at, in tests/browser/output. */
+export async function screenshot(page: Page, name: string): Promise<string> {
+  mkdirSync(OUTPUT, { recursive: true });
+  const path = `${OUTPUT}/${name}.png`;
+  await page.screenshot({ path });
+  return path;
+}
