@@ -35,11 +35,14 @@ const atMemberLimit = (source: VoucherSource) =>
 
 const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
 
+/** A voucher's own copy of its wording, with a fresh code and its dates. */
+export function draftVoucher({ memberId, title, terms, mallIds, validDays }: Wording, issuedAt: Date) {
+  const validUntil = later(issuedAt, validDays * DAY_MS);
+  return { memberId, title, terms, mallIds, code: newCode(), issuedAt, validUntil, remindAt: later(validUntil, -REMINDER_LEAD_MS) };
+}
+
 async function insertVoucher(tx: Database, now: Date, wording: Wording, origin: Origin | { source: VoucherSource }) {
-  const { memberId, title, terms, mallIds, validDays } = wording;
-  const validUntil = later(now, validDays * DAY_MS);
-  const remindAt = later(validUntil, -REMINDER_LEAD_MS);
-  const voucher = { ...origin, memberId, title, terms, mallIds, code: newCode(), issuedAt: now, validUntil, remindAt };
+  const voucher = { ...draftVoucher(wording, now), ...origin };
   return presentVoucher(single(await tx.insert(vouchers).values(voucher).returning()), now);
 }
 
