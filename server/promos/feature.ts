@@ -19,7 +19,7 @@ export const promosFeature: Feature = {
     router.handle(promosApi.collect, ({ caller, params, once }) => once(tx => collectVoucher(tx, ctx, caller.id, params.id)));
     router.handle(promosApi.markOpened, async ({ caller, params }) => {
       await markOpened(ctx, caller.id, params.id);
-      return { ok: true };
+      return { ok: true as const };
     });
 
     router.handle(staffPromosApi.list, ({ caller, query }) => listStaffPromos(ctx.db, caller, query));
