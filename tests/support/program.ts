@@ -54,7 +54,7 @@ export class RunningProgram {
     const running = new RunningProgram(spawn(process.execPath, [program, ...args], isolated({ PORT: '0', ...env })));
     const ready = await until(
       () => {
-        if (running.child.exitCode !== null) throw new Error(`${args.join(' ')} ended:\n${running.output}`);
+        if ((running.child.exitCode ?? running.child.signalCode) !== null) throw new Error(`${args.join(' ')} ended:\n${running.output}`);
         return /is running(?: at (\S+))?\n/.exec(running.output);
       },
       `${args.join(' ')} to start`,
