@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../contexts/useFormat';
+import { lastDayToClaim } from '../../domain/claim';
+import { dateIn } from '../../domain/time';
+import type { WaitingClaim } from '../../hooks/useClaimQueue';
+import { useMall } from '../../hooks/useMall';
+import { useNow } from '../../hooks/useNow';
+
+export function UploadProgress({ progress }: { progress: number }) {
+  const { t } = useTranslation();
+  return <ProgressBar value={progress} label={t('claims.result.uploading')} />;
+}
+
+export function LastDay({ claim: { body }, align }: { claim: WaitingClaim; align?: 'center' }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = dateIn(useNow(), useMall().zoneOf(body.mallId));
+  const lastDay = lastDayToClaim(body.purchaseDate);
+  const when = today < lastDay ? 'lastDay' : today === lastDay ? 'lastDayToday' : 'lastDayPassed';
+  return (
+    <Text variant="label" color={today < lastDay ? 'text' : 'error'} align={align}>
+      {t(`claims.waiting.${when}`, { date: format.date(lastDay) })}
+    </Text>
+  );
+}
+
+/** Why the claim is still here, worded to reassure. */
+export function useSetbackText({ setback }: WaitingClaim): string {
+  const { t } = useTranslation();
+  return t(`claims.waiting.because.${setback?.cause ?? 'no_answer'}`);
+}

@@ -1,0 +1,58 @@
+import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
+import { log } from '../../utils/log';
+import { onForeground, onReconnect } from '../device/connectivity';
+import { sweepPhotos } from '../photos/keptPhotos';
+import { session } from '../session/session';
+import { loadDraft } from './draft';
+import { followReceipt, renewStanding } from './followReceipt';
+import type { Outcome } from './queueTypes';
+import { stopWatching, watched } from './submission';
+import { uploads } from './uploads';
+
+function followSession(): void {
+  const { memberId, expiredMemberId, token } = session.getState();
+  const owner = memberId ?? expiredMemberId;
+  if (watched.getState().submission?.draft.memberId !== owner) stopWatching();
+  void uploads.setAccount(owner ? { memberId: owner, token } : null);
+  void loadDraft();
+}
+
+/** Keeps the queue going until the returned function is called. `onNews` hears the result of each claim that nobody is watching. */
+export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => void): () => void {
+  async function onSettled(claim: QueuedClaim, outcome: Outcome) {
+    const submissionOfClaim = () => [watched.getState().submission].find(submission => submission?.draft.id === claim.id);
+    const submission = submissionOfClaim();
+    if (submission) watched.setState({ submission: { ...submission, outcome } });
+
+    if ('refusal' in outcome) {
+      void renewStanding();
+      if (!submission) onNews(claim, outcome);
+      return;
+    }
+    const receipt = await followReceipt(outcome.receipt);
+    if (receipt && !submissionOfClaim()) onNews(claim, { receipt });
+  }
+
+  const wake = () => uploads.wake();
+  uploads.on('settled', onSettled);
+  const stops = [
+    session.subscribe(followSession),
+    onReconnect(wake),
+    onForeground(wake),
+    claimRows.watch(() => void Promise.all([uploads.reload(), loadDraft()])),
+  ];
+  followSession();
+  sweepPhotos().catch(error => log.warn('Unused photos could not be removed', error));
+
+  return () => {
+    stops.forEach(stop => stop());
+    uploads.off('settled', onSettled);
+    void uploads.setAccount(null);
+  };
+}
+
+/** For a member who asked for their data to be deleted. Signing out keeps their claims for their return. */
+export async function forgetClaimsOf(memberId: string): Promise<void> {
+  await claimRows.removeAllOf(memberId);
+  await Promise.all([uploads.reload(), loadDraft(), sweepPhotos(0)]);
+}
