@@ -55,7 +55,7 @@ function candidatesOn(rows: Row[], index: number, codes: string) {
 /** Where no date is legible, many receipt numbers still spell it out as YYYYMMDD. */
 function dateInCode(rows: Row[]): FoundDate | null {
   for (const row of rows) {
-    const match = /(?<=^|[A-Z./ -])(20\d\d)(\d\d)(\d\d)(?=[./-]?\d{3})/.exec(row.text);
+    const match = /(20[23]\d)(0\d|1[0-2])([0-3]\d)(?=[./-]?\d{3})/.exec(row.text);
     const value = match && isoDate(match[1] ?? '', match[2] ?? '', match[3] ?? '');
     if (value) return { value, confidence: 0.5, lines: linesAt(row, match.index, match.index + 8), time: null, alternative: null };
   }

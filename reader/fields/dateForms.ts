@@ -14,7 +14,7 @@ const MONTH_NAME = `(${patternOf(MONTH_NAMES.flat())})`;
 const SEPARATOR = ' ?[-/.,] ?';
 const GAP = "[-/.,' ]{0,3}";
 /** The space before a time is often lost. */
-const END = '(?=$|\\D|\\d{1,2}[:.]\\d\\d)';
+const END = '(?=$|\\D|\\d{1,2}[:.]\\d\\d|\\d\\d-?\\d\\d:?\\d\\d$)';
 const YEAR = `(20\\d\\d(?!:\\d\\d(?!\\d))|\\d\\d(?![:.]\\d\\d(?![\\d:])|:\\d\\d:))`;
 
 export function isoDate(yearText: string, monthText: string, dayText: string): string | null {
@@ -26,11 +26,11 @@ export function isoDate(yearText: string, monthText: string, dayText: string): s
 
 /** Each form, with the orders in which its three parts may be year, month and day. */
 const FORMS = [
-  { source: `(?<!\\d)(20\\d\\d)${SEPARATOR}(\\d{1,2})${SEPARATOR}(\\d\\d|\\d(?!\\d))${END}`, orders: ['ymd'] },
+  { source: `(?<!\\d|V\\.?)(20\\d\\d)${SEPARATOR}(\\d{1,2})${SEPARATOR}(\\d\\d|\\d(?!\\d))${END}`, orders: ['ymd'] },
   { source: `(?<!\\d)(20\\d\\d)${GAP}${MONTH_NAME}${GAP}(\\d\\d)(?![\\d:])`, orders: ['ymd'] },
   { source: `(\\d{1,2})(?:ST|ND|RD|TH)?${GAP}${MONTH_NAME}${GAP}${YEAR}${END}`, orders: ['dmy'] },
   { source: `${MONTH_NAME}${GAP}(\\d{1,2})(?:ST|ND|RD|TH)?${GAP}(20\\d\\d)${END}`, orders: ['mdy'] },
-  { source: `(?<!\\d)(\\d{1,2})${SEPARATOR}(\\d{1,2})${SEPARATOR}(20\\d\\d)`, orders: ['dmy', 'mdy'] },
+  { source: `(?<!\\d)(\\d{1,2})${SEPARATOR}(\\d{1,2})${SEPARATOR}(20\\d\\d)${END}`, orders: ['dmy', 'mdy'] },
   { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d{1,2}) ?[-/] ?(\\d{1,2}) ?[-/] ?(\\d\\d)${END}`, orders: ['dmy', 'mdy', 'ymd'] },
   { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d\\d|^\\d)${SEPARATOR}(\\d\\d)${SEPARATOR}(\\d\\d)${END}(?![.,]\\d{3})`, orders: ['dmy', 'ymd'] },
   // With a separator lost, only a time straight after it shows that the figures are a date.
@@ -59,9 +59,13 @@ export function datesIn(rowText: string): PrintedDate[] {
   return dates.sort((a, b) => a.start - b.start);
 }
 
+/** Indonesian also writes a time with dots, which is told from an amount by the date or word before it. */
+const DOTTED_TIME = /(?<=(?:^|JAM|PUKUL|WAKTU|TIME)[ ,:|(-]{0,4})([01]\d|2[0-3])\.([0-5]\d)(?:\.([0-5]\d))?(?![\d.,])/;
+
 /** The first time of day in a text, as HH:mm or HH:mm:ss. */
 export function timeIn(text: string): string | null {
-  const [, hours, minutes, seconds, half] = /([01]\d|2[0-3]|\d) ?: ?([0-5]\d)(?::([0-5]\d))? ?([AP]M)?/.exec(text) ?? [];
+  const [, hours, minutes, seconds, half] =
+    /([01]\d|2[0-3]|\d) ?: ?([0-5]\d)(?::([0-5]\d))? ?([AP]M)?/.exec(text) ?? DOTTED_TIME.exec(text) ?? [];
   if (!hours) return null;
   const hour = half && Number(hours) <= 12 ? (Number(hours) % 12) + (half === 'PM' ? 12 : 0) : Number(hours);
   return [String(hour).padStart(2, '0'), minutes, seconds].filter(Boolean).join(':');

@@ -3,7 +3,7 @@ import type { TextLine } from '../lines';
 import { mentionsPurchaseDate } from './date';
 import { timeIn } from './dateForms';
 import { kindOfLabel } from './figures';
-import { mentionsNumberLabel } from './numbers';
+import { mightHoldNumber } from './numberForms';
 import type { Receipt } from './receipt';
 import type { Row } from './rows';
 
@@ -26,7 +26,7 @@ export function dateLines(receipt: Receipt): TextLine[] {
 export function numberLines(receipt: Receipt): TextLine[] {
   const found = receipt.numbers.flatMap(({ lines }) => lines);
   if (receipt.numbers.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) return found;
-  const suspects = margins(receipt).filter(({ text }) => mentionsNumberLabel(text) || (timeIn(text) && text.includes('/')));
+  const suspects = margins(receipt).filter(({ text }) => mightHoldNumber(text));
   return [...found, ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
 }
 

@@ -80,6 +80,12 @@ function settleTotalPaid(figures: Figure[]): void {
   });
 }
 
+function settleVouchers(figures: Figure[]): void {
+  const totalRows = figures.filter(({ kind }) => kind === 'total' || kind === 'grandTotal').map(({ row }) => row);
+  const isBelowTotals = ({ row }: Figure) => totalRows.length > 0 && totalRows.every(totalRow => totalRow < row);
+  for (const figure of figures) if (figure.kind === 'voucher') figure.kind = isBelowTotals(figure) ? 'cashless' : 'discount';
+}
+
 /** Every amount that ends a row, from the top down. */
 export function figuresOf(rows: Row[]): Figure[] {
   const byRow = rows.map(figureOn);
@@ -88,5 +94,6 @@ export function figuresOf(rows: Row[]): Figure[] {
     .filter(figure => figure !== null)
     .filter(({ kind, value }) => value >= SMALLEST_TOTAL || kind === 'change' || ADJUSTMENT_KINDS.includes(kind));
   settleTotalPaid(figures);
+  settleVouchers(figures);
   return figures;
 }

@@ -25,6 +25,6 @@ export function parseReceipt(page: Page): Receipt {
   const figures = figuresOf(layout.rows);
   const sections = sectionsOf(layout.rows, figures);
   const date = findDate(layout.rows);
-  const numbers = findNumbers(layout.rows, sections, date?.value ?? null);
+  const numbers = findNumbers(layout.rows, figures, sections, date?.value ?? null);
   return { layout, sections, figures, shopTexts: shopTextsOf(layout, sections), total: findTotal(figures), date, numbers };
 }

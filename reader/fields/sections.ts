@@ -22,7 +22,12 @@ export function sectionsOf(rows: Row[], figures: Figure[]): Sections {
   // A till that prints its total without separators prints its prices so too, and those are round where a postcode is not.
   const isPrice = ({ isFormatted, value, label }: Figure) =>
     !/\d[-.,]$|NPWP/.test(label) && (isFormatted || (value % 100 === 0 && summary?.isFormatted !== true));
-  const priced = figures.filter(figure => isPrice(figure) && !isStamped(figure.row));
+  const prices = figures.filter(figure => isPrice(figure) && !isStamped(figure.row));
+  // A stray figure above the time of sale is part of a tax or phone number.
+  const timeRow = rows.findIndex(({ text }) => timeIn(text) !== null);
+  const belowTime = prices.filter(({ row }) => row > timeRow);
+  const isHeadAboveTime = summary && summary.row > timeRow && prices.length - belowTime.length <= 2;
+  const priced = isHeadAboveTime ? belowTime : prices;
   const first = priced[0] ?? summary;
   if (!first) return { isBody: () => false, start: rows.length, items: [] };
 

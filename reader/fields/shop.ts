@@ -2,7 +2,7 @@ import type { KnownTenant } from '../../domain/reading';
 import { legibilityOf, type TextLine } from '../lines';
 import { best } from '../statistics';
 import type { Found } from './found';
-import { mentionsAddress } from './numbers';
+import { mentionsAddress } from './numberForms';
 import type { Layout, Row } from './rows';
 import type { Sections } from './sections';
 import { compact, distance, distanceWithin, mentionOf, patternOf, wordsOf } from './spelling';
@@ -16,9 +16,18 @@ export interface ShopText {
   runOn: string;
   /** 1 at the top of the paper, and less further down. */
   prominence: number;
+  isFirst: boolean;
   lines: TextLine[];
 }
 
+interface Spelling {
+  whole: string;
+  /** Without the words for its trade. */
+  distinctive: string;
+  trades: string[];
+}
+
+const TRADES = new Set(TRADE_WORDS);
 const HEADING_ROWS = 4;
 const MOST_ROWS = 60;
 const SHORT_NAME = 5;
@@ -29,9 +38,17 @@ const mentionsGreeting = mentionOf(GREETINGS);
 
 /** Leaves out the items, so that a drink or a book named like a tenant does not pass for that tenant. */
 export function shopTextsOf({ rows, asides }: Layout, sections: Sections): ShopText[] {
+  const first = rows.find(({ text }) => /[A-Z]{4}/.test(text));
   const ownText = (row: Row | undefined, index: number) => (row && !sections.isBody(index) ? row.text.replace(SOMEONE_ELSE, '') : '');
   const shopText = (row: Row, text: string, next: string, prominence: number): ShopText => {
-    return { words: wordsOf(text), joined: compact(text), runOn: compact(text + next), prominence, lines: row.lines };
+    return {
+      words: wordsOf(text),
+      joined: compact(text),
+      runOn: compact(text + next),
+      prominence,
+      isFirst: row === first,
+      lines: row.lines,
+    };
   };
   const prominenceAt = (index: number) => (index >= sections.start ? 0.5 : index < HEADING_ROWS ? 1 : 0.7);
   return [
@@ -52,13 +69,18 @@ function distanceToWords(words: string[], name: string): number {
   return Math.min(Infinity, ...runs.filter(run => run.length === name.length).map(run => distance(run, name)));
 }
 
-function distinctivePart(name: string): string {
+function spellingOf(name: string): Spelling {
   const words = name.split(/\s+/).map(compact);
-  return words.filter(word => !TRADE_WORDS.includes(word)).join('') || words.join('');
+  const whole = words.join('');
+  return { whole, distinctive: words.filter(word => !TRADES.has(word)).join('') || whole, trades: words.filter(word => TRADES.has(word)) };
 }
 
+const AND = / (?:&|dan|and) /i;
+const spellingsOf = (name: string) =>
+  (AND.test(name) ? [' ', ' dan ', ' and '].map(and => name.replace(AND, and)) : [name]).map(spellingOf);
+
 /** How well a row shows the name, from 0 (it does not) to 1. */
-function likeness(text: ShopText, whole: string, distinctive: string): number {
+function likeness(text: ShopText, { whole, distinctive, trades }: Spelling): number {
   if (whole.length <= SHORT_NAME) {
     const opensHeading = text.prominence === 1 && whole.length > 3 && text.joined.startsWith(whole);
     return opensHeading || distanceToWords(text.words, whole) <= allowance(whole) - 0.2 ? 1 : 0;
@@ -67,23 +89,24 @@ function likeness(text: ShopText, whole: string, distinctive: string): number {
   const mistakes = distanceWithin(searched, whole);
   if (mistakes <= allowance(whole) && distanceWithin(searched, distinctive) <= allowance(distinctive) + 0.2)
     return 1 - mistakes / whole.length;
-  // A heading often leaves out the trade: "Melati" for "Melati Bakery".
-  const isBareHeading =
-    text.prominence === 1 && distinctive.length >= SHORT_NAME && distance(text.joined, distinctive) <= allowance(distinctive);
-  return isBareHeading ? 0.75 : 0;
+  // A heading often leaves out the trade, or puts it last: "Melati" or "Melati Cafe" for "Cafe Melati".
+  const bare = trades.reduce((rest, trade) => rest.replace(trade, ''), text.joined);
+  return text.isFirst && distinctive.length >= SHORT_NAME && distance(bare, distinctive) <= allowance(distinctive) ? 0.75 : 0;
 }
 
 /** The row that best shows this name, allowing for misread letters and lost spaces. */
-export function findName(texts: ShopText[], name: string): Found<number> | null {
-  const [whole, distinctive] = [compact(name), distinctivePart(name)];
+function findSpelling(texts: ShopText[], spelling: Spelling): Found<number> | null {
+  const { whole } = spelling;
   if (whole === '') return null;
-  const matches = texts.map(text => ({ text, score: likeness(text, whole, distinctive) })).filter(({ score }) => score > 0);
+  const matches = texts.map(text => ({ text, score: likeness(text, spelling) })).filter(({ score }) => score > 0);
   const match = best(matches, ({ text, score }) => score * text.prominence);
   if (!match) return null;
   // Of two names in one place, the longer is the shop's: "Kopi Senja Roastery" before "Kopi Senja".
   const strength = match.score * match.text.prominence + whole.length / 200;
   return { value: strength, confidence: match.score * (0.7 + 0.3 * match.text.prominence), lines: match.text.lines };
 }
+
+export const showsName = (texts: ShopText[], name: string) => spellingsOf(name).some(spelling => findSpelling(texts, spelling));
 
 const triplesOf = (text: string) => Array.from({ length: Math.max(0, text.length - 2) }, (_, at) => text.slice(at, at + 3));
 
@@ -92,18 +115,18 @@ export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<str
   // Spelling out every name against every row is slow, so a name is tried only on rows that share some of its letter triples.
   const rowsWith = new Map<string, Set<ShopText>>();
   for (const text of texts) for (const triple of triplesOf(text.runOn)) rowsWith.set(triple, (rowsWith.get(triple) ?? new Set()).add(text));
-  const likelyRows = (name: string) => {
-    const triples = triplesOf(distinctivePart(name));
-    if (triples.length === 0) return texts.filter(({ joined }) => joined.includes(compact(name)));
+  const likelyRows = ({ whole, distinctive }: Spelling) => {
+    const triples = triplesOf(distinctive);
+    if (triples.length === 0) return texts.filter(({ joined }) => joined.includes(whole));
     const shared = new Map<ShopText, number>();
     for (const triple of triples) rowsWith.get(triple)?.forEach(text => shared.set(text, (shared.get(text) ?? 0) + 1));
     return [...shared].filter(([, count]) => count >= triples.length / 4).map(([text]) => text);
   };
 
   const matches = tenants.flatMap(({ id, name, aliases }) =>
-    [name, ...aliases].flatMap(spelling => {
+    [name, ...aliases].flatMap(spellingsOf).flatMap(spelling => {
       const rows = likelyRows(spelling);
-      const found = rows.length > 0 && findName(rows, spelling);
+      const found = rows.length > 0 && findSpelling(rows, spelling);
       return found ? [{ id, ...found }] : [];
     })
   );
@@ -116,7 +139,14 @@ export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<str
 export function findHeading({ rows }: Layout, sections: Sections): string | null {
   const named = rows.slice(0, Math.min(HEADING_ROWS, sections.start)).filter(({ text, lines }) => {
     const letters = text.replace(/[^A-Z]/g, '').length;
-    return letters >= 3 && letters > text.length / 3 && legibilityOf(lines) > 0.7 && !mentionsGreeting(text) && !mentionsAddress(text);
+    return (
+      letters >= 3 &&
+      letters > text.length / 3 &&
+      legibilityOf(lines) > 0.7 &&
+      !/\d{5}|\d[:/]\d/.test(text) &&
+      !mentionsGreeting(text) &&
+      !mentionsAddress(text)
+    );
   });
   const heading = best(named, row => row.height * (row === named[0] ? 1.4 : 1));
   return heading

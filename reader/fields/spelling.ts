@@ -1,6 +1,8 @@
 import { LOOK_ALIKES } from './vocabulary/lookAlikes';
 
 const LOOK_ALIKE_COST = 0.4;
+/** An allowance for two look-alikes and no real mistake. */
+export const ONLY_LOOK_ALIKES = 0.9;
 
 const substitutionCosts = new Float32Array(128 * 128).fill(1);
 for (const group of LOOK_ALIKES) {
@@ -49,7 +51,8 @@ export const distance = (text: string, phrase: string) => editCost(text, phrase,
 export const distanceWithin = (text: string, phrase: string) => editCost(text, phrase, true);
 
 /** Short words may only have look-alikes: one real mistake turns TUNAI into TUNA. */
-const mistakesAllowed = ({ length }: string) => (length <= 3 ? 0 : length === 4 ? 0.5 : length <= 6 ? 0.9 : length <= 10 ? 1.3 : 2.1);
+const mistakesAllowed = ({ length }: string) =>
+  length <= 3 ? 0 : length === 4 ? 0.5 : length <= 6 ? ONLY_LOOK_ALIKES : length <= 10 ? 1.3 : 2.1;
 
 export const isSpelling = (text: string, word: string) =>
   Math.abs(text.length - word.length) <= 2 && distance(text, word) <= mistakesAllowed(word);
@@ -70,15 +73,24 @@ function lacksAtMost(count: number, wanted: number, present: number): boolean {
 }
 
 /** A test for any of these phrases in a row's text, allowing for misread letters and lost spaces. Short ones must be whole words. */
-export function mentionOf(phrases: readonly string[]): (text: string) => boolean {
-  const wanted = phrases.map(compact).map(phrase => ({ phrase, letters: lettersIn(phrase) }));
+export function mentionOf(phrases: readonly string[], mostMistakes = Infinity): (text: string) => boolean {
+  const wanted = phrases.map(spaced => {
+    const phrase = compact(spaced);
+    // One real mistake in a short word turns TOTAL TAGIHAN into TOTAL TAX.
+    const hasShortWord = /(^| )\w{1,4}( |$)/.test(spaced) && phrase.length <= 10;
+    return {
+      phrase,
+      letters: lettersIn(phrase),
+      allowed: Math.min(mistakesAllowed(phrase), hasShortWord ? ONLY_LOOK_ALIKES : mostMistakes),
+    };
+  });
   return text => {
     const joined = text.replace(/[^A-Z0-9]/g, '');
     const present = lettersIn(joined);
     const words = text.split(/[^A-Z]+/).concat(wordsOf(text));
-    return wanted.some(({ phrase, letters }) => {
+    return wanted.some(({ phrase, letters, allowed }) => {
       if (joined.length < phrase.length - 2 || !lacksAtMost(phrase.length < SHORTEST_EMBEDDED ? 1 : 2, letters, present)) return false;
-      if (phrase.length >= SHORTEST_EMBEDDED) return distanceWithin(joined, phrase) <= mistakesAllowed(phrase);
+      if (phrase.length >= SHORTEST_EMBEDDED) return distanceWithin(joined, phrase) <= allowed;
       return [joined, ...words].some(word => word.length === phrase.length && isSpelling(word, phrase));
     });
   };

@@ -1,5 +1,5 @@
 import { legibilityOf, type TextLine } from '../lines';
-import { sum } from '../statistics';
+import { best, sum } from '../statistics';
 import { followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
 import { ADJUSTMENT_KINDS, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS, type Figure } from './figures';
 import type { Found } from './found';
@@ -49,7 +49,8 @@ function labelWeight(figures: Figure[], figure: Figure): number {
         (!ADJUSTMENT_KINDS.includes(other.kind) && followsFromAbove(figures, other)))
   );
   const isAdjusted = figure.kind === 'sum' && later.some(({ kind, value }) => ADJUSTMENT_KINDS.includes(kind) && value >= SMALLEST_TOTAL);
-  return isReplaced || isAdjusted ? weight * SUPERSEDED : weight;
+  const isCutShort = paymentRow === Infinity && later.some(({ kind, value }) => kind === 'discount' && value >= SMALLEST_TOTAL);
+  return isReplaced || isAdjusted || isCutShort ? weight * SUPERSEDED : weight;
 }
 
 interface Candidate {
@@ -69,7 +70,7 @@ function printedCandidates(figures: Figure[]): Candidate[] {
       .filter(figure => figure.value === value)
       .map(figure => ({ figure, weight: labelWeight(figures, figure) }))
       .sort((a, b) => b.weight - a.weight);
-    const isStep = printings.every(({ figure, weight }) => figure.kind === 'subtotal' || (isTotal(figure) && weight < 2));
+    const isStep = printings.some(({ figure, weight }) => weight < ENOUGH_TO_PAY && (figure.kind === 'subtotal' || isTotal(figure)));
     const heaviest = (isOfKind: (figure: Figure) => boolean) => printings.find(({ figure }) => isOfKind(figure))?.weight ?? 0;
     const score = sum([
       heaviest(figure => !isSettlement(figure)),
@@ -94,7 +95,7 @@ function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
   const supported = rounded && rounded.score >= ENOUGH_TO_PAY ? rounded : (confirmed ?? rounded);
   const hasChange = figures.some(({ kind, value }) => kind === 'change' && value > 0);
   if (supported) supported.score += hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly;
-  const payment = payments[payments.length - 1];
+  const payment = best(payments, ({ value }) => -Math.abs(value - (leader?.value ?? 0)));
   if (supported || !payment) return candidates;
 
   const isRepair = leader && distance(String(leader.value), String(payment.value)) <= 1;
@@ -114,7 +115,7 @@ function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
 export function findTotal(figures: Figure[]): FoundTotal | null {
   const [winner, ...rivals] = withPayments(figures, printedCandidates(figures)).sort((a, b) => b.score - a.score);
   if (!winner || winner.score < ENOUGH_TO_SHOW) return null;
-  const closeRivals = rivals.filter(({ score }) => score > winner.score - 1);
+  const closeRivals = rivals.filter(({ score }) => score > Math.max(WEIGHT.unprinted, winner.score - 1));
   const isPayable = winner.score >= ENOUGH_TO_PAY && !closeRivals.some(({ value }) => value < winner.value - COIN_ROUNDING);
   const confidence = !isPayable || closeRivals.length > 0 ? 0.5 : winner.score >= CONFIRMED ? 0.98 : 0.85;
   return { value: winner.value, confidence, lines: winner.lines, isPayable };

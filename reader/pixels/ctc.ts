@@ -1,3 +1,4 @@
+import { median, sum } from '../statistics';
 import type { Tensor } from './engine';
 
 /** The recogniser's output for one strip, read as text. */
@@ -7,26 +8,51 @@ export interface Recognition {
   confidence: number;
   /** The probability of its least certain letter or digit. */
   weakest: number;
+  /** From one character to the next, as a share of the strip's width. Null when there are too few to tell. */
+  spacing: number | null;
   steps: Tensor;
+}
+
+const FEWEST_GAPS = 5;
+/** The recogniser was trained mostly on Chinese and under-reads spaces, so a faint one counts where a wide gap bears it out. */
+const LOST_SPACE = { gaps: 1.45, probability: 0.04 };
+
+/** The mean distance between neighbours, leaving out the gaps where a space or a character was lost. */
+function typicalGap(positions: number[]): number | null {
+  const gaps = positions.slice(1).map((position, index) => position - positions[index]!);
+  const widest = 1.6 * median(gaps);
+  const plain = gaps.filter(gap => gap <= Math.max(2, widest));
+  return plain.length < FEWEST_GAPS ? null : sum(plain) / plain.length;
 }
 
 /** Takes the likeliest class at each step, and drops repeats and blanks. */
 export function decode(steps: Tensor, alphabet: readonly string[]): Recognition {
   const { data } = steps;
-  const classes = steps.dims[2]!;
-  const read: { character: string; probability: number }[] = [];
-  for (let start = 0, previous = 0; start < data.length; start += classes) {
+  const [, stepCount = 0, classes = 0] = steps.dims;
+  const read: { character: string; probability: number; step: number }[] = [];
+  for (let step = 0, previous = 0; step < stepCount; step++) {
+    const start = step * classes;
     let top = 0;
     for (let k = 1; k < classes; k++) if (data[start + k]! > data[start + top]!) top = k;
-    if (top !== 0 && top !== previous) read.push({ character: alphabet[top]!, probability: 0 });
+    if (top !== 0 && top !== previous) read.push({ character: alphabet[top]!, probability: 0, step });
     const last = read[read.length - 1];
     if (top !== 0 && last) last.probability = Math.max(last.probability, data[start + top]!);
     previous = top;
   }
-  const text = read.map(({ character }) => character).join('');
-  const confidence = read.reduce((total, { probability }) => total + probability, 0) / Math.max(1, read.length);
+  const confidence = sum(read.map(({ probability }) => probability)) / Math.max(1, read.length);
   const weakest = Math.min(1, ...read.filter(({ character }) => /\w/.test(character)).map(({ probability }) => probability));
-  return { text: text.trim(), confidence, weakest, steps };
+  const gap = typicalGap(read.map(({ step }) => step));
+  const space = alphabet.indexOf(' ');
+  const text = read
+    .map(({ character, step }, index) => {
+      const previous = read[index - 1];
+      if (!previous || !gap || step - previous.step < LOST_SPACE.gaps * gap || !/[A-Z]/i.test(previous.character + character))
+        return character;
+      const between = Array.from({ length: step - previous.step }, (_, offset) => data[(previous.step + offset) * classes + space]!);
+      return Math.max(...between) > LOST_SPACE.probability ? ` ${character}` : character;
+    })
+    .join('');
+  return { text: text.replace(/ +/g, ' ').trim(), confidence, weakest, spacing: gap && gap / stepCount, steps };
 }
 
 /** The log of the probability that a strip says this text, summed over every way of aligning the two. */

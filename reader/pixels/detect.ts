@@ -1,32 +1,46 @@
-import { median } from '../statistics';
+import { best, median, sum } from '../statistics';
 import { blobsOf, type Blob } from './blobs';
-import { evenLighting } from './lighting';
 import type { Engine } from './engine';
+import { evenLighting } from './lighting';
 import { inkAndPaper, toTensor, type Photo } from './photo';
 import { cornersOf, pointIn, regionAround, type Region } from './region';
 
-const SURVEY_PIXELS = 160_000;
-const MOST_PIXELS = 700_000;
+interface Detection {
+  regions: Region[];
+  /** The direction of the rows, up to a half turn. */
+  angle: number;
+  /** How many long lines run in that direction. */
+  support: number;
+}
+
+const SURVEY_PIXELS = 200_000;
+const MOST_PIXELS = 900_000;
+const LONGEST_SIDE = 2560;
 /** The detector's input is scaled so that a line's region is about this many pixels high. */
-const LINE_PIXELS = 28;
-/** The detector marks only a line's core, which grows by this share of its area over its perimeter. */
+const LINE_PIXELS = 25;
+/** The detector marks only a line's core, which grows by this share of its area over its half perimeter. */
 const UNCLIP = 1.6;
 /** A blob shows its own direction once it is this many times longer than thick. */
 const LONG_BLOB = 4;
-const MARGIN_LINES = 2;
-const FEWEST_SURVEYED_LINES = 4;
+const MARGIN_LINES = 2.5;
+const AMPLE_SUPPORT = 10;
+const LEAST_SUPPORT = 5;
 
 const isLong = (blob: Blob) => blob.length > LONG_BLOB * blob.thickness;
-const sideFor = (pixels: number) => Math.max(32, Math.round(pixels / 32) * 32);
+const isParallel = (a: number, b: number) => Math.abs(Math.sin(a - b)) < 0.3;
+const sideFor = (pixels: number) => Math.min(LONGEST_SIDE, Math.max(32, Math.round(pixels / 32) * 32));
+const scaleFor = (view: Region, pixels: number) => Math.sqrt(pixels / (view.width * view.height));
 
-/** The direction, up to a half turn, that most of the text's length runs in. */
-function commonAngle(blobs: Blob[]): number {
-  const long = blobs.filter(isLong);
-  const sum = (part: (angle: number) => number) => long.reduce((total, blob) => total + blob.length * part(2 * blob.angle), 0);
-  return Math.atan2(sum(Math.sin), sum(Math.cos)) / 2;
+/** The direction that most long blobs share. Counting them, and not their length, keeps a banner down the margin from winning. */
+function commonDirection(blobs: Blob[]) {
+  const long = blobs.filter(isLong).slice(0, 300);
+  const groups = long.map(({ angle }) => long.filter(other => isParallel(other.angle, angle)));
+  const group = best(groups, ({ length }) => length) ?? [];
+  const weighted = (part: (angle: number) => number) => sum(group.map(blob => blob.length * part(2 * blob.angle)));
+  return { common: Math.atan2(weighted(Math.sin), weighted(Math.cos)) / 2, support: group.length };
 }
 
-async function detectIn(engine: Engine, photo: Photo, view: Region, scale: number) {
+async function detectIn(engine: Engine, photo: Photo, view: Region, scale: number): Promise<Detection> {
   const width = sideFor(view.width * scale);
   const height = sideFor(view.height * scale);
   const grey = photo.cut(view, width, height);
@@ -34,7 +48,7 @@ async function detectIn(engine: Engine, photo: Photo, view: Region, scale: numbe
   const blobs = blobsOf(await engine.detect(toTensor(grey, width, inkAndPaper(grey))));
   const [stepX, stepY] = [view.width / width, view.height / height];
   const onPhoto = (angle: number) => view.angle + Math.atan2(Math.sin(angle) * stepY, Math.cos(angle) * stepX);
-  const common = commonAngle(blobs);
+  const { common, support } = commonDirection(blobs);
   const regions = blobs.map(blob => {
     // A line's angle is known up to a half turn, so take the one nearer to its neighbours'.
     const angle = isLong(blob) ? blob.angle + Math.PI * Math.round((common - blob.angle) / Math.PI) : common;
@@ -44,24 +58,36 @@ async function detectIn(engine: Engine, photo: Photo, view: Region, scale: numbe
     const growth = (UNCLIP * core.width * coreHeight) / (core.width + coreHeight);
     return { ...core, width: core.width + growth, height: coreHeight + growth };
   });
-  return { regions, angle: onPhoto(common) };
+  return { regions, angle: onPhoto(common), support };
 }
 
-const scaleFor = (view: Region, pixels: number) => Math.sqrt(pixels / (view.width * view.height));
+/** The detector sees sideways print poorly, so a doubtful survey is repeated at a quarter turn, and then in more detail. */
+async function survey(engine: Engine, photo: Photo): Promise<Detection> {
+  const look = (angle: number, pixels: number) => {
+    const view = regionAround(photo.corners, angle);
+    return detectIn(engine, photo, view, scaleFor(view, pixels));
+  };
+  const portrait = photo.width > photo.height ? Math.PI / 2 : 0;
+  const first = await look(portrait, SURVEY_PIXELS);
+  if (first.support >= AMPLE_SUPPORT && Math.abs(Math.sin(first.angle - portrait)) < Math.SQRT1_2) return first;
+  const second = await look(portrait + Math.PI / 2, SURVEY_PIXELS);
+  const better = second.support > first.support ? second : first;
+  return better.support >= LEAST_SUPPORT ? better : look(portrait, MOST_PIXELS);
+}
 
 /**
  * Finds the lines of text, all facing one way, which may be upside down. A coarse survey finds where the print lies,
- * at what angle and how large; the real pass then sees only that part, straightened, at the scale that suits it.
+ * at what angle and how large. The real pass then sees only that band, straightened, at the scale that suits it.
  */
 export async function detectLines(engine: Engine, photo: Photo): Promise<Region[]> {
-  const whole: Region = { centre: { x: photo.width / 2, y: photo.height / 2 }, width: photo.width, height: photo.height, angle: 0 };
-  let survey = await detectIn(engine, photo, whole, scaleFor(whole, SURVEY_PIXELS));
-  if (survey.regions.length < FEWEST_SURVEYED_LINES) survey = await detectIn(engine, photo, whole, scaleFor(whole, MOST_PIXELS));
-  if (survey.regions.length === 0) return [];
+  const { regions, angle } = await survey(engine, photo);
+  if (regions.length === 0) return [];
 
-  const lineHeight = median(survey.regions.map(region => region.height));
-  const print = regionAround(survey.regions.flatMap(cornersOf), survey.angle);
-  const margin = 2 * MARGIN_LINES * lineHeight;
-  const view = { ...print, width: print.width + margin, height: print.height + 2 * margin };
-  return (await detectIn(engine, photo, view, Math.min(LINE_PIXELS / lineHeight, scaleFor(view, MOST_PIXELS)))).regions;
+  const lineHeight = median(regions.map(({ height }) => height));
+  const print = regionAround(regions.flatMap(cornersOf), angle);
+  // The band runs the photo's whole length: a small mark far from the rest of the print may have escaped the survey.
+  const whole = regionAround(photo.corners, angle);
+  const offset = (print.centre.x - whole.centre.x) * Math.cos(angle) + (print.centre.y - whole.centre.y) * Math.sin(angle);
+  const band = { ...whole, centre: pointIn(whole, offset, 0), width: print.width + 2 * MARGIN_LINES * lineHeight };
+  return (await detectIn(engine, photo, band, Math.min(LINE_PIXELS / lineHeight, scaleFor(band, MOST_PIXELS)))).regions;
 }

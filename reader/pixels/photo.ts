@@ -1,3 +1,4 @@
+import type { Point } from '../lines';
 import type { Tensor } from './engine';
 import { pointIn, type Region } from './region';
 
@@ -44,6 +45,10 @@ export class Photo {
     this.levels = [toGrey(pixels)];
   }
 
+  get corners(): Point[] {
+    return [0, this.width].flatMap(x => [0, this.height].map(y => ({ x, y })));
+  }
+
   /** The region's brightness (0 to 255) at this size. Beyond the photo's edge, the edge continues. */
   cut(region: Region, width: number, height: number): Float32Array {
     const source = this.levelFor(Math.min(region.width / width, region.height / height));
@@ -82,7 +87,7 @@ export class Photo {
 }
 
 /** Maps brightness from `dark` to `light` onto [-1, 1], in the three channels that the networks expect. */
-export function toTensor(grey: Float32Array, width: number, [dark, light]: readonly [number, number] = [0, 255]): Tensor {
+export function toTensor(grey: Float32Array, width: number, [dark, light]: readonly [number, number]): Tensor {
   const data = new Float32Array(3 * grey.length);
   const gain = 2 / (light - dark);
   for (let i = 0; i < grey.length; i++) data[i] = Math.max(-1, Math.min(1, (grey[i]! - dark) * gain - 1));

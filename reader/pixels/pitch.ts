@@ -42,15 +42,41 @@ function measurePitch(photo: Photo, region: Region): number | null {
   return lag < 0 ? null : (lag * region.height) / SAMPLES_PER_HEIGHT;
 }
 
-/** Gives each line its pitch: its own where that shows, or else the page's. */
-export function withPitches(photo: Photo, regions: Region[]): PitchedRegion[] {
-  const pitches = regions.map(region => measurePitch(photo, region));
-  const usualHeight = median(regions.map(({ height }) => height));
-  const usualPitch = median(pitches.filter(pitch => pitch !== null)) || USUAL * usualHeight;
-  return regions.map((region, index) => {
-    const expected = usualPitch * Math.min(1, (1.15 * region.height) / usualHeight);
-    const own = pitches[index] ?? expected;
-    const isLarge = region.height > 1.3 * usualHeight;
-    return { ...region, pitch: Math.max(0.75 * expected, isLarge ? own : Math.min(own, 1.25 * expected)) };
-  });
+const FEWEST_SIGHTINGS = 2;
+const HALF_OR_LESS = 0.6;
+
+/** Tells each line's pitch. The echo can mistake half a character for a whole one, so lines already read correct it. */
+export class PitchGauge {
+  private readonly measured: (number | null)[];
+  private readonly usualHeight: number;
+  private readonly sightings: number[] = [];
+
+  constructor(
+    photo: Photo,
+    private readonly regions: Region[]
+  ) {
+    this.measured = regions.map(region => measurePitch(photo, region));
+    this.usualHeight = median(regions.map(({ height }) => height));
+  }
+
+  /** Notes the pitch at which a line's characters were actually read. */
+  saw(region: Region, pitch: number): void {
+    if (!this.isLarge(region)) this.sightings.push(pitch);
+  }
+
+  pitched(index: number): PitchedRegion {
+    const region = this.regions[index]!;
+    const sighted = this.sightings.length >= FEWEST_SIGHTINGS ? median(this.sightings) : 0;
+    // Reading overstates the pitch of crowded print, so it only settles whether an echo is a half or a whole.
+    const whole = (echo: number) => (echo < HALF_OR_LESS * sighted ? 2 * echo : echo);
+    const echoes = this.measured.filter(echo => echo !== null).map(whole);
+    const usual = Math.min(median(echoes) || USUAL * this.usualHeight, sighted ? 1.1 * sighted : Infinity);
+    const expected = usual * Math.min(1, (1.2 * region.height) / this.usualHeight);
+    const own = whole(this.measured[index] ?? expected);
+    return { ...region, pitch: Math.max(0.75 * expected, this.isLarge(region) && own > 1.6 * usual ? own : Math.min(own, usual)) };
+  }
+
+  private isLarge({ height }: Region): boolean {
+    return height > 1.3 * this.usualHeight;
+  }
 }

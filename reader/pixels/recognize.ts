@@ -10,6 +10,8 @@ export interface Look {
   band: number;
   /** The width that each character is drawn at. The recogniser steps 8 pixels, and needs two steps to tell `00` from `0`. */
   characterWidth: number;
+  /** In case the pitch is overstated, the strip is at least this many times as wide as its true shape. */
+  leastStretch: number;
 }
 
 const WIDEST_STRIP = 1600;
@@ -18,12 +20,15 @@ const LONG_LINE_CHARACTERS = 14;
 
 /** The cheapest look that reads well enough. Only long lines are squeezed, since squeezed amounts lose zeros. */
 export function glanceFor({ width, pitch }: PitchedRegion): Look {
-  return { height: 32, band: 1, characterWidth: width > LONG_LINE_CHARACTERS * pitch ? 13 : 15 };
+  return { height: 32, band: 1, characterWidth: width > LONG_LINE_CHARACTERS * pitch ? 14 : 15, leastStretch: 0.7 };
 }
 
 export async function recognize(engine: Engine, photo: Photo, region: PitchedRegion, look: Look): Promise<Recognition> {
   const shown = { ...region, height: region.height * look.band };
-  const wanted = Math.max((look.characterWidth * region.width) / region.pitch, (0.8 * look.height * shown.width) / shown.height);
+  const wanted = Math.max(
+    (look.characterWidth * region.width) / region.pitch,
+    (look.leastStretch * look.height * shown.width) / shown.height
+  );
   const width = Math.min(WIDEST_STRIP, Math.max(16, Math.round(wanted / 8) * 8));
   const grey = photo.cut(shown, width, look.height);
   return decode(await engine.recognize(toTensor(grey, width, inkAndPaper(grey))), engine.alphabet);

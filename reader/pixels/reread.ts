@@ -6,12 +6,13 @@ import { recognize, type Look } from './recognize';
 import type { ScannedLine } from './scan';
 
 const CLOSER_LOOKS: Look[] = [
-  { height: 32, band: 1.1, characterWidth: 19 },
-  { height: 48, band: 1.1, characterWidth: 22 },
-  { height: 48, band: 0.95, characterWidth: 26 },
+  { height: 32, band: 0.9, characterWidth: 18, leastStretch: 1 },
+  { height: 32, band: 1.1, characterWidth: 21, leastStretch: 1.6 },
+  { height: 48, band: 1.1, characterWidth: 23, leastStretch: 1.15 },
 ];
 /** A look is believed once even its least certain character has this probability. */
 const SURE = 0.9;
+const SURE_AT_A_GLANCE = 0.97;
 
 /** How well a text explains the closer looks at a line, as a mean log-likelihood. The squeezed first glance has no vote. */
 export function supportFor(engine: Engine, { reads }: ScannedLine, text: string): number {
@@ -23,7 +24,7 @@ const gist = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').re
 
 function isSettled(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
-  return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => gist(read) === gist(last!)));
+  return last!.weakest >= (earlier.length > 0 ? SURE : SURE_AT_A_GLANCE) || earlier.some(read => gist(read) === gist(last!));
 }
 
 /**

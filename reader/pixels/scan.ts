@@ -5,7 +5,7 @@ import { detectLines } from './detect';
 import type { Engine } from './engine';
 import type { Photo } from './photo';
 import { fitToInk } from './inkFit';
-import { withPitches, type PitchedRegion } from './pitch';
+import { PitchGauge, type PitchedRegion } from './pitch';
 import { glanceFor, recognize } from './recognize';
 import { cornersOf, upsideDown, type Region } from './region';
 
@@ -20,6 +20,7 @@ const MOST_LINES = 400;
 const MOST_TRIAL_LINES = 6;
 /** Which way is up is settled once one way has read this many more sure characters than the other. */
 const CLEAR_LEAD = 6;
+const LEGIBLE = 0.85;
 
 const legibility = ({ text, confidence }: Recognition) => text.replace(/\W/g, '').length * confidence ** 6;
 
@@ -28,23 +29,31 @@ const trialCost = (region: Region) => Math.abs(region.width / region.height - 6)
 
 /** Finds and reads every line on the photo. */
 export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLine[]> {
-  const found = (await detectLines(engine, photo)).slice(0, MOST_LINES).map(region => fitToInk(photo, region));
-  const regions = withPitches(photo, found).sort((a, b) => trialCost(a) - trialCost(b));
-  const glance = async (region: PitchedRegion) => ({ region, read: await recognize(engine, photo, region, glanceFor(region)) });
+  const found = (await detectLines(engine, photo)).sort((a, b) => b.height - a.height).slice(0, MOST_LINES);
+  const regions = found.map(region => fitToInk(photo, region)).sort((a, b) => trialCost(a) - trialCost(b));
+  const gauge = new PitchGauge(photo, regions);
+  const regionAt = (index: number, isTurned: boolean) => (isTurned ? upsideDown(gauge.pitched(index)) : gauge.pitched(index));
 
-  const asFound = [];
-  const turned = [];
-  let lead = 0;
-  for (const region of regions.slice(0, MOST_TRIAL_LINES)) {
-    if (Math.abs(lead) >= CLEAR_LEAD) break;
-    asFound.push(await glance(region));
-    turned.push(await glance(upsideDown(region)));
-    lead = sum(asFound.map(({ read }) => legibility(read))) - sum(turned.map(({ read }) => legibility(read)));
+  async function glance(index: number, isTurned: boolean): Promise<Recognition> {
+    const region = regionAt(index, isTurned);
+    const read = await recognize(engine, photo, region, glanceFor(region));
+    if (read.spacing && read.confidence > LEGIBLE) gauge.saw(region, read.spacing * region.width);
+    return read;
   }
 
-  const glances = lead >= 0 ? asFound : turned;
-  for (const region of regions.slice(glances.length)) glances.push(await glance(lead >= 0 ? region : upsideDown(region)));
-  return glances
-    .filter(({ read }) => read.text !== '')
-    .map(({ region, read }) => ({ text: read.text, confidence: read.confidence, corners: cornersOf(region), region, reads: [read] }));
+  const asFound: Recognition[] = [];
+  const turned: Recognition[] = [];
+  const lead = () => sum(turned.map(legibility)) - sum(asFound.map(legibility));
+  for (let index = 0; index < Math.min(MOST_TRIAL_LINES, regions.length) && Math.abs(lead()) < CLEAR_LEAD; index++) {
+    asFound.push(await glance(index, false));
+    turned.push(await glance(index, true));
+  }
+
+  const isTurned = lead() > 0;
+  const reads = isTurned ? turned : asFound;
+  while (reads.length < regions.length) reads.push(await glance(reads.length, isTurned));
+  return reads.flatMap((read, index) => {
+    const region = regionAt(index, isTurned);
+    return read.text === '' ? [] : [{ text: read.text, confidence: read.confidence, corners: cornersOf(region), region, reads: [read] }];
+  });
 }

@@ -2,10 +2,11 @@ import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/
 import { receiptNumberKey } from '../../domain/receiptNumber';
 import { findMarks } from '../fields/marks';
 import type { Receipt } from '../fields/receipt';
-import { findHeading, findName } from '../fields/shop';
+import { findHeading, showsName } from '../fields/shop';
 import { compact, distanceWithin } from '../fields/spelling';
 
 const TOTAL_TOLERANCE_IDR = 1000;
+const LONGEST_DAILY_COUNT = 4;
 const OUTLET_MISTAKES_PER_LETTER = 0.12;
 
 export const UNREADABLE: Verdict = {
@@ -15,9 +16,11 @@ export const UNREADABLE: Verdict = {
 };
 
 export function readingOf({ total, numbers, date, layout, sections }: Receipt): Reading {
+  // A short number beside a better one is the day's running count, which other sales will share.
+  const unique = numbers.filter(({ value }, index) => index === 0 || receiptNumberKey(value).length > LONGEST_DAILY_COUNT);
   return {
     totalIdr: total?.value ?? null,
-    receiptNos: numbers.map(({ value }) => value),
+    receiptNos: unique.map(({ value }) => value),
     purchaseDate: date?.value ?? null,
     purchaseTime: date?.time ?? null,
     heading: findHeading(layout, sections),
@@ -41,7 +44,7 @@ export function reasonsAgainst(receipt: Receipt, claim: ClaimToCheck): ReviewRea
   const failures: [ReviewReason, boolean][] = [
     ['total_mismatch', !total?.isPayable || !(Math.abs(total.value - claim.amountIdr) <= TOTAL_TOLERANCE_IDR)],
     ['number_mismatch', claimedKey !== null && !numbers.some(({ value }) => receiptNumberKey(value) === claimedKey)],
-    ['tenant_mismatch', !claim.tenantNames.some(name => findName(shopTexts, name))],
+    ['tenant_mismatch', !claim.tenantNames.some(name => showsName(shopTexts, name))],
     ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
     ['date_mismatch', ![date?.value, date?.alternative].includes(claim.purchaseDate)],
     ['no_number', claimedKey === null],

@@ -11,6 +11,8 @@ export type FigureKind =
   | 'subtotal'
   | 'charge'
   | 'discount'
+  /** A discount above the total, and a way of paying below it. */
+  | 'voucher'
   | 'rounding'
   | 'cash'
   | 'cashless'
@@ -30,11 +32,14 @@ export const FIGURE_LABELS: [FigureKind, string[]][] = [
   ['charge', phrases('CHARGE, SERVICE, SERVIS')],
   ['change', phrases('KEMBALI, KEMBAL, TOTAL CHANGE, CHANGE DUE, CHANGE, CHANG, CHANGED, KMBL, CG, CHG')],
   ['subtotal', phrases('SUBTOTAL, SUBTTL, SUBTOT, SUB JUMLAH, NET SALES, FOOD TOTAL, TOTAL FOOD, BEVERAGE TOTAL, TOTAL BEVERAGE, GROSS')],
-  ['discount', phrases('DISCOUNT, DISKON, DISC, DISK, DSC, TOTAL DISC, POTONGAN, POT, PROMO, VOUCHER, VC, KUPON, COUPON')],
+  ['discount', phrases('DISCOUNT, DISKON, DISC, DISK, DSC, TOTAL DISC, POTONGAN, POT, PROMO')],
+  ['voucher', phrases('VOUCHER, VC, KUPON, COUPON, GIFT CARD')],
   ['rounding', phrases('PEMBULATAN, ROUNDING, ROUND, BULAT')],
   [
     'charge',
-    phrases('PAJAK, TAX, TOTAL TAX, PPN, TOTAL PPN, PB1, PB, PBJT, VAT, SVC, SERV, SC, ONGKIR, ONGKOS, BIAYA, DELIVERY FEE, DONASI'),
+    phrases(
+      'PAJAK, TAX, TOTAL TAX, RESTAURANT TAX, RESTO TAX, GOV TAX, TIP, PPN, TOTAL PPN, PB1, PB, PBJT, VAT, SVC, SERV, SC, ONGKIR, ONGKOS, BIAYA, DELIVERY FEE, DONASI'
+    ),
   ],
   [
     'grandTotal',
@@ -49,5 +54,5 @@ export const FIGURE_LABELS: [FigureKind, string[]][] = [
   ['cash', phrases('TUNAI, CASH, CAS, TOTAL CASH, BAYAR, JUMLAH UANG, UANG, TENDER, PAYMENT, PAID, PAY, DITERIMA, RECEIVED')],
   ['sum', phrases('TOTAL ITEM, HARGA JUAL, TOTAL HARGA, TOTAL BARANG, TOTAL PRODUK')],
   ['total', phrases('TOTAL, TOTAL SALES, TOTAL BELANJA, TOTA, OTAL, TOTL, TTL, TL, TOT, TAGIHAN, DUE, NETTO')],
-  ['sum', phrases('JUMLAH, JML, AMOUNT, BILL, ITEMS, NET, NETT')],
+  ['sum', phrases('JUMLAH, JML, NOMINAL, AMOUNT, BASE, BILL, ITEMS, NET, NETT')],
 ];
