@@ -86,6 +86,15 @@ const tokens = {
   size: { touch: 44, control: 48, content: 720, dialog: 480 },
   /** Cards in a tier's colour, the same in both themes. White text has a contrast of 4.5 on each. */
   tiers: { silver: '#546475', gold: '#8F6400', platinum: '#2B2F4A' },
+  /** Washed over a plan's units, the same in both themes. */
+  categories: {
+    home_living: '#FB8C00',
+    fashion: '#EC407A',
+    lifestyle: '#26A69A',
+    kids: '#FDD835',
+    entertainment: '#7E57C2',
+    culinary: '#EF5350',
+  },
   type,
 };
 

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { createSearch } from '../../domain/search';
 import type { Option } from '../Chip';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -21,12 +22,6 @@ interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
-const searchable = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s'’.-]/g, '')
-    .toLowerCase();
-
 export function OptionSheet<Value>({
   options,
   value,
@@ -36,7 +31,8 @@ export function OptionSheet<Value>({
   const styles = useStyles();
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = options.filter(option => searchable(`${option.label} ${option.detail ?? ''}`).includes(searchable(search)));
+  const find = useMemo(() => createSearch(options, option => `${option.label} ${option.detail ?? ''}`), [options]);
+  const matches = find(search);
 
   function choose(option: Option<Value>) {
     setSearch('');

@@ -1,16 +1,41 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type DirectoryParams = {
   Directory: undefined;
   TenantDetail: { id: string };
-  FloorPlan: { nodeId?: string } | undefined;
+  /** The node is one of the chosen mall's, unless another mall is named. */
+  FloorPlan: { nodeId?: string; mallId?: string } | undefined;
   StaffTenants: undefined;
+  /** Without an id it adds a tenant. */
+  StaffTenant: { mallId: string; id?: string };
 };
 
 export const directoryRoutes: Routes<DirectoryParams> = {
-  Directory: { load: unbuilt, title: t => t('nav.directory'), path: 'directory' },
-  TenantDetail: { load: unbuilt, title: t => t('nav.tenant'), path: 'tenants/:id' },
-  FloorPlan: { load: unbuilt, title: t => t('nav.floorPlan'), path: 'floor-plan' },
-  StaffTenants: { load: unbuilt, title: t => t('nav.staffTenants'), path: 'staff/tenants', needs: 'staff' },
+  Directory: {
+    load: async () => (await import('../../screens/directory/DirectoryScreen')).DirectoryScreen,
+    title: t => t('nav.directory'),
+    path: 'directory',
+  },
+  TenantDetail: {
+    load: async () => (await import('../../screens/directory/TenantDetailScreen')).TenantDetailScreen,
+    title: t => t('nav.tenant'),
+    path: 'tenants/:id',
+  },
+  FloorPlan: {
+    load: async () => (await import('../../screens/directory/FloorPlanScreen')).FloorPlanScreen,
+    title: t => t('nav.floorPlan'),
+    path: 'floor-plan',
+  },
+  StaffTenants: {
+    load: async () => (await import('../../screens/directory/staff/StaffTenantsScreen')).StaffTenantsScreen,
+    title: t => t('nav.staffTenants'),
+    path: 'staff/tenants',
+    needs: 'staff',
+  },
+  StaffTenant: {
+    load: async () => (await import('../../screens/directory/staff/StaffTenantScreen')).StaffTenantScreen,
+    title: t => t('nav.tenant'),
+    path: 'staff/tenants/edit',
+    needs: 'staff',
+  },
 };

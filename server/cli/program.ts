@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addImportCommands } from './importCommands';
 import { OperatorError } from './OperatorError';
 import { addReceiptCommands } from './receiptCommands';
 import { addServeCommands } from './serveCommands';
@@ -9,6 +10,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').showHelpAfterError();
   addServeCommands(program);
   addStaffCommands(program);
+  addImportCommands(program);
   addReceiptCommands(program);
   try {
     await program.parseAsync(argv);

@@ -1,7 +1,7 @@
 import { optimize, type CustomPlugin, type XastElement } from 'svgo';
 import { Problem } from './problems';
 
-/** A phone keeps every floor's drawing for offline use. */
+/** A phone stores a drawing as one record. */
 const MAX_DRAWING_BYTES = 300 * 1024;
 const MAX_DEPTH = 50;
 const MAX_STYLE_RULES = 300;

@@ -11,6 +11,9 @@ import { contentKey, MAX_FILE_BYTES, readAttachment, readImportFile } from './fi
 import { parseMallFile, type MallFile } from './mallFile';
 import { Problems, quoted } from './problems';
 
+/** A phone keeps every floor's drawing for offline use. */
+const MAX_TOTAL_DRAWING_BYTES = 900 * 1024;
+
 async function readDrawings(path: string, { floors }: MallFile) {
   const problems = new Problems();
   const drawings = [];
@@ -22,6 +25,9 @@ async function readDrawings(path: string, { floors }: MallFile) {
     } catch (error) {
       problems.note(`Floor ${floor.name}, drawing ${quoted(floor.drawing)}`, error);
     }
+  }
+  if (drawings.reduce((bytes, { svg }) => bytes + svg.length, 0) > MAX_TOTAL_DRAWING_BYTES) {
+    problems.add('The drawings', `together have more than ${MAX_TOTAL_DRAWING_BYTES / 1024} KB of shapes; simplify them`);
   }
   problems.refuseIfAny();
   return drawings;

@@ -10,7 +10,7 @@ import { causeOf, Problems, quoted, refuse } from './problems';
 
 const MAX_FLOORS = 12;
 /** A phone stores the plan as one record. */
-const MAX_PLAN_BYTES = 1024 * 1024;
+const MAX_PLAN_BYTES = 512 * 1024;
 
 const coordinate = z.number().min(0).max(100_000);
 const nodeSchema = z.strictObject({
@@ -91,7 +91,8 @@ export function parseMallFile(source: Buffer): { file: MallFile; plan: FloorPlan
     floors: file.floors.map(({ name, width, height }) => ({ name, width, height })),
     nodes: file.floors.flatMap(floor => floor.nodes.map(node => ({ ...node, mallId: file.id, floor: floor.name }))),
   };
-  if (JSON.stringify(plan).length > MAX_PLAN_BYTES) refuse(['The nodes take more than 1 MB. Use fewer nodes, or simpler outlines.']);
+  if (JSON.stringify(plan).length > MAX_PLAN_BYTES)
+    refuse([`The nodes take more than ${MAX_PLAN_BYTES / 1024} KB. Use fewer nodes, or simpler outlines.`]);
   checkPlan(plan);
   return { file, plan };
 }

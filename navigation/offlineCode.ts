@@ -1,0 +1,10 @@
+import { loadZoomSurface } from '../components/zoom/ZoomView';
+import { stackRoutes, tabRoutes } from './allRoutes';
+
+const { Directory, TenantDetail, FloorPlan, Events, EventDetail } = stackRoutes;
+
+/** The code of the screens that must open offline, even for the first time. */
+export const OFFLINE_CODE = [
+  ...[tabRoutes.More, Directory, TenantDetail, FloorPlan, Events, EventDetail].map(route => route.load),
+  loadZoomSurface,
+];

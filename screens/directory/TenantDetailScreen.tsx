@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ResourceView } from '../../components/ResourceView';
+import { Screen } from '../../components/Screen';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useResponsive } from '../../contexts/useResponsive';
+import type { Tenant } from '../../domain/tenant';
+import { useTenant } from '../../hooks/useDirectory';
+import { useMall } from '../../hooks/useMall';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/types';
+import { OpenBadge } from './OpenBadge';
+import { TenantLogo } from './TenantLogo';
+import { WeekHours } from './WeekHours';
+
+function TenantFacts({ tenant }: { tenant: Tenant }) {
+  const { t } = useTranslation();
+  const { malls, zoneOf } = useMall();
+  const { isCramped } = useResponsive();
+  const { name, category, description, floor, unit, mallId } = tenant;
+  const schedule = { hours: tenant.hours, zone: zoneOf(mallId), now: useNow() };
+  const Heading = isCramped ? Stack : Row;
+  return (
+    <>
+      <Card>
+        <Stack>
+          <Heading gap="md">
+            <TenantLogo tenant={tenant} size="large" />
+            <Stack grow={!isCramped} gap="xs">
+              <Text variant="title" role="heading">
+                {name}
+              </Text>
+              <Text variant="small" color="textSecondary">
+                {t(`common.category.${category}`)}
+              </Text>
+              <OpenBadge {...schedule} />
+            </Stack>
+          </Heading>
+          {description ? <Text>{description}</Text> : null}
+          <Divider />
+          <Row>
+            <Icon name="place" />
+            <Stack grow gap="none">
+              <Text variant="label">{t('directory.location', { floor, unit })}</Text>
+              <Text variant="small" color="textSecondary">
+                {malls.find(mall => mall.id === mallId)?.name}
+              </Text>
+            </Stack>
+          </Row>
+        </Stack>
+      </Card>
+      <WeekHours {...schedule} />
+    </>
+  );
+}
+
+export function TenantDetailScreen({ navigation, route }: ScreenProps<'TenantDetail'>) {
+  const { t } = useTranslation();
+  const { resource, tenant } = useTenant(route.params.id);
+  const nodeId = tenant?.mapNodeId;
+  // Going back to a plan that is already open keeps its "I am near".
+  const showOnMap = () => nodeId && navigation.navigate('FloorPlan', { nodeId, mallId: tenant.mallId }, { pop: true });
+  const footer = tenant && (
+    <>
+      {!nodeId && (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('directory.notOnPlan')}
+        </Text>
+      )}
+      <Button icon="map" label={t('directory.showOnMap')} isDisabled={!nodeId} onPress={showOnMap} />
+    </>
+  );
+  const toDirectory = { label: t('nav.directory'), onPress: () => navigation.popTo('Directory') };
+  return (
+    <Screen resource={resource} footer={footer}>
+      <ResourceView resource={resource}>
+        {() =>
+          tenant ? (
+            <TenantFacts tenant={tenant} />
+          ) : (
+            <EmptyState icon="storefront" title={t('directory.gone.title')} message={t('directory.gone.message')} action={toDirectory} />
+          )
+        }
+      </ResourceView>
+    </Screen>
+  );
+}

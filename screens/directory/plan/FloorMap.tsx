@@ -1,0 +1,86 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { SvgXml } from 'react-native-svg';
+import { ZoomView } from '../../../components/zoom/ZoomView';
+import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import type { PlanFloor, Point } from '../../../domain/floorPlan';
+import type { Mall } from '../../../domain/mall';
+import { boundsOf, centreOf, extentOf, unitAt } from '../../../domain/plan/geometry';
+import { useFloorDrawing } from '../../../hooks/useFloorPlan';
+import { lightTheme } from '../../../utils/theme';
+import { Fixtures } from './Fixtures';
+import type { Pen } from './pen';
+import { RouteEnds, RouteLines } from './RouteMarks';
+import type { Step } from './steps';
+import { Unit } from './Unit';
+import type { Place } from './usePlaces';
+
+/** Markers and lines are sized for a plan whose long side is this long. */
+const PEN_REFERENCE = 1080;
+
+interface FloorMapProps {
+  mall: Mall;
+  floor: PlanFloor;
+  places: Map<string, Place>;
+  start: Place | undefined;
+  goal: Place | undefined;
+  steps: Step[];
+  onTapUnit: (place: Place) => void;
+}
+
+const Drawing = memo(SvgXml);
+
+/** Zooms until these points take that share of the view. */
+function focusOn(points: Point[], share: number, { width, height }: PlanFloor) {
+  if (points.length === 0) return null;
+  const box = boundsOf(points);
+  const [x, y] = centreOf(box);
+  const scale = share / Math.max(box.width / width, box.height / height);
+  return { x: x / width, y: y / height, scale: Math.min(Math.max(scale, 1), 2.5) };
+}
+
+export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }: FloorMapProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const appTheme = useTheme();
+  const { name, width, height } = floor;
+  const drawing = useFloorDrawing(mall, name);
+  // A drawing with colours of its own was made for white paper.
+  const theme = drawing === null || drawing.includes('currentColor') ? appTheme : lightTheme;
+  const pen: Pen = useMemo(() => ({ theme, scale: Math.max(width, height) / PEN_REFERENCE }), [theme, width, height]);
+  const here = useMemo(() => [...places.values()].filter(({ node }) => node.floor === name), [places, name]);
+  const [startHere, goalHere] = [start, goal].map(place => (place?.node.floor === name ? place : undefined));
+  const stepsHere = steps.filter(step => step.floor === name);
+  const walked = stepsHere.flatMap(step => step.nodes.flatMap(extentOf));
+  const focus = walked.length > 0 ? focusOn(walked, 0.75, floor) : focusOn(goalHere ? extentOf(goalHere.node) : [], 0.35, floor);
+  const label = t(goalHere ? 'directory.plan.labelWithPlace' : 'directory.plan.label', { floor: name, place: goalHere?.name });
+
+  function tap({ x, y }: { x: number; y: number }) {
+    const unit = unitAt(
+      here.map(({ node }) => node),
+      [x * width, y * height]
+    );
+    const place = places.get(unit?.id ?? '');
+    if (place) onTapUnit(place);
+  }
+
+  return (
+    <ZoomView aspectRatio={width / height} focus={focus} onTap={tap}>
+      <View accessible role="img" aria-label={label} style={[styles.sheet, theme !== appTheme && styles.paper]}>
+        {drawing && <Drawing xml={drawing} width="100%" height="100%" color={theme.colors.text} fontFamily={theme.type.body.fontFamily} />}
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
+          {here.map(place => place.node.outline && <Unit key={place.node.id} place={place} pen={pen} isHighlighted={place === goalHere} />)}
+          <RouteLines steps={stepsHere} pen={pen} />
+          <Fixtures places={here} pen={pen} width={width} />
+          <RouteEnds steps={stepsHere} start={startHere?.node} goal={goalHere?.node} pen={pen} />
+        </Svg>
+      </View>
+    </ZoomView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  sheet: { flex: 1 },
+  paper: { backgroundColor: colors.white, borderRadius: radius.control },
+}));

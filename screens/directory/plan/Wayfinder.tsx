@@ -1,0 +1,82 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { ChipRow } from '../../../components/Chip';
+import { Screen } from '../../../components/Screen';
+import { makeStyles } from '../../../contexts/ThemeContext';
+import type { FloorPlan } from '../../../domain/floorPlan';
+import type { Mall } from '../../../domain/mall';
+import { createRouter } from '../../../domain/plan/route';
+import type { Tenant } from '../../../domain/tenant';
+import { useTenants } from '../../../hooks/useMall';
+import { useFloorOptions } from '../useFloorOptions';
+import { FloorMap } from './FloorMap';
+import { PlacePicker } from './PlacePicker';
+import { RouteSteps } from './RouteSteps';
+import { describeLegs } from './steps';
+import { usePlaces } from './usePlaces';
+
+/** The most of the screen's height that the panel may take from the plan. */
+const PANEL_SHARE = 0.36;
+
+interface WayfinderProps {
+  mall: Mall;
+  plan: FloorPlan;
+  /** A new object each time a place is asked for, even the same place. */
+  request: { nodeId?: string } | undefined;
+  onChooseGoal: (nodeId: string) => void;
+  onOpenTenant: (tenant: Tenant) => void;
+}
+
+export function Wayfinder({ mall, plan, request, onChooseGoal, onOpenTenant }: WayfinderProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * PANEL_SHARE;
+  const { places, options } = usePlaces(plan.nodes, useTenants(mall.id).items);
+  const floorNames = useMemo(() => plan.floors.map(({ name }) => name), [plan]);
+  const floorOptions = useFloorOptions(floorNames);
+  const [startId, setStartId] = useState('');
+  const [start, goal] = [places.get(startId), places.get(request?.nodeId ?? '')];
+  const router = useMemo(() => createRouter(plan), [plan]);
+  const steps = useMemo(
+    () => start && goal && describeLegs(router(start.node.id, goal.node.id) ?? [], floorNames),
+    [router, start, goal, floorNames]
+  );
+
+  // A floor that was switched to holds until another place is asked for.
+  const [switched, setSwitched] = useState<{ floor: string; request: typeof request } | null>(null);
+  const switchTo = (floor: string) => setSwitched({ floor, request });
+  const entrance = plan.nodes.find(({ kind }) => kind === 'entrance');
+  const wanted = switched && switched.request === request ? switched.floor : (goal?.node ?? entrance)?.floor;
+  const floor = plan.floors.find(({ name }) => name === wanted) ?? plan.floors[0];
+  if (!floor) return null;
+
+  function chooseStart(id: string) {
+    setStartId(id);
+    switchTo(places.get(id)?.node.floor ?? '');
+  }
+
+  return (
+    <Screen
+      isFixed
+      header={<ChipRow label={t('directory.floor')} options={floorOptions} value={floor.name} onChange={switchTo} />}
+      footer={
+        <ScrollView style={[styles.panel, { maxHeight }]}>
+          {request?.nodeId && !goal ? <Banner tone="neutral" message={t('directory.notOnPlan')} /> : null}
+          <PlacePicker purpose="near" options={options} place={start} onChange={chooseStart} />
+          <PlacePicker purpose="goingTo" options={options} place={goal} onChange={onChooseGoal} />
+          {steps && goal && <RouteSteps steps={steps} goal={goal} floor={floor.name} onShowFloor={switchTo} />}
+        </ScrollView>
+      }
+    >
+      <FloorMap
+        {...{ mall, floor, places, start, goal }}
+        steps={steps ?? []}
+        onTapUnit={({ tenant, node }) => (tenant ? onOpenTenant(tenant) : onChooseGoal(node.id))}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ panel: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm } }));

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ChipRow } from '../../../components/Chip';
+import { ResourceList } from '../../../components/ResourceList';
+import { SearchBar } from '../../../components/SearchBar';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { useTenantSearch } from '../../../hooks/useDirectory';
+import { useMall, useStaffMalls } from '../../../hooks/useMall';
+import { useStaffTenants } from '../../../hooks/useStaffTenants';
+import type { ScreenProps } from '../../../navigation/types';
+import { TenantCard } from '../TenantCard';
+
+export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) {
+  const { t } = useTranslation();
+  const malls = useStaffMalls();
+  const [wantedId, setWantedId] = useState(useMall().mall.id);
+  const mallId = (malls.find(({ id }) => id === wantedId) ?? malls[0])?.id;
+  const tenants = useStaffTenants(mallId);
+  const { text, setText, matches } = useTenantSearch(tenants.items);
+  const edit = (id?: string) => mallId && navigation.navigate('StaffTenant', { mallId, ...(id && { id }) });
+  const mallOptions = malls.map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <ResourceList
+      resource={tenants}
+      items={matches}
+      keyOf={tenant => tenant.id}
+      header={
+        <>
+          <SearchBar label={t('directory.search')} value={text} onChange={setText} />
+          {malls.length > 1 && (
+            <ChipRow label={t('directory.editor.mall')} options={mallOptions} value={mallId ?? ''} onChange={setWantedId} />
+          )}
+        </>
+      }
+      footer={<Button icon="add" label={t('directory.editor.add')} onPress={() => edit()} />}
+      renderItem={tenant => (
+        <TenantCard tenant={tenant} onPress={() => edit(tenant.id)}>
+          {tenant.isArchived && <StatusBadge label={t('directory.editor.archived')} />}
+        </TenantCard>
+      )}
+      empty={
+        tenants.items.length === 0
+          ? { icon: 'storefront', title: t('directory.empty.title'), message: t('directory.editor.empty') }
+          : { icon: 'search-off', title: t('directory.noMatch.title'), message: t('common.noMatches') }
+      }
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useCategoryOptions } from '../../../components/form/ChipsField';
+import { ImageField } from '../../../components/form/ImageField';
+import { SelectField } from '../../../components/form/Select';
+import { TextField } from '../../../components/form/TextField';
+import { ToggleField } from '../../../components/form/Toggle';
+import { UnsavedGuard } from '../../../components/form/UnsavedGuard';
+import { useZodForm } from '../../../components/form/useZodForm';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useToast } from '../../../contexts/ToastContext';
+import type { Mall } from '../../../domain/mall';
+import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import type { StaffTenant } from '../../../domain/tenant';
+import { useFloorPlan } from '../../../hooks/useFloorPlan';
+import { useCreateTenant, useUpdateTenant } from '../../../hooks/useStaffTenants';
+import { useFloorOptions } from '../useFloorOptions';
+import { HoursField } from './HoursField';
+import { changesTo, formValuesOf, tenantFormSchema } from './tenantFormValues';
+
+export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: StaffTenant | undefined; onSaved: () => void }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [opened] = useState(tenant);
+  const { control, handleSubmit, formState } = useZodForm(tenantFormSchema, formValuesOf(opened));
+  const [create, update] = [useCreateTenant(), useUpdateTenant()];
+  const nodes = useFloorPlan(mall).data?.nodes;
+  const findUnit = useMemo(() => createUnitFinder(nodes ?? []), [nodes]);
+  const [floor, unit] = useWatch({ control, name: ['floor', 'unit'] });
+  const unitHint = t(findUnit({ floor, unit }) ? 'directory.editor.unitOnPlan' : 'directory.editor.unitOffPlan');
+  const hasErrors = Object.keys(formState.errors).length > 0;
+
+  const save = handleSubmit(async values => {
+    const { isArchived: _isArchived, ...fields } = values;
+    const { ok } = await (opened
+      ? update.run({ params: { id: opened.id }, body: changesTo(opened, values) })
+      : create.run({ body: { ...fields, mallId: mall.id } }));
+    if (!ok) return;
+    toast({ message: t('common.saved'), tone: 'success' });
+    onSaved();
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={hasErrors ? { message: t('directory.editor.checkFields') } : (create.error ?? update.error)} />
+          <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      <SectionHeader title={mall.name} />
+      <TextField control={control} name="name" label={t('directory.editor.name')} autoCapitalize="words" />
+      <SelectField control={control} name="category" label={t('directory.category')} options={useCategoryOptions()} />
+      <SelectField control={control} name="floor" label={t('directory.floor')} options={useFloorOptions(mall.floors)} />
+      <TextField
+        control={control}
+        name="unit"
+        label={t('directory.editor.unit')}
+        hint={unitHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField control={control} name="description" label={t('directory.editor.description')} isOptional multiline />
+      <ImageField control={control} name="logoKey" kind="logo" label={t('directory.editor.logo')} isOptional />
+      <HoursField control={control} zone={mall.timeZone} />
+      <SectionHeader title={t('directory.editor.receipts')} />
+      <TextField
+        control={control}
+        name="aliases"
+        label={t('directory.editor.aliases')}
+        hint={t('directory.editor.aliasesHint')}
+        isOptional
+        multiline
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="outletText"
+        label={t('directory.editor.outletText')}
+        hint={t('directory.editor.outletTextHint')}
+        isOptional
+        isNullable
+        autoCorrect={false}
+      />
+      {opened && (
+        <ToggleField control={control} name="isArchived" label={t('directory.editor.archived')} hint={t('directory.editor.archivedHint')} />
+      )}
+      <UnsavedGuard control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { tenantFieldsSchema, WEEKDAYS, type StaffTenant, type TenantChanges } from '../../../domain/tenant';
+
+export const USUAL_HOURS = { open: '10:00', close: '22:00' };
+
+export const tenantFormSchema = tenantFieldsSchema.omit({ mapNodeId: true }).extend({
+  aliases: z
+    .string()
+    .transform(lines => lines.split('\n').filter(line => line.trim()))
+    .pipe(tenantFieldsSchema.shape.aliases),
+  isArchived: z.boolean(),
+});
+export type TenantFormInput = z.input<typeof tenantFormSchema>;
+export type TenantFormOutput = z.output<typeof tenantFormSchema>;
+
+export function formValuesOf(tenant: StaffTenant | undefined): Partial<TenantFormInput> {
+  if (tenant) return { ...tenant, aliases: tenant.aliases.join('\n') };
+  const hours = Object.fromEntries(WEEKDAYS.map(day => [day, USUAL_HOURS]));
+  return { name: '', description: '', unit: '', hours, logoKey: null, aliases: '', outletText: null, isArchived: false };
+}
+
+/** Sending only these keeps what someone else changed meanwhile, such as an alias learned in a review. */
+export const changesTo = (before: StaffTenant, values: TenantFormOutput): TenantChanges =>
+  Object.fromEntries(
+    Object.entries(values).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof StaffTenant]))
+  );
