@@ -78,7 +78,7 @@ const msBetween = (from: Instant, to: Instant) => new Date(to).getTime() - new D
 
 export const endsAfterStart = ({ startsAt, endsAt }: Period) => msBetween(startsAt, endsAt) > 0;
 
-export const promoInputSchema = promoInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'promos.errors.endsFirst' });
+export const promoInputSchema = promoInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
 export type PromoInput = z.infer<typeof promoInputSchema>;
 
 export const promoChangesSchema = promoInputFields.partial();

@@ -9,6 +9,9 @@ const MODELS = ['detect.onnx', 'recognize.onnx', 'alphabet.json'];
 for (const file of [`${RUNTIME}.mjs`, `${RUNTIME}.wasm`])
   writeServed(`dist/reading/${file}`, readFileSync(`node_modules/onnxruntime-web/dist/${file}`));
 
+// The decoder of the voucher scanner.
+writeServed('dist/reading/zxing_reader.wasm', readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'));
+
 const downloads = [`dist/reading/${RUNTIME}.wasm`, ...MODELS.map(model => `dist/models/${model}`)];
 const { outputFiles } = buildSync({
   entryPoints: ['services/reading/worker/worker.ts'],

@@ -1,3 +1,53 @@
-import type { vouchers as en } from '../en/vouchers';
+import type { vouchers as english } from '../en/vouchers';
 
-export const vouchers: typeof en = {};
+export const vouchers: typeof english = {
+  status: { active: 'Aktif', used: 'Terpakai', expired: 'Kedaluwarsa' },
+  when: { active: 'Berlaku hingga {{date}}', used: 'Dipakai pada {{date}}', expired: 'Kedaluwarsa pada {{date}}' },
+  empty: {
+    active: { title: 'Belum ada voucher aktif', message: 'Ambil dari promo, atau tukarkan poin Anda.' },
+    used: { title: 'Belum ada voucher terpakai', message: 'Tunjukkan kode QR voucher di tenant, dan voucher akan pindah ke sini.' },
+    expired: { title: 'Tidak ada voucher kedaluwarsa', message: 'Voucher yang tidak sempat dipakai akan tampil di sini.' },
+  },
+  terms: 'Syarat dan ketentuan',
+  code: 'Kode',
+  qrCode: 'Kode QR voucher',
+  showToStaff: 'Tunjukkan kepada petugas sebelum membayar.',
+  validUntil: 'Berlaku hingga',
+  validFor_one: 'Berlaku {{count, number}} hari',
+  validFor_other: 'Berlaku {{count, number}} hari',
+  perMember_one: '{{count, number}} per member',
+  perMember_other: '{{count, number}} per member',
+  usedAt: 'Di {{tenant}} pada {{time}}',
+  expiredNote: 'Voucher ini sudah tidak dapat dipindai.',
+  templates: {
+    create: 'Templat baru',
+    edit: 'Ubah templat',
+    empty: 'Belum ada templat voucher',
+    emptyMessage: 'Templat menentukan isi dan batas voucher yang diberikan lewat promo atau hadiah.',
+    issued: '{{issued, number}} dari {{totalLimit, number}} terbit',
+    issuedKeep: 'Isi, mal, dan masa berlaku voucher yang sudah terbit tidak berubah.',
+    title: 'Nama voucher',
+    termsHint: 'Satu ketentuan per baris.',
+    totalLimit: 'Jumlah voucher',
+    perMemberLimit: 'Batas per member',
+    validDays: 'Masa berlaku setelah diambil (hari)',
+  },
+  redeem: {
+    chooseTenant: 'Pilih tenant dulu',
+    chooseTenantMessage: 'Voucher dicatat terpakai di tenant itu. Perangkat ini mengingat pilihan Anda.',
+    aim: 'Kamera: arahkan kode QR voucher ke dalam bingkai',
+    noCamera: 'Kamera tidak tersedia. Izinkan akses kamera, atau ketik kode di bawah.',
+    typed: 'Kode voucher',
+    action: 'Pakai voucher',
+    next: 'Voucher berikutnya',
+  },
+  verdict: {
+    valid: { title: 'Berlaku', message: 'Berhasil dipakai di {{tenant}} pada {{time}}.' },
+    already_used: { title: 'Sudah dipakai', message: 'Di {{tenant}} pada {{time}}.' },
+    expired: { title: 'Kedaluwarsa', message: 'Masa berlakunya habis pada {{time}}.' },
+    wrong_mall: { title: 'Bukan untuk mal ini', message: 'Voucher ini berlaku di {{malls}}.' },
+    unknown_code: { title: 'Kode tidak dikenal', message: 'Cocokkan dengan kode di layar member.' },
+    refused: { title: 'Tidak diterima', message: 'Voucher tidak terpakai.' },
+    unanswered: { title: 'Belum terkonfirmasi', message: 'Coba lagi sebelum menerimanya. Voucher tidak akan terpakai dua kali.' },
+  },
+};

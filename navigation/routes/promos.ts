@@ -1,16 +1,40 @@
 import type { Route, Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type PromosParams = {
   PromoDetail: { id: string };
-  StaffPromos: undefined;
+  StaffPromos: { id?: string } | undefined;
+  StaffPromoEditor: { id?: string } | undefined;
   StaffVoucherTemplates: undefined;
 };
 
-export const promosTab: Route = { load: unbuilt, title: t => t('nav.promos'), path: 'promos' };
+export const promosTab: Route = {
+  load: async () => (await import('../../screens/promos/PromosScreen')).PromosScreen,
+  title: t => t('nav.promos'),
+  path: 'promos',
+};
 
 export const promosRoutes: Routes<PromosParams> = {
-  PromoDetail: { load: unbuilt, title: t => t('nav.promo'), path: 'promos/:id' },
-  StaffPromos: { load: unbuilt, title: t => t('nav.staffPromos'), path: 'staff/promos', needs: 'staff' },
-  StaffVoucherTemplates: { load: unbuilt, title: t => t('nav.staffVoucherTemplates'), path: 'staff/voucher-templates', needs: 'staff' },
+  PromoDetail: {
+    load: async () => (await import('../../screens/promos/PromoDetailScreen')).PromoDetailScreen,
+    title: t => t('nav.promo'),
+    path: 'promos/:id',
+  },
+  StaffPromos: {
+    load: async () => (await import('../../screens/promos/staff/StaffPromosScreen')).StaffPromosScreen,
+    title: t => t('nav.staffPromos'),
+    path: 'staff/promos',
+    needs: 'staff',
+  },
+  StaffPromoEditor: {
+    load: async () => (await import('../../screens/promos/staff/PromoEditorScreen')).PromoEditorScreen,
+    title: t => t('promos.editor.screen'),
+    path: 'staff/promo-editor',
+    needs: 'staff',
+  },
+  StaffVoucherTemplates: {
+    load: async () => (await import('../../screens/vouchers/staff/VoucherTemplatesScreen')).VoucherTemplatesScreen,
+    title: t => t('nav.staffVoucherTemplates'),
+    path: 'staff/voucher-templates',
+    needs: 'staff',
+  },
 };

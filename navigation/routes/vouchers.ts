@@ -1,5 +1,4 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type VouchersParams = {
   Vouchers: undefined;
@@ -8,7 +7,22 @@ export type VouchersParams = {
 };
 
 export const vouchersRoutes: Routes<VouchersParams> = {
-  Vouchers: { load: unbuilt, title: t => t('nav.vouchers'), path: 'vouchers', needs: 'member' },
-  VoucherDetail: { load: unbuilt, title: t => t('nav.voucher'), path: 'vouchers/:id', needs: 'member' },
-  StaffRedeem: { load: unbuilt, title: t => t('nav.staffRedeem'), path: 'staff/redeem', needs: 'staff' },
+  Vouchers: {
+    load: async () => (await import('../../screens/vouchers/VouchersScreen')).VouchersScreen,
+    title: t => t('nav.vouchers'),
+    path: 'vouchers',
+    needs: 'member',
+  },
+  VoucherDetail: {
+    load: async () => (await import('../../screens/vouchers/VoucherDetailScreen')).VoucherDetailScreen,
+    title: t => t('nav.voucher'),
+    path: 'vouchers/:id',
+    needs: 'member',
+  },
+  StaffRedeem: {
+    load: async () => (await import('../../screens/vouchers/staff/RedeemScreen')).RedeemScreen,
+    title: t => t('nav.staffRedeem'),
+    path: 'staff/redeem',
+    needs: 'staff',
+  },
 };

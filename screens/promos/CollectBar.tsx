@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { CollectState, Promo } from '../../domain/promo';
+
+interface CollectBarProps {
+  promo: Promo;
+  state: CollectState;
+  onCollect: () => void;
+  onViewVoucher?: () => void;
+  isPending?: boolean;
+  error?: { message: string } | null;
+}
+
+/** "Collect voucher", with whatever stands in its way said beside it. */
+export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, error }: CollectBarProps) {
+  const { t } = useTranslation();
+  const isCollected = state === 'alreadyCollected';
+  // Being offline is only the phone's guess, so that tap is still tried.
+  const isBlocked = state === 'ended' || state === 'allGone' || state === 'tierLocked';
+
+  function note() {
+    if (error) return <ErrorBanner error={error} />;
+    if (state === 'collect' || isCollected) return null;
+    if (state === 'signIn') {
+      return (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('promos.collect.signIn')}
+        </Text>
+      );
+    }
+    if (state !== 'tierLocked') return <Banner tone="neutral" message={t(`promos.collect.${state}`)} />;
+    const tier = t(`common.tier.${promo.minTier ?? 'silver'}`);
+    return <Banner tone="warning" icon="lock-outline" message={t('promos.collect.tierLocked', { count: promo.pointsNeeded, tier })} />;
+  }
+
+  return (
+    <Stack gap="sm">
+      {note()}
+      {onViewVoucher && (
+        <Button variant={isCollected ? 'primary' : 'secondary'} icon="qr-code-2" label={t('promos.collect.view')} onPress={onViewVoucher} />
+      )}
+      <Button
+        variant={isCollected ? 'text' : 'primary'}
+        size={isCollected ? 'small' : 'medium'}
+        label={t('promos.collect.action')}
+        isDisabled={isBlocked}
+        isLoading={isPending}
+        onPress={onCollect}
+      />
+    </Stack>
+  );
+}

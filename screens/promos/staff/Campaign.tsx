@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { DetailRow } from '../../../components/DetailRow';
+import { ResourceView } from '../../../components/ResourceView';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../contexts/useFormat';
+import { type PromoPhase, promoPhase, type StaffPromo } from '../../../domain/promo';
+import { useMallsOf } from '../../../hooks/useMallsOf';
+import { useNow } from '../../../hooks/useNow';
+import { usePromoResults, useStaffPromo, useVoucherTemplates } from '../../../hooks/useStaffPromos';
+import { CampaignActions } from './CampaignActions';
+import { PhaseBadge } from './PhaseBadge';
+import { Results } from './Results';
+
+function Summary({ promo, phase }: { promo: StaffPromo; phase: PromoPhase }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { names, zone } = useMallsOf(promo.mallIds);
+  const template = useVoucherTemplates().items.find(({ id }) => id === promo.voucherTemplateId);
+  return (
+    <Card>
+      <PhaseBadge phase={phase} />
+      <Text variant="title" role="heading">
+        {promo.title}
+      </Text>
+      <DetailRow label={t('promos.editor.starts')}>{format.dateTime(promo.startsAt, zone)}</DetailRow>
+      <DetailRow label={t('promos.editor.ends')}>{format.dateTime(promo.endsAt, zone)}</DetailRow>
+      <DetailRow label={t('promos.editor.malls')}>{names}</DetailRow>
+      <DetailRow label={t('promos.editor.audience')}>{t(promo.memberOnly ? 'promos.membersOnly' : 'promos.staff.everyone')}</DetailRow>
+      {promo.minTier && <DetailRow label={t('promos.editor.minTier')}>{t(`promos.tiers.${promo.minTier}`)}</DetailRow>}
+      {template && <DetailRow label={t('nav.voucher')}>{template.title}</DetailRow>}
+    </Card>
+  );
+}
+
+/** One promo for its staff: where it stands, how it is doing, and the next step. */
+export function Campaign({ id, onArchived }: { id: string; onArchived: () => void }) {
+  const { t } = useTranslation();
+  const resource = useStaffPromo(id);
+  const results = usePromoResults(id);
+  const now = useNow(1_000);
+  const promo = resource.data;
+  return (
+    <Screen resource={results} footer={promo && <CampaignActions id={id} phase={promoPhase(promo, now)} onArchived={onArchived} />}>
+      <ResourceView resource={resource}>
+        {data => (
+          <>
+            <Summary promo={data} phase={promoPhase(data, now)} />
+            <SectionHeader title={t('promos.results.title')} />
+            <ResourceView resource={results}>{counts => <Results results={counts} />}</ResourceView>
+          </>
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedTabs } from '../../../components/SegmentedTabs';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../contexts/ThemeContext';
+import { collectState, type Promo, type PromoInput } from '../../../domain/promo';
+import { useTenants } from '../../../hooks/useMall';
+import { useNow } from '../../../hooks/useNow';
+import { useVoucherTemplates } from '../../../hooks/useStaffPromos';
+import { CollectBar } from '../CollectBar';
+import { JoinInvitation } from '../JoinInvitation';
+import { PromoView } from '../PromoView';
+
+const VIEWERS = ['member', 'guest'] as const;
+const doNothing = () => undefined;
+
+/** The form's values, as a member who qualifies and as a guest would see them. */
+export function PromoPreview({ input, onClose }: { input: PromoInput; onClose: () => void }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [viewer, setViewer] = useState<(typeof VIEWERS)[number]>('member');
+  const now = useNow(1_000);
+  const template = useVoucherTemplates().items.find(({ id }) => id === input.voucherTemplateId);
+  const { imageKey = null, voucherTemplateId = null, category = null, tenantId = null, minTier = null, featured = false } = input;
+  const promo: Promo = {
+    ...input,
+    ...{ imageKey, voucherTemplateId, category, tenantId, minTier, featured },
+    id: 'preview',
+    status: 'published',
+    tenant: useTenants().items.find(({ id }) => id === tenantId) ?? null,
+    offer: template ? { ...template, remaining: template.totalLimit - template.issued, collected: 0, voucherId: null } : null,
+    pointsNeeded: 0,
+  };
+  const state = collectState(promo, { isSignedIn: viewer === 'member', isOnline: true, now });
+  const tabs = VIEWERS.map(value => ({ value, label: t(`promos.preview.${value}`) }));
+  return (
+    <Sheet
+      isOpen
+      title={t('promos.preview.title')}
+      onClose={onClose}
+      header={<SegmentedTabs options={tabs} value={viewer} onChange={setViewer} />}
+    >
+      <Stack pointerEvents="none" style={styles.page}>
+        {viewer === 'guest' && promo.memberOnly ? (
+          <>
+            <Text color="textSecondary">{t('promos.preview.hidden')}</Text>
+            <JoinInvitation onJoin={doNothing} />
+          </>
+        ) : (
+          <>
+            <PromoView promo={promo} now={now} isPreview />
+            {state && <CollectBar promo={promo} state={state} onCollect={doNothing} />}
+          </>
+        )}
+      </Stack>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  page: { marginHorizontal: -spacing.md, padding: spacing.md, backgroundColor: colors.page },
+}));

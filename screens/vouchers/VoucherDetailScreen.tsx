@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { IconTile } from '../../components/IconTile';
+import { ResourceView } from '../../components/ResourceView';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { makeStyles } from '../../contexts/ThemeContext';
+import { useFormat } from '../../contexts/useFormat';
+import { formatCode, type Voucher, voucherStatus } from '../../domain/voucher';
+import { useMall } from '../../hooks/useMall';
+import { useMallsOf } from '../../hooks/useMallsOf';
+import { useNow } from '../../hooks/useNow';
+import { useVoucher } from '../../hooks/useVouchers';
+import type { ScreenProps } from '../../navigation/types';
+import { Terms } from './Terms';
+
+function Code({ code }: { code: string }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <>
+      <View accessible role="img" aria-label={t('vouchers.qrCode')} style={styles.quietZone}>
+        <QRCode value={code} size={200} ecl="Q" />
+      </View>
+      <Text variant="title" align="center" selectable style={styles.code}>
+        {formatCode(code)}
+      </Text>
+      <Text variant="small" color="textSecondary" align="center">
+        {t('vouchers.showToStaff')}
+      </Text>
+    </>
+  );
+}
+
+function VoucherView({ voucher }: { voucher: Voucher }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { zoneOf } = useMall();
+  const { names, zone } = useMallsOf(voucher.mallIds);
+  const status = voucherStatus(voucher, useNow(1_000));
+  const { usedAt, usedAtTenantName, usedAtMallId } = voucher;
+  return (
+    <>
+      <Card style={styles.face}>
+        <Text variant="title" role="heading" align="center">
+          {voucher.title}
+        </Text>
+        {status === 'active' ? (
+          <Code code={voucher.code} />
+        ) : (
+          <Stack role="status" aria-live="polite" align="center" gap="sm" style={styles.stamp}>
+            <IconTile name={usedAt ? 'check' : 'history'} tone={usedAt ? 'success' : 'neutral'} size={96} />
+            <Text variant="headline" color={usedAt ? 'success' : 'neutral'}>
+              {t(`vouchers.status.${status}`)}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {usedAt
+                ? t('vouchers.usedAt', { tenant: usedAtTenantName, time: format.dateTime(usedAt, zoneOf(usedAtMallId)) })
+                : t('vouchers.expiredNote')}
+            </Text>
+          </Stack>
+        )}
+      </Card>
+      <Card>
+        <DetailRow label={t('vouchers.validUntil')}>{format.dateTime(voucher.validUntil, zone)}</DetailRow>
+        <DetailRow label={t('promos.where')}>{names}</DetailRow>
+        {status !== 'active' && <DetailRow label={t('vouchers.code')}>{formatCode(voucher.code)}</DetailRow>}
+        <Terms terms={voucher.terms} />
+      </Card>
+    </>
+  );
+}
+
+export function VoucherDetailScreen({ route }: ScreenProps<'VoucherDetail'>) {
+  const voucher = useVoucher(route.params.id);
+  return (
+    <Screen resource={voucher}>
+      <ResourceView resource={voucher}>{data => <VoucherView voucher={data} />}</ResourceView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, radius }) => ({
+  face: { alignItems: 'center', paddingVertical: spacing.lg, borderTopWidth: 8, borderTopColor: colors.accent },
+  quietZone: { padding: spacing.lg, borderRadius: radius.control, backgroundColor: colors.white },
+  code: { letterSpacing: 2 },
+  stamp: { paddingVertical: spacing.lg },
+}));
