@@ -19,11 +19,5 @@ export function useVoucher(id: string) {
   return voucher;
 }
 
-/** Keeps the wallet stored, and fetches these screens' code, which the web would otherwise lack once it is offline. */
-export function useOfflineWallet(screens: readonly { load: () => Promise<unknown> }[]): void {
-  const { updatedAt } = useVouchers();
-  useEffect(() => {
-    // One that fails is tried again with the wallet's next answer.
-    if (updatedAt !== null) void Promise.allSettled(screens.map(screen => screen.load()));
-  }, [updatedAt, screens]);
-}
+/** Keeps the wallet stored and current whichever screen is shown, so that it opens offline. */
+export const useOfflineWallet = () => void useVouchers();

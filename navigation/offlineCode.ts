@@ -1,7 +1,12 @@
 import { loadZoomSurface } from '../components/zoom/ZoomView';
-import { stackRoutes } from './allRoutes';
+import { stackRoutes, tabRoutes } from './allRoutes';
 
-const { Directory, TenantDetail, FloorPlan, Events, EventDetail } = stackRoutes;
+const { Directory, TenantDetail, FloorPlan, Events, EventDetail, Vouchers, VoucherDetail, PromoDetail } = stackRoutes;
 
 /** The code of the screens that must open offline, even for the first time. */
-export const OFFLINE_CODE = [...[Directory, TenantDetail, FloorPlan, Events, EventDetail].map(route => route.load), loadZoomSurface];
+export const OFFLINE_CODE = [
+  ...[Directory, TenantDetail, FloorPlan, Events, EventDetail, Vouchers, VoucherDetail, PromoDetail, tabRoutes.Promos].map(
+    route => route.load
+  ),
+  loadZoomSurface,
+];
