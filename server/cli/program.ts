@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 import { addImportCommands } from './importCommands';
+import { version } from '../../package.json';
+import { addBackupCommands } from './backupCommands';
 import { OperatorError } from './OperatorError';
 import { addReceiptCommands } from './receiptCommands';
 import { addServeCommands } from './serveCommands';
@@ -7,15 +9,21 @@ import { addStaffCommands } from './staffCommands';
 
 /** Each command imports what it needs inside its action, so that the others start without it. */
 export async function runProgram(argv: string[]): Promise<void> {
-  const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').showHelpAfterError();
+  const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').version(version).showHelpAfterError();
+  program.addHelpText(
+    'after',
+    '\nSettings come from the environment or a .env file; .env.example lists them.\nTo look around first: mall-loyalty serve --demo'
+  );
   addServeCommands(program);
   addStaffCommands(program);
   addImportCommands(program);
+  addBackupCommands(program);
   addReceiptCommands(program);
   try {
     await program.parseAsync(argv);
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
+    // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
+    if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
     process.stderr.write(`${error.message}\n`);
     process.exit(1);
   }
