@@ -34,13 +34,18 @@ async function bundleReadingWorker() {
   runScript('scripts/buildReading.ts')();
 }
 
+function exportWebApp() {
+  runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE);
+  runScript('scripts/compressWeb.ts')();
+}
+
 const TARGETS = {
   server: { sources: ['server', 'domain', 'reader'], build: bundleServer },
   models: { sources: ['scripts/models'], build: runScript('scripts/models/build.ts') },
   reading: { sources: ['services/reading', 'reader', 'domain', 'scripts/models', 'scripts/buildReading.ts'], build: bundleReadingWorker },
   web: {
     sources: [...APP_FOLDERS, 'domain', 'reader', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'],
-    build: () => runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE),
+    build: exportWebApp,
   },
 };
 
