@@ -4,7 +4,7 @@ import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';
 import type { Engine } from './pixels/engine';
 import { Photo, type Pixels } from './pixels/photo';
-import { reread, supportFor } from './pixels/reread';
+import { isClearAtAGlance, reread, supportFor } from './pixels/reread';
 import { scanLines, type ScannedLine } from './pixels/scan';
 import { prefillFromPage } from './prefill';
 import { lineAsClaimed } from './verdict/misreadNumber';
@@ -45,7 +45,9 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const photo = new Photo(pixels);
   const page = { width, height, lines: Math.min(width, height) < SMALLEST_SIDE ? [] : await scanLines(engine, photo) };
   const receipt = parseReceipt(page);
-  return lookAgain({ engine, photo, page }, [...dateLines(receipt), ...numberLines(receipt), ...totalLines(receipt)], 'quick');
+  const identifying = [...dateLines(receipt), ...numberLines(receipt)];
+  const unclear = page.lines.filter(line => identifying.includes(line) && !isClearAtAGlance(line));
+  return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt)], 'quick');
 }
 
 /** The page with the claimed number in place of one that differs by a look-alike letter, where the print bears that out. */

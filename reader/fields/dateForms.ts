@@ -34,8 +34,10 @@ const FORMS = [
   { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d{1,2}) ?[-/] ?(\\d{1,2}) ?[-/] ?(\\d\\d)${END}`, orders: ['dmy', 'mdy', 'ymd'] },
   { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d\\d|^\\d)${SEPARATOR}(\\d\\d)${SEPARATOR}(\\d\\d)${END}(?![.,]\\d{3})`, orders: ['dmy', 'ymd'] },
   // With a separator lost, only a time straight after it shows that the figures are a date.
-  { source: `(?<!\\d)(\\d\\d)[-/. ]?(\\d\\d)[-/. ]?(20\\d\\d|\\d\\d)(?=[- ]{1,3}\\d\\d:\\d\\d)`, orders: ['dmy'] },
+  { source: `(?<!\\d)(\\d\\d)[-/. ]?(\\d\\d)[-/. ]?(20\\d\\d|\\d\\d)(?=[- ]{1,3}\\d\\d:\\d\\d|\\d\\d:?\\d\\d:\\d\\d$)`, orders: ['dmy'] },
 ].map(({ source, orders }) => ({ pattern: new RegExp(source, 'g'), orders }));
+
+const COULD_HOLD_DATE = new RegExp(`\\d.*[-/.:].*[-/.:].*\\d|\\d\\d:\\d|${MONTH_NAME}`);
 
 /** Puts back zeros and ones that were read as letters between digits and separators. */
 const withDigits = (text: string) =>
@@ -43,7 +45,7 @@ const withDigits = (text: string) =>
 
 /** The dates in a row's text. */
 export function datesIn(rowText: string): PrintedDate[] {
-  if (!/\d/.test(rowText)) return [];
+  if (!COULD_HOLD_DATE.test(rowText)) return [];
   const text = withDigits(rowText);
   const dates: PrintedDate[] = [];
   for (const { pattern, orders } of FORMS) {

@@ -14,7 +14,7 @@ const PUNCTUATION = '[ .:;#=\\[\\]()|_-]*';
 const numbered = (words: string[]) => `(?<![A-Z])(?:${NUMBER}[ .]*${patternOf(words)}|${patternOf(words)}[ .]*${NUMBER})`;
 /** A word joined to what follows, as in `INV/2027/001`, is the number's own prefix. */
 const alone = (words: string[]) => `(?<![A-Z0-9])${patternOf(words)}(?![A-Z]|[/-]\\w)(?=\\W|\\d{1,6}(?!\\w))`;
-const BARE_LABEL = `(?<![A-Z0-9])${patternOf(['NOMOR', 'NUMBER', 'NO'])}(?:[A-Z](?=\\.?:)|(?![A-Z]))|(?<![A-Z])N ?#|(?<=^|\\d |[:|] )#`;
+const BARE_LABEL = `(?<![A-Z0-9])${patternOf(['NOMOR', 'NUMBER', 'NO'])}(?:[A-Z](?=\\.?:)|(?![A-Z]))|(?<![A-Z])N(?: ?#|(?=\\d{2,6} ?[A-Z]#?\\d\\d/))|(?<=^|\\d |[:|] )#`;
 /** With its space lost, only the start of a row and a long code show that a word is a label. */
 const GLUED_LABEL = `^${patternOf(WORDS.GLUED_SALE_WORDS)}(?=[A-Z]{0,2}\\d[\\w-]{7})`;
 const LABELS = (
@@ -32,11 +32,12 @@ const FOLLOWING_LABEL = new RegExp(`(?<=\\w{3})${patternOf(WORDS.FOLLOWING_LABEL
 const OTHER_LABEL_ENDING = new RegExp(`(?<![A-Z])${patternOf(WORDS.OTHER_NUMBER_LABELS)}[ .]*${NUMBER}?[ .#]*$`);
 const PREFIXED_BY_SALE_WORD = new RegExp(`^${patternOf(WORDS.SALE_WORDS)}(?![A-Z])`);
 /** Minimarkets end the date's row with number/cashier/till, some after the software's version and the store's code. A slash may read as 7. */
-const STAMPS = [/\d\.\d+\.?\d+\/\w{4}[ -]?(\d{3,8}?)(?=7[A-Z ]+\/\w\w$|\D|$)/, /(?<![\d:./])(\d{3,8})(?= ?\/[A-Z .]+\/ ?\w\w?$)/];
-const PHONE = /(?:^|[A-Z])(?:62|0)(?:8\d{8,11}|[2-7]\d{7,9})$/;
+const STAMPS = [/:\d\d\/[^/]{4,8}\/\w{4}[ -]?(\d{3,8}?)(?=7[A-Z ]+\/\w\w$|\D|$)/, /(?<![\d:./])(\d{3,8})(?= ?\/[A-Z .]+\/ ?\w\w?$)/];
+const PHONE = /(?:^|[A-Z])(?:62|0)[2-9]\d{7,11}$/;
 const NPWP = /(?<!\d)\d\d[.,]\d{3}[.,]\d{3}[.,]?\d/;
 /** A tax number that lost its label and dots, or an Indonesian product's barcode. */
 const SHARED_CODE = /^NP[WF]|\d[-.]\d{3}\.?000$|^0\d{11,12}000$|^899\d{10}$/;
+const MISREAD_WORD = /^[A-Z]{4,}[01]$/;
 const AMOUNT = /^(?:RP|IDR)?\.?\d{1,3}(?:[.,]\d{3})+(?:[.,]\d\d)?(?:[A-Z]|$)/;
 
 const mentionsOtherNumber = mentionOf(WORDS.OTHER_NUMBER_LABELS);
@@ -54,7 +55,7 @@ function numberLength(text: string, mayLackDigits = false): number {
   if (date) return /[/-]$/.test(code.slice(0, date.start)) ? code.length : code.slice(0, date.start).replace(/[A-Z]?\W*$/, '').length;
   const isRandomLetters = mayLackDigits && rest === '' && /^[A-Z]{6,16}$/.test(code) && /[^AEIOU]{4}/.test(code);
   const isOtherFigure = AMOUNT.test(code) || NPWP.test(code) || /^[:,]\d/.test(rest);
-  return (digitCount(code) > 0 || isRandomLetters) && !isOtherFigure ? code.length : 0;
+  return (/\d/.test(code.replace(MISREAD_WORD, '')) || isRandomLetters) && !isOtherFigure ? code.length : 0;
 }
 
 /** `No. 12` after a name is a street number, and after `Meja` a table's. */

@@ -91,14 +91,17 @@ function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
   const [leader] = candidates;
   const payments = paidLessChange(figures).filter(({ value }) => value >= SMALLEST_TOTAL);
   const confirmed = candidates.find(({ value }) => payments.some(payment => payment.value === value));
-  const rounded = leader && payments.some(({ value }) => Math.abs(value - leader.value) < COIN_ROUNDING) ? leader : undefined;
+  const rounded = candidates.find(({ value }) => payments.some(payment => Math.abs(payment.value - value) < COIN_ROUNDING));
   const supported = rounded && rounded.score >= ENOUGH_TO_PAY ? rounded : (confirmed ?? rounded);
   const hasChange = figures.some(({ kind, value }) => kind === 'change' && value > 0);
-  if (supported) supported.score += hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly;
+  const repairsLeader = (value: number) =>
+    leader !== undefined && distance(String(leader.value), String(value)) <= 1 && value !== leader.value;
+  if (supported)
+    supported.score += (hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly) + (repairsLeader(supported.value) ? WEIGHT.repair : 0);
   const payment = best(payments, ({ value }) => -Math.abs(value - (leader?.value ?? 0)));
   if (supported || !payment) return candidates;
 
-  const isRepair = leader && distance(String(leader.value), String(payment.value)) <= 1;
+  const isRepair = leader && repairsLeader(payment.value);
   const paymentLines = payment.from.flatMap(({ lines }) => lines);
   // When the two are one digit apart, the fainter print is the one that was misread.
   const isClearer = isRepair && legibilityOf(paymentLines) > legibilityOf(leader.lines);

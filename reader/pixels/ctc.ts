@@ -6,7 +6,7 @@ export interface Recognition {
   text: string;
   /** The mean probability of its characters. */
   confidence: number;
-  /** The probability of its least certain letter or digit. */
+  /** The probability of its least certain digit, or the mean where that is less. */
   weakest: number;
   /** From one character to the next, as a share of the strip's width. Null when there are too few to tell. */
   spacing: number | null;
@@ -40,7 +40,7 @@ export function decode(steps: Tensor, alphabet: readonly string[]): Recognition 
     previous = top;
   }
   const confidence = sum(read.map(({ probability }) => probability)) / Math.max(1, read.length);
-  const weakest = Math.min(1, ...read.filter(({ character }) => /\w/.test(character)).map(({ probability }) => probability));
+  const weakest = Math.min(confidence, ...read.filter(({ character }) => /\d/.test(character)).map(({ probability }) => probability));
   const gap = typicalGap(read.map(({ step }) => step));
   const space = alphabet.indexOf(' ');
   const text = read

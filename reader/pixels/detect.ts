@@ -23,6 +23,7 @@ const UNCLIP = 1.6;
 /** A blob shows its own direction once it is this many times longer than thick. */
 const LONG_BLOB = 4;
 const MARGIN_LINES = 2.5;
+const WORTH_RESCALING = 1.5;
 const AMPLE_SUPPORT = 10;
 const LEAST_SUPPORT = 5;
 
@@ -89,5 +90,9 @@ export async function detectLines(engine: Engine, photo: Photo): Promise<Region[
   const whole = regionAround(photo.corners, angle);
   const offset = (print.centre.x - whole.centre.x) * Math.cos(angle) + (print.centre.y - whole.centre.y) * Math.sin(angle);
   const band = { ...whole, centre: pointIn(whole, offset, 0), width: print.width + 2 * MARGIN_LINES * lineHeight };
-  return (await detectIn(engine, photo, band, Math.min(LINE_PIXELS / lineHeight, scaleFor(band, MOST_PIXELS)))).regions;
+  const scaleToSuit = (height: number) => Math.min(LINE_PIXELS / height, scaleFor(band, MOST_PIXELS));
+  const found = await detectIn(engine, photo, band, scaleToSuit(lineHeight));
+  // The survey runs small print together, and so takes it for larger than it is.
+  const betterScale = scaleToSuit(median(found.regions.map(({ height }) => height)));
+  return (betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? await detectIn(engine, photo, band, betterScale) : found).regions;
 }

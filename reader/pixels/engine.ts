@@ -8,7 +8,7 @@ export interface Tensor {
 export interface Engine {
   /** Gives each pixel's probability of lying at the core of a text line: [1, 1, height, width]. */
   detect(input: Tensor): Promise<Tensor>;
-  /** Gives the probability of each character at each step along a strip that is 32 or 48 high: [1, steps, classes]. */
+  /** Gives the probability of each character at each step along a strip of text: [1, steps, classes]. */
   recognize(input: Tensor): Promise<Tensor>;
   /** The character of each class. Class 0 is the CTC blank. */
   alphabet: readonly string[];

@@ -5,7 +5,7 @@ import type { PitchedRegion } from './pitch';
 
 /** One way of showing a line to the recogniser. */
 export interface Look {
-  height: 32 | 48;
+  height: number;
   /** The share of the region's height that is shown. */
   band: number;
   /** The width that each character is drawn at. The recogniser steps 8 pixels, and needs two steps to tell `00` from `0`. */
@@ -16,12 +16,14 @@ export interface Look {
 
 const WIDEST_STRIP = 1600;
 
-const LONG_LINE_CHARACTERS = 14;
+/** The cheapest looks that read well enough, by the most characters each is for. Squeezed amounts lose zeros, while words survive. */
+const GLANCES: [number, Look][] = [
+  [14, { height: 32, band: 1, characterWidth: 15, leastStretch: 0.85 }],
+  [26, { height: 32, band: 1, characterWidth: 14, leastStretch: 0.7 }],
+  [Infinity, { height: 24, band: 0.87, characterWidth: 14.5, leastStretch: 0.7 }],
+];
 
-/** The cheapest look that reads well enough. Only long lines are squeezed, since squeezed amounts lose zeros. */
-export function glanceFor({ width, pitch }: PitchedRegion): Look {
-  return { height: 32, band: 1, characterWidth: width > LONG_LINE_CHARACTERS * pitch ? 14 : 15, leastStretch: 0.7 };
-}
+export const glanceFor = ({ width, pitch }: PitchedRegion): Look => GLANCES.find(([characters]) => width / pitch <= characters)![1];
 
 export async function recognize(engine: Engine, photo: Photo, region: PitchedRegion, look: Look): Promise<Recognition> {
   const shown = { ...region, height: region.height * look.band };

@@ -10,9 +10,12 @@ const CLOSER_LOOKS: Look[] = [
   { height: 32, band: 1.1, characterWidth: 21, leastStretch: 1.6 },
   { height: 48, band: 1.1, characterWidth: 23, leastStretch: 1.15 },
 ];
-/** A look is believed once even its least certain character has this probability. */
-const SURE = 0.9;
-const SURE_AT_A_GLANCE = 0.97;
+const MOST_QUICK_LOOKS = 2;
+/** A look is believed once even its least certain digit has this probability. */
+const SURE = 0.7;
+const SURE_AT_A_GLANCE = 0.95;
+
+export const isClearAtAGlance = ({ reads }: ScannedLine) => reads[0]!.weakest >= SURE_AT_A_GLANCE;
 
 /** How well a text explains the closer looks at a line, as a mean log-likelihood. The squeezed first glance has no vote. */
 export function supportFor(engine: Engine, { reads }: ScannedLine, text: string): number {
@@ -24,7 +27,7 @@ const gist = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').re
 
 function isSettled(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
-  return last!.weakest >= (earlier.length > 0 ? SURE : SURE_AT_A_GLANCE) || earlier.some(read => gist(read) === gist(last!));
+  return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => gist(read) === gist(last!)));
 }
 
 /**
@@ -33,7 +36,7 @@ function isSettled(reads: Recognition[]): boolean {
  */
 export async function reread(engine: Engine, photo: Photo, line: ScannedLine, depth: 'quick' | 'thorough'): Promise<ScannedLine> {
   const reads = [...line.reads];
-  for (const look of CLOSER_LOOKS.slice(reads.length - 1, depth === 'quick' ? 2 : undefined)) {
+  for (const look of CLOSER_LOOKS.slice(reads.length - 1, depth === 'quick' ? MOST_QUICK_LOOKS : undefined)) {
     if (depth === 'quick' && isSettled(reads)) break;
     reads.push(await recognize(engine, photo, line.region, look));
   }

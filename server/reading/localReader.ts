@@ -26,13 +26,14 @@ export async function loadEngine(threads: number): Promise<Engine> {
   });
 }
 
-/** The photo, upright and grey. Null when the bytes are no whole image, or one past the size limit. */
+/** The photo, upright, in the one channel that the reader uses. Null when the bytes are no whole image, or one past the size limit. */
 export async function decodePhoto(photo: Buffer): Promise<Pixels | null> {
   try {
     const { data, info } = await sharp(photo, { limitInputPixels: MOST_PIXELS, failOn: 'truncated', autoOrient: true })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .toColourspace('srgb')
+      .extractChannel('green')
       .raw()
       .toBuffer({ resolveWithObject: true });
     return { width: info.width, height: info.height, data };

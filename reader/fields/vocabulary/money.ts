@@ -23,7 +23,7 @@ export type FigureKind =
 /** The first entry that a label mentions decides, so `TOTAL DISKON` is a discount and `CHANGE DUE` is change. */
 export const FIGURE_LABELS: [FigureKind, string[]][] = [
   ['total', phrases('TOTAL INCL, TOTAL TERMASUK, TOTAL SETELAH, TOTAL AFTER, TOTAL INC PPN, TOTAL INC TAX')],
-  ['subtotal', phrases('TOTAL SEBELUM, TOTAL BEFORE, TOTAL EXCL')],
+  ['subtotal', phrases('TOTAL SEBELUM, TOTAL BEFORE, TOTAL EXCL, BEFORE ROUNDING, SEBELUM PEMBULATAN')],
   [
     'note',
     phrases(`DPP, HEMAT, SAVING, YOU SAVE, POIN, POINT, SALDO, CASHBACK, NPWP, TAXABLE, TAX BASE, BKP, BTKP, TERMASUK, INCLUDED, INCLUSIVE,
