@@ -46,7 +46,7 @@ export const staffPromosApi = {
     method: 'GET',
     path: '/staff/promos',
     access: 'staff',
-    summary: 'The promos that the caller may edit, drafts too, the last to end first',
+    summary: 'The promos that the caller may edit, drafts too, newest first',
     query: pageQuery,
     response: listOf(staffPromoSchema),
   }),

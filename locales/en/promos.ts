@@ -25,7 +25,7 @@ export const promos = {
     guest: 'This link may be for members, or no longer in use. Sign in to find out.',
     action: 'Browse promos',
   },
-  countdown: { label: 'Ends in', days: 'd', hours: 'h', minutes: 'min', seconds: 's' },
+  countdown: { label: 'Ends in', days: 'days', hours: 'hrs', minutes: 'min', seconds: 'sec' },
   collect: {
     action: 'Collect voucher',
     view: 'Show my voucher',

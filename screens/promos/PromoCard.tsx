@@ -24,7 +24,8 @@ export function PromoCard({ promo, now, onPress, width }: PromoCardProps) {
   const format = useFormat();
   const { names, zone, isElsewhere } = useMallsOf(promo.mallIds);
   const isSideBySide = useResponsive().isTablet && !width;
-  const place = [promo.tenant?.name, (isElsewhere || !promo.tenant) && names].filter(Boolean).join(' · ');
+  const subject = promo.tenant?.name ?? (promo.category && t(`common.category.${promo.category}`));
+  const place = [subject, (isElsewhere || !subject) && names].filter(Boolean).join(' · ');
   return (
     <Card isFlush onPress={onPress} style={[{ width }, isSideBySide && styles.sideBySide]}>
       <PromoArtwork promo={promo} style={isSideBySide && styles.thumbnail} />

@@ -86,7 +86,7 @@ export function VoucherDetailScreen({ route }: ScreenProps<'VoucherDetail'>) {
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  face: { alignItems: 'center', paddingVertical: spacing.lg, borderTopWidth: 8, borderTopColor: colors.accent },
+  face: { alignItems: 'center', paddingVertical: spacing.lg },
   quietZone: { padding: spacing.lg, borderRadius: radius.control, backgroundColor: colors.white },
   code: { letterSpacing: 2 },
   stamp: { paddingVertical: spacing.lg },

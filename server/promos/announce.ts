@@ -42,7 +42,7 @@ function canCollectOrUse(ctx: Context, template: VoucherTemplateRow, inStep: SQL
   return or(notInArray(members.id, atTheirLimit), canUse);
 }
 
-function messageOf(promo: PromoRow, now: Date): Message {
+export function announcementOf(promo: PromoRow, now: Date): Message {
   const characters = [...promo.body.replace(/\s+/g, ' ')];
   const excerpt = characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…` : characters.join('');
   const lead = isEndingSoon(promo, now) ? { en: 'Limited time', id: 'Waktu terbatas' } : { en: 'New promo', id: 'Promo baru' };
@@ -81,7 +81,7 @@ async function announceStep(ctx: Context, promoId: string, after: string | null)
     promo.minTier ? hasReached(ctx, promo.minTier) : undefined,
     template ? canCollectOrUse(ctx, template, inStep(vouchers.memberId)) : undefined
   );
-  await notifyAll(ctx.db, audience, messageOf(promo, ctx.now()));
+  await notifyAll(ctx.db, audience, announcementOf(promo, ctx.now()));
   return last?.id ?? null;
 }
 

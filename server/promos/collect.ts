@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/Database';
 import { Refusal } from '../http/Refusal';
 import { standingOf } from '../points/ledger';
-import { issueVoucher } from '../vouchers/issue';
+import { tryIssueVoucher } from '../vouchers/issue';
 import { requireVisiblePromo } from './browse';
 
 function tierLocked(tier: Tier, pointsNeeded: number): Refusal {
@@ -14,13 +14,13 @@ function tierLocked(tier: Tier, pointsNeeded: number): Refusal {
 
 export async function collectVoucher(tx: Database, ctx: Context, memberId: string, promoId: string) {
   const promo = await requireVisiblePromo(tx, promoId, ctx.now());
-  if (hasEnded(promo, ctx.now())) throw new Refusal(409, 'ended', { en: 'this promo has ended', id: 'promo ini sudah berakhir' });
+  if (hasEnded(promo, ctx.now())) return new Refusal(409, 'ended', { en: 'this promo has ended', id: 'promo ini sudah berakhir' });
   if (!promo.voucherTemplateId) {
-    throw new Refusal(409, 'no_voucher', { en: 'this promo offers no voucher', id: 'promo ini tidak menyediakan voucher' });
+    return new Refusal(409, 'no_voucher', { en: 'this promo offers no voucher', id: 'promo ini tidak menyediakan voucher' });
   }
   if (promo.minTier) {
     const pointsNeeded = pointsToTier(promo.minTier, (await standingOf(tx, ctx, memberId)).pointsEarned12m);
-    if (pointsNeeded > 0) throw tierLocked(promo.minTier, pointsNeeded);
+    if (pointsNeeded > 0) return tierLocked(promo.minTier, pointsNeeded);
   }
-  return issueVoucher(tx, ctx, { memberId, promoId, templateId: promo.voucherTemplateId, source: 'collected' });
+  return tryIssueVoucher(tx, ctx, { memberId, promoId, templateId: promo.voucherTemplateId, source: 'collected' });
 }

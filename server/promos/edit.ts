@@ -52,7 +52,7 @@ const asColumns = ({ mallIds, startsAt, endsAt }: Pick<PromoInput | PromoRow, 'm
 });
 
 export async function createPromo(tx: Database, ctx: Context, caller: Caller, input: PromoInput) {
-  const promo = { ...input, ...asColumns(input), id: randomUUID() };
+  const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
   await checkPromo(tx, ctx, caller, promo);
   await tx.insert(promos).values(promo);
   await audit(tx, { staffId: caller.id, action: 'promo.create', targetId: promo.id, at: ctx.now() });

@@ -21,12 +21,12 @@ export async function listStaffPromos(db: Database, caller: Caller, { cursor, li
       and(
         isNull(promos.archivedAt),
         arrayContained(promos.mallIds, caller.staffMallIds),
-        after && sql`(${promos.endsAt}, ${promos.id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]})`
+        after && sql`(${promos.createdAt}, ${promos.id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]})`
       )
     )
-    .orderBy(desc(promos.endsAt), desc(promos.id))
+    .orderBy(desc(promos.createdAt), desc(promos.id))
     .limit(limit + 1);
-  return pageOf(rows, limit, row => [row.endsAt, row.id]);
+  return pageOf(rows, limit, row => [row.createdAt, row.id]);
 }
 
 export async function getStaffPromo(db: Database, caller: Caller, id: string) {

@@ -28,6 +28,7 @@ export const promos = pgTable(
     /** When its announcement was handed to a job. */
     announcedAt: instant(),
     archivedAt: instant(),
+    createdAt: instant().notNull(),
   },
   table => [
     index().on(table.endsAt),

@@ -46,20 +46,18 @@ async function insertVoucher(tx: Database, now: Date, wording: Wording, origin: 
   return presentVoucher(single(await tx.insert(vouchers).values(voucher).returning()), now);
 }
 
-/** Issues one of a template's vouchers within both of its limits. Its refusals are thrown, so that the transaction is undone. */
-export async function issueVoucher(
-  tx: Database,
-  ctx: Context,
-  { memberId, ...origin }: Origin & { memberId: string }
-): Promise<PresentedVoucher> {
+type Order = Origin & { memberId: string };
+
+/** Issues one of a template's vouchers within both of its limits. A refusal is returned if nothing was written yet, and else thrown. */
+export async function tryIssueVoucher(tx: Database, ctx: Context, { memberId, ...origin }: Order): Promise<PresentedVoucher | Refusal> {
   await lockMember(tx, memberId);
   const thisTemplate = eq(voucherTemplates.id, origin.templateId);
   const held = tx.$count(vouchers, and(eq(vouchers.memberId, memberId), eq(vouchers.templateId, origin.templateId)));
   const { template, heldCount } = found(
     await tx.select({ template: voucherTemplates, heldCount: held }).from(voucherTemplates).where(thisTemplate)
   );
-  if (heldCount >= template.perMemberLimit) throw atMemberLimit(origin.source);
-  if (template.issued >= template.totalLimit) throw allGone();
+  if (heldCount >= template.perMemberLimit) return atMemberLimit(origin.source);
+  if (template.issued >= template.totalLimit) return allGone();
 
   const voucher = await insertVoucher(tx, ctx.now(), { ...template, memberId }, origin);
   // Last, because everyone in a rush waits for this row until its holder commits.
@@ -70,6 +68,13 @@ export async function issueVoucher(
     .returning({ id: voucherTemplates.id });
   if (counted.length === 0) throw allGone();
   return voucher;
+}
+
+/** The same with every refusal thrown, which undoes what the transaction wrote before, such as spent points. */
+export async function issueVoucher(tx: Database, ctx: Context, order: Order): Promise<PresentedVoucher> {
+  const outcome = await tryIssueVoucher(tx, ctx, order);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }
 
 /** The voucher with which a gift is picked up. It has no template: the reward's stock is its limit. */

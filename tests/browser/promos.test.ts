@@ -165,6 +165,8 @@ test('a whole campaign: staff publish, a member is notified and collects, and st
   const desk = await site.open('/app/staff/promos', { as: staff, viewport: DESKTOP });
   await writeAndPublish(desk, title);
   await expectText(desk, 'Members notified');
+  const results = `/staff/promos/${new URL(desk.url()).searchParams.get('id')}/results`;
+  expect((await staff.get(results)).body.totals.notified).toBeGreaterThan(0);
 
   const phone = await site.open('/app/promos', { as: member });
   await tap(phone, title);
@@ -188,7 +190,7 @@ test('a whole campaign: staff publish, a member is notified and collects, and st
   await typeCode(till, (await member.get('/me/vouchers')).body.items[0].code);
   await expectText(till, 'Already used');
 
-  await desk.getByRole('row').filter({ hasText: /1$/ }).waitFor();
+  expect((await staff.get(results)).body.totals).toMatchObject({ opened: 1, collected: 1, used: 1 });
   await tap(desk, 'End early');
   await desk.getByRole('dialog').getByRole('button', { name: 'End early' }).click();
   await expectText(desk, '1 collected · 1 used');

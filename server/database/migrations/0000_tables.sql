@@ -181,6 +181,7 @@ CREATE TABLE "promos" (
 	"min_tier" text,
 	"announced_at" timestamp (3) with time zone,
 	"archived_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "promos_end_after_start" CHECK ("promos"."ends_at" > "promos"."starts_at")
 );
 --> statement-breakpoint
