@@ -9,7 +9,7 @@ import { useMall } from './useMall';
 type Source = 'camera' | 'gallery' | 'sample';
 
 /** The three ways to a claim's photo. */
-export function useCapture(onCaptured: () => void) {
+export function useCapture() {
   const { mall } = useMall();
   const [busyWith, setBusyWith] = useState<Source | null>(null);
   const [error, setError] = useState<Error | null>(null);
@@ -23,7 +23,6 @@ export function useCapture(onCaptured: () => void) {
       if (!uri) return;
       setBusyWith(source);
       await draftFromPicture(uri);
-      onCaptured();
     } catch (failure) {
       setError(failure as Error);
     } finally {

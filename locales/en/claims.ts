@@ -35,6 +35,7 @@ export const claims = {
     read: 'Check the details, then submit.',
     byHand: 'Copy the details from your receipt.',
     chooseTenant: 'Choose a tenant',
+    noTenants: 'The list of tenants could not be loaded',
     atMall: 'At {{mall}}',
     changeMall: 'Change mall',
     unsure: 'Double-check this against the photo.',
@@ -136,6 +137,9 @@ export const claims = {
     signInMessage: 'Sign in again to carry on. Nothing is lost.',
   },
   signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    anyway: 'Sign out anyway',
     waiting_one: '{{count}} receipt is still waiting to upload.',
     waiting_other: '{{count}} receipts are still waiting to upload.',
     kept: 'Uploading continues only when you sign in again on this device, and a receipt must arrive within {{days}} days of purchase.',

@@ -37,6 +37,7 @@ export const claims: typeof en = {
     read: 'Periksa datanya, lalu kirim.',
     byHand: 'Salin data dari struk Anda.',
     chooseTenant: 'Pilih tenant',
+    noTenants: 'Daftar tenant gagal dimuat',
     atMall: 'Di {{mall}}',
     changeMall: 'Ganti mal',
     unsure: 'Cocokkan lagi dengan fotonya.',
@@ -138,6 +139,9 @@ export const claims: typeof en = {
     signInMessage: 'Masuk lagi untuk melanjutkan. Tidak ada yang hilang.',
   },
   signOut: {
+    action: 'Keluar',
+    title: 'Keluar dari akun?',
+    anyway: 'Tetap keluar',
     waiting_one: '{{count}} struk masih menunggu diunggah.',
     waiting_other: '{{count}} struk masih menunggu diunggah.',
     kept: 'Unggahan baru berlanjut saat Anda masuk lagi di perangkat ini, dan struk harus terkirim dalam {{days}} hari setelah belanja.',

@@ -1,12 +1,21 @@
 import type { Route, Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type ClaimsParams = {
   ReceiptDetail: { id: string };
 };
 
-export const scanTab: Route = { load: unbuilt, title: t => t('nav.scan'), path: 'scan', needs: 'member' };
+export const scanTab: Route = {
+  load: async () => (await import('../../screens/ScanScreen')).ScanScreen,
+  title: t => t('nav.scan'),
+  path: 'scan',
+  needs: 'member',
+};
 
 export const claimsRoutes: Routes<ClaimsParams> = {
-  ReceiptDetail: { load: unbuilt, title: t => t('nav.receipt'), path: 'receipts/:id', needs: 'member' },
+  ReceiptDetail: {
+    load: async () => (await import('../../screens/ReceiptDetailScreen')).ReceiptDetailScreen,
+    title: t => t('nav.receipt'),
+    path: 'receipts/:id',
+    needs: 'member',
+  },
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 import type { Claim } from '../../domain/claim';
-import type { ClaimDraft } from '../../repositories/claimRows';
+import type { ClaimDraft, QueuedClaim } from '../../repositories/claimRows';
 import { failAs } from '../photos/keptPhotos';
 import { drafts, saveDraft } from './draft';
 import type { Outcome } from './queueTypes';
@@ -10,6 +10,7 @@ import { uploads } from './uploads';
 /** The claim whose fate the Scan tab is showing. */
 export interface Submission {
   draft: ClaimDraft;
+  claim: QueuedClaim;
   outcome: Outcome | null;
 }
 
@@ -22,10 +23,11 @@ export async function submitDraft(body: Claim, tenantName: string): Promise<void
   const { draft, isSealed } = drafts.getState();
   if (!draft || isSealed) return;
   const { id, memberId, photo } = draft;
+  const claim = { id, memberId, photo, body, tenantName, queuedAt: Date.now() };
   drafts.setState({ isSealed: true });
-  watched.setState({ submission: { draft, outcome: null } });
+  watched.setState({ submission: { draft, claim, outcome: null } });
   try {
-    await uploads.add({ id, memberId, photo, body, tenantName, queuedAt: Date.now() });
+    await uploads.add(claim);
     drafts.setState({ draft: null, isSealed: false });
   } catch (error) {
     stopWatching();

@@ -7,9 +7,9 @@ import type { ViewfinderProps } from './viewfinderTypes';
 export function Viewfinder({ ref, isTorchOn, onState }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
   const [permission, setPermission] = useState<PermissionResponse>();
+  const refusal = permission?.status !== PermissionStatus.DENIED ? null : permission.canAskAgain ? 'denied' : 'blocked';
 
   useEffect(() => {
-    onState({ status: 'starting' });
     Camera.requestCameraPermissionsAsync().then(setPermission, () => onState({ status: 'unavailable' }));
     // The member may be coming back from Settings.
     const watch = AppState.addEventListener('change', state => {
@@ -19,8 +19,8 @@ export function Viewfinder({ ref, isTorchOn, onState }: ViewfinderProps) {
   }, [onState]);
 
   useEffect(() => {
-    if (permission?.status === PermissionStatus.DENIED) onState({ status: permission.canAskAgain ? 'denied' : 'blocked' });
-  }, [permission, onState]);
+    onState({ status: refusal ?? 'starting' });
+  }, [refusal, onState]);
 
   useImperativeHandle(ref, () => ({
     async capture() {

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Screen } from '../../../components/Screen';
+import { claimableDates, CLAIMS_PER_DAY, REVIEW_DAYS } from '../../../domain/claim';
+import { blockersOf, claimFrom, type ReadFieldName } from '../../../domain/claimForm';
+import { useClaimDraft, usePhotoAddress } from '../../../hooks/useClaimDraft';
+import { useDraftReading } from '../../../hooks/useDraftReading';
+import { useMall, useTenants } from '../../../hooks/useMall';
+import { useNow } from '../../../hooks/useNow';
+import { useClaimsLeft } from '../../../hooks/useReceipt';
+import type { ClaimDraft } from '../../../repositories/claimRows';
+import { ClaimFields } from './ClaimFields';
+import { CLAIM_LIMITS, ClaimRules } from './ClaimRules';
+import { MarkedPhoto } from './MarkedPhoto';
+import { ReadingStatus } from './ReadingStatus';
+import { SubmitBar } from './SubmitBar';
+import { useDraftForm } from './useDraftForm';
+
+interface ClaimFormProps {
+  draft: ClaimDraft;
+  readerDownload: number | null;
+  onRetake: () => void;
+}
+
+export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
+  const { t } = useTranslation();
+  const { mall } = useMall();
+  const tenants = useTenants(mall.id);
+  const now = useNow();
+  const claimsLeft = useClaimsLeft(now);
+  const uri = usePhotoAddress(draft.photo);
+  const { isReading, prefill } = useDraftReading(draft, mall.id, tenants.isLoading ? null : tenants.items);
+  const { submit, discard } = useClaimDraft();
+  const form = useDraftForm(draft);
+  const [shownField, setShownField] = useState<ReadFieldName | null>(null);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [saveFailure, setSaveFailure] = useState<string | null>(null);
+
+  const { values, photo, refusedBecause } = draft;
+  const problem = prefill?.problem ?? null;
+  const dates = claimableDates(now, mall.timeZone);
+  const blockers = [...blockersOf(values, now, mall.timeZone), ...(uri === null ? (['photo_lost'] as const) : [])];
+  const noneLeft = values.purchaseDate === dates.earliest ? 'noneLeftOnLastDay' : 'noneLeft';
+  const isIncomplete = Object.keys(form.formState.errors).length > 0;
+
+  const onSubmit = form.handleSubmit(async checked => {
+    setSaveFailure(null);
+    const tenant = tenants.items.find(({ id }) => id === checked.tenantId);
+    // It was chosen in another mall, or has closed since.
+    if (!tenant) return form.setError('tenantId', { message: 'required' });
+    await submit(claimFrom(checked, mall.id, problem !== null), tenant.name).catch((error: Error) => setSaveFailure(error.message));
+  });
+
+  const footer = (
+    <SubmitBar
+      amountIdr={values.amountIdr}
+      blockers={blockers.map(code => t(`claims.blocker.${code}`, CLAIM_LIMITS))}
+      warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: CLAIMS_PER_DAY }) : null}
+      failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}
+      isUnreadable={problem !== null}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={onSubmit}
+      onRetake={onRetake}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <MarkedPhoto
+        {...{ uri, prefill, shownField, onRetake }}
+        aspectRatio={photo.width / photo.height}
+        onDiscard={() => setIsDiscarding(true)}
+      />
+      {refusedBecause && <Banner tone="warning" message={t('claims.form.refused', { reason: refusedBecause })} />}
+      {problem && (
+        <Banner
+          tone="warning"
+          title={t('claims.unreadable.title')}
+          message={`${t(`claims.unreadable.${problem}`)} ${t('claims.unreadable.anyway', { days: REVIEW_DAYS })}`}
+        />
+      )}
+      {!problem && !refusedBecause && <ReadingStatus isReading={isReading} wasRead={prefill !== null} readerDownload={readerDownload} />}
+      {tenants.error && !tenants.data && (
+        <Banner
+          tone="error"
+          title={t('claims.form.noTenants')}
+          message={tenants.error.message}
+          action={{ label: t('common.retry'), onPress: tenants.refresh, isLoading: tenants.isRefreshing }}
+        />
+      )}
+      <ClaimFields {...{ draft, prefill, dates }} control={form.control} tenants={tenants.items} onFocus={setShownField} />
+      <ClaimRules mallName={mall.name} claimsLeft={claimsLeft} />
+      <ConfirmDialog
+        isOpen={isDiscarding}
+        title={t('claims.discardTitle')}
+        message={t('claims.form.discardMessage')}
+        confirm={{ label: t('claims.discard'), variant: 'danger', onPress: discard }}
+        cancelLabel={t('claims.keep')}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../contexts/ThemeContext';
+import { MAX_TOTAL_IDR } from '../../../domain/claim';
+import { pointsFor } from '../../../domain/points';
+import { Note } from './Note';
+
+interface SubmitBarProps {
+  amountIdr: number | null;
+  /** What stands in the way of submitting, in the member's words. */
+  blockers: string[];
+  warning: string | null;
+  /** What went wrong with the last try. */
+  failure: string | null;
+  isUnreadable: boolean;
+  isSubmitting: boolean;
+  onSubmit: () => void;
+  onRetake: () => void;
+}
+
+export function SubmitBar({ amountIdr, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isBlocked = blockers.length > 0;
+  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? pointsFor(amountIdr) : 0;
+  const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
+  return (
+    <>
+      {(isBlocked || !failure ? blockers : [failure]).map(message => (
+        <Note key={message} icon="error-outline" color="error">
+          {message}
+        </Note>
+      ))}
+      {warning && !isBlocked && (
+        <Note icon="schedule" color="warning">
+          {warning}
+        </Note>
+      )}
+      {isUnreadable ? (
+        <Row wrap>
+          <Button variant="secondary" label={t('claims.form.submitAnyway')} {...submit} />
+          <Button label={t('claims.form.retakePhoto')} onPress={onRetake} style={styles.button} />
+        </Row>
+      ) : (
+        <Row wrap gap="md">
+          {points > 0 && (
+            <Stack gap="none">
+              <Text variant="caption" color="textSecondary">
+                {t('claims.form.preview')}
+              </Text>
+              <Text variant="heading" color="success">
+                {t('claims.result.won', { count: points })}
+              </Text>
+            </Stack>
+          )}
+          <Button label={t('claims.form.submit')} {...submit} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({ button: { flexGrow: 1, minWidth: 128 } }));

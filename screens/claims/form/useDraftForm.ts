@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useZodForm } from '../../../components/form/useZodForm';
+import { claimFormSchema, READ_FIELDS, type ClaimField, type ClaimValues } from '../../../domain/claimForm';
+import { useClaimDraft } from '../../../hooks/useClaimDraft';
+import type { ClaimDraft } from '../../../repositories/claimRows';
+
+/** A form tied to the stored draft: what the member enters goes to the draft, and what the reader finds comes from it. */
+export function useDraftForm({ values, edited }: ClaimDraft) {
+  const { edit } = useClaimDraft();
+  const form = useZodForm(claimFormSchema, values);
+
+  useEffect(() => {
+    const { unsubscribe } = form.watch((entered, { name, type }) => {
+      // `setValue` reports no type, so this hears the member alone.
+      if (type === 'change' && name) edit(name, entered[name] as ClaimValues[ClaimField]);
+    });
+    return unsubscribe;
+  }, [form, edit]);
+
+  useEffect(() => {
+    const changed = READ_FIELDS.filter(field => !edited.includes(field) && form.getValues(field) !== values[field]);
+    for (const field of changed) form.setValue(field, values[field], { shouldValidate: form.getFieldState(field).invalid });
+  }, [form, values, edited]);
+
+  return form;
+}
