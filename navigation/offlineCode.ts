@@ -5,6 +5,7 @@ const { Directory, TenantDetail, FloorPlan, Events, EventDetail, Vouchers, Vouch
 
 /** The code of the screens that must open offline, even for the first time. */
 export const OFFLINE_CODE = [
+  ...[tabRoutes.Scan, tabRoutes.Points, stackRoutes.ReceiptDetail].map(route => route.load),
   ...[Directory, TenantDetail, FloorPlan, Events, EventDetail, Vouchers, VoucherDetail, PromoDetail, tabRoutes.Promos].map(
     route => route.load
   ),
