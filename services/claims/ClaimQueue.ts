@@ -109,6 +109,7 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
       this.cancelTimer = this.ports.schedule(Math.min(LONGEST_DELAY_MS, ...claims.map(waitFor)), () => this.run());
       return;
     }
+    this.urgentId = undefined;
     this.running = this.attempt(next, account, account.token).finally(() => {
       this.running = null;
       this.store.setState({ upload: null });
