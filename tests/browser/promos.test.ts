@@ -143,6 +143,7 @@ async function writeAndPublish(desk: Page, title: string): Promise<void> {
   const [chooser] = await Promise.all([desk.waitForEvent('filechooser'), tap(desk, 'Choose image')]);
   await chooser.setFiles({ name: 'artwork.jpg', mimeType: 'image/jpeg', buffer: await anyPhoto() });
   await expectText(desk, 'Replace image');
+  await tap(desk, 'Feature on Home', 'switch');
   await tap(desk, 'New template');
   await desk.getByLabel('Voucher name').fill('One free croissant');
   await tap(desk, /^Save$/);
@@ -168,7 +169,7 @@ test('a whole campaign: staff publish, a member is notified and collects, and st
   const results = `/staff/promos/${new URL(desk.url()).searchParams.get('id')}/results`;
   expect((await staff.get(results)).body.totals.notified).toBeGreaterThan(0);
 
-  const phone = await site.open('/app/promos', { as: member });
+  const phone = await site.open('/', { as: member });
   await tap(phone, title);
   await tap(phone, 'Collect voucher');
   await tap(phone, 'Show my voucher');
