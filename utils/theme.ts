@@ -89,10 +89,10 @@ const tokens = {
   /** Washed over a plan's units, the same in both themes. */
   categories: {
     home_living: '#FB8C00',
-    fashion: '#EC407A',
+    fashion: '#BA68C8',
     lifestyle: '#26A69A',
     kids: '#FDD835',
-    entertainment: '#7E57C2',
+    entertainment: '#5C6BC0',
     culinary: '#EF5350',
   },
   type,

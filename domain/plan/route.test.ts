@@ -70,3 +70,18 @@ test('floors change at the nearest lift or escalator, and one that is ridden thr
   ];
   expect(walk(rows, 'a', 'b')).toEqual(['a liftG', 'lift2 b']);
 });
+
+test('between equally long routes, floors change at the nearer lift', () => {
+  const rows: Row[] = [
+    ['a', 'unit', 'G', 0, 0, 'farG', 'nearG'],
+    ['farG', 'lift', 'G', 90, 0, 'far1'],
+    ['nearG', 'lift', 'G', 10, 0, 'near1'],
+    ['far1', 'lift', '1', 90, 0, 'b'],
+    ['near1', 'lift', '1', 10, 0, 'b'],
+    ['b', 'unit', '1', 100, 0],
+  ];
+  expect([walk(rows, 'a', 'b'), walk(rows, 'b', 'a')]).toEqual([
+    ['a nearG', 'near1 b'],
+    ['b far1', 'farG a'],
+  ]);
+});

@@ -10,6 +10,8 @@ export interface Leg {
 
 /** Plans have no scale, so riding one floor counts as walking this share of the plan's long side. */
 const FLOOR_CHANGE_SHARE = 0.1;
+/** Between equally long routes, this makes the one with the nearest lift or escalator win. */
+const FIRST_FLOOR_WEIGHT = 1.01;
 
 /** Floors that are only ridden through get no leg. */
 function splitIntoLegs(path: MapNode[]): Leg[] {
@@ -49,7 +51,8 @@ export function createRouter({ floors, nodes }: FloorPlan): (fromId: string, toI
       if (step.distance !== shortest.get(step.junction)) continue;
       for (const junction of step.junction.neighbours) {
         if (junction !== goal && !isPassable(junction)) continue;
-        const distance: number = step.distance + lengthOf(step.junction.node, junction.node);
+        const weight = junction.node.floor === start.node.floor ? FIRST_FLOOR_WEIGHT : 1;
+        const distance: number = step.distance + weight * lengthOf(step.junction.node, junction.node);
         if (distance >= (shortest.get(junction) ?? Infinity)) continue;
         shortest.set(junction, distance);
         frontier.push({ junction, distance, previous: step });

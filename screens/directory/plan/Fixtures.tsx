@@ -12,14 +12,14 @@ const SYMBOLS: Partial<Record<MapNode['kind'], string>> = {
   entrance: 'M3 -10h8v20h-8M-11 0H4M-1 -5 4 0 -1 5',
 };
 
-/** Lifts, escalators and entrances as symbols, and landmarks by name. An entrance's name is set on its inner side. */
+/** Lifts, escalators and entrances as symbols, and landmarks by name. A name near a side of the plan runs inward. */
 export const Fixtures = memo(function Fixtures({ places, pen, width }: { places: Place[]; pen: Pen; width: number }) {
   const { colors } = pen.theme;
   return places.map(({ node }) => {
     const symbol = SYMBOLS[node.kind];
     if (node.outline || !(symbol || node.label)) return null;
     const side = node.x < width / 4 ? 'start' : node.x > (3 * width) / 4 ? 'end' : 'middle';
-    const [x, y] = !symbol ? [0, 6] : side === 'middle' ? [0, -28] : [side === 'start' ? 26 : -26, 6];
+    const [x, y] = !symbol ? [0, 6] : side === 'middle' ? [0, 38] : [side === 'start' ? 26 : -26, 6];
     return (
       <G key={node.id} transform={placedAt(pointOf(node), pen)}>
         {symbol && (

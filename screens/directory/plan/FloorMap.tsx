@@ -53,7 +53,7 @@ export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }:
   const [startHere, goalHere] = [start, goal].map(place => (place?.node.floor === name ? place : undefined));
   const stepsHere = steps.filter(step => step.floor === name);
   const walked = stepsHere.flatMap(step => step.nodes.flatMap(extentOf));
-  const focus = walked.length > 0 ? focusOn(walked, 0.75, floor) : focusOn(goalHere ? extentOf(goalHere.node) : [], 0.35, floor);
+  const focus = walked.length > 0 ? focusOn(walked, 0.6, floor) : focusOn(goalHere ? extentOf(goalHere.node) : [], 0.35, floor);
   const label = t(goalHere ? 'directory.plan.labelWithPlace' : 'directory.plan.label', { floor: name, place: goalHere?.name });
 
   function tap({ x, y }: { x: number; y: number }) {

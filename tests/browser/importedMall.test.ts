@@ -1,0 +1,39 @@
+import { packagePath } from '../../server/paths';
+import { RunningProgram, runProgram, scratchFolder } from '../support/program';
+import { expectText, Site, tap } from './harness';
+
+const site = new Site();
+const data = scratchFolder();
+const mallId = 'taman-kenanga';
+
+beforeAll(async () => {
+  const load = (kind: string, file: string, ...options: string[]) =>
+    runProgram(['import', kind, packagePath('docs/examples', file), '--data', data.path, ...options]);
+  expect(await load('mall', 'mall.json')).toMatchObject({ status: 0 });
+  expect(await load('tenants', 'tenants.csv', '--mall', mallId)).toMatchObject({ status: 0, stdout: expect.stringContaining('4 added') });
+  site.server = await RunningProgram.start(['serve', '--data', data.path]);
+}, 180_000);
+
+afterAll(async () => {
+  await site.stop();
+  data.remove();
+});
+
+test("an imported mall's plan and drawing are kept for offline use", async () => {
+  const page = await site.open('/', { mallId });
+  await page.waitForFunction(() =>
+    ['/drawing?floor=1', '/media/logo-', 'ZoomSurface', 'FloorPlanScreen', 'DirectoryScreen', 'TenantDetailScreen'].every(part =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(part))
+    )
+  );
+  await page.context().setOffline(true);
+
+  await tap(page, 'Directory');
+  await tap(page, /Mebel Kayu Manis/);
+  await tap(page, 'Show on map');
+  await page.getByRole('img', { name: 'Plan of floor 1' }).getByText('Taman', { exact: true }).waitFor();
+  await tap(page, /^I am near/);
+  await tap(page, 'Pintu Utama', 'radio');
+  await expectText(page, 'Take the lift up to floor 1');
+  expect(await site.closePages()).toEqual([]);
+}, 120_000);
