@@ -1,5 +1,6 @@
 import { packagePath } from '../../server/paths';
-import { RunningProgram, runProgram, scratchFolder } from '../support/program';
+import { runProgram, scratchFolder } from '../support/program';
+import { serveToGuests } from '../support/serveToGuests';
 import { expectText, Site, tap } from './harness';
 
 const site = new Site();
@@ -11,7 +12,7 @@ beforeAll(async () => {
     runProgram(['import', kind, packagePath('docs/examples', file), '--data', data.path, ...options]);
   expect(await load('mall', 'mall.json')).toMatchObject({ status: 0 });
   expect(await load('tenants', 'tenants.csv', '--mall', mallId)).toMatchObject({ status: 0, stdout: expect.stringContaining('4 added') });
-  site.server = await RunningProgram.start(['serve', '--data', data.path]);
+  site.server = await serveToGuests(data.path);
 }, 180_000);
 
 afterAll(async () => {
