@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { createSearch } from '../../domain/search';
+import { Button } from '../Button';
 import type { Option } from '../Chip';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -15,6 +16,8 @@ import { PickerButton } from './PickerButton';
 import { useField, type FieldProps } from './useField';
 
 const SEARCH_FROM = 8;
+/** Hundreds of rows would make the sheet slow to open. */
+const FIRST_ROWS = 60;
 
 interface Choice<Value> {
   options: readonly Option<Value>[];
@@ -33,6 +36,7 @@ export function OptionSheet<Value>({
   const [search, setSearch] = useState('');
   const find = useMemo(() => createSearch(options, option => `${option.label} ${option.detail ?? ''}`), [options]);
   const matches = find(search);
+  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
 
   function choose(option: Option<Value>) {
     setSearch('');
@@ -46,7 +50,7 @@ export function OptionSheet<Value>({
       header={options.length >= SEARCH_FROM && <SearchBar label={t('common.search')} value={search} onChange={setSearch} />}
     >
       <View role="radiogroup" aria-label={sheet.title} style={styles.options}>
-        {matches.map(option => (
+        {matches.slice(0, rowLimit).map(option => (
           <ListRow
             key={String(option.value)}
             role="radio"
@@ -59,6 +63,7 @@ export function OptionSheet<Value>({
           />
         ))}
       </View>
+      {matches.length > rowLimit && <Button variant="text" label={t('common.seeAll')} onPress={() => setRowLimit(Infinity)} />}
       {matches.length === 0 && <Text color="textSecondary">{t('common.noMatches')}</Text>}
     </Sheet>
   );
