@@ -1,0 +1,40 @@
+import { eq, inArray } from 'drizzle-orm';
+import { addDays, dateIn } from '../../domain/time';
+import { type Caller, isStaffOf } from '../auth/Caller';
+import type { Context } from '../context';
+import type { MediaAudience } from '../Feature';
+import { newMediaKey } from '../media/images';
+import { receipts } from './tables';
+
+const BATCH_SIZE = 1_000;
+
+const today = (ctx: Context) => dateIn(ctx.now(), ctx.programme.timeZone);
+
+/** The key holds its day, which tells a photo that a crash left behind from one whose claim is about to commit. */
+export const newPhotoKey = (ctx: Context) => newMediaKey(`receipt-${today(ctx)}`);
+
+export async function removeUnclaimedPhotos(ctx: Context, keys: string[]): Promise<void> {
+  const rows = await ctx.db.select({ key: receipts.imageKey }).from(receipts).where(inArray(receipts.imageKey, keys));
+  const claimed = new Set(rows.map(row => row.key));
+  for (const key of keys) if (!claimed.has(key)) await ctx.media.remove(key);
+}
+
+export async function removeOrphanPhotos(ctx: Context): Promise<void> {
+  const yesterday = addDays(today(ctx), -1);
+  const batch: string[] = [];
+  for await (const key of ctx.media.keys()) {
+    const day = /^receipt-(\d{4}-\d\d-\d\d)-/.exec(key)?.[1];
+    if (day && day < yesterday) batch.push(key);
+    if (batch.length === BATCH_SIZE) await removeUnclaimedPhotos(ctx, batch.splice(0));
+  }
+  await removeUnclaimedPhotos(ctx, batch);
+}
+
+export async function photoAudience(ctx: Context, key: string, caller: Caller | null): Promise<MediaAudience> {
+  if (!caller) return null;
+  const [receipt] = await ctx.db
+    .select({ memberId: receipts.memberId, mallId: receipts.mallId })
+    .from(receipts)
+    .where(eq(receipts.imageKey, key));
+  return receipt && (receipt.memberId === caller.id || isStaffOf(caller, [receipt.mallId])) ? 'private' : null;
+}
