@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { eventsApi } from '../../domain/api/events';
 import { mallsApi } from '../../domain/api/malls';
 import type { Mall } from '../../domain/mall';
 import { bundledPlan } from '../../domain/plan/demoPlans';
@@ -26,7 +27,11 @@ async function keepLogo(key: string): Promise<void> {
 /** Stores what a visitor needs without a signal. Whatever fails is tried again on the next call. */
 export async function keepMallOffline(mall: Mall): Promise<void> {
   const query = { mallId: mall.id };
-  const [tenants] = await Promise.all([prefetch(mallsApi.tenants, { query }, FRESH_FOR_MS), keepPlan(mall)]);
+  const [tenants] = await Promise.all([
+    prefetch(mallsApi.tenants, { query }, FRESH_FOR_MS),
+    prefetch(eventsApi.list, { query }, FRESH_FOR_MS),
+    keepPlan(mall),
+  ]);
   const missing = (tenants?.items ?? []).flatMap(({ logoKey }) => (logoKey && !keptLogos.has(logoKey) ? [logoKey] : []));
   while (missing.length > 0) await Promise.allSettled(missing.splice(0, LOGOS_AT_ONCE).map(keepLogo));
 }

@@ -72,7 +72,7 @@ test('once a mall is chosen, screens that were never opened work offline', async
   const page = await site.open('/', { mallId: null });
   await tap(page, /Griya Nusa/, 'radio');
   await tap(page, 'Continue');
-  await goOfflineAfter(page, 'logo-batik-larasvati');
+  await goOfflineAfter(page, 'logo-batik-larasvati', `/events?mallId=${DEMO_MALL}`);
 
   await tap(page, 'Directory');
   await tap(page, /Batik Larasvati/);
