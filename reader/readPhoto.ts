@@ -1,5 +1,5 @@
 import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '../domain/reading';
-import { dateLines, headingLines, numberLines, totalLines } from './fields/doubts';
+import { dateLines, headingLines, markLines, numberLines, totalLines } from './fields/doubts';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';
 import type { Engine } from './pixels/engine';
@@ -39,7 +39,7 @@ async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thor
   return { ...scan, page: { ...scan.page, lines } };
 }
 
-/** Glances at every line, then looks closer at the few that hold the date, the number and a total that does not add up. */
+/** Glances at every line, then looks closer at the few that hold the date, the number, a total that does not add up or a possible mark. */
 export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const { width, height } = pixels;
   const photo = new Photo(pixels);
@@ -47,7 +47,7 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const receipt = parseReceipt(page);
   const identifying = [...dateLines(receipt), ...numberLines(receipt)];
   const unclear = page.lines.filter(line => identifying.includes(line) && !isClearAtAGlance(line));
-  return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt)], 'quick');
+  return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt), ...markLines(receipt)], 'quick');
 }
 
 /** The page with the claimed number in place of one that differs by a look-alike letter, where the print bears that out. */

@@ -16,6 +16,7 @@ const mentionsSecondaryDate = mentionOf(SECONDARY_DATE_LABELS);
 const mentionsOtherDate = mentionOf(OTHER_DATE_LABELS);
 
 const WEIGHT = { printed: 1, label: 2, time: 2, timeNearby: 1, inCode: 2, repeated: 1, secondary: -1.5, partOfCode: -2.5 };
+const MOST_DATES_IN_A_ROW = 2;
 const LONG_CODE = /\d{6,}/g;
 
 /** An expiry, a deadline or a promotion's period. Its words may end the row above. */
@@ -32,6 +33,7 @@ function candidatesOn(rows: Row[], index: number, codes: string) {
   const row = rows[index];
   if (!row) return [];
   return datesIn(row.text)
+    .slice(0, MOST_DATES_IN_A_ROW)
     .filter(date => !isOtherDate(rows, index, date))
     .map(({ meanings, start, end }) => {
       const [before, after] = [row.text.slice(0, start), row.text.slice(end)];
@@ -66,7 +68,8 @@ function dateInCode(rows: Row[]): FoundDate | null {
 export function findDate(rows: Row[]): FoundDate | null {
   const codes = rows.flatMap(({ text }) => text.match(LONG_CODE) ?? []).join(' ');
   const candidates = rows.flatMap((_, index) => candidatesOn(rows, index, codes));
-  const isRepeated = (value: string) => candidates.filter(other => other.value === value).length > 1;
+  const values = candidates.map(({ value }) => value);
+  const isRepeated = (value: string) => values.indexOf(value) !== values.lastIndexOf(value);
   const winner = best(candidates, ({ value, score }) => score + (isRepeated(value) ? WEIGHT.repeated : 0));
   if (!winner) return dateInCode(rows);
   const { score, ...date } = winner;

@@ -1,8 +1,8 @@
 import { SURE_CONFIDENCE } from '../../domain/reading';
 import type { TextLine } from '../lines';
 import { mentionsPurchaseDate } from './date';
-import { timeIn } from './dateForms';
 import { kindOfLabel } from './figures';
+import { resemblesMark } from './marks';
 import { mightHoldNumber } from './numberForms';
 import type { Receipt } from './receipt';
 import type { Row } from './rows';
@@ -17,7 +17,7 @@ const margins = ({ layout, sections }: Receipt) => layout.rows.filter((_, index)
 export function dateLines(receipt: Receipt): TextLine[] {
   if (receipt.date && receipt.date.confidence >= SURE_CONFIDENCE) return receipt.date.lines;
   const suspects = margins(receipt).filter(
-    ({ text }) => timeIn(text) || mentionsPurchaseDate(text) || /\d[-/]\d+[-/]\d|\d\d\.\d\d\.\d\d\b/.test(text)
+    ({ text }) => mentionsPurchaseDate(text) || /\d ?:\d|\d[-/]\d+[-/]\d|\d\d\.\d\d\.\d\d\b/.test(text)
   );
   return [...(receipt.date?.lines ?? []), ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
 }
@@ -38,6 +38,10 @@ export function totalLines({ total, figures, layout: { rows } }: Receipt): TextL
   const summary = labelled.slice(-MOST_SUMMARY_ROWS);
   return [...(total?.lines ?? []), ...digitLines(summary), ...(total?.isPayable ? [] : last.flatMap(({ lines }) => lines))];
 }
+
+/** The lines that may be a misread COPY, VOID or the like. */
+export const markLines = ({ layout: { rows, asides } }: Receipt) =>
+  [...rows, ...asides].flatMap(({ lines }) => lines).filter(({ text }) => resemblesMark(text));
 
 /** The lines where the shop's name is likeliest. */
 export const headingLines = ({ shopTexts }: Receipt) =>

@@ -1,7 +1,7 @@
 import type { Figure } from './figures';
 import { cellsOf, type Layout, type Row } from './rows';
 import type { Sections } from './sections';
-import { compact, isSpelling, mentionOf, ONLY_LOOK_ALIKES } from './spelling';
+import { compact, distance, isSpelling, mentionOf, ONLY_LOOK_ALIKES } from './spelling';
 import { MARK_COMPANIONS, MARK_WORDS, OWN_COPY_WORDS, TERMINAL_SIGNS, type Mark } from './vocabulary/marks';
 
 const MARKS = MARK_WORDS.map(({ mark, anywhere, alone, innocent }) => ({
@@ -24,6 +24,14 @@ function standsAlone(text: string, words: string[]): boolean {
   const letters = compact(text.replace(/(?<![A-Z])\d+(?![A-Z])|\d+\W*$/g, '')).slice(0, 60);
   const spellings = [letters, letters.replace(TRIMMINGS, '')];
   return words.some(word => spellings.some(spelling => isSpelling(spelling, word) || spelling.startsWith(word + word)));
+}
+
+const MARK_SPELLINGS = MARKS.flatMap(({ alone }) => alone);
+
+/** Whether a line could be a mark with a letter or two lost, and so deserves a closer look. */
+export function resemblesMark(text: string): boolean {
+  const letters = compact(text);
+  return MARK_SPELLINGS.some(word => Math.abs(word.length - letters.length) <= 2 && distance(letters, word) <= 0.3 * word.length);
 }
 
 /** Words set off by asterisks or brackets, or after a colon, stand alone even on a longer line. */

@@ -93,16 +93,17 @@ export function stampSpans(text: string): NumberSpan[] {
 export function unlabelledSpans(text: string, textAbove: string, date: string | null): NumberSpan[] {
   return [...text.matchAll(CODE)].flatMap(({ index: start, 0: code }) => {
     const end = start + code.length;
-    if (numberLength(text.slice(start)) !== code.length) return [];
-    if (PREFIXED_BY_SALE_WORD.test(code)) return [{ start, end, evidence: 'saleLabel' } as NumberSpan];
+    const isPrefixed = PREFIXED_BY_SALE_WORD.test(code);
+    const isLongEnough = digitCount(code) >= 6 && code.length >= 8;
+    if (!(isPrefixed || isLongEnough) || numberLength(text.slice(start, end + 24)) !== code.length) return [];
+    if (isPrefixed) return [{ start, end, evidence: 'saleLabel' } as NumberSpan];
 
     const before = text.slice(0, start);
-    const isLongEnough = digitCount(code) >= 6 && code.length >= 8;
     const isPhone = PHONE.test(code.replace(/[-.]/g, '')) || /(?:\(\+?\d+\)|\+|(?<!\S)(?:0|\+?62 ?)\d{1,3}) ?$/.test(before);
     const isOtherNumber =
       mentionsOtherNumber(before.slice(-20).replace(/^.*\d /, '')) || SHARED_CODE.test(code) || /NPWP\W*$/.test(textAbove);
     const isProse = /[A-Z]{6}|^V\.?\d|^\d\.\d+\.\d/.test(code) || /\d:$/.test(before) || mentionsAddress(text);
-    if (!isLongEnough || isOtherNumber || isProse || (isPhone && !(date && embedsDate(code, date)))) return [];
+    if (isOtherNumber || isProse || (isPhone && !(date && embedsDate(code, date)))) return [];
     return [{ start, end, evidence: 'shape' }];
   });
 }

@@ -5,7 +5,7 @@ import type { Found } from './found';
 import { mentionsAddress } from './numberForms';
 import type { Layout, Row } from './rows';
 import type { Sections } from './sections';
-import { compact, distance, distanceWithin, mentionOf, patternOf, wordsOf } from './spelling';
+import { capitals, compact, distance, distanceWithin, mentionOf, patternOf, wordsOf } from './spelling';
 import { GREETINGS, NOT_THE_SHOP, TRADE_WORDS } from './vocabulary/shops';
 
 /** A row outside the body, where the shop may name itself. */
@@ -70,7 +70,9 @@ function distanceToWords(words: string[], name: string): number {
 }
 
 function spellingOf(name: string): Spelling {
-  const words = name.split(/\s+/).map(compact);
+  const words = capitals(name)
+    .replace(/[^A-Z0-9 ]/g, '')
+    .split(' ');
   const whole = words.join('');
   return { whole, distinctive: words.filter(word => !TRADES.has(word)).join('') || whole, trades: words.filter(word => TRADES.has(word)) };
 }
@@ -108,7 +110,11 @@ function findSpelling(texts: ShopText[], spelling: Spelling): Found<number> | nu
 
 export const showsName = (texts: ShopText[], name: string) => spellingsOf(name).some(spelling => findSpelling(texts, spelling));
 
-const triplesOf = (text: string) => Array.from({ length: Math.max(0, text.length - 2) }, (_, at) => text.slice(at, at + 3));
+function triplesOf(text: string): string[] {
+  const triples = [];
+  for (let at = 3; at <= text.length; at++) triples.push(text.slice(at - 3, at));
+  return triples;
+}
 
 /** The tenant that the paper names most prominently, unless two tie. */
 export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<string> | null {
@@ -118,9 +124,9 @@ export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<str
   const likelyRows = ({ whole, distinctive }: Spelling) => {
     const triples = triplesOf(distinctive);
     if (triples.length === 0) return texts.filter(({ joined }) => joined.includes(whole));
-    const shared = new Map<ShopText, number>();
-    for (const triple of triples) rowsWith.get(triple)?.forEach(text => shared.set(text, (shared.get(text) ?? 0) + 1));
-    return [...shared].filter(([, count]) => count >= triples.length / 4).map(([text]) => text);
+    const sharing = triples.map(triple => rowsWith.get(triple)).filter(rows => rows !== undefined);
+    const enough = triples.length / 4;
+    return sharing.length < enough ? [] : texts.filter(text => sharing.filter(rows => rows.has(text)).length >= enough);
   };
 
   const matches = tenants.flatMap(({ id, name, aliases }) =>

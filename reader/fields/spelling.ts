@@ -12,12 +12,11 @@ for (const group of LOOK_ALIKES) {
 // The recogniser hardly tells these apart at all.
 for (const [a = '', b = ''] of ['0O', '1I']) substitutionCosts[a.charCodeAt(0) * 128 + b.charCodeAt(0)] = 0.05;
 
+/** With accents split off from their letters. */
+export const capitals = (text: string) => text.normalize('NFD').toUpperCase();
+
 /** Capitals and digits alone, since the recogniser loses spaces and punctuation freely. */
-export const compact = (text: string) =>
-  text
-    .normalize('NFD')
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '');
+export const compact = (text: string) => capitals(text).replace(/[^A-Z0-9]/g, '');
 
 export const wordsOf = (text: string) => text.split(/[^A-Z0-9]+/).filter(Boolean);
 

@@ -23,6 +23,9 @@ const GLANCES: [number, Look][] = [
   [Infinity, { height: 24, band: 0.87, characterWidth: 14.5, leastStretch: 0.7 }],
 ];
 
+/** For a line whose glance lost characters. */
+export const ROOMY: Look = { height: 32, band: 1, characterWidth: 20, leastStretch: 1.5 };
+
 export const glanceFor = ({ width, pitch }: PitchedRegion): Look => GLANCES.find(([characters]) => width / pitch <= characters)![1];
 
 export async function recognize(engine: Engine, photo: Photo, region: PitchedRegion, look: Look): Promise<Recognition> {

@@ -22,7 +22,7 @@ export function cornersOf(region: Region): Corners {
   return [pointIn(region, -x, -y), pointIn(region, x, -y), pointIn(region, x, y), pointIn(region, -x, y)];
 }
 
-export const upsideDown = <Turned extends Region>(region: Turned): Turned => ({ ...region, angle: region.angle + Math.PI });
+export const upsideDown = (region: Region): Region => ({ ...region, angle: region.angle + Math.PI });
 
 /** The smallest region at this angle that holds every point. */
 export function regionAround(points: Point[], angle: number): Region {

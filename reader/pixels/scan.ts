@@ -5,8 +5,9 @@ import { detectLines } from './detect';
 import type { Engine } from './engine';
 import type { Photo } from './photo';
 import { fitToInk } from './inkFit';
+import { mergeOverlapping } from './merge';
 import { PitchGauge, type PitchedRegion } from './pitch';
-import { glanceFor, recognize } from './recognize';
+import { glanceFor, recognize, ROOMY } from './recognize';
 import { cornersOf, upsideDown, type Region } from './region';
 
 /** A line together with the place it was read from, so that it can be read again. */
@@ -21,8 +22,14 @@ const MOST_TRIAL_LINES = 6;
 /** Which way is up is settled once one way has read this many more sure characters than the other. */
 const CLEAR_LEAD = 6;
 const LEGIBLE = 0.85;
+const BARELY_LEGIBLE = 0.7;
+const CUT_SHORT_AMOUNT = /[1-9]\d*[.,]0?$|^[1-9]\d+[.,]\d?0$/;
 
 const legibility = ({ text, confidence }: Recognition) => text.replace(/\W/g, '').length * confidence ** 6;
+
+/** Crowded characters vanish in runs, while those that are left read well. `room` is how many the line could hold. */
+const hasCollapsed = ({ text, confidence }: Recognition, room: number) =>
+  confidence > BARELY_LEGIBLE && (CUT_SHORT_AMOUNT.test(text) || text.length < 0.55 * (room - 1));
 
 /** Lines about this many times longer than high are cheap to read, and long enough to tell up from down. */
 const trialCost = (region: Region) => Math.abs(region.width / region.height - 6);
@@ -30,13 +37,16 @@ const trialCost = (region: Region) => Math.abs(region.width / region.height - 6)
 /** Finds and reads every line on the photo. */
 export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLine[]> {
   const found = (await detectLines(engine, photo)).sort((a, b) => b.height - a.height).slice(0, MOST_LINES);
-  const regions = found.map(region => fitToInk(photo, region)).sort((a, b) => trialCost(a) - trialCost(b));
-  const gauge = new PitchGauge(photo, regions);
-  const regionAt = (index: number, isTurned: boolean) => (isTurned ? upsideDown(gauge.pitched(index)) : gauge.pitched(index));
+  const regions = mergeOverlapping(found)
+    .map(region => fitToInk(photo, region))
+    .sort((a, b) => trialCost(a) - trialCost(b));
+  const gauge = new PitchGauge(regions);
+  const regionAt = (index: number, isTurned: boolean) => gauge.pitched(isTurned ? upsideDown(regions[index]!) : regions[index]!);
 
   async function glance(index: number, isTurned: boolean): Promise<Recognition> {
     const region = regionAt(index, isTurned);
-    const read = await recognize(engine, photo, region, glanceFor(region));
+    let read = await recognize(engine, photo, region, glanceFor(region));
+    if (hasCollapsed(read, gauge.isLarge(region) ? 0 : region.width / region.pitch)) read = await recognize(engine, photo, region, ROOMY);
     if (read.spacing && read.confidence > LEGIBLE) gauge.saw(region, read.spacing * region.width);
     return read;
   }
