@@ -3,6 +3,9 @@ import { addMonths } from './time';
 export const RUPIAH_PER_POINT = 10_000;
 export const POINT_LIFE_MONTHS = 12;
 export const EXPIRING_SOON_DAYS = 30;
+export const MAX_ADJUSTMENT = 1_000_000;
+/** Goodwill stops here, far below what the database's integers hold. */
+export const MAX_BALANCE = 100_000_000;
 
 export const TIERS = ['silver', 'gold', 'platinum'] as const;
 export type Tier = (typeof TIERS)[number];

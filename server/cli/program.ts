@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addImportCommands } from './importCommands';
 import { version } from '../../package.json';
 import { addBackupCommands } from './backupCommands';
+import { addLedgerCommands } from './ledgerCommands';
 import { OperatorError } from './OperatorError';
 import { addReceiptCommands } from './receiptCommands';
 import { addServeCommands } from './serveCommands';
@@ -18,6 +19,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   addStaffCommands(program);
   addImportCommands(program);
   addBackupCommands(program);
+  addLedgerCommands(program);
   addReceiptCommands(program);
   try {
     await program.parseAsync(argv);

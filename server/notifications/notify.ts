@@ -9,14 +9,15 @@ export interface Message {
   kind: NotificationKind;
   /** Names the occasion, such as `promo:ID`. Sending it again reaches only those who lack it. */
   occasion: string;
-  title: InLanguages;
-  body: InLanguages;
+  /** SQL, where the words differ from member to member. */
+  title: InLanguages<string | SQL>;
+  body: InLanguages<string | SQL>;
   targetType: NotificationTarget;
   targetId: string;
   sentAt: Date;
 }
 
-const inTheirLanguage = ({ en, id }: InLanguages) => sql`case ${members.language} when 'id' then ${id} else ${en} end`;
+const inTheirLanguage = ({ en, id }: Message['title']) => sql`case ${members.language} when 'id' then ${id} else ${en} end`;
 
 /** Puts a message in the inbox of the members that `audience` selects, unless they turned its kind off. */
 export async function notifyAll(db: Database, audience: SQL | undefined, message: Message): Promise<void> {

@@ -17,7 +17,7 @@ export interface Needs {
 }
 
 // A statement of its own: one that waits for a lock still reads the other tables as they were before the wait.
-const lockMembers = statement<{ memberIds: string[] }>(
+export const lockMembers = statement<{ memberIds: string[] }>(
   'points_lock',
   sql`select from members where id = any(${value('memberIds')}::uuid[]) order by id for no key update`
 );

@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { type Standing, type Tier, tierFor, type TxnRefType } from '../../domain/points';
+import { groupDigits } from '../../domain/money';
+import { MAX_BALANCE, type Standing, type Tier, tierFor, type TxnRefType } from '../../domain/points';
 import { dateIn } from '../../domain/time';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
 import { statement } from '../database/statement';
-import { found } from '../http/Refusal';
+import { found, Refusal } from '../http/Refusal';
 import type { Account } from './Account';
 import { type Needs, openAccounts, saveAccounts } from './accountStore';
 import { pointNotes, pointTxns, type TxnRow } from './tables';
@@ -23,12 +24,18 @@ interface Posting {
   reason?: string;
 }
 
+/** Nothing more is written about a member whose data has been erased. */
+const addNote = (tx: Database, txn: TxnRow, reason: string) =>
+  tx.execute(sql`
+    insert into ${pointNotes} (txn_id, member_id, reason)
+    select ${txn.id}::uuid, id, ${reason} from members where id = ${txn.memberId} and erased_at is null`);
+
 async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
   const account = found(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
   const txn = change(account);
   await saveAccounts(tx, [account], at);
-  if (reason) await tx.insert(pointNotes).values({ txnId: txn.id, memberId, reason });
+  if (reason) await addNote(tx, txn, reason);
   return { ...account.standing, previousTier, txn };
 }
 
@@ -55,6 +62,12 @@ export function spendPoints(tx: Database, ctx: Context, { memberId, points, ...r
   return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
 }
 
+const balanceTooHigh = () =>
+  new Refusal(409, 'balance_limit', {
+    en: `an adjustment cannot lift a balance above ${groupDigits(MAX_BALANCE)} points`,
+    id: `penyesuaian tidak dapat membuat saldo melebihi ${groupDigits(MAX_BALANCE)} poin`,
+  });
+
 /** Goodwill, or a correction. Points taken off must be there to take. */
 export function adjustPoints(
   tx: Database,
@@ -63,9 +76,11 @@ export function adjustPoints(
 ): Promise<Posted> {
   const at = ctx.now();
   const entry = { type: 'adjust', points } as const;
-  return post(tx, ctx, { memberId, at, reason, needs: { points: -points } }, account =>
-    points > 0 ? account.credit(entry, at) : account.debit(entry, at)
-  );
+  return post(tx, ctx, { memberId, at, reason, needs: { points: -points } }, account => {
+    if (points < 0) return account.debit(entry, at);
+    if (account.standing.balance + points > MAX_BALANCE) throw balanceTooHigh();
+    return account.credit(entry, at);
+  });
 }
 
 /** The answer's `txn` holds the points taken back and the shortfall. The database refuses a second reversal. */

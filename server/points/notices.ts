@@ -1,4 +1,7 @@
-import { inArray } from 'drizzle-orm';
+import dayjs from 'dayjs';
+import 'dayjs/locale/id';
+import { inArray, sql } from 'drizzle-orm';
+import type { Language } from '../../domain/language';
 import { groupDigits } from '../../domain/money';
 import { type Tier, TIER_THRESHOLDS, TIERS } from '../../domain/points';
 import type { Database } from '../database/Database';
@@ -12,21 +15,22 @@ const ABOUT_POINTS = { kind: 'news', targetType: 'points', targetId: 'points' } 
 
 function tierNews(from: Tier, to: Tier): Pick<Message, 'title' | 'body'> {
   const name = TIER_NAMES[to];
-  const threshold = groupDigits(Math.max(TIER_THRESHOLDS[from], TIER_THRESHOLDS[to]));
+  const threshold = Math.max(TIER_THRESHOLDS[from], TIER_THRESHOLDS[to]);
+  const figure = { en: threshold.toLocaleString('en'), id: groupDigits(threshold) };
   if (TIER_THRESHOLDS[to] > TIER_THRESHOLDS[from]) {
     return {
       title: { en: `Welcome to ${name}`, id: `Selamat, Anda kini ${name}` },
       body: {
-        en: `You have earned ${threshold} points or more in the last 12 months.`,
-        id: `Anda telah mengumpulkan sedikitnya ${threshold} poin dalam 12 bulan terakhir.`,
+        en: `You have earned ${figure.en} points or more in the last 12 months.`,
+        id: `Anda telah mengumpulkan sedikitnya ${figure.id} poin dalam 12 bulan terakhir.`,
       },
     };
   }
   return {
     title: { en: `Your tier is now ${name}`, id: `Level Anda kini ${name}` },
     body: {
-      en: `${TIER_NAMES[from]} needs ${threshold} points from receipts in 12 months. Scan your receipts to get it back.`,
-      id: `${TIER_NAMES[from]} memerlukan ${threshold} poin dari struk dalam 12 bulan. Pindai struk Anda untuk meraihnya lagi.`,
+      en: `${TIER_NAMES[from]} needs ${figure.en} points from receipts in 12 months. Scan your receipts to get it back.`,
+      id: `${TIER_NAMES[from]} memerlukan ${figure.id} poin dari struk dalam 12 bulan. Pindai struk Anda untuk meraihnya lagi.`,
     },
   };
 }
@@ -41,4 +45,21 @@ export async function announceTiers(tx: Database, accounts: Account[], sentAt: D
       await notifyAll(tx, inArray(members.id, ids), { ...ABOUT_POINTS, ...tierNews(from, to), occasion, sentAt });
     }
   }
+}
+
+/** Tells each member how many of their points are usable only through that day. */
+export async function announceExpiry(tx: Database, lastUsableOn: string, pointsByMember: Map<string, number>, sentAt: Date): Promise<void> {
+  const figures = Object.fromEntries([...pointsByMember].map(([memberId, points]) => [memberId, groupDigits(points)]));
+  const points = sql`(${JSON.stringify(figures)}::text::jsonb ->> ${members.id}::text)`;
+  const day = (language: Language) => dayjs(lastUsableOn).locale(language).format('D MMMM YYYY');
+  await notifyAll(tx, inArray(members.id, [...pointsByMember.keys()]), {
+    ...ABOUT_POINTS,
+    occasion: `points-expiry:${lastUsableOn}`,
+    title: {
+      en: sql`replace(${points}, '.', ',') || ' of your points will expire soon'`,
+      id: sql`${points} || ' poin Anda segera hangus'`,
+    },
+    body: { en: `Redeem them by ${day('en')}.`, id: `Tukarkan paling lambat ${day('id')}.` },
+    sentAt,
+  });
 }

@@ -68,6 +68,8 @@ export const pointLots = pgTable(
     qualifying: integer().notNull(),
     /** True until the lot's expiry is posted, however much is spent. Only open lots are indexed. */
     isOpen: boolean().notNull().default(true),
+    /** The nightly run has dealt with the notice of its expiry. */
+    isAnnounced: boolean().notNull().default(false),
   },
   table => [
     index('point_lots_open_by_member')
@@ -76,11 +78,14 @@ export const pointLots = pgTable(
     index('point_lots_open_by_date')
       .on(table.expiresAt, table.memberId)
       .where(sql`${table.isOpen}`),
+    index('point_lots_to_announce')
+      .on(table.expiresAt, table.memberId)
+      .where(sql`${table.isOpen} and not ${table.isAnnounced}`),
     check('point_lots_not_negative', sql`least(${table.remaining}, ${table.lapsed}, ${table.qualifying}) >= 0`),
     check('point_lots_closed_is_empty', sql`${table.isOpen} or ${table.remaining} = 0`),
   ]
 );
-export type LotRow = typeof pointLots.$inferSelect;
+export type LotRow = Omit<typeof pointLots.$inferSelect, 'isAnnounced'>;
 
 /** The reasons that staff give, kept apart from the ledger so that they can be erased. */
 export const pointNotes = pgTable('point_notes', { txnId: txnId(), memberId: memberId(), reason: text().notNull() }, table => [

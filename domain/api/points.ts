@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { categorySchema } from '../category';
+import { historyEntrySchema, historyFilterSchema, monthTotalSchema, pointTxnSchema } from '../history';
+import { memberSchema } from '../member';
+import { MAX_ADJUSTMENT, TIERS } from '../points';
+import { endpoint } from './endpoint';
+import { listOf, pageQuery, text, uuidParams } from './schemas';
+
+export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_RESULTS = 30;
+export const MAX_REASON_LENGTH = 300;
+
+const standingSchema = z.object({ balance: z.int(), tier: z.enum(TIERS), pointsEarned12m: z.int() });
+
+/** `firstOn` and `lastOn` are last usable days. */
+const expiringSchema = z.object({ points: z.int(), firstOn: z.string(), lastOn: z.string() });
+
+const summarySchema = standingSchema.extend({
+  /** Undecided receipts, and what they would earn. `checking` of them are still with the automatic check. */
+  awaiting: z.object({ receipts: z.int(), points: z.int(), checking: z.int() }),
+  expiringSoon: expiringSchema.nullable(),
+  expirySchedule: z.array(expiringSchema.extend({ month: z.string() })),
+  /** The first day on a lower tier if nothing more is earned. */
+  tierDrop: z.object({ on: z.string(), to: z.enum(TIERS) }).nullable(),
+});
+export type PointsSummary = z.infer<typeof summarySchema>;
+
+const historyQuery = pageQuery.extend(historyFilterSchema.shape);
+const historySchema = listOf(historyEntrySchema).extend({
+  /** On the first page only: the totals of every month that the filter leaves. */
+  months: z.array(monthTotalSchema),
+});
+
+const dashboardSchema = standingSchema.extend({
+  activeVouchers: z.int(),
+  recent: z.array(historyEntrySchema),
+  /** Twelve calendar months, oldest first: earned from receipts that stand, and spent on rewards. */
+  months: z.array(z.object({ month: z.string(), earned: z.int(), spent: z.int() })),
+  /** Over the same twelve months as `pointsEarned12m`, as are the categories. */
+  totals: z.object({ receipts: z.int(), amountIdr: z.int(), pointsSpent: z.int(), pointsExpired: z.int() }),
+  categories: z.array(z.object({ category: categorySchema, receipts: z.int(), amountIdr: z.int() })),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+const memberCardSchema = memberSchema
+  .pick({ id: true, name: true, phone: true, email: true, createdAt: true })
+  .extend(standingSchema.shape);
+export type MemberCard = z.infer<typeof memberCardSchema>;
+
+export const adjustmentSchema = z.object({
+  points: z
+    .int()
+    .min(-MAX_ADJUSTMENT)
+    .max(MAX_ADJUSTMENT)
+    .refine(points => points !== 0, 'invalid'),
+  /** The member sees it. */
+  reason: text(MAX_REASON_LENGTH),
+});
+
+export const pointsApi = {
+  summary: endpoint({
+    method: 'GET',
+    path: '/me/points',
+    access: 'member',
+    summary: 'The balance, tier and expiry dates, with a page of the ledger, newest first',
+    query: pageQuery,
+    response: summarySchema.extend(listOf(pointTxnSchema).shape),
+  }),
+  history: endpoint({
+    method: 'GET',
+    path: '/me/history',
+    access: 'member',
+    summary: 'Transactions and receipts in one timeline, newest first',
+    query: historyQuery,
+    response: historySchema,
+  }),
+  dashboard: endpoint({
+    method: 'GET',
+    path: '/me/dashboard',
+    access: 'member',
+    summary: "The member's last twelve months in figures",
+    response: dashboardSchema,
+  }),
+  findMembers: endpoint({
+    method: 'GET',
+    path: '/staff/members',
+    access: 'staff',
+    summary: `Up to ${MAX_SEARCH_RESULTS} members with this phone number, or with these words in their name or e-mail address`,
+    query: z.object({ q: text(254).min(MIN_SEARCH_LENGTH) }),
+    response: listOf(memberCardSchema),
+  }),
+  member: endpoint({
+    method: 'GET',
+    path: '/staff/members/:id',
+    access: 'staff',
+    summary: 'A member and their points',
+    params: uuidParams,
+    response: memberCardSchema.extend(summarySchema.shape),
+  }),
+  memberHistory: endpoint({
+    method: 'GET',
+    path: '/staff/members/:id/history',
+    access: 'staff',
+    summary: "A member's timeline, as they see it",
+    params: uuidParams,
+    query: historyQuery,
+    response: historySchema,
+  }),
+  adjust: endpoint({
+    method: 'POST',
+    path: '/staff/members/:id/adjustments',
+    access: 'staff',
+    summary: 'Add points, or take them off with a negative number. Neither moves the tier',
+    params: uuidParams,
+    body: adjustmentSchema,
+    response: pointTxnSchema,
+  }),
+};

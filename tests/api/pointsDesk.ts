@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { pointsFor, RUPIAH_PER_POINT } from '../../domain/points';
+import type { Context } from '../../server/context';
+import { single } from '../../server/database/Database';
+import { adjustPoints, earnPoints, reverseEarning, spendPoints } from '../../server/points/ledger';
+import { receipts } from '../../server/receipts/tables';
+import { WIB_CAFE, WIB_MALL } from './fixtures';
+
+type ReceiptFields = Partial<typeof receipts.$inferInsert>;
+
+/** Posts to one member's ledger as claims, rewards and staff do, without going through their routes. */
+export function pointsDesk(ctx: Context, memberId: string) {
+  const receiptOf = (fields: ReceiptFields) => ({
+    memberId,
+    mallId: WIB_MALL,
+    tenantId: WIB_CAFE,
+    purchaseDate: '2027-01-06',
+    amountIdr: 235_000,
+    status: 'in_review' as const,
+    createdAt: ctx.now(),
+    ...fields,
+  });
+
+  return {
+    /** A receipt that has earned nothing. */
+    claim: async (fields: ReceiptFields = {}) => single(await ctx.db.insert(receipts).values(receiptOf(fields)).returning()).id,
+
+    /** Gives the id of the approved receipt. */
+    earn: (points: number, fields: ReceiptFields = {}) =>
+      ctx.db.transaction(async tx => {
+        const receipt = receiptOf({ amountIdr: points * RUPIAH_PER_POINT, status: 'approved', points, ...fields });
+        const { id } = single(await tx.insert(receipts).values(receipt).returning());
+        await earnPoints(tx, ctx, { memberId, receiptId: id, points: pointsFor(receipt.amountIdr) });
+        return id;
+      }),
+
+    spend: (points: number, refType: 'voucher' | 'draw_entry' = 'voucher') =>
+      ctx.db.transaction(tx =>
+        spendPoints(tx, ctx, { memberId, points, refId: randomUUID(), refType, title: 'Tote bag', mallId: WIB_MALL })
+      ),
+
+    adjust: (points: number) => ctx.db.transaction(tx => adjustPoints(tx, ctx, { memberId, points, reason: 'Goodwill' })),
+
+    reverse: (receiptId: string) =>
+      ctx.db.transaction(async tx => {
+        const posted = await reverseEarning(tx, ctx, { memberId, receiptId, reason: 'Refunded' });
+        await tx.update(receipts).set({ status: 'rejected', reversedAt: ctx.now() }).where(eq(receipts.id, receiptId));
+        return posted;
+      }),
+  };
+}
