@@ -143,6 +143,7 @@ CREATE TABLE "point_lots" (
 	"lapsed" integer DEFAULT 0 NOT NULL,
 	"qualifying" integer NOT NULL,
 	"is_open" boolean DEFAULT true NOT NULL,
+	"is_announced" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "point_lots_not_negative" CHECK (least("point_lots"."remaining", "point_lots"."lapsed", "point_lots"."qualifying") >= 0),
 	CONSTRAINT "point_lots_closed_is_empty" CHECK ("point_lots"."is_open" or "point_lots"."remaining" = 0)
 );
@@ -306,6 +307,7 @@ CREATE UNIQUE INDEX "notifications_occasion_member_id_index" ON "notifications" 
 CREATE INDEX "notifications_member_id_sent_at_id_index" ON "notifications" USING btree ("member_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "point_lots_open_by_member" ON "point_lots" USING btree ("member_id","expires_at","seq") WHERE "point_lots"."is_open";--> statement-breakpoint
 CREATE INDEX "point_lots_open_by_date" ON "point_lots" USING btree ("expires_at","member_id") WHERE "point_lots"."is_open";--> statement-breakpoint
+CREATE INDEX "point_lots_to_announce" ON "point_lots" USING btree ("expires_at","member_id") WHERE "point_lots"."is_open" and not "point_lots"."is_announced";--> statement-breakpoint
 CREATE INDEX "point_notes_member_id_index" ON "point_notes" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_txns_member_id_seq_index" ON "point_txns" USING btree ("member_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_txns_once_per_receipt" ON "point_txns" USING btree ("ref_id","type") WHERE "point_txns"."ref_type" = 'receipt';--> statement-breakpoint
