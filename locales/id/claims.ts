@@ -31,8 +31,8 @@ export const claims: typeof en = {
     downloading: 'Menyiapkan pembaca struk: {{percent}}%',
   },
   form: {
-    retake: 'Foto ulang',
-    retakePhoto: 'Foto ulang struk',
+    retake: 'Ganti foto',
+    retakePhoto: 'Foto ulang',
     reading: 'Membaca struk. Anda sudah bisa mengetik.',
     read: 'Periksa datanya, lalu kirim.',
     byHand: 'Salin data dari struk Anda.',

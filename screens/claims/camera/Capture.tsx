@@ -47,7 +47,7 @@ export function Capture({ readerDownload, onKeepPhoto }: CaptureProps) {
       {onKeepPhoto && (
         <Button variant="secondary" icon="undo" label={t('claims.camera.keepPhoto')} onPress={onKeepPhoto} style={styles.pill} />
       )}
-      {isDemo && (
+      {isDemo && !onKeepPhoto && (
         <Button
           variant="accent"
           size="small"

@@ -18,7 +18,7 @@ export function FramingGuide() {
 const EDGE = 4;
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  guide: { flex: 1, alignSelf: 'center', width: '80%', maxWidth: 380, minHeight: 96 },
+  guide: { flex: 1, alignSelf: 'center', width: '90%', maxWidth: 380, minHeight: 96 },
   corner: { position: 'absolute', width: 40, height: 40, borderColor: colors.accent },
   topLeft: { top: 0, left: 0, borderTopWidth: EDGE, borderLeftWidth: EDGE, borderTopLeftRadius: radius.card },
   topRight: { top: 0, right: 0, borderTopWidth: EDGE, borderRightWidth: EDGE, borderTopRightRadius: radius.card },

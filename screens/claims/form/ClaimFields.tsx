@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { DateField } from '../../../components/form/DateField';
 import { NumberField } from '../../../components/form/NumberField';
 import { SelectField } from '../../../components/form/Select';
@@ -9,6 +10,7 @@ import { ToggleField } from '../../../components/form/Toggle';
 import { CATEGORY_ICONS } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
+import { useFormat } from '../../../contexts/useFormat';
 import { useResponsive } from '../../../contexts/useResponsive';
 import { MAX_RECEIPT_NO_LENGTH, REVIEW_DAYS } from '../../../domain/claim';
 import { doubtAbout, type CheckedValues, type ClaimValues, type ReadFieldName } from '../../../domain/claimForm';
@@ -31,7 +33,10 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
   const { t } = useTranslation();
   const { isCramped } = useResponsive();
   const { errors } = useFormState({ control });
-  const { hasNoNumber } = draft.values;
+  const format = useFormat();
+  const { hasNoNumber, purchaseDate } = draft.values;
+  // A browser orders day and month by its own language, which may not be the receipt's order.
+  const dateInWords = Platform.OS === 'web' && purchaseDate ? format.date(purchaseDate, 'ddd, D MMM YYYY') : undefined;
   const options = useMemo(
     () => tenants.map(({ id, name, unit, category }) => ({ value: id, label: name, detail: unit, icon: CATEGORY_ICONS[category] })),
     [tenants]
@@ -63,7 +68,11 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
           <NumberField {...named('amountIdr')} isMoney maxLength={24} onFocus={() => onFocus('amountIdr')} />,
           !isCramped
         )}
-        {flagged('purchaseDate', <DateField {...named('purchaseDate')} min={dates.earliest} max={dates.latest} />, !isCramped)}
+        {flagged(
+          'purchaseDate',
+          <DateField {...named('purchaseDate')} hint={dateInWords} min={dates.earliest} max={dates.latest} />,
+          !isCramped
+        )}
       </Pair>
       <Stack gap="none">
         {!hasNoNumber &&

@@ -6,6 +6,7 @@ import { ZoomView } from '../../../components/zoom/ZoomView';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { READ_FIELDS, readingOf, type ReadFieldName } from '../../../domain/claimForm';
 import { SURE_CONFIDENCE, type PhotoBox, type Prefill } from '../../../domain/reading';
+import { lightTheme } from '../../../utils/theme';
 
 interface MarkedPhotoProps {
   uri: string | null | undefined;
@@ -18,6 +19,8 @@ interface MarkedPhotoProps {
 }
 
 const CLOSE_UP = 3;
+// Receipts are white in the dark theme too.
+const ON_PAPER = lightTheme.colors;
 
 const percent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 const placeOf = ({ x, y, width, height }: PhotoBox) => ({
@@ -57,7 +60,7 @@ export function MarkedPhoto({ uri, aspectRatio, prefill, shownField, onRetake, o
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   frame: { height: 208, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.muted },
   mark: { position: 'absolute', borderRadius: 1 },
-  sure: { boxShadow: `0 0 0 1px ${colors.primary}`, backgroundColor: `${colors.primary}26` },
-  unsure: { boxShadow: `0 0 0 1px ${colors.accent}`, backgroundColor: `${colors.accent}33` },
+  sure: { boxShadow: `0 0 0 1px ${ON_PAPER.primary}`, backgroundColor: `${ON_PAPER.primary}26` },
+  unsure: { boxShadow: `0 0 0 1px ${ON_PAPER.accent}`, backgroundColor: `${ON_PAPER.accent}33` },
   actions: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, gap: spacing.sm },
 }));
