@@ -3,7 +3,6 @@ import { Screen } from '../components/Screen';
 import { useSession } from '../hooks/useSession';
 import { DisplaySettings } from './account/DisplaySettings';
 import { GuestCard } from './account/GuestCard';
-import { SignOutButton } from './account/SignOutButton';
 import { MenuGroup } from './menu/MenuGroup';
 
 export function MoreScreen() {
@@ -19,7 +18,6 @@ export function MoreScreen() {
       <MenuGroup title={t('account.menu.visit')} destinations={['Directory', 'FloorPlan', 'Events', 'MallPicker']} />
       <MenuGroup title={t('account.menu.settings')} destinations={['Tickets']} />
       <DisplaySettings />
-      {isSignedIn && <SignOutButton />}
     </Screen>
   );
 }

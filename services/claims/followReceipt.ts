@@ -1,4 +1,5 @@
 import { membersApi } from '../../domain/api/members';
+import { pointsApi } from '../../domain/api/points';
 import { receiptsApi } from '../../domain/api/receipts';
 import type { Receipt } from '../../domain/receipt';
 import { callApi } from '../api/callApi';
@@ -11,7 +12,8 @@ const MAX_WAITS = 9;
 export const receiptInput = (id: string) => ({ params: { id }, query: {} });
 
 /** Everything that a claim or its decision changes. */
-export const renewStanding = () => invalidate(membersApi.me, receiptsApi.list, receiptsApi.allowance);
+export const renewStanding = () =>
+  invalidate(membersApi.me, pointsApi.summary, pointsApi.history, pointsApi.dashboard, receiptsApi.list, receiptsApi.allowance);
 
 /** Waits for the automatic check of a claim that was just accepted. Null if its result was not learned; screens then poll for it. */
 export async function followReceipt(accepted: Receipt): Promise<Receipt | null> {
