@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <title>Mall Loyalty</title>
+    <link rel="icon" href="/favicon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #f5f5f5;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash, until the app draws. */
+      #root:empty::before {
+        content: '';
+        width: 72px;
+        height: 72px;
+        margin: auto;
+        border-radius: 16px;
+        background: url('/favicon.png') center / cover;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121212;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Mall Loyalty needs JavaScript. Mall Loyalty memerlukan JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
