@@ -1,11 +1,66 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APP_ID = 'id.mallloyalty.app';
+const BLUE = '#1976D2';
+const ICON = './assets/icon.png';
+const MARK = './assets/icon-foreground.png';
+
+const cameraPermission = 'The camera photographs your receipts and scans vouchers.';
+const calendarPermission = 'An event that you choose is added to your calendar.';
+
 const config: ExpoConfig = {
   name: 'Mall Loyalty',
   slug: 'mall-loyalty',
+  version: '0.1.0',
   scheme: 'mallloyalty',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: ICON,
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleLocalizations: ['en', 'id'] } },
+  locales: { id: './locales/id/system.json' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: BLUE },
+    // Queued receipts and cached vouchers stay on this phone.
+    allowBackup: false,
+    // The system's photo picker and calendar form need no permission, and a rough position is enough to sort malls.
+    blockedPermissions: [
+      'ACCESS_FINE_LOCATION',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map(name => `android.permission.${name}`),
+  },
   web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: 'You pick a photo of a receipt to claim points.', cameraPermission, microphonePermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location sorts the malls by distance. It stays on this phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      { writeOnlyAccess: true, calendarPermission, writeOnlyCalendarPermission: calendarPermission, remindersPermission: false },
+    ],
+    ['expo-notifications', { icon: MARK, color: BLUE }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-background-task',
+    'expo-localization',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+  ],
 };
 
 export default config;

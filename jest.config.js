@@ -16,6 +16,11 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      // Their builds are ES modules, which Jest can't require.
+      moduleNameMapper: {
+        '^@react-navigation/([\\w-]+)$': '<rootDir>/node_modules/@react-navigation/$1/src/index.tsx',
+        '^nanoid/non-secure$': '<rootDir>/node_modules/nanoid/non-secure/index.cjs',
+      },
       modulePathIgnorePatterns: ['<rootDir>/dist'],
       setupFiles: ['<rootDir>/tests/setup/app.ts'],
       testMatch: ['<rootDir>/{components,contexts,hooks,locales,navigation,repositories,screens,services,utils}/**/*.test.{ts,tsx}'],

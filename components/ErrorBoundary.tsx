@@ -5,7 +5,7 @@ import { log } from '../utils/log';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode; onRetry?: () => void }, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -16,8 +16,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
     log.error(error, info.componentStack);
   }
 
-  // In a browser the usual cause is a screen's code that failed to download, which only a reload asks for again.
-  private retry = () => (Platform.OS === 'web' ? location.reload() : this.setState({ hasFailed: false }));
+  private retry = () => {
+    // In a browser the usual cause is a screen's code that a newer release has replaced. Offline, a reload would lose the app.
+    if (Platform.OS === 'web' && navigator.onLine) return location.reload();
+    this.props.onRetry?.();
+    this.setState({ hasFailed: false });
+  };
 
   override render() {
     if (!this.state.hasFailed) return this.props.children;

@@ -36,7 +36,7 @@ export function TabNavigator() {
         headerShadowVisible: false,
         tabBarActiveTintColor: colors.info,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: type.tag,
+        tabBarLabelStyle: [type.tag, styles.label],
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
@@ -65,5 +65,7 @@ export function TabNavigator() {
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   icon: { width: 48, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  // Reaches into the item's padding, so that six labels fit at 320 points.
+  label: { marginHorizontal: -6, maxWidth: 96 },
   current: { backgroundColor: colors.infoSoft },
 }));

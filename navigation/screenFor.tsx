@@ -22,7 +22,7 @@ function screenFor(route: Route): ComponentType {
       </Screen>
     );
     return (
-      <ErrorBoundary>
+      <ErrorBoundary onRetry={() => (loading = undefined)}>
         <Suspense fallback={skeleton}>{route.needs ? <AccountGate needs={route.needs}>{content}</AccountGate> : content}</Suspense>
       </ErrorBoundary>
     );

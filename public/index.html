@@ -15,6 +15,8 @@
       body {
         overflow: hidden;
         background: #f5f5f5;
+        text-rendering: geometricPrecision;
+        word-spacing: 1px;
       }
       #root {
         display: flex;

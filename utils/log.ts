@@ -1,4 +1,7 @@
 import { consoleTransport, logger } from 'react-native-logs';
 
 /** Stays on the device. Never log a token or a member's details. */
-export const log = logger.createLogger({ severity: __DEV__ ? 'debug' : 'warn', transport: consoleTransport });
+export const log = logger.createLogger({
+  severity: process.env.NODE_ENV === 'development' ? 'debug' : 'warn',
+  transport: consoleTransport,
+});
