@@ -1,0 +1,65 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { signInOverHttp } from '../support/httpClient';
+import { testOnPostgres } from '../support/onPostgres';
+import { RunningProgram, runProgram, scratchFolder } from '../support/program';
+import { claimSample } from '../support/sampleClaim';
+import { startTemporaryPostgres } from '../support/temporaryPostgres';
+
+jest.setTimeout(240_000);
+
+const folder = scratchFolder();
+const at = (name: string) => join(folder.path, name);
+let before: Awaited<ReturnType<typeof whatMembersSee>>;
+
+async function whatMembersSee(server: RunningProgram) {
+  const member = await signInOverHttp(server, 'member@example.com');
+  const [points, receipts, vouchers] = await Promise.all(
+    ['/me/points', '/me/receipts', '/me/vouchers'].map(async path => (await member.get(path)).body)
+  );
+  const photo = await member.get(`/media/${receipts.items.find((receipt: { imageKey: string }) => receipt.imageKey).imageKey}`);
+  return { balance: points.balance, transactions: points.items, receipts, vouchers, photo: [photo.status, photo.body.length] };
+}
+
+beforeAll(async () => {
+  const server = await RunningProgram.start(['serve', '--demo', '--data', at('first')]);
+  expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
+  before = await whatMembersSee(server);
+  await server.stop();
+  expect((await runProgram(['backup', at('backup.tar.gz'), '--data', at('first')])).status).toBe(0);
+});
+afterAll(folder.remove);
+
+testOnPostgres('a backup moves an installation from the embedded database to PostgreSQL, where it carries on', async () => {
+  const postgres = await startTemporaryPostgres({ fsync: 'off' });
+  const env = { DATABASE_URL: postgres.url, DATA_DIR: at('moved') };
+  try {
+    expect((await runProgram(['restore', at('backup.tar.gz')], env)).status).toBe(0);
+    const server = await RunningProgram.start(['serve', '--demo'], env);
+    expect(await whatMembersSee(server)).toEqual(before);
+    expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
+    expect((await runProgram(['staff', 'grant', '0812 3456 7890', '--mall', 'griya-nusa'], env)).stdout).toContain(
+      'is staff of griya-nusa'
+    );
+    expect((await runProgram(['staff', 'revoke', '+6281234567890'], env)).stdout).toContain('no longer staff');
+    expect((await runProgram(['backup', at('second.tar.gz')], env)).status).toBe(0);
+    await server.stop();
+    expect((await runProgram(['ledger', 'verify'], env)).status).toBe(0);
+  } finally {
+    await postgres.remove();
+  }
+});
+
+test('a backup that is cut short restores nothing, and the whole one then does', async () => {
+  const whole = readFileSync(at('backup.tar.gz'));
+  writeFileSync(at('cut.tar.gz'), whole.subarray(0, whole.length - 9));
+  expect((await runProgram(['restore', at('cut.tar.gz'), '--data', at('new')])).stderr).toMatch(/not a whole backup/);
+  expect((await runProgram(['restore', at('backup.tar.gz'), '--data', at('new')])).status).toBe(0);
+  const server = await RunningProgram.start(['serve', '--demo', '--data', at('new')]);
+  expect(await whatMembersSee(server).finally(() => server.stop())).toEqual(before);
+});
+
+test('restore never overwrites data, and plain serve refuses the demo', async () => {
+  expect((await runProgram(['restore', at('backup.tar.gz'), '--data', at('first')])).stderr).toMatch(/data here already/);
+  expect((await runProgram(['serve', '--data', at('first')], { SMS_GATEWAY_URL: 'http://127.0.0.1:1' })).stderr).toMatch(/holds the demo/);
+});

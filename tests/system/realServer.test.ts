@@ -1,0 +1,105 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { httpClient } from '../support/httpClient';
+import { RunningProgram, runProgram, scratchFolder } from '../support/program';
+
+jest.setTimeout(180_000);
+
+const folder = scratchFolder();
+const mails: string[] = [];
+const texts: { authorization?: string; to: string; message: string }[] = [];
+const mailServer = new SMTPServer({
+  authOptional: true,
+  disabledCommands: ['STARTTLS'],
+  disableReverseLookup: true,
+  closeTimeout: 100,
+  onData: (stream, _session, done) => void text(stream).then(mail => (mails.push(mail), done())),
+});
+const smsGateway = createServer(async (request, response) => {
+  texts.push({ authorization: request.headers.authorization, ...JSON.parse(await text(request)) });
+  response.end();
+});
+let server: RunningProgram;
+let guest: ReturnType<typeof httpClient>;
+const secrets = ['ani@example.org', '81234567890'];
+
+beforeAll(async () => {
+  await Promise.all([once(mailServer.listen(0, '127.0.0.1'), 'listening'), once(smsGateway.listen(0, '127.0.0.1'), 'listening')]);
+  server = await RunningProgram.start(['serve', '--data', folder.path], {
+    SMTP_URL: `smtp://127.0.0.1:${(mailServer.server.address() as AddressInfo).port}`,
+    MAIL_FROM: 'Mall <no-reply@example.org>',
+    SMS_GATEWAY_URL: `http://127.0.0.1:${(smsGateway.address() as AddressInfo).port}/send`,
+    SMS_GATEWAY_TOKEN: 'gateway-secret',
+  });
+  guest = httpClient(server.url);
+});
+
+afterAll(async () => {
+  await server.stop();
+  smsGateway.close();
+  folder.remove();
+});
+
+async function signIn(contact: object, delivered: () => string): Promise<number> {
+  const { requestId } = (await guest.post('/auth/otp/request', contact, { 'accept-language': 'id-ID' })).body;
+  const code = /(\d{6}) adalah kode/.exec(delivered())![1]!;
+  expect((await guest.post('/auth/otp/verify', { requestId, code: code === '000000' ? '1' : '000000' })).status).toBe(422);
+  const { status, body } = await guest.post('/auth/otp/verify', { requestId, code });
+  secrets.push(`"${code}`, body.token);
+  return status;
+}
+
+test('sends a code by SMTP', async () => {
+  expect(await signIn({ email: 'Ani@Example.org' }, () => mails[0]!)).toBe(200);
+  expect(mails[0]).toContain('To: ani@example.org');
+});
+
+test('sends a code through the SMS gateway', async () => {
+  expect(await signIn({ phone: '0812-3456-7890' }, () => texts[0]!.message)).toBe(200);
+  expect(texts[0]).toMatchObject({ to: '+6281234567890', authorization: 'Bearer gateway-secret' });
+});
+
+test('says so while the mail server is down, and stays healthy', async () => {
+  await new Promise(resolve => mailServer.close(() => resolve(null)));
+  expect(await guest.post('/auth/otp/request', { email: 'ani@example.org' })).toMatchObject({
+    status: 503,
+    body: { code: 'code_not_sent' },
+  });
+  expect((await guest.get('/health')).status).toBe(200);
+});
+
+test('holds no demo data', async () => {
+  expect((await guest.get('/malls')).body.items).toEqual([]);
+});
+
+test('keeps a second process out of its data folder', async () => {
+  expect(await runProgram(['ledger', 'verify', '--data', folder.path])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('is in use'),
+  });
+});
+
+test('shuts down cleanly, having logged JSON with no code, token or address', async () => {
+  expect(await server.stop()).toBe(0);
+  const logged = server.output.split('\n').filter(line => line && !line.startsWith('Mall Loyalty'));
+  expect(logged.map(line => JSON.parse(line))).toContainEqual(expect.objectContaining({ route: '/auth/otp/verify', status: 200 }));
+  expect(secrets.filter(secret => server.output.includes(secret))).toEqual([]);
+});
+
+test('the demo refuses its data', async () => {
+  expect(await runProgram(['serve', '--demo', '--data', folder.path])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('holds real data'),
+  });
+});
+
+test.each([
+  [{}, /Set SMTP_URL and MAIL_FROM/],
+  [{ SMTP_URL: 'smtp://127.0.0.1' }, /MAIL_FROM must be set/],
+  [{ PORT: 'eighty', PROGRAMME_TIME_ZONE: 'Mars' }, /PORT must be a whole number.*\nPROGRAMME_TIME_ZONE must be one of/],
+])('with the settings %j it says what to set', async (settings, message) => {
+  expect(await runProgram(['serve', '--data', folder.path], settings)).toMatchObject({ status: 1, stderr: expect.stringMatching(message) });
+});
