@@ -1,1 +1,21 @@
-export const support = {};
+export const support = {
+  topic: { receipt: 'Receipt', voucher: 'Voucher', technical: 'Problem with the app' },
+  status: { open: 'Waiting for support', answered: 'Answered', closed: 'Closed' },
+  queue: { open: 'Open', answered: 'Answered', closed: 'Closed' },
+  emptyTitle: 'How can we help?',
+  emptyMessage: 'Ask about a receipt, a voucher or a problem with the app. The answer arrives here.',
+  queueEmptyTitle: 'No tickets here',
+  queueEmptyMessage: 'Members’ questions appear under Open as they arrive.',
+  choose: 'Choose a ticket to read it.',
+  backToList: 'All tickets',
+  new: 'New ticket',
+  topicLabel: 'Topic',
+  message: 'Message',
+  send: 'Send',
+  sent: 'Sent. We will notify you when support replies.',
+  reply: 'Your reply',
+  close: 'Close ticket',
+  closedNote: 'This ticket is closed.',
+  you: 'You',
+  team: 'Support',
+};

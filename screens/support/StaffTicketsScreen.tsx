@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ResourceList } from '../../components/ResourceList';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { TwoPane } from '../../components/TwoPane';
+import { useResponsive } from '../../contexts/useResponsive';
+import { TICKET_STATUSES, type TicketStatus } from '../../domain/ticket';
+import { useTicketQueue } from '../../hooks/useTickets';
+import { TicketCard } from './TicketCard';
+import { TicketThread } from './TicketThread';
+
+export function StaffTicketsScreen() {
+  const { t } = useTranslation();
+  const { isWide } = useResponsive();
+  const [status, setStatus] = useState<TicketStatus>('open');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const tickets = useTicketQueue(status);
+  const back = !isWide && <Button variant="text" icon="arrow-back" label={t('support.backToList')} onPress={() => setSelectedId(null)} />;
+  return (
+    <TwoPane
+      list={
+        <ResourceList
+          resource={tickets}
+          items={tickets.items}
+          keyOf={ticket => ticket.id}
+          renderItem={ticket => (
+            <TicketCard ticket={ticket} isStaff isSelected={ticket.id === selectedId} onPress={() => setSelectedId(ticket.id)} />
+          )}
+          header={
+            <SegmentedTabs
+              options={TICKET_STATUSES.map(value => ({ value, label: t(`support.queue.${value}`) }))}
+              value={status}
+              onChange={setStatus}
+            />
+          }
+          empty={{ icon: 'support-agent', title: t('support.queueEmptyTitle'), message: t('support.queueEmptyMessage') }}
+        />
+      }
+      detail={selectedId && <TicketThread key={selectedId} id={selectedId} isStaff header={back} />}
+      placeholder={<EmptyState icon="forum" title={t('nav.staffTickets')} message={t('support.choose')} />}
+    />
+  );
+}
