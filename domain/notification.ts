@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { instantSchema } from './api/schemas';
+import { instantSchema, text } from './api/schemas';
 import type { NotifPrefs } from './member';
+import { mallIdsSchema } from './voucher';
 
 export const NOTIFICATION_KINDS = ['promo', 'event', 'voucher_expiry', 'news', 'receipt', 'support'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -28,3 +29,8 @@ export const notificationSchema = z.object({
   sentAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+const inBothLanguages = (max: number) => z.object({ en: text(max), id: text(max) });
+
+export const newsSchema = z.object({ mallIds: mallIdsSchema, title: inBothLanguages(120), body: inBothLanguages(1_000) });
+export type News = z.infer<typeof newsSchema>;

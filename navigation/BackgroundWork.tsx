@@ -1,6 +1,7 @@
 import { useClaimUploads } from '../hooks/useClaimUploads';
 import { useOfflineMall } from '../hooks/useOfflineMall';
 import { usePreferenceSync } from '../hooks/usePreferences';
+import { usePushes } from '../hooks/usePushes';
 import { OFFLINE_CODE } from './offlineCode';
 import { useOfflineWallet } from '../hooks/useVouchers';
 
@@ -10,5 +11,6 @@ export function BackgroundWork() {
   useClaimUploads();
   useOfflineMall(OFFLINE_CODE);
   useOfflineWallet();
+  usePushes();
   return null;
 }

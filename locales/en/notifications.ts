@@ -1,1 +1,25 @@
-export const notifications = {};
+export const notifications = {
+  unread_one: 'Notifications, {{count, number}} unread',
+  unread_other: 'Notifications, {{count, number}} unread',
+  new: 'New',
+  open: 'Open',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'Nothing here yet',
+  emptyMessage: 'Receipt decisions, new promos and reminders arrive here. Choose which in your profile.',
+  ask: 'Allow notifications to hear of promos and expiring vouchers when the app is not in front.',
+  allow: 'Allow',
+  off: 'Notifications are off, so messages arrive only here. Turn them on for this app in Settings.',
+  offInBrowser: 'Notifications are off, so messages arrive only here. Turn them on in your browser’s site settings.',
+  voucherExpiring: 'Your voucher expires soon',
+  news: {
+    malls: 'Malls',
+    mallsHint: 'It goes to the members of these malls and to those who have chosen none, each in their language.',
+    title: 'Title ({{language}})',
+    body: 'Message ({{language}})',
+    send: 'Send news',
+    confirmTitle: 'Send this news?',
+    confirmMessage: 'It reaches members within seconds and cannot be taken back.',
+    confirm: 'Send now',
+    sent: 'The news is on its way.',
+  },
+};

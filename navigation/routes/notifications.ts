@@ -1,5 +1,4 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type NotificationsParams = {
   Inbox: undefined;
@@ -7,6 +6,16 @@ export type NotificationsParams = {
 };
 
 export const notificationsRoutes: Routes<NotificationsParams> = {
-  Inbox: { load: unbuilt, title: t => t('nav.inbox'), path: 'inbox', needs: 'member' },
-  StaffNews: { load: unbuilt, title: t => t('nav.staffNews'), path: 'staff/news', needs: 'staff' },
+  Inbox: {
+    load: async () => (await import('../../screens/notifications/InboxScreen')).InboxScreen,
+    title: t => t('nav.inbox'),
+    path: 'inbox',
+    needs: 'member',
+  },
+  StaffNews: {
+    load: async () => (await import('../../screens/notifications/StaffNewsScreen')).StaffNewsScreen,
+    title: t => t('nav.staffNews'),
+    path: 'staff/news',
+    needs: 'staff',
+  },
 };

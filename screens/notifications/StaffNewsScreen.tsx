@@ -1,0 +1,67 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ChipsField } from '../../components/form/ChipsField';
+import { TextField } from '../../components/form/TextField';
+import { UnsavedGuard } from '../../components/form/UnsavedGuard';
+import { useZodForm } from '../../components/form/useZodForm';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../contexts/ToastContext';
+import { type News, newsSchema } from '../../domain/notification';
+import { useSendNews } from '../../hooks/useInbox';
+import { useStaffMalls } from '../../hooks/useMall';
+
+const BLANK = { en: '', id: '' };
+
+export function StaffNewsScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const malls = useStaffMalls();
+  const sending = useSendNews();
+  const [unconfirmed, setUnconfirmed] = useState<News | null>(null);
+  const form = useZodForm(newsSchema, { mallIds: malls.map(mall => mall.id), title: BLANK, body: BLANK });
+
+  async function send() {
+    if (!unconfirmed || !(await sending.run({ body: unconfirmed })).ok) return;
+    setUnconfirmed(null);
+    form.reset();
+    toast({ message: t('notifications.news.sent'), tone: 'success' });
+  }
+
+  return (
+    <Screen footer={<Button icon="send" label={t('notifications.news.send')} onPress={form.handleSubmit(news => setUnconfirmed(news))} />}>
+      <ChipsField
+        control={form.control}
+        name="mallIds"
+        label={t('notifications.news.malls')}
+        hint={t('notifications.news.mallsHint')}
+        options={malls.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      {(['id', 'en'] as const).map(language => (
+        <Fragment key={language}>
+          <TextField
+            control={form.control}
+            name={`title.${language}`}
+            label={t('notifications.news.title', { language: t(`common.language.${language}`) })}
+          />
+          <TextField
+            control={form.control}
+            name={`body.${language}`}
+            label={t('notifications.news.body', { language: t(`common.language.${language}`) })}
+            multiline
+          />
+        </Fragment>
+      ))}
+      <UnsavedGuard control={form.control} />
+      <ConfirmDialog
+        isOpen={unconfirmed !== null}
+        title={t('notifications.news.confirmTitle')}
+        message={t('notifications.news.confirmMessage')}
+        confirm={{ label: t('notifications.news.confirm'), isLoading: sending.isPending, onPress: send }}
+        error={sending.error}
+        onClose={() => setUnconfirmed(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Notification } from '../../domain/notification';
+
+export type Push = Pick<Notification, 'id' | 'title' | 'body' | 'targetType' | 'targetId'>;
+
+export interface PushGateway {
+  /** This device's token, or null while notifications are not allowed. */
+  register(): Promise<string | null>;
+  /** Returns the function that stops listening. */
+  onReceive(handler: (push: Push) => void): () => void;
+}
+
+/** `askable` is before the member has said no for good. */
+export type Permission = 'granted' | 'askable' | 'denied';
+
+/** The system's notification tray. */
+export interface Tray {
+  permission(): Promise<Permission>;
+  ask(): Promise<void>;
+  show(push: Push): Promise<void>;
+  /** Replaces everything that was scheduled. */
+  schedule(reminders: { push: Push; at: Date }[]): Promise<void>;
+  /** Removes all that is shown or scheduled. */
+  clear(): Promise<void>;
+  onOpen(handler: (push: Push) => void): () => void;
+}

@@ -1,0 +1,22 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { restore } from '../restore';
+import { checkInbox, showInTray } from './feed';
+import { localGateway } from './localGateway';
+
+const TASK = 'check-inbox';
+/** Android's shortest. Both systems take it as a lower bound. */
+const INTERVAL_MINUTES = 15;
+
+// Defined as the bundle loads, since the system may start it with no screen.
+defineTask(TASK, async () => {
+  await restore();
+  const showing: Promise<void>[] = [];
+  const stop = localGateway.onReceive(push => showing.push(showInTray(push)));
+  await checkInbox();
+  stop();
+  await Promise.all(showing);
+  return BackgroundTaskResult.Success;
+});
+
+export const keepCheckingInBackground = () => registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });

@@ -1,0 +1,2 @@
+/** A closed page runs nothing. */
+export const keepCheckingInBackground = async () => undefined;
