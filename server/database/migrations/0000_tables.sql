@@ -238,6 +238,19 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_reversed_is_rejected" CHECK ("receipts"."reversed_at" is null or "receipts"."status" = 'rejected')
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"mall_id" text,
+	"topic" text NOT NULL,
+	"status" text NOT NULL,
+	"ref_id" uuid,
+	"ref_type" text,
+	"ref_title" text,
+	"messages" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"is_the_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"is_demo" boolean NOT NULL
@@ -296,6 +309,8 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_member_id_members_id_fk" FOREIGN
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_template_id_voucher_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_used_at_tenant_id_tenants_id_fk" FOREIGN KEY ("used_at_tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +337,8 @@ CREATE INDEX "receipts_of_mall" ON "receipts" USING btree ("mall_id","created_at
 CREATE INDEX "receipts_by_number" ON "receipts" USING btree ("number_key");--> statement-breakpoint
 CREATE INDEX "receipts_pending" ON "receipts" USING btree ("created_at") WHERE "receipts"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "receipts_in_review" ON "receipts" USING btree ("created_at","id") WHERE "receipts"."status" = 'in_review';--> statement-breakpoint
+CREATE INDEX "tickets_member_id_index" ON "tickets" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "tickets_status_updated_at_id_index" ON "tickets" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "vouchers_member_id_template_id_index" ON "vouchers" USING btree ("member_id","template_id");--> statement-breakpoint
 CREATE INDEX "vouchers_template_id_index" ON "vouchers" USING btree ("template_id");--> statement-breakpoint
 CREATE INDEX "vouchers_promo_id_index" ON "vouchers" USING btree ("promo_id");--> statement-breakpoint
