@@ -3,6 +3,7 @@ import { addImportCommands } from './importCommands';
 import { version } from '../../package.json';
 import { addBackupCommands } from './backupCommands';
 import { addLedgerCommands } from './ledgerCommands';
+import { addDrawCommands } from './drawCommands';
 import { OperatorError } from './OperatorError';
 import { addReceiptCommands } from './receiptCommands';
 import { addServeCommands } from './serveCommands';
@@ -18,6 +19,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   addServeCommands(program);
   addStaffCommands(program);
   addImportCommands(program);
+  addDrawCommands(program);
   addBackupCommands(program);
   addLedgerCommands(program);
   addReceiptCommands(program);

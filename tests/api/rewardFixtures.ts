@@ -1,0 +1,22 @@
+import { adjustPoints } from '../../server/points/ledger';
+import type { Client } from './client';
+import { PROMO } from './promoFixtures';
+import type { TestServer } from './testServer';
+
+const { mallIds, startsAt, endsAt } = PROMO;
+export const REWARD = { mallIds, kind: 'gift', title: 'Tote bag', costPoints: 300, stock: 10, startsAt, endsAt };
+
+export async function addReward(staff: Client, fields: object = {}) {
+  const answer = await staff.post('/staff/rewards', { ...REWARD, ...fields });
+  expect(answer).toMatchObject({ status: 200 });
+  return answer.body;
+}
+
+export const redeem = (member: Client, reward: { id: string }, key?: string) =>
+  member.post(`/rewards/${reward.id}/redeem`, undefined, key ? { 'idempotency-key': key } : {});
+
+export async function memberWith(server: TestServer, points: number, fields?: Parameters<TestServer['addMember']>[0]) {
+  const member = await server.addMember(fields);
+  await server.ctx.db.transaction(tx => adjustPoints(tx, server.ctx, { memberId: member.id, points, reason: 'Welcome' }));
+  return member;
+}
