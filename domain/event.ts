@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantInputSchema, instantSchema, optionalText, text } from './api/schemas';
 import { CATEGORIES, categorySchema } from './category';
 import { endsAfterStart } from './promo';
+import { addDays, addMonths, dateIn, daysBetween, MINUTE_MS, type TimeZone } from './time';
 
 /** An event stays in the schedule this long after its end. */
 export const PAST_EVENT_DAYS = 90;
@@ -38,3 +39,23 @@ export type EventInput = z.infer<typeof eventInputSchema>;
 
 export const eventChangesSchema = eventInputFields.partial();
 export type EventChanges = z.infer<typeof eventChangesSchema>;
+
+/** How long before its start a calendar reminds of an event. */
+export const REMINDER_MINUTES = 60;
+
+/** By the mall's calendar. An event that ends at midnight does not count for the new day. */
+export function takesPlaceBetween({ startsAt, endsAt }: Pick<MallEvent, 'startsAt' | 'endsAt'>, from: string, to: string, zone: TimeZone) {
+  const lastMinute = Math.max(Date.parse(startsAt), Date.parse(endsAt) - MINUTE_MS);
+  return dateIn(startsAt, zone) <= to && dateIn(lastMinute, zone) >= from;
+}
+
+export const lastOfMonth = (first: string) => addDays(addMonths(first, 1), -1);
+
+/** The weeks of the month that starts on this date, from Sunday, with null for the days of other months. */
+export function weeksOf(first: string): (string | null)[][] {
+  const last = lastOfMonth(first);
+  const lead = new Date(first).getUTCDay();
+  return Array.from({ length: Math.ceil((lead + daysBetween(first, last) + 1) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, day) => addDays(first, week * 7 + day - lead)).map(date => (date >= first && date <= last ? date : null))
+  );
+}

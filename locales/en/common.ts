@@ -53,6 +53,7 @@ export const common = {
     uploading: 'Uploading',
     unreadable: 'This file is not a picture. Choose another.',
   },
+  editor: { unfinished: 'Some fields need attention.', archive: 'Archive', archiveQuestion: 'Archive this?', archived: 'Archived' },
   dateTime: { date: '{{label}}: date', time: '{{label}}: time ({{zone}})' },
   zoom: { in: 'Zoom in', out: 'Zoom out' },
 };

@@ -55,6 +55,7 @@ export const common: typeof en.common = {
     uploading: 'Mengunggah',
     unreadable: 'Berkas ini bukan gambar. Pilih yang lain.',
   },
+  editor: { unfinished: 'Ada isian yang perlu diperbaiki.', archive: 'Arsipkan', archiveQuestion: 'Arsipkan ini?', archived: 'Diarsipkan' },
   dateTime: { date: '{{label}}: tanggal', time: '{{label}}: jam ({{zone}})' },
   zoom: { in: 'Perbesar', out: 'Perkecil' },
 };

@@ -1,3 +1,42 @@
 import type { events as en } from '../en/events';
 
-export const events: typeof en = {};
+export const events: typeof en = {
+  upcoming: 'Acara mendatang',
+  views: { list: 'Daftar', month: 'Kalender' },
+  onNow: 'Sedang berlangsung',
+  ended: 'Selesai',
+  major: 'Acara besar',
+  count_one: '{{count}} acara',
+  count_other: '{{count}} acara',
+  previousMonth: 'Bulan sebelumnya',
+  nextMonth: 'Bulan berikutnya',
+  showOnMap: 'Lihat di denah',
+  empty: {
+    list: { title: 'Belum ada acara mendatang', message: 'Pilih minat Anda di Profil untuk mendapat kabar acara baru.' },
+    month: { title: 'Tidak ada acara di bulan ini', message: 'Coba bulan lain.' },
+    day: { title: 'Tidak ada acara di tanggal ini', message: 'Pilih tanggal yang bertanda titik.' },
+  },
+  missing: { title: 'Acara ini sudah tidak ada di jadwal', action: 'Lihat acara lain' },
+  reminder: {
+    add: 'Tambah pengingat',
+    saved: 'Sudah ditambahkan ke kalender Anda.',
+    downloaded: 'Buka berkas yang diunduh untuk menambahkannya ke kalender.',
+    denied: 'Izinkan akses kalender di Pengaturan untuk menambah pengingat.',
+    failed: 'Kalender tidak dapat dibuka. Pastikan aplikasi kalender sudah terpasang.',
+  },
+  staff: {
+    create: 'Acara baru',
+    edit: 'Ubah acara',
+    empty: 'Belum ada acara',
+    emptyMessage: 'Tambahkan acara, dan member yang berminat langsung dikabari.',
+    archive: 'Acara ini akan dihapus dari jadwal untuk semua orang.',
+    title: 'Judul',
+    description: 'Deskripsi',
+    location: 'Lokasi',
+    locationHint: 'Seperti yang dibaca pengunjung, misalnya “Atrium, lantai G”.',
+    place: 'Titik di denah',
+    tags: 'Minat',
+    tagsHint: 'Member dengan salah satu minat ini dikabari saat Anda menyimpan.',
+    majorHint: 'Mengabari semua member mal ini, apa pun minatnya.',
+  },
+};

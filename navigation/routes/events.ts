@@ -1,5 +1,4 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type EventsParams = {
   Events: undefined;
@@ -8,7 +7,20 @@ export type EventsParams = {
 };
 
 export const eventsRoutes: Routes<EventsParams> = {
-  Events: { load: unbuilt, title: t => t('nav.events'), path: 'events' },
-  EventDetail: { load: unbuilt, title: t => t('nav.event'), path: 'events/:id' },
-  StaffEvents: { load: unbuilt, title: t => t('nav.staffEvents'), path: 'staff/events', needs: 'staff' },
+  Events: {
+    load: async () => (await import('../../screens/events/EventsScreen')).EventsScreen,
+    title: t => t('nav.events'),
+    path: 'events',
+  },
+  EventDetail: {
+    load: async () => (await import('../../screens/events/EventDetailScreen')).EventDetailScreen,
+    title: t => t('nav.event'),
+    path: 'events/:id',
+  },
+  StaffEvents: {
+    load: async () => (await import('../../screens/events/staff/StaffEventsScreen')).StaffEventsScreen,
+    title: t => t('nav.staffEvents'),
+    path: 'staff/events',
+    needs: 'staff',
+  },
 };

@@ -1,5 +1,4 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type RewardsParams = {
   Rewards: undefined;
@@ -8,7 +7,21 @@ export type RewardsParams = {
 };
 
 export const rewardsRoutes: Routes<RewardsParams> = {
-  Rewards: { load: unbuilt, title: t => t('nav.rewards'), path: 'rewards' },
-  DrawEntries: { load: unbuilt, title: t => t('nav.drawEntries'), path: 'draw-entries', needs: 'member' },
-  StaffRewards: { load: unbuilt, title: t => t('nav.staffRewards'), path: 'staff/rewards', needs: 'staff' },
+  Rewards: {
+    load: async () => (await import('../../screens/rewards/RewardsScreen')).RewardsScreen,
+    title: t => t('nav.rewards'),
+    path: 'rewards',
+  },
+  DrawEntries: {
+    load: async () => (await import('../../screens/rewards/DrawEntriesScreen')).DrawEntriesScreen,
+    title: t => t('nav.drawEntries'),
+    path: 'draw-entries',
+    needs: 'member',
+  },
+  StaffRewards: {
+    load: async () => (await import('../../screens/rewards/staff/StaffRewardsScreen')).StaffRewardsScreen,
+    title: t => t('nav.staffRewards'),
+    path: 'staff/rewards',
+    needs: 'staff',
+  },
 };

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ChipsField, useCategoryOptions } from '../../../components/form/ChipsField';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { EditorSheet } from '../../../components/form/EditorSheet';
+import { SelectField } from '../../../components/form/Select';
+import { TextField } from '../../../components/form/TextField';
+import { ToggleField } from '../../../components/form/Toggle';
+import { useZodForm } from '../../../components/form/useZodForm';
+import { eventInputSchema, type MallEvent } from '../../../domain/event';
+import type { Mall } from '../../../domain/mall';
+import { useEventWrites } from '../../../hooks/useEvents';
+import { useFloorPlan } from '../../../hooks/useFloorPlan';
+import { useTenants } from '../../../hooks/useMall';
+import { usePlaces } from '../../directory/plan/usePlaces';
+
+const BLANK = { title: '', description: '', locationText: '', mapNodeId: null, tags: [], major: false };
+
+export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: MallEvent; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { create, update, archive } = useEventWrites();
+  const form = useZodForm(eventInputSchema, event ?? { ...BLANK, mallId: mall.id });
+  const { control } = form;
+  const places = usePlaces(useFloorPlan(mall).data?.nodes ?? [], useTenants(mall.id).items).options;
+  const categories = useCategoryOptions();
+  return (
+    <EditorSheet
+      title={t(event ? 'events.staff.edit' : 'events.staff.create')}
+      form={form}
+      onSave={body => (event ? update({ params: { id: event.id }, body }) : create({ body }))}
+      archive={event && { message: t('events.staff.archive'), run: () => archive({ params: { id: event.id } }) }}
+      onClose={onClose}
+    >
+      <TextField control={control} name="title" label={t('events.staff.title')} />
+      <TextField control={control} name="description" label={t('events.staff.description')} multiline isOptional />
+      <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={mall.timeZone} />
+      <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={mall.timeZone} />
+      <TextField control={control} name="locationText" label={t('events.staff.location')} hint={t('events.staff.locationHint')} />
+      <SelectField control={control} name="mapNodeId" label={t('events.staff.place')} options={places} isOptional />
+      <ChipsField
+        control={control}
+        name="tags"
+        label={t('events.staff.tags')}
+        hint={t('events.staff.tagsHint')}
+        options={categories}
+        isOptional
+      />
+      <ToggleField control={control} name="major" label={t('events.major')} hint={t('events.staff.majorHint')} />
+    </EditorSheet>
+  );
+}

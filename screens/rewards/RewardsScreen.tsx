@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DetailRow } from '../../components/DetailRow';
+import { ResourceList } from '../../components/ResourceList';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { isOver, type Reward, REWARD_KINDS, type RewardKind } from '../../domain/reward';
+import { useMall } from '../../hooks/useMall';
+import { useNow } from '../../hooks/useNow';
+import { useRefreshAll } from '../../hooks/useRefreshAll';
+import { useRewards } from '../../hooks/useRewards';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { GuestCard } from '../account/GuestCard';
+import { RedeemSheet } from './RedeemSheet';
+import { RewardCard } from './RewardCard';
+import { KIND_ICONS } from './RewardSummary';
+
+export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
+  const { t } = useTranslation();
+  const { member, isSignedIn, signIn } = useSession();
+  const rewards = { ...useRewards(useMall().mall.id), ...useRefreshAll() };
+  const now = useNow();
+  const [kind, setKind] = useState<RewardKind>('gift');
+  const [chosen, setChosen] = useState<Reward | null>(null);
+  const balance = member?.pointsBalance;
+
+  const tabs = REWARD_KINDS.map(value => ({ value, label: t(`rewards.tabs.${value}`) }));
+  const header = (
+    <Stack gap="sm">
+      {balance !== undefined && (
+        <DetailRow label={t('rewards.balance')}>
+          <Text variant="title">{t('common.points', { count: balance })}</Text>
+        </DetailRow>
+      )}
+      <SegmentedTabs label={t('nav.rewards')} options={tabs} value={kind} onChange={setKind} />
+    </Stack>
+  );
+  const myEntries = kind === 'draw_entry' && (
+    <Button variant="secondary" icon="list-alt" label={t('nav.drawEntries')} onPress={() => navigation.navigate('DrawEntries')} />
+  );
+  return (
+    <>
+      <ResourceList
+        resource={rewards}
+        items={rewards.items.filter(reward => reward.kind === kind && !isOver(reward, now))}
+        keyOf={reward => reward.id}
+        renderItem={reward => <RewardCard reward={reward} balance={balance} onRedeem={isSignedIn ? () => setChosen(reward) : signIn} />}
+        header={header}
+        intro={isSignedIn ? myEntries : <GuestCard />}
+        empty={{ icon: KIND_ICONS[kind], title: t('rewards.empty.title'), message: t('rewards.empty.message') }}
+      />
+      {chosen && balance !== undefined && (
+        <RedeemSheet
+          reward={rewards.items.find(({ id }) => id === chosen.id) ?? chosen}
+          balance={balance}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </>
+  );
+}

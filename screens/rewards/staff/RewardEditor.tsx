@@ -1,0 +1,59 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipsField } from '../../../components/form/ChipsField';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { EditorSheet } from '../../../components/form/EditorSheet';
+import { NumberField } from '../../../components/form/NumberField';
+import { SelectField } from '../../../components/form/Select';
+import { TextField } from '../../../components/form/TextField';
+import { useZodForm } from '../../../components/form/useZodForm';
+import type { Mall } from '../../../domain/mall';
+import { type Reward, REWARD_KINDS, type RewardInput, rewardInputSchema } from '../../../domain/reward';
+import { addMonths, dateIn, instantAt } from '../../../domain/time';
+import { useStaffMalls } from '../../../hooks/useMall';
+import { useMallsOf } from '../../../hooks/useMallsOf';
+import { useRewardWrites } from '../../../hooks/useRewards';
+import { useWorkMall } from '../../../hooks/useWorkMall';
+import { KIND_ICONS } from '../RewardSummary';
+import { DrawFields, TemplateField } from './KindFields';
+
+function blankReward({ id, timeZone }: Mall): Partial<RewardInput> {
+  const today = dateIn(Date.now(), timeZone);
+  const [startsAt, endsAt] = [instantAt(today, '00:00', timeZone), instantAt(addMonths(today, 3), '23:59:59', timeZone)];
+  return { kind: 'gift', mallIds: [id], title: '', description: '', startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() };
+}
+
+export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { create, update, archive } = useRewardWrites();
+  const blank = blankReward(useWorkMall());
+  const form = useZodForm(
+    rewardInputSchema,
+    reward ? { ...reward, drawName: reward.draw?.name, drawClosesAt: reward.draw?.closesAt } : blank
+  );
+  const { control } = form;
+  const [kind, mallIds] = useWatch({ control, name: ['kind', 'mallIds'] });
+  const { zone } = useMallsOf(mallIds);
+  const malls = useStaffMalls().map(({ id, name }) => ({ value: id, label: name }));
+  const kinds = REWARD_KINDS.map(value => ({ value, label: t(`rewards.kinds.${value}`), icon: KIND_ICONS[value] }));
+  return (
+    <EditorSheet
+      title={t(reward ? 'rewards.staff.edit' : 'rewards.staff.create')}
+      form={form}
+      onSave={body => (reward ? update({ params: { id: reward.id }, body: { ...body, stockWas: reward.stock } }) : create({ body }))}
+      archive={reward && { message: t('rewards.staff.archive'), run: () => archive({ params: { id: reward.id } }) }}
+      onClose={onClose}
+    >
+      {!reward && <SelectField control={control} name="kind" label={t('rewards.staff.kind')} options={kinds} />}
+      <TextField control={control} name="title" label={t('rewards.staff.title')} />
+      <TextField control={control} name="description" label={t('rewards.staff.description')} multiline isOptional />
+      <NumberField control={control} name="costPoints" label={t('rewards.staff.cost')} />
+      <NumberField control={control} name="stock" label={t('rewards.staff.stock')} hint={reward && t('rewards.staff.stockHint')} />
+      <ChipsField control={control} name="mallIds" label={t('promos.editor.malls')} options={malls} />
+      <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={zone} />
+      <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={zone} isEnd />
+      {kind === 'voucher' && <TemplateField form={form} mallIds={mallIds} />}
+      {kind === 'draw_entry' && <DrawFields form={form} zone={zone} />}
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import ical, { ICalAlarmType } from 'ical-generator';
+import { REMINDER_MINUTES } from '../../domain/event';
+import { type AddReminder, addressOf } from './reminder';
+
+/** Downloads an .ics file, which any calendar opens. */
+export const addReminder: AddReminder = async (event, mall) => {
+  const calendar = ical({ prodId: { company: 'Mall Loyalty', product: 'Events' } });
+  calendar.createEvent({
+    id: `${event.id}@${mall.id}`,
+    summary: event.title,
+    description: event.description,
+    location: addressOf(event, mall),
+    start: new Date(event.startsAt),
+    end: new Date(event.endsAt),
+    alarms: [{ type: ICalAlarmType.display, trigger: REMINDER_MINUTES * 60 }],
+  });
+  const href = `data:text/calendar;charset=utf-8,${encodeURIComponent(calendar.toString())}`;
+  Object.assign(document.createElement('a'), { href, download: `${event.title}.ics` }).click();
+  return 'downloaded';
+};
