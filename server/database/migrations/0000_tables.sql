@@ -238,6 +238,48 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_reversed_is_rejected" CHECK ("receipts"."reversed_at" is null or "receipts"."status" = 'rejected')
 );
 --> statement-breakpoint
+CREATE TABLE "draw_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"draw_id" text NOT NULL,
+	"serial" integer NOT NULL,
+	"member_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "draws" (
+	"id" text PRIMARY KEY NOT NULL,
+	"mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"name" text NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"last_serial" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reward_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rewards" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"mall_ids" text[] DEFAULT '{}' NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cost_points" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"supplied" integer NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"draw_id" text,
+	"voucher_template_id" text,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "rewards_stock_within_supply" CHECK ("rewards"."stock" between 0 and "rewards"."supplied"),
+	CONSTRAINT "rewards_cost_points" CHECK ("rewards"."cost_points" > 0),
+	CONSTRAINT "rewards_end_after_start" CHECK ("rewards"."ends_at" > "rewards"."starts_at"),
+	CONSTRAINT "rewards_voucher_has_template" CHECK (("rewards"."kind" = 'voucher') = ("rewards"."voucher_template_id" is not null)),
+	CONSTRAINT "rewards_entry_has_draw" CHECK (("rewards"."kind" = 'draw_entry') = ("rewards"."draw_id" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -309,6 +351,11 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_member_id_members_id_fk" FOREIGN
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_draw_id_draws_id_fk" FOREIGN KEY ("draw_id") REFERENCES "public"."draws"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_reward_id_rewards_id_fk" FOREIGN KEY ("reward_id") REFERENCES "public"."rewards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewards" ADD CONSTRAINT "rewards_draw_id_draws_id_fk" FOREIGN KEY ("draw_id") REFERENCES "public"."draws"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewards" ADD CONSTRAINT "rewards_voucher_template_id_voucher_templates_id_fk" FOREIGN KEY ("voucher_template_id") REFERENCES "public"."voucher_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -337,6 +384,8 @@ CREATE INDEX "receipts_of_mall" ON "receipts" USING btree ("mall_id","created_at
 CREATE INDEX "receipts_by_number" ON "receipts" USING btree ("number_key");--> statement-breakpoint
 CREATE INDEX "receipts_pending" ON "receipts" USING btree ("created_at") WHERE "receipts"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "receipts_in_review" ON "receipts" USING btree ("created_at","id") WHERE "receipts"."status" = 'in_review';--> statement-breakpoint
+CREATE UNIQUE INDEX "draw_entries_draw_id_serial_index" ON "draw_entries" USING btree ("draw_id","serial");--> statement-breakpoint
+CREATE INDEX "draw_entries_member_id_created_at_index" ON "draw_entries" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "tickets_member_id_index" ON "tickets" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "tickets_status_updated_at_id_index" ON "tickets" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "vouchers_member_id_template_id_index" ON "vouchers" USING btree ("member_id","template_id");--> statement-breakpoint
