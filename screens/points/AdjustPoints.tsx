@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DetailRow } from '../../components/DetailRow';
+import { NumberField } from '../../components/form/NumberField';
+import { TextField } from '../../components/form/TextField';
+import { UnsavedGuard } from '../../components/form/UnsavedGuard';
+import { useZodForm } from '../../components/form/useZodForm';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../contexts/ToastContext';
+import { adjustmentSchema, type MemberCard } from '../../domain/api/points';
+import { MAX_ADJUSTMENT } from '../../domain/points';
+import { useAdjustPoints } from '../../hooks/useStaffMembers';
+
+/** The sign is chosen apart, since a number pad has no minus. */
+const formSchema = adjustmentSchema.extend({ points: z.int().min(1).max(MAX_ADJUSTMENT) });
+
+/** Closing the sheet keeps what was typed. */
+export function AdjustPoints({ member }: { member: MemberCard }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const adjust = useAdjustPoints();
+  const form = useZodForm(formSchema, { reason: '' });
+  const [isOpen, setIsOpen] = useState(false);
+  const [sign, setSign] = useState(1);
+  const newBalance = member.balance + sign * (useWatch({ control: form.control, name: 'points' }) || 0);
+  // After a lost reply the balance may already show this adjustment, and the retry must still get through.
+  const isOverdraft = newBalance < 0 && !adjust.error;
+
+  const submit = form.handleSubmit(async ({ points, reason }) => {
+    const { ok } = await adjust.run({ params: { id: member.id }, body: { points: sign * points, reason } });
+    if (!ok) return;
+    form.reset();
+    setIsOpen(false);
+    toast({ message: t('points.staff.posted'), tone: 'success' });
+  });
+
+  return (
+    <>
+      <Button icon="tune" label={t('points.staff.adjust')} onPress={() => setIsOpen(true)} />
+      <Sheet
+        isOpen={isOpen}
+        title={t('points.staff.adjust')}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <>
+            <ErrorBanner error={isOverdraft ? { message: t('points.staff.overdraft') } : adjust.error} />
+            <Button label={t('points.staff.post')} isLoading={adjust.isPending} isDisabled={isOverdraft} onPress={submit} />
+          </>
+        }
+      >
+        <SegmentedTabs
+          options={[
+            { value: 1, label: t('points.staff.add') },
+            { value: -1, label: t('points.staff.takeOff') },
+          ]}
+          value={sign}
+          onChange={setSign}
+        />
+        <NumberField control={form.control} name="points" label={t('points.staff.points')} />
+        <TextField control={form.control} name="reason" label={t('points.entry.reason')} hint={t('points.staff.reasonHint')} multiline />
+        {newBalance >= 0 && <DetailRow label={t('points.staff.newBalance')}>{t('common.points', { count: newBalance })}</DetailRow>}
+      </Sheet>
+      <UnsavedGuard control={form.control} />
+    </>
+  );
+}
