@@ -10,8 +10,9 @@ const dialect = new PgDialect({ casing: 'snake_case' });
  */
 export function statement<Values extends Record<string, unknown>, Row = never>(name: string, query: SQL) {
   const built = dialect.sqlToQuery(query);
-  return async (db: Database, values: Values): Promise<Row[]> => {
+  const run = async (db: Database, values: Values): Promise<Row[]> => {
     const result = await db._.session.prepareQuery(built, undefined, name, false).execute(values);
     return (result as { rows: Row[] }).rows;
   };
+  return Object.assign(run, { query: built });
 }
