@@ -17,13 +17,17 @@ const COMPANION = `(?:${[...MARK_COMPANIONS].sort((a, b) => b.length - a.length)
 const TRIMMINGS = new RegExp(`^(?:${COMPANION}|X)+|(?:${COMPANION}|X)+$`, 'g');
 /** `Reprint: 0`, `Void: 0`. */
 const NONE_OF_THEM = /^\W*[A-Z -]+\W+0$/;
+const COPY_WORD = /\b(?:C[O0]PY|SALINAN|DUPLIKAT)\b/;
 const LATER_PRINTING = /(?:CETAK(?:AN)?|PRINT) ?KE\W*[2-9]/;
 const FEWEST_TERMINAL_SIGNS = 2;
+
+/** Smudges turn into short words by chance, so those may have only one look-alike. */
+const spells = (text: string, word: string) => isSpelling(text, word) && (word.length > 5 || distance(text, word) <= 0.5);
 
 function standsAlone(text: string, words: string[]): boolean {
   const letters = compact(text.replace(/(?<![A-Z])\d+(?![A-Z])|\d+\W*$/g, '')).slice(0, 60);
   const spellings = [letters, letters.replace(TRIMMINGS, '')];
-  return words.some(word => spellings.some(spelling => isSpelling(spelling, word) || spelling.startsWith(word + word)));
+  return words.some(word => spellings.some(spelling => spells(spelling, word) || spelling.startsWith(word + word)));
 }
 
 const MARK_SPELLINGS = MARKS.flatMap(({ alone }) => alone);
@@ -34,9 +38,12 @@ export function resemblesMark(text: string): boolean {
   return MARK_SPELLINGS.some(word => Math.abs(word.length - letters.length) <= 2 && distance(letters, word) <= 0.3 * word.length);
 }
 
+/** Outside the items, the word is a mark even in a sentence, unless the copy is the shopper's own. */
+const speaksOfCopy = (text: string) => COPY_WORD.test(text) && !mentionsOwnCopy(text);
+
 /** Words set off by asterisks or brackets, or after a colon, stand alone even on a longer line. */
 const partsOf = (row: Row) =>
-  [row, ...(mentionsOwnCopy(row.text) ? [] : cellsOf(row))]
+  [row, ...(COPY_WORD.test(row.text) && mentionsOwnCopy(row.text) ? [] : cellsOf(row))]
     .flatMap(({ text }) => [text, ...text.split(/[*=#()[\]<>:]+| - /)])
     .filter(part => /[A-Z]/.test(part));
 
@@ -48,8 +55,8 @@ export function findMarks({ rows, asides }: Layout, figures: Figure[], sections:
 
   const marks = MARKS.filter(({ mark, alone, isMentioned, isInnocent }) =>
     [...rows, ...asides].some((row, index) => {
-      if (mark === 'copy' && LATER_PRINTING.test(row.text)) return true;
       if (NONE_OF_THEM.test(row.text)) return false;
+      if (mark === 'copy' && (LATER_PRINTING.test(row.text) || (!sections.isBody(index) && speaksOfCopy(row.text)))) return true;
       const parts = [...new Set(partsOf(row))].filter(part => !isInnocent(part));
       const isExcused = mark === 'void' && isAboutAnItem(index);
       return parts.some(part => isMentioned(part) || (!isExcused && standsAlone(part, alone)));

@@ -30,9 +30,12 @@ const CODE = /[A-Z0-9]+(?:(?:[/._-]+|(?<=\d{5}):(?=\d{3})| [/-]|[/-] (?=\w*\d))[
 const LEADING_CODE = new RegExp(`^(?:[A-Z]{1,3} (?=\\d{4}))?${CODE.source}`);
 const FOLLOWING_LABEL = new RegExp(`(?<=\\w{3})${patternOf(WORDS.FOLLOWING_LABELS)}(?![/-]).*$`);
 const OTHER_LABEL_ENDING = new RegExp(`(?<![A-Z])${patternOf(WORDS.OTHER_NUMBER_LABELS)}[ .]*${NUMBER}?[ .#]*$`);
-const PREFIXED_BY_SALE_WORD = new RegExp(`^${patternOf(WORDS.SALE_WORDS)}(?![A-Z])`);
+const PREFIXED_BY_SALE_WORD = new RegExp(`^${patternOf(WORDS.SALE_WORDS)}(?![A-Z])(?=.*[2-9]|.*\\d{3})`);
 /** Minimarkets end the date's row with number/cashier/till, some after the software's version and the store's code. A slash may read as 7. */
-const STAMPS = [/:\d\d\/[^/]{4,8}\/\w{4}[ -]?(\d{3,8}?)(?=7[A-Z ]+\/\w\w$|\D|$)/, /(?<![\d:./])(\d{3,8})(?= ?\/[A-Z .]+\/ ?\w\w?$)/];
+const STAMPS = [
+  /:\d\d\/[^/]{4,8}\/(?:\w{3,5}[ -]|\w{4})(\d{3,8}?)(?=7[A-Z ]+\/\w\w$|\D|$)/,
+  /(?<![\d:./])(\d{3,8})(?= ?\/[A-Z .]+\/ ?\w\w?$)/,
+];
 const PHONE = /(?:^|[A-Z])(?:62|0)[2-9]\d{7,11}$/;
 const NPWP = /(?<!\d)\d\d[.,]\d{3}[.,]\d{3}[.,]?\d/;
 /** A tax number that lost its label and dots, or an Indonesian product's barcode. */
@@ -49,8 +52,9 @@ const digitCount = (text: string) => text.replace(/\D/g, '').length;
 function numberLength(text: string, mayLackDigits = false): number {
   const code = (LEADING_CODE.exec(text)?.[0] ?? '').replace(FOLLOWING_LABEL, '');
   const rest = text.slice(code.length);
-  // In `105T#14/08`, the T belongs to the next label.
-  if (/\d[A-Z]$/.test(code) && rest.startsWith('#')) return code.length - 1;
+  // In `105T#14/08` and `4471SN:02`, the last letters are the next label.
+  const nextLabel = /^[#:]/.test(rest) && /(?<=\d)[A-Z]{1,3}$/.exec(code);
+  if (nextLabel) return nextLabel.index;
   const date = datesIn(text).find(({ start, end }) => start < code.length && end >= code.length);
   if (date) return /[/-]$/.test(code.slice(0, date.start)) ? code.length : code.slice(0, date.start).replace(/[A-Z]?\W*$/, '').length;
   const isRandomLetters = mayLackDigits && rest === '' && /^[A-Z]{6,16}$/.test(code) && /[^AEIOU]{4}/.test(code);
@@ -91,7 +95,8 @@ export function stampSpans(text: string): NumberSpan[] {
 
 /** Long codes with no label, which are the sale's number unless they look like someone's phone or tax number. */
 export function unlabelledSpans(text: string, textAbove: string, date: string | null): NumberSpan[] {
-  return [...text.matchAll(CODE)].flatMap(({ index: start, 0: code }) => {
+  return [...text.matchAll(CODE)].flatMap(({ index: start, 0: run }) => {
+    const code = /[A-Z]$/.test(run) ? run.slice(0, numberLength(text.slice(start))) : run;
     const end = start + code.length;
     const isPrefixed = PREFIXED_BY_SALE_WORD.test(code);
     const isLongEnough = digitCount(code) >= 6 && code.length >= 8;

@@ -78,6 +78,7 @@ test.each([
 
 test.each([
   ['cash', 'Kemeja=120.000|TUNAI=300.000'],
+  ['cash whose change lost its zeros', 'TUNAI=300.000|KEMBALI=80'],
   ['a subtotal', 'Kemeja=120.000|Topi=100.000|SUBTOTAL=220.000'],
   ['a sum that is then discounted', 'Kemeja=220.000|Total Item 1=220.000|Diskon=110.000'],
   ['a total that is then discounted', 'Kemeja=220.000|Total=220.000|Diskon=110.000'],

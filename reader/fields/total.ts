@@ -1,6 +1,6 @@
 import { legibilityOf, type TextLine } from '../lines';
 import { best, sum } from '../statistics';
-import { followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
+import { followsFromAbove, itemsSum, paidLessChange, tenderTriples, type Derived } from './arithmetic';
 import { ADJUSTMENT_KINDS, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS, type Figure } from './figures';
 import type { Found } from './found';
 import { distance } from './spelling';
@@ -85,33 +85,37 @@ function printedCandidates(figures: Figure[]): Candidate[] {
   });
 }
 
+const isOneDigitOff = (read: Candidate | undefined, value: number): read is Candidate =>
+  read !== undefined && read.value !== value && distance(String(read.value), String(value)) <= 1;
+
+/** A candidate for an amount that follows from the payment but was not read anywhere. */
+function unprintedCandidate({ value, from }: Derived, leader: Candidate | undefined, items: number): Candidate {
+  const lines = from.flatMap(figure => figure.lines);
+  const score = WEIGHT.unprinted + (value === items ? WEIGHT.items : 0);
+  if (!isOneDigitOff(leader, value)) return { value, score, lines };
+  // Of two readings one digit apart, the fainter print is the one that was misread.
+  const isClearer = legibilityOf(lines) > legibilityOf(leader.lines);
+  return { value, score: score + WEIGHT.repair + (isClearer ? WEIGHT.clearer : 0), lines: leader.lines };
+}
+
 /** Cash less change confirms a printed amount, or else stands in for one that was misread. */
 function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
   const candidates = [...printed].sort((a, b) => b.score - a.score);
   const [leader] = candidates;
   const payments = paidLessChange(figures).filter(({ value }) => value >= SMALLEST_TOTAL);
-  const confirmed = candidates.find(({ value }) => payments.some(payment => payment.value === value));
-  const rounded = candidates.find(({ value }) => payments.some(payment => Math.abs(payment.value - value) < COIN_ROUNDING));
-  const supported = rounded && rounded.score >= ENOUGH_TO_PAY ? rounded : (confirmed ?? rounded);
   const hasChange = figures.some(({ kind, value }) => kind === 'change' && value > 0);
-  const repairsLeader = (value: number) =>
-    leader !== undefined && distance(String(leader.value), String(value)) <= 1 && value !== leader.value;
-  if (supported)
-    supported.score += (hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly) + (repairsLeader(supported.value) ? WEIGHT.repair : 0);
-  const payment = best(payments, ({ value }) => -Math.abs(value - (leader?.value ?? 0)));
-  if (supported || !payment) return candidates;
+  // Change that lost its zeros must not make the cash itself pass for the total.
+  const isCash = (value: number) => hasChange && payments.some(({ from }) => from[0]?.value === value);
+  const exact = candidates.find(({ value }) => payments.some(payment => payment.value === value));
+  const near = candidates.find(({ value }) => !isCash(value) && payments.some(payment => Math.abs(payment.value - value) < COIN_ROUNDING));
+  const supported = near && near.score >= ENOUGH_TO_PAY ? near : (exact ?? near);
 
-  const isRepair = leader && repairsLeader(payment.value);
-  const paymentLines = payment.from.flatMap(({ lines }) => lines);
-  // When the two are one digit apart, the fainter print is the one that was misread.
-  const isClearer = isRepair && legibilityOf(paymentLines) > legibilityOf(leader.lines);
-  const score = sum([
-    WEIGHT.unprinted,
-    isRepair ? WEIGHT.repair : 0,
-    isClearer ? WEIGHT.clearer : 0,
-    payment.value === itemsSum(figures) ? WEIGHT.items : 0,
-  ]);
-  return [...candidates, { value: payment.value, score, lines: isRepair ? leader.lines : paymentLines }];
+  if (supported) {
+    const bonus = (hasChange ? WEIGHT.paidLessChange : WEIGHT.paidExactly) + (isOneDigitOff(leader, supported.value) ? WEIGHT.repair : 0);
+    return candidates.map(candidate => (candidate === supported ? { ...candidate, score: candidate.score + bonus } : candidate));
+  }
+  const payment = best(payments, ({ value }) => -Math.abs(value - (leader?.value ?? 0)));
+  return payment ? [...candidates, unprintedCandidate(payment, leader, itemsSum(figures))] : candidates;
 }
 
 /** Weighs each amount by its label and by the receipt's own arithmetic, and gives the one with the best case. */

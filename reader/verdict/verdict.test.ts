@@ -90,6 +90,7 @@ test.each([
 test.each([
   'Customer Copy',
   '** CUSTOMER COPY **',
+  'Please retain this copy',
   'Closed Bill',
   'LUNAS',
   'PAID',
@@ -110,6 +111,10 @@ test.each([
   'Bakal',
   'Sudah bayar di kasir',
 ])('is not put off by %j', row => expect(reasonsFor({}, withRow(row, ROWS.length))).toEqual([]));
+
+test.each(['Struk ini adalah salinan', 'Store Copy'])('sees %j in the foot as a copy', row => {
+  expect(reasonsFor({}, withRow(row, ROWS.length))).toEqual(['copy']);
+});
 
 test('lets one voided item pass', () => {
   expect(reasonsFor({}, withRow('Es Teh                  9.000\nVOID\nEs Teh                 -9.000', 8))).toEqual([]);

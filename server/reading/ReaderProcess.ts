@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { Verdict } from '../../domain/reading';
 import type { ReaderMessage, ReaderRequest } from './readerMessages';
 
@@ -18,7 +18,7 @@ export class ReaderProcess {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     // The API must stay quick while every reader is busy.
-    if (this.child.pid) setPriority(this.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    if (this.child.pid) setPriority(this.child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
     this.ended = new Promise(resolve => {
       const end = (reason: Error) => {
         this.life.abort(reason);

@@ -43,8 +43,10 @@ export const MARK_COMPANIONS =
   phrases(`STRUK, NOTA, BON, FAKTUR, RECEIPT, INVOICE, BILL, CHECK, ORDER, PESANAN, TRANSAKSI, TRANSACTION, SALE, SALES, PENJUALAN,
   STATUS, THISISA, INI, KE, NO, OF, ONLY, ALL, MODE, PRINT, CETAK`);
 
-/** The shopper's own original says these, and the two words may be found as two lines. */
-export const OWN_COPY_WORDS = phrases('CUSTOMER COPY, GUEST COPY, CARDHOLDER COPY, COPY PELANGGAN, COPY CUSTOMER, SALINAN PELANGGAN');
+/** Beside COPY, these show that the paper is the shopper's own original. */
+export const OWN_COPY_WORDS = phrases(
+  'CUSTOMER, CUST, GUEST, CARDHOLDER, PELANGGAN, KONSUMEN, PEMBELI, YOUR COPY, KEEP, RETAIN, SIMPAN, FOTO, PHOTO'
+);
 
 /** Each group is one sign of a card or QRIS terminal's slip. */
 export const TERMINAL_SIGNS = [
