@@ -1,10 +1,15 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type ReviewParams = {
-  ReviewDesk: undefined;
+  /** With an id, that claim opens first. */
+  ReviewDesk: { id?: string } | undefined;
 };
 
 export const reviewRoutes: Routes<ReviewParams> = {
-  ReviewDesk: { load: unbuilt, title: t => t('nav.reviewDesk'), path: 'staff/review', needs: 'staff' },
+  ReviewDesk: {
+    load: async () => (await import('../../screens/review/ReviewDeskScreen')).ReviewDeskScreen,
+    title: t => t('nav.reviewDesk'),
+    path: 'staff/review',
+    needs: 'staff',
+  },
 };

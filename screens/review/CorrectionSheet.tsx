@@ -1,0 +1,75 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { DateField } from '../../components/form/DateField';
+import { NumberField } from '../../components/form/NumberField';
+import { SelectField } from '../../components/form/Select';
+import { TextField } from '../../components/form/TextField';
+import { useZodForm } from '../../components/form/useZodForm';
+import { Row } from '../../components/Stack';
+import { useFormat } from '../../contexts/useFormat';
+import { claimableDates, duplicateKey } from '../../domain/claim';
+import { formatRupiah } from '../../domain/money';
+import { pointsFor } from '../../domain/points';
+import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/review';
+import { useMall, useTenants } from '../../hooks/useMall';
+import { DecisionSheet } from './DecisionSheet';
+
+interface CorrectionSheetProps {
+  claim: ClaimCase;
+  isPending: boolean;
+  error: { message: string } | null;
+  onApprove: (corrections: Approval) => Promise<void>;
+  onClose: () => void;
+}
+
+export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }: CorrectionSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { tenantId, purchaseDate, amountIdr, reading } = claim;
+  const form = useZodForm(correctionsSchema, { tenantId, purchaseDate, amountIdr, receiptNo: claim.receiptNo ?? '' });
+  const { control } = form;
+  const values = useWatch({ control });
+  const submit = form.handleSubmit(corrections => onApprove(corrections));
+  const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId));
+  const others = useTenants(claim.mallId).items.filter(({ id }) => id !== tenantId);
+  const tenants = [{ id: tenantId, name: claim.tenantName }, ...others].map(({ id, name }) => ({ value: id, label: name }));
+
+  const offer = (name: 'amountIdr' | 'receiptNo' | 'purchaseDate', value: string | number, shown: string) => (
+    <Row>
+      <Chip
+        icon="document-scanner"
+        label={t('review.useRead', { value: shown })}
+        onPress={() => form.setValue(name, value, { shouldDirty: true, shouldValidate: true })}
+      />
+    </Row>
+  );
+  const [readTotal, readDate, readNumbers] = [reading?.totalIdr, reading?.purchaseDate, reading?.receiptNos ?? []];
+  const isNumberRead = readNumbers.some(number => duplicateKey(number) === duplicateKey(values.receiptNo ?? null));
+
+  return (
+    <DecisionSheet
+      title={t('review.correctTitle')}
+      confirm={{ label: t('review.approve', { count: pointsFor(Number(values.amountIdr) || 0) }), isLoading: isPending, onPress: submit }}
+      error={error}
+      hasTypedText={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <NumberField isMoney control={control} name="amountIdr" label={t('review.field.total')} onSubmitEditing={() => void submit()} />
+      {readTotal && readTotal !== values.amountIdr ? offer('amountIdr', readTotal, formatRupiah(readTotal)) : null}
+      <SelectField control={control} name="tenantId" label={t('review.field.tenant')} options={tenants} />
+      <TextField
+        control={control}
+        name="receiptNo"
+        label={t('review.field.number')}
+        hint={t('review.numberHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={() => void submit()}
+      />
+      {readNumbers[0] && !isNumberRead ? offer('receiptNo', readNumbers[0], readNumbers[0]) : null}
+      <DateField control={control} name="purchaseDate" label={t('review.field.date')} min={earliest} max={latest} />
+      {readDate && readDate !== values.purchaseDate ? offer('purchaseDate', readDate, format.date(readDate)) : null}
+    </DecisionSheet>
+  );
+}

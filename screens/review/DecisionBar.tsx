@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useToast } from '../../contexts/ToastContext';
+import { useResponsive } from '../../contexts/useResponsive';
+import { isApproved } from '../../domain/claim';
+import { pointsFor } from '../../domain/points';
+import type { Approval, ClaimCase, StaffReceipt } from '../../domain/review';
+import { useDecision } from '../../hooks/useReviewDesk';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { CorrectionSheet } from './CorrectionSheet';
+import { ReasonSheet } from './ReasonSheet';
+
+interface DecisionBarProps {
+  claim: ClaimCase;
+  /** Kept for the tenant on approval. */
+  alias?: string;
+  onDecided: (claim: StaffReceipt) => void;
+}
+
+export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { isWide } = useResponsive();
+  const approval = useDecision('approve');
+  const [sheet, setSheet] = useState<'correct' | 'reject' | 'reverse' | null>(null);
+  const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
+
+  function show(next: typeof sheet) {
+    approval.reset();
+    setSheet(next);
+  }
+
+  function finish(decided: StaffReceipt) {
+    const outcome = isApproved(decided.status) ? 'approved' : decided.reversedAt ? 'reversed' : 'rejected';
+    toast({ message: t(`review.done.${outcome}`, { tenant: decided.tenantName, count: decided.points }) });
+    setSheet(null);
+    onDecided(decided);
+  }
+
+  async function approve(corrections?: Approval) {
+    const { ok, data } = await approval.run({ params: { id: claim.id }, body: { ...corrections, alias } });
+    if (ok) finish(data);
+  }
+
+  useShortcuts(isOpenToDecide && !approval.isPending ? { a: () => void approve(), c: () => show('correct'), r: () => show('reject') } : {});
+
+  if (claim.isOwn) return <Banner tone="neutral" message={t('review.ownNote')} />;
+  return (
+    <>
+      {sheet === null && <ErrorBanner error={approval.error} />}
+      {isOpenToDecide && (
+        <Row wrap>
+          {isWide && Platform.OS === 'web' && (
+            <Text variant="caption" color="textSecondary" style={HINT}>
+              {t('review.shortcuts')}
+            </Text>
+          )}
+          <Button variant="danger" label={t('review.reject')} onPress={() => show('reject')} style={!isWide && HALF} />
+          <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!isWide && HALF} />
+          <Button
+            icon="check"
+            label={t('review.approve', { count: pointsFor(claim.amountIdr) })}
+            isLoading={approval.isPending}
+            onPress={approve}
+            style={!isWide && WHOLE}
+          />
+        </Row>
+      )}
+      {isApproved(claim.status) && <Button variant="danger" icon="undo" label={t('review.reverse')} onPress={() => show('reverse')} />}
+      {claim.status === 'rejected' && (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('review.closed')}
+        </Text>
+      )}
+      {sheet === 'correct' && (
+        <CorrectionSheet
+          claim={claim}
+          isPending={approval.isPending}
+          error={approval.error}
+          onApprove={approve}
+          onClose={() => show(null)}
+        />
+      )}
+      {(sheet === 'reject' || sheet === 'reverse') && <ReasonSheet kind={sheet} claim={claim} onDone={finish} onClose={() => show(null)} />}
+    </>
+  );
+}
+
+const HINT = { flex: 1 };
+const HALF = { flexGrow: 1, minWidth: '40%' } as const;
+const WHOLE = { width: '100%' } as const;

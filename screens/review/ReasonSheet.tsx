@@ -1,0 +1,87 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/form/TextField';
+import { useZodForm } from '../../components/form/useZodForm';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useResponsive } from '../../contexts/useResponsive';
+import { type Preset, REJECT_PRESETS, REJECT_WORDS, REVERSE_PRESETS } from '../../domain/rejection';
+import { MAX_REASON_LENGTH, rejectionSchema, type StaffReceipt } from '../../domain/review';
+import { useDecision } from '../../hooks/useReviewDesk';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { DecisionSheet } from './DecisionSheet';
+
+interface ReasonSheetProps {
+  kind: 'reject' | 'reverse';
+  claim: StaffReceipt;
+  onDone: (claim: StaffReceipt) => void;
+  onClose: () => void;
+}
+
+export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) {
+  const { t, i18n } = useTranslation();
+  const { isWide } = useResponsive();
+  const decision = useDecision(kind);
+  const form = useZodForm(rejectionSchema, { reason: '' });
+  const { preset: chosen, reason } = useWatch({ control: form.control });
+  const presets: readonly Preset[] = kind === 'reject' ? REJECT_PRESETS : REVERSE_PRESETS;
+
+  const submit = form.handleSubmit(async body => {
+    const { ok, data } = await decision.run({ params: { id: claim.id }, body });
+    if (ok) onDone(data);
+  });
+
+  function choose(preset: Preset) {
+    form.setValue('preset', preset === chosen ? undefined : preset);
+    form.clearErrors();
+    // From the note, Enter confirms.
+    if (isWide) form.setFocus('reason');
+  }
+  useShortcuts(Object.fromEntries(presets.map((preset, index) => [index + 1, () => choose(preset)])), { isInDialog: true });
+
+  return (
+    <DecisionSheet
+      title={t(`review.${kind}Title`)}
+      confirm={{ variant: 'danger', label: t(`review.${kind}Confirm`), isLoading: decision.isPending, onPress: submit }}
+      error={decision.error}
+      hasTypedText={Boolean(reason)}
+      onClose={onClose}
+    >
+      {kind === 'reverse' && <Text color="textSecondary">{t('review.reverseNote', { count: claim.points })}</Text>}
+      <Stack gap="none" role="radiogroup" aria-label={t('review.reasonGiven')}>
+        {presets.map((preset, index) => {
+          const words = REJECT_WORDS[preset][i18n.language === 'id' ? 'id' : 'en'];
+          const label = words.charAt(0).toUpperCase() + words.slice(1);
+          const isChosen = preset === chosen;
+          return (
+            <Touchable key={preset} role="radio" aria-label={label} aria-checked={isChosen} onPress={() => choose(preset)} style={CENTRED}>
+              <Row>
+                <Icon name={isChosen ? 'radio-button-checked' : 'radio-button-unchecked'} color={isChosen ? 'primary' : 'textSecondary'} />
+                <Stack grow>
+                  <Text variant="small">{label}</Text>
+                </Stack>
+                {isWide && (
+                  <Text variant="tag" color="textSecondary">
+                    {index + 1}
+                  </Text>
+                )}
+              </Row>
+            </Touchable>
+          );
+        })}
+      </Stack>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('review.ownWords')}
+        hint={t('review.ownWordsHint')}
+        maxLength={MAX_REASON_LENGTH}
+        onSubmitEditing={() => void submit()}
+      />
+    </DecisionSheet>
+  );
+}
+
+const CENTRED = { justifyContent: 'center' } as const;

@@ -1,0 +1,93 @@
+import type { Page } from 'playwright-core';
+import { formatRupiah } from '../../domain/money';
+import type { HttpMember } from '../support/httpClient';
+import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
+
+const site = setUpSite();
+let staff: HttpMember;
+
+beforeAll(async () => {
+  staff = await site.signIn('staff@example.com');
+});
+
+/** Claims a fresh receipt for more than its printed total, which the reader notices. */
+async function overclaim(member: HttpMember) {
+  const { jpegBase64, ...paper } = (await member.get(`/demo/sample-receipt?mallId=${DEMO_MALL}`)).body;
+  const claimed = await member.upload('/receipts', { ...paper, amountIdr: paper.amountIdr + 100_000 }, Buffer.from(jpegBase64, 'base64'));
+  const receipt = (await member.get(`/me/receipts/${claimed.body.id}?wait=20`)).body;
+  expect(receipt.status).toBe('in_review');
+  return { ...receipt, printedIdr: paper.amountIdr };
+}
+
+const expectHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true }).waitFor();
+
+test('acceptance check 5: staff review', async () => {
+  const member = await site.newMember();
+  const receipt = await overclaim(member);
+  const reason = 'The total is not the one on the receipt';
+
+  const desk = await site.open('/app/staff/review', { as: staff });
+  await tap(desk, /^Total differs · /, 'radio');
+  await tap(desk, receipt.receiptNo);
+  await expectText(desk, formatRupiah(receipt.printedIdr));
+  await tap(desk, /^Reject$/);
+  await tap(desk, 'Reject claim');
+  await expectText(desk, 'Choose a reason or type one.');
+  await desk.getByLabel('In your own words').fill(reason);
+  await tap(desk, 'Reject claim');
+  await expectText(desk, `${receipt.tenantName}: rejected`);
+
+  expect((await member.get(`/me/receipts/${receipt.id}`)).body).toMatchObject({ status: 'rejected', rejectReason: reason });
+  expect((await member.get('/me/notifications')).body.items).toMatchObject([{ kind: 'receipt', targetId: receipt.id }]);
+  const phone = await site.open('/app/inbox', { as: member });
+  await expectText(phone, 'Receipt not accepted');
+  await expectText(phone, reason);
+});
+
+test('staff correct and approve a claim, then find and reverse it', async () => {
+  const member = await site.newMember();
+  const { id, receiptNo, printedIdr } = await overclaim(member);
+  const points = Math.floor(printedIdr / 10_000);
+
+  const desk = await site.open(`/app/staff/review?id=${id}`, { as: staff, viewport: DESKTOP });
+  await tap(desk, /^Correct$/);
+  await tap(desk, `Use ${formatRupiah(printedIdr)}, as read`);
+  await tap(desk, `Approve, +${points} points`);
+  await expectText(desk, `approved, +${points} points`);
+  expect((await member.get('/me')).body.pointsBalance).toBe(points);
+
+  await tap(desk, 'Decided', 'tab');
+  await desk.getByRole('searchbox').fill(receiptNo);
+  await tap(desk, receiptNo);
+  await tap(desk, 'Reverse this receipt');
+  await tap(desk, 'The purchase was refunded', 'radio');
+  await tap(desk, 'Take the points back');
+  await expectText(desk, 'This claim is closed.');
+  expect((await member.get('/me')).body.pointsBalance).toBe(0);
+});
+
+test('the queue is worked with the keyboard alone', async () => {
+  const [first, second, third] = (await staff.get('/staff/receipts')).body.items;
+  const desk = await site.open('/app/staff/review', { as: staff, viewport: DESKTOP });
+  for (const [claim, key] of [
+    [first, 'j'],
+    [second, 'k'],
+    [first, 'a'],
+    [second, 'r'],
+  ]) {
+    await expectHeading(desk, claim.tenantName);
+    await desk.keyboard.press(key);
+  }
+  await expectText(desk, 'Why is it rejected?');
+  await desk.keyboard.press('1');
+  await desk.keyboard.type('a crack');
+  await desk.keyboard.press('Enter');
+  await expectHeading(desk, third.tenantName);
+
+  const outcomes = await Promise.all([first, second, third].map(async ({ id }) => (await staff.get(`/staff/receipts/${id}`)).body));
+  expect(outcomes).toMatchObject([
+    { status: 'approved' },
+    { rejectReason: 'the photo is too unclear to read: a crack' },
+    { status: 'in_review' },
+  ]);
+});
