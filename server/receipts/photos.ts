@@ -1,5 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
-import { addDays, dateIn } from '../../domain/time';
+import { eq, gt, inArray, sql } from 'drizzle-orm';
+import { addDays, DAY_MS, dateIn, later } from '../../domain/time';
 import { type Caller, isStaffOf } from '../auth/Caller';
 import type { Context } from '../context';
 import type { MediaAudience } from '../Feature';
@@ -7,6 +7,7 @@ import { newMediaKey } from '../media/images';
 import { receipts } from './tables';
 
 const BATCH_SIZE = 1_000;
+const ORPHAN_SEARCH_DAYS = 7;
 
 const today = (ctx: Context) => dateIn(ctx.now(), ctx.programme.timeZone);
 
@@ -19,12 +20,18 @@ export async function removeUnclaimedPhotos(ctx: Context, keys: string[]): Promi
   for (const key of keys) if (!claimed.has(key)) await ctx.media.remove(key);
 }
 
+/** Only of days on which this database took claims: a new database, started beside an earlier one's photos, must leave them alone. */
 export async function removeOrphanPhotos(ctx: Context): Promise<void> {
+  const claimDays = await ctx.db
+    .selectDistinct({ day: sql<string>`substring(${receipts.imageKey} from 9 for 10)` })
+    .from(receipts)
+    .where(gt(receipts.createdAt, later(ctx.now(), -ORPHAN_SEARCH_DAYS * DAY_MS)));
+  const days = new Set(claimDays.map(({ day }) => day));
   const yesterday = addDays(today(ctx), -1);
   const batch: string[] = [];
   for await (const key of ctx.media.keys()) {
     const day = /^receipt-(\d{4}-\d\d-\d\d)-/.exec(key)?.[1];
-    if (day && day < yesterday) batch.push(key);
+    if (day && days.has(day) && day < yesterday) batch.push(key);
     if (batch.length === BATCH_SIZE) await removeUnclaimedPhotos(ctx, batch.splice(0));
   }
   await removeUnclaimedPhotos(ctx, batch);

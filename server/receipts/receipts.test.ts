@@ -192,7 +192,16 @@ it('erases photos and read text, and still knows the receipt afterwards', async 
   expect(await rowOf(waiting.id)).toMatchObject({ status: 'rejected', reading: null });
 });
 
+it('leaves the photos of an earlier database alone', async () => {
+  const key = 'receipt-2026-12-01-earlier.jpg';
+  await server.ctx.media.put(key, await anyPhoto());
+  await removeOrphanPhotos(server.ctx);
+  expect(await server.ctx.media.get(key)).not.toBeNull();
+  await server.ctx.media.remove(key);
+});
+
 it('removes a photo that a crash left behind, but not one that may be in flight', async () => {
+  await submit(member);
   const key = newPhotoKey(server.ctx);
   await server.ctx.media.put(key, await anyPhoto());
   await removeOrphanPhotos(server.ctx);
