@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR, MIN_TOTAL_IDR } from '../domain/claim';
 import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../domain/time';
 import { OperatorError } from './cli/OperatorError';
 
@@ -32,7 +33,7 @@ const settingsSchema = z
       .default([]),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     PROGRAMME_TIME_ZONE: oneOf(TIME_ZONE_NAMES).default(DEFAULT_PROGRAMME_ZONE),
-    REVIEW_CEILING_IDR: wholeNumber(50_000, 1_000_000_000).default(10_000_000),
+    REVIEW_CEILING_IDR: wholeNumber(MIN_TOTAL_IDR, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
     READERS: wholeNumber(0, 64).default(1),
     LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   })

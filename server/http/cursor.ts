@@ -1,5 +1,6 @@
-import type { z } from 'zod';
-import type { List } from '../../domain/api/schemas';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { instantInputSchema, type List } from '../../domain/api/schemas';
 import { invalidField } from './Refusal';
 
 /** The position that a list continues after, or undefined on its first page. */
@@ -10,6 +11,16 @@ export function readCursor<Position>(cursor: string | undefined, schema: z.ZodTy
   } catch {
     throw invalidField('cursor');
   }
+}
+
+const momentAndId = z.tuple([instantInputSchema, z.guid()]);
+
+/** The rows past a cursor that holds an instant and an id, in a list that is newest first unless it says otherwise. */
+export function pastCursor(cursor: string | undefined, at: Column | SQL, id: Column, isOldestFirst = false): SQL | undefined {
+  const last = readCursor(cursor, momentAndId);
+  return (
+    last && sql`(${at}, ${id}) ${sql.raw(isOldestFirst ? '>' : '<')} (${new Date(last[0]).toISOString()}::timestamptz, ${last[1]}::uuid)`
+  );
 }
 
 /** A page from rows that were fetched with `limit + 1`, the extra one showing that more follow. */

@@ -1,25 +1,20 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { instantInputSchema } from '../../domain/api/schemas';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
-import { pageOf, readCursor } from '../http/cursor';
+import { pageOf, pastCursor } from '../http/cursor';
 import { found } from '../http/Refusal';
 import { lockMember } from '../members/members';
 import { members } from '../members/tables';
 import { notifications } from './tables';
 
 const MAX_PUSH_TOKENS = 10;
-const positionSchema = z.tuple([instantInputSchema, z.guid()]);
 
 const unreadOf = (memberId: string) => and(eq(notifications.memberId, memberId), isNull(notifications.readAt));
 
 export async function inboxOf({ db }: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
-  const after = readCursor(cursor, positionSchema);
-  const isAfter = after && sql`(${notifications.sentAt}, ${notifications.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`;
   const rows = await db
     .select()
     .from(notifications)
-    .where(and(eq(notifications.memberId, memberId), isAfter))
+    .where(and(eq(notifications.memberId, memberId), pastCursor(cursor, notifications.sentAt, notifications.id)))
     .orderBy(desc(notifications.sentAt), desc(notifications.id))
     .limit(limit + 1);
   return { ...pageOf(rows, limit, row => [row.sentAt, row.id]), unreadCount: await db.$count(notifications, unreadOf(memberId)) };

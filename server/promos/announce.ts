@@ -1,10 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, eq, gt, inArray, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { TIER_THRESHOLDS, type Tier } from '../../domain/points';
 import { isEndingSoon } from '../../domain/promo';
 import { dateIn } from '../../domain/time';
 import type { Context } from '../context';
 import type { Job } from '../jobs/Job';
+import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
 import { pointLots } from '../points/tables';
@@ -13,8 +13,6 @@ import { inStatus } from '../vouchers/wallet';
 import { type PromoRow, promos } from './tables';
 import { runningFor } from './visibility';
 
-/** Small enough that the embedded database, which blocks the event loop, lets requests in between. */
-const MEMBERS_PER_STEP = 2_000;
 const EXCERPT_LENGTH = 140;
 
 export const occasionOf = (promoId: string) => `promo:${promoId}`;
@@ -57,40 +55,31 @@ export function announcementOf(promo: PromoRow, now: Date): Message {
   };
 }
 
-/** Announces to the next members after an id. It returns the last one, or null when all have heard or the promo was withdrawn. */
-async function announceStep(ctx: Context, promoId: string, after: string | null): Promise<string | null> {
+/** Announces to one step's members. False when the promo was withdrawn meanwhile. */
+async function announceStep(ctx: Context, promoId: string, inStep: MemberStep): Promise<boolean> {
   const [running] = await ctx.db
     .select({ promo: promos, template: voucherTemplates })
     .from(promos)
     .leftJoin(voucherTemplates, eq(voucherTemplates.id, promos.voucherTemplateId))
     .where(and(eq(promos.id, promoId), runningFor('member', ctx.now())));
-  if (!running) return null;
+  if (!running) return false;
   const { promo, template } = running;
 
-  const [last] = await ctx.db
-    .select({ id: members.id })
-    .from(members)
-    .where(after ? gt(members.id, after) : undefined)
-    .orderBy(members.id)
-    .offset(MEMBERS_PER_STEP - 1)
-    .limit(1);
-  const inStep = (id: typeof members.id | typeof vouchers.memberId) => and(after ? gt(id, after) : undefined, last && lte(id, last.id));
   const audience = and(
     inStep(members.id),
-    or(isNull(members.mallId), inArray(members.mallId, promo.mallIds)),
+    followsAnyOf(promo.mallIds),
     promo.minTier ? hasReached(ctx, promo.minTier) : undefined,
     template ? canCollectOrUse(ctx, template, inStep(vouchers.memberId)) : undefined
   );
   await notifyAll(ctx.db, audience, announcementOf(promo, ctx.now()));
-  return last?.id ?? null;
+  return true;
 }
 
 export const announceJob: Job<{ promoId: string }> = {
   name: 'announce-promo',
   timeoutSeconds: 300,
   async run(ctx, { promoId }) {
-    let after: string | null = null;
-    while ((after = await announceStep(ctx, promoId, after))) await nextTurn();
+    for await (const inStep of memberSteps(ctx.db)) if (!(await announceStep(ctx, promoId, inStep))) return;
   },
 };
 

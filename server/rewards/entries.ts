@@ -1,23 +1,26 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { instantInputSchema } from '../../domain/api/schemas';
+import { and, desc, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Database } from '../database/Database';
-import { pageOf, readCursor } from '../http/cursor';
+import { pageOf, pastCursor } from '../http/cursor';
 import { drawEntries, draws } from './tables';
 
 export async function listEntries(db: Database, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
   const { createdAt, id } = drawEntries;
-  const after = readCursor(cursor, z.tuple([instantInputSchema, z.guid()]));
-  const isOlder = after && sql`(${createdAt}, ${id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]}::uuid)`;
   const rows = await db
     .select({ ...getTableColumns(drawEntries), draw: draws })
     .from(drawEntries)
     .innerJoin(draws, eq(draws.id, drawEntries.drawId))
-    .where(and(eq(drawEntries.memberId, memberId), isOlder))
+    .where(and(eq(drawEntries.memberId, memberId), pastCursor(cursor, createdAt, id)))
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
   const entries = rows.map(row => ({ ...row, memberId }));
   return pageOf(entries, limit, entry => [entry.createdAt, entry.id]);
+}
+
+/** Entries in draws that have not closed. */
+export function countOpenEntries({ db, now }: Context, memberId: string): Promise<number> {
+  const open = db.select({ id: draws.id }).from(draws).where(gt(draws.closesAt, now()));
+  return db.$count(drawEntries, and(eq(drawEntries.memberId, memberId), inArray(drawEntries.drawId, open)));
 }
 
 export async function voidEntries(tx: Database, memberId: string): Promise<void> {

@@ -1,17 +1,13 @@
-import { and, asc, desc, eq, getTableColumns, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { instantInputSchema } from '../../domain/api/schemas';
+import { and, asc, desc, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { TicketStatus } from '../../domain/ticket';
 import { type Caller, requireStaffOf } from '../auth/Caller';
 import type { Database } from '../database/Database';
-import { pageOf, readCursor } from '../http/cursor';
+import { pageOf, pastCursor } from '../http/cursor';
 import { found } from '../http/Refusal';
 import { members } from '../members/tables';
 import { tickets } from './tables';
 
 type Paging = { cursor?: string; limit: number };
-
-const positionSchema = z.tuple([instantInputSchema, z.guid()]);
 
 const selectTickets = (db: Database) =>
   db
@@ -20,12 +16,9 @@ const selectTickets = (db: Database) =>
     .innerJoin(members, eq(members.id, tickets.memberId));
 
 async function pageOfTickets(db: Database, filter: SQL | undefined, { cursor, limit }: Paging, isOldestFirst = false) {
-  const after = readCursor(cursor, positionSchema);
   const order = isOldestFirst ? asc : desc;
-  const isAfter =
-    after && sql`(${tickets.updatedAt}, ${tickets.id}) ${sql.raw(isOldestFirst ? '>' : '<')} (${after[0]}::timestamptz, ${after[1]}::uuid)`;
   const rows = await selectTickets(db)
-    .where(and(filter, isAfter))
+    .where(and(filter, pastCursor(cursor, tickets.updatedAt, tickets.id, isOldestFirst)))
     .orderBy(order(tickets.updatedAt), order(tickets.id))
     .limit(limit + 1);
   return pageOf(rows, limit, ticket => [ticket.updatedAt, ticket.id]);
