@@ -1,1 +1,32 @@
-export const profile = {};
+export const profile = {
+  edit: 'Edit profile',
+  notSet: 'Not added',
+  email: 'E-mail address',
+  phone: 'Phone number',
+  contact: {
+    email: 'New e-mail address',
+    phone: 'New phone number',
+    hint: 'We will send a code to confirm it.',
+    send: 'Send code',
+    code: 'Six-digit code',
+    sentTo: 'Sent to {{address}}.',
+    confirm: 'Confirm',
+    again: 'Ask for a new code',
+  },
+  notifications: 'Notifications',
+  alwaysSent: 'Receipt decisions and support replies always arrive.',
+  prefs: { promos: 'New promos', events: 'Events', voucherExpiry: 'Voucher expiry', news: 'Program news' },
+  deletion: {
+    action: 'Request data deletion',
+    title: 'Delete your data?',
+    message:
+      'You are signed out everywhere at once. Tonight we erase your details, receipt photos, tickets and notifications. This cannot be undone.',
+    losses: 'You will lose:',
+    vouchers_one: '{{count, number}} active voucher',
+    vouchers_other: '{{count, number}} active vouchers',
+    entries_one: '{{count, number}} draw entry',
+    entries_other: '{{count, number}} draw entries',
+    confirm: 'Delete my data',
+    done: 'Your data will be erased tonight.',
+  },
+};

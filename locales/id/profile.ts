@@ -1,3 +1,34 @@
 import type { profile as en } from '../en/profile';
 
-export const profile: typeof en = {};
+export const profile: typeof en = {
+  edit: 'Ubah profil',
+  notSet: 'Belum ditambahkan',
+  email: 'Alamat e-mail',
+  phone: 'Nomor telepon',
+  contact: {
+    email: 'Alamat e-mail baru',
+    phone: 'Nomor telepon baru',
+    hint: 'Kami akan mengirim kode untuk mengonfirmasinya.',
+    send: 'Kirim kode',
+    code: 'Kode enam digit',
+    sentTo: 'Dikirim ke {{address}}.',
+    confirm: 'Konfirmasi',
+    again: 'Minta kode baru',
+  },
+  notifications: 'Notifikasi',
+  alwaysSent: 'Keputusan struk dan balasan tim bantuan selalu dikirim.',
+  prefs: { promos: 'Promo baru', events: 'Acara', voucherExpiry: 'Masa berlaku voucher', news: 'Kabar program' },
+  deletion: {
+    action: 'Minta penghapusan data',
+    title: 'Hapus data Anda?',
+    message:
+      'Anda langsung keluar dari semua perangkat. Malam ini kami menghapus data diri, foto struk, tiket, dan notifikasi Anda. Tindakan ini tidak dapat dibatalkan.',
+    losses: 'Anda akan kehilangan:',
+    vouchers_one: '{{count, number}} voucher aktif',
+    vouchers_other: '{{count, number}} voucher aktif',
+    entries_one: '{{count, number}} nomor undian',
+    entries_other: '{{count, number}} nomor undian',
+    confirm: 'Hapus data saya',
+    done: 'Data Anda akan dihapus malam ini.',
+  },
+};

@@ -1,10 +1,21 @@
 import type { Routes } from '../route';
-import { unbuilt } from './unbuilt';
 
 export type ProfileParams = {
   Profile: undefined;
+  EditProfile: undefined;
 };
 
 export const profileRoutes: Routes<ProfileParams> = {
-  Profile: { load: unbuilt, title: t => t('nav.profile'), path: 'profile', needs: 'member' },
+  Profile: {
+    load: async () => (await import('../../screens/profile/ProfileScreen')).ProfileScreen,
+    title: t => t('nav.profile'),
+    path: 'profile',
+    needs: 'member',
+  },
+  EditProfile: {
+    load: async () => (await import('../../screens/profile/EditProfileScreen')).EditProfileScreen,
+    title: t => t('profile.edit'),
+    path: 'profile/edit',
+    needs: 'member',
+  },
 };

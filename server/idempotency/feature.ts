@@ -1,4 +1,4 @@
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, or, sql } from 'drizzle-orm';
 import { DAY_MS, later } from '../../domain/time';
 import type { Feature } from '../Feature';
 import { idempotencyKeys } from './tables';
@@ -11,7 +11,9 @@ export const idempotencyFeature: Feature = {
     await ctx.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, later(ctx.now(), -KEY_LIFE_MS)));
   },
   async erase(tx, memberId) {
-    await tx.delete(idempotencyKeys).where(eq(idempotencyKeys.memberId, memberId));
+    // An answer that staff were given, such as a ticket, can be about this member too.
+    const isAboutThem = sql`${idempotencyKeys.answer}::text like ${`%${memberId}%`}`;
+    await tx.delete(idempotencyKeys).where(or(eq(idempotencyKeys.memberId, memberId), isAboutThem));
     return [];
   },
 };

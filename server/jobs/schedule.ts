@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '../../domain/time';
 import type { Context } from '../context';
 import { FEATURES } from '../features';
+import { eraseRequested } from '../profile/deletion';
 import type { Job } from './Job';
 import { nightlyRuns } from './tables';
 
@@ -14,11 +15,9 @@ async function runEach(ctx: Context, steps: (((ctx: Context) => Promise<void>) |
   if (failures.length > 0) throw failures[0];
 }
 
-export const runNightly = (ctx: Context) =>
-  runEach(
-    ctx,
-    FEATURES.map(feature => feature.nightly)
-  );
+const erase = (ctx: Context) => eraseRequested(ctx, FEATURES);
+
+export const runNightly = (ctx: Context) => runEach(ctx, [...FEATURES.map(feature => feature.nightly), erase]);
 export const runSweeps = (ctx: Context) =>
   runEach(
     ctx,

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { UnsavedGuard } from '../../components/form/UnsavedGuard';
+import { useZodForm } from '../../components/form/useZodForm';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../contexts/ToastContext';
+import { profileSchema } from '../../domain/member';
+import { useSession, useUpdateMember } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { ProfileFields } from '../account/ProfileFields';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { member } = useSession();
+  const update = useUpdateMember();
+  const form = useZodForm(profileSchema, { name: member?.name, birthDate: member?.birthDate, interests: member?.interests });
+  const save = form.handleSubmit(async body => {
+    if (!(await update.run({ body })).ok) return;
+    toast({ message: t('common.saved'), tone: 'success' });
+    navigation.goBack();
+  });
+  return (
+    <Screen footer={<Button label={t('common.save')} isLoading={update.isPending} onPress={save} />}>
+      <ProfileFields control={form.control} />
+      <ErrorBanner error={update.error} />
+      <UnsavedGuard control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Toggle } from '../../components/form/Toggle';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { type NotifPrefs, notifPrefsSchema } from '../../domain/member';
+import { useUpdateMember } from '../../hooks/useSession';
+
+export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
+  const { t } = useTranslation();
+  const update = useUpdateMember();
+  // A switch moves at once, and moves back if the save fails.
+  const [saving, setSaving] = useState<Partial<NotifPrefs>>({});
+
+  async function change(preference: keyof NotifPrefs, isOn: boolean) {
+    setSaving(others => ({ ...others, [preference]: isOn }));
+    await update.run({ body: { notifPrefs: { [preference]: isOn } } });
+    setSaving(others => ({ ...others, [preference]: undefined }));
+  }
+
+  return (
+    <Stack gap="sm">
+      <SectionHeader title={t('profile.notifications')} />
+      <Card>
+        {notifPrefsSchema.keyof().options.map(preference => (
+          <Toggle
+            key={preference}
+            label={t(`profile.prefs.${preference}`)}
+            value={saving[preference] ?? saved[preference]}
+            onChange={isOn => change(preference, isOn)}
+          />
+        ))}
+        <Text variant="small" color="textSecondary">
+          {t('profile.alwaysSent')}
+        </Text>
+      </Card>
+      <ErrorBanner error={update.error} />
+    </Stack>
+  );
+}

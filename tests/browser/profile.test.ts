@@ -1,0 +1,77 @@
+import { publishOffer } from '../support/offers';
+import { until } from '../support/program';
+import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
+
+const site = setUpSite();
+
+test('acceptance check 12: Preferences', async () => {
+  const [staff, quiet, keen] = [await site.signIn('staff@example.com'), await site.newMember(), await site.newMember()];
+  const [quietPage, keenPage] = [await site.open('/app/profile', { as: quiet }), await site.open('/', { as: keen })];
+  await tap(quietPage, 'New promos', 'switch');
+  await until(async () => !(await quiet.get('/me')).body.notifPrefs.promos, 'the preference to be saved');
+  await until(() => keenPage.evaluate(() => localStorage.getItem('pushes-raised')), 'the first look at the inbox');
+
+  const promoId = await publishOffer(staff, DEMO_MALL, 'Diskon kilat');
+  await expectText(keenPage, /: Diskon kilat$/);
+  await tap(keenPage, /Notifications, \d+ unread/);
+  await tap(keenPage, /Diskon kilat/);
+  await expectText(keenPage, 'Collect voucher');
+
+  expect((await quiet.get('/me/notifications')).body.items).not.toContainEqual(expect.objectContaining({ targetId: promoId }));
+  await quietPage.goto('/app/promos');
+  await expectText(quietPage, /^Diskon kilat$/);
+});
+
+test('a member opens a ticket, staff answer and close it, and the inbox leads to the answer', async () => {
+  const member = await site.newMember('Ticket Writer');
+  const page = await site.open('/app/support', { as: member });
+  await tap(page, 'New ticket');
+  await page.getByLabel('Message').fill('My points are late');
+  await tap(page, 'Send');
+  await expectText(page, 'Waiting for support');
+
+  const desk = await site.open('/app/staff/tickets', { as: await site.signIn('staff@example.com'), viewport: DESKTOP });
+  await tap(desk, /Ticket Writer/);
+  await desk.getByLabel('Your reply').fill('They are on their way');
+  await tap(desk, 'Send');
+  await tap(desk, 'Close ticket');
+  await expectText(desk, 'This ticket is closed.');
+
+  await page.goto('/app/inbox');
+  await tap(page, /Support replied/);
+  await expectText(page, 'This ticket is closed.');
+});
+
+test('staff send news, which a member reads in the inbox', async () => {
+  const member = await site.newMember();
+  const desk = await site.open('/app/staff/news', { as: await site.signIn('staff@example.com') });
+  for (const language of ['English', 'Bahasa Indonesia']) {
+    await desk.getByLabel(`Title (${language})`).fill(`News in ${language}`);
+    await desk.getByLabel(`Message (${language})`).fill('Double points');
+  }
+  await tap(desk, 'Send news');
+  await tap(desk, 'Send now');
+  await expectText(await site.open('/app/inbox', { as: member }), 'News in English');
+});
+
+test('a member edits the profile, confirms a phone number and asks for deletion', async () => {
+  const member = await site.newMember();
+  const page = await site.open('/app/profile', { as: member });
+  await tap(page, 'Edit profile');
+  await page.getByLabel('Full name').fill('New Name');
+  await tap(page, 'Save');
+  await expectText(page, 'New Name');
+
+  await tap(page, /Phone number/);
+  await page.getByLabel('New phone number').fill('0812 3456 7890');
+  await tap(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill('000000');
+  await tap(page, 'Confirm');
+  await expectText(page, '+6281234567890');
+
+  await tap(page, 'Request data deletion');
+  await expectText(page, '0 active vouchers');
+  await tap(page, 'Delete my data');
+  await expectText(page, 'Sign in to earn points');
+  expect((await member.get('/me')).status).toBe(401);
+});
