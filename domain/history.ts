@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema } from './api/schemas';
+import { dateSchema, idSchema } from './api/schemas';
 import { categorySchema } from './category';
 import { RECEIPT_STATUSES, type ReceiptStatus } from './claim';
 import { TXN_REF_TYPES, TXN_TYPES } from './points';
@@ -14,7 +14,8 @@ export const pointTxnSchema = z.object({
   refId: z.string().nullable(),
   /** What a reversal could not take back. */
   shortfall: z.int(),
-  createdAt: instantSchema,
+  /** Declared, not checked: `instantSchema` on every row would slow the most requested list. */
+  createdAt: z.string().meta({ format: 'date-time' }),
   /** The last usable day of the points credited, or of those that an `expire` row removes. */
   expiresAt: z.string().nullable(),
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { MIN_SEARCH_LENGTH, pointsApi } from '../domain/api/points';
+import { reviewApi } from '../domain/api/review';
 import type { HistoryFilter } from '../domain/history';
 import { useAction } from './useAction';
 import { HISTORY_PAGE } from './usePoints';
@@ -25,3 +26,5 @@ export const useMemberHistory = (id: string, filter: HistoryFilter) =>
 const invalidates = [pointsApi.member, pointsApi.memberHistory, pointsApi.findMembers];
 
 export const useAdjustPoints = () => useAction(pointsApi.adjust, { isIdempotent: true, invalidates });
+
+export const useReverseReceipt = () => useAction(reviewApi.reverse, { invalidates });

@@ -147,6 +147,9 @@ export const points = {
     newBalance: 'New balance',
     overdraft: 'This is more than the member has.',
     post: 'Post adjustment',
+    reverse: 'Reverse receipt',
+    reverseMessage: 'This takes back up to {{points}} and cannot be undone.',
+    reversed: 'Receipt reversed',
     posted: 'Adjustment posted',
   },
 };

@@ -9,9 +9,9 @@ import { useProgramme } from '../../hooks/useMall';
 import { useSession } from '../../hooks/useSession';
 import { useMemberHistory, useStaffMember } from '../../hooks/useStaffMembers';
 import { AdjustPoints } from './AdjustPoints';
-import { EntrySheet } from './EntrySheet';
 import { HistoryList } from './HistoryList';
 import { PointsCard } from './PointsCard';
+import { StaffEntrySheet } from './StaffEntrySheet';
 
 export function MemberLedger({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function MemberLedger({ id }: { id: string }) {
         intro={intro}
         empty={{ icon: 'receipt-long', title: t('points.staff.noHistory') }}
       />
-      {opened && <EntrySheet entry={opened} onClose={() => setOpened(null)} />}
+      {opened && <StaffEntrySheet entry={opened} isOwn={id === memberId} onClose={() => setOpened(null)} />}
     </>
   );
 }

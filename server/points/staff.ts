@@ -48,5 +48,5 @@ export async function adjustAsStaff(tx: Database, ctx: Context, staff: Caller, i
   const { txn } = await adjustPoints(tx, ctx, { memberId, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });
-  return txn;
+  return { ...txn, createdAt: txn.createdAt.toISOString() };
 }

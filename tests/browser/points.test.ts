@@ -87,6 +87,20 @@ test('staff find a member and adjust their points', async () => {
   expect((await member.get('/me')).body.pointsBalance).toBe(1_500);
 });
 
+test('staff reverse a receipt from the ledger', async () => {
+  const { id } = await site.signIn('member@example.com');
+  const page = await site.open(`/app/staff/members/${id}`, {
+    as: await site.signIn('staff@example.com'),
+    viewport: { width: 320, height: 844 },
+  });
+  await tap(page, /Kopi Lereng Senja/);
+  await tap(page, 'Reverse receipt');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Refunded at the till');
+  await tap(page, 'Reverse receipt');
+  await expectText(page, 'Points taken back');
+  await screenshot(page, 'points-reversed');
+});
+
 test('a history of 5,000 rows scrolls to its end with a bounded number mounted', async () => {
   const ROWS = 5_000;
   const [member, staff] = [await site.newMember(), await site.signIn('staff@example.com')];
