@@ -1,6 +1,9 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/form/TextField';
+import type { TextInput } from 'react-native';
+import { Input } from '../../components/form/Input';
+import { useField } from '../../components/form/useField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
@@ -25,7 +28,9 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
   const { isWide } = useResponsive();
   const decision = useDecision(kind);
   const form = useZodForm(rejectionSchema, { reason: '' });
-  const { preset: chosen, reason } = useWatch({ control: form.control });
+  const chosen = useWatch({ control: form.control, name: 'preset' });
+  const note = useField({ control: form.control, name: 'reason', label: t('review.ownWords'), hint: t('review.ownWordsHint') });
+  const noteInput = useRef<TextInput>(null);
   const presets: readonly Preset[] = kind === 'reject' ? REJECT_PRESETS : REVERSE_PRESETS;
 
   const submit = form.handleSubmit(async body => {
@@ -36,8 +41,8 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
   function choose(preset: Preset) {
     form.setValue('preset', preset === chosen ? undefined : preset);
     form.clearErrors();
-    // From the note, Enter confirms.
-    if (isWide) form.setFocus('reason');
+    // From the note, Enter confirms. The form's own setFocus is deferred, and would miss a quick typist's next keys.
+    if (isWide) noteInput.current?.focus();
   }
   useShortcuts(Object.fromEntries(presets.map((preset, index) => [index + 1, () => choose(preset)])), { isInDialog: true });
 
@@ -46,7 +51,7 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
       title={t(`review.${kind}Title`)}
       confirm={{ variant: 'danger', label: t(`review.${kind}Confirm`), isLoading: decision.isPending, onPress: submit }}
       error={decision.error}
-      hasTypedText={Boolean(reason)}
+      hasTypedText={Boolean(note.field.value)}
       onClose={onClose}
     >
       {kind === 'reverse' && <Text color="textSecondary">{t('review.reverseNote', { count: claim.points })}</Text>}
@@ -72,11 +77,11 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
           );
         })}
       </Stack>
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('review.ownWords')}
-        hint={t('review.ownWordsHint')}
+      <Input
+        {...note.labelling}
+        ref={noteInput}
+        value={note.field.value}
+        onChangeText={note.field.onChange}
         maxLength={MAX_REASON_LENGTH}
         onSubmitEditing={() => void submit()}
       />

@@ -40,7 +40,8 @@ test('acceptance check 5: staff review', async () => {
   expect((await member.get(`/me/receipts/${receipt.id}`)).body).toMatchObject({ status: 'rejected', rejectReason: reason });
   expect((await member.get('/me/notifications')).body.items).toMatchObject([{ kind: 'receipt', targetId: receipt.id }]);
   const phone = await site.open('/app/inbox', { as: member });
-  await expectText(phone, 'Receipt not accepted');
+  await tap(phone, 'Receipt not accepted');
+  await expectText(phone, receipt.receiptNo);
   await expectText(phone, reason);
 });
 
