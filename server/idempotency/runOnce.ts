@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { sha256 } from '../auth/secrets';
 import type { Context } from '../context';
 import { type Database, single } from '../database/Database';
+import { statement } from '../database/statement';
 import { invalidField, Refusal } from '../http/Refusal';
 import { idempotencyKeys, type StoredAnswer } from './tables';
 
@@ -42,6 +43,22 @@ function fromStored(answer: StoredAnswer): unknown {
 /** A refusal that says when to try again is not the last word, so it is not remembered. */
 const isFinal = (error: unknown): error is Refusal => error instanceof Refusal && error.details.retryAfterSeconds === undefined;
 
+const claimKey = statement<{ memberId: string; key: string; requestHash: string; at: string }, { key: string }>(
+  'idempotency_claim',
+  sql`
+  insert into idempotency_keys (member_id, key, request_hash, created_at)
+  values (${sql.placeholder('memberId')}, ${sql.placeholder('key')}, ${sql.placeholder('requestHash')}, ${sql.placeholder('at')})
+  on conflict do nothing returning key`
+);
+
+// Prepared, because it runs while the work still holds its locks, such as a reward's in a rush.
+const storeAnswer = statement<{ memberId: string; key: string; answer: string }>(
+  'idempotency_store',
+  sql`
+  update idempotency_keys set answer = ${sql.placeholder('answer')}::text::jsonb
+  where member_id = ${sql.placeholder('memberId')} and key = ${sql.placeholder('key')}`
+);
+
 async function firstOutcome(ctx: Context, memberId: string, key: string, request: unknown, work: (tx: Database) => Promise<unknown>) {
   const requestHash = sha256(JSON.stringify(hashable(request)));
   const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
@@ -49,20 +66,13 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
   const attempt = (produce: typeof work) =>
     ctx.db.transaction(async tx => {
       // A concurrent repeat waits here until the first one commits.
-      const claimed = await tx
-        .insert(idempotencyKeys)
-        .values({ memberId, key, requestHash, createdAt: ctx.now() })
-        .onConflictDoNothing()
-        .returning({ key: idempotencyKeys.key });
+      const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
       if (claimed.length === 0) {
         const first = single(await tx.select().from(idempotencyKeys).where(thisKey));
         return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : keyReused();
       }
       const outcome = await produce(tx);
-      await tx
-        .update(idempotencyKeys)
-        .set({ answer: toStored(outcome) })
-        .where(thisKey);
+      await storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) });
       return outcome;
     });
 
