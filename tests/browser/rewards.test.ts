@@ -1,0 +1,93 @@
+import type { Page } from 'playwright-core';
+import type { HttpMember } from '../support/httpClient';
+import { DEMO_MALL, expectText, setUpSite, shownText, tap } from './harness';
+
+const site = setUpSite();
+let staff: HttpMember;
+
+beforeAll(async () => {
+  staff = await site.signIn('staff@example.com');
+});
+
+const VOUCHER = 'Voucher belanja Rp50.000';
+
+const catalog = async (): Promise<{ id: string; title: string; stock: number }[]> =>
+  (await site.guest.get(`/rewards?mallId=${DEMO_MALL}`)).body.items;
+const rewardNamed = async (title: string) => (await catalog()).find(reward => reward.title === title);
+
+async function memberWith(points: number): Promise<HttpMember> {
+  const member = await site.newMember();
+  await staff.post(`/staff/members/${member.id}/adjustments`, { points, reason: 'Welcome' });
+  return member;
+}
+
+async function openTab(tab: string, as: HttpMember): Promise<Page> {
+  const page = await site.open('/app/rewards', { as });
+  await tap(page, tab, 'tab');
+  return page;
+}
+
+test('acceptance check 6: Redeeming a voucher reward', async () => {
+  const member = await memberWith(500);
+  const stock = (await rewardNamed(VOUCHER))?.stock ?? 0;
+  const page = await openTab('Vouchers', member);
+  await tap(page, `Redeem: ${VOUCHER}`);
+  await tap(page, 'Redeem for 300 points');
+  await expectText(page, 'It is now in My vouchers.');
+  await tap(page, 'Done');
+  await expectText(page, /^200 points$/);
+  await expectText(page, `${stock - 1} left`);
+
+  await page.goto('/app/vouchers');
+  await expectText(page, VOUCHER);
+  expect((await member.get('/me/vouchers')).body.items).toMatchObject([{ title: VOUCHER, status: 'active' }]);
+
+  await page.goto('/app/points');
+  await expectText(page, '−300');
+  await shownText(page, VOUCHER).click();
+  await page.getByRole('img', { name: 'QR code of the voucher' }).waitFor();
+});
+
+test('acceptance check 7: Insufficient points', async () => {
+  const page = await openTab('Vouchers', await memberWith(100));
+  await expectText(page, 'You need 200 more points');
+  expect(await page.getByRole('button', { name: `Redeem: ${VOUCHER}` }).isDisabled()).toBe(true);
+});
+
+test('a draw entry needs a connection, and is bought once though its first reply is lost', async () => {
+  const member = await memberWith(100);
+  const page = await openTab('Draw entries', member);
+  await tap(page, 'Redeem: Kupon undian utama');
+  await expectText(page, 'An entry cannot be undone.');
+  await page.context().setOffline(true);
+  await expectText(page, 'needs connection');
+  await page.context().setOffline(false);
+
+  await page.route('**/redeem*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await tap(page, 'Redeem for 50 points');
+  await expectText(page, /^0 points$/);
+  await tap(page, 'Redeem for 50 points');
+  await expectText(page, 'Your entry number is 000001');
+  await page.getByRole('dialog').getByRole('button', { name: 'My draw entries' }).click();
+  await expectText(page, 'No. 000001');
+  expect((await member.get('/me')).body.pointsBalance).toBe(50);
+});
+
+test('staff add a reward, restock it while one is redeemed, and archive it', async () => {
+  const page = await site.open('/app/staff/rewards', { as: staff });
+  await tap(page, 'New reward');
+  await page.getByLabel('Title').fill('Picnic mat');
+  await page.getByLabel('Cost in points').fill('40');
+  await page.getByLabel('Stock').fill('5');
+  await tap(page, 'Save');
+  await tap(page, 'Picnic mat');
+
+  await (await memberWith(40)).post(`/rewards/${(await rewardNamed('Picnic mat'))?.id}/redeem`);
+  await page.getByLabel('Stock').fill('15');
+  await tap(page, 'Save');
+  await tap(page, /Picnic mat\s*14 left/);
+  await tap(page, 'Archive');
+  await page.getByRole('dialog', { name: 'Archive this?' }).getByRole('button', { name: 'Archive' }).click();
+  await expectText(page, /^Archived$/);
+  expect(await rewardNamed('Picnic mat')).toBeUndefined();
+});
