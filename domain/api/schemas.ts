@@ -10,8 +10,10 @@ export const dateSchema = z.iso.date().refine(date => date >= '1900' && date < '
 const isoInstant = z.iso.datetime({ offset: true });
 /** An instant in an answer. A handler may give a Date, which is written as ISO text. */
 export const instantSchema = z.union([z.string(), z.date().transform(date => date.toISOString())]).pipe(isoInstant);
+/** No zone is more than 14 hours from UTC, and PostgreSQL refuses offsets far past that. */
+const REAL_OFFSET = /(Z|[+-](0\d|1[0-4]):\d\d)$/;
 /** An instant in a request. */
-export const instantInputSchema = isoInstant.refine(instant => instant >= '1970' && instant < '2200', 'date');
+export const instantInputSchema = isoInstant.refine(instant => instant >= '1970' && instant < '2200' && REAL_OFFSET.test(instant), 'date');
 
 /** Trimmed text of limited length. PostgreSQL can store neither NUL nor half of a surrogate pair. */
 export const optionalText = (max: number) =>

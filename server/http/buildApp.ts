@@ -5,13 +5,12 @@ import { FEATURES } from '../features';
 import { addMediaRoutes } from '../media/routes';
 import type { Settings } from '../settings';
 import { addSystemRoutes } from '../system/routes';
-import { limitUnderWay } from './capacity';
+import { limitUnderWay, MAX_REQUESTS_UNDER_WAY } from './capacity';
 import { createRouter } from './createRouter';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from './errors';
 import { setUpSchemas } from './openApi';
 import { setUpSecurityHeaders } from './securityHeaders';
 
-const MAX_REQUESTS_UNDER_WAY = 2_000;
 /** Long enough for a photo on one bar of signal. */
 const REQUEST_TIMEOUT_MS = 180_000;
 

@@ -1,6 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from './Refusal';
 
+export const MAX_REQUESTS_UNDER_WAY = 2_000;
+/** Each is held in memory while it arrives. */
+export const MAX_UPLOADS_UNDER_WAY = 200;
+
 const busy = () =>
   new Refusal(503, 'busy', { en: 'the server is busy, please try again shortly', id: 'server sedang sibuk, coba lagi sebentar lagi' });
 

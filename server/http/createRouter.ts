@@ -1,22 +1,18 @@
-import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import type { Endpoint } from '../../domain/api/endpoint';
-import { MAX_IMAGE_BYTES } from '../../domain/api/media';
 import { refusalSchema } from '../../domain/api/schemas';
 import { admit } from '../auth/admit';
 import type { Caller } from '../auth/Caller';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
 import { runOnce } from '../idempotency/runOnce';
-import { limitUnderWay } from './capacity';
+import { limitUnderWay, MAX_UPLOADS_UNDER_WAY } from './capacity';
+import { acceptImageForms } from './forms';
 import { languageOf } from './language';
 import type { Call, Router } from './Router';
 
 const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
-const MULTIPART_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 20, fieldSize: 2_000 };
-/** Each is held in memory while it arrives. */
-const MAX_UPLOADS_UNDER_WAY = 200;
 
 function schemaOf({ summary, access, path, params, query, body, hasImage, response }: Endpoint) {
   return {
@@ -60,7 +56,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
         handler: request => handler(callOf(endpoint, request)),
       };
       void app.register(async scope => {
-        if (endpoint.hasImage) await scope.register(multipart, { attachFieldsToBody: 'keyValues', limits: MULTIPART_LIMITS });
+        if (endpoint.hasImage) await acceptImageForms(scope);
         scope.route(route);
       });
     },

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { tickets } from '../../server/support/tables';
+import { addressOf, asText, exampleOf, type Fields, type Operation } from '../support/openApi';
+import { formWithImage } from '../support/httpClient';
+import type { Client } from './client';
+import { anyPhoto, WIB_CAFE, WIB_MALL } from './fixtures';
+import { pointsDesk } from './pointsDesk';
+import { addOffer, addPromo, addTemplate, collect, PROMO } from './promoFixtures';
+import type { MemberClient, TestServer } from './testServer';
+
+/** In the text of whatever only the owner and the mall's staff may see. */
+export const PRIVATE = 'Confidential';
+/** In the text of whatever guests may not see. */
+export const FOR_MEMBERS = 'Insiders';
+
+export interface Call {
+  id: string;
+  query: Fields;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+const PERIOD = { startsAt: PROMO.startsAt, endsAt: PROMO.endsAt };
+const PLACE = { mallId: WIB_MALL, mallIds: [WIB_MALL], floor: 'G' };
+
+/** One member and one mall with records of every kind, and a valid call of each route on them. */
+export class Records {
+  private constructor(
+    private readonly server: TestServer,
+    readonly owner: MemberClient,
+    readonly staff: MemberClient,
+    readonly photo: Buffer
+  ) {}
+
+  /** Adds two of each, so that every list has a second page. */
+  static async add(server: TestServer): Promise<Records> {
+    const owner = await server.addMember({ name: `${PRIVATE} Owner`, email: `${PRIVATE.toLowerCase()}@example.org`, mallId: WIB_MALL });
+    const records = new Records(server, owner, await server.addStaff(WIB_MALL), await anyPhoto());
+    for (const [, add] of [...records.makers, ...records.makers]) await add();
+    await server.runJobs();
+    return records;
+  }
+
+  private async create(client: Client, path: string, fields?: object): Promise<string> {
+    const { status, body } = await client.post(path, fields);
+    if (status !== 200) throw new Error(`${path} answered ${status}: ${body.reason}`);
+    return body.id;
+  }
+
+  private async receiptFields() {
+    const imageKey = `receipt-${PRIVATE}-${randomUUID()}.jpg`;
+    await this.server.ctx.media.put(imageKey, this.photo);
+    return { imageKey, receiptNo: `${PRIVATE}-${randomUUID()}` };
+  }
+
+  private async claim() {
+    const fields = await this.receiptFields();
+    return { ...fields, id: await pointsDesk(this.server.ctx, this.owner.id).claim({ ...fields, sentToReviewAt: this.server.now }) };
+  }
+
+  private async voucher() {
+    return (await collect(this.owner, await addOffer(this.staff))).body;
+  }
+
+  /** A member may have only so many open, so the ones before it are closed. */
+  private async ticket() {
+    await this.server.ctx.db.update(tickets).set({ status: 'closed' }).where(eq(tickets.memberId, this.owner.id));
+    return this.create(this.owner, '/tickets', { topic: 'technical', message: PRIVATE });
+  }
+
+  private async notification() {
+    const text = { en: 'News', id: 'Kabar' };
+    await this.create(this.staff, '/staff/news', { ...PLACE, title: text, body: text });
+    await this.server.runJobs();
+    return (await this.owner.get('/me/notifications')).body.items[0].id;
+  }
+
+  private reward(fields: object = {}) {
+    return this.create(this.staff, '/staff/rewards', {
+      ...PLACE,
+      ...PERIOD,
+      kind: 'gift',
+      title: 'Mug',
+      costPoints: 1,
+      stock: 99,
+      ...fields,
+    });
+  }
+
+  private async draw() {
+    const id = await this.reward({ kind: 'draw_entry', drawName: 'Grand draw', drawClosesAt: PERIOD.endsAt });
+    return (await this.owner.post(`/rewards/${id}/redeem`)).body.drawId;
+  }
+
+  /** What the parameter in a path names: the first pattern that fits adds a new one. */
+  private readonly makers: [RegExp, () => Promise<string>][] = [
+    [/receipts\/.*\/reverse/, async () => pointsDesk(this.server.ctx, this.owner.id).earn(100, await this.receiptFields())],
+    [/receipts\//, async () => (await this.claim()).id],
+    [/media\//, async () => (await this.claim()).imageKey],
+    [/malls\//, async () => WIB_MALL],
+    [/members\//, async () => this.owner.id],
+    [/tenants\//, () => this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'G-9' })],
+    [/staff\/promos\/\{id\}$/, async () => (await addPromo(this.staff, { title: PRIVATE, status: 'draft' })).id],
+    [/promos\//, async () => (await addOffer(this.staff, { title: FOR_MEMBERS }, { title: FOR_MEMBERS, memberOnly: true })).id],
+    [/voucher-templates\//, async () => (await addTemplate(this.staff, { title: PRIVATE })).id],
+    [/vouchers\//, async () => (await this.voucher()).id],
+    [/rewards\//, () => this.reward()],
+    [/draws\//, () => this.draw()],
+    [
+      /events\//,
+      () => this.create(this.staff, '/staff/events', { ...PLACE, ...PERIOD, title: 'Fair', description: '', locationText: 'Atrium' }),
+    ],
+    [/tickets\//, () => this.ticket()],
+    [/notifications\//, () => this.notification()],
+  ];
+
+  /** On a record of its own, which no earlier call has changed. */
+  async validCall({ name, path, query, body }: Operation): Promise<Call> {
+    const add = path.includes('{') ? this.makers.find(([pattern]) => pattern.test(path))?.[1] : async () => '';
+    if (!add) throw new Error(`Add a maker for the record that ${name} names.`);
+    const known: Fields = {
+      ...PLACE,
+      ...PERIOD,
+      tenantId: WIB_CAFE,
+      purchaseDate: '2027-01-06',
+      amountIdr: 235_000,
+      receiptNo: randomUUID(),
+      email: `${randomUUID()}@example.org`,
+      ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
+      ...(path.includes('members') && { q: PRIVATE }),
+      ...(path.includes('vouchers/redeem') && { code: (await this.voucher()).code }),
+    };
+    return { id: await add(), query: exampleOf(query, known) as Fields, body: body && exampleOf(body, known) };
+  }
+
+  /** Who may make the call. Writes that could sign the owner out, or use up an allowance, go to a new member. */
+  async rightfulCaller({ access, method, path }: Operation): Promise<MemberClient> {
+    if (access === 'staff') return this.staff;
+    return method === 'GET' || path.includes('{') ? this.owner : this.server.addMember();
+  }
+
+  send(caller: Client, operation: Operation, { id, query, body, headers }: Call) {
+    const address = addressOf(operation, id, query);
+    if (body === undefined) return caller.send(operation.method, address, undefined, headers);
+    if (!operation.isMultipart)
+      return caller.send(operation.method, address, JSON.stringify(body), { 'content-type': 'application/json', ...headers });
+    const fields = Object.entries(body ?? {}).flatMap(([name, value]) => (name === 'image' ? [] : [[name, asText(value)]]));
+    return caller.send(operation.method, address, formWithImage(Object.fromEntries(fields), this.photo), headers);
+  }
+}
