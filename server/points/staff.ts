@@ -20,19 +20,22 @@ export const requireMember = async (db: Database, memberId: string) =>
       .where(and(eq(members.id, memberId), isPresent))
   );
 
-function matching(typed: string) {
+async function matching(db: Database, typed: string) {
   const phone = normalizePhone(typed);
   if (phone) return eq(members.phone, phone);
+  // A whole address is found through its index. Only parts of names and addresses need a scan.
+  const isAddress = eq(members.email, typed.toLowerCase());
+  if ((await db.$count(members, and(isAddress, isPresent))) > 0) return isAddress;
   const patterns = typed.split(/\s+/).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   return and(...patterns.map(pattern => or(ilike(members.name, pattern), ilike(members.email, pattern))));
 }
 
 export async function findMembers(ctx: Context, typed: string) {
-  const isExact = sql`lower(${typed}) in (lower(${members.name}), coalesce(${members.email}, ''))`;
+  const isExact = sql`lower(${typed}) = lower(${members.name})`;
   const rows = await ctx.db
     .select()
     .from(members)
-    .where(and(matching(typed), isPresent))
+    .where(and(await matching(ctx.db, typed), isPresent))
     .orderBy(desc(isExact), members.name, members.id)
     .limit(MAX_SEARCH_RESULTS);
   return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));

@@ -1,4 +1,5 @@
 import { and, count, desc, eq, ilike, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { reviewApi } from '../../domain/api/review';
 import { duplicateKey, MAX_TOTAL_IDR, REVIEW_DAYS } from '../../domain/claim';
 import type { Language } from '../../domain/language';
@@ -67,13 +68,12 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
 function matching(ctx: Context, q: string): SQL | undefined {
   const part = `%${q.replace(/[\\%_]/g, '\\$&')}%`;
   const [numberKey, amountIdr] = [duplicateKey(q), parseRupiah(q)];
-  const theirs = ctx.db
-    .select({ id: members.id })
-    .from(members)
-    .where(or(ilike(members.name, part), eq(members.email, q.toLowerCase())));
+  const ofMembers = (who: SQL) => inArray(receipts.memberId, ctx.db.select({ id: members.id }).from(members).where(who));
+  // Alone, an address is answered from indexes.
+  if (z.email().safeParse(q).success) return ofMembers(eq(members.email, q.toLowerCase()));
   return or(
     ilike(tenants.name, part),
-    inArray(receipts.memberId, theirs),
+    ofMembers(ilike(members.name, part)),
     numberKey ? eq(receipts.numberKey, numberKey) : undefined,
     amountIdr && amountIdr <= MAX_TOTAL_IDR ? eq(receipts.amountIdr, amountIdr) : undefined
   );
