@@ -76,11 +76,12 @@ async function enterDraw(tx: Database, ctx: Context, memberId: string, reward: O
 
 async function buyVoucher(tx: Database, ctx: Context, memberId: string, reward: Offered) {
   const { title, description, mallIds, voucherTemplateId: templateId } = reward;
+  const id = randomUUID();
+  const { balance } = await spendPoints(tx, ctx, { ...priceOf(reward), memberId, refType: 'voucher', refId: id });
   const voucher = await (templateId
-    ? issueVoucher(tx, ctx, { memberId, templateId, source: 'redeemed' })
-    : issuePickUpVoucher(tx, ctx, { memberId, title, terms: description, mallIds, validDays: PICK_UP_DAYS }));
-  const { balance } = await spendPoints(tx, ctx, { ...priceOf(reward), memberId, refType: 'voucher', refId: voucher.id });
-  if ((await takeStock(tx, { rewardId: reward.id, id: voucher.id })).length === 0) throw outOfStock();
+    ? issueVoucher(tx, ctx, { id, memberId, templateId, source: 'redeemed' })
+    : issuePickUpVoucher(tx, ctx, { id, memberId, title, terms: description, mallIds, validDays: PICK_UP_DAYS }));
+  if ((await takeStock(tx, { rewardId: reward.id, id })).length === 0) throw outOfStock();
   return { ...voucher, kind: templateId ? ('voucher' as const) : ('gift' as const), balance };
 }
 

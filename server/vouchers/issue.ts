@@ -1,13 +1,16 @@
-import { randomInt } from 'node:crypto';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { randomInt, randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { DAY_MS, later } from '../../domain/time';
 import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../domain/voucher';
 import type { Context } from '../context';
-import { type Database, single } from '../database/Database';
+import type { Database } from '../database/Database';
+import { statement } from '../database/statement';
 import { found, Refusal } from '../http/Refusal';
 import { lockMember } from '../members/members';
-import { vouchers, voucherTemplates } from './tables';
+import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
+
+const value = sql.placeholder;
 
 interface Wording {
   memberId: string;
@@ -18,6 +21,8 @@ interface Wording {
 }
 
 interface Origin {
+  /** For a voucher that the ledger has already named. */
+  id?: string;
   templateId: string;
   source: VoucherSource;
   promoId?: string;
@@ -41,36 +46,54 @@ export function draftVoucher({ memberId, title, terms, mallIds, validDays }: Wor
   return { memberId, title, terms, mallIds, code: newCode(), issuedAt, validUntil, remindAt: later(validUntil, -REMINDER_LEAD_MS) };
 }
 
-async function insertVoucher(tx: Database, now: Date, wording: Wording, origin: Origin | { source: VoucherSource }) {
-  const voucher = { ...draftVoucher(wording, now), ...origin };
-  return presentVoucher(single(await tx.insert(vouchers).values(voucher).returning()), now);
+function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<Origin, 'source'>): VoucherRow {
+  const { id = randomUUID(), templateId = null, promoId = null, source } = origin;
+  return { ...draftVoucher(wording, now), id, templateId, promoId, source, usedAt: null, usedAtTenantId: null };
 }
+
+const INSERT = sql`
+  insert into vouchers (id, member_id, template_id, promo_id, code, title, terms, mall_ids, source, issued_at, valid_until, remind_at)
+  select ${value('id')}::uuid, ${value('memberId')}::uuid, ${value('templateId')}::text, ${value('promoId')}::text, ${value('code')}::text,
+    ${value('title')}::text, ${value('terms')}::text, ${value('mallIds')}::text[], ${value('source')}::text,
+    ${value('issuedAt')}::timestamptz, ${value('validUntil')}::timestamptz, ${value('remindAt')}::timestamptz`;
+
+const insertVoucher = statement<VoucherRow>('voucher_insert', INSERT);
+
+// Everyone in a rush waits for the template's row until its holder commits, so it is counted last, and in the same trip.
+const insertCounted = statement<VoucherRow, { id: string }>(
+  'voucher_insert_counted',
+  sql`
+  with counted as (
+    update voucher_templates set issued = issued + 1 where id = ${value('templateId')} and issued < total_limit returning id
+  )
+  ${INSERT} from counted returning id`
+);
+
+const readTemplate = statement<
+  { memberId: string; templateId: string },
+  Omit<Wording, 'memberId'> & { isAtLimit: boolean; isGone: boolean }
+>(
+  'voucher_template_for_member',
+  sql`
+  select title, terms, mall_ids as "mallIds", valid_days as "validDays", issued >= total_limit as "isGone",
+    (select count(*) from vouchers where member_id = ${value('memberId')}::uuid and template_id = t.id) >= per_member_limit as "isAtLimit"
+  from voucher_templates t where id = ${value('templateId')}`
+);
 
 type Order = Origin & { memberId: string };
 
-/** Issues one of a template's vouchers within both of its limits. A refusal is returned if nothing was written yet, and else thrown. */
+/** Issues one of a template's vouchers within both of its limits. A refusal is returned, with nothing written. */
 export async function tryIssueVoucher(tx: Database, ctx: Context, { memberId, ...origin }: Order): Promise<PresentedVoucher | Refusal> {
   await lockMember(tx, memberId);
-  const thisTemplate = eq(voucherTemplates.id, origin.templateId);
-  const held = tx.$count(vouchers, and(eq(vouchers.memberId, memberId), eq(vouchers.templateId, origin.templateId)));
-  const { template, heldCount } = found(
-    await tx.select({ template: voucherTemplates, heldCount: held }).from(voucherTemplates).where(thisTemplate)
-  );
-  if (heldCount >= template.perMemberLimit) return atMemberLimit(origin.source);
-  if (template.issued >= template.totalLimit) return allGone();
+  const template = found(await readTemplate(tx, { memberId, templateId: origin.templateId }));
+  if (template.isAtLimit) return atMemberLimit(origin.source);
+  if (template.isGone) return allGone();
 
-  const voucher = await insertVoucher(tx, ctx.now(), { ...template, memberId }, origin);
-  // Last, because everyone in a rush waits for this row until its holder commits.
-  const counted = await tx
-    .update(voucherTemplates)
-    .set({ issued: sql`${voucherTemplates.issued} + 1` })
-    .where(and(thisTemplate, lt(voucherTemplates.issued, voucherTemplates.totalLimit)))
-    .returning({ id: voucherTemplates.id });
-  if (counted.length === 0) throw allGone();
-  return voucher;
+  const voucher = newVoucher(ctx.now(), { ...template, memberId }, origin);
+  return (await insertCounted(tx, voucher)).length > 0 ? presentVoucher(voucher, voucher.issuedAt) : allGone();
 }
 
-/** The same with every refusal thrown, which undoes what the transaction wrote before, such as spent points. */
+/** The same with the refusal thrown, which undoes what the transaction wrote before, such as spent points. */
 export async function issueVoucher(tx: Database, ctx: Context, order: Order): Promise<PresentedVoucher> {
   const outcome = await tryIssueVoucher(tx, ctx, order);
   if (outcome instanceof Refusal) throw outcome;
@@ -78,5 +101,8 @@ export async function issueVoucher(tx: Database, ctx: Context, order: Order): Pr
 }
 
 /** The voucher with which a gift is picked up. It has no template: the reward's stock is its limit. */
-export const issuePickUpVoucher = (tx: Database, ctx: Context, wording: Wording): Promise<PresentedVoucher> =>
-  insertVoucher(tx, ctx.now(), wording, { source: 'redeemed' });
+export async function issuePickUpVoucher(tx: Database, ctx: Context, order: Wording & Pick<Origin, 'id'>): Promise<PresentedVoucher> {
+  const voucher = newVoucher(ctx.now(), order, { id: order.id, source: 'redeemed' });
+  await insertVoucher(tx, voucher);
+  return presentVoucher(voucher, voucher.issuedAt);
+}
