@@ -76,4 +76,3 @@ export const claimSchema = z.object({
   isUnreadable: flagSchema.optional(),
 });
 export type Claim = z.output<typeof claimSchema>;
-export type ClaimInput = z.input<typeof claimSchema>;

@@ -5,7 +5,7 @@ export const NODE_KINDS = ['unit', 'walkway', 'entrance', 'lift', 'escalator'] a
 const pointSchema = z.tuple([z.number(), z.number()]);
 export type Point = z.infer<typeof pointSchema>;
 
-export const mapNodeSchema = z.object({
+const mapNodeSchema = z.object({
   /** Unique within its mall. */
   id: z.string(),
   mallId: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { text } from './api/schemas';
 import { TIME_ZONE_NAMES } from './time';
 
-export const MALL_FORMATS = ['home_living', 'retail_center'] as const;
+const MALL_FORMATS = ['home_living', 'retail_center'] as const;
 
 export const floorNameSchema = text(12);
 

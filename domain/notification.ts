@@ -3,10 +3,10 @@ import { instantSchema, text } from './api/schemas';
 import type { NotifPrefs } from './member';
 import { mallIdsSchema } from './voucher';
 
-export const NOTIFICATION_KINDS = ['promo', 'event', 'voucher_expiry', 'news', 'receipt', 'support'] as const;
+const NOTIFICATION_KINDS = ['promo', 'event', 'voucher_expiry', 'news', 'receipt', 'support'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const NOTIFICATION_TARGETS = ['promo', 'voucher', 'event', 'receipt', 'ticket', 'points', 'news'] as const;
+const NOTIFICATION_TARGETS = ['promo', 'voucher', 'event', 'receipt', 'ticket', 'points', 'news'] as const;
 export type NotificationTarget = (typeof NOTIFICATION_TARGETS)[number];
 
 /** The preference that turns each kind off. Receipt decisions and support replies always arrive. */

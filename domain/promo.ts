@@ -6,11 +6,11 @@ import { TIERS } from './points';
 import { DAY_MS, type Instant } from './time';
 import { mallIdsSchema, voucherTemplateSchema } from './voucher';
 
-export const PROMO_STATUSES = ['draft', 'published'] as const;
+const PROMO_STATUSES = ['draft', 'published'] as const;
 export type PromoStatus = (typeof PROMO_STATUSES)[number];
 
 /** With no more than this left, a promo is a limited-time offer and shows a countdown. */
-export const ENDING_SOON_MS = 3 * DAY_MS;
+const ENDING_SOON_MS = 3 * DAY_MS;
 const FEW_LEFT = { count: 50, share: 0.2 };
 
 const promoFields = z.object({

@@ -4,7 +4,7 @@ import { RECEIPT_STATUSES } from './claim';
 import { TIERS } from './points';
 import { REJECT_CODES } from './rejection';
 
-export const RECEIPT_STEPS = ['submitted', 'in_review', 'corrected', 'auto_approved', 'approved', 'rejected', 'reversed'] as const;
+const RECEIPT_STEPS = ['submitted', 'in_review', 'corrected', 'auto_approved', 'approved', 'rejected', 'reversed'] as const;
 export type ReceiptStep = (typeof RECEIPT_STEPS)[number];
 
 export const receiptSchema = z.object({

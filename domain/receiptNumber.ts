@@ -1,6 +1,6 @@
 /**
  * The form in which receipt numbers are compared: without case, spaces, punctuation or leading zeros,
- * and with the characters that print alike (O and 0, I and 1) as equal.
+ * and with the characters that print alike (O and 0, I and 1) as equal. Zeros also lead after a letter, so INV-007 is INV-7.
  */
 export function receiptNumberKey(receiptNo: string): string {
   return receiptNo
@@ -9,5 +9,6 @@ export function receiptNumberKey(receiptNo: string): string {
     .replace(/O/g, '0')
     .replace(/I/g, '1')
     .replace(/[^A-Z0-9]/g, '')
-    .replace(/^0+(?=.)/, '');
+    .replace(/^0+(?=.)/, '')
+    .replace(/([A-Z])0+(?=\d)/g, '$1');
 }

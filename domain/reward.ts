@@ -10,7 +10,7 @@ export type RewardKind = (typeof REWARD_KINDS)[number];
 /** How long a gift waits to be picked up, and how long a voucher lasts whose reward came without a template. */
 export const PICK_UP_DAYS = 30;
 
-export const drawSchema = z.object({ id: z.string(), name: z.string(), closesAt: instantSchema });
+const drawSchema = z.object({ id: z.string(), name: z.string(), closesAt: instantSchema });
 export type Draw = z.infer<typeof drawSchema>;
 
 export const rewardSchema = z.object({

@@ -5,7 +5,7 @@ import { DAY_MS, type Instant } from './time';
 export const VOUCHER_STATUSES = ['active', 'used', 'expired'] as const;
 export type VoucherStatus = (typeof VOUCHER_STATUSES)[number];
 
-export const VOUCHER_SOURCES = ['collected', 'redeemed'] as const;
+const VOUCHER_SOURCES = ['collected', 'redeemed'] as const;
 export type VoucherSource = (typeof VOUCHER_SOURCES)[number];
 
 /** A member is reminded this long before a voucher expires. */

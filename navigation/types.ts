@@ -1,16 +1,75 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ClaimsParams } from './routes/claims';
-import type { DirectoryParams } from './routes/directory';
-import type { EventsParams } from './routes/events';
-import type { NotificationsParams } from './routes/notifications';
-import type { PointsParams } from './routes/points';
-import type { ProfileParams } from './routes/profile';
-import type { PromosParams } from './routes/promos';
-import type { ReviewParams } from './routes/review';
-import type { RewardsParams } from './routes/rewards';
-import type { SupportParams } from './routes/support';
-import type { VouchersParams } from './routes/vouchers';
+import type { TicketTopic } from '../domain/ticket';
+
+export type ClaimsParams = {
+  ReceiptDetail: { id: string };
+};
+
+export type DirectoryParams = {
+  Directory: undefined;
+  TenantDetail: { id: string };
+  /** The node is one of the chosen mall's, unless another mall is named. */
+  FloorPlan: { nodeId?: string; mallId?: string } | undefined;
+  StaffTenants: undefined;
+  /** Without an id it adds a tenant. */
+  StaffTenant: { mallId: string; id?: string };
+};
+
+export type EventsParams = {
+  Events: undefined;
+  EventDetail: { id: string };
+  StaffEvents: undefined;
+};
+
+export type NotificationsParams = {
+  Inbox: undefined;
+  StaffNews: undefined;
+};
+
+export type PointsParams = {
+  Dashboard: undefined;
+  PointsExpiry: undefined;
+  HowPointsWork: undefined;
+  StaffMembers: undefined;
+  StaffMember: { id: string };
+};
+
+export type ProfileParams = {
+  Profile: undefined;
+  EditProfile: undefined;
+};
+
+export type PromosParams = {
+  PromoDetail: { id: string };
+  StaffPromos: { id?: string } | undefined;
+  StaffPromoEditor: { id?: string } | undefined;
+  StaffVoucherTemplates: undefined;
+};
+
+export type ReviewParams = {
+  /** With an id, that claim opens first. */
+  ReviewDesk: { id?: string } | undefined;
+};
+
+export type RewardsParams = {
+  Rewards: undefined;
+  DrawEntries: undefined;
+  StaffRewards: undefined;
+};
+
+export type SupportParams = {
+  Tickets: undefined;
+  TicketDetail: { id: string };
+  NewTicket: { topic?: TicketTopic; refId?: string; message?: string } | undefined;
+  StaffTickets: undefined;
+};
+
+export type VouchersParams = {
+  Vouchers: undefined;
+  VoucherDetail: { id: string };
+  StaffRedeem: undefined;
+};
 
 export type TabParams = Record<'Home' | 'Points' | 'Scan' | 'Promos' | 'More' | 'Staff', undefined>;
 

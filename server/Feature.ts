@@ -4,8 +4,8 @@ import type { Database } from './database/Database';
 import type { Router } from './http/Router';
 import type { Job } from './jobs/Job';
 
-/** Who may be shown an image: anyone and any cache, this caller alone, or not this caller. */
-export type MediaAudience = 'public' | 'private' | null;
+/** Who may be shown an image: anyone and any cache, anyone but no shared cache, this caller alone, or not this caller. */
+export type MediaAudience = 'public' | 'publicForNow' | 'private' | null;
 
 /** What one feature adds to the server. Every job, sweep and nightly step can run twice, or on two workers, without harm. */
 export interface Feature {

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { TimeZone } from '../domain/time';
 import type { CodeDelivery } from './auth/delivery';
 import type { Database } from './database/Database';
-import type { JobQueue } from './jobs/Job';
+import type { JobQueue } from './jobs/JobQueue';
 import type { MediaStore } from './media/MediaStore';
 import type { ReceiptReader } from './reading/ReceiptReader';
 

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { makeStyles } from '../../contexts/ThemeContext';
 import { IconButton } from '../IconButton';
 import { centerOn, confine, contentPointAt, fitInto, zoomAt, type Pose } from './viewport';
-import type { ZoomViewProps } from './ZoomView';
+import type { ZoomViewProps } from './zoomTypes';
 
 const WHOLE: Pose = { scale: 1, x: 0, y: 0 };
 const STEP = 2;

@@ -4,7 +4,7 @@ import { receiptSchema } from '../receipt';
 import { endpoint } from './endpoint';
 import { instantSchema, listOf, mallQuery, pageQuery, uuidParams } from './schemas';
 
-export const MAX_WAIT_SECONDS = 20;
+const MAX_WAIT_SECONDS = 20;
 
 export const receiptsApi = {
   submit: endpoint({

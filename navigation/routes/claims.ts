@@ -1,8 +1,5 @@
 import type { Route, Routes } from '../route';
-
-export type ClaimsParams = {
-  ReceiptDetail: { id: string };
-};
+import type { ClaimsParams } from '../types';
 
 export const scanTab: Route = {
   load: async () => (await import('../../screens/ScanScreen')).ScanScreen,

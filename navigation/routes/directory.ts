@@ -1,14 +1,5 @@
 import type { Routes } from '../route';
-
-export type DirectoryParams = {
-  Directory: undefined;
-  TenantDetail: { id: string };
-  /** The node is one of the chosen mall's, unless another mall is named. */
-  FloorPlan: { nodeId?: string; mallId?: string } | undefined;
-  StaffTenants: undefined;
-  /** Without an id it adds a tenant. */
-  StaffTenant: { mallId: string; id?: string };
-};
+import type { DirectoryParams } from '../types';
 
 export const directoryRoutes: Routes<DirectoryParams> = {
   Directory: {

@@ -1,10 +1,5 @@
 import type { Routes } from '../route';
-
-export type EventsParams = {
-  Events: undefined;
-  EventDetail: { id: string };
-  StaffEvents: undefined;
-};
+import type { EventsParams } from '../types';
 
 export const eventsRoutes: Routes<EventsParams> = {
   Events: {

@@ -1,9 +1,5 @@
 import type { Routes } from '../route';
-
-export type NotificationsParams = {
-  Inbox: undefined;
-  StaffNews: undefined;
-};
+import type { NotificationsParams } from '../types';
 
 export const notificationsRoutes: Routes<NotificationsParams> = {
   Inbox: {

@@ -1,12 +1,5 @@
 import type { Route, Routes } from '../route';
-
-export type PointsParams = {
-  Dashboard: undefined;
-  PointsExpiry: undefined;
-  HowPointsWork: undefined;
-  StaffMembers: undefined;
-  StaffMember: { id: string };
-};
+import type { PointsParams } from '../types';
 
 export const pointsTab: Route = {
   load: async () => (await import('../../screens/points/PointsScreen')).PointsScreen,

@@ -1,9 +1,5 @@
 import type { Routes } from '../route';
-
-export type ProfileParams = {
-  Profile: undefined;
-  EditProfile: undefined;
-};
+import type { ProfileParams } from '../types';
 
 export const profileRoutes: Routes<ProfileParams> = {
   Profile: {

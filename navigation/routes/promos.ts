@@ -1,11 +1,5 @@
 import type { Route, Routes } from '../route';
-
-export type PromosParams = {
-  PromoDetail: { id: string };
-  StaffPromos: { id?: string } | undefined;
-  StaffPromoEditor: { id?: string } | undefined;
-  StaffVoucherTemplates: undefined;
-};
+import type { PromosParams } from '../types';
 
 export const promosTab: Route = {
   load: async () => (await import('../../screens/promos/PromosScreen')).PromosScreen,

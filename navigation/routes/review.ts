@@ -1,9 +1,5 @@
 import type { Routes } from '../route';
-
-export type ReviewParams = {
-  /** With an id, that claim opens first. */
-  ReviewDesk: { id?: string } | undefined;
-};
+import type { ReviewParams } from '../types';
 
 export const reviewRoutes: Routes<ReviewParams> = {
   ReviewDesk: {

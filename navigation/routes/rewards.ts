@@ -1,10 +1,5 @@
 import type { Routes } from '../route';
-
-export type RewardsParams = {
-  Rewards: undefined;
-  DrawEntries: undefined;
-  StaffRewards: undefined;
-};
+import type { RewardsParams } from '../types';
 
 export const rewardsRoutes: Routes<RewardsParams> = {
   Rewards: {

@@ -1,12 +1,5 @@
-import type { TicketTopic } from '../../domain/ticket';
 import type { Routes } from '../route';
-
-export type SupportParams = {
-  Tickets: undefined;
-  TicketDetail: { id: string };
-  NewTicket: { topic?: TicketTopic; refId?: string; message?: string } | undefined;
-  StaffTickets: undefined;
-};
+import type { SupportParams } from '../types';
 
 export const supportRoutes: Routes<SupportParams> = {
   Tickets: {

@@ -1,10 +1,5 @@
 import type { Routes } from '../route';
-
-export type VouchersParams = {
-  Vouchers: undefined;
-  VoucherDetail: { id: string };
-  StaffRedeem: undefined;
-};
+import type { VouchersParams } from '../types';
 
 export const vouchersRoutes: Routes<VouchersParams> = {
   Vouchers: {

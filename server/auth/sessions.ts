@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { DAY_MS } from '../../domain/time';
 import type { Context } from '../context';
 import { type Database, prepared } from '../database/Database';
@@ -20,7 +20,8 @@ const sessionByToken = prepared(db =>
     .select({ id: members.id, staffMallIds: members.staffMallIds, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    // A sign-in that was under way can still start a session after a deletion request has ended the others.
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(members.deletionRequestedAt)))
     .prepare('session_by_token')
 );
 

@@ -3,11 +3,13 @@ import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { pack } from 'tar-stream';
+import { OperatorError } from '../cli/OperatorError';
 import type { Context } from '../context';
 import { type Database, rowsOf } from '../database/Database';
 import { knownMigrationCount } from '../database/migrations';
+import { receipts } from '../receipts/tables';
 import { syncToDisk } from '../storage/syncToDisk';
 import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, PHOTOS_FOLDER, ROWS_FOLDER } from './archive';
 import { listTables } from './catalog';
@@ -36,6 +38,15 @@ async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<vo
   }
 }
 
+/** With DATABASE_URL the database opens from any folder, and a backup without the photos must not replace a whole one. */
+async function requireNoClaimedPhotos(db: Database): Promise<void> {
+  const claimed = await db.$count(receipts, isNotNull(receipts.imageKey));
+  if (claimed === 0) return;
+  throw new OperatorError(
+    `The database names ${claimed} receipt photos, but the photo folder is empty, so no backup was written. Name the server's folder with --data or PHOTO_DIR.`
+  );
+}
+
 /** Writes one snapshot of the database, then the photos. An earlier file of that name is replaced only by a whole one. */
 export async function writeBackup(ctx: Context, file: string, onProgress: (copied: Copied) => void): Promise<Copied> {
   const copied = { rows: 0, photos: 0 };
@@ -53,6 +64,7 @@ export async function writeBackup(ctx: Context, file: string, onProgress: (copie
       const photo = await ctx.media.get(key);
       if (photo) await add(`${PHOTOS_FOLDER}/${key}`, photo, { photos: 1 });
     }
+    if (copied.photos === 0) await requireNoClaimedPhotos(ctx.db);
     archive.finalize();
   }
 

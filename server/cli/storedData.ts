@@ -13,7 +13,7 @@ export const storedDataCommand = (parent: Command, nameAndArguments: string) =>
     .option('--data <dir>', 'the data folder (default: DATA_DIR, or ./data); DATABASE_URL selects PostgreSQL');
 
 /** A mistyped folder must not pass for an installation with nothing in it. */
-export async function requireExistingData({ DATABASE_URL, DATA_DIR }: Settings): Promise<void> {
+async function requireExistingData({ DATABASE_URL, DATA_DIR }: Settings): Promise<void> {
   const { isDataFolder } = await import('../storage/dataFolder');
   if (!DATABASE_URL && !isDataFolder(DATA_DIR)) throw new OperatorError(`There is no data in ${DATA_DIR}. Name its folder with --data.`);
 }

@@ -7,6 +7,7 @@ import type { Settings } from '../settings';
 import { addSystemRoutes } from '../system/routes';
 import { limitUnderWay, MAX_REQUESTS_UNDER_WAY } from './capacity';
 import { createRouter } from './createRouter';
+import { ignoreTypeOfEmptyBody } from './emptyBodies';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from './errors';
 import { setUpSchemas } from './openApi';
 import { setUpSecurityHeaders } from './securityHeaders';
@@ -30,6 +31,7 @@ export async function buildApp(
   await setUpSecurityHeaders(app);
   await setUpSchemas(app);
   app.addHook('onRequest', limitUnderWay(MAX_REQUESTS_UNDER_WAY));
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   // The route's pattern and not its address, whose query may hold a phone number or a code.
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');

@@ -34,7 +34,7 @@ const unavailable = () =>
     id: 'server belum dapat menyelesaikan permintaan ini, coba lagi sebentar lagi',
   });
 
-export function sendRefusal({ status, code, reasons, details }: Refusal, request: FastifyRequest, reply: FastifyReply) {
+function sendRefusal({ status, code, reasons, details }: Refusal, request: FastifyRequest, reply: FastifyReply) {
   if (status === 429 || status === 503) reply.header('retry-after', details.retryAfterSeconds ?? RETRY_SECONDS);
   return reply.status(status).send({ ...details, code, reason: reasons[languageOf(request)] });
 }

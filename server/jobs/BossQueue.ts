@@ -3,7 +3,8 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context } from '../context';
 import { type Database, type DatabaseConnection, rowsOf } from '../database/Database';
-import type { Job, JobQueue } from './Job';
+import type { Job } from './Job';
+import type { JobKind, JobQueue } from './JobQueue';
 
 const POLL_SECONDS = 0.5;
 /** How often pg-boss looks for the jobs of dead workers. */
@@ -42,11 +43,11 @@ export class BossQueue implements JobQueue {
     return new BossQueue(boss, connection.db, jobs);
   }
 
-  async enqueue<Data extends object>(tx: Database, job: Job<Data>, data: Data): Promise<void> {
+  async enqueue<Data extends object>(tx: Database, job: JobKind<Data>, data: Data): Promise<void> {
     await this.boss.send(job.name, data, { ...RETRIES, expireInSeconds: job.timeoutSeconds, db: within(tx) });
   }
 
-  wake(job: Job<never>): void {
+  wake(job: JobKind<never>): void {
     for (const workerId of this.workerIds.get(job.name) ?? []) this.boss.notifyWorker(workerId);
   }
 

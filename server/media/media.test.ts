@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { anyPhoto, WIB_MALL } from '../../tests/api/fixtures';
 import { setUpServer } from '../../tests/api/testServer';
+import { auditLog } from '../audit/tables';
 
 const server = setUpServer();
 const upload = async (image: Buffer) => (await server.addStaff(WIB_MALL)).upload('/staff/media', { kind: 'logo' }, image);
@@ -11,6 +13,11 @@ test('an upload is served upright, scaled down and without its metadata', async 
   const served = await server.guest.get(`/media/${body.key}`);
   const { width, height, exif } = await sharp(served.body).metadata();
   expect({ width, height, exif }).toEqual({ width: 160, height: 320, exif: undefined });
+});
+
+test('an upload is written to the audit log', async () => {
+  const { body } = await upload(await anyPhoto());
+  expect(await server.ctx.db.select().from(auditLog).where(eq(auditLog.targetId, body.key))).toMatchObject([{ action: 'media.upload' }]);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { IMAGE_LONG_EDGE, LOGO_LONG_EDGE, mediaApi, mediaKeySchema } from '../../domain/api/media';
+import { audit } from '../audit/audit';
 import { admit } from '../auth/admit';
 import type { Context } from '../context';
 import type { Feature } from '../Feature';
@@ -9,7 +10,11 @@ import type { Router } from '../http/Router';
 import { newMediaKey, reencodeImage } from './images';
 
 const CONTENT_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png', webp: 'image/webp', svg: 'image/svg+xml' };
-const CACHE_CONTROL = { public: 'public, max-age=31536000, immutable', private: 'private, no-store' };
+const CACHE_CONTROL = {
+  public: 'public, max-age=31536000, immutable',
+  publicForNow: 'private, max-age=31536000, immutable',
+  private: 'private, no-store',
+};
 const LONG_EDGES = { logo: LOGO_LONG_EDGE, promo: IMAGE_LONG_EDGE };
 
 export function addMediaRoutes(app: FastifyInstance, router: Router, ctx: Context, features: Feature[]): void {
@@ -34,9 +39,10 @@ export function addMediaRoutes(app: FastifyInstance, router: Router, ctx: Contex
       .send(image);
   });
 
-  router.handle(mediaApi.upload, async ({ body: { kind }, image }) => {
+  router.handle(mediaApi.upload, async ({ caller, body: { kind }, image }) => {
     const key = newMediaKey(kind);
     await ctx.media.put(key, await reencodeImage(image, LONG_EDGES[kind]));
+    await audit(ctx.db, { staffId: caller.id, action: 'media.upload', targetId: key, at: ctx.now() });
     return { key };
   });
 }

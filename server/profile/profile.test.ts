@@ -85,6 +85,17 @@ describe('deletion', () => {
     expect((await again.get(`/me/receipts/${retyped.id}`)).body.status).toBe('in_review');
   });
 
+  test('a sign-in that was under way gets no access afterwards', async () => {
+    const member = await server.addMember();
+    await member.post('/me/deletion');
+    expect((await (await server.clientFor(member.id)).get('/me')).status).toBe(401);
+  });
+
+  test.each(['application/json', 'application/x-www-form-urlencoded'])('is taken with an empty body labelled %s', async type => {
+    const member = await server.addMember();
+    expect((await member.post('/me/deletion', undefined, { 'content-type': type })).status).toBe(200);
+  });
+
   test('signing in before the night starts a new account', async () => {
     const member = await server.addMember({ email: 'early@example.org' });
     await member.post('/me/deletion');

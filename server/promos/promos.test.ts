@@ -63,6 +63,11 @@ describe('visibility', () => {
     }
   });
 
+  it("keeps a public promo's image out of shared caches too, as it may become member-only", async () => {
+    const promo = await addPromo(staff, { memberOnly: false, imageKey: await upload() });
+    expect((await server.guest.get(`/media/${promo.imageKey}`)).headers['cache-control']).toMatch(/^private, max-age/);
+  });
+
   it("shows a fresh upload to staff alone, and a draft's image only to its own staff", async () => {
     const imageKey = await upload();
     const statuses = (clients: Client[]) => Promise.all(clients.map(async client => (await client.get(`/media/${imageKey}`)).status));

@@ -29,7 +29,8 @@ export async function artworkAudience(ctx: Context, key: string, caller: Caller 
     .select({ mallIds: promos.mallIds, isPublic: isVisibleTo('guest'), isForMembers: isVisibleTo('member') })
     .from(promos)
     .where(eq(promos.imageKey, key));
-  if (uses.some(use => use.isPublic)) return 'public';
+  // A public promo can yet become member-only.
+  if (uses.some(use => use.isPublic)) return 'publicForNow';
   if (!caller) return null;
   const isFreshUpload = uses.length === 0 && caller.staffMallIds.length > 0;
   return isFreshUpload || uses.some(use => use.isForMembers || isStaffOf(caller, use.mallIds)) ? 'private' : null;

@@ -1,18 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, count, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { instantInputSchema } from '../../domain/api/schemas';
+import { and, count, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { claimDay, CLAIMS_PER_DAY } from '../../domain/claim';
 import type { Context } from '../context';
 import { type Database, single } from '../database/Database';
-import { pageOf, readCursor } from '../http/cursor';
+import { pageOf, pastCursor } from '../http/cursor';
 import { found } from '../http/Refusal';
 import { malls, tenants } from '../malls/tables';
 import { receipts } from './tables';
 
-const positionSchema = z.tuple([instantInputSchema, z.guid()]);
-
-export const selectReceipts = (db: Database) =>
+const selectReceipts = (db: Database) =>
   db
     .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name })
     .from(receipts)
@@ -29,17 +25,9 @@ export async function receiptPage(
   { cursor, limit }: { cursor?: string; limit: number },
   order: 'oldest' | 'newest' = 'newest'
 ) {
-  const after = readCursor(cursor, positionSchema);
-  const beyond = order === 'oldest' ? sql`>` : sql`<`;
   const columns = [receipts.createdAt, receipts.id];
   const rows = await selectReceipts(db)
-    .where(
-      and(
-        filter,
-        after &&
-          sql`(${receipts.createdAt}, ${receipts.id}) ${beyond} (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]}::uuid)`
-      )
-    )
+    .where(and(filter, pastCursor(cursor, receipts.createdAt, receipts.id, order === 'oldest')))
     .orderBy(...(order === 'oldest' ? columns : columns.map(desc)))
     .limit(limit + 1);
   return pageOf(rows, limit, ({ receipt }) => [receipt.createdAt, receipt.id]);

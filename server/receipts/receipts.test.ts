@@ -114,7 +114,7 @@ describe('a claim', () => {
 describe('duplicates', () => {
   it('are found however the number is typed, while the first is still pending', async () => {
     await submit(member, { receiptNo: 'INV-007' });
-    for (const receiptNo of [' inv 007 ', '1NV/OO7', '0INV007']) {
+    for (const receiptNo of [' inv 007 ', '1NV/OO7', '0INV007', 'INV-7']) {
       expect(await submit(other, { receiptNo })).toMatchObject({ status: 409, body: { reason: 'already submitted' } });
     }
   });

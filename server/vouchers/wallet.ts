@@ -1,10 +1,8 @@
 import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { instantInputSchema } from '../../domain/api/schemas';
 import { voucherStatus, type VoucherStatus } from '../../domain/voucher';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
-import { pageOf, readCursor } from '../http/cursor';
+import { pageOf, pastCursor } from '../http/cursor';
 import { found } from '../http/Refusal';
 import { tenants } from '../malls/tables';
 import { type VoucherRow, vouchers } from './tables';
@@ -32,18 +30,12 @@ export type PresentedVoucher = ReturnType<typeof presentVoucher>;
 
 /** An active voucher's end lies ahead, so this order puts them all on the first page, which the phone keeps. */
 const endOfUse = sql`coalesce(${vouchers.usedAt}, ${vouchers.validUntil})`;
-const positionSchema = z.tuple([instantInputSchema, z.guid()]);
 
 export async function listVouchers(ctx: Context, memberId: string, query: { status?: VoucherStatus; cursor?: string; limit: number }) {
   const now = ctx.now();
-  const after = readCursor(query.cursor, positionSchema);
   const rows = await selectVouchers(ctx.db)
     .where(
-      and(
-        eq(vouchers.memberId, memberId),
-        query.status && inStatus(query.status, now),
-        after && sql`(${endOfUse}, ${vouchers.id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]}::uuid)`
-      )
+      and(eq(vouchers.memberId, memberId), query.status && inStatus(query.status, now), pastCursor(query.cursor, endOfUse, vouchers.id))
     )
     .orderBy(desc(endOfUse), desc(vouchers.id))
     .limit(query.limit + 1);

@@ -59,6 +59,13 @@ test('a backup that is cut short restores nothing, and the whole one then does',
   expect(await whatMembersSee(server).finally(() => server.stop())).toEqual(before);
 });
 
+test('a backup that would lack the photos is refused, and leaves the earlier one in place', async () => {
+  const earlier = readFileSync(at('backup.tar.gz'));
+  const { stderr } = await runProgram(['backup', at('backup.tar.gz'), '--data', at('first')], { PHOTO_DIR: at('elsewhere') });
+  expect(stderr).toMatch(/photo folder is empty/);
+  expect(readFileSync(at('backup.tar.gz')).equals(earlier)).toBe(true);
+});
+
 test('restore never overwrites data, and plain serve refuses the demo', async () => {
   expect((await runProgram(['restore', at('backup.tar.gz'), '--data', at('first')])).stderr).toMatch(/data here already/);
   expect((await runProgram(['serve', '--data', at('first')], { SMS_GATEWAY_URL: 'http://127.0.0.1:1' })).stderr).toMatch(/holds the demo/);

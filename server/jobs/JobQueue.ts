@@ -1,0 +1,18 @@
+import type { Database } from '../database/Database';
+
+/** As much of a `Job` as it takes to enqueue one. */
+export interface JobKind<Data extends object> {
+  name: string;
+  /** After this long a run counts as dead and the job is taken up again. */
+  timeoutSeconds: number;
+  run(ctx: never, data: Data, attempt: number): Promise<void>;
+}
+
+export interface JobQueue {
+  /** The job exists only if the transaction commits. */
+  enqueue<Data extends object>(tx: Database, job: JobKind<Data>, data: Data): Promise<void>;
+  /** After the commit, spares this process's workers the wait for their next poll. */
+  wake(job: JobKind<never>): void;
+  /** Whether jobs of some kind have waited for minutes while none of that kind was finished. */
+  isStalled(): Promise<boolean>;
+}
