@@ -6,7 +6,7 @@ import { audit } from '../audit/audit';
 import { type Caller, requireStaffOf } from '../auth/Caller';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
-import { found, invalidField } from '../http/Refusal';
+import { endsBeforeStart, found, invalidField } from '../http/Refusal';
 import { planOf } from '../malls/queries';
 import { announceEventJob } from './announce';
 import { selectEvents } from './schedule';
@@ -17,7 +17,7 @@ type Draft = Omit<EventInput, 'startsAt' | 'endsAt'> & { id: string; startsAt: D
 async function checkedRow(tx: Database, caller: Caller, draft: Draft, before?: EventRow): Promise<EventRow> {
   const { mallId, mapNodeId = null, major = false } = draft;
   requireStaffOf(caller, [mallId]);
-  if (!endsAfterStart(draft)) throw invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
+  if (!endsAfterStart(draft)) throw endsBeforeStart();
   const hasMoved = mapNodeId !== before?.mapNodeId || mallId !== before.mallId;
   if (mapNodeId && hasMoved && !(await planOf(tx, mallId)).nodes.some(node => node.id === mapNodeId)) {
     throw invalidField('mapNodeId', { en: "not on this mall's floor plan", id: 'tidak ada di denah mal ini' });

@@ -23,6 +23,8 @@ export const notFound = () => new Refusal(404, 'not_found', { en: 'not found', i
 export const invalidField = (field: string, problem: InLanguages = { en: 'not valid', id: 'tidak valid' }) =>
   new Refusal(422, 'invalid_request', { en: `${field}: ${problem.en}`, id: `${field}: ${problem.id}` }, { field });
 
+export const endsBeforeStart = () => invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
+
 /** The first row of a look-up, or a 404. */
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();

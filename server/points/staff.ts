@@ -4,6 +4,7 @@ import { audit } from '../audit/audit';
 import type { Caller } from '../auth/Caller';
 import { normalizePhone } from '../auth/contact';
 import type { Context } from '../context';
+import { containing } from '../database/containing';
 import type { Database } from '../database/Database';
 import { found, Refusal } from '../http/Refusal';
 import { members } from '../members/tables';
@@ -26,7 +27,7 @@ async function matching(db: Database, typed: string) {
   // A whole address is found through its index. Only parts of names and addresses need a scan.
   const isAddress = eq(members.email, typed.toLowerCase());
   if ((await db.$count(members, and(isAddress, isPresent))) > 0) return isAddress;
-  const patterns = typed.split(/\s+/).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const patterns = typed.split(/\s+/).map(containing);
   return and(...patterns.map(pattern => or(ilike(members.name, pattern), ilike(members.email, pattern))));
 }
 

@@ -6,7 +6,7 @@ import { audit } from '../audit/audit';
 import { type Caller, requireStaffOf } from '../auth/Caller';
 import type { Context } from '../context';
 import type { Database } from '../database/Database';
-import { found, invalidField, Refusal } from '../http/Refusal';
+import { endsBeforeStart, found, invalidField, Refusal } from '../http/Refusal';
 import { tenants } from '../malls/tables';
 import { requireTemplate } from '../vouchers/templates';
 import { getStaffPromo } from './staffList';
@@ -18,7 +18,7 @@ type NewPromo = typeof promos.$inferInsert & { mallIds: string[] };
 async function checkPromo(tx: Database, ctx: Context, caller: Caller, promo: NewPromo, before?: PromoRow): Promise<void> {
   const { mallIds, tenantId, voucherTemplateId, imageKey } = promo;
   requireStaffOf(caller, mallIds);
-  if (!endsAfterStart(promo)) throw invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
+  if (!endsAfterStart(promo)) throw endsBeforeStart();
   if (tenantId && (await tx.$count(tenants, and(eq(tenants.id, tenantId), inArray(tenants.mallId, mallIds)))) === 0) {
     throw invalidField('tenantId', { en: "not a tenant of the promo's malls", id: 'bukan tenant di mal promo ini' });
   }

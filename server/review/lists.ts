@@ -8,6 +8,7 @@ import type { ReviewReason } from '../../domain/reading';
 import { DAY_MS, later } from '../../domain/time';
 import { type Caller, requireStaffOf } from '../auth/Caller';
 import type { Context } from '../context';
+import { containing } from '../database/containing';
 import { single } from '../database/Database';
 import type { Call } from '../http/Router';
 import { tenants } from '../malls/tables';
@@ -66,7 +67,7 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
 }
 
 function matching(ctx: Context, q: string): SQL | undefined {
-  const part = `%${q.replace(/[\\%_]/g, '\\$&')}%`;
+  const part = containing(q);
   const [numberKey, amountIdr] = [duplicateKey(q), parseRupiah(q)];
   const ofMembers = (who: SQL) => inArray(receipts.memberId, ctx.db.select({ id: members.id }).from(members).where(who));
   // Alone, an address is answered from indexes.

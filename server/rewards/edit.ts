@@ -7,7 +7,7 @@ import { audit } from '../audit/audit';
 import { type Caller, requireStaffOf } from '../auth/Caller';
 import type { Context } from '../context';
 import { type Database, single } from '../database/Database';
-import { found, invalidField } from '../http/Refusal';
+import { endsBeforeStart, found, invalidField } from '../http/Refusal';
 import { createTemplate, requireTemplate } from '../vouchers/templates';
 import { presentReward } from './catalog';
 import { draws, type RewardRow, rewards } from './tables';
@@ -47,7 +47,7 @@ async function settle(tx: Database, ctx: Context, caller: Caller, input: RewardI
   const reward = { ...input, mallIds: [...new Set(input.mallIds)], startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
   const { kind, mallIds, title, description, costPoints, startsAt, endsAt } = reward;
   requireStaffOf(caller, mallIds);
-  if (!endsAfterStart(reward)) throw invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
+  if (!endsAfterStart(reward)) throw endsBeforeStart();
   const voucherTemplateId = kind === 'voucher' ? await templateFor(tx, ctx, caller, reward, before) : null;
   const drawId = kind === 'draw_entry' ? await drawFor(tx, caller, reward, before) : null;
   return { kind, mallIds, title, description, costPoints, startsAt, endsAt, voucherTemplateId, drawId };
