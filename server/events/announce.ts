@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { Job } from '../jobs/Job';
 import { requireMall } from '../malls/queries';
 import type { MallRow } from '../malls/tables';
-import { followsAnyOf, memberSteps } from '../members/audience';
+import { memberSteps } from '../members/audience';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
 import { selectEvents } from './schedule';
@@ -32,7 +32,7 @@ export async function announceEvent(ctx: Context, eventId: string): Promise<void
   const [event] = await selectEvents(ctx.db, eq(events.id, eventId), gte(events.endsAt, ctx.now()));
   if (!event || !(event.major || event.tags.length > 0)) return;
   const mall = await requireMall(ctx.db, event.mallId);
-  const audience = and(followsAnyOf([mall.id]), event.major ? undefined : arrayOverlaps(members.interests, event.tags));
+  const audience = event.major ? undefined : arrayOverlaps(members.interests, event.tags);
   for await (const inStep of memberSteps(ctx.db)) {
     await notifyAll(ctx.db, and(inStep(members.id), audience), messageOf(event, mall, ctx.now()));
   }

@@ -52,7 +52,7 @@ test("a guest sees a mall's schedule in order, without archived and long-past ev
   expect((await server.guest.get(`/events/${archived.id}`)).status).toBe(404);
 });
 
-test('recommendations follow interests, the chosen mall and the preference; a major event adds the rest, once', async () => {
+test('recommendations follow interests and the preference, in any mall; a major event adds the rest, once', async () => {
   const notifPrefs = { promos: true, events: false, voucherExpiry: true, news: true };
   const audience = await Promise.all([
     server.addMember({ interests: ['kids', 'fashion'], mallId: WITA_MALL }),
@@ -62,12 +62,12 @@ test('recommendations follow interests, the chosen mall and the preference; a ma
     server.addMember({ interests: ['kids'], notifPrefs }),
   ]);
   const event = await addEvent();
-  expect(await timesHeard(audience, event)).toEqual([1, 1, 0, 0, 0]);
+  expect(await timesHeard(audience, event)).toEqual([1, 1, 0, 1, 0]);
   await staff.patch(`/staff/events/${event.id}`, { major: true });
   await server.runJobs();
-  expect(await timesHeard(audience, event)).toEqual([1, 1, 1, 0, 0]);
+  expect(await timesHeard(audience, event)).toEqual([1, 1, 1, 1, 0]);
   await announceEvent(server.ctx, event.id);
-  expect(await timesHeard(audience, event)).toEqual([1, 1, 1, 0, 0]);
+  expect(await timesHeard(audience, event)).toEqual([1, 1, 1, 1, 0]);
 });
 
 test("the message is in the member's language and the mall's time", async () => {
