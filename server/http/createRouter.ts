@@ -36,7 +36,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
     const { params, query, body, ip, headers } = request;
     const caller = callers.get(request) ?? null;
     const once = (work: (tx: Database) => Promise<unknown>) =>
-      runOnce(ctx, { memberId: caller?.id, key: headers['idempotency-key'], request: [endpoint.path, params, body] }, work);
+      runOnce(ctx, { memberId: caller?.id, key: headers['idempotency-key'], request: [endpoint.path, params, query, body] }, work);
     const image = endpoint.hasImage && (body as { image: Buffer }).image;
     return { params, query, body, caller, ip, image, once, language: languageOf(request) } as unknown as Call<E>;
   }
