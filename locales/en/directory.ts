@@ -54,7 +54,7 @@ export const directory = {
     logo: 'Logo',
     unit: 'Unit',
     unitOnPlan: 'This unit is on the floor plan.',
-    unitOffPlan: 'Use a unit number from this floor’s plan, so that shoppers can find the tenant on the map.',
+    unitOffPlan: 'Use a unit number from this floor’s plan, so that visitors can find the tenant on the map.',
     opens: '{{day}}: opens',
     closes: '{{day}}: closes',
     hoursHint: 'A closing time before the opening time means after midnight.',

@@ -6,7 +6,7 @@ export const notifications = {
   markAllRead: 'Mark all as read',
   emptyTitle: 'Nothing here yet',
   emptyMessage: 'Receipt decisions, new promos and reminders arrive here. Choose which in your profile.',
-  ask: 'Allow notifications to hear of promos and expiring vouchers when the app is not in front.',
+  ask: 'Allow notifications so you don’t miss a promo or an expiring voucher.',
   allow: 'Allow',
   off: 'Notifications are off, so messages arrive only here. Turn them on for this app in Settings.',
   offInBrowser: 'Notifications are off, so messages arrive only here. Turn them on in your browser’s site settings.',

@@ -16,7 +16,7 @@ export const points = {
   links: {
     redeem: 'Redeem',
     expiry: 'Expiry',
-    insights: 'Insights',
+    insights: 'Dashboard',
     how: 'How it works',
   },
   history: {

@@ -16,7 +16,7 @@ export const promos = {
     allGone: 'All gone',
   },
   phase: { draft: 'Draft', scheduled: 'Scheduled', live: 'Running', ended: 'Ended' },
-  join: { title: 'Members get more', message: 'Join for free to collect vouchers and see offers for members.' },
+  join: { title: 'Members get more', message: 'Join for free to collect vouchers and see member-only promos.' },
   empty: { title: 'No promos right now', message: 'Check back soon, or look at another mall.' },
   noMatch: { title: 'No promos match these filters', action: 'Clear filters' },
   missing: {

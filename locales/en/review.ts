@@ -54,7 +54,7 @@ export const review = {
     unpaid: 'The paper reads like a bill that was not paid yet.',
     void: 'The paper says that the sale was cancelled.',
     copy: 'The original may have been claimed too.',
-    card_slip: 'It looks like a terminal’s slip, not the shop’s receipt.',
+    card_slip: 'It looks like a terminal’s slip, not the tenant’s receipt.',
     below_minimum: 'The total on the photo is too small to earn points.',
     above_ceiling: 'Receipts this large are always checked by a person.',
     no_number: 'The member says that no number is printed.',

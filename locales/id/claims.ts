@@ -26,7 +26,7 @@ export const claims: typeof en = {
     missingTitle: 'Kamera tidak tersedia',
     denied: 'Izinkan kamera untuk memotret struk di sini, atau pilih foto yang sudah ada.',
     blocked: 'Aktifkan kamera untuk aplikasi ini di Pengaturan, atau pilih foto yang sudah ada.',
-    deniedInBrowser: 'Izinkan kamera di setelan situs ini, di samping kolom alamat, atau pilih foto yang sudah ada.',
+    deniedInBrowser: 'Izinkan kamera di pengaturan situs ini, di samping kolom alamat, atau pilih foto yang sudah ada.',
     unavailable: 'Kamera mungkin sedang dipakai aplikasi lain. Anda tetap bisa memilih foto struk.',
     downloading: 'Menyiapkan pembaca struk: {{percent}}%',
   },
@@ -43,7 +43,7 @@ export const claims: typeof en = {
     unsure: 'Cocokkan lagi dengan fotonya.',
     unread: 'Tidak terbaca. Silakan isi sendiri.',
     noNumber: 'Tidak ada nomor di struk',
-    noNumberHint: 'Petugas kami akan memeriksa struk ini dalam {{days}} hari.',
+    noNumberHint: 'Staf kami akan memeriksa struk ini dalam {{days}} hari.',
     numberNeeded: 'Isi nomornya, atau centang “Tidak ada nomor di struk”.',
     rules: 'Struk minimal {{minimum}}, paling lambat {{days}} hari setelah belanja.',
     claimsLeft_one: 'Sisa {{count}} klaim hari ini.',
@@ -65,7 +65,7 @@ export const claims: typeof en = {
   },
   unreadable: {
     title: 'Foto ini sulit dibaca',
-    anyway: 'Jika tetap dikirim, petugas kami akan memeriksanya dalam {{days}} hari.',
+    anyway: 'Jika tetap dikirim, staf kami akan memeriksanya dalam {{days}} hari.',
     no_text: 'Tidak ada tulisan yang terlihat. Ratakan struk di tempat terang hingga memenuhi bingkai.',
     too_small: 'Tulisannya terlalu kecil. Dekatkan kamera hingga struk memenuhi bingkai.',
     blurry: 'Fotonya buram. Tahan ponsel agar tidak goyang, atau nyalakan senter.',
@@ -103,7 +103,7 @@ export const claims: typeof en = {
   },
   status: {
     pending: 'Memeriksa struk Anda',
-    in_review: 'Sedang diperiksa petugas',
+    in_review: 'Sedang diperiksa staf',
     auto_approved: 'Disetujui',
     approved: 'Disetujui',
     rejected: 'Tidak diterima',
@@ -116,10 +116,10 @@ export const claims: typeof en = {
     ask: 'Tanya tentang struk ini',
     step: {
       submitted: 'Dikirim',
-      in_review: 'Diteruskan ke petugas',
-      corrected: 'Data diperbaiki petugas',
+      in_review: 'Diteruskan ke staf',
+      corrected: 'Data diperbaiki staf',
       auto_approved: 'Disetujui otomatis',
-      approved: 'Disetujui petugas',
+      approved: 'Disetujui staf',
       rejected: 'Tidak diterima',
       reversed: 'Poin ditarik kembali',
     },
@@ -127,7 +127,7 @@ export const claims: typeof en = {
   news: {
     approved_one: '+{{count, number}} poin dari {{tenant}}',
     approved_other: '+{{count, number}} poin dari {{tenant}}',
-    inReview: 'Struk dari {{tenant}} sudah terunggah dan sedang diperiksa petugas.',
+    inReview: 'Struk dari {{tenant}} sudah terunggah dan sedang diperiksa staf.',
     refused: 'Struk dari {{tenant}} tidak diterima: {{reason}}',
   },
   home: {

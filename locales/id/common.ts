@@ -41,7 +41,7 @@ export const common: typeof en.common = {
   failure: {
     offline: 'Perlu koneksi internet. Periksa koneksi Anda, lalu coba lagi.',
     timeout: 'Server terlalu lama menjawab. Coba lagi.',
-    server: 'Server sedang bermasalah. Coba lagi sebentar lagi.',
+    server: 'Server sedang bermasalah. Coba beberapa saat lagi.',
     unexpected: 'Server tidak dapat dihubungi. Jika Wi-Fi ini punya halaman login, buka dulu halaman itu.',
     cancelled: 'Dibatalkan.',
   },
@@ -53,7 +53,7 @@ export const common: typeof en.common = {
     choose: 'Pilih gambar',
     replace: 'Ganti gambar',
     uploading: 'Mengunggah',
-    unreadable: 'Berkas ini bukan gambar. Pilih yang lain.',
+    unreadable: 'File ini bukan gambar. Pilih yang lain.',
   },
   editor: { unfinished: 'Ada isian yang perlu diperbaiki.', archive: 'Arsipkan', archiveQuestion: 'Arsipkan ini?', archived: 'Diarsipkan' },
   dateTime: { date: '{{label}}: tanggal', time: '{{label}}: jam ({{zone}})' },

@@ -65,7 +65,8 @@ export const directory: typeof en = {
     aliases: 'Nama lain di struk',
     aliasesHint: 'Satu nama per baris, misalnya nama badan usaha.',
     outletText: 'Teks gerai',
-    outletTextHint: 'Untuk toko berjaringan: teks yang hanya ada di struk gerai ini. Struk tanpa teks ini akan ditinjau staf.',
+    outletTextHint:
+      'Untuk tenant yang punya banyak gerai: teks yang hanya ada di struk gerai ini. Struk tanpa teks ini akan ditinjau staf.',
     checkFields: 'Periksa kolom yang ditandai merah.',
     archived: 'Diarsipkan',
     archivedHint: 'Tidak tampil di direktori, dan struk baru tidak dapat diklaim. Klaim lama tetap tersimpan.',

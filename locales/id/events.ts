@@ -20,7 +20,7 @@ export const events: typeof en = {
   reminder: {
     add: 'Tambah pengingat',
     saved: 'Sudah ditambahkan ke kalender Anda.',
-    downloaded: 'Buka berkas yang diunduh untuk menambahkannya ke kalender.',
+    downloaded: 'Buka file yang diunduh untuk menambahkannya ke kalender.',
     denied: 'Izinkan akses kalender di Pengaturan untuk menambah pengingat.',
     failed: 'Kalender tidak dapat dibuka. Pastikan aplikasi kalender sudah terpasang.',
   },

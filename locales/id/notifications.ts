@@ -11,7 +11,7 @@ export const notifications: typeof en = {
   ask: 'Izinkan notifikasi agar tidak ketinggalan promo dan voucher yang segera berakhir.',
   allow: 'Izinkan',
   off: 'Notifikasi nonaktif, jadi pesan hanya muncul di sini. Aktifkan untuk aplikasi ini di Pengaturan.',
-  offInBrowser: 'Notifikasi nonaktif, jadi pesan hanya muncul di sini. Aktifkan di setelan situs pada browser Anda.',
+  offInBrowser: 'Notifikasi nonaktif, jadi pesan hanya muncul di sini. Aktifkan di pengaturan situs pada browser Anda.',
   voucherExpiring: 'Voucher Anda segera berakhir',
   news: {
     malls: 'Mal',

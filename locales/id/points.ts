@@ -51,7 +51,7 @@ export const points: typeof en = {
     statuses: {
       waiting: 'Sedang diperiksa',
       approved: 'Disetujui',
-      rejected: 'Ditolak',
+      rejected: 'Tidak diterima',
     },
     periods: {
       thisMonth: 'Bulan ini',

@@ -3,10 +3,10 @@ import type { profile as en } from '../en/profile';
 export const profile: typeof en = {
   edit: 'Ubah profil',
   notSet: 'Belum ditambahkan',
-  email: 'Alamat e-mail',
+  email: 'Alamat email',
   phone: 'Nomor telepon',
   contact: {
-    email: 'Alamat e-mail baru',
+    email: 'Alamat email baru',
     phone: 'Nomor telepon baru',
     hint: 'Kami akan mengirim kode untuk mengonfirmasinya.',
     send: 'Kirim kode',

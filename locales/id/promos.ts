@@ -9,7 +9,7 @@ export const promos: typeof english = {
   until: 'hingga {{date}}',
   period: 'Periode',
   where: 'Berlaku di',
-  tiers: { silver: 'Semua tingkat', gold: 'Gold ke atas', platinum: 'Platinum' },
+  tiers: { silver: 'Semua level', gold: 'Gold ke atas', platinum: 'Platinum' },
   badge: {
     collected: 'Diambil',
     endingSoon: 'Segera berakhir',
@@ -18,7 +18,7 @@ export const promos: typeof english = {
     allGone: 'Habis',
   },
   phase: { draft: 'Draf', scheduled: 'Terjadwal', live: 'Berjalan', ended: 'Berakhir' },
-  join: { title: 'Member dapat lebih banyak', message: 'Daftar gratis untuk mengambil voucher dan melihat penawaran khusus member.' },
+  join: { title: 'Member dapat lebih banyak', message: 'Daftar gratis untuk mengambil voucher dan melihat promo khusus member.' },
   empty: { title: 'Belum ada promo', message: 'Cek lagi nanti, atau lihat mal lain.' },
   noMatch: { title: 'Tidak ada promo yang cocok', action: 'Hapus filter' },
   missing: {
@@ -95,8 +95,8 @@ export const promos: typeof english = {
     ends: 'Berakhir',
     audience: 'Sasaran',
     memberOnlyHint: 'Tamu sama sekali tidak melihatnya.',
-    minTier: 'Tingkat member',
-    minTierHint: 'Member di bawah tingkat ini melihat promo dalam keadaan terkunci.',
+    minTier: 'Level member',
+    minTierHint: 'Member di bawah level ini melihat promo dalam keadaan terkunci.',
     template: 'Templat voucher',
     saveDraft: 'Simpan draf',
     unfinished: 'Periksa isian yang ditandai di atas.',

@@ -8,7 +8,7 @@ export const review: typeof en = {
   empty: {
     queue: { title: 'Semua sudah diperiksa', message: 'Klaim baru akan muncul otomatis di sini.' },
     filtered: { title: 'Tidak ada klaim seperti ini', message: 'Pilih Semua untuk melihat antrean lainnya.' },
-    decided: { title: 'Klaim tidak ditemukan', message: 'Coba nomor struk lengkap, total, nama, atau alamat e-mail.' },
+    decided: { title: 'Klaim tidak ditemukan', message: 'Coba nomor struk lengkap, total, nama, atau alamat email.' },
     summary: { title: 'Tidak ada klaim pada periode ini', message: 'Pilih periode yang lebih panjang.' },
   },
   status: {
@@ -56,7 +56,7 @@ export const review: typeof en = {
     unpaid: 'Kertas ini tampak seperti tagihan yang belum dibayar.',
     void: 'Struk menyatakan transaksi dibatalkan.',
     copy: 'Struk aslinya mungkin juga diklaim.',
-    card_slip: 'Tampak seperti slip mesin pembayaran, bukan struk toko.',
+    card_slip: 'Tampak seperti slip mesin pembayaran, bukan struk tenant.',
     below_minimum: 'Total di foto terlalu kecil untuk mendapat poin.',
     above_ceiling: 'Struk sebesar ini selalu diperiksa staf.',
     no_number: 'Menurut member, nomor struk tidak tercetak.',

@@ -11,7 +11,7 @@ export const vouchers: typeof english = {
   terms: 'Syarat dan ketentuan',
   code: 'Kode',
   qrCode: 'Kode QR voucher',
-  showToStaff: 'Tunjukkan kepada petugas sebelum membayar.',
+  showToStaff: 'Tunjukkan kepada staf sebelum membayar.',
   validUntil: 'Berlaku hingga',
   validFor_one: 'Berlaku {{count, number}} hari',
   validFor_other: 'Berlaku {{count, number}} hari',

@@ -26,11 +26,11 @@ const channelUnavailable = (channel: Channel) =>
     channel === 'email'
       ? {
           en: 'codes cannot be sent by e-mail, please use your phone number',
-          id: 'kode tidak dapat dikirim lewat e-mail, gunakan nomor telepon',
+          id: 'kode tidak dapat dikirim lewat email, gunakan nomor telepon',
         }
       : {
           en: 'codes cannot be sent by SMS, please use your e-mail address',
-          id: 'kode tidak dapat dikirim lewat SMS, gunakan alamat e-mail',
+          id: 'kode tidak dapat dikirim lewat SMS, gunakan alamat email',
         }
   );
 const notSent = () =>

@@ -16,7 +16,7 @@ export function imageTooLarge(): Refusal {
 function notAnImage(): never {
   throw new Refusal(422, 'not_an_image', {
     en: 'the file is not a complete JPEG, PNG or WebP image',
-    id: 'berkas bukan gambar JPEG, PNG, atau WebP yang utuh',
+    id: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
   });
 }
 

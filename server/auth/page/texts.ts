@@ -23,7 +23,7 @@ const en = {
 const id: typeof en = {
   title: 'Masuk atau daftar',
   intro: 'Kami akan mengirim kode enam digit. Tidak perlu kata sandi.',
-  address: { email: 'Alamat e-mail', phone: 'Nomor telepon', either: 'Alamat e-mail atau nomor telepon' },
+  address: { email: 'Alamat email', phone: 'Nomor telepon', either: 'Alamat email atau nomor telepon' },
   send: 'Kirim kode',
   codeTitle: 'Masukkan kode Anda',
   sentTo: `Kode berlaku ${CODE_LIFE_MINUTES} menit dan telah dikirim ke`,
