@@ -1,4 +1,4 @@
-import { Suspense, use, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/Skeleton';
@@ -7,25 +7,32 @@ import type { Route } from './route';
 
 /** A route's screen, loaded on first use, behind its sign-in gate and its own error boundary. */
 function screenFor(route: Route): ComponentType {
-  let loading: Promise<ComponentType> | undefined;
+  let loaded: ComponentType | undefined;
 
+  // Not Suspense, which keeps its fallback up for 300 ms however soon the code arrives.
   function Loaded(props: object) {
-    const Content = use((loading ??= route.load() as Promise<ComponentType>));
-    return <Content {...props} />;
-  }
-
-  return function RouteScreen(props: object) {
-    const content = <Loaded {...props} />;
-    const skeleton = (
+    const [Content, setContent] = useState(() => loaded);
+    useEffect(() => {
+      route.load().then(
+        screen => setContent(() => (loaded = screen as ComponentType)),
+        // Thrown while rendering, so that the boundary sees it.
+        (error: unknown) =>
+          setContent(() => {
+            throw error;
+          })
+      );
+    }, []);
+    if (Content) return <Content {...props} />;
+    return (
       <Screen hasTopInset={route.hasHeader === false}>
         <SkeletonRows />
       </Screen>
     );
-    return (
-      <ErrorBoundary onRetry={() => (loading = undefined)}>
-        <Suspense fallback={skeleton}>{route.needs ? <AccountGate needs={route.needs}>{content}</AccountGate> : content}</Suspense>
-      </ErrorBoundary>
-    );
+  }
+
+  return function RouteScreen(props: object) {
+    const content = <Loaded {...props} />;
+    return <ErrorBoundary>{route.needs ? <AccountGate needs={route.needs}>{content}</AccountGate> : content}</ErrorBoundary>;
   };
 }
 
