@@ -49,8 +49,8 @@ interface ChipRowProps<Value> {
   children?: ReactNode;
 }
 
-/** One choice among chips, which scroll sideways to the edges of a padded screen. */
-export function ChipRow<Value>({ label, options, value, onChange, children }: ChipRowProps<Value>) {
+/** Chips that scroll sideways to the edges of a padded screen. */
+export function ChipScroller({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -60,6 +60,16 @@ export function ChipRow<Value>({ label, options, value, onChange, children }: Ch
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** One choice among chips. */
+export function ChipRow<Value>({ label, options, value, onChange, children }: ChipRowProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ChipScroller>
       {children}
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map(option => (
@@ -72,12 +82,12 @@ export function ChipRow<Value>({ label, options, value, onChange, children }: Ch
           />
         ))}
       </View>
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

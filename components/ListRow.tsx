@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
+import { useResponsive } from '../contexts/useResponsive';
 import type { Tone } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -12,6 +13,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'ari
   subtitle?: string | null;
   icon?: IconName;
   tone?: Tone;
+  /** Like the icon, it gives way to very large text. */
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -23,10 +25,11 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'ari
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress, isSelected, style, ...rest }: ListRowProps) {
   const styles = useStyles();
+  const { isTextHuge } = useResponsive();
   const look = [styles.row, isSelected && styles.selected, style];
   const content = (
     <>
-      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      {!isTextHuge && (icon ? <IconTile name={icon} tone={tone} /> : leading)}
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (

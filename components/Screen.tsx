@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
 import { ScreenFrame, useColumnStyles, type FrameProps } from './ScreenFrame';
 
@@ -21,6 +21,8 @@ export function Screen({ children, resource, isFixed, ...frame }: ScreenProps) {
         <View style={[styles.fixed, width]}>{children}</View>
       ) : (
         <ScrollView
+          // A keyboard can scroll a page that has no control in it.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={resource && <RefreshControl refreshing={resource.isRefreshing} onRefresh={resource.refresh} />}
           contentContainerStyle={[styles.content, width]}

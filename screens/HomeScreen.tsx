@@ -25,16 +25,17 @@ export function HomeScreen() {
   const { mall } = useMall();
   const { member, isSignedIn } = useSession();
   const everything = useRefreshAll();
+  const caption = member?.name ? t('account.home.greeting', { name: member.name }) : t('account.malls.current');
   return (
     <Screen hasTopInset resource={everything}>
       <Row>
         <Touchable
-          aria-label={t('account.malls.change', { name: mall.name })}
+          aria-label={t('account.malls.change', { caption, name: mall.name })}
           onPress={() => navigation.navigate('MallPicker')}
           style={styles.switcher}
         >
           <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {member?.name ? t('account.home.greeting', { name: member.name }) : t('account.malls.current')}
+            {caption}
           </Text>
           <Row gap="xs">
             <Text variant="title" style={styles.name}>

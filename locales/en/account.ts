@@ -20,7 +20,7 @@ export const account = {
     veryNear: 'Under 1 km',
     emptyTitle: 'No malls yet',
     emptyMessage: 'The program hasn’t opened yet. Please check back soon.',
-    change: 'Change mall. Now: {{name}}',
+    change: '{{caption}}. {{name}}. Change mall',
     current: 'Your mall',
   },
   firstProfile: {

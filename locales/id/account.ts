@@ -22,7 +22,7 @@ export const account: typeof en = {
     veryNear: 'Kurang dari 1 km',
     emptyTitle: 'Belum ada mal',
     emptyMessage: 'Program ini belum dibuka. Silakan cek lagi nanti.',
-    change: 'Ganti mal. Saat ini: {{name}}',
+    change: '{{caption}}. {{name}}. Ganti mal',
     current: 'Mal Anda',
   },
   firstProfile: {
@@ -37,7 +37,7 @@ export const account: typeof en = {
   },
   home: {
     greeting: 'Halo, {{name}}',
-    guestTitle: 'Masuk untuk mengumpulkan poin',
+    guestTitle: 'Masuk dan raih poin',
     guestMessage: 'Dapatkan 1 poin setiap belanja {{amount}}, dan nikmati promo khusus member.',
     scan: 'Pindai struk',
   },

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useResponsive } from '../../contexts/useResponsive';
 import { formatRupiah } from '../../domain/money';
 import { RUPIAH_PER_POINT } from '../../domain/points';
 import { useSession } from '../../hooks/useSession';
@@ -11,6 +12,7 @@ import { useSession } from '../../hooks/useSession';
 export function GuestCard() {
   const { t } = useTranslation();
   const { signIn, isSigningIn, isExpired } = useSession();
+  const { isCramped } = useResponsive();
   return (
     <Card>
       <Stack>
@@ -23,7 +25,7 @@ export function GuestCard() {
               {isExpired ? t('account.signIn.expired') : t('account.home.guestMessage', { amount: formatRupiah(RUPIAH_PER_POINT) })}
             </Text>
           </Stack>
-          <IconTile name="stars" tone="warning" size={56} />
+          {!isCramped && <IconTile name="stars" tone="warning" size={56} />}
         </Row>
         <Button variant="secondary" label={t('account.signIn.action')} isLoading={isSigningIn} onPress={signIn} />
       </Stack>

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Chip, type Option } from '../../components/Chip';
+import { Chip, ChipScroller, type Option } from '../../components/Chip';
 import { OptionSheet } from '../../components/form/Select';
-import { makeStyles } from '../../contexts/ThemeContext';
 import { type HistoryFilter, STATUS_FILTERS } from '../../domain/history';
 import { TXN_TYPES } from '../../domain/points';
 import { monthOf } from '../../domain/pointsOutlook';
@@ -57,13 +55,12 @@ function periodsOn(today: string): Record<(typeof PERIODS)[number], Pick<History
 }
 
 export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; onChange: (filter: HistoryFilter) => void }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { malls } = useMall();
   const periods = periodsOn(dateIn(Date.now(), useProgramme().timeZone));
   // Only receipts have a status, so the two filters give way to each other.
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.chips}>
+    <ChipScroller>
       <FilterChip
         label={t('points.filter.type')}
         options={TXN_TYPES.map(value => ({ value, label: t(`points.filter.types.${value}`) }))}
@@ -88,11 +85,6 @@ export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; on
         value={PERIODS.find(name => periods[name].from === filter.from && periods[name].to === filter.to)}
         onChange={name => onChange({ ...filter, from: name && periods[name].from, to: name && periods[name].to })}
       />
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  scroller: { marginHorizontal: -spacing.md },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
-}));

@@ -22,16 +22,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   return (
     <Screen resource={resource}>
       <ResourceView resource={resource}>
-        {({ name, interests, email, phone, notifPrefs }) => (
+        {({ name, email, phone, notifPrefs }) => (
           <>
             <Card isFlush>
-              <ListRow
-                icon="person"
-                title={name}
-                subtitle={interests.map(interest => t(`common.category.${interest}`)).join(', ') || t('profile.edit')}
-                aria-label={t('profile.edit')}
-                onPress={() => navigation.navigate('EditProfile')}
-              />
+              <ListRow icon="person" title={name} subtitle={t('profile.edit')} onPress={() => navigation.navigate('EditProfile')} />
               <Divider />
               <ListRow icon="mail" title={t('profile.email')} subtitle={email ?? t('profile.notSet')} onPress={() => setDialog('email')} />
               <Divider />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip, ChipRow, ChipScroller } from '../../components/Chip';
 import { useCategoryOptions } from '../../components/form/ChipsField';
 import { OptionSheet } from '../../components/form/Select';
 import { ResourceList } from '../../components/ResourceList';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import type { Category } from '../../domain/category';
 import { hasEnded } from '../../domain/promo';
 import { useMall } from '../../hooks/useMall';
@@ -43,7 +43,7 @@ function FilteredPromos({ chosenMallId }: { chosenMallId: string }) {
   const categoryOptions = [{ value: null, label: t('common.all') }, ...useCategoryOptions()];
   const filters = (
     <Stack gap="none">
-      <Row wrap>
+      <ChipScroller>
         <Chip
           icon="place"
           label={malls.find(({ id }) => id === mallId)?.name ?? t('promos.allMalls')}
@@ -58,7 +58,7 @@ function FilteredPromos({ chosenMallId }: { chosenMallId: string }) {
             onPress={() => setIsMembersOnly(!isMembersOnly)}
           />
         )}
-      </Row>
+      </ChipScroller>
       <ChipRow label={t('promos.category')} options={categoryOptions} value={category} onChange={setCategory} />
       <OptionSheet
         isOpen={isChoosingMall}

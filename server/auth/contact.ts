@@ -22,14 +22,14 @@ export function contactFrom({ email, phone }: { email?: string; phone?: string }
   if (email !== undefined && phone === undefined) {
     const address = email.trim().toLowerCase();
     if (z.email().max(254).safeParse(address).success) return { channel: 'email', address };
-    throw invalid('that is not a valid e-mail address', 'alamat e-mail tidak valid');
+    throw invalid('that is not a valid e-mail address', 'alamat email tidak valid');
   }
   if (phone !== undefined && email === undefined) {
     const address = normalizePhone(phone.trim());
     if (address) return { channel: 'phone', address };
     throw invalid('that is not a valid phone number', 'nomor telepon tidak valid');
   }
-  throw invalid('give either an e-mail address or a phone number', 'isi salah satu: alamat e-mail atau nomor telepon');
+  throw invalid('give either an e-mail address or a phone number', 'isi salah satu: alamat email atau nomor telepon');
 }
 
 /** For a single field that takes either kind. */

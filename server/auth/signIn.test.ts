@@ -138,7 +138,7 @@ describe('the sign-in page', () => {
 
   test('keeps what was typed as text, in the language asked for', async () => {
     const html = String((await submit(link({ ui_locales: 'id' }), { address: '"><script>@' })).body);
-    expect(html).toContain('alamat e-mail tidak valid');
+    expect(html).toContain('alamat email tidak valid');
     expect(html).toContain('value="&quot;&gt;&lt;script&gt;@"');
   });
 

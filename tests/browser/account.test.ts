@@ -43,7 +43,7 @@ test('with the location the nearest mall comes first and is preselected', async 
   await expectText(page, 'Nearest');
   expect(await page.getByRole('radio').first().innerText()).toContain('Lontara Square');
   await tap(page, 'Continue');
-  await page.getByRole('button', { name: 'Change mall. Now: Lontara Square' }).waitFor();
+  await page.getByRole('button', { name: 'Lontara Square. Change mall' }).waitFor();
 });
 
 test('a wrong code can be corrected, and the guest lands where they were', async () => {
