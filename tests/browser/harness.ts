@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { mkdirSync } from 'node:fs';
 import { type Browser, type BrowserContext, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
 import type { Language } from '../../domain/language';
@@ -34,7 +35,7 @@ const fakeCamera = (file: string) => [
 export class Site {
   server!: RunningProgram;
   guest!: ReturnType<typeof httpClient>;
-  private readonly browsers = new Map<string | undefined, Browser>();
+  private readonly browsers = new Map<string | undefined, Promise<Browser>>();
   private contexts: BrowserContext[] = [];
   private faults: string[] = [];
   private registered = 0;
@@ -56,10 +57,9 @@ export class Site {
     return member;
   }
 
-  private async browserWith(cameraFile: string | undefined): Promise<Browser> {
+  private browserWith(cameraFile: string | undefined): Promise<Browser> {
     const browser =
-      this.browsers.get(cameraFile) ??
-      (await chromium.launch({ executablePath: findChromium(), args: cameraFile ? fakeCamera(cameraFile) : [] }));
+      this.browsers.get(cameraFile) ?? chromium.launch({ executablePath: findChromium(), args: cameraFile ? fakeCamera(cameraFile) : [] });
     this.browsers.set(cameraFile, browser);
     return browser;
   }
@@ -109,7 +109,7 @@ export class Site {
   }
 
   async stop(): Promise<void> {
-    await Promise.all([...[...this.browsers.values()].map(browser => browser.close()), this.server.stop()]);
+    await Promise.all([...[...this.browsers.values()].map(async browser => (await browser).close()), this.server.stop()]);
   }
 }
 
