@@ -1,4 +1,4 @@
-import { and, count, desc, eq, ilike, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, ilike, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { reviewApi } from '../../domain/api/review';
 import { duplicateKey, MAX_TOTAL_IDR, REVIEW_DAYS } from '../../domain/claim';
@@ -69,7 +69,14 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
 function matching(ctx: Context, q: string): SQL | undefined {
   const part = containing(q);
   const [numberKey, amountIdr] = [duplicateKey(q), parseRupiah(q)];
-  const ofMembers = (who: SQL) => inArray(receipts.memberId, ctx.db.select({ id: members.id }).from(members).where(who));
+  // With IN, a common name makes a list too large to hash, which is then searched once for each receipt.
+  const ofMembers = (who: SQL) =>
+    exists(
+      ctx.db
+        .select({ id: members.id })
+        .from(members)
+        .where(and(eq(members.id, receipts.memberId), who))
+    );
   // Alone, an address is answered from indexes.
   if (z.email().safeParse(q).success) return ofMembers(eq(members.email, q.toLowerCase()));
   return or(
