@@ -35,6 +35,6 @@ export const events = {
     place: 'Place on the floor plan',
     tags: 'Interests',
     tagsHint: 'Members with one of these interests are notified when you save.',
-    majorHint: 'Notifies all of this mall’s members, whatever their interests.',
+    majorHint: 'Notifies all members, whatever their interests.',
   },
 };

@@ -37,6 +37,6 @@ export const events: typeof en = {
     place: 'Titik di denah',
     tags: 'Minat',
     tagsHint: 'Member dengan salah satu minat ini dikabari saat Anda menyimpan.',
-    majorHint: 'Mengabari semua member mal ini, apa pun minatnya.',
+    majorHint: 'Mengabari semua member, apa pun minatnya.',
   },
 };
