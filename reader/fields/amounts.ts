@@ -38,7 +38,8 @@ export function amountEnding(rowText: string): PrintedAmount | null {
     const hasCurrency = /(RP|IDR)[ .:]*$/.test(before);
     // A leading zero marks a code or a phone number.
     if (value > LARGEST_IDR || (/^0\d/.test(match[1]) && value > 0)) return null;
-    const isNegative = /(?:^|[^-])[-(] ?(?:RP|IDR)?[ .]*$/.test(before) || /\d-$/.test(rowText);
+    // After a currency, a closing dash is `,-` with its comma lost.
+    const isNegative = /(?:^|[^-])[-(] ?(?:RP|IDR)?[ .]*$/.test(before) || (!hasCurrency && /\d-$/.test(rowText));
     return { value, isNegative, isFormatted: hasCurrency || /[.,]/.test(match[1]), start: match.index };
   }
   return null;

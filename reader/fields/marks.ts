@@ -20,6 +20,8 @@ const NONE_OF_THEM = /^\W*[A-Z -]+\W+0$/;
 const COPY_WORD = /\b(?:C[O0]PY|SALINAN|DUPLIKAT)\b/;
 const LATER_PRINTING = /(?:CETAK(?:AN)?|PRINT) ?KE\W*[2-9]/;
 const FEWEST_TERMINAL_SIGNS = 2;
+/** One unit may be taken back from a row that sold up to this many. */
+const MOST_UNITS = 4;
 
 /** Smudges turn into short words by chance, so those may have only one look-alike. */
 const spells = (text: string, word: string) => isSpelling(text, word) && (word.length > 5 || distance(text, word) <= 0.5);
@@ -49,9 +51,13 @@ const partsOf = (row: Row) =>
 
 /** What the paper says against its being an original, paid receipt. */
 export function findMarks({ rows, asides }: Layout, figures: Figure[], sections: Sections): Mark[] {
-  // Among the items, VOID or BATAL with a negative amount takes back one item.
-  const isAboutAnItem = (index: number) =>
-    sections.isBody(index) && sections.items.some(({ row, isNegative }) => isNegative && row >= index - 1 && row <= index + 3);
+  // Among the items, VOID or BATAL with a negative amount takes back one item. A discount or a stray dash matches no price above it.
+  const takenBack = sections.items.filter(
+    ({ row, value, isNegative }) =>
+      isNegative &&
+      sections.items.some(item => item.row < row && !item.isNegative && item.value % value === 0 && item.value <= MOST_UNITS * value)
+  );
+  const isAboutAnItem = (index: number) => sections.isBody(index) && takenBack.some(({ row }) => row >= index - 1 && row <= index + 3);
 
   const marks = MARKS.filter(({ mark, alone, isMentioned, isInnocent }) =>
     [...rows, ...asides].some((row, index) => {

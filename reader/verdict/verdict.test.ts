@@ -116,6 +116,11 @@ test.each(['Struk ini adalah salinan', 'Store Copy'])('sees %j in the foot as a 
   expect(reasonsFor({}, withRow(row, ROWS.length))).toEqual(['copy']);
 });
 
+test.each(['Es Teh               Rp80.000-', 'Es Teh                  9.000-', 'Diskon                 -5.000'])(
+  'sees a lone VOID among the items above %j',
+  row => expect(reasonsFor({}, withRow(`                         VOID\n${row}`, 8))).toContain('void')
+);
+
 test('lets one voided item pass', () => {
   expect(reasonsFor({}, withRow('Es Teh                  9.000\nVOID\nEs Teh                 -9.000', 8))).toEqual([]);
 });
