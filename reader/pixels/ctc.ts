@@ -60,26 +60,31 @@ export function logLikelihood(steps: Tensor, text: string, alphabet: readonly st
   const classes = steps.dims[2]!;
   const space = alphabet.indexOf(' ');
   // Spaces come and go between looks and case is never compared, so a space counts as a blank and both cases as one letter.
-  const letters = [...text.toUpperCase().replace(/ /g, '')].map(
-    letter => [alphabet.indexOf(letter), alphabet.indexOf(letter.toLowerCase())] as const
-  );
-  if (letters.some(([upper]) => upper < 0)) return -Infinity;
+  const letters = [...text.toUpperCase().replace(/ /g, '')].map(letter => ({
+    upper: alphabet.indexOf(letter),
+    lower: alphabet.indexOf(letter.toLowerCase()),
+  }));
+  if (letters.some(({ upper }) => upper < 0)) return -Infinity;
 
   // Even states are the blanks around the letters.
-  let paths = new Float64Array(2 * letters.length + 1);
+  const paths = new Float64Array(2 * letters.length + 1);
   paths[0] = 1;
   let logScale = 0;
   for (let start = 0; start < steps.data.length; start += classes) {
     const at = (index: number) => steps.data[start + index]! + 1e-9;
-    const before = paths;
-    paths = before.map((staying, state) => {
-      const arriving = staying + (before[state - 1] ?? 0);
-      if (state % 2 === 0) return arriving * (at(0) + at(space));
-      const [upper, lower] = letters[state >> 1]!;
-      const skipping = state > 1 && letters[(state >> 1) - 1]![0] !== upper ? before[state - 2]! : 0;
-      return (arriving + skipping) * (at(upper) + (lower === upper ? 0 : at(lower)));
-    });
-    const scale = Math.max(...paths);
+    const blank = at(0) + at(space);
+    let scale = 0;
+    // Backwards, so that the earlier states still hold the last step's paths.
+    for (let state = paths.length - 1; state >= 0; state--) {
+      const arriving = paths[state]! + (state > 0 ? paths[state - 1]! : 0);
+      if (state % 2 === 0) paths[state] = arriving * blank;
+      else {
+        const { upper, lower } = letters[state >> 1]!;
+        const skipping = state > 1 && letters[(state >> 1) - 1]!.upper !== upper ? paths[state - 2]! : 0;
+        paths[state] = (arriving + skipping) * (at(upper) + (lower === upper ? 0 : at(lower)));
+      }
+      scale = Math.max(scale, paths[state]!);
+    }
     logScale += Math.log(scale);
     for (let state = 0; state < paths.length; state++) paths[state]! /= scale;
   }

@@ -4,11 +4,11 @@ export interface Tensor {
   dims: readonly number[];
 }
 
-/** The two OCR networks. Both take [1, 3, height, width], scaled to [-1, 1]. */
+/** The two OCR networks. Both take grey [count, 1, height, width], scaled to [-1, 1]. */
 export interface Engine {
   /** Gives each pixel's probability of lying at the core of a text line: [1, 1, height, width]. */
   detect(input: Tensor): Promise<Tensor>;
-  /** Gives the probability of each character at each step along a strip of text: [1, steps, classes]. */
+  /** Gives the probability of each character at each step along each strip of text: [count, steps, classes]. */
   recognize(input: Tensor): Promise<Tensor>;
   /** The character of each class. Class 0 is the CTC blank. */
   alphabet: readonly string[];

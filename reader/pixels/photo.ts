@@ -30,6 +30,28 @@ function halve({ width: stride, height: rows, data }: Pixels): Pixels {
   return { width, height, data: half };
 }
 
+/** Fills `out` with the brightness at even steps along a straight line, blending the four pixels around each. */
+function sampleAlong({ data, width, height }: Pixels, startX: number, startY: number, stepX: number, stepY: number, out: Float32Array) {
+  const lastX = width - 1.001;
+  const lastY = height - 1.001;
+  for (let i = 0; i < out.length; i++) {
+    let x = startX + i * stepX;
+    let y = startY + i * stepY;
+    if (x < 0) x = 0;
+    else if (x > lastX) x = lastX;
+    if (y < 0) y = 0;
+    else if (y > lastY) y = lastY;
+    const left = x | 0;
+    const top = y | 0;
+    const at = top * width + left;
+    const upperLeft = data[at]!;
+    const lowerLeft = data[at + width]!;
+    const upper = upperLeft + (data[at + 1]! - upperLeft) * (x - left);
+    const lower = lowerLeft + (data[at + width + 1]! - lowerLeft) * (x - left);
+    out[i] = upper + (lower - upper) * (y - top);
+  }
+}
+
 /** Past this many source pixels a step, sampling would skip thin strokes, so it moves to the next smaller copy. */
 const LONGEST_STEP = 1.7;
 
@@ -53,25 +75,12 @@ export class Photo {
   cut(region: Region, width: number, height: number): Float32Array {
     const source = this.levelFor(Math.min(region.width / width, region.height / height));
     const scale = source.width / this.width;
-    const { data, width: stride } = source;
-    const [lastX, lastY] = [source.width - 1.001, source.height - 1.001];
     const stepX = (Math.cos(region.angle) * region.width * scale) / width;
     const stepY = (Math.sin(region.angle) * region.width * scale) / width;
     const out = new Float32Array(width * height);
-    for (let row = 0, i = 0; row < height; row++) {
-      const start = pointIn(region, (0.5 / width - 0.5) * region.width, ((row + 0.5) / height - 0.5) * region.height);
-      let x = start.x * scale - 0.5;
-      let y = start.y * scale - 0.5;
-      for (let column = 0; column < width; column++, i++, x += stepX, y += stepY) {
-        const insideX = x < 0 ? 0 : x > lastX ? lastX : x;
-        const insideY = y < 0 ? 0 : y > lastY ? lastY : y;
-        const left = insideX | 0;
-        const top = insideY | 0;
-        const at = top * stride + left;
-        const upper = data[at]! + (data[at + 1]! - data[at]!) * (insideX - left);
-        const lower = data[at + stride]! + (data[at + stride + 1]! - data[at + stride]!) * (insideX - left);
-        out[i] = upper + (lower - upper) * (insideY - top);
-      }
+    for (let row = 0; row < height; row++) {
+      const { x, y } = pointIn(region, (0.5 / width - 0.5) * region.width, ((row + 0.5) / height - 0.5) * region.height);
+      sampleAlong(source, x * scale - 0.5, y * scale - 0.5, stepX, stepY, out.subarray(row * width, (row + 1) * width));
     }
     return out;
   }
@@ -86,14 +95,14 @@ export class Photo {
   }
 }
 
-/** Maps brightness from `dark` to `light` onto [-1, 1], in the three channels that the networks expect. */
+/** Maps brightness from `dark` to `light` onto [-1, 1], in place. */
 export function toTensor(grey: Float32Array, width: number, [dark, light]: readonly [number, number]): Tensor {
-  const data = new Float32Array(3 * grey.length);
   const gain = 2 / (light - dark);
-  for (let i = 0; i < grey.length; i++) data[i] = Math.max(-1, Math.min(1, (grey[i]! - dark) * gain - 1));
-  data.copyWithin(grey.length, 0, grey.length);
-  data.copyWithin(2 * grey.length, 0, grey.length);
-  return { data, dims: [1, 3, grey.length / width, width] };
+  for (let i = 0; i < grey.length; i++) {
+    const value = (grey[i]! - dark) * gain - 1;
+    grey[i] = value < -1 ? -1 : value > 1 ? 1 : value;
+  }
+  return { data: grey, dims: [1, 1, grey.length / width, width] };
 }
 
 const FAINTEST_INK = 40;

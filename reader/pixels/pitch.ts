@@ -17,9 +17,11 @@ const LARGE = 1.3;
 export class PitchGauge {
   private readonly usualHeight: number;
   private readonly sightings: number[] = [];
+  private usualPitch: number;
 
   constructor(regions: Region[]) {
     this.usualHeight = median(regions.map(({ height }) => height));
+    this.usualPitch = NARROW * this.usualHeight;
   }
 
   isLarge({ height }: Region): boolean {
@@ -28,12 +30,13 @@ export class PitchGauge {
 
   /** Notes the pitch at which a line's characters were actually read. */
   saw(region: Region, pitch: number): void {
-    if (!this.isLarge(region)) this.sightings.push(pitch);
+    if (this.isLarge(region)) return;
+    this.sightings.push(pitch);
+    if (this.sightings.length >= FEWEST_SIGHTINGS) this.usualPitch = quantile(this.sightings, SIGHTING_QUANTILE);
   }
 
   /** Smaller print is narrower, but taller print often is not wider: tills double a total's height alone. */
   pitched(region: Region): PitchedRegion {
-    const usual = this.sightings.length >= FEWEST_SIGHTINGS ? quantile(this.sightings, SIGHTING_QUANTILE) : NARROW * this.usualHeight;
-    return { ...region, pitch: usual * Math.min(1, (LARGE * region.height) / this.usualHeight) };
+    return { ...region, pitch: this.usualPitch * Math.min(1, (LARGE * region.height) / this.usualHeight) };
   }
 }

@@ -2,6 +2,7 @@ import { decode, type Recognition } from './ctc';
 import type { Engine } from './engine';
 import { inkAndPaper, toTensor, type Photo } from './photo';
 import type { PitchedRegion } from './pitch';
+import type { Region } from './region';
 
 /** One way of showing a line to the recogniser. */
 export interface Look {
@@ -28,13 +29,37 @@ export const ROOMY: Look = { height: 32, band: 1, characterWidth: 20, leastStret
 
 export const glanceFor = ({ width, pitch }: PitchedRegion): Look => GLANCES.find(([characters]) => width / pitch <= characters)![1];
 
-export async function recognize(engine: Engine, photo: Photo, region: PitchedRegion, look: Look): Promise<Recognition> {
+/** A line as one look shows it to the recogniser. */
+interface Strip {
+  shown: Region;
+  width: number;
+  height: number;
+}
+
+export function stripFor(region: PitchedRegion, look: Look): Strip {
   const shown = { ...region, height: region.height * look.band };
   const wanted = Math.max(
     (look.characterWidth * region.width) / region.pitch,
     (look.leastStretch * look.height * shown.width) / shown.height
   );
-  const width = Math.min(WIDEST_STRIP, Math.max(16, Math.round(wanted / 8) * 8));
-  const grey = photo.cut(shown, width, look.height);
-  return decode(await engine.recognize(toTensor(grey, width, inkAndPaper(grey))), engine.alphabet);
+  return { shown, width: Math.min(WIDEST_STRIP, Math.max(16, Math.round(wanted / 8) * 8)), height: look.height };
+}
+
+/** Reads strips of one size in a single run. Each reads as it would alone, but they share the run's fixed cost. */
+export async function recognizeAll(engine: Engine, photo: Photo, strips: Strip[]): Promise<Recognition[]> {
+  const { width, height } = strips[0]!;
+  const batch = new Float32Array(strips.length * width * height);
+  strips.forEach(({ shown }, index) => {
+    const grey = photo.cut(shown, width, height);
+    batch.set(toTensor(grey, width, inkAndPaper(grey)).data, index * grey.length);
+  });
+  const { data, dims } = await engine.recognize({ data: batch, dims: [strips.length, 1, height, width] });
+  const size = data.length / strips.length;
+  return strips.map((_, index) =>
+    decode({ data: data.subarray(index * size, (index + 1) * size), dims: [1, ...dims.slice(1)] }, engine.alphabet)
+  );
+}
+
+export async function recognize(engine: Engine, photo: Photo, region: PitchedRegion, look: Look): Promise<Recognition> {
+  return (await recognizeAll(engine, photo, [stripFor(region, look)]))[0]!;
 }

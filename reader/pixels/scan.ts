@@ -7,7 +7,7 @@ import { fitToInk } from './inkFit';
 import { mergeOverlapping } from './merge';
 import type { Photo } from './photo';
 import { PitchGauge, type PitchedRegion } from './pitch';
-import { glanceFor, recognize, ROOMY } from './recognize';
+import { glanceFor, recognize, recognizeAll, ROOMY, stripFor } from './recognize';
 import { cornersOf, upsideDown, type Region } from './region';
 
 /** A line together with the place it was read from, so that it can be read again. */
@@ -21,6 +21,8 @@ const MOST_LINES = 400;
 const MOST_TRIAL_LINES = 6;
 /** Which way is up is settled once one way has read this many more sure characters than the other. */
 const CLEAR_LEAD = 6;
+/** Strips are read together up to this width in all. Beyond it their maps outgrow the processor's cache. */
+const WIDEST_BATCH = 800;
 const LEGIBLE = 0.85;
 const BARELY_LEGIBLE = 0.7;
 const CUT_SHORT_AMOUNT = /[1-9]\d*[.,]0?$|^[1-9]\d+[.,]\d?0$/;
@@ -43,10 +45,15 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
   const gauge = new PitchGauge(regions);
   const regionAt = (index: number, isTurned: boolean) => gauge.pitched(isTurned ? upsideDown(regions[index]!) : regions[index]!);
 
-  async function glance(index: number, isTurned: boolean): Promise<Recognition> {
+  const stripAt = (index: number, isTurned: boolean) => {
     const region = regionAt(index, isTurned);
-    let read = await recognize(engine, photo, region, glanceFor(region));
-    if (hasCollapsed(read, gauge.isLarge(region) ? 0 : region.width / region.pitch)) read = await recognize(engine, photo, region, ROOMY);
+    return stripFor(region, glanceFor(region));
+  };
+
+  /** Gives a glance more room if it lost characters, and learns the pitch from it. */
+  async function settle(region: PitchedRegion, glance: Recognition): Promise<Recognition> {
+    const isCrowded = hasCollapsed(glance, gauge.isLarge(region) ? 0 : region.width / region.pitch);
+    const read = isCrowded ? await recognize(engine, photo, region, ROOMY) : glance;
     if (read.spacing && read.confidence > LEGIBLE) gauge.saw(region, read.spacing * region.width);
     return read;
   }
@@ -55,13 +62,27 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
   const turned: Recognition[] = [];
   const lead = () => sum(turned.map(legibility)) - sum(asFound.map(legibility));
   for (let index = 0; index < Math.min(MOST_TRIAL_LINES, regions.length) && Math.abs(lead()) < CLEAR_LEAD; index++) {
-    asFound.push(await glance(index, false));
-    turned.push(await glance(index, true));
+    const ways = [regionAt(index, false), regionAt(index, true)];
+    const glances = await recognizeAll(engine, photo, [stripAt(index, false), stripAt(index, true)]);
+    for (const [way, reads] of [asFound, turned].entries()) {
+      const isBeaten = legibility(glances[1 - way]!) - legibility(glances[way]!) >= CLEAR_LEAD;
+      reads.push(isBeaten ? glances[way]! : await settle(ways[way]!, glances[way]!));
+    }
   }
 
   const isTurned = lead() > 0;
   const reads = isTurned ? turned : asFound;
-  while (reads.length < regions.length) reads.push(await glance(reads.length, isTurned));
+  for (let next = reads.length; next < regions.length; next++) {
+    if (reads[next]) continue;
+    const { width, height } = stripAt(next, isTurned);
+    const batch = [...regions.keys()]
+      .filter(index => !reads[index])
+      .map(index => ({ index, region: regionAt(index, isTurned), ...stripAt(index, isTurned) }))
+      .filter(strip => strip.width === width && strip.height === height)
+      .slice(0, Math.ceil(WIDEST_BATCH / width));
+    const glances = await recognizeAll(engine, photo, batch);
+    for (const [place, { index, region }] of batch.entries()) reads[index] = await settle(region, glances[place]!);
+  }
   return reads.flatMap((read, index) => {
     const region = regionAt(index, isTurned);
     return read.text === '' ? [] : [{ text: read.text, confidence: read.confidence, corners: cornersOf(region), region, reads: [read] }];

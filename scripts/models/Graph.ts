@@ -21,6 +21,8 @@ export const intsOf = (node: Node, name: string) => {
   return attribute ? (attribute.type === INT ? [attribute.i] : (attribute.ints ?? [])).map(Number) : [];
 };
 
+export const dimensionsOf = (values: onnx.IGraphProto['input']) => required(values?.[0]?.type?.tensorType?.shape?.dim, 'a declared shape');
+
 function encodeAttribute([name, value]: [string, Attributes[string]]): onnx.IAttributeProto {
   if (Array.isArray(value)) return { name, type: INTS, ints: value };
   return typeof value === 'number' ? { name, type: INT, i: value } : { name, type: FLOAT, f: value.float };

@@ -1,6 +1,6 @@
-// Writes dist/models/ from the packaged PP-OCRv4 models. Both take `x`, BGR scaled to [-1, 1], and have one output.
-//   detect.onnx     [1, 3, height, width], both multiples of 32  ->  text probabilities [1, 1, height, width]
-//   recognize.onnx  [1, 3, 32 or 48, width]                      ->  class probabilities [1, width / 8, classes]
+// Writes dist/models/ from the packaged PP-OCRv4 models. Both take `x`, grey scaled to [-1, 1], and have one output.
+//   detect.onnx     [1, 1, height, width], both multiples of 32  ->  text probabilities [1, 1, height, width]
+//   recognize.onnx  [count, 1, 24 to 48, width]                      ->  class probabilities [count, width / 8, classes]
 //   alphabet.json   each class's character: "" for the CTC blank at index 0, then printable ASCII with the space
 import { copyFileSync, readFileSync } from 'node:fs';
 import { writeServed } from '../writeServed';

@@ -21,12 +21,12 @@ const photo = drawReceipt({
 });
 const HEADING = { left: 320, top: 177, width: 392, height: 64 };
 
-async function run(model: Uint8Array, image: sharp.Sharp, width: number, height: number) {
-  const rgb = await image.resize(width, height, { fit: 'fill' }).raw().toBuffer();
-  const area = width * height;
-  const planes = Float32Array.from({ length: 3 * area }, (_, i) => rgb[(i % area) * 3 + 2 - Math.floor(i / area)]! / 127.5 - 1);
+/** The packaged models are given the same grey in each of their three channels. */
+async function run(model: Uint8Array, image: sharp.Sharp, width: number, height: number, channels = 1) {
+  const grey = await image.resize(width, height, { fit: 'fill' }).extractChannel('green').raw().toBuffer();
+  const planes = Float32Array.from({ length: channels * grey.length }, (_, i) => grey[i % grey.length]! / 127.5 - 1);
   const session = await InferenceSession.create(model, { intraOpNumThreads: 1 });
-  const { data, dims } = Object.values(await session.run({ x: new Tensor('float32', planes, [1, 3, height, width]) }))[0]!;
+  const { data, dims } = Object.values(await session.run({ x: new Tensor('float32', planes, [1, channels, height, width]) }))[0]!;
   await session.release();
   return { values: Array.from(data as Float32Array), dims };
 }
@@ -47,7 +47,7 @@ test.each([
   [352, 288],
 ])('the derived detector gives the packaged map at %i by %i', async (width, height) => {
   const packaged = readFileSync(PACKAGED.detector);
-  const expected = await run(packaged, sharp(await photo), width, height);
+  const expected = await run(packaged, sharp(await photo), width, height, 3);
   const actual = await run(deriveDetector(packaged), sharp(await photo), width, height);
 
   expect(expected.values.filter(probability => probability > 0.5).length).toBeGreaterThan(1000);
@@ -60,7 +60,7 @@ describe('the derived recogniser', () => {
   const derived = deriveRecognizer(packaged, classes);
 
   test.each([320, 213])('gives the packaged probabilities among ASCII classes at width %i', async width => {
-    const expected = steps(await run(packaged, await heading(), width, 48)).flatMap(step => {
+    const expected = steps(await run(packaged, await heading(), width, 48, 3)).flatMap(step => {
       const kept = classes.map(({ index }) => step[index]!);
       const sum = kept.reduce((a, b) => a + b);
       return kept.map(probability => probability / sum);
@@ -71,7 +71,7 @@ describe('the derived recogniser', () => {
     expect(largestGap(values, expected)).toBeLessThan(ROUNDING);
   });
 
-  test.each([32, 48])('reads a line at height %i', async height => {
+  test.each([24, 32, 48])('reads a line at height %i', async height => {
     const best = steps(await run(derived, await heading(), height * 6, height)).map(step => step.indexOf(Math.max(...step)));
     const text = best.map((index, step) => (index === best[step - 1] ? '' : classes[index]!.character)).join('');
     expect(text.replaceAll(' ', '').toUpperCase()).toBe('TOKOKENARI');

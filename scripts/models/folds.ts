@@ -1,6 +1,6 @@
 // Lossless rewrites that serve both models. Each removes passes over a feature map, or keeps it in the runtime's blocked layout.
 import { at, isUnpaddedConv, newConv, readConv, sumOver, tensor, vector, writeConv } from './convolution';
-import { type Graph, inputOf, type Node, outputOf, required } from './Graph';
+import { dimensionsOf, type Graph, inputOf, type Node, outputOf, required } from './Graph';
 
 /** x·Clip(x + 3, 0, 6) / 6 becomes x·HardSigmoid(x). */
 function shortenHardSwish(graph: Graph): void {
@@ -77,7 +77,17 @@ function flushVanishedWeights(graph: Graph): void {
   }
 }
 
+/** The reader sees grey, so the first Conv's three equal channels become one. */
+function acceptGrey(graph: Graph): void {
+  const first = required(graph.ofType('Conv')[0], 'a Conv');
+  const { kernel, bias, outputs, inputs } = readConv(graph, first);
+  const grey = tensor([outputs, 1, 3, 3], (to, _, y, x) => sumOver(inputs, from => at(kernel, to, from, y, x)));
+  writeConv(graph, first, grey, bias);
+  dimensionsOf(graph.proto.input)[1] = { dimValue: 1 };
+}
+
 export function foldBackbone(graph: Graph): void {
+  acceptGrey(graph);
   shortenHardSwish(graph);
   foldAffines(graph);
   flushVanishedWeights(graph);

@@ -6,13 +6,24 @@ import { type Graph, inputOf, type Node, outputOf, required, type Weights } from
 const sourceOf = (graph: Graph, node: Node, index = 0) => required(graph.producer(inputOf(node, index)), `a node before ${node.opType}`);
 const SAME_SIZE = { pads: [1, 1, 1, 1] };
 
-/** A 3×3 Conv over a map enlarged twice equals a 4×4 ConvTranspose over the small map, at 4 multiplications for 9. */
-function convOfEnlarged(graph: Graph, small: string, kernel: Weights, channels: number): Node {
-  const reaches = (tap: number, place: number) => (tap + place === 2 || tap + place === 3 ? 1 : 0);
-  const spread = tensor([channels, kernel.dims[0] ?? 0, 4, 4], (from, to, y, x) =>
-    sumOver(3, row => sumOver(3, column => reaches(row, y) * reaches(column, x) * at(kernel, to, from, row, column)))
+/**
+ * A 3×3 Conv over a map enlarged twice sees only 2×2 pixels of the small map. So it equals four 2×2 Convs over that,
+ * one for each sub-pixel, at 4 multiplications for 9.
+ */
+function convOfEnlarged(graph: Graph, small: string, kernel: Weights, channels: number) {
+  const [outputs = 0] = kernel.dims;
+  const reaches = (side: number, tap: number, place: number) => ((tap + 1 - side) >> 1 === place ? 1 : 0);
+  const subPixels = [0, 1].flatMap(down =>
+    [0, 1].map(across => {
+      const gathered = tensor([outputs, channels, 2, 2], (to, from, y, x) =>
+        sumOver(3, row => sumOver(3, column => reaches(down, row, y) * reaches(across, column, x) * at(kernel, to, from, row, column)))
+      );
+      return graph.node('Conv', [small, graph.constant(gathered)], { kernel_shape: [2, 2], pads: [1 - down, 1 - across, down, across] });
+    })
   );
-  return graph.node('ConvTranspose', [small, graph.constant(spread)], { kernel_shape: [4, 4], strides: [2, 2], ...SAME_SIZE });
+  const stack = graph.node('Concat', subPixels.map(outputOf), { axis: 1 });
+  const result = graph.node('DepthToSpace', [outputOf(stack)], { blocksize: 2 });
+  return { nodes: [...subPixels, stack, result], output: outputOf(result) };
 }
 
 /** The finest level is smooth(wide·(1 + gate) + enlarge(coarser)), where wide is a 1×1 Conv of a narrow map. */
@@ -45,7 +56,7 @@ function narrowFinestLevel(graph: Graph, enlarge: Node): void {
   );
   const own = graph.node('Conv', [inputOf(widen), outputOf(narrowKernel)], { kernel_shape: [3, 3], ...SAME_SIZE });
   const coarser = convOfEnlarged(graph, inputOf(enlarge), kernel, wide);
-  graph.replace(smooth, gain, gated, narrowKernel, own, coarser, graph.node('Add', [outputOf(own), outputOf(coarser)]));
+  graph.replace(smooth, gain, gated, narrowKernel, own, ...coarser.nodes, graph.node('Add', [outputOf(own), coarser.output]));
 }
 
 /** The levels, enlarged 8, 4, 2 and 1 times, are stacked for one Conv. The first three are stacked at half that size instead. */
@@ -62,11 +73,11 @@ function mergeAtHalfSize(graph: Graph, stack: Node): void {
   const coarse = convOfEnlarged(graph, outputOf(halfStack), kernel, coarseChannels);
   const fineKernel = tensor([outputs, inputs / 4, 3, 3], (to, from, y, x) => at(kernel, to, coarseChannels + from, y, x));
   const fine = newConv(graph, inputOf(stack, 3), fineKernel, bias, SAME_SIZE);
-  graph.replace(merge, halfStack, coarse, fine, graph.node('Add', [outputOf(fine), outputOf(coarse)]));
+  graph.replace(merge, halfStack, ...coarse.nodes, fine, graph.node('Add', [outputOf(fine), coarse.output]));
 }
 
 export function thinPyramid(graph: Graph): void {
   const lastAdded = graph.ofType('Resize').findLast(resize => graph.next(resize, 'Add'));
   narrowFinestLevel(graph, required(lastAdded, 'a top-down path'));
-  mergeAtHalfSize(graph, required(graph.ofType('Concat')[0], 'a Concat'));
+  mergeAtHalfSize(graph, required(graph.ofType('Concat').at(-1), 'a Concat'));
 }

@@ -1,6 +1,6 @@
 import { at, vector } from './convolution';
 import { foldBackbone } from './folds';
-import { Graph, inputOf, outputOf, required } from './Graph';
+import { dimensionsOf, Graph, inputOf, required } from './Graph';
 
 export interface CharacterClass {
   /** The class's place in the packaged model's output. */
@@ -15,13 +15,10 @@ export function asciiClasses(dictionary: string): CharacterClass[] {
     .filter(({ index, character }) => index === 0 || /^[ -~]$/.test(character));
 }
 
-const dimensionsOf = (values: Graph['proto']['input']) => required(values?.[0]?.type?.tensorType?.shape?.dim, 'a declared shape');
-
-/** The packaged pooling takes exactly the three rows that height 48 leaves. A mean over all rows also fits height 32. */
+/** The packaged pooling takes exactly the three rows that height 48 leaves. Padding, which it does not count, lets it take two. */
 function acceptAnyHeight(graph: Graph): void {
   const pool = required(graph.ofType('AveragePool')[0], 'an AveragePool');
-  const rows = graph.node('ReduceMean', [inputOf(pool)], { axes: [2] });
-  graph.replace(pool, rows, graph.node('AveragePool', [outputOf(rows)], { kernel_shape: [1, 2], strides: [1, 2] }));
+  graph.replace(pool, graph.node('AveragePool', [inputOf(pool)], { kernel_shape: [3, 2], strides: [3, 2], pads: [0, 0, 1, 0] }));
   dimensionsOf(graph.proto.input)[2] = { dimParam: 'height' };
 }
 
