@@ -4,7 +4,7 @@ export const points = {
     member: '{{tier}} member',
     toNext_one: '{{count, number}} point to {{tier}}',
     toNext_other: '{{count, number}} points to {{tier}}',
-    inRupiah: '{{amount}} of shopping',
+    inRupiah: 'Spend {{amount}} more',
     progress: 'Progress to {{tier}}',
     topTier: 'You are at our highest tier',
     heldThrough: '{{tier}} through {{date}}',

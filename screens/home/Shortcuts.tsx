@@ -14,11 +14,15 @@ export function Shortcuts() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCramped } = useResponsive();
+  const { isCramped, isTextHuge } = useResponsive();
   return (
     <Card isFlush style={styles.card}>
       {SHORTCUTS.map(name => (
-        <Touchable key={name} onPress={() => navigation.navigate(name)} style={[styles.shortcut, isCramped && styles.roomy]}>
+        <Touchable
+          key={name}
+          onPress={() => navigation.navigate(name)}
+          style={[styles.shortcut, isCramped && styles.roomy, isTextHuge && styles.half]}
+        >
           <IconTile name={DESTINATIONS[name].icon} size={44} />
           <Text variant="tag" align="center" maxFontSizeMultiplier={1.6}>
             {t(`nav.${DESTINATIONS[name].title}`)}
@@ -33,4 +37,5 @@ const useStyles = makeStyles(({ spacing }) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: spacing.xs },
   shortcut: { width: '20%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   roomy: { width: '33%' },
+  half: { width: '50%' },
 }));
