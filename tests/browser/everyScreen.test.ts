@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { en } from '../../locales/en';
 import { id } from '../../locales/id';
 import { flawsOf } from './flaws';
-import { setUpSite, tap, type Visit } from './harness';
+import { expectText, setUpSite, tap, type Visit } from './harness';
 import { driverOf, planTours, type Tour } from './tour';
 
 const site = setUpSite();
@@ -36,6 +36,17 @@ describe.each(LOOKS)('%s', (_name, look, texts) => {
         }
       })
     );
+    expect(flaws).toEqual([]);
+  });
+
+  test('so are the claim form and its result', async () => {
+    const page = await site.open('/app/scan', { ...look, as: await site.newMember() });
+    await tap(page, texts.claims.camera.sample);
+    await expectText(page, texts.claims.form.read);
+    await inspect(page, 'Claim form');
+    await tap(page, texts.claims.form.submit);
+    await expectText(page, texts.claims.result.details);
+    await inspect(page, 'Claim result');
     expect(flaws).toEqual([]);
   });
 
