@@ -10,7 +10,7 @@ const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_
 const APP_FOLDERS = ['assets', 'components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
 
 const runNode = (args, env = {}) =>
-  execFileSync(process.execPath, args, { cwd: root, env: { ...process.env, ...env }, stdio: ['ignore', 2, 2] });
+  execFileSync(process.execPath, args, { cwd: root, env: { ...process.env, ...env }, stdio: ['ignore', 'ignore', 2] });
 const runScript = script => () => runNode(['--import', 'tsx', script]);
 
 async function bundleServer() {
