@@ -5,16 +5,14 @@ import type { Logger } from 'pino';
 import type { DatabaseConnection } from './Database';
 import { MIGRATIONS, refuseNewerSchema } from './migrations';
 
-const MIGRATION_LOCK = 7_201;
+const SET_UP_LOCK = 7_201;
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/** Nodes that start together take turns. */
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function holdingSetUpLock(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
   const client = await pool.connect();
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await refuseNewerSchema(drizzle(client));
-    await migrate(drizzle(client), MIGRATIONS);
+    await client.query('select pg_advisory_lock($1)', [SET_UP_LOCK]);
+    await work();
   } finally {
     client.release(true);
   }
@@ -25,11 +23,16 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   // A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
+  const db = drizzle(pool, { casing: 'snake_case' });
+  const alone: DatabaseConnection['alone'] = work => holdingSetUpLock(pool, work);
   try {
-    await migrateAlone(pool);
+    await alone(async () => {
+      await refuseNewerSchema(db);
+      await migrate(db, MIGRATIONS);
+    });
   } catch (error) {
     await pool.end();
     throw error;
   }
-  return { db: drizzle(pool, { casing: 'snake_case' }), executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
+  return { db, alone, executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
 }

@@ -38,8 +38,10 @@ export class BossQueue implements JobQueue {
       deleteAfterDays: 1,
     });
     boss.on('error', err => log.error({ err }, 'job queue failed'));
-    await boss.start();
-    for (const { name } of jobs) await boss.createQueue(name);
+    await connection.alone(async () => {
+      await boss.start();
+      for (const { name } of jobs) await boss.createQueue(name);
+    });
     return new BossQueue(boss, connection.db, jobs);
   }
 
