@@ -43,7 +43,7 @@ export async function openContext(options: ContextOptions): Promise<{ ctx: Conte
     throw error;
   }
   if (runsJobs) {
-    await jobs.startWorking(ctx);
+    jobs.startWorking(ctx);
     stopSchedule = startSchedule(ctx);
   }
   return { ctx, close };

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -6,7 +8,7 @@ import { type Database, type DatabaseConnection, rowsOf } from '../database/Data
 import type { Job } from './Job';
 import type { JobKind, JobQueue } from './JobQueue';
 
-const POLL_SECONDS = 0.5;
+const POLL_MS = 500;
 /** How often pg-boss looks for the jobs of dead workers. */
 const MAINTENANCE_SECONDS = 10;
 const STALL_SECONDS = 120;
@@ -21,7 +23,9 @@ const within = (tx: Database): PgBoss.Db => ({
 });
 
 export class BossQueue implements JobQueue {
-  private readonly workerIds = new Map<string, string[]>();
+  private readonly wakeUps = new EventEmitter().setMaxListeners(0);
+  private workers: Promise<void>[] = [];
+  private isClosing = false;
 
   private constructor(
     private readonly boss: PgBoss,
@@ -50,7 +54,7 @@ export class BossQueue implements JobQueue {
   }
 
   wake(job: JobKind<never>): void {
-    for (const workerId of this.workerIds.get(job.name) ?? []) this.boss.notifyWorker(workerId);
+    this.wakeUps.emit(job.name);
   }
 
   async isStalled(): Promise<boolean> {
@@ -63,36 +67,47 @@ export class BossQueue implements JobQueue {
     return stalled.length > 0;
   }
 
-  async startWorking(ctx: Context): Promise<void> {
-    for (const job of this.jobs) {
-      const work = () =>
-        this.boss.work<never>(job.name, { includeMetadata: true, pollingIntervalSeconds: POLL_SECONDS }, async taken => {
-          try {
-            for (const { data, retryCount } of taken) await job.run(ctx, data, retryCount + 1);
-          } catch (err) {
-            ctx.log.error({ err, job: job.name }, 'job failed');
-            // pg-boss stores what is thrown, and a failed query's message quotes its values.
-            throw new Error('failed, see the log');
-          }
-          this.wake(job);
-        });
-      this.workerIds.set(job.name, await Promise.all(Array.from({ length: job.concurrency?.(ctx) ?? 1 }, work)));
+  /** False when no job of this kind is due. */
+  private async runNext(ctx: Context, job: Job<never>): Promise<boolean> {
+    const [taken] = await this.boss.fetch<never>(job.name, { includeMetadata: true });
+    if (!taken) return false;
+    try {
+      await job.run(ctx, taken.data, taken.retryCount + 1);
+    } catch (error) {
+      // The error is not stored with the job, since a failed query's message quotes its values. Unmarked, the job times out.
+      await this.boss.fail(job.name, taken.id).catch(() => undefined);
+      throw error;
     }
+    await this.boss.complete(job.name, taken.id);
+    return true;
+  }
+
+  // In place of pg-boss's own workers, which end the process with an unhandled rejection if the database goes down during a job.
+  private async work(ctx: Context, job: Job<never>): Promise<void> {
+    while (!this.isClosing) {
+      const woken = new AbortController();
+      const wakeUp = () => woken.abort();
+      this.wakeUps.on(job.name, wakeUp);
+      const didRun = await this.runNext(ctx, job).catch((err: unknown) => ctx.log.error({ err, job: job.name }, 'job failed'));
+      if (!didRun) await sleep(POLL_MS, undefined, { signal: woken.signal }).catch(() => undefined);
+      this.wakeUps.off(job.name, wakeUp);
+    }
+  }
+
+  startWorking(ctx: Context): void {
+    this.workers = this.jobs.flatMap(job => Array.from({ length: job.concurrency?.(ctx) ?? 1 }, () => this.work(ctx, job)));
   }
 
   /** Runs every job that is due, and the jobs that those enqueue, without workers. */
   async drain(ctx: Context): Promise<void> {
-    for (const job of this.jobs) {
-      const [taken] = await this.boss.fetch<never>(job.name, { includeMetadata: true });
-      if (!taken) continue;
-      await job.run(ctx, taken.data, taken.retryCount + 1);
-      await this.boss.complete(job.name, taken.id);
-      return this.drain(ctx);
-    }
+    for (const job of this.jobs) if (await this.runNext(ctx, job)) return this.drain(ctx);
   }
 
   /** Lets the jobs under way finish. */
   async close(): Promise<void> {
+    this.isClosing = true;
+    for (const job of this.jobs) this.wake(job);
+    await Promise.all(this.workers);
     await this.boss.stop({ graceful: true, wait: true, close: false });
   }
 }
