@@ -8,7 +8,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
-import { useStartUp } from './hooks/useStartUp';
+import { useStartUp } from './hooks/account/useStartUp';
 import { Entrance } from './navigation/Entrance';
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useTheme } from '../contexts/ThemeContext';
-import type { Category } from '../domain/category';
+import type { Category } from '../domain/common/category';
 import type { ColorName } from '../utils/theme';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
-import type { PagedResource, Resource } from '../hooks/useResource';
+import type { PagedResource, Resource } from '../hooks/data/useResource';
 import { Button } from './Button';
-import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
+import { EmptyState, type EmptyStateProps, ErrorState } from './EmptyState';
 import { StaleNotice } from './ResourceView';
-import { ScreenFrame, useColumnStyles, type FrameProps } from './ScreenFrame';
+import { type FrameProps, ScreenFrame, useColumnStyles } from './ScreenFrame';
 import { SkeletonRows } from './Skeleton';
 
 interface ResourceListProps<Item> extends FrameProps, Pick<FlashListProps<Item>, 'getItemType'> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../contexts/useFormat';
-import type { Resource } from '../hooks/useResource';
+import type { Resource } from '../hooks/data/useResource';
 import { Banner } from './Banner';
 import { ErrorState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';

@@ -1,8 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/id';
-import type { Language } from '../domain/language';
-import { groupDigits } from '../domain/money';
-import { dateIn, TIME_ZONES, wallClock, type Instant, type TimeZone } from '../domain/time';
+import type { Language } from '../domain/common/language';
+import { groupDigits } from '../domain/common/money';
+import { dateIn, type Instant, TIME_ZONES, type TimeZone, wallClock } from '../domain/common/time';
 
 const DAY = 'D MMM YYYY';
 const A_SUNDAY = '2023-01-01';

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import type { Language } from '../domain/language';
+import type { Language } from '../domain/common/language';
 import { en } from './en';
 import { FORMATS } from './format';
 import { id } from './id';

@@ -1,9 +1,9 @@
-import { useClaimUploads } from '../hooks/useClaimUploads';
-import { useOfflineMall } from '../hooks/useOfflineMall';
-import { usePreferenceSync } from '../hooks/usePreferences';
-import { usePushes } from '../hooks/usePushes';
+import { usePreferenceSync } from '../hooks/account/usePreferences';
+import { useClaimUploads } from '../hooks/claims/useClaimUploads';
+import { useOfflineMall } from '../hooks/malls/useOfflineMall';
+import { usePushes } from '../hooks/notifications/usePushes';
+import { useOfflineWallet } from '../hooks/vouchers/useVouchers';
 import { OFFLINE_CODE } from './offlineCode';
-import { useOfflineWallet } from '../hooks/useVouchers';
 
 /** What runs whichever screen is shown. Each feature adds one hook. */
 export function BackgroundWork() {

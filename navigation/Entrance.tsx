@@ -1,6 +1,6 @@
 import { Stack } from '../components/Stack';
-import { useChosenMall } from '../hooks/useMall';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
+import { useChosenMall } from '../hooks/malls/useMall';
 import { SignInFailure } from '../screens/account/SignInFailure';
 import { FirstProfileScreen } from '../screens/FirstProfileScreen';
 import { FirstMallScreen } from '../screens/MallPickerScreen';

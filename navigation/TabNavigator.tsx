@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import { tabRoutes } from './allRoutes';
 import { screensFor } from './screenFor';
 import type { TabParams } from './types';

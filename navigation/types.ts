@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { TicketTopic } from '../domain/ticket';
+import type { TicketTopic } from '../domain/support/ticket';
 
 export type ClaimsParams = {
   ReceiptDetail: { id: string };

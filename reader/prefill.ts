@@ -1,4 +1,4 @@
-import type { KnownTenant, PhotoBox, PhotoProblem, Prefill, ReadField } from '../domain/reading';
+import type { KnownTenant, PhotoBox, PhotoProblem, Prefill, ReadField } from '../domain/claims/reading';
 import type { Found } from './fields/found';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import { findTenant } from './fields/shop';

@@ -1,4 +1,4 @@
-import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '../domain/reading';
+import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '../domain/claims/reading';
 import { dateLines, headingLines, markLines, numberLines, totalLines } from './fields/doubts';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Claim } from '../domain/claim';
-import type { ClaimField, ClaimValues } from '../domain/claimForm';
-import type { Prefill } from '../domain/reading';
+import type { Claim } from '../domain/claims/claim';
+import type { ClaimField, ClaimValues } from '../domain/claims/claimForm';
+import type { Prefill } from '../domain/claims/reading';
 import { log } from '../utils/log';
 import { jsonStorage } from './jsonStorage';
 import { watchRows } from './watchRows';

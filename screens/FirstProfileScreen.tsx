@@ -3,8 +3,8 @@ import { ErrorBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { useZodForm } from '../components/form/useZodForm';
 import { Screen } from '../components/Screen';
-import { profileSchema } from '../domain/member';
-import { useSession, useUpdateMember } from '../hooks/useSession';
+import { profileSchema } from '../domain/members/member';
+import { useSession, useUpdateMember } from '../hooks/account/useSession';
 import { ProfileFields } from './account/ProfileFields';
 import { Welcome } from './account/Welcome';
 

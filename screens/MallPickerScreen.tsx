@@ -10,8 +10,8 @@ import { ResourceView } from '../components/ResourceView';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
 import { StatusBadge } from '../components/StatusBadge';
-import { useChooseMall, useChosenMall } from '../hooks/useMall';
-import { useNearbyMalls } from '../hooks/useNearbyMalls';
+import { useChooseMall, useChosenMall } from '../hooks/malls/useMall';
+import { useNearbyMalls } from '../hooks/malls/useNearbyMalls';
 import type { ScreenProps } from '../navigation/types';
 import { Welcome } from './account/Welcome';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import { DisplaySettings } from './account/DisplaySettings';
 import { GuestCard } from './account/GuestCard';
 import { MenuGroup } from './menu/MenuGroup';

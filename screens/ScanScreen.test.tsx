@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
-import type { Prefill } from '../domain/reading';
-import { invalidateAll } from '../services/cache/resources';
+import type { Prefill } from '../domain/claims/reading';
 import { dropEntries } from '../services/cache/entries';
+import { invalidateAll } from '../services/cache/resources';
 import { draftFromPicture } from '../services/claims/draft';
 import { forgetClaimsOf, startClaims } from '../services/claims/startClaims';
 import { stopWatching } from '../services/claims/submission';
@@ -22,7 +22,7 @@ jest.mock('@react-navigation/native', () => ({
   useNavigationState: () => true,
 }));
 jest.mock('@react-navigation/bottom-tabs', () => ({ BottomTabBarHeightContext: require('react').createContext(0) }));
-jest.mock('../hooks/useMall', () => ({
+jest.mock('../hooks/malls/useMall', () => ({
   useMall: () => ({ mall: { id: 'west', name: 'West Mall', timeZone: 'Asia/Jakarta' }, zoneOf: () => 'Asia/Jakarta' }),
   useTenants: () => mockTenants,
   useProgramme: () => ({ isDemo: false }),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { Row } from '../components/Stack';
 import { StatusBadge } from '../components/StatusBadge';
-import { useStaffMalls } from '../hooks/useMall';
+import { useStaffMalls } from '../hooks/malls/useMall';
 import { MenuGroup } from './menu/MenuGroup';
 
 export function StaffScreen() {

@@ -15,7 +15,7 @@ const runScript = script => () => runNode(['--import', 'tsx', script]);
 
 async function bundleServer() {
   const { build } = await import('esbuild');
-  const entryPoints = readdirSync(join(root, 'server/entries')).map(entry => join('server/entries', entry));
+  const entryPoints = readdirSync(join(root, 'server/commands/entries')).map(entry => join('server/commands/entries', entry));
   await build({
     absWorkingDir: root,
     entryPoints,

@@ -39,6 +39,6 @@ test('a cycle is named by its files', () => {
 
 test('the source has no import cycle', () => {
   const graph = sourceGraph();
-  expect(graph.get('server/features.ts')).toContain('server/points/feature.ts');
+  expect(graph.get('server/features/features.ts')).toContain('server/features/points/feature.ts');
   expect(cyclesIn(graph)).toEqual([]);
 });

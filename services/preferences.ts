@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Language } from '../domain/language';
+import type { Language } from '../domain/common/language';
 import { deviceLanguage, i18n } from '../locales/i18n';
 import { jsonStorage } from '../repositories/jsonStorage';
 import { log } from '../utils/log';

@@ -2,11 +2,11 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { CATEGORIES, type Category } from '../../domain/category';
+import { CATEGORIES, type Category } from '../../domain/common/category';
 import { Chip, type Option } from '../Chip';
 import { CATEGORY_ICONS } from '../Icon';
 import { Field } from './Field';
-import { useField, type FieldProps } from './useField';
+import { type FieldProps, useField } from './useField';
 
 /** Any number of the options, as an array. */
 export function ChipsField<Values extends FieldValues, Output>(props: FieldProps<Values, Output> & { options: readonly Option<string>[] }) {

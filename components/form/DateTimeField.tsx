@@ -3,11 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useResponsive } from '../../contexts/useResponsive';
 import { dateSchema } from '../../domain/api/schemas';
-import { dateIn, instantAt, TIME_ZONES, wallClock, type TimeZone } from '../../domain/time';
+import { dateIn, instantAt, TIME_ZONES, type TimeZone, wallClock } from '../../domain/common/time';
 import { Row, Stack } from '../Stack';
 import { Field } from './Field';
 import { MomentInput } from './MomentInput';
-import { useField, type FieldProps } from './useField';
+import { type FieldProps, useField } from './useField';
 
 interface Parts {
   date: string | null;

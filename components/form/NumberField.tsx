@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
-import { groupDigits, parseRupiah } from '../../domain/money';
+import { groupDigits, parseRupiah } from '../../domain/common/money';
 import { Input } from './Input';
-import { useField, type FieldProps } from './useField';
+import { type FieldProps, useField } from './useField';
 
 type NumberFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   TextInputProps & {

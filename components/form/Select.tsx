@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { createSearch } from '../../domain/search';
+import { createSearch } from '../../domain/common/search';
 import { Button } from '../Button';
 import type { Option } from '../Chip';
 import { Icon } from '../Icon';
@@ -13,7 +13,7 @@ import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
 import { Field, type Labelling } from './Field';
 import { PickerButton } from './PickerButton';
-import { useField, type FieldProps } from './useField';
+import { type FieldProps, useField } from './useField';
 
 const SEARCH_FROM = 8;
 /** Hundreds of rows would make the sheet slow to open. */

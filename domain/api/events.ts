@@ -1,4 +1,4 @@
-import { eventChangesSchema, eventInputSchema, eventSchema, PAST_EVENT_DAYS } from '../event';
+import { eventChangesSchema, eventInputSchema, eventSchema, PAST_EVENT_DAYS } from '../events/event';
 import { endpoint } from './endpoint';
 import { doneSchema, idParams, listOf, mallQuery } from './schemas';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { floorPlanSchema } from '../floorPlan';
-import { floorNameSchema, mallSchema } from '../mall';
-import { newTenantSchema, staffTenantSchema, tenantChangesSchema, tenantSchema } from '../tenant';
+import { floorNameSchema, mallSchema } from '../malls/mall';
+import { newTenantSchema, staffTenantSchema, tenantChangesSchema, tenantSchema } from '../malls/tenant';
+import { floorPlanSchema } from '../plan/floorPlan';
 import { endpoint } from './endpoint';
 import { idParams, listOf, mallQuery } from './schemas';
 

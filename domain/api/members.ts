@@ -1,4 +1,4 @@
-import { memberChangesSchema, memberSchema } from '../member';
+import { memberChangesSchema, memberSchema } from '../members/member';
 import { endpoint } from './endpoint';
 
 export const membersApi = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newsSchema, notificationSchema } from '../notification';
+import { newsSchema, notificationSchema } from '../notifications/notification';
 import { endpoint } from './endpoint';
 import { doneSchema, listOf, pageQuery, text, uuidParams } from './schemas';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { categorySchema } from '../category';
-import { historyEntrySchema, historyFilterSchema, monthTotalSchema, pointTxnSchema } from '../history';
-import { memberSchema } from '../member';
-import { MAX_ADJUSTMENT, TIERS } from '../points';
+import { categorySchema } from '../common/category';
+import { memberSchema } from '../members/member';
+import { historyEntrySchema, historyFilterSchema, monthTotalSchema, pointTxnSchema } from '../points/history';
+import { MAX_ADJUSTMENT, TIERS } from '../points/points';
 import { endpoint } from './endpoint';
 import { listOf, pageQuery, text, uuidParams } from './schemas';
 

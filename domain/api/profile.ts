@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memberSchema } from '../member';
+import { memberSchema } from '../members/member';
 import { codeRequestSchema, codeSchema, contactSchema } from './auth';
 import { endpoint } from './endpoint';
 

@@ -1,6 +1,6 @@
-import { categorySchema } from '../category';
-import { promoChangesSchema, promoInputSchema, promoResultsSchema, promoSchema, staffPromoSchema } from '../promo';
-import { voucherSchema } from '../voucher';
+import { categorySchema } from '../common/category';
+import { promoChangesSchema, promoInputSchema, promoResultsSchema, promoSchema, staffPromoSchema } from '../promos/promo';
+import { voucherSchema } from '../vouchers/voucher';
 import { endpoint } from './endpoint';
 import { doneSchema, flagSchema, idParams, listOf, mallQuery, pageQuery } from './schemas';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { claimSchema } from '../claim';
-import { receiptSchema } from '../receipt';
+import { claimSchema } from '../claims/claim';
+import { receiptSchema } from '../claims/receipt';
 import { endpoint } from './endpoint';
 import { instantSchema, listOf, mallQuery, pageQuery, uuidParams } from './schemas';
 

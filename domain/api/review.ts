@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { approvalSchema, claimCaseSchema, rejectionSchema, reviewReasonSchema, staffReceiptSchema } from '../review';
+import { approvalSchema, claimCaseSchema, rejectionSchema, reviewReasonSchema, staffReceiptSchema } from '../claims/review';
 import { endpoint } from './endpoint';
 import { flagSchema, idSchema, listOf, mallQuery, optionalText, pageQuery, uuidParams } from './schemas';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { drawEntrySchema, redeemedSchema, rewardChangesSchema, rewardInputSchema, rewardSchema } from '../reward';
+import { drawEntrySchema, redeemedSchema, rewardChangesSchema, rewardInputSchema, rewardSchema } from '../rewards/reward';
 import { endpoint } from './endpoint';
 import { doneSchema, idParams, listOf, mallQuery, pageQuery } from './schemas';
 

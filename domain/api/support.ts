@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newTicketSchema, TICKET_STATUSES, ticketReplySchema, ticketSchema } from '../ticket';
+import { newTicketSchema, TICKET_STATUSES, ticketReplySchema, ticketSchema } from '../support/ticket';
 import { endpoint } from './endpoint';
 import { listOf, pageQuery, uuidParams } from './schemas';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TIME_ZONE_NAMES } from '../time';
+import { TIME_ZONE_NAMES } from '../common/time';
 import { endpoint } from './endpoint';
 import { doneSchema } from './schemas';
 

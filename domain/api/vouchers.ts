@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { redemptionSchema, VOUCHER_STATUSES, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../voucher';
+import { redemptionSchema, VOUCHER_STATUSES, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../vouchers/voucher';
 import { endpoint } from './endpoint';
 import { idParams, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
 

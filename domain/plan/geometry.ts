@@ -1,4 +1,4 @@
-import type { MapNode, Point } from '../floorPlan';
+import type { MapNode, Point } from './floorPlan';
 
 export interface Box {
   x: number;

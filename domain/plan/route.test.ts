@@ -1,6 +1,6 @@
-import { changesFloor, type FloorPlan, type MapNode } from '../floorPlan';
 import { DEMO_FLOORS } from './demoLayout';
 import { bundledPlan, demoDrawingKey } from './demoPlans';
+import { changesFloor, type FloorPlan, type MapNode } from './floorPlan';
 import { boundsOf, centreOf, unitAt } from './geometry';
 import { createRouter } from './route';
 

@@ -1,6 +1,6 @@
 import { Heap } from 'heap-js';
-import type { FloorPlan, MapNode } from '../floorPlan';
-import { isPassable, linkWalkways, type Junction } from './walkways';
+import type { FloorPlan, MapNode } from './floorPlan';
+import { isPassable, type Junction, linkWalkways } from './walkways';
 
 /** The part of a route that is walked on one floor. Each leg but the last ends at a lift or an escalator. */
 export interface Leg {

@@ -1,5 +1,5 @@
-import type { MapNode } from '../floorPlan';
-import { spellingKey } from '../search';
+import { spellingKey } from '../common/search';
+import type { MapNode } from './floorPlan';
 
 const keyOf = (floor: string, unit: string) => `${floor}\n${spellingKey(unit)}`;
 

@@ -1,4 +1,4 @@
-import type { MapNode } from '../floorPlan';
+import type { MapNode } from './floorPlan';
 
 export interface Junction {
   node: MapNode;

@@ -1,4 +1,4 @@
-import { SURE_CONFIDENCE } from '../../domain/reading';
+import { SURE_CONFIDENCE } from '../../domain/claims/reading';
 import type { TextLine } from '../lines';
 import { mentionsPurchaseDate } from './date';
 import { kindOfLabel } from './figures';

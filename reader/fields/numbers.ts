@@ -1,8 +1,8 @@
-import { receiptNumberKey } from '../../domain/receiptNumber';
+import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { embedsDate } from './dateForms';
 import type { Figure } from './figures';
 import type { Found } from './found';
-import { labelledSpans, stampSpans, unlabelledSpans, type NumberSpan } from './numberForms';
+import { labelledSpans, type NumberSpan, stampSpans, unlabelledSpans } from './numberForms';
 import { linesAt, type Row } from './rows';
 import type { Sections } from './sections';
 

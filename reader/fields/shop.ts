@@ -1,4 +1,4 @@
-import type { KnownTenant } from '../../domain/reading';
+import type { KnownTenant } from '../../domain/claims/reading';
 import { legibilityOf, type TextLine } from '../lines';
 import { best } from '../statistics';
 import type { Found } from './found';

@@ -1,4 +1,4 @@
-import { receiptNumberKey } from '../../domain/receiptNumber';
+import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { compact, looksAlike } from '../fields/spelling';
 
 const MOST_MISREAD = 2;

@@ -1,4 +1,4 @@
-import type { ClaimToCheck } from '../../domain/reading';
+import type { ClaimToCheck } from '../../domain/claims/reading';
 import { typedPage } from '../../tests/receipts/typedPage';
 import { parseReceipt } from '../fields/receipt';
 import { lineAsClaimed } from './misreadNumber';

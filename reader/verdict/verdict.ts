@@ -1,5 +1,5 @@
-import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/reading';
-import { receiptNumberKey } from '../../domain/receiptNumber';
+import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
+import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { findMarks } from '../fields/marks';
 import type { Receipt } from '../fields/receipt';
 import { findHeading, showsName } from '../fields/shop';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useMemberResource, useSession } from '../../hooks/useSession';
+import { useMemberResource, useSession } from '../../hooks/account/useSession';
 
 export function SignInPrompt({ title, message }: { title?: string; message?: string }) {
   const { t } = useTranslation();

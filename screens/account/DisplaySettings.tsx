@@ -3,8 +3,8 @@ import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Stack } from '../../components/Stack';
-import { LANGUAGES } from '../../domain/language';
-import { usePreferences } from '../../hooks/usePreferences';
+import { LANGUAGES } from '../../domain/common/language';
+import { usePreferences } from '../../hooks/account/usePreferences';
 import { THEME_MODES } from '../../utils/theme';
 
 export function DisplaySettings() {

@@ -5,9 +5,9 @@ import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useResponsive } from '../../contexts/useResponsive';
-import { formatRupiah } from '../../domain/money';
-import { RUPIAH_PER_POINT } from '../../domain/points';
-import { useSession } from '../../hooks/useSession';
+import { formatRupiah } from '../../domain/common/money';
+import { RUPIAH_PER_POINT } from '../../domain/points/points';
+import { useSession } from '../../hooks/account/useSession';
 
 export function GuestCard() {
   const { t } = useTranslation();

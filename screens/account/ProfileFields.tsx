@@ -4,9 +4,9 @@ import type { z } from 'zod';
 import { ChipsField, useCategoryOptions } from '../../components/form/ChipsField';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
-import type { profileSchema } from '../../domain/member';
-import { dateIn } from '../../domain/time';
-import { useProgramme } from '../../hooks/useMall';
+import { dateIn } from '../../domain/common/time';
+import type { profileSchema } from '../../domain/members/member';
+import { useProgramme } from '../../hooks/malls/useMall';
 
 type Profile = z.infer<typeof profileSchema>;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useSession, useSignInError } from '../../hooks/useSession';
+import { useSession, useSignInError } from '../../hooks/account/useSession';
 
 export function SignInFailure() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { CLAIM_WINDOW_DAYS } from '../../domain/claim';
-import { useWaitingCount } from '../../hooks/useClaimQueue';
-import { useSession } from '../../hooks/useSession';
+import { CLAIM_WINDOW_DAYS } from '../../domain/claims/claim';
+import { useSession } from '../../hooks/account/useSession';
+import { useWaitingCount } from '../../hooks/claims/useClaimQueue';
 
 /** Asks first, and warns of the claims that would stay unsent. */
 export function SignOutButton() {

@@ -4,8 +4,8 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import type { Receipt, ReceiptStep } from '../../domain/receipt';
-import { useMall } from '../../hooks/useMall';
+import type { Receipt, ReceiptStep } from '../../domain/claims/receipt';
+import { useMall } from '../../hooks/malls/useMall';
 import type { Tone } from '../../utils/theme';
 
 const TONES: Record<ReceiptStep, Tone> = {

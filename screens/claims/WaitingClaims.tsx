@@ -10,8 +10,8 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { formatRupiah } from '../../domain/money';
-import { useClaimQueue, type WaitingClaim } from '../../hooks/useClaimQueue';
+import { formatRupiah } from '../../domain/common/money';
+import { useClaimQueue, type WaitingClaim } from '../../hooks/claims/useClaimQueue';
 import { LastDay, UploadProgress, useSetbackText } from './WaitingParts';
 
 function WaitingRow({ claim, onDiscard }: { claim: WaitingClaim; onDiscard: () => void }) {

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { lastDayToClaim } from '../../domain/claim';
-import { dateIn } from '../../domain/time';
-import type { WaitingClaim } from '../../hooks/useClaimQueue';
-import { useMall } from '../../hooks/useMall';
-import { useNow } from '../../hooks/useNow';
+import { lastDayToClaim } from '../../domain/claims/claim';
+import { dateIn } from '../../domain/common/time';
+import type { WaitingClaim } from '../../hooks/claims/useClaimQueue';
+import { useNow } from '../../hooks/device/useNow';
+import { useMall } from '../../hooks/malls/useMall';
 
 export function UploadProgress({ progress }: { progress: number }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useFloorPlan } from '../../hooks/useFloorPlan';
-import { useMall } from '../../hooks/useMall';
+import { useFloorPlan } from '../../hooks/directory/useFloorPlan';
+import { useMall } from '../../hooks/malls/useMall';
 import type { ScreenProps } from '../../navigation/types';
 import { Wayfinder } from './plan/Wayfinder';
 

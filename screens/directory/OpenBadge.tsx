@@ -3,9 +3,9 @@ import { Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { openingStatus } from '../../domain/openingHours';
-import type { Hours } from '../../domain/tenant';
-import type { TimeZone } from '../../domain/time';
+import type { TimeZone } from '../../domain/common/time';
+import { openingStatus } from '../../domain/malls/openingHours';
+import type { Hours } from '../../domain/malls/tenant';
 
 /** Open or Closed by the mall's clock, and when that changes. Nothing for a tenant that lists no hours. */
 export function OpenBadge({ hours, zone, now }: { hours: Hours; zone: TimeZone; now: Date }) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import type { Tenant } from '../../domain/tenant';
+import type { Tenant } from '../../domain/malls/tenant';
 import { TenantLogo } from './TenantLogo';
 
 export function TenantCard({ tenant, onPress, children }: { tenant: Tenant; onPress: () => void; children?: ReactNode }) {

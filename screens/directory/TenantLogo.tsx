@@ -1,7 +1,7 @@
 import { CATEGORY_ICONS } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
 import { makeStyles } from '../../contexts/ThemeContext';
-import type { Tenant } from '../../domain/tenant';
+import type { Tenant } from '../../domain/malls/tenant';
 
 export function TenantLogo({ tenant, size = 'row' }: { tenant: Tenant; size?: 'row' | 'large' }) {
   const styles = useStyles();

@@ -3,9 +3,9 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { hoursOn } from '../../domain/openingHours';
-import { WEEKDAYS, type DayHours, type Hours } from '../../domain/tenant';
-import { TIME_ZONES, wallClock, type TimeZone } from '../../domain/time';
+import { TIME_ZONES, type TimeZone, wallClock } from '../../domain/common/time';
+import { hoursOn } from '../../domain/malls/openingHours';
+import { type DayHours, type Hours, WEEKDAYS } from '../../domain/malls/tenant';
 
 /** Seven days, starting with the mall's today. */
 export function WeekHours({ hours, zone, now }: { hours: Hours; zone: TimeZone; now: Date }) {

@@ -7,10 +7,10 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import type { MallEvent } from '../../domain/event';
-import { hasEnded } from '../../domain/promo';
-import { dateIn, DAY_MS } from '../../domain/time';
-import { useMall } from '../../hooks/useMall';
+import { dateIn, DAY_MS } from '../../domain/common/time';
+import type { MallEvent } from '../../domain/events/event';
+import { hasEnded } from '../../domain/promos/promo';
+import { useMall } from '../../hooks/malls/useMall';
 
 interface EventProps {
   event: MallEvent;

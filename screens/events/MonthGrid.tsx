@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { weeksOf } from '../../domain/event';
-import { addMonths } from '../../domain/time';
+import { addMonths } from '../../domain/common/time';
+import { weeksOf } from '../../domain/events/event';
 
 export interface Period {
   /** Its first day. */

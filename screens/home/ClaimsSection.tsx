@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useClaimDraft } from '../../hooks/useClaimDraft';
-import { useWaitingCount } from '../../hooks/useClaimQueue';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
+import { useClaimDraft } from '../../hooks/claims/useClaimDraft';
+import { useWaitingCount } from '../../hooks/claims/useClaimQueue';
 
 /** Work that was interrupted: a half-finished claim, and claims that wait to upload. */
 export function ClaimsSection() {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
-import { hasEnded } from '../../domain/promo';
-import { useEvents } from '../../hooks/useEvents';
-import { useMall } from '../../hooks/useMall';
-import { useNow } from '../../hooks/useNow';
+import { hasEnded } from '../../domain/promos/promo';
+import { useNow } from '../../hooks/device/useNow';
+import { useEvents } from '../../hooks/events/useEvents';
+import { useMall } from '../../hooks/malls/useMall';
 import { EventCard } from '../events/EventCard';
 
 const MAX_SHOWN = 3;

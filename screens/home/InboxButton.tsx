@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/notifications/useInbox';
 
 const MAX_SHOWN = 9;
 

@@ -5,10 +5,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { hasEnded } from '../../domain/promo';
-import { useMall } from '../../hooks/useMall';
-import { useNow } from '../../hooks/useNow';
-import { usePromos } from '../../hooks/usePromos';
+import { hasEnded } from '../../domain/promos/promo';
+import { useNow } from '../../hooks/device/useNow';
+import { useMall } from '../../hooks/malls/useMall';
+import { usePromos } from '../../hooks/promos/usePromos';
 import { PromoCard } from '../promos/PromoCard';
 
 const MAX_SHOWN = 6;

@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ResourceList } from '../../components/ResourceList';
-import { useInbox, useMarkAllRead, useNotificationPermission, useOpenNotification } from '../../hooks/useInbox';
+import { useInbox, useMarkAllRead, useNotificationPermission, useOpenNotification } from '../../hooks/notifications/useInbox';
 import { NotificationCard } from './NotificationCard';
 
 function PermissionBanner({ permission, ask }: ReturnType<typeof useNotificationPermission>) {

@@ -6,8 +6,8 @@ import { Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import type { Notification, NotificationTarget } from '../../domain/notification';
-import { useMall } from '../../hooks/useMall';
+import type { Notification, NotificationTarget } from '../../domain/notifications/notification';
+import { useMall } from '../../hooks/malls/useMall';
 
 const ICONS: Record<NotificationTarget, IconName> = {
   promo: 'local-offer',

@@ -8,9 +8,9 @@ import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
-import { type News, newsSchema } from '../../domain/notification';
-import { useSendNews } from '../../hooks/useInbox';
-import { useStaffMalls } from '../../hooks/useMall';
+import { type News, newsSchema } from '../../domain/notifications/notification';
+import { useStaffMalls } from '../../hooks/malls/useMall';
+import { useSendNews } from '../../hooks/notifications/useInbox';
 
 const BLANK = { en: '', id: '' };
 

@@ -13,8 +13,8 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../contexts/ToastContext';
 import { adjustmentSchema, type MemberCard } from '../../domain/api/points';
-import { MAX_ADJUSTMENT } from '../../domain/points';
-import { useAdjustPoints } from '../../hooks/useStaffMembers';
+import { MAX_ADJUSTMENT } from '../../domain/points/points';
+import { useAdjustPoints } from '../../hooks/points/useStaffMembers';
 
 /** The sign is chosen apart, since a number pad has no minus. */
 const formSchema = adjustmentSchema.extend({ points: z.int().min(1).max(MAX_ADJUSTMENT) });

@@ -6,10 +6,10 @@ import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import type { HistoryEntry } from '../../domain/history';
-import { formatRupiah } from '../../domain/money';
-import { POINT_LIFE_MONTHS } from '../../domain/points';
-import { useMall, useProgramme } from '../../hooks/useMall';
+import { formatRupiah } from '../../domain/common/money';
+import type { HistoryEntry } from '../../domain/points/history';
+import { POINT_LIFE_MONTHS } from '../../domain/points/points';
+import { useMall, useProgramme } from '../../hooks/malls/useMall';
 import { kindOf } from './entryKind';
 
 interface EntrySheetProps {

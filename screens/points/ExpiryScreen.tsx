@@ -12,8 +12,8 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import type { PointsSummary } from '../../domain/api/points';
-import { POINT_LIFE_MONTHS } from '../../domain/points';
-import { usePointsSummary } from '../../hooks/usePoints';
+import { POINT_LIFE_MONTHS } from '../../domain/points/points';
+import { usePointsSummary } from '../../hooks/points/usePoints';
 
 function TierOutlook({ summary: { tier, pointsEarned12m, tierDrop } }: { summary: PointsSummary }) {
   const { t } = useTranslation();

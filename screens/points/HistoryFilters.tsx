@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipScroller, type Option } from '../../components/Chip';
 import { OptionSheet } from '../../components/form/Select';
-import { type HistoryFilter, STATUS_FILTERS } from '../../domain/history';
-import { TXN_TYPES } from '../../domain/points';
-import { monthOf } from '../../domain/pointsOutlook';
-import { addDays, addMonths, dateIn } from '../../domain/time';
-import { useMall, useProgramme } from '../../hooks/useMall';
+import { addDays, addMonths, dateIn } from '../../domain/common/time';
+import { type HistoryFilter, STATUS_FILTERS } from '../../domain/points/history';
+import { TXN_TYPES } from '../../domain/points/points';
+import { monthOf } from '../../domain/points/pointsOutlook';
+import { useMall, useProgramme } from '../../hooks/malls/useMall';
 
 function FilterChip<Value extends string>(props: {
   label: string;

@@ -9,11 +9,11 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import type { HistoryEntry, HistoryFilter, MonthTotal } from '../../domain/history';
-import { monthOf } from '../../domain/pointsOutlook';
-import { isFiltered } from '../../hooks/usePoints';
-import { useRefreshAll } from '../../hooks/useRefreshAll';
-import type { PagedResource } from '../../hooks/useResource';
+import type { HistoryEntry, HistoryFilter, MonthTotal } from '../../domain/points/history';
+import { monthOf } from '../../domain/points/pointsOutlook';
+import { useRefreshAll } from '../../hooks/data/useRefreshAll';
+import type { PagedResource } from '../../hooks/data/useResource';
+import { isFiltered } from '../../hooks/points/usePoints';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
 

@@ -8,9 +8,9 @@ import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import { useResponsive } from '../../contexts/useResponsive';
-import { isApproved, isUndecided } from '../../domain/claim';
-import type { HistoryEntry } from '../../domain/history';
-import { formatRupiah } from '../../domain/money';
+import { isApproved, isUndecided } from '../../domain/claims/claim';
+import { formatRupiah } from '../../domain/common/money';
+import type { HistoryEntry } from '../../domain/points/history';
 import type { Tone } from '../../utils/theme';
 import { kindOf } from './entryKind';
 

@@ -6,9 +6,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
-import { CLAIM_WINDOW_DAYS, CLAIMS_PER_DAY, MIN_TOTAL_IDR, REVIEW_DAYS } from '../../domain/claim';
-import { formatRupiah } from '../../domain/money';
-import { EXPIRING_SOON_DAYS, POINT_LIFE_MONTHS, pointsFor, RUPIAH_PER_POINT, TIER_THRESHOLDS, TIERS } from '../../domain/points';
+import { CLAIM_WINDOW_DAYS, CLAIMS_PER_DAY, MIN_TOTAL_IDR, REVIEW_DAYS } from '../../domain/claims/claim';
+import { formatRupiah } from '../../domain/common/money';
+import { EXPIRING_SOON_DAYS, POINT_LIFE_MONTHS, pointsFor, RUPIAH_PER_POINT, TIER_THRESHOLDS, TIERS } from '../../domain/points/points';
 
 const EXAMPLE_IDR = 235_000;
 

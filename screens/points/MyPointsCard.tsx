@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
-import { usePointsSummary } from '../../hooks/usePoints';
+import { usePointsSummary } from '../../hooks/points/usePoints';
 import { PointsCard } from './PointsCard';
 
 const CARD_HEIGHT = 164;

@@ -10,11 +10,11 @@ import { Touchable } from '../../components/Touchable';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import type { PointsSummary } from '../../domain/api/points';
-import { MIN_TOTAL_IDR } from '../../domain/claim';
-import { formatRupiah } from '../../domain/money';
-import { pointsToTier, RUPIAH_PER_POINT } from '../../domain/points';
-import { tierAbove, tierProgress } from '../../domain/pointsOutlook';
-import { addDays } from '../../domain/time';
+import { MIN_TOTAL_IDR } from '../../domain/claims/claim';
+import { formatRupiah } from '../../domain/common/money';
+import { addDays } from '../../domain/common/time';
+import { pointsToTier, RUPIAH_PER_POINT } from '../../domain/points/points';
+import { tierAbove, tierProgress } from '../../domain/points/pointsOutlook';
 import type { Tone } from '../../utils/theme';
 
 interface PointsCardProps {

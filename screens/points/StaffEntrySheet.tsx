@@ -6,10 +6,10 @@ import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { useToast } from '../../contexts/ToastContext';
 import { adjustmentSchema } from '../../domain/api/points';
-import { isApproved } from '../../domain/claim';
-import type { HistoryEntry } from '../../domain/history';
-import { useStaffMalls } from '../../hooks/useMall';
-import { useReverseReceipt } from '../../hooks/useStaffMembers';
+import { isApproved } from '../../domain/claims/claim';
+import type { HistoryEntry } from '../../domain/points/history';
+import { useStaffMalls } from '../../hooks/malls/useMall';
+import { useReverseReceipt } from '../../hooks/points/useStaffMembers';
 import { EntrySheet } from './EntrySheet';
 
 const formSchema = adjustmentSchema.pick({ reason: true });

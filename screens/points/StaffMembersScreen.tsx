@@ -9,7 +9,7 @@ import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { TwoPane } from '../../components/TwoPane';
 import { useResponsive } from '../../contexts/useResponsive';
-import { useMemberSearch } from '../../hooks/useStaffMembers';
+import { useMemberSearch } from '../../hooks/points/useStaffMembers';
 import { MemberLedger } from './MemberLedger';
 
 export function StaffMembersScreen() {

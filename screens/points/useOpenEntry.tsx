@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
-import type { HistoryEntry } from '../../domain/history';
+import type { HistoryEntry } from '../../domain/points/history';
 import { EntrySheet } from './EntrySheet';
 
 /** Opens the receipt, voucher or draw entry behind a row. The other rows are explained in `sheet`, which the screen renders. */

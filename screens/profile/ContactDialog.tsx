@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Input } from '../../components/form/Input';
 import { useToast } from '../../contexts/ToastContext';
-import { useConfirmContact, useRequestContactCode } from '../../hooks/useProfile';
+import { useConfirmContact, useRequestContactCode } from '../../hooks/account/useProfile';
 
 const KEYPADS = { email: { inputMode: 'email', autoComplete: 'email' }, phone: { inputMode: 'tel', autoComplete: 'tel' } } as const;
 

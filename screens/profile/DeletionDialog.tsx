@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ResourceView } from '../../components/ResourceView';
 import { useToast } from '../../contexts/ToastContext';
-import { useDeletionLosses, useRequestDeletion } from '../../hooks/useProfile';
+import { useDeletionLosses, useRequestDeletion } from '../../hooks/account/useProfile';
 
 export function DeletionDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
-import { profileSchema } from '../../domain/member';
-import { useSession, useUpdateMember } from '../../hooks/useSession';
+import { profileSchema } from '../../domain/members/member';
+import { useSession, useUpdateMember } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ProfileFields } from '../account/ProfileFields';
 

@@ -6,8 +6,8 @@ import { Toggle } from '../../components/form/Toggle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { type NotifPrefs, notifPrefsSchema } from '../../domain/member';
-import { useUpdateMember } from '../../hooks/useSession';
+import { type NotifPrefs, notifPrefsSchema } from '../../domain/members/member';
+import { useUpdateMember } from '../../hooks/account/useSession';
 
 export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   const { t } = useTranslation();

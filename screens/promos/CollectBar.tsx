@@ -3,7 +3,7 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { CollectState, Promo } from '../../domain/promo';
+import type { CollectState, Promo } from '../../domain/promos/promo';
 
 interface CollectBarProps {
   promo: Promo;

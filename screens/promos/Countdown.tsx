@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/common/time';
 
 export function Countdown({ ms }: { ms: number }) {
   const styles = useStyles();

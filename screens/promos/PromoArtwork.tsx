@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { CATEGORY_ICONS } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
-import type { Promo } from '../../domain/promo';
+import type { Promo } from '../../domain/promos/promo';
 
 interface PromoArtworkProps {
   promo: Pick<Promo, 'imageKey' | 'memberOnly' | 'category'>;

@@ -5,8 +5,8 @@ import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import { useResponsive } from '../../contexts/useResponsive';
-import type { Promo } from '../../domain/promo';
-import { useMallsOf } from '../../hooks/useMallsOf';
+import type { Promo } from '../../domain/promos/promo';
+import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { PromoArtwork } from './PromoArtwork';
 import { PromoBadges } from './PromoBadges';
 

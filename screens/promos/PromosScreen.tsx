@@ -6,12 +6,12 @@ import { useCategoryOptions } from '../../components/form/ChipsField';
 import { OptionSheet } from '../../components/form/Select';
 import { ResourceList } from '../../components/ResourceList';
 import { Stack } from '../../components/Stack';
-import type { Category } from '../../domain/category';
-import { hasEnded } from '../../domain/promo';
-import { useMall } from '../../hooks/useMall';
-import { useNow } from '../../hooks/useNow';
-import { usePromos } from '../../hooks/usePromos';
-import { useSession } from '../../hooks/useSession';
+import type { Category } from '../../domain/common/category';
+import { hasEnded } from '../../domain/promos/promo';
+import { useSession } from '../../hooks/account/useSession';
+import { useNow } from '../../hooks/device/useNow';
+import { useMall } from '../../hooks/malls/useMall';
+import { usePromos } from '../../hooks/promos/usePromos';
 import { JoinInvitation } from './JoinInvitation';
 import { PromoCard } from './PromoCard';
 

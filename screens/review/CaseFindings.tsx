@@ -8,9 +8,9 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { formatRupiah } from '../../domain/money';
-import type { ReviewReason } from '../../domain/reading';
-import type { ClaimCase } from '../../domain/review';
+import type { ReviewReason } from '../../domain/claims/reading';
+import type { ClaimCase } from '../../domain/claims/review';
+import { formatRupiah } from '../../domain/common/money';
 
 interface CaseFindingsProps {
   claim: ClaimCase;

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { MediaImage } from '../../components/MediaImage';
 import { ZoomView } from '../../components/zoom/ZoomView';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { useShortcuts } from '../../hooks/useShortcuts';
+import { useShortcuts } from '../../hooks/device/useShortcuts';
 
 /** The photo's box before it is turned, such that afterwards it fills a parent of the turned shape. */
 function turnedBox(aspectRatio: number, quarterTurns: number): ViewStyle {

@@ -4,11 +4,11 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { isApproved } from '../../domain/claim';
-import { formatRupiah } from '../../domain/money';
-import type { StaffReceipt } from '../../domain/review';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
+import { isApproved } from '../../domain/claims/claim';
+import type { StaffReceipt } from '../../domain/claims/review';
+import { formatRupiah } from '../../domain/common/money';
+import { DAY_MS, MINUTE_MS } from '../../domain/common/time';
+import { useNow } from '../../hooks/device/useNow';
 import { useDuration } from './useDuration';
 
 /** The time left for a claim in review, and otherwise what became of it. */

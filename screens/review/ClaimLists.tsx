@@ -4,10 +4,10 @@ import { ChipRow } from '../../components/Chip';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { ResourceList } from '../../components/ResourceList';
 import { SearchBar } from '../../components/SearchBar';
-import type { ReviewReason } from '../../domain/reading';
-import type { StaffReceipt } from '../../domain/review';
-import type { PagedResource } from '../../hooks/useResource';
-import type { DecidedFilter, QueueFilter, useReviewQueue } from '../../hooks/useReviewDesk';
+import type { ReviewReason } from '../../domain/claims/reading';
+import type { StaffReceipt } from '../../domain/claims/review';
+import type { PagedResource } from '../../hooks/data/useResource';
+import type { DecidedFilter, QueueFilter, useReviewQueue } from '../../hooks/review/useReviewDesk';
 import { ClaimCard } from './ClaimCard';
 
 interface ListProps {

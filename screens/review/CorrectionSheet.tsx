@@ -8,11 +8,11 @@ import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Row } from '../../components/Stack';
 import { useFormat } from '../../contexts/useFormat';
-import { claimableDates, duplicateKey } from '../../domain/claim';
-import { formatRupiah } from '../../domain/money';
-import { pointsFor } from '../../domain/points';
-import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/review';
-import { useMall, useTenants } from '../../hooks/useMall';
+import { claimableDates, duplicateKey } from '../../domain/claims/claim';
+import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/claims/review';
+import { formatRupiah } from '../../domain/common/money';
+import { pointsFor } from '../../domain/points/points';
+import { useMall, useTenants } from '../../hooks/malls/useMall';
 import { DecisionSheet } from './DecisionSheet';
 
 interface CorrectionSheetProps {

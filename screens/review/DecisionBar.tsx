@@ -7,11 +7,11 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
 import { useResponsive } from '../../contexts/useResponsive';
-import { isApproved } from '../../domain/claim';
-import { pointsFor } from '../../domain/points';
-import type { Approval, ClaimCase, StaffReceipt } from '../../domain/review';
-import { useDecision } from '../../hooks/useReviewDesk';
-import { useShortcuts } from '../../hooks/useShortcuts';
+import { isApproved } from '../../domain/claims/claim';
+import type { Approval, ClaimCase, StaffReceipt } from '../../domain/claims/review';
+import { pointsFor } from '../../domain/points/points';
+import { useShortcuts } from '../../hooks/device/useShortcuts';
+import { useDecision } from '../../hooks/review/useReviewDesk';
 import { CorrectionSheet } from './CorrectionSheet';
 import { ReasonSheet } from './ReasonSheet';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/Chip';
-import { useStaffMalls } from '../../hooks/useMall';
+import { useStaffMalls } from '../../hooks/malls/useMall';
 
 export function MallFilter({ mallId, onChange }: { mallId?: string; onChange: (mallId?: string) => void }) {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useResponsive } from '../../contexts/useResponsive';
-import { type Preset, REJECT_PRESETS, REJECT_WORDS, REVERSE_PRESETS } from '../../domain/rejection';
-import { MAX_REASON_LENGTH, rejectionSchema, type StaffReceipt } from '../../domain/review';
-import { useDecision } from '../../hooks/useReviewDesk';
-import { useShortcuts } from '../../hooks/useShortcuts';
+import { type Preset, REJECT_PRESETS, REJECT_WORDS, REVERSE_PRESETS } from '../../domain/claims/rejection';
+import { MAX_REASON_LENGTH, rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
+import { useShortcuts } from '../../hooks/device/useShortcuts';
+import { useDecision } from '../../hooks/review/useReviewDesk';
 import { DecisionSheet } from './DecisionSheet';
 
 interface ReasonSheetProps {

@@ -6,8 +6,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import type { ClaimCase } from '../../domain/review';
-import { useMall } from '../../hooks/useMall';
+import type { ClaimCase } from '../../domain/claims/review';
+import { useMall } from '../../hooks/malls/useMall';
 import { ClaimCard, ClaimFacts } from './ClaimCard';
 
 export function RelatedClaims({ claim, onOpen }: { claim: ClaimCase; onOpen: (id: string) => void }) {

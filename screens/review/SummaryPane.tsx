@@ -10,8 +10,8 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { MINUTE_MS } from '../../domain/time';
-import { useReviewSummary } from '../../hooks/useReviewDesk';
+import { MINUTE_MS } from '../../domain/common/time';
+import { useReviewSummary } from '../../hooks/review/useReviewDesk';
 import { useDuration } from './useDuration';
 
 const PERIODS = [7, 30, 90];

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/common/time';
 
 /** A length of time in its largest useful unit. */
 export function useDuration() {

@@ -5,11 +5,11 @@ import { ResourceList } from '../../components/ResourceList';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { hasEnded } from '../../domain/promo';
-import { type DrawEntry, formatSerial } from '../../domain/reward';
-import { useMall } from '../../hooks/useMall';
-import { useNow } from '../../hooks/useNow';
-import { useDrawEntries } from '../../hooks/useRewards';
+import { hasEnded } from '../../domain/promos/promo';
+import { type DrawEntry, formatSerial } from '../../domain/rewards/reward';
+import { useNow } from '../../hooks/device/useNow';
+import { useMall } from '../../hooks/malls/useMall';
+import { useDrawEntries } from '../../hooks/rewards/useRewards';
 import type { ScreenProps } from '../../navigation/types';
 
 function EntryCard({ entry: { serial, draw, createdAt }, now }: { entry: DrawEntry; now: Date }) {

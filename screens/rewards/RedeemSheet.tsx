@@ -8,10 +8,10 @@ import { Divider } from '../../components/Divider';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { formatSerial, PICK_UP_DAYS, type Redeemed, type Reward } from '../../domain/reward';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useMallsOf } from '../../hooks/useMallsOf';
-import { useRedeemReward } from '../../hooks/useRewards';
+import { formatSerial, PICK_UP_DAYS, type Redeemed, type Reward } from '../../domain/rewards/reward';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { useMallsOf } from '../../hooks/malls/useMallsOf';
+import { useRedeemReward } from '../../hooks/rewards/useRewards';
 import { RewardSummary } from './RewardSummary';
 
 interface RedeemSheetProps {

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { Reward } from '../../domain/reward';
+import type { Reward } from '../../domain/rewards/reward';
 import { RewardSummary } from './RewardSummary';
 
 interface RewardCardProps {

@@ -3,8 +3,8 @@ import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { lastChance, type Reward } from '../../domain/reward';
-import { useMallsOf } from '../../hooks/useMallsOf';
+import { lastChance, type Reward } from '../../domain/rewards/reward';
+import { useMallsOf } from '../../hooks/malls/useMallsOf';
 
 export const KIND_ICONS = { gift: 'redeem', voucher: 'confirmation-number', draw_entry: 'emoji-events' } as const;
 const KIND_TONES = { gift: 'info', voucher: 'warning', draw_entry: 'success' } as const;

@@ -8,10 +8,10 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
 import { useFormat } from '../../contexts/useFormat';
-import { formatRupiah } from '../../domain/money';
-import { newTicketSchema, TICKET_TOPICS, type TicketTopic } from '../../domain/ticket';
-import { useTicketLinks } from '../../hooks/useTicketLinks';
-import { useOpenTicket } from '../../hooks/useTickets';
+import { formatRupiah } from '../../domain/common/money';
+import { newTicketSchema, TICKET_TOPICS, type TicketTopic } from '../../domain/support/ticket';
+import { useTicketLinks } from '../../hooks/support/useTicketLinks';
+import { useOpenTicket } from '../../hooks/support/useTickets';
 import type { ScreenProps } from '../../navigation/types';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>) {

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
-import { ticketReplySchema } from '../../domain/ticket';
-import { useCloseTicket, useReply } from '../../hooks/useTickets';
+import { ticketReplySchema } from '../../domain/support/ticket';
+import { useCloseTicket, useReply } from '../../hooks/support/useTickets';
 
 export function ReplyForm({ id, isStaff }: { id: string; isStaff: boolean }) {
   const { t } = useTranslation();

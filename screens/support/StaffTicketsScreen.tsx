@@ -6,8 +6,8 @@ import { ResourceList } from '../../components/ResourceList';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { TwoPane } from '../../components/TwoPane';
 import { useResponsive } from '../../contexts/useResponsive';
-import { TICKET_STATUSES, type TicketStatus } from '../../domain/ticket';
-import { useTicketQueue } from '../../hooks/useTickets';
+import { TICKET_STATUSES, type TicketStatus } from '../../domain/support/ticket';
+import { useTicketQueue } from '../../hooks/support/useTickets';
 import { TicketCard } from './TicketCard';
 import { TicketThread } from './TicketThread';
 

@@ -4,8 +4,8 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import type { Ticket } from '../../domain/ticket';
-import { useMall } from '../../hooks/useMall';
+import type { Ticket } from '../../domain/support/ticket';
+import { useMall } from '../../hooks/malls/useMall';
 
 const TONES = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
 

@@ -9,9 +9,9 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import type { Ticket, TicketMessage } from '../../domain/ticket';
-import { useMall } from '../../hooks/useMall';
-import { useTicket } from '../../hooks/useTickets';
+import type { Ticket, TicketMessage } from '../../domain/support/ticket';
+import { useMall } from '../../hooks/malls/useMall';
+import { useTicket } from '../../hooks/support/useTickets';
 import { ReplyForm } from './ReplyForm';
 import { TicketHeading } from './TicketCard';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ResourceList } from '../../components/ResourceList';
-import { useTickets } from '../../hooks/useTickets';
+import { useTickets } from '../../hooks/support/useTickets';
 import type { ScreenProps } from '../../navigation/types';
 import { TicketCard } from './TicketCard';
 

@@ -7,8 +7,8 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { REMINDER_LEAD_MS, type Voucher, voucherStatus } from '../../domain/voucher';
-import { useMallsOf } from '../../hooks/useMallsOf';
+import { REMINDER_LEAD_MS, type Voucher, voucherStatus } from '../../domain/vouchers/voucher';
+import { useMallsOf } from '../../hooks/malls/useMallsOf';
 
 const ICONS = { active: 'qr-code-2', used: 'check', expired: 'history' } as const;
 

@@ -10,11 +10,11 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { formatCode, type Voucher, voucherStatus } from '../../domain/voucher';
-import { useMall } from '../../hooks/useMall';
-import { useMallsOf } from '../../hooks/useMallsOf';
-import { useNow } from '../../hooks/useNow';
-import { useVoucher } from '../../hooks/useVouchers';
+import { formatCode, type Voucher, voucherStatus } from '../../domain/vouchers/voucher';
+import { useNow } from '../../hooks/device/useNow';
+import { useMall } from '../../hooks/malls/useMall';
+import { useMallsOf } from '../../hooks/malls/useMallsOf';
+import { useVoucher } from '../../hooks/vouchers/useVouchers';
 import type { ScreenProps } from '../../navigation/types';
 import { Terms } from './Terms';
 

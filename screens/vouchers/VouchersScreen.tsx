@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResourceList } from '../../components/ResourceList';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { VOUCHER_STATUSES, voucherStatus, type VoucherStatus } from '../../domain/voucher';
-import { useNow } from '../../hooks/useNow';
-import { useVouchers } from '../../hooks/useVouchers';
+import { VOUCHER_STATUSES, voucherStatus, type VoucherStatus } from '../../domain/vouchers/voucher';
+import { useNow } from '../../hooks/device/useNow';
+import { useVouchers } from '../../hooks/vouchers/useVouchers';
 import type { ScreenProps } from '../../navigation/types';
 import { VoucherCard } from './VoucherCard';
 

@@ -1,7 +1,7 @@
-import type { HistoryEntry } from '../../domain/history';
-import { TXN_TYPES } from '../../domain/points';
+import type { HistoryEntry } from '../../domain/points/history';
+import { TXN_TYPES } from '../../domain/points/points';
 import { setUpServer } from '../../tests/api/testServer';
-import { verifyPoints } from '../points/verify';
+import { verifyPoints } from '../features/points/verify';
 import { DEMO_MEMBER } from './accounts';
 
 const server = setUpServer({ isDemo: true });

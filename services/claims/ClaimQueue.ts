@@ -1,10 +1,10 @@
 import EventEmitter from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
-import { DAILY_LIMIT_CODE } from '../../domain/claim';
-import type { Receipt } from '../../domain/receipt';
-import { MINUTE_MS } from '../../domain/time';
+import { DAILY_LIMIT_CODE } from '../../domain/claims/claim';
+import type { Receipt } from '../../domain/claims/receipt';
+import { MINUTE_MS } from '../../domain/common/time';
 import type { QueuedClaim } from '../../repositories/claimRows';
-import { asApiError, type ApiError } from '../api/ApiError';
+import { type ApiError, asApiError } from '../api/ApiError';
 import type { Account, Outcome, QueuePorts, QueueState, Setback } from './queueTypes';
 
 export const FIRST_DELAY_MS = 2_000;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
-import { EMPTY_VALUES, withReading, type ClaimField, type ClaimValues } from '../../domain/claimForm';
-import { claimRows, type ClaimDraft } from '../../repositories/claimRows';
+import { type ClaimField, type ClaimValues, EMPTY_VALUES, withReading } from '../../domain/claims/claimForm';
+import { type ClaimDraft, claimRows } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
 import { dropPhoto, keepPhoto } from '../photos/keptPhotos';
 import { session } from '../session/session';

@@ -1,7 +1,7 @@
 import { membersApi } from '../../domain/api/members';
 import { pointsApi } from '../../domain/api/points';
 import { receiptsApi } from '../../domain/api/receipts';
-import type { Receipt } from '../../domain/receipt';
+import type { Receipt } from '../../domain/claims/receipt';
 import { callApi } from '../api/callApi';
 import { invalidate, setResource } from '../cache/resources';
 import { session } from '../session/session';

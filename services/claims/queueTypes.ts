@@ -1,4 +1,4 @@
-import type { Receipt } from '../../domain/receipt';
+import type { Receipt } from '../../domain/claims/receipt';
 import type { PhotoFile } from '../../repositories/claimPhotos';
 import type { QueuedClaim } from '../../repositories/claimRows';
 import type { ApiError } from '../api/ApiError';

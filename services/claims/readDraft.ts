@@ -1,5 +1,5 @@
-import { withReading } from '../../domain/claimForm';
-import type { KnownTenant } from '../../domain/reading';
+import { withReading } from '../../domain/claims/claimForm';
+import type { KnownTenant } from '../../domain/claims/reading';
 import type { KeptPhoto } from '../../repositories/claimRows';
 import { photoAddress } from '../photos/keptPhotos';
 import { readReceipt } from '../reading/receiptReading';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
-import type { Claim } from '../../domain/claim';
+import type { Claim } from '../../domain/claims/claim';
 import type { ClaimDraft, QueuedClaim } from '../../repositories/claimRows';
 import { failAs } from '../photos/keptPhotos';
 import { drafts, saveDraft } from './draft';

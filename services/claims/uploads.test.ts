@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { InternalAxiosRequestConfig } from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/common/time';
 import { claimPhotos } from '../../repositories/claimPhotos';
 import { cachedPicture, CLAIM, receiptOf } from '../../tests/app/claims';
 import { fakeApi, refusal, type Reply } from '../../tests/app/fakeApi';

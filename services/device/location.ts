@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { Position } from '../../domain/distance';
+import type { Position } from '../../domain/malls/distance';
 
 /** Null when it is refused or can't be found. The position never leaves the device. */
 export async function findPosition(mayAsk: boolean): Promise<Position | null> {

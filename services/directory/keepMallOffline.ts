@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { eventsApi } from '../../domain/api/events';
 import { mallsApi } from '../../domain/api/malls';
-import type { Mall } from '../../domain/mall';
+import { MINUTE_MS } from '../../domain/common/time';
+import type { Mall } from '../../domain/malls/mall';
 import { bundledPlan } from '../../domain/plan/demoPlans';
-import { MINUTE_MS } from '../../domain/time';
 import { mediaUrl } from '../api/baseUrl';
 import { prefetch } from '../cache/resources';
 

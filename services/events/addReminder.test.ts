@@ -1,7 +1,7 @@
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import type { MallEvent } from '../../domain/event';
-import type { Mall } from '../../domain/mall';
+import type { MallEvent } from '../../domain/events/event';
+import type { Mall } from '../../domain/malls/mall';
 import { addReminder } from './addReminder';
 
 jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn(), requestCalendarPermissionsAsync: jest.fn() }));

@@ -1,6 +1,6 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { REMINDER_MINUTES } from '../../domain/event';
+import { REMINDER_MINUTES } from '../../domain/events/event';
 import { type AddReminder, addressOf } from './reminder';
 
 /** Opens the calendar's own form, filled in. Only before iOS 17 does that need a permission. */

@@ -1,5 +1,5 @@
 import ical, { ICalAlarmType } from 'ical-generator';
-import { REMINDER_MINUTES } from '../../domain/event';
+import { REMINDER_MINUTES } from '../../domain/events/event';
 import { type AddReminder, addressOf } from './reminder';
 
 /** Downloads an .ics file, which any calendar opens. */

@@ -1,5 +1,5 @@
-import type { MallEvent } from '../../domain/event';
-import type { Mall } from '../../domain/mall';
+import type { MallEvent } from '../../domain/events/event';
+import type { Mall } from '../../domain/malls/mall';
 
 /** `closed` claims nothing: the member cancelled, or Android's calendar took over, which never says what they did. */
 export type ReminderOutcome = 'saved' | 'downloaded' | 'closed' | 'denied';

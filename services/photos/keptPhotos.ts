@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/common/time';
 import { i18n } from '../../locales/i18n';
 import { claimPhotos } from '../../repositories/claimPhotos';
 import { claimRows, type KeptPhoto } from '../../repositories/claimRows';

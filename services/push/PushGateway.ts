@@ -1,4 +1,4 @@
-import type { Notification } from '../../domain/notification';
+import type { Notification } from '../../domain/notifications/notification';
 
 export type Push = Pick<Notification, 'id' | 'title' | 'body' | 'targetType' | 'targetId'>;
 

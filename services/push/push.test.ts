@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { DAY_MS } from '../../domain/time';
-import type { Voucher } from '../../domain/voucher';
+import { DAY_MS } from '../../domain/common/time';
+import type { Voucher } from '../../domain/vouchers/voucher';
 import { callApi } from '../api/callApi';
 import { endSession, startSession } from '../session/session';
 import { checkInbox, registerDevice, showInTray } from './feed';

@@ -1,4 +1,4 @@
-import { REMINDER_LEAD_MS, type Voucher } from '../../domain/voucher';
+import { REMINDER_LEAD_MS, type Voucher } from '../../domain/vouchers/voucher';
 import { i18n } from '../../locales/i18n';
 import { tray } from './tray';
 

@@ -1,5 +1,5 @@
 import EventEmitter from 'eventemitter3';
-import type { KnownTenant, Prefill } from '../../domain/reading';
+import type { KnownTenant, Prefill } from '../../domain/claims/reading';
 import type { ReadRequest, WorkerMessage } from './worker/messages';
 
 /** Built apart from the app by scripts/buildReading.ts, which keeps onnxruntime out of the main bundle. */

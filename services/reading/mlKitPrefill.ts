@@ -1,5 +1,5 @@
 import type { Frame, TextLine as MlKitLine, TextRecognitionResult } from '@react-native-ml-kit/text-recognition';
-import type { KnownTenant, Prefill } from '../../domain/reading';
+import type { KnownTenant, Prefill } from '../../domain/claims/reading';
 import type { Corners, Point } from '../../reader/lines';
 import { prefillFromPage } from '../../reader/prefill';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { tickets } from '../../server/support/tables';
-import { addressOf, asText, exampleOf, type Fields, type Operation } from '../support/openApi';
+import { tickets } from '../../server/features/support/tables';
 import { formWithImage } from '../support/httpClient';
+import { addressOf, asText, exampleOf, type Fields, type Operation } from '../support/openApi';
 import type { Client } from './client';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from './fixtures';
 import { pointsDesk } from './pointsDesk';

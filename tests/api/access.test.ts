@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { rowsOf } from '../../server/database/Database';
+import { rowsOf } from '../../server/platform/database/Database';
 import { type Operation, operationsOf } from '../support/openApi';
 import { type Client, clientOf } from './client';
 import { WIB_MALL, WITA_MALL } from './fixtures';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
 import { MAX_IMAGE_BYTES } from '../../domain/api/media';
-import { MAX_BODY_BYTES } from '../../server/http/errors';
+import { MAX_BODY_BYTES } from '../../server/platform/http/errors';
 import { addressOf, asText, type Fields, type Operation, operationsOf } from '../support/openApi';
 import type { Client } from './client';
 import { ODD_TEXTS, oddCursorsOf, oddValuesOf } from './oddValues';

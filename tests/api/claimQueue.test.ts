@@ -1,9 +1,9 @@
 import './queue/appInNode';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { CLAIMS_PER_DAY } from '../../domain/claim';
-import type { Receipt } from '../../domain/receipt';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { CLAIMS_PER_DAY } from '../../domain/claims/claim';
+import type { Receipt } from '../../domain/claims/receipt';
+import { DAY_MS, MINUTE_MS } from '../../domain/common/time';
 import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
 import { fakeApi, type Reply } from '../app/fakeApi';
 import { anyPhoto, WIB_CAFE } from './fixtures';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Reading, ReviewReason } from '../../domain/reading';
-import { dateIn } from '../../domain/time';
+import type { Reading, ReviewReason } from '../../domain/claims/reading';
+import { dateIn } from '../../domain/common/time';
 import type { Client } from './client';
 import { anyPhoto, WIB_CAFE } from './fixtures';
 import { honestVerdict, type TestServer } from './testServer';

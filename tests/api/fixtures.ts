@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import type { Database } from '../../server/database/Database';
-import { malls, tenants } from '../../server/malls/tables';
+import { malls, tenants } from '../../server/features/malls/tables';
+import type { Database } from '../../server/platform/database/Database';
 
 export const WIB_MALL = 'west';
 export const WITA_MALL = 'east';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { pointsFor, RUPIAH_PER_POINT } from '../../domain/points';
-import type { Context } from '../../server/context';
-import { single } from '../../server/database/Database';
-import { adjustPoints, earnPoints, reverseEarning, spendPoints } from '../../server/points/ledger';
-import { receipts } from '../../server/receipts/tables';
+import { pointsFor, RUPIAH_PER_POINT } from '../../domain/points/points';
+import { adjustPoints, earnPoints, reverseEarning, spendPoints } from '../../server/features/points/ledger';
+import { receipts } from '../../server/features/receipts/tables';
+import type { Context } from '../../server/platform/context/Context';
+import { single } from '../../server/platform/database/Database';
 import { WIB_CAFE, WIB_MALL } from './fixtures';
 
 type ReceiptFields = Partial<typeof receipts.$inferInsert>;

@@ -1,7 +1,7 @@
-import { DAY_MS, later } from '../../domain/time';
+import { DAY_MS, later } from '../../domain/common/time';
+import type { Client } from './client';
 import { WIB_MALL } from './fixtures';
 import { START } from './testServer';
-import type { Client } from './client';
 
 export const TEMPLATE = { title: 'Free coffee', terms: 'One cup.', perMemberLimit: 1, totalLimit: 100, validDays: 7 };
 

@@ -1,4 +1,4 @@
-import { adjustPoints } from '../../server/points/ledger';
+import { adjustPoints } from '../../server/features/points/ledger';
 import type { Client } from './client';
 import { PROMO } from './promoFixtures';
 import type { TestServer } from './testServer';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import type { DatabaseConnection } from '../../server/database/Database';
-import { openEmbedded } from '../../server/database/embedded';
-import { openPostgres } from '../../server/database/postgres';
-import { createLog } from '../../server/log';
+import type { DatabaseConnection } from '../../server/platform/database/Database';
+import { openEmbedded } from '../../server/platform/database/embedded';
+import { openPostgres } from '../../server/platform/database/postgres';
+import { createLog } from '../../server/platform/log';
 
 const { TEST_DATABASE_URL } = process.env;
 

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
-import type { Claim } from '../../domain/claim';
-import type { Receipt } from '../../domain/receipt';
+import type { Claim } from '../../domain/claims/claim';
+import type { Receipt } from '../../domain/claims/receipt';
 
 export const CLAIM: Claim = { tenantId: 'cafe', mallId: 'west', receiptNo: 'INV-7', purchaseDate: '2027-01-05', amountIdr: 235_000 };
 

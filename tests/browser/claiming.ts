@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import type { Page } from 'playwright-core';
+import { dateIn } from '../../domain/common/time';
 import { drawReceipt } from '../../server/demo/drawReceipt';
 import { DEMO_MALLS, DEMO_TENANTS } from '../../server/demo/malls';
-import { dateIn } from '../../domain/time';
 import { DEMO_MALL, tap } from './harness';
 
 const mall = DEMO_MALLS.find(({ id }) => id === DEMO_MALL)!;

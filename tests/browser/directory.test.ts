@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
-import type { FloorPlan } from '../../domain/floorPlan';
+import type { Tenant } from '../../domain/malls/tenant';
+import type { FloorPlan } from '../../domain/plan/floorPlan';
 import { boundsOf, centreOf } from '../../domain/plan/geometry';
-import type { Tenant } from '../../domain/tenant';
 import { goOfflineAfter } from './goOffline';
 import { DEMO_MALL, expectText, setUpSite, shownText, tap } from './harness';
 

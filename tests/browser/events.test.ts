@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { addMonths, dateIn } from '../../domain/time';
+import { addMonths, dateIn } from '../../domain/common/time';
 import { goOfflineAfter } from './goOffline';
 import { DEMO_MALL, expectText, setUpSite, shownText, tap } from './harness';
 

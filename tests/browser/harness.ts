@@ -1,8 +1,8 @@
 /// <reference types="jest" />
 import { mkdirSync } from 'node:fs';
 import { type Browser, type BrowserContext, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
-import type { Language } from '../../domain/language';
-import { packagePath } from '../../server/paths';
+import type { Language } from '../../domain/common/language';
+import { packagePath } from '../../server/platform/paths';
 import { httpClient, type HttpMember, signInOverHttp } from '../support/httpClient';
 import { findChromium } from '../support/installed';
 import { RunningProgram } from '../support/program';

@@ -1,4 +1,4 @@
-import { packagePath } from '../../server/paths';
+import { packagePath } from '../../server/platform/paths';
 import { runProgram, scratchFolder } from '../support/program';
 import { serveToGuests } from '../support/serveToGuests';
 import { goOfflineAfter } from './goOffline';

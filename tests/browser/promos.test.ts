@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
-import { DAY_MS } from '../../domain/time';
-import { formatCode } from '../../domain/voucher';
+import { DAY_MS } from '../../domain/common/time';
+import { formatCode } from '../../domain/vouchers/voucher';
 import { anyPhoto } from '../api/fixtures';
 import type { HttpMember } from '../support/httpClient';
 import { publishOffer } from '../support/offers';

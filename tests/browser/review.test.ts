@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { formatRupiah } from '../../domain/money';
+import { formatRupiah } from '../../domain/common/money';
 import type { HttpMember } from '../support/httpClient';
 import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
 

@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import type { Page, Request } from 'playwright-core';
 import type { Route } from '../../navigation/route';
 import { DEMO_MEMBER, DEMO_STAFF } from '../../server/demo/accounts';
-import { packagePath } from '../../server/paths';
+import { packagePath } from '../../server/platform/paths';
 import type { HttpMember } from '../support/httpClient';
 import { until } from '../support/program';
 import { DEMO_MALL, type Site } from './harness';

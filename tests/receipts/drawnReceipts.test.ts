@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import type { ClaimToCheck, ReviewReason } from '../../domain/reading';
-import { receiptNumberKey } from '../../domain/receiptNumber';
-import { addDays } from '../../domain/time';
+import type { ClaimToCheck, ReviewReason } from '../../domain/claims/reading';
+import { receiptNumberKey } from '../../domain/claims/receiptNumber';
+import { addDays } from '../../domain/common/time';
 import { TENANTS } from './forms';
 import { cashOf, exchangeDeadlineOf, PHONE, receiptPhoto, TAX_ID, terminalSlipPhoto } from './papers';
 import { marks, type Purchase, purchases, totalOf, trueClaim } from './purchases';

@@ -1,5 +1,5 @@
 // The ways in which tills print amounts, dates, numbers and marks.
-import { groupDigits } from '../../domain/money';
+import { groupDigits } from '../../domain/common/money';
 import { GOODS } from '../../server/demo/receipt/goods';
 
 export const TENANTS = [

@@ -1,5 +1,5 @@
 // Draws the papers that a purchase can leave: its receipt, or a card terminal's slip.
-import { addDays } from '../../domain/time';
+import { addDays } from '../../domain/common/time';
 import { cashTendered, fillBasket } from '../../server/demo/receipt/basket';
 import { photograph } from '../../server/demo/receipt/photograph';
 import { loadTypeface, printRows, type Row } from '../../server/demo/receipt/printRows';

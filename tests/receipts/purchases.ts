@@ -1,7 +1,7 @@
 // Generators of purchases, and of the ways their receipts are printed and photographed.
 import fc from 'fast-check';
-import type { ClaimToCheck } from '../../domain/reading';
-import { addDays } from '../../domain/time';
+import type { ClaimToCheck } from '../../domain/claims/reading';
+import { addDays } from '../../domain/common/time';
 import * as forms from './forms';
 
 const oneOf = <Value>(values: readonly Value[]) => fc.constantFrom(...values);

@@ -1,8 +1,8 @@
-import type { KnownTenant } from '../../domain/reading';
+import type { KnownTenant } from '../../domain/claims/reading';
 import type { Engine } from '../../reader/pixels/engine';
 import { prefillFromPhoto } from '../../reader/readPhoto';
-import { decodePhoto, loadEngine } from '../../server/reading/localReader';
-import { startReaderPool } from '../../server/reading/readerPool';
+import { decodePhoto, loadEngine } from '../../server/platform/reading/localReader';
+import { startReaderPool } from '../../server/platform/reading/readerPool';
 import { loadOnnxRuntime } from './onnxRuntime';
 
 /** The real reader for one test file. Checks go to a reader process built in dist/, as the server's do. */

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/common/time';
 import type { HttpMember } from './httpClient';
 
 /** Publishes a running, member-only promo with one voucher a member, through a running server. Returns its id. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { packagePath } from '../../server/paths';
+import { packagePath } from '../../server/platform/paths';
 
 const PROGRAM = packagePath('dist/cli.cjs');
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { LINK_SCHEME } from '../../domain/api/auth';
 import indonesian from '../../locales/id/system.json';
-import { packagePath } from '../../server/paths';
+import { packagePath } from '../../server/platform/paths';
 
 // The native projects' settings after every config plugin has run.
 const config = JSON.parse(

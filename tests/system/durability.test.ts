@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { openDurableEmbedded } from '../../server/database/durableEmbedded';
-import { createLog } from '../../server/log';
+import { openDurableEmbedded } from '../../server/platform/database/durableEmbedded';
+import { createLog } from '../../server/platform/log';
 import { runProgram, scratchFolder } from '../support/program';
 
 const folder = scratchFolder();

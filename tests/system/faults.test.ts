@@ -2,7 +2,7 @@ import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { pointsFor } from '../../domain/points';
+import { pointsFor } from '../../domain/points/points';
 import { type HttpMember, signInOverHttp } from '../support/httpClient';
 import { testOnPostgres } from '../support/onPostgres';
 import { RunningProgram, runProgram, scratchFolder, until } from '../support/program';

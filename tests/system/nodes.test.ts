@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import pg from 'pg';
-import { pointsFor } from '../../domain/points';
-import { MAX_REQUESTS_UNDER_WAY, MAX_UPLOADS_UNDER_WAY } from '../../server/http/capacity';
+import { pointsFor } from '../../domain/points/points';
+import { MAX_REQUESTS_UNDER_WAY, MAX_UPLOADS_UNDER_WAY } from '../../server/platform/http/capacity';
 import { httpClient, type HttpMember, signInOverHttp } from '../support/httpClient';
 import { findPostgres } from '../support/installed';
 import { RunningProgram, runProgram, scratchFolder, until } from '../support/program';

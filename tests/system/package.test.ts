@@ -4,7 +4,7 @@ import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { dependencies } from '../../package.json';
-import { packagePath } from '../../server/paths';
+import { packagePath } from '../../server/platform/paths';
 import { signInOverHttp } from '../support/httpClient';
 import { RunningProgram, scratchFolder } from '../support/program';
 import { claimSample } from '../support/sampleClaim';

@@ -12,10 +12,10 @@ import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
 import { useResponsive } from '../../../contexts/useResponsive';
-import { MAX_RECEIPT_NO_LENGTH, REVIEW_DAYS } from '../../../domain/claim';
-import { doubtAbout, type CheckedValues, type ClaimValues, type ReadFieldName } from '../../../domain/claimForm';
-import type { Prefill } from '../../../domain/reading';
-import type { Tenant } from '../../../domain/tenant';
+import { MAX_RECEIPT_NO_LENGTH, REVIEW_DAYS } from '../../../domain/claims/claim';
+import { type CheckedValues, type ClaimValues, doubtAbout, type ReadFieldName } from '../../../domain/claims/claimForm';
+import type { Prefill } from '../../../domain/claims/reading';
+import type { Tenant } from '../../../domain/malls/tenant';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 import { Note } from './Note';
 

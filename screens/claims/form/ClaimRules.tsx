@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { CLAIM_WINDOW_DAYS, MIN_TOTAL_IDR } from '../../../domain/claim';
-import { formatRupiah } from '../../../domain/money';
+import { CLAIM_WINDOW_DAYS, MIN_TOTAL_IDR } from '../../../domain/claims/claim';
+import { formatRupiah } from '../../../domain/common/money';
 
 export const CLAIM_LIMITS = { minimum: formatRupiah(MIN_TOTAL_IDR), days: CLAIM_WINDOW_DAYS };
 

@@ -4,8 +4,8 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ZoomView } from '../../../components/zoom/ZoomView';
 import { makeStyles } from '../../../contexts/ThemeContext';
-import { READ_FIELDS, readingOf, type ReadFieldName } from '../../../domain/claimForm';
-import { SURE_CONFIDENCE, type PhotoBox, type Prefill } from '../../../domain/reading';
+import { READ_FIELDS, type ReadFieldName, readingOf } from '../../../domain/claims/claimForm';
+import { type PhotoBox, type Prefill, SURE_CONFIDENCE } from '../../../domain/claims/reading';
 import { lightTheme } from '../../../utils/theme';
 
 interface MarkedPhotoProps {

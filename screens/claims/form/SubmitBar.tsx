@@ -3,8 +3,8 @@ import { Button } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
-import { MAX_TOTAL_IDR } from '../../../domain/claim';
-import { pointsFor } from '../../../domain/points';
+import { MAX_TOTAL_IDR } from '../../../domain/claims/claim';
+import { pointsFor } from '../../../domain/points/points';
 import { Note } from './Note';
 
 interface SubmitBarProps {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useZodForm } from '../../../components/form/useZodForm';
-import { claimFormSchema, READ_FIELDS, type ClaimField, type ClaimValues } from '../../../domain/claimForm';
-import { useClaimDraft } from '../../../hooks/useClaimDraft';
+import { type ClaimField, claimFormSchema, type ClaimValues, READ_FIELDS } from '../../../domain/claims/claimForm';
+import { useClaimDraft } from '../../../hooks/claims/useClaimDraft';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 
 /** A form tied to the stored draft: what the member enters goes to the draft, and what the reader finds comes from it. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { useFormat } from '../../../contexts/useFormat';
-import { formatRupiah } from '../../../domain/money';
+import { formatRupiah } from '../../../domain/common/money';
 
 interface ClaimSummaryProps {
   claim: { tenantName: string; amountIdr: number; purchaseDate: string; receiptNo?: string | null };

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
-import type { Receipt } from '../../../domain/receipt';
+import type { Receipt } from '../../../domain/claims/receipt';
 
 /** The balance after an approved claim, and the tier that it reached. */
 export function NewStanding({ receipt: { newBalance, tierGained } }: { receipt: Receipt }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../contexts/useFormat';
-import { isApproved } from '../../../domain/claim';
-import type { Receipt } from '../../../domain/receipt';
-import { useMall } from '../../../hooks/useMall';
-import { useNow } from '../../../hooks/useNow';
+import { isApproved } from '../../../domain/claims/claim';
+import type { Receipt } from '../../../domain/claims/receipt';
+import { useNow } from '../../../hooks/device/useNow';
+import { useMall } from '../../../hooks/malls/useMall';
 import { Verdict } from './Verdict';
 
 export function ReceiptVerdict({ receipt: { status, points, answerDueAt, rejectReason, reversedAt, mallId } }: { receipt: Receipt }) {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
-import type { MapNode } from '../../../domain/floorPlan';
+import type { MapNode } from '../../../domain/plan/floorPlan';
 import { pointOf } from '../../../domain/plan/geometry';
 import { fonts } from '../../../utils/theme';
-import { placedAt, type Pen } from './pen';
+import { type Pen, placedAt } from './pen';
 import type { Place } from './usePlaces';
 
 const SYMBOLS: Partial<Record<MapNode['kind'], string>> = {

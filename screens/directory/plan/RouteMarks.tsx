@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Polyline, Rect, Text } from 'react-native-svg';
-import type { MapNode } from '../../../domain/floorPlan';
+import type { MapNode } from '../../../domain/plan/floorPlan';
 import { pointOf } from '../../../domain/plan/geometry';
 import { fonts } from '../../../utils/theme';
-import { placedAt, type Pen } from './pen';
+import { type Pen, placedAt } from './pen';
 import type { Step } from './steps';
 
 const ARROWS = { up: 'M0 8V-8M-7 -1 0 -8 7 -1', down: 'M0 -8V8M-7 1 0 8 7 1' };

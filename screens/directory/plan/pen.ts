@@ -1,4 +1,4 @@
-import type { Point } from '../../../domain/floorPlan';
+import type { Point } from '../../../domain/plan/floorPlan';
 import type { Theme } from '../../../utils/theme';
 
 /** What everything on one floor is drawn with. */

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/Chip';
 import { CATEGORY_ICONS } from '../../../components/Icon';
-import type { MapNode } from '../../../domain/floorPlan';
-import type { Tenant } from '../../../domain/tenant';
+import type { Tenant } from '../../../domain/malls/tenant';
+import type { MapNode } from '../../../domain/plan/floorPlan';
 
 /** A node as a visitor knows it. */
 export interface Place {

@@ -8,10 +8,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
-import { hoursOn } from '../../../domain/openingHours';
-import { WEEKDAYS, type DayHours } from '../../../domain/tenant';
-import { TIME_ZONES, type TimeZone } from '../../../domain/time';
-import { USUAL_HOURS, type TenantFormInput, type TenantFormOutput } from './tenantFormValues';
+import { TIME_ZONES, type TimeZone } from '../../../domain/common/time';
+import { hoursOn } from '../../../domain/malls/openingHours';
+import { type DayHours, WEEKDAYS } from '../../../domain/malls/tenant';
+import { type TenantFormInput, type TenantFormOutput, USUAL_HOURS } from './tenantFormValues';
 
 const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
-import { useStaffMalls } from '../../../hooks/useMall';
-import { useStaffTenants } from '../../../hooks/useStaffTenants';
+import { useStaffTenants } from '../../../hooks/directory/useStaffTenants';
+import { useStaffMalls } from '../../../hooks/malls/useMall';
 import type { ScreenProps } from '../../../navigation/types';
 import { TenantForm } from './TenantForm';
 

@@ -5,9 +5,9 @@ import { ChipRow } from '../../../components/Chip';
 import { ResourceList } from '../../../components/ResourceList';
 import { SearchBar } from '../../../components/SearchBar';
 import { StatusBadge } from '../../../components/StatusBadge';
-import { useTenantSearch } from '../../../hooks/useDirectory';
-import { useMall, useStaffMalls } from '../../../hooks/useMall';
-import { useStaffTenants } from '../../../hooks/useStaffTenants';
+import { useTenantSearch } from '../../../hooks/directory/useDirectory';
+import { useStaffTenants } from '../../../hooks/directory/useStaffTenants';
+import { useMall, useStaffMalls } from '../../../hooks/malls/useMall';
 import type { ScreenProps } from '../../../navigation/types';
 import { TenantCard } from '../TenantCard';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tenantFieldsSchema, WEEKDAYS, type StaffTenant, type TenantChanges } from '../../../domain/tenant';
+import { type StaffTenant, type TenantChanges, tenantFieldsSchema, WEEKDAYS } from '../../../domain/malls/tenant';
 
 export const USUAL_HOURS = { open: '10:00', close: '22:00' };
 

@@ -6,11 +6,11 @@ import { SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
 import { useZodForm } from '../../../components/form/useZodForm';
-import { eventInputSchema, type MallEvent } from '../../../domain/event';
-import type { Mall } from '../../../domain/mall';
-import { useEventWrites } from '../../../hooks/useEvents';
-import { useFloorPlan } from '../../../hooks/useFloorPlan';
-import { useTenants } from '../../../hooks/useMall';
+import { eventInputSchema, type MallEvent } from '../../../domain/events/event';
+import type { Mall } from '../../../domain/malls/mall';
+import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
+import { useEventWrites } from '../../../hooks/events/useEvents';
+import { useTenants } from '../../../hooks/malls/useMall';
 import { usePlaces } from '../../directory/plan/usePlaces';
 
 const BLANK = { title: '', description: '', locationText: '', mapNodeId: null, tags: [], major: false };

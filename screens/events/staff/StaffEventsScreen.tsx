@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/Chip';
 import { ResourceList } from '../../../components/ResourceList';
-import type { MallEvent } from '../../../domain/event';
-import { hasEnded } from '../../../domain/promo';
-import { useEvents } from '../../../hooks/useEvents';
-import { useStaffMalls } from '../../../hooks/useMall';
-import { useNow } from '../../../hooks/useNow';
-import { useWorkMall } from '../../../hooks/useWorkMall';
+import type { MallEvent } from '../../../domain/events/event';
+import { hasEnded } from '../../../domain/promos/promo';
+import { useNow } from '../../../hooks/device/useNow';
+import { useEvents } from '../../../hooks/events/useEvents';
+import { useStaffMalls } from '../../../hooks/malls/useMall';
+import { useWorkMall } from '../../../hooks/malls/useWorkMall';
 import { EventCard } from '../EventCard';
 import { EventEditor } from './EventEditor';
 

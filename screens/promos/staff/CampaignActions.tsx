@@ -5,8 +5,8 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Stack';
 import { useToast } from '../../../contexts/ToastContext';
-import type { PromoPhase } from '../../../domain/promo';
-import { useArchivePromo, useEndPromo, useUpdatePromo } from '../../../hooks/useStaffPromos';
+import type { PromoPhase } from '../../../domain/promos/promo';
+import { useArchivePromo, useEndPromo, useUpdatePromo } from '../../../hooks/promos/useStaffPromos';
 
 type Step = 'publish' | 'withdraw' | 'end' | 'archive';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../../components/StatusBadge';
-import type { PromoPhase } from '../../../domain/promo';
+import type { PromoPhase } from '../../../domain/promos/promo';
 import type { Tone } from '../../../utils/theme';
 
 const TONES: Record<PromoPhase, Tone> = { draft: 'warning', scheduled: 'info', live: 'success', ended: 'neutral' };

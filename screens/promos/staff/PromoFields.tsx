@@ -11,13 +11,13 @@ import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TIERS } from '../../../domain/points';
-import type { PromoInput } from '../../../domain/promo';
-import { useStaffMalls, useTenants } from '../../../hooks/useMall';
-import { useMallsOf } from '../../../hooks/useMallsOf';
-import { useVoucherTemplates } from '../../../hooks/useStaffPromos';
-import { TemplateSheet } from '../../vouchers/staff/TemplateSheet';
+import { TIERS } from '../../../domain/points/points';
+import type { PromoInput } from '../../../domain/promos/promo';
+import { useStaffMalls, useTenants } from '../../../hooks/malls/useMall';
+import { useMallsOf } from '../../../hooks/malls/useMallsOf';
+import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
 import { describeLimits } from '../../vouchers/staff/describeLimits';
+import { TemplateSheet } from '../../vouchers/staff/TemplateSheet';
 
 type PromoForm = UseFormReturn<PromoInput, unknown, PromoInput>;
 

@@ -6,7 +6,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
-import { type PromoResults, RESULT_MEASURES } from '../../../domain/promo';
+import { type PromoResults, RESULT_MEASURES } from '../../../domain/promos/promo';
 
 const COLUMN_WIDTH = 62;
 

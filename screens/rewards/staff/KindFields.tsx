@@ -4,10 +4,10 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { Select, SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { useFormat } from '../../../contexts/useFormat';
-import { PICK_UP_DAYS, type RewardInput } from '../../../domain/reward';
-import type { TimeZone } from '../../../domain/time';
-import { useStaffRewards } from '../../../hooks/useRewards';
-import { useVoucherTemplates } from '../../../hooks/useStaffPromos';
+import type { TimeZone } from '../../../domain/common/time';
+import { PICK_UP_DAYS, type RewardInput } from '../../../domain/rewards/reward';
+import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
+import { useStaffRewards } from '../../../hooks/rewards/useRewards';
 import { describeLimits } from '../../vouchers/staff/describeLimits';
 
 type RewardForm = UseFormReturn<RewardInput, unknown, RewardInput>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
-import { useQrCamera } from '../../../hooks/useQrCamera';
+import { useQrCamera } from '../../../hooks/vouchers/useQrCamera';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 

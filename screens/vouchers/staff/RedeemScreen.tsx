@@ -6,10 +6,10 @@ import { TextField } from '../../../components/form/TextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
-import { redemptionSchema } from '../../../domain/voucher';
-import { useIsShown } from '../../../hooks/useIsShown';
-import { useMall } from '../../../hooks/useMall';
-import { useRedemption, useTill } from '../../../hooks/useRedemption';
+import { redemptionSchema } from '../../../domain/vouchers/voucher';
+import { useIsShown } from '../../../hooks/device/useIsShown';
+import { useMall } from '../../../hooks/malls/useMall';
+import { useRedemption, useTill } from '../../../hooks/vouchers/useRedemption';
 import { QrScanner } from './QrScanner';
 import { RedemptionResult } from './RedemptionResult';
 

@@ -7,10 +7,10 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
-import { refusedVoucherSchema, type Voucher } from '../../../domain/voucher';
-import type { Outcome } from '../../../hooks/useAction';
-import { useMall } from '../../../hooks/useMall';
-import { useMallsOf } from '../../../hooks/useMallsOf';
+import { refusedVoucherSchema, type Voucher } from '../../../domain/vouchers/voucher';
+import type { Outcome } from '../../../hooks/data/useAction';
+import { useMall } from '../../../hooks/malls/useMall';
+import { useMallsOf } from '../../../hooks/malls/useMallsOf';
 import type { Tone } from '../../../utils/theme';
 import { Terms } from '../Terms';
 

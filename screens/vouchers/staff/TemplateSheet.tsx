@@ -8,9 +8,9 @@ import { TextField } from '../../../components/form/TextField';
 import { DiscardDialog } from '../../../components/form/UnsavedGuard';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { Sheet } from '../../../components/Sheet';
-import { type VoucherTemplate, voucherTemplateInputSchema } from '../../../domain/voucher';
-import { useStaffMalls } from '../../../hooks/useMall';
-import { useCreateTemplate, useUpdateTemplate } from '../../../hooks/useStaffPromos';
+import { type VoucherTemplate, voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
+import { useStaffMalls } from '../../../hooks/malls/useMall';
+import { useCreateTemplate, useUpdateTemplate } from '../../../hooks/promos/useStaffPromos';
 
 const BLANK = { title: '', terms: '', totalLimit: 100, perMemberLimit: 1, validDays: 14 };
 

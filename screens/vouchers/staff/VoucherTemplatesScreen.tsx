@@ -6,9 +6,9 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { ResourceList } from '../../../components/ResourceList';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../contexts/ToastContext';
-import type { VoucherTemplate } from '../../../domain/voucher';
-import { useMallsOf } from '../../../hooks/useMallsOf';
-import { useVoucherTemplates } from '../../../hooks/useStaffPromos';
+import type { VoucherTemplate } from '../../../domain/vouchers/voucher';
+import { useMallsOf } from '../../../hooks/malls/useMallsOf';
+import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
 import { describeLimits } from './describeLimits';
 import { TemplateSheet } from './TemplateSheet';
 

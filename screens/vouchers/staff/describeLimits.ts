@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { VoucherTemplate } from '../../../domain/voucher';
+import type { VoucherTemplate } from '../../../domain/vouchers/voucher';
 
 export const describeLimits = (t: TFunction, { issued, totalLimit, perMemberLimit, validDays }: VoucherTemplate) =>
   [

@@ -1,4 +1,4 @@
-import type { KnownTenant, Prefill } from '../../../domain/reading';
+import type { KnownTenant, Prefill } from '../../../domain/claims/reading';
 
 export interface ReadRequest {
   id: number;

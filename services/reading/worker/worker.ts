@@ -1,4 +1,4 @@
-import type { Prefill } from '../../../domain/reading';
+import type { Prefill } from '../../../domain/claims/reading';
 import { prefillFromPage } from '../../../reader/prefill';
 import { prefillFromPhoto } from '../../../reader/readPhoto';
 import { loadEngine } from './loadEngine';

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { dateSchema, flagSchema, idSchema, optionalText } from '../api/schemas';
+import { parseRupiah } from '../common/money';
+import { addDays, dateIn, DAY_MS, type Instant, instantAt, later, type TimeZone } from '../common/time';
+import { receiptNumberKey } from './receiptNumber';
+
+export const MIN_TOTAL_IDR = 50_000;
+export const MAX_TOTAL_IDR = 1_000_000_000;
+/** Above this a receipt goes to staff, unless the operator sets another ceiling. */
+export const DEFAULT_REVIEW_CEILING_IDR = 10_000_000;
+export const CLAIM_WINDOW_DAYS = 7;
+export const CLAIMS_PER_DAY = 10;
+export const REVIEW_DAYS = 3;
+export const MAX_RECEIPT_NO_LENGTH = 64;
+
+export const RECEIPT_STATUSES = ['pending', 'auto_approved', 'in_review', 'approved', 'rejected'] as const;
+export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
+
+export const isApproved = (status: ReceiptStatus) => status === 'auto_approved' || status === 'approved';
+export const isUndecided = (status: ReceiptStatus) => status === 'pending' || status === 'in_review';
+
+/** Why a claim is refused at once. Each is the `code` of the API's answer and the `rejectCode` of the row it leaves. */
+export const REFUSAL_CODES = ['tenant_not_in_mall', 'future_date', 'too_old', 'below_minimum', 'already_submitted'] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+
+/** The `code` of the answer to a day's eleventh claim, which carries `retryAfterSeconds` and leaves no row. */
+export const DAILY_LIMIT_CODE = 'daily_limit';
+
+/** The last day, by the mall's clock, on which a purchase can be claimed. It counts to its end. */
+export const lastDayToClaim = (purchaseDate: string) => addDays(purchaseDate, CLAIM_WINDOW_DAYS);
+
+/** The purchase dates that can be claimed at that instant, both included. */
+export function claimableDates(now: Instant, mallZone: TimeZone): { earliest: string; latest: string } {
+  const latest = dateIn(now, mallZone);
+  return { earliest: addDays(latest, -CLAIM_WINDOW_DAYS), latest };
+}
+
+export function dateProblem(purchaseDate: string, now: Instant, mallZone: TimeZone): 'future_date' | 'too_old' | null {
+  const { earliest, latest } = claimableDates(now, mallZone);
+  if (purchaseDate > latest) return 'future_date';
+  return purchaseDate < earliest ? 'too_old' : null;
+}
+
+export const totalProblem = (amountIdr: number) => (amountIdr < MIN_TOTAL_IDR ? ('below_minimum' as const) : null);
+
+/** The day over which the ten claims are counted. */
+export function claimDay(now: Instant, programmeZone: TimeZone): { startsAt: Date; endsAt: Date } {
+  const startsAt = instantAt(dateIn(now, programmeZone), '00:00', programmeZone);
+  return { startsAt, endsAt: later(startsAt, DAY_MS) };
+}
+
+/** When staff owe an answer. Past it the claim is overdue, and still waits for a person. */
+export const answerDueAt = (submittedAt: Instant) => later(new Date(submittedAt), REVIEW_DAYS * DAY_MS);
+
+/** What duplicates are compared by. A claim without one never collides. */
+export const duplicateKey = (receiptNo: string | null) => receiptNumberKey(receiptNo ?? '') || null;
+
+/** Whole rupiah, given as a number or as people type it. */
+export const amountSchema = z
+  .union([z.number(), z.string().max(40)])
+  .transform(amount => (typeof amount === 'number' ? amount : parseRupiah(amount)))
+  .pipe(z.int('amount').min(0).max(MAX_TOTAL_IDR));
+
+export const receiptNoSchema = optionalText(MAX_RECEIPT_NO_LENGTH);
+
+export const claimSchema = z.object({
+  tenantId: idSchema,
+  /** The tenant's own mall by default. */
+  mallId: idSchema.or(z.literal('')).optional(),
+  /** Missing or empty means that no number is printed. */
+  receiptNo: receiptNoSchema.optional(),
+  hasNoNumber: flagSchema.optional(),
+  purchaseDate: dateSchema,
+  amountIdr: amountSchema,
+  /** "Submit anyway": the phone could not read the photo, so staff look at it. */
+  isUnreadable: flagSchema.optional(),
+});
+export type Claim = z.output<typeof claimSchema>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { instantSchema } from '../api/schemas';
+import { TIERS } from '../points/points';
+import { RECEIPT_STATUSES } from './claim';
+import { REJECT_CODES } from './rejection';
+
+const RECEIPT_STEPS = ['submitted', 'in_review', 'corrected', 'auto_approved', 'approved', 'rejected', 'reversed'] as const;
+export type ReceiptStep = (typeof RECEIPT_STEPS)[number];
+
+export const receiptSchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  mallId: z.string(),
+  mallName: z.string(),
+  tenantId: z.string(),
+  tenantName: z.string(),
+  /** Null when no number is printed. */
+  receiptNo: z.string().nullable(),
+  purchaseDate: z.string(),
+  amountIdr: z.int(),
+  /** Null when the claim was refused at once, since that keeps no photo. */
+  imageKey: z.string().nullable(),
+  status: z.enum(RECEIPT_STATUSES),
+  /** In the caller's language, or as staff typed it. */
+  rejectReason: z.string().nullable(),
+  /** Null when staff only typed a reason. */
+  rejectCode: z.enum(REJECT_CODES).nullable(),
+  /** What it earned: 0 until it is approved, and again once it is reversed. */
+  points: z.int(),
+  createdAt: instantSchema,
+  decidedBy: z.string().nullable(),
+  decidedAt: instantSchema.nullable(),
+  reversedAt: instantSchema.nullable(),
+  /** While it is in review, when to expect an answer. */
+  answerDueAt: instantSchema.nullable(),
+  /** Oldest first. */
+  timeline: z.array(z.object({ step: z.enum(RECEIPT_STEPS), at: instantSchema })),
+  /** For an approved claim, the balance right after its points were posted. */
+  newBalance: z.int().nullable(),
+  /** The tier that those points lifted the member to, if they did. */
+  tierGained: z.enum(TIERS).nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { dateSchema, idSchema, instantSchema, optionalText } from '../api/schemas';
+import { tenantFieldsSchema } from '../malls/tenant';
+import { TIERS } from '../points/points';
+import { amountSchema, receiptNoSchema } from './claim';
+import { REVIEW_REASONS } from './reading';
+import { receiptSchema } from './receipt';
+import { PRESETS } from './rejection';
+
+export const MAX_REASON_LENGTH = 500;
+
+export const reviewReasonSchema = z.enum(REVIEW_REASONS);
+
+export const staffReceiptSchema = receiptSchema.extend({
+  reviewReasons: z.array(reviewReasonSchema),
+  isOverdue: z.boolean(),
+  /** Staff never decide their own claim. */
+  isOwn: z.boolean(),
+});
+export type StaffReceipt = z.infer<typeof staffReceiptSchema>;
+
+export const claimCaseSchema = staffReceiptSchema.extend({
+  reading: z
+    .object({
+      totalIdr: z.number().nullable(),
+      receiptNos: z.array(z.string()),
+      purchaseDate: z.string().nullable(),
+      purchaseTime: z.string().nullable(),
+      heading: z.string().nullable(),
+    })
+    .nullable(),
+  member: z.object({ name: z.string(), tier: z.enum(TIERS), createdAt: instantSchema }),
+  lookAlikes: z.array(staffReceiptSchema),
+  /** Look-alikes in malls that the caller may not see. */
+  lookAlikesElsewhere: z.int(),
+  recentClaims: z.array(staffReceiptSchema),
+});
+export type ClaimCase = z.infer<typeof claimCaseSchema>;
+
+/** An empty `receiptNo` means that no number is printed. */
+export const correctionsSchema = z.object({
+  tenantId: idSchema,
+  receiptNo: receiptNoSchema,
+  purchaseDate: dateSchema,
+  amountIdr: amountSchema,
+});
+
+export const aliasSchema = tenantFieldsSchema.shape.aliases.element;
+
+export const approvalSchema = correctionsSchema.extend({ alias: aliasSchema }).partial();
+export type Approval = z.output<typeof approvalSchema>;
+
+/** A preset, a typed reason, or both. */
+export const rejectionSchema = z
+  .object({ preset: z.enum(PRESETS).optional(), reason: optionalText(MAX_REASON_LENGTH).optional() })
+  .refine(({ preset, reason }) => preset ?? reason, { path: ['reason'], message: 'review.reasonNeeded' });
+export type Rejection = z.output<typeof rejectionSchema>;

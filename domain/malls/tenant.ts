@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { mediaKeySchema } from '../api/media';
+import { idSchema, optionalText, text } from '../api/schemas';
+import { categorySchema } from '../common/category';
+import { floorNameSchema } from './mall';
+
+const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
+
+/** A closing time earlier than the opening time falls after midnight. */
+const dayHoursSchema = z.union([z.object({ open: clockTimeSchema, close: clockTimeSchema }), z.literal('closed')]);
+export type DayHours = z.infer<typeof dayHoursSchema>;
+
+/** Day 0 is Sunday. A day that is left out is closed. */
+export const WEEKDAYS = ['0', '1', '2', '3', '4', '5', '6'] as const;
+const hoursSchema = z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema);
+export type Hours = z.infer<typeof hoursSchema>;
+
+export const tenantSchema = z.object({
+  id: z.string(),
+  mallId: z.string(),
+  name: z.string(),
+  category: categorySchema,
+  description: z.string(),
+  floor: z.string(),
+  unit: z.string(),
+  mapNodeId: z.string().nullable(),
+  hours: hoursSchema,
+  logoKey: z.string().nullable(),
+  /** Other names that its receipts print, such as its legal name. */
+  aliases: z.array(z.string()),
+  /** For a chain store, text that only this outlet's receipts show. */
+  outletText: z.string().nullable(),
+});
+export type Tenant = z.infer<typeof tenantSchema>;
+
+export const staffTenantSchema = tenantSchema.extend({ isArchived: z.boolean() });
+export type StaffTenant = z.infer<typeof staffTenantSchema>;
+
+export const MAX_TENANTS_PER_MALL = 2_000;
+export const MAX_ALIASES = 50;
+
+/** What staff and the importer may write. */
+export const tenantFieldsSchema = z.object({
+  name: text(120),
+  category: categorySchema,
+  description: optionalText(1_000),
+  floor: floorNameSchema,
+  unit: text(40),
+  mapNodeId: idSchema.nullable(),
+  hours: hoursSchema,
+  logoKey: mediaKeySchema.startsWith('logo-').nullable(),
+  aliases: z.array(text(120)).max(MAX_ALIASES),
+  outletText: text(120).nullable(),
+});
+export type TenantFields = z.infer<typeof tenantFieldsSchema>;
+
+/** Without a `mapNodeId`, a tenant is put in the plan's unit that has its number. */
+export const newTenantSchema = tenantFieldsSchema
+  .partial({ description: true, mapNodeId: true, hours: true, logoKey: true, aliases: true, outletText: true })
+  .extend({ id: idSchema.optional(), mallId: idSchema });
+export type NewTenant = z.infer<typeof newTenantSchema>;
+
+export const tenantChangesSchema = tenantFieldsSchema.extend({ mallId: idSchema, isArchived: z.boolean() }).partial();
+export type TenantChanges = z.infer<typeof tenantChangesSchema>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { dateSchema, idSchema, instantSchema, text } from '../api/schemas';
+import { CATEGORIES, categorySchema } from '../common/category';
+import { LANGUAGES } from '../common/language';
+import { TIERS } from '../points/points';
+
+export const notifPrefsSchema = z.object({ promos: z.boolean(), events: z.boolean(), voucherExpiry: z.boolean(), news: z.boolean() });
+export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
+
+export const memberSchema = z.object({
+  id: z.string(),
+  /** Empty until the first profile form is saved. */
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  birthDate: z.string().nullable(),
+  interests: z.array(categorySchema),
+  role: z.enum(['member', 'staff']),
+  staffMallIds: z.array(z.string()),
+  tier: z.enum(TIERS),
+  pointsBalance: z.int(),
+  pointsEarned12m: z.int(),
+  notifPrefs: notifPrefsSchema,
+  pushTokens: z.array(z.string()),
+  language: z.enum(LANGUAGES),
+  /** The mall chosen in the app, which decides whose promos and events are announced. */
+  mallId: z.string().nullable(),
+  deletionRequestedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const profileSchema = z.object({
+  name: text(80),
+  birthDate: dateSchema.nullable(),
+  interests: z.array(categorySchema).max(CATEGORIES.length),
+});
+
+/** All that members may set about themselves. Any other field is ignored. */
+export const memberChangesSchema = profileSchema
+  .extend({ notifPrefs: notifPrefsSchema.partial(), language: z.enum(LANGUAGES), mallId: idSchema.nullable() })
+  .partial();
+export type MemberChanges = z.infer<typeof memberChangesSchema>;

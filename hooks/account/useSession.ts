@@ -1,0 +1,38 @@
+import { useStore } from 'zustand';
+import { membersApi } from '../../domain/api/members';
+import { setResource } from '../../services/cache/resources';
+import { session } from '../../services/session/session';
+import { signIn, signInProgress } from '../../services/session/signIn';
+import { signOut } from '../../services/session/signOut';
+import { useAction } from '../data/useAction';
+import { useResource } from '../data/useResource';
+
+export const useMemberResource = () => useResource(membersApi.me, {}, { freshForMs: 5_000 });
+
+export function useSession() {
+  const { memberId, expiredMemberId } = useStore(session);
+  const { isSigningIn } = useStore(signInProgress);
+  const member = useMemberResource().data;
+  return {
+    memberId,
+    /** Undefined for a guest, and for a moment after sign-in. */
+    member,
+    isSignedIn: memberId !== null,
+    isStaff: member?.role === 'staff',
+    /** The server stopped accepting the token, and the member is a guest until they sign in again. */
+    isExpired: expiredMemberId !== null,
+    isSigningIn,
+    signIn,
+    signOut,
+  };
+}
+
+export function useSignInError() {
+  const error = useStore(signInProgress, state => state.error);
+  return { error, dismiss: () => signInProgress.setState({ error: null }) };
+}
+
+export const useUpdateMember = () =>
+  useAction(membersApi.update, {
+    onSuccess: member => member.id === session.getState().memberId && setResource(membersApi.me, {}, member),
+  });

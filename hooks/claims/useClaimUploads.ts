@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { type Toast, useToast } from '../../contexts/ToastContext';
+import { receiptsApi } from '../../domain/api/receipts';
+import { isApproved } from '../../domain/claims/claim';
+import { i18n } from '../../locales/i18n';
+import type { Outcome } from '../../services/claims/queueTypes';
+import { startClaims } from '../../services/claims/startClaims';
+import { useResource } from '../data/useResource';
+import { useMall, useTenants } from '../malls/useMall';
+
+function newsOf(tenant: string, outcome: Outcome): Toast {
+  const refused = (reason: string | null): Toast => ({ tone: 'error', message: i18n.t('claims.news.refused', { tenant, reason }) });
+  if ('refusal' in outcome) return refused(outcome.refusal.message);
+  const { status, points, rejectReason } = outcome.receipt;
+  if (isApproved(status)) return { tone: 'success', message: i18n.t('claims.news.approved', { tenant, count: points }) };
+  return status === 'rejected' ? refused(rejectReason) : { tone: 'info', message: i18n.t('claims.news.inReview', { tenant }) };
+}
+
+/** Runs the upload queue, tells the member what became of a queued claim, and stores what the claim form needs offline. */
+export function useClaimUploads(): void {
+  const toast = useToast();
+  const navigation = useNavigation();
+  useTenants(useMall().mall.id);
+  useResource(receiptsApi.allowance, {});
+
+  useEffect(
+    () =>
+      startClaims((claim, outcome) => {
+        const id = 'receipt' in outcome ? outcome.receipt.id : outcome.refusal.refusal?.receiptId;
+        const onPress = () => navigation.navigate('ReceiptDetail', { id: String(id) });
+        toast({ ...newsOf(claim.tenantName, outcome), action: id ? { label: i18n.t('claims.view'), onPress } : undefined });
+      }),
+    [toast, navigation]
+  );
+}

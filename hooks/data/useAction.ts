@@ -1,0 +1,49 @@
+import { useCallback, useRef, useState } from 'react';
+import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
+import { type ApiError, asApiError } from '../../services/api/ApiError';
+import { callApi, type CallOptions } from '../../services/api/callApi';
+import { callOnce } from '../../services/api/callOnce';
+import { invalidate } from '../../services/cache/resources';
+
+export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error: ApiError };
+
+interface ActionOptions<E extends Endpoint> {
+  /** Fetched again afterwards, also after a failure: a refusal often means that the screen was out of date. */
+  invalidates?: Endpoint[];
+  /** Sends an Idempotency-Key, so that a retry after a lost reply does not repeat the write. */
+  isIdempotent?: boolean;
+  onSuccess?: (data: EndpointResponse<E>, input: EndpointInput<E>) => void;
+}
+
+/** A write. `run` never rejects, and a double tap shares the first tap's request. */
+export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], isIdempotent, onSuccess }: ActionOptions<E> = {}) {
+  type Result = Outcome<EndpointResponse<E>>;
+  const running = useRef(new Map<string, Promise<Result>>()).current;
+  const [isPending, setIsPending] = useState(false);
+  const [error, setError] = useState<ApiError | null>(null);
+
+  async function perform(id: string, input: EndpointInput<E>, options?: CallOptions): Promise<Result> {
+    setIsPending(true);
+    setError(null);
+    const outcome = await (isIdempotent ? callOnce : callApi)(endpoint, input, options).then(
+      (data): Result => ({ ok: true, data }),
+      (failure): Result => ({ ok: false, error: asApiError(failure) })
+    );
+    running.delete(id);
+    setIsPending(running.size > 0);
+    if (outcome.ok) onSuccess?.(outcome.data, input);
+    else setError(outcome.error);
+    void invalidate(...invalidates);
+    return outcome;
+  }
+
+  function run(input: EndpointInput<E>, options?: CallOptions): Promise<Result> {
+    const id = JSON.stringify(input);
+    const outcome = running.get(id) ?? perform(id, input, options);
+    running.set(id, outcome);
+    return outcome;
+  }
+
+  const reset = useCallback(() => setError(null), []);
+  return { run, isPending, error, reset };
+}

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../contexts/ToastContext';
+import { invalidateAll } from '../../services/cache/resources';
+import { isInForeground, onForeground, onReconnect } from '../../services/device/connectivity';
+import { keepCheckingInBackground } from '../../services/push/backgroundCheck';
+import { checkInbox, registerDevice, showInTray } from '../../services/push/feed';
+import { localGateway } from '../../services/push/localGateway';
+import type { Push } from '../../services/push/PushGateway';
+import { tray } from '../../services/push/tray';
+import { scheduleVoucherReminders } from '../../services/push/voucherReminders';
+import { log } from '../../utils/log';
+import { useSession } from '../account/useSession';
+import { useVouchers } from '../vouchers/useVouchers';
+import { useOpenNotification } from './useInbox';
+
+const CHECK_INTERVAL_MS = 15_000;
+
+const warn = (error: unknown) => log.warn('Notifications could not be set up', error);
+
+function useVoucherReminders(): void {
+  const isWanted = useSession().member?.notifPrefs.voucherExpiry;
+  const { items, data } = useVouchers();
+  const isKnown = isWanted !== undefined && data !== undefined;
+  useEffect(() => {
+    if (isKnown) scheduleVoucherReminders(isWanted ? items : []).catch(warn);
+  }, [isKnown, isWanted, items]);
+}
+
+/** Keeps the push gateway fed while the app runs, and shows what it raises: a toast in front, the tray behind. */
+export function usePushes(): void {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const toast = useToast();
+  const open = useEffectEvent(useOpenNotification());
+  const show = useEffectEvent((push: Push) => {
+    void invalidateAll();
+    if (!isInForeground()) void showInTray(push);
+    // The claim screens tell of a receipt's decision themselves.
+    else if (push.targetType !== 'receipt')
+      toast({ message: push.title, action: { label: t('notifications.open'), onPress: () => open(push) } });
+  });
+  useVoucherReminders();
+
+  useEffect(() => {
+    if (!memberId) return;
+    const stops = [
+      localGateway.onReceive(push => show(push)),
+      tray.onOpen(push => open(push)),
+      onForeground(checkInbox),
+      onReconnect(checkInbox),
+    ];
+    const timer = setInterval(checkInbox, CHECK_INTERVAL_MS);
+    Promise.all([checkInbox(), registerDevice(), keepCheckingInBackground()]).catch(warn);
+    return () => {
+      clearInterval(timer);
+      stops.forEach(stop => stop());
+    };
+  }, [memberId]);
+}

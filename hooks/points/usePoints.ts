@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react';
+import { membersApi } from '../../domain/api/members';
+import { pointsApi } from '../../domain/api/points';
+import type { HistoryFilter } from '../../domain/points/history';
+import { invalidate } from '../../services/cache/resources';
+import { usePagedResource, useResource } from '../data/useResource';
+
+const WHILE_CHECKING_MS = 1_500;
+const WHILE_IN_REVIEW_MS = 15_000;
+export const HISTORY_PAGE = 50;
+
+/** The card's figures. They are polled while a receipt is undecided, and a change in them renews the longer lists. */
+export function usePointsSummary() {
+  const summary = useResource(
+    pointsApi.summary,
+    { query: { limit: 1 } },
+    { pollMs: data => (data?.awaiting.checking ? WHILE_CHECKING_MS : Boolean(data?.awaiting.receipts) && WHILE_IN_REVIEW_MS) }
+  );
+  const state = summary.data && JSON.stringify([summary.data.items[0]?.id, summary.data.awaiting]);
+  const seen = useRef(state);
+  useEffect(() => {
+    if (seen.current && state && seen.current !== state) void invalidate(pointsApi.history, pointsApi.dashboard, membersApi.me);
+    seen.current = state;
+  }, [state]);
+  return summary;
+}
+
+export const isFiltered = (filter: HistoryFilter) => Object.values(filter).some(Boolean);
+
+export const useHistory = (filter: HistoryFilter) =>
+  usePagedResource(
+    pointsApi.history,
+    { query: { ...filter, limit: HISTORY_PAGE } },
+    {
+      isStored: !isFiltered(filter),
+      pollMs: page => Boolean(page?.items.some(entry => entry.receipt?.status === 'pending')) && WHILE_CHECKING_MS,
+    }
+  );
+
+export const useDashboard = () => useResource(pointsApi.dashboard, {});

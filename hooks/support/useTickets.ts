@@ -1,0 +1,18 @@
+import { supportApi } from '../../domain/api/support';
+import type { TicketStatus } from '../../domain/support/ticket';
+import { useAction } from '../data/useAction';
+import { usePagedResource, useResource } from '../data/useResource';
+
+const POLL_MS = 15_000;
+const invalidates = [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff];
+
+export const useTickets = () => usePagedResource(supportApi.mine, { query: {} });
+export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });
+
+export const useTicket = (id: string, isStaff: boolean) =>
+  useResource(isStaff ? supportApi.getAsStaff : supportApi.get, { params: { id } }, { pollMs: POLL_MS });
+
+export const useOpenTicket = () => useAction(supportApi.create, { isIdempotent: true, invalidates });
+export const useReply = (isStaff: boolean) =>
+  useAction(isStaff ? supportApi.answer : supportApi.reply, { isIdempotent: true, invalidates });
+export const useCloseTicket = () => useAction(supportApi.close, { invalidates });

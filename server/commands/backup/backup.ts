@@ -1,0 +1,82 @@
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { constants, createGzip } from 'node:zlib';
+import { isNotNull, sql } from 'drizzle-orm';
+import { pack } from 'tar-stream';
+import { receipts } from '../../features/receipts/tables';
+import type { Context } from '../../platform/context/Context';
+import { type Database, rowsOf } from '../../platform/database/Database';
+import { knownMigrationCount } from '../../platform/database/migrations';
+import { OperatorError } from '../../platform/OperatorError';
+import { syncToDisk } from '../../platform/syncToDisk';
+import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, PHOTOS_FOLDER, ROWS_FOLDER } from './archive';
+import { listTables } from './catalog';
+
+const ROWS_PER_ENTRY = 5_000;
+
+type AddEntry = (name: string, content: string | Buffer, copied?: Partial<Copied>) => Promise<void>;
+
+async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<void> {
+  const tables = await listTables(tx);
+  const manifest: Manifest = {
+    format: BACKUP_FORMAT,
+    migrations: knownMigrationCount(),
+    createdAt: createdAt.toISOString(),
+    tables: Object.fromEntries(tables.map(({ name, columns }) => [name, columns])),
+  };
+  await add(MANIFEST_ENTRY, JSON.stringify(manifest));
+  for (const { name } of tables) {
+    await tx.execute(sql`declare backup_rows cursor for select row_to_json(stored)::text as json from ${sql.identifier(name)} stored`);
+    for (let part = 0; ; part++) {
+      const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${ROWS_PER_ENTRY} from backup_rows`));
+      if (rows.length === 0) break;
+      await add(`${ROWS_FOLDER}/${name}/${part}.json`, `[${rows.map(row => row.json).join(',\n')}]`, { rows: rows.length });
+    }
+    await tx.execute(sql`close backup_rows`);
+  }
+}
+
+/** With DATABASE_URL the database opens from any folder, and a backup without the photos must not replace a whole one. */
+async function requireNoClaimedPhotos(db: Database): Promise<void> {
+  const claimed = await db.$count(receipts, isNotNull(receipts.imageKey));
+  if (claimed === 0) return;
+  throw new OperatorError(
+    `The database names ${claimed} receipt photos, but the photo folder is empty, so no backup was written. Name the server's folder with --data or PHOTO_DIR.`
+  );
+}
+
+/** Writes one snapshot of the database, then the photos. An earlier file of that name is replaced only by a whole one. */
+export async function writeBackup(ctx: Context, file: string, onProgress: (copied: Copied) => void): Promise<Copied> {
+  const copied = { rows: 0, photos: 0 };
+  const archive = pack();
+  const add: AddEntry = async (name, content, { rows = 0, photos = 0 } = {}) => {
+    await new Promise<void>((resolve, reject) => {
+      archive.entry({ name }, content, error => (error ? reject(error) : resolve())).on('error', reject);
+    });
+    onProgress(Object.assign(copied, { rows: copied.rows + rows, photos: copied.photos + photos }));
+  };
+
+  async function fill(): Promise<void> {
+    await ctx.db.transaction(tx => addRows(tx, ctx.now(), add), { isolationLevel: 'repeatable read', accessMode: 'read only' });
+    for await (const key of ctx.media.keys()) {
+      const photo = await ctx.media.get(key);
+      if (photo) await add(`${PHOTOS_FOLDER}/${key}`, photo, { photos: 1 });
+    }
+    if (copied.photos === 0) await requireNoClaimedPhotos(ctx.db);
+    archive.finalize();
+  }
+
+  const draft = `${file}.part`;
+  const filled = fill().catch((error: Error) => archive.destroy(error));
+  try {
+    await pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), createWriteStream(draft, { mode: 0o600, flush: true }));
+    await rename(draft, file);
+    syncToDisk(dirname(file));
+  } finally {
+    await filled;
+    await rm(draft, { force: true });
+  }
+  return copied;
+}

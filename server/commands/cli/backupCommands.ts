@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import type { Command } from 'commander';
+import { OperatorError } from '../../platform/OperatorError';
+import type { Copied } from '../backup/archive';
+import { storedDataCommand, type StoredDataOptions, withContext } from './storedData';
+
+const PROGRESS_INTERVAL_MS = 2_000;
+
+const describe = ({ rows, photos }: Copied) => `${rows} rows and ${photos} images`;
+
+function progressPrinter(): (copied: Copied) => void {
+  let printedAt = Date.now();
+  return copied => {
+    if (Date.now() - printedAt < PROGRESS_INTERVAL_MS) return;
+    printedAt = Date.now();
+    process.stderr.write(`${describe(copied)} so far…\n`);
+  };
+}
+
+export function addBackupCommands(program: Command): void {
+  storedDataCommand(program, 'backup <file>')
+    .description('write the database and the photos to one file (.tar.gz)')
+    .action(async (file: string, options: StoredDataOptions) => {
+      const { writeBackup } = await import('../backup/backup');
+      const copied = await withContext(options, ctx => writeBackup(ctx, file, progressPrinter()));
+      process.stdout.write(`Backed up ${describe(copied)} to ${file}.\n`);
+    });
+
+  storedDataCommand(program, 'restore <file>')
+    .description('load a backup into a new data folder or an empty PostgreSQL database')
+    .action(async (file: string, options: StoredDataOptions) => {
+      if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
+      const { restoreBackup } = await import('../backup/restore');
+      const copied = await withContext({ ...options, mayCreate: true }, ctx => restoreBackup(ctx, file, progressPrinter()));
+      process.stdout.write(`Restored ${describe(copied)}.\n`);
+    });
+}

@@ -1,0 +1,34 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { OperatorError } from '../../platform/OperatorError';
+import { addBackupCommands } from './backupCommands';
+import { addDrawCommands } from './drawCommands';
+import { addImportCommands } from './importCommands';
+import { addLedgerCommands } from './ledgerCommands';
+import { addReceiptCommands } from './receiptCommands';
+import { addServeCommands } from './serveCommands';
+import { addStaffCommands } from './staffCommands';
+
+/** Each command imports what it needs inside its action, so that the others start without it. */
+export async function runProgram(argv: string[]): Promise<void> {
+  const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').version(version).showHelpAfterError();
+  program.addHelpText(
+    'after',
+    '\nSettings come from the environment or a .env file; .env.example lists them.\nTo look around first: mall-loyalty serve --demo'
+  );
+  addServeCommands(program);
+  addStaffCommands(program);
+  addImportCommands(program);
+  addDrawCommands(program);
+  addBackupCommands(program);
+  addLedgerCommands(program);
+  addReceiptCommands(program);
+  try {
+    await program.parseAsync(argv);
+  } catch (error) {
+    // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
+    if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
+    process.stderr.write(`${error.message}\n`);
+    process.exit(1);
+  }
+}

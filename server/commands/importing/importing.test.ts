@@ -1,0 +1,135 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Tenant } from '../../../domain/malls/tenant';
+import { setUpServer } from '../../../tests/api/testServer';
+import { packagePath } from '../../platform/paths';
+import { importMall } from './importMall';
+import { importTenants } from './importTenants';
+import type { MallFile } from './mallFile';
+
+const server = setUpServer();
+let [root, folder, mallId, malls] = ['', '', '', 0];
+
+async function loadMall(edit: (file: MallFile) => unknown = () => undefined) {
+  const file: MallFile = { ...JSON.parse(await readFile(join(folder, 'mall.json'), 'utf8')), id: mallId };
+  edit(file);
+  await writeFile(join(folder, 'edited.json'), JSON.stringify(file));
+  return importMall(server.ctx, join(folder, 'edited.json'));
+}
+
+async function loadTenants(csv?: string | Buffer, isDryRun = false) {
+  if (csv) await writeFile(join(folder, 'edited.csv'), csv);
+  return importTenants(server.ctx, join(folder, csv ? 'edited.csv' : 'tenants.csv'), { mallId, isDryRun });
+}
+
+const directory = async (): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
+const HEADER = 'name,category,floor,unit';
+
+beforeAll(async () => {
+  root = await mkdtemp(join(tmpdir(), 'import-'));
+  folder = join(root, 'files');
+  await cp(packagePath('docs/examples'), folder, { recursive: true });
+});
+beforeEach(() => {
+  mallId = `imported-${++malls}`;
+  return loadMall();
+});
+afterAll(() => rm(root, { recursive: true }));
+
+test('the examples open a mall, and importing them again changes nothing', async () => {
+  expect(await loadTenants()).toEqual(['Taman Kenanga Mall: 4 added, 0 updated, 0 unchanged.']);
+  const tenants = await directory();
+  expect(tenants[0]).toMatchObject({
+    name: 'Kafé Daun Jatuh',
+    mapNodeId: 'g-01',
+    hours: { 0: { open: '08:00', close: '22:00' }, 6: { open: '08:00', close: '01:00' } },
+    aliases: ['PT Daun Jatuh Rasa', 'Daun Jatuh Coffee'],
+  });
+  expect((await server.guest.get(`/media/${tenants[0]!.logoKey}`)).status).toBe(200);
+  expect((await server.guest.get(`/malls/${mallId}/drawing?floor=G`)).body.svg).toContain('stroke="#757575"');
+
+  await loadMall();
+  expect(await loadTenants()).toEqual(['Taman Kenanga Mall: 0 added, 0 updated, 4 unchanged.']);
+  expect(await directory()).toEqual(tenants);
+});
+
+test('a file as an Indonesian spreadsheet saves it reads like a clean one', async () => {
+  await loadTenants(`${HEADER},open,close,monday\n"Kopi; Teh",home_living,1,1-01,09:00,00:00,closed`);
+  const saved =
+    '\uFEFFDaftar tenant, 2027;;\r\n;;\r\nNAMA;Kategori;Lantai;Unit;Jam Buka;Jam Tutup;Senin;PIC\r\n\r\n"Kopi; Teh";HOME LIVING;Lt. 1;1-01;9.00;24.00;Tutup;A\r\n;;;\r\n';
+  expect(await loadTenants(saved)).toEqual(['Taman Kenanga Mall: 0 added, 0 updated, 1 unchanged.', 'Ignored columns: "PIC"']);
+});
+
+test('a bad file names every row and cause, and changes nothing', async () => {
+  await cp(join(folder, 'logo.png'), join(root, 'outside.png'));
+  const rows = [
+    'Baik,kids,G,G-01',
+    '',
+    'Salah,toys,-1,G-02',
+    ',kids,G,G-03,10.3,22',
+    'BAIK,kids,G,g01',
+    'Luar,kids,G,G-04,,,../outside.png',
+    'A,kids,G,1,,,,x',
+  ];
+  const failure = await loadTenants([`${HEADER},open,close,logo`, ...rows].join('\n')).catch((error: Error) => error.message.split('\n'));
+  expect(failure).toEqual([
+    expect.stringMatching(/^Row 4: category "toys".*; floor "-1"/),
+    expect.stringMatching(/^Row 5: open "10.3" is not a time.*; name is empty/),
+    'Row 6: repeats the name and unit of row 2',
+    expect.stringMatching(/^Row 7: logo .* must be inside/),
+    expect.stringMatching(/^Row 8: has more cells/),
+    'Nothing was imported.',
+  ]);
+  expect(await directory()).toEqual([]);
+});
+
+test.each([
+  ['name,floor,unit\nA,G,1', 'the column "category" is missing'],
+  [`${HEADER}\n"A,kids,G,1`, 'Row 2: Quote Not Closed'],
+  [Buffer.from(`${HEADER}\nKafé,kids,G,1`, 'latin1'), 'CSV UTF-8'],
+  [HEADER + '\nA,kids,G,1'.repeat(2001), 'a mall may have 2000'],
+])('unreadable file %# is refused with its cause', (csv, cause) => expect(loadTenants(csv)).rejects.toThrow(cause));
+
+test('a dry run reports and saves nothing', async () => {
+  expect((await loadTenants(undefined, true))[0]).toContain('would have 4 added');
+  expect(await directory()).toEqual([]);
+});
+
+test('a tenant that moved keeps its id, and what the file leaves out', async () => {
+  await loadTenants();
+  const [before] = await directory();
+  await loadTenants(`${HEADER},aliases,description\nKafé Daun Jatuh,culinary,1,1-03,KDJ|pt daun jatuh rasa,`);
+  expect((await directory())[0]).toEqual({ ...before, floor: '1', unit: '1-03', mapNodeId: '1-03', aliases: [...before!.aliases, 'KDJ'] });
+});
+
+test("a chain's outlets stay apart, and an unclear move is refused", async () => {
+  await loadTenants(`${HEADER}\nRoti,culinary,G,G-01\nRoti,culinary,1,1-01`);
+  await expect(loadTenants(`${HEADER}\nRoti,culinary,G,G-03`)).rejects.toThrow('unclear which "Roti"');
+  await loadTenants(`${HEADER}\nRoti,culinary,G,G-03\nRoti,culinary,1,1-01`);
+  expect((await directory()).map(tenant => tenant.unit).sort()).toEqual(['1-01', 'G-03']);
+});
+
+test('tenants follow their unit numbers onto a new plan, which may not drop their floor', async () => {
+  await loadTenants();
+  await loadMall(file => (file.floors[0]!.nodes[2]!.id = 'renamed'));
+  expect((await directory())[0]!.mapNodeId).toBe('renamed');
+  await expect(loadMall(file => (file.floors = [{ ...file.floors[0]!, nodes: [] }]))).rejects.toThrow(
+    'is on floor 1, which the file lacks'
+  );
+  expect((await server.guest.get(`/malls/${mallId}/plan`)).body.floors).toHaveLength(2);
+});
+
+test.each<[object, string]>([
+  [{ edges: [] }, 'node g-01: no walkway leads here'],
+  [{ edges: ['g-02'] }, 'node g-01: no walkway leads here'],
+  [{ edges: ['nowhere'] }, '"nowhere", which is not a node'],
+  [{ edges: ['1-north'] }, 'changes floor'],
+  [{ id: 'g-02' }, 'another node has this id'],
+  [{ label: 'g 02' }, 'another unit of this floor'],
+  [{ x: 401 }, 'lies outside'],
+  [{ outline: undefined }, 'needs a label and an outline'],
+  [{ kind: 'stairs' }, 'floors[0].nodes[2].kind'],
+])('a unit with %j is refused', (fields, cause) =>
+  expect(loadMall(file => Object.assign(file.floors[0]!.nodes[2]!, fields))).rejects.toThrow(cause)
+);

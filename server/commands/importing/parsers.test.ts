@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { OperatorError } from '../../platform/OperatorError';
+import { packagePath } from '../../platform/paths';
+import { cleanDrawing } from './cleanDrawing';
+import { parseMallFile } from './mallFile';
+import { Problem } from './problems';
+import { readTenantCells } from './tenantCells';
+import { readTenantSheet } from './tenantSheet';
+
+const SIZE = { width: 10, height: 10 };
+const clean = (inside: string, prolog = '') =>
+  cleanDrawing(Buffer.from(`${prolog}<svg xmlns="http://www.w3.org/2000/svg" onload="run()">${inside}</svg>`), SIZE).toString();
+
+test('a drawing keeps its shapes and loses handlers, links and style sheets', () => {
+  const inside = `<style>@import url(other.css); .a { fill: red; cursor: url(other.png) }</style><!-- note -->
+    <rect class="a" width="5" onclick="run()" href="other.svg" style="stroke: url(#g)"/><text>&lt;b&gt;</text>`;
+  expect(clean(inside, '<?xml-stylesheet href="other.css"?>')).toBe(
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 10 10"><rect width="5" fill="red" stroke="url(#g)"/><text>&lt;b&gt;</text></svg>'
+  );
+});
+
+test.each([
+  ['<script>run()</script>', '<script>'],
+  ['<foreignObject/>', '<foreignObject>'],
+  ['<image href="other.png"/>', '<image>'],
+  ['<g><use href="other.svg#a"/></g>', '<use>'],
+  ['<a href="other.html"><rect/></a>', '<a>'],
+  ['<rect><set attributeName="onclick" to="run()"/></rect>', '<set>'],
+  ['<rect fill="url(other.svg#a)"/>', 'not a plain value'],
+  ['<rect style="fill: URL(other.svg)"/>', 'not a plain value'],
+  ['<rect fill="u\\72l(other.svg)"/>', 'not a plain value'],
+  ['<g>'.repeat(60) + '</g>'.repeat(60), 'levels deep'],
+  ['<rect>', 'not valid SVG'],
+])('a drawing with %s is refused', (inside, cause) => {
+  expect(() => clean(inside)).toThrow(cause);
+});
+
+test('a drawing with entities is refused', () => {
+  expect(() => clean('<text>&a;</text>', '<!DOCTYPE svg [<!ENTITY a "b">]>')).toThrow('entities');
+});
+
+const noise = fc.oneof(
+  fc.constantFrom('"', ',', ';', '\n', '\r', '\0', '<', '/>', '-1', '1e99', 'null', '[]', '__proto__'),
+  fc.string({ unit: 'binary' })
+);
+const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), noise), { minLength: 1, maxLength: 4 });
+
+test.each<[string, (source: Buffer) => unknown]>([
+  ['tenants.csv', source => readTenantSheet(source).rows.map(row => readTenantCells(row, ['G', '1']))],
+  ['mall.json', parseMallFile],
+  ['floor.svg', source => cleanDrawing(source, SIZE)],
+])('a damaged %s is read or refused with a cause, and never yields text that cannot be stored', (name, read) => {
+  const example = readFileSync(packagePath('docs/examples', name), 'utf8');
+  const property = fc.property(edits, changes => {
+    const damaged = changes.reduce(
+      (text, [at, cut, put]) => text.slice(0, at % text.length) + put + text.slice((at % text.length) + cut),
+      example
+    );
+    try {
+      return !JSON.stringify(read(Buffer.from(damaged))).includes('\\u0000');
+    } catch (error) {
+      return error instanceof OperatorError || error instanceof Problem;
+    }
+  });
+  fc.assert(property, { seed: 7, numRuns: 500 });
+});

@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+import { OperatorError } from '../../platform/OperatorError';
+
+const MAX_LISTED = 50;
+
+/** One cause, which whoever catches it gives a row or a place. */
+export class Problem extends Error {}
+
+export const quoted = (value: string) => JSON.stringify(value.length > 60 ? `${value.slice(0, 60)}…` : value);
+
+export function refuse(problems: string[]): never {
+  const more = problems.length > MAX_LISTED ? [`…and ${problems.length - MAX_LISTED} more.`] : [];
+  throw new OperatorError([...problems.slice(0, MAX_LISTED), ...more, 'Nothing was imported.'].join('\n'));
+}
+
+/** Gathers every problem of a file, so that one run names them all. */
+export class Problems {
+  private readonly found: string[] = [];
+
+  add(where: string, cause: string): void {
+    this.found.push(`${where}: ${cause}`);
+  }
+
+  /** For a `catch`: notes a Problem, and throws anything else on. */
+  note(where: string, error: unknown): void {
+    if (!(error instanceof Problem)) throw error;
+    this.add(where, error.message);
+  }
+
+  refuseIfAny(): void {
+    if (this.found.length > 0) refuse(this.found);
+  }
+}
+
+export const causeOf = (issue: z.core.$ZodIssue) =>
+  issue.message === 'characters' ? 'has characters that cannot be stored' : issue.message;

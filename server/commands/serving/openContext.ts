@@ -1,0 +1,50 @@
+import type { Logger } from 'pino';
+import { holdsDemo, prepareInstallation } from '../../features/system/installation';
+import type { Context } from '../../platform/context/Context';
+import type { CodeDelivery } from '../../platform/delivery/codeDelivery';
+import { JOBS, startSchedule } from '../../platform/host/schedule';
+import { BossQueue } from '../../platform/jobs/BossQueue';
+import { startReaderPool } from '../../platform/reading/readerPool';
+import type { Settings } from '../../platform/settings';
+import type { Storage } from '../../platform/storage/storage';
+
+export interface ContextOptions {
+  settings: Settings;
+  storage: Storage;
+  log: Logger;
+  codes?: CodeDelivery;
+  /** Left out, the database is taken as it is. */
+  isDemo?: boolean;
+  runsJobs: boolean;
+}
+
+/** Brings a process's parts to life on open storage. `close` finishes the jobs under way and closes the storage. */
+export async function openContext(options: ContextOptions): Promise<{ ctx: Context; close(): Promise<void> }> {
+  const { settings, storage, log, codes = { senders: {} }, runsJobs } = options;
+  const { connection, media } = storage;
+  const reader = startReaderPool({ processes: runsJobs ? settings.READERS : 0, threads: 1 });
+  const jobs = await BossQueue.open(connection, JOBS, log);
+  const isDemo = options.isDemo ?? (await holdsDemo(connection.db));
+  const programme = { isDemo, timeZone: settings.PROGRAMME_TIME_ZONE, reviewCeilingIdr: settings.REVIEW_CEILING_IDR };
+  const ctx: Context = { db: connection.db, media, jobs, reader, codes, programme, log, now: () => new Date() };
+
+  let stopSchedule: (() => Promise<void>) | undefined;
+  async function close(): Promise<void> {
+    await stopSchedule?.();
+    await jobs.close();
+    await reader.close();
+    await connection.close();
+  }
+
+  try {
+    await prepareInstallation(ctx);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  if (runsJobs) {
+    jobs.startWorking(ctx);
+    stopSchedule = startSchedule(ctx);
+  }
+  return { ctx, close };
+}

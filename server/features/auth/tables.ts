@@ -1,0 +1,48 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/database/columns';
+import { members } from '../members/tables';
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    lastUsedAt: instant().notNull(),
+  },
+  table => [index().on(table.memberId)]
+);
+
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    id: uuid().primaryKey(),
+    channel: text().$type<'email' | 'phone'>().notNull(),
+    address: text().notNull(),
+    /** The member who is confirming a new address. Null for a sign-in. */
+    memberId: uuid().references(() => members.id),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.address)]
+);
+
+/** What the sign-in page hands to the app, which exchanges it for a token. */
+export const authorizationCodes = pgTable('authorization_codes', {
+  codeHash: text().primaryKey(),
+  memberId: uuid()
+    .notNull()
+    .references(() => members.id),
+  codeChallenge: text().notNull(),
+  redirectUri: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** Kept in the database so that a limit holds across nodes. */
+export const rateCounters = pgTable('rate_counters', {
+  keyHash: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: instant().notNull(),
+});

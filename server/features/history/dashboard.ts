@@ -1,0 +1,70 @@
+import { and, count, desc, eq, gte, isNull, sql } from 'drizzle-orm';
+import type { Dashboard } from '../../../domain/api/points';
+import { addMonths, dateIn } from '../../../domain/common/time';
+import { POINT_LIFE_MONTHS } from '../../../domain/points/points';
+import { monthOf } from '../../../domain/points/pointsOutlook';
+import type { Context } from '../../platform/context/Context';
+import { tenants } from '../malls/tables';
+import { standingOf } from '../points/ledger';
+import { pointTxns } from '../points/tables';
+import { receipts } from '../receipts/tables';
+import { countActiveVouchers } from '../vouchers/wallet';
+import { historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, withinDays } from './history';
+import { bringUpToDate } from './summary';
+
+const RECENT_ENTRIES = 4;
+const CHART_MONTHS = 12;
+
+const isStandingEarning = and(eq(pointTxns.type, 'earn'), isNull(receipts.reversedAt));
+const pointsOut = (type: 'redeem' | 'expire') => sumWhere(sql`-${pointTxns.points}`, eq(pointTxns.type, type));
+
+const total = <Key extends string>(rows: Record<Key, number>[], key: Key) => rows.reduce((sum, row) => sum + row[key], 0);
+
+function pointsByMonth(ctx: Context, memberId: string, from: string) {
+  const month = monthOfTxn(ctx);
+  return ctx.db
+    .select({ month, earned: sumWhere(pointTxns.points, isStandingEarning), spent: pointsOut('redeem'), expired: pointsOut('expire') })
+    .from(pointTxns)
+    .leftJoin(receipts, isReceiptOfTxn)
+    .where(and(eq(pointTxns.memberId, memberId), withinDays(ctx, pointTxns.createdAt, { from })))
+    .groupBy(month);
+}
+
+/** Of the receipts that count toward the tier today. */
+function spendingByCategory(ctx: Context, memberId: string, today: string) {
+  const amountIdr = sql`sum(${receipts.amountIdr})`.mapWith(Number);
+  return ctx.db
+    .select({ category: tenants.category, receipts: count(), amountIdr })
+    .from(pointTxns)
+    .innerJoin(receipts, isReceiptOfTxn)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .where(and(eq(pointTxns.memberId, memberId), isStandingEarning, gte(pointTxns.expiresAt, today)))
+    .groupBy(tenants.category)
+    .orderBy(desc(amountIdr), tenants.category);
+}
+
+export async function dashboard(ctx: Context, memberId: string): Promise<Dashboard> {
+  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  await bringUpToDate(ctx, memberId);
+  const [standing, activeVouchers, recent, byMonth, categories] = await Promise.all([
+    standingOf(ctx.db, ctx, memberId),
+    countActiveVouchers(ctx.db, ctx, memberId),
+    historyPage(ctx, memberId, {}, undefined, RECENT_ENTRIES),
+    pointsByMonth(ctx, memberId, addMonths(today, -POINT_LIFE_MONTHS)),
+    spendingByCategory(ctx, memberId, today),
+  ]);
+  const months = Array.from({ length: CHART_MONTHS }, (_, index) => monthOf(addMonths(today, index + 1 - CHART_MONTHS)));
+  return {
+    ...standing,
+    activeVouchers,
+    recent: recent.items,
+    months: months.map(month => byMonth.find(row => row.month === month) ?? { month, earned: 0, spent: 0 }),
+    totals: {
+      receipts: total(categories, 'receipts'),
+      amountIdr: total(categories, 'amountIdr'),
+      pointsSpent: total(byMonth, 'spent'),
+      pointsExpired: total(byMonth, 'expired'),
+    },
+    categories,
+  };
+}

@@ -1,0 +1,152 @@
+import { and, desc, eq, gte, inArray, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { instantInputSchema } from '../../../domain/api/schemas';
+import { isUndecided } from '../../../domain/claims/claim';
+import { addDays, dateIn, instantAt, TIME_ZONES } from '../../../domain/common/time';
+import { type HistoryEntry, type HistoryFilter, type MonthTotal, STATUSES_FOR } from '../../../domain/points/history';
+import { pointsFor } from '../../../domain/points/points';
+import type { Context } from '../../platform/context/Context';
+import { pageOf, readCursor } from '../../platform/http/cursor';
+import { tenants } from '../malls/tables';
+import { pointNotes, pointTxns } from '../points/tables';
+import { receipts } from '../receipts/tables';
+import { bringUpToDate, seqSchema } from './summary';
+
+/** The last entry of a page: its instant, and its `seq` or, for a receipt, its id. Within an instant the ledger's rows come first. */
+const positionSchema = z.tuple([instantInputSchema, z.union([seqSchema, z.guid()])]);
+type Position = z.infer<typeof positionSchema>;
+type Placed = HistoryEntry & { position: Position };
+
+export const isReceiptOfTxn = eq(receipts.id, sql`case when ${pointTxns.refType} = 'receipt' then ${pointTxns.refId}::uuid end`);
+const mallOfTxn = sql<string | null>`coalesce(${pointTxns.mallId}, ${receipts.mallId})`;
+
+export function monthOfTxn(ctx: Context): SQL<string> {
+  const offset = sql.raw(`interval '${TIME_ZONES[ctx.programme.timeZone].offsetMinutes} minutes'`);
+  return sql`to_char(${pointTxns.createdAt} at time zone ${offset}, 'YYYY-MM')`;
+}
+
+export const sumWhere = (figure: PgColumn | SQL, condition: SQL | undefined) =>
+  sql`coalesce(sum(${figure}) filter (where ${condition}), 0)`.mapWith(Number);
+
+export function withinDays(ctx: Context, instant: PgColumn, { from, to }: Pick<HistoryFilter, 'from' | 'to'>) {
+  const startOf = (date: string) => instantAt(date, '00:00', ctx.programme.timeZone);
+  return and(from ? gte(instant, startOf(from)) : undefined, to ? lt(instant, startOf(addDays(to, 1))) : undefined);
+}
+
+function txnsMatching(ctx: Context, memberId: string, { type, status, mallId, ...period }: HistoryFilter) {
+  return and(
+    eq(pointTxns.memberId, memberId),
+    type && eq(pointTxns.type, type),
+    status && and(eq(pointTxns.type, 'earn'), inArray(receipts.status, STATUSES_FOR[status])),
+    mallId ? eq(mallOfTxn, mallId) : undefined,
+    withinDays(ctx, pointTxns.createdAt, period)
+  );
+}
+
+async function postedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+  const isOlder = after && (typeof after[1] === 'number' ? lt(pointTxns.seq, after[1]) : lt(pointTxns.createdAt, new Date(after[0])));
+  const rows = await ctx.db
+    .select({
+      txn: pointTxns,
+      receipt: { status: receipts.status, amountIdr: receipts.amountIdr },
+      tenant: { name: tenants.name, category: tenants.category },
+      mallId: mallOfTxn,
+      reason: pointNotes.reason,
+    })
+    .from(pointTxns)
+    .leftJoin(receipts, isReceiptOfTxn)
+    .leftJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .leftJoin(pointNotes, eq(pointNotes.txnId, pointTxns.id))
+    .where(and(txnsMatching(ctx, memberId, filter), isOlder))
+    .orderBy(desc(pointTxns.seq))
+    .limit(limit);
+  return rows.map(({ txn, receipt, tenant, mallId, reason }): Placed => {
+    const createdAt = txn.createdAt.toISOString();
+    return {
+      ...txn,
+      createdAt,
+      position: [createdAt, txn.seq],
+      date: dateIn(createdAt, ctx.programme.timeZone),
+      title: tenant?.name ?? txn.title,
+      mallId,
+      reason,
+      receipt: receipt && tenant && { ...receipt, category: tenant.category },
+    };
+  });
+}
+
+const NOT_POSTED = { type: 'earn', refType: 'receipt', balanceAfter: null, shortfall: 0, expiresAt: null, reason: null } as const;
+
+async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+  const { type = 'earn', status, mallId } = filter;
+  if (type !== 'earn' || status === 'approved') return [];
+  const isOlder =
+    after &&
+    (typeof after[1] === 'number'
+      ? sql`${receipts.createdAt} <= ${after[0]}`
+      : sql`(${receipts.createdAt}, ${receipts.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`);
+  const rows = await ctx.db
+    .select({
+      id: receipts.id,
+      mallId: receipts.mallId,
+      at: receipts.createdAt,
+      status: receipts.status,
+      amountIdr: receipts.amountIdr,
+      title: tenants.name,
+      category: tenants.category,
+    })
+    .from(receipts)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .where(
+      and(
+        eq(receipts.memberId, memberId),
+        inArray(receipts.status, status ? STATUSES_FOR[status] : [...STATUSES_FOR.waiting, ...STATUSES_FOR.rejected]),
+        isNull(receipts.reversedAt),
+        mallId ? eq(receipts.mallId, mallId) : undefined,
+        withinDays(ctx, receipts.createdAt, filter),
+        isOlder
+      )
+    )
+    .orderBy(desc(receipts.createdAt), desc(receipts.id))
+    .limit(limit);
+  return rows.map(({ id, mallId, at, title, ...receipt }): Placed => {
+    const createdAt = at.toISOString();
+    const points = isUndecided(receipt.status) ? pointsFor(receipt.amountIdr) : 0;
+    const date = dateIn(at, ctx.programme.timeZone);
+    return { ...NOT_POSTED, id, refId: id, createdAt, position: [createdAt, id], date, points, title, mallId, receipt };
+  });
+}
+
+function monthTotals(ctx: Context, memberId: string, filter: HistoryFilter): Promise<MonthTotal[]> {
+  const month = monthOfTxn(ctx);
+  const { points } = pointTxns;
+  return ctx.db
+    .select({ month, credited: sumWhere(points, sql`${points} > 0`), debited: sumWhere(sql`-${points}`, lt(points, 0)) })
+    .from(pointTxns)
+    .leftJoin(receipts, isReceiptOfTxn)
+    .where(txnsMatching(ctx, memberId, filter))
+    .groupBy(month)
+    .orderBy(desc(month));
+}
+
+export async function historyPage(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+  // Receipts first: one that is approved in between is then read twice, not missed, and its posted entry wins.
+  const unposted = await unpostedEntries(ctx, memberId, filter, after, limit + 1);
+  const posted = await postedEntries(ctx, memberId, filter, after, limit + 1);
+  const entries = [...posted, ...unposted.filter(({ id }) => !posted.some(({ refId }) => refId === id))];
+  // The sort is stable, so it keeps the order within each instant.
+  entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return pageOf(entries, limit, entry => entry.position);
+}
+
+export async function history(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit, ...filter }: HistoryFilter & { cursor?: string; limit: number }
+) {
+  const after = readCursor(cursor, positionSchema);
+  if (!after) await bringUpToDate(ctx, memberId);
+  const page = await historyPage(ctx, memberId, filter, after, limit);
+  return { ...page, months: after ? [] : await monthTotals(ctx, memberId, filter) };
+}

@@ -1,0 +1,95 @@
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { ReceiptStatus } from '../../../domain/claims/claim';
+import { dateIn } from '../../../domain/common/time';
+import { pointsFor, tierFor, type TxnRefType, type TxnType } from '../../../domain/points/points';
+import { expiringSoon, expirySchedule, type LotDay, tierDrop } from '../../../domain/points/pointsOutlook';
+import type { Context } from '../../platform/context/Context';
+import { statement } from '../../platform/database/statement';
+import { pageOf, readCursor } from '../../platform/http/cursor';
+import { found } from '../../platform/refusals/Refusal';
+import { expirePoints } from '../points/ledger';
+import { pointLots } from '../points/tables';
+
+const value = sql.placeholder;
+
+export const seqSchema = z.int32().positive();
+const BEFORE_ALL = 2 ** 31 - 1;
+
+type TxnTuple = [
+  seq: number,
+  id: string,
+  type: TxnType,
+  points: number,
+  balanceAfter: number,
+  refType: TxnRefType | null,
+  refId: string | null,
+  shortfall: number,
+  createdAt: string,
+  expiresAt: string | null,
+];
+
+interface Figures {
+  balance: number;
+  pointsEarned12m: number;
+  days: LotDay[];
+  undecided: [ReceiptStatus, number][];
+  txns: TxnTuple[];
+}
+
+/** One statement, so that the figures and the rows are of one moment. */
+export const readFigures = statement<{ memberId: string; beforeSeq: number; limit: number }, Figures>(
+  'points_summary',
+  sql`
+  select m.points_balance as balance, m.points_earned_12m as "pointsEarned12m",
+    (select coalesce(json_agg(json_build_array(expires_at, remaining, qualifying) order by expires_at), '[]') from (
+      select expires_at, sum(remaining) as remaining, sum(qualifying) as qualifying
+      from point_lots where member_id = m.id and is_open group by expires_at
+    ) day) as days,
+    (select coalesce(json_agg(json_build_array(status, amount_idr)), '[]')
+      from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
+    (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall,
+      to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
+      select * from point_txns where member_id = m.id and seq < ${value('beforeSeq')}::int order by seq desc limit ${value('limit')}::int
+    ) page) as txns
+  from members m where m.id = ${value('memberId')}::uuid`
+);
+
+const postLapsed = (ctx: Context, memberId: string) => ctx.db.transaction(tx => expirePoints(tx, ctx, [memberId]));
+
+/** Posts what has lapsed ahead of the nightly run, so that the rows a member reads add up to the balance they see. */
+export async function bringUpToDate(ctx: Context, memberId: string): Promise<void> {
+  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  const lapsed = await ctx.db.$count(pointLots, and(eq(pointLots.memberId, memberId), sql`is_open`, lt(pointLots.expiresAt, today)));
+  if (lapsed > 0) await postLapsed(ctx, memberId);
+}
+
+export async function pointsSummary(ctx: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
+  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  const beforeSeq = readCursor(cursor, seqSchema) ?? BEFORE_ALL;
+  const read = async () => found(await readFigures(ctx.db, { memberId, beforeSeq, limit: limit + 1 }));
+  let figures = await read();
+  if (figures.days.some(([lastUsableOn]) => lastUsableOn < today)) {
+    await postLapsed(ctx, memberId);
+    figures = await read();
+  }
+  const { balance, pointsEarned12m, days, undecided, txns } = figures;
+  const { items, nextCursor } = pageOf(txns, limit, ([seq]) => seq);
+  return {
+    balance,
+    pointsEarned12m,
+    tier: tierFor(pointsEarned12m),
+    awaiting: {
+      receipts: undecided.length,
+      points: undecided.reduce((sum, [, amountIdr]) => sum + pointsFor(amountIdr), 0),
+      checking: undecided.filter(([status]) => status === 'pending').length,
+    },
+    expiringSoon: expiringSoon(days, today),
+    expirySchedule: expirySchedule(days),
+    tierDrop: tierDrop(days, pointsEarned12m),
+    items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt]) => {
+      return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt };
+    }),
+    nextCursor,
+  };
+}

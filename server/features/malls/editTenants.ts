@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { eq, inArray } from 'drizzle-orm';
+import { MAX_TENANTS_PER_MALL, type NewTenant, type StaffTenant, type TenantChanges } from '../../../domain/malls/tenant';
+import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import type { Context } from '../../platform/context/Context';
+import { type Database, single } from '../../platform/database/Database';
+import { found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { lockMall, planOf } from './queries';
+import { type TenantRow, tenants } from './tables';
+
+const forStaff = (row: TenantRow): StaffTenant => ({ ...row, isArchived: row.archivedAt !== null });
+
+export async function listForStaff(db: Database, caller: Caller, mallId?: string): Promise<StaffTenant[]> {
+  const mallIds = mallId === undefined ? caller.staffMallIds : [mallId];
+  requireStaffOf(caller, mallIds);
+  return (await db.select().from(tenants).where(inArray(tenants.mallId, mallIds)).orderBy(tenants.name)).map(forStaff);
+}
+
+/** Checks the floor and the chosen node, and gives the node to store. */
+async function placeOnPlan(tx: Database, place: Pick<NewTenant, 'mallId' | 'floor' | 'unit' | 'mapNodeId'>): Promise<string | null> {
+  const floors = (await lockMall(tx, place.mallId))?.floors ?? [];
+  if (!floors.includes(place.floor)) throw invalidField('floor', { en: 'the mall has no such floor', id: 'lantai ini tidak ada di mal' });
+  const { nodes } = await planOf(tx, place.mallId);
+  if (!place.mapNodeId) return createUnitFinder(nodes)(place)?.id ?? null;
+  if (nodes.some(({ id, floor }) => id === place.mapNodeId && floor === place.floor)) return place.mapNodeId;
+  throw invalidField('mapNodeId', { en: "not on this floor's plan", id: 'tidak ada di denah lantai ini' });
+}
+
+async function requireLogo(ctx: Context, key: string | null | undefined): Promise<void> {
+  if (key && !(await ctx.media.get(key))) throw invalidField('logoKey', { en: 'no such image', id: 'gambar tidak ditemukan' });
+}
+
+export async function createTenant(tx: Database, ctx: Context, caller: Caller, fields: NewTenant): Promise<StaffTenant> {
+  const { id = randomUUID(), mallId } = fields;
+  requireStaffOf(caller, [mallId]);
+  await requireLogo(ctx, fields.logoKey);
+  const mapNodeId = await placeOnPlan(tx, fields);
+  if ((await tx.$count(tenants, eq(tenants.mallId, mallId))) >= MAX_TENANTS_PER_MALL) {
+    throw new Refusal(409, 'too_many_tenants', {
+      en: `a mall may have up to ${MAX_TENANTS_PER_MALL} tenants`,
+      id: `satu mal maksimal memiliki ${MAX_TENANTS_PER_MALL} tenant`,
+    });
+  }
+  const [row] = await tx
+    .insert(tenants)
+    .values({ ...fields, id, mapNodeId })
+    .onConflictDoNothing()
+    .returning();
+  if (!row) throw new Refusal(409, 'id_taken', { en: 'another tenant has this id', id: 'id ini sudah dipakai tenant lain' });
+  await audit(tx, { staffId: caller.id, action: 'tenant.create', targetId: id, at: ctx.now() });
+  return forStaff(row);
+}
+
+export async function updateTenant(tx: Database, ctx: Context, caller: Caller, id: string, body: TenantChanges): Promise<StaffTenant> {
+  const isTheTenant = eq(tenants.id, id);
+  const { mallId } = found(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
+  requireStaffOf(caller, [mallId, body.mallId ?? mallId]);
+  if (body.mallId && body.mallId !== mallId) {
+    throw invalidField('mallId', { en: 'a tenant cannot move to another mall', id: 'tenant tidak dapat dipindahkan ke mal lain' });
+  }
+  await lockMall(tx, mallId);
+  const before = single(await tx.select().from(tenants).where(isTheTenant));
+  const { isArchived = before.archivedAt !== null, ...changes } = body;
+  await requireLogo(ctx, changes.logoKey === before.logoKey ? null : changes.logoKey);
+
+  const { floor = before.floor, unit = before.unit } = changes;
+  const hasMoved = floor !== before.floor || unit !== before.unit;
+  // The plan may have changed while a tenant was archived.
+  const isRestored = before.archivedAt !== null && !isArchived;
+  const needsPlacing = hasMoved || isRestored || changes.mapNodeId !== undefined;
+  const mapNodeId = needsPlacing ? await placeOnPlan(tx, { mallId, floor, unit, mapNodeId: changes.mapNodeId }) : before.mapNodeId;
+
+  const archivedAt = isArchived ? (before.archivedAt ?? ctx.now()) : null;
+  const row = single(
+    await tx
+      .update(tenants)
+      .set({ ...changes, mapNodeId, archivedAt })
+      .where(isTheTenant)
+      .returning()
+  );
+  const details = { fields: Object.keys(changes), isArchived };
+  await audit(tx, { staffId: caller.id, action: 'tenant.update', targetId: id, details, at: ctx.now() });
+  return forStaff(row);
+}

@@ -1,0 +1,86 @@
+import { eq } from 'drizzle-orm';
+import { CATEGORIES } from '../../../domain/common/category';
+import type { Tenant } from '../../../domain/malls/tenant';
+import type { MapNode } from '../../../domain/plan/floorPlan';
+import { anyPhoto } from '../../../tests/api/fixtures';
+import { setUpServer } from '../../../tests/api/testServer';
+import { auditLog } from '../../platform/audit/tables';
+
+const server = setUpServer({ isDemo: true });
+const [MALL, OTHER_MALL] = ['griya-nusa', 'lontara-square'];
+const NEW_TENANT = { mallId: MALL, name: 'Toko Baru', category: 'kids', floor: 'G', unit: 'g 08' };
+
+const directory = async (mallId = MALL): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
+
+test.each([MALL, OTHER_MALL])('every tenant of %s has a logo and its own unit on the plan', async mallId => {
+  const tenants = await directory(mallId);
+  const nodes: MapNode[] = (await server.guest.get(`/malls/${mallId}/plan`)).body.nodes;
+  expect(new Set(tenants.map(tenant => tenant.category))).toEqual(new Set(CATEGORIES));
+  for (const { mapNodeId, floor, unit, logoKey } of tenants) {
+    expect(nodes.find(node => node.id === mapNodeId)).toMatchObject({ kind: 'unit', floor, label: unit });
+    expect((await server.guest.get(`/media/${logoKey}`)).status).toBe(200);
+  }
+});
+
+test('a drawing is served by floor, and an unknown floor or mall has none', async () => {
+  expect((await server.guest.get(`/malls/${MALL}/drawing?floor=2`)).body.svg).toMatch(/^<svg/);
+  expect((await server.guest.get(`/malls/${MALL}/drawing?floor=constructor`)).body).toEqual({ svg: null });
+  expect((await server.guest.get('/malls/nowhere/plan')).status).toBe(404);
+});
+
+test('staff add a tenant, move it, archive it and restore it, and each step is audited', async () => {
+  const staff = await server.addStaff(MALL);
+  const logoKey = (await staff.upload('/staff/media', { kind: 'logo' }, await anyPhoto())).body.key;
+  const kept = { logoKey, hours: { 1: { open: '10:00', close: '01:00' } }, aliases: ['PT Baru'], outletText: 'Griya' };
+  const { body: added } = await staff.post('/staff/tenants', { ...NEW_TENANT, ...kept });
+  const change = async (changes: object) => (await staff.patch(`/staff/tenants/${added.id}`, changes)).body;
+  const listed = async () => (await directory()).find(tenant => tenant.id === added.id);
+  expect(await listed()).toMatchObject({ ...kept, mapNodeId: 'griya-nusa-g-08' });
+
+  expect(await change({ floor: '1', unit: '1-05' })).toMatchObject({ ...kept, mapNodeId: 'griya-nusa-1-05' });
+  await change({ isArchived: true });
+  expect(await listed()).toBeUndefined();
+  expect((await staff.get('/staff/tenants')).body.items).toContainEqual(expect.objectContaining({ id: added.id, isArchived: true }));
+  await change({ isArchived: false });
+  expect(await listed()).toMatchObject(kept);
+  expect(await server.ctx.db.$count(auditLog, eq(auditLog.targetId, added.id))).toBe(4);
+});
+
+test('only staff of the mall may list, add or change its tenants', async () => {
+  const before = await directory();
+  const outsiders = [
+    [server.guest, 401],
+    [await server.addMember(), 403],
+    [await server.addStaff(OTHER_MALL), 403],
+  ] as const;
+  for (const [client, status] of outsiders) {
+    const answers = [
+      await client.get(`/staff/tenants?mallId=${MALL}`),
+      await client.post('/staff/tenants', NEW_TENANT),
+      await client.patch(`/staff/tenants/${before[0]!.id}`, { name: 'Taken', mallId: OTHER_MALL }),
+    ];
+    expect(answers.map(answer => answer.status)).toEqual([status, status, status]);
+  }
+  expect(await directory()).toEqual(before);
+});
+
+test.each([
+  { floor: '9' },
+  { mapNodeId: 'griya-nusa-2-06' },
+  { mapNodeId: 'lontara-square-g-06' },
+  { logoKey: 'logo-missing.jpg' },
+  { logoKey: 'plan-griya-nusa-G.svg' },
+  { hours: { 1: { open: '25:00', close: '10:00' } } },
+  { name: ' ' },
+  { aliases: Array(51).fill('a') },
+])('%j is refused', async fields => {
+  const staff = await server.addStaff(MALL);
+  expect((await staff.post('/staff/tenants', { ...NEW_TENANT, ...fields })).status).toBe(422);
+  expect((await staff.patch('/staff/tenants/kopi-lereng-senja', fields)).status).toBe(422);
+});
+
+test('a tenant keeps its id and its mall', async () => {
+  const staff = await server.addStaff(MALL, OTHER_MALL);
+  expect((await staff.post('/staff/tenants', { ...NEW_TENANT, id: 'kopi-dermaga-timur' })).status).toBe(409);
+  expect((await staff.patch('/staff/tenants/kopi-lereng-senja', { mallId: OTHER_MALL })).status).toBe(422);
+});

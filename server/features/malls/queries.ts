@@ -1,0 +1,35 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { FloorPlan } from '../../../domain/plan/floorPlan';
+import type { Database } from '../../platform/database/Database';
+import { invalidField } from '../../platform/refusals/Refusal';
+import { floorPlans, type MallRow, malls, tenants } from './tables';
+
+export const listMalls = (db: Database) => db.select().from(malls).orderBy(malls.name);
+
+export async function requireMall(db: Database, mallId: string): Promise<MallRow> {
+  const [mall] = await db.select().from(malls).where(eq(malls.id, mallId));
+  if (!mall) throw invalidField('mallId', { en: 'no such mall', id: 'mal tidak ditemukan' });
+  return mall;
+}
+
+export const listTenants = (db: Database, mallId?: string) =>
+  db
+    .select()
+    .from(tenants)
+    .where(and(isNull(tenants.archivedAt), mallId === undefined ? undefined : eq(tenants.mallId, mallId)))
+    .orderBy(tenants.name);
+
+/** Makes the writers of one mall's tenants and plan take turns. Rows that only refer to the mall are not held up. */
+export async function lockMall(tx: Database, mallId: string): Promise<MallRow | undefined> {
+  const [mall] = await tx.select().from(malls).where(eq(malls.id, mallId)).for('no key update');
+  return mall;
+}
+
+export async function planOf(db: Database, mallId: string): Promise<FloorPlan> {
+  const [row] = await db.select().from(floorPlans).where(eq(floorPlans.mallId, mallId));
+  return row?.plan ?? { floors: [], nodes: [] };
+}
+
+/** The archived ones too. */
+export const everyTenantOf = (db: Database, mallId: string) =>
+  db.select().from(tenants).where(eq(tenants.mallId, mallId)).orderBy(tenants.name);

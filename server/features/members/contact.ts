@@ -1,0 +1,36 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { z } from 'zod';
+import { Refusal } from '../../platform/refusals/Refusal';
+
+export type Channel = 'email' | 'phone';
+
+/** An address in the one spelling that is stored. */
+export interface Contact {
+  channel: Channel;
+  address: string;
+}
+
+/** `0812…`, `+62 812-…` and `62812…` all become `+62812…`. Null for what is no phone number. */
+export function normalizePhone(typed: string): string | null {
+  const phone = parsePhoneNumberFromString(typed, { defaultCountry: 'ID', extract: false });
+  return phone?.isValid() ? phone.number : null;
+}
+
+const invalid = (en: string, id: string) => new Refusal(422, 'invalid_contact', { en, id });
+
+export function contactFrom({ email, phone }: { email?: string; phone?: string }): Contact {
+  if (email !== undefined && phone === undefined) {
+    const address = email.trim().toLowerCase();
+    if (z.email().max(254).safeParse(address).success) return { channel: 'email', address };
+    throw invalid('that is not a valid e-mail address', 'alamat email tidak valid');
+  }
+  if (phone !== undefined && email === undefined) {
+    const address = normalizePhone(phone.trim());
+    if (address) return { channel: 'phone', address };
+    throw invalid('that is not a valid phone number', 'nomor telepon tidak valid');
+  }
+  throw invalid('give either an e-mail address or a phone number', 'isi salah satu: alamat email atau nomor telepon');
+}
+
+/** For a single field that takes either kind. */
+export const contactFromAddress = (typed: string) => contactFrom(typed.includes('@') ? { email: typed } : { phone: typed });

@@ -1,0 +1,49 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../../platform/context/Context';
+import { pageOf, pastCursor } from '../../platform/http/cursor';
+import { found } from '../../platform/refusals/Refusal';
+import { lockMember } from '../members/members';
+import { members } from '../members/tables';
+import { notifications } from './tables';
+
+const MAX_PUSH_TOKENS = 10;
+
+const unreadOf = (memberId: string) => and(eq(notifications.memberId, memberId), isNull(notifications.readAt));
+
+export async function inboxOf({ db }: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.memberId, memberId), pastCursor(cursor, notifications.sentAt, notifications.id)))
+    .orderBy(desc(notifications.sentAt), desc(notifications.id))
+    .limit(limit + 1);
+  return { ...pageOf(rows, limit, row => [row.sentAt, row.id]), unreadCount: await db.$count(notifications, unreadOf(memberId)) };
+}
+
+export async function markRead({ db, now }: Context, memberId: string, id: string) {
+  await db
+    .update(notifications)
+    .set({ readAt: now() })
+    .where(and(unreadOf(memberId), eq(notifications.id, id)));
+  return found(
+    await db
+      .select()
+      .from(notifications)
+      .where(and(eq(notifications.memberId, memberId), eq(notifications.id, id)))
+  );
+}
+
+export async function markAllRead({ db, now }: Context, memberId: string): Promise<void> {
+  await db.update(notifications).set({ readAt: now() }).where(unreadOf(memberId));
+}
+
+/** Keeps the tokens of the member's latest devices. */
+export async function addPushToken({ db }: Context, memberId: string, token: string): Promise<void> {
+  await db.transaction(async tx => {
+    const others = (await lockMember(tx, memberId)).pushTokens.filter(other => other !== token);
+    await tx
+      .update(members)
+      .set({ pushTokens: [...others, token].slice(-MAX_PUSH_TOKENS) })
+      .where(eq(members.id, memberId));
+  });
+}

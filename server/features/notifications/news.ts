@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { and } from 'drizzle-orm';
+import type { News } from '../../../domain/notifications/notification';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
+import type { Job } from '../../platform/jobs/Job';
+import { followsAnyOf, memberSteps } from '../members/audience';
+import { members } from '../members/tables';
+import { type Message, notifyAll } from './notify';
+
+export const newsJob: Job<News & { id: string }> = {
+  name: 'send-news',
+  timeoutSeconds: 300,
+  async run({ db, now }, { id, mallIds, title, body }) {
+    const message: Message = { kind: 'news', occasion: `news:${id}`, title, body, targetType: 'news', targetId: id, sentAt: now() };
+    for await (const inStep of memberSteps(db)) await notifyAll(db, and(inStep(members.id), followsAnyOf(mallIds)), message);
+  },
+};
+
+export async function sendNews(tx: Database, ctx: Context, caller: Caller, news: News): Promise<{ id: string }> {
+  requireStaffOf(caller, news.mallIds);
+  const id = randomUUID();
+  await ctx.jobs.enqueue(tx, newsJob, { ...news, id });
+  await audit(tx, { staffId: caller.id, action: 'news.send', targetId: id, details: { mallIds: news.mallIds }, at: ctx.now() });
+  return { id };
+}

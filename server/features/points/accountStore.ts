@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import { dateIn } from '../../../domain/common/time';
+import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
+import { statement } from '../../platform/database/statement';
+import { Account, type AccountState } from './Account';
+import { announceTiers } from './notices';
+
+const value = sql.placeholder;
+
+/** The lots that a posting will touch, beyond those that have lapsed. */
+export interface Needs {
+  /** Enough to take this many points. */
+  points?: number;
+  /** That of this row. */
+  txnId?: string;
+}
+
+// A statement of its own: one that waits for a lock still reads the other tables as they were before the wait.
+export const lockMembers = statement<{ memberIds: string[] }>(
+  'points_lock',
+  sql`select from members where id = any(${value('memberIds')}::uuid[]) order by id for no key update`
+);
+
+const readStates = statement<{ memberIds: string[]; today: string; points: number; txnId: string | null }, AccountState>(
+  'points_read',
+  sql`
+  select m.id as "memberId", m.points_balance as balance, m.points_earned_12m as "pointsEarned12m", m.tier,
+    coalesce(last.seq, 0) as "lastSeq", to_json(last.created_at) as "lastPostedAt",
+    (select coalesce(json_agg(lot order by "expiresAt", seq), '[]') from (
+      select txn_id as "txnId", member_id as "memberId", seq, expires_at as "expiresAt", remaining, lapsed, qualifying, is_open as "isOpen"
+      from (
+        select * from point_lots where member_id = m.id and is_open and expires_at < ${value('today')}::date
+        union
+        select (usable.lot).* from (
+          select l as lot, sum(remaining) over (order by expires_at, seq) - remaining as before from point_lots l
+          where member_id = m.id and is_open and expires_at >= ${value('today')}::date and remaining > 0 and ${value('points')}::int > 0
+        ) usable where before < ${value('points')}::int
+        union
+        select * from point_lots where txn_id = ${value('txnId')}::uuid
+      ) needed
+    ) lot) as lots
+  from members m
+  left join lateral (select seq, created_at from point_txns where member_id = m.id order by seq desc limit 1) last on true
+  where m.id = any(${value('memberIds')}::uuid[])`
+);
+
+const writeChanges = statement<{ rows: string; lots: string; standings: string; memberIds: string[] }>(
+  'points_write',
+  sql`
+  with posted as (
+    insert into point_txns (id, member_id, seq, type, points, balance_after, ref_type, ref_id, title, mall_id, shortfall, expires_at, created_at)
+    select * from json_to_recordset(${value('rows')}::text::json) as r(id uuid, "memberId" uuid, seq int, type text, points int,
+      "balanceAfter" int, "refType" text, "refId" text, title text, "mallId" text, shortfall int, "expiresAt" date, "createdAt" timestamptz)
+  ), lots as (
+    insert into point_lots (txn_id, member_id, seq, expires_at, remaining, lapsed, qualifying, is_open)
+    select * from json_to_recordset(${value('lots')}::text::json) as l("txnId" uuid, "memberId" uuid, seq int, "expiresAt" date,
+      remaining int, lapsed int, qualifying int, "isOpen" boolean)
+    on conflict (txn_id) do update
+    set remaining = excluded.remaining, lapsed = excluded.lapsed, qualifying = excluded.qualifying, is_open = excluded.is_open
+  )
+  update members set points_balance = s.balance, points_earned_12m = s."pointsEarned12m", tier = s.tier
+  from json_to_recordset(${value('standings')}::text::json) as s(id uuid, balance int, "pointsEarned12m" int, tier text)
+  where members.id = s.id and members.id = any(${value('memberIds')}::uuid[])`
+);
+
+/** Locks the members until the transaction ends, and gives their accounts with what lapsed before `at` already taken off. */
+export async function openAccounts(tx: Database, ctx: Context, memberIds: string[], at: Date, needs: Needs = {}): Promise<Account[]> {
+  const zone = ctx.programme.timeZone;
+  await lockMembers(tx, { memberIds });
+  const states = await readStates(tx, { memberIds, today: dateIn(at, zone), points: needs.points ?? 0, txnId: needs.txnId ?? null });
+  return states.map(state => {
+    const account = new Account(state, zone);
+    account.expire(at);
+    return account;
+  });
+}
+
+export async function saveAccounts(tx: Database, accounts: Account[], at: Date): Promise<void> {
+  await writeChanges(tx, {
+    rows: JSON.stringify(accounts.flatMap(account => account.newRows)),
+    lots: JSON.stringify(accounts.flatMap(account => [...account.touchedLots])),
+    standings: JSON.stringify(accounts.map(account => ({ id: account.memberId, ...account.standing }))),
+    memberIds: accounts.map(account => account.memberId),
+  });
+  await announceTiers(tx, accounts, at);
+}

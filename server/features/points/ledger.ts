@@ -1,0 +1,125 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { groupDigits } from '../../../domain/common/money';
+import { dateIn } from '../../../domain/common/time';
+import { MAX_BALANCE, type Standing, type Tier, tierFor, type TxnRefType } from '../../../domain/points/points';
+import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
+import { statement } from '../../platform/database/statement';
+import { found, Refusal } from '../../platform/refusals/Refusal';
+import type { Account } from './Account';
+import { type Needs, openAccounts, saveAccounts } from './accountStore';
+import { pointNotes, pointTxns, type TxnRow } from './tables';
+
+// The only writer of points. Each posting locks the member itself, and first posts whatever has lapsed.
+
+export interface Posted extends Standing {
+  previousTier: Tier;
+  txn: TxnRow;
+}
+
+interface Posting {
+  memberId: string;
+  at: Date;
+  needs?: Needs;
+  reason?: string;
+}
+
+/** Nothing more is written about a member whose data has been erased. */
+const addNote = (tx: Database, txn: TxnRow, reason: string) =>
+  tx.execute(sql`
+    insert into ${pointNotes} (txn_id, member_id, reason)
+    select ${txn.id}::uuid, id, ${reason} from members where id = ${txn.memberId} and erased_at is null`);
+
+async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
+  const account = found(await openAccounts(tx, ctx, [memberId], at, needs));
+  const previousTier = account.standing.tier;
+  const txn = change(account);
+  await saveAccounts(tx, [account], at);
+  if (reason) await addNote(tx, txn, reason);
+  return { ...account.standing, previousTier, txn };
+}
+
+export function earnPoints(
+  tx: Database,
+  ctx: Context,
+  { memberId, receiptId, points, at = ctx.now() }: { memberId: string; receiptId: string; points: number; at?: Date }
+): Promise<Posted> {
+  return post(tx, ctx, { memberId, at }, account => account.credit({ type: 'earn', points, refType: 'receipt', refId: receiptId }, at));
+}
+
+export interface Spending {
+  memberId: string;
+  points: number;
+  refId: string;
+  refType: Exclude<TxnRefType, 'receipt'>;
+  title: string;
+  mallId?: string | null;
+}
+
+/** Refuses with 409 `insufficient_points` and the `shortfall`. */
+export function spendPoints(tx: Database, ctx: Context, { memberId, points, ...reward }: Spending): Promise<Posted> {
+  const at = ctx.now();
+  return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
+}
+
+const balanceTooHigh = () =>
+  new Refusal(409, 'balance_limit', {
+    en: `an adjustment cannot lift a balance above ${groupDigits(MAX_BALANCE)} points`,
+    id: `penyesuaian tidak dapat membuat saldo melebihi ${groupDigits(MAX_BALANCE)} poin`,
+  });
+
+/** Goodwill, or a correction. Points taken off must be there to take. */
+export function adjustPoints(
+  tx: Database,
+  ctx: Context,
+  { memberId, points, reason }: { memberId: string; points: number; reason: string }
+): Promise<Posted> {
+  const at = ctx.now();
+  const entry = { type: 'adjust', points } as const;
+  return post(tx, ctx, { memberId, at, reason, needs: { points: -points } }, account => {
+    if (points < 0) return account.debit(entry, at);
+    if (account.standing.balance + points > MAX_BALANCE) throw balanceTooHigh();
+    return account.credit(entry, at);
+  });
+}
+
+/** The answer's `txn` holds the points taken back and the shortfall. The database refuses a second reversal. */
+export async function reverseEarning(
+  tx: Database,
+  ctx: Context,
+  { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: string }
+): Promise<Posted> {
+  const isItsEarning = and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.type, 'earn'));
+  const earning = found(
+    await tx
+      .select()
+      .from(pointTxns)
+      .where(and(isItsEarning, eq(pointTxns.memberId, memberId)))
+  );
+  const at = ctx.now();
+  const needs = { points: earning.points, txnId: earning.id };
+  return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(earning, at));
+}
+
+/** Posts what has lapsed for these members, and moves their tiers. */
+export async function expirePoints(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
+  const at = ctx.now();
+  await saveAccounts(tx, await openAccounts(tx, ctx, memberIds, at), at);
+}
+
+const readStanding = statement<{ memberId: string; today: string }, Omit<Standing, 'tier'>>(
+  'points_standing',
+  sql`
+  select (m.points_balance - lapsed.points)::int as balance, (m.points_earned_12m - lapsed.qualifying)::int as "pointsEarned12m"
+  from members m, lateral (
+    select coalesce(sum(remaining), 0) as points, coalesce(sum(qualifying), 0) as qualifying
+    from point_lots where member_id = m.id and is_open and expires_at < ${sql.placeholder('today')}::date
+  ) lapsed
+  where m.id = ${sql.placeholder('memberId')}`
+);
+
+/** As of now, whether or not the nightly run has posted what lapsed. It neither locks nor writes. */
+export async function standingOf(db: Database, ctx: Context, memberId: string): Promise<Standing> {
+  const figures = found(await readStanding(db, { memberId, today: dateIn(ctx.now(), ctx.programme.timeZone) }));
+  return { ...figures, tier: tierFor(figures.pointsEarned12m) };
+}

@@ -1,0 +1,56 @@
+import { and, desc, eq, ilike, isNull, or, sql } from 'drizzle-orm';
+import { MAX_SEARCH_RESULTS } from '../../../domain/api/points';
+import type { Caller } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import type { Context } from '../../platform/context/Context';
+import { containing } from '../../platform/database/containing';
+import type { Database } from '../../platform/database/Database';
+import { found, Refusal } from '../../platform/refusals/Refusal';
+import { normalizePhone } from '../members/contact';
+import { members } from '../members/tables';
+import { adjustPoints, standingOf } from './ledger';
+
+/** A member who has asked to be deleted is gone, as far as staff can tell. */
+const isPresent = isNull(members.deletionRequestedAt);
+
+export const requireMember = async (db: Database, memberId: string) =>
+  found(
+    await db
+      .select()
+      .from(members)
+      .where(and(eq(members.id, memberId), isPresent))
+  );
+
+async function matching(db: Database, typed: string) {
+  const phone = normalizePhone(typed);
+  if (phone) return eq(members.phone, phone);
+  // A whole address is found through its index. Only parts of names and addresses need a scan.
+  const isAddress = eq(members.email, typed.toLowerCase());
+  if ((await db.$count(members, and(isAddress, isPresent))) > 0) return isAddress;
+  const patterns = typed.split(/\s+/).map(containing);
+  return and(...patterns.map(pattern => or(ilike(members.name, pattern), ilike(members.email, pattern))));
+}
+
+export async function findMembers(ctx: Context, typed: string) {
+  const isExact = sql`lower(${typed}) = lower(${members.name})`;
+  const rows = await ctx.db
+    .select()
+    .from(members)
+    .where(and(await matching(ctx.db, typed), isPresent))
+    .orderBy(desc(isExact), members.name, members.id)
+    .limit(MAX_SEARCH_RESULTS);
+  return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));
+}
+
+const ownPoints = () =>
+  new Refusal(403, 'own_points', { en: 'you cannot adjust your own points', id: 'Anda tidak dapat menyesuaikan poin sendiri' });
+
+export async function adjustAsStaff(tx: Database, ctx: Context, staff: Caller, id: string, adjustment: { points: number; reason: string }) {
+  // The stored id, since a UUID in a path may come in capitals.
+  const { id: memberId } = await requireMember(tx, id);
+  if (memberId === staff.id) throw ownPoints();
+  const { txn } = await adjustPoints(tx, ctx, { memberId, ...adjustment });
+  const details = { txnId: txn.id, points: txn.points };
+  await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });
+  return { ...txn, createdAt: txn.createdAt.toISOString() };
+}

@@ -1,0 +1,93 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { TxnRefType, TxnType } from '../../../domain/points/points';
+import { instant } from '../../platform/database/columns';
+import { members } from '../members/tables';
+
+const memberId = () =>
+  uuid()
+    .notNull()
+    .references(() => members.id);
+
+/** The ledger. A trigger refuses any change to a row. */
+export const pointTxns = pgTable(
+  'point_txns',
+  {
+    id: uuid().primaryKey(),
+    memberId: memberId(),
+    /** Counts the member's rows from 1. `createdAt` never runs backwards along it. */
+    seq: integer().notNull(),
+    type: text().$type<TxnType>().notNull(),
+    points: integer().notNull(),
+    balanceAfter: integer().notNull(),
+    refType: text().$type<TxnRefType>(),
+    refId: text(),
+    /** The reward's title when it was redeemed. */
+    title: text(),
+    mallId: text(),
+    /** What a reversal could not take back. */
+    shortfall: integer().notNull().default(0),
+    /** The last usable day of the points credited, or of those that an `expire` row removes. */
+    expiresAt: date(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    uniqueIndex().on(table.memberId, table.seq),
+    uniqueIndex('point_txns_once_per_receipt')
+      .on(table.refId, table.type)
+      .where(sql`${table.refType} = 'receipt'`),
+    check('point_txns_balance_not_negative', sql`${table.balanceAfter} >= 0 and ${table.shortfall} >= 0`),
+    check(
+      'point_txns_sign_fits_type',
+      sql`case ${table.type} when 'earn' then ${table.points} > 0 when 'adjust' then true else ${table.points} < 0 end`
+    ),
+    check(
+      'point_txns_earn_has_receipt',
+      sql`${table.type} <> 'earn' or (${table.refType} is not distinct from 'receipt' and ${table.refId} is not null)`
+    ),
+  ]
+);
+export type TxnRow = typeof pointTxns.$inferSelect;
+
+const txnId = () =>
+  uuid()
+    .primaryKey()
+    .references(() => pointTxns.id);
+
+/** What has become of each credit. */
+export const pointLots = pgTable(
+  'point_lots',
+  {
+    txnId: txnId(),
+    memberId: memberId(),
+    seq: integer().notNull(),
+    expiresAt: date().notNull(),
+    remaining: integer().notNull(),
+    lapsed: integer().notNull().default(0),
+    /** What the lot adds to `pointsEarned12m` while it is open: nothing for goodwill or after a reversal. */
+    qualifying: integer().notNull(),
+    /** True until the lot's expiry is posted, however much is spent. Only open lots are indexed. */
+    isOpen: boolean().notNull().default(true),
+    /** The nightly run has dealt with the notice of its expiry. */
+    isAnnounced: boolean().notNull().default(false),
+  },
+  table => [
+    index('point_lots_open_by_member')
+      .on(table.memberId, table.expiresAt, table.seq)
+      .where(sql`${table.isOpen}`),
+    index('point_lots_open_by_date')
+      .on(table.expiresAt, table.memberId)
+      .where(sql`${table.isOpen}`),
+    index('point_lots_to_announce')
+      .on(table.expiresAt, table.memberId)
+      .where(sql`${table.isOpen} and not ${table.isAnnounced}`),
+    check('point_lots_not_negative', sql`least(${table.remaining}, ${table.lapsed}, ${table.qualifying}) >= 0`),
+    check('point_lots_closed_is_empty', sql`${table.isOpen} or ${table.remaining} = 0`),
+  ]
+);
+export type LotRow = Omit<typeof pointLots.$inferSelect, 'isAnnounced'>;
+
+/** The reasons that staff give, kept apart from the ledger so that they can be erased. */
+export const pointNotes = pgTable('point_notes', { txnId: txnId(), memberId: memberId(), reason: text().notNull() }, table => [
+  index().on(table.memberId),
+]);

@@ -1,0 +1,23 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Context } from '../../platform/context/Context';
+import { Refusal } from '../../platform/refusals/Refusal';
+import { useCode } from '../auth/codes';
+import { freeAddress } from '../members/register';
+import { members } from '../members/tables';
+
+const addressTaken = () =>
+  new Refusal(409, 'address_taken', { en: 'this address belongs to another account', id: 'alamat ini sudah dipakai akun lain' });
+
+/** Whether an address is taken is told only to someone who has proved that it is theirs. */
+export async function confirmContact(ctx: Context, memberId: string, code: { requestId: string; code: string }): Promise<void> {
+  const contact = await useCode(ctx, code, memberId);
+  const { channel, address } = contact;
+  await ctx.db.transaction(async tx => {
+    await freeAddress(tx, contact);
+    if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw addressTaken();
+    await tx
+      .update(members)
+      .set({ [channel]: address })
+      .where(eq(members.id, memberId));
+  });
+}

@@ -1,0 +1,31 @@
+import { profileApi } from '../../../domain/api/profile';
+import type { Feature } from '../../platform/host/Feature';
+import { sendCode } from '../auth/codes';
+import { contactFrom } from '../members/contact';
+import { memberProfile } from '../members/members';
+import { standingOf } from '../points/ledger';
+import { countOpenEntries } from '../rewards/entries';
+import { countActiveVouchers } from '../vouchers/wallet';
+import { confirmContact } from './contact';
+import { requestDeletion } from './deletion';
+
+export const profileFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(profileApi.requestContactCode, ({ caller, body, ip, language }) =>
+      sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id })
+    );
+    router.handle(profileApi.confirmContact, async ({ caller, body }) => {
+      await confirmContact(ctx, caller.id, body);
+      return memberProfile(ctx, caller.id);
+    });
+    router.handle(profileApi.deletionLosses, async ({ caller }) => ({
+      points: (await standingOf(ctx.db, ctx, caller.id)).balance,
+      vouchers: await countActiveVouchers(ctx.db, ctx, caller.id),
+      drawEntries: await countOpenEntries(ctx, caller.id),
+    }));
+    router.handle(profileApi.requestDeletion, async ({ caller }) => {
+      await requestDeletion(ctx, caller.id);
+      return memberProfile(ctx, caller.id);
+    });
+  },
+};

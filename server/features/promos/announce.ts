@@ -1,0 +1,99 @@
+import { and, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { dateIn } from '../../../domain/common/time';
+import { type Tier, TIER_THRESHOLDS } from '../../../domain/points/points';
+import { isEndingSoon } from '../../../domain/promos/promo';
+import type { Context } from '../../platform/context/Context';
+import type { Job } from '../../platform/jobs/Job';
+import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience';
+import { members } from '../members/tables';
+import { type Message, notifyAll } from '../notifications/notify';
+import { pointLots } from '../points/tables';
+import { vouchers, type VoucherTemplateRow, voucherTemplates } from '../vouchers/tables';
+import { inStatus } from '../vouchers/wallet';
+import { type PromoRow, promos } from './tables';
+import { runningFor } from './visibility';
+
+const EXCERPT_LENGTH = 140;
+
+export const occasionOf = (promoId: string) => `promo:${promoId}`;
+
+/** As `standingOf` has it: earnings that lapsed tonight no longer count, though the nightly run may not have posted them. */
+function hasReached(ctx: Context, tier: Tier): SQL {
+  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  const threshold = TIER_THRESHOLDS[tier];
+  return sql`${members.pointsEarned12m} >= ${threshold} and ${members.pointsEarned12m} - ${threshold} >= (
+    select coalesce(sum(${pointLots.qualifying}), 0) from ${pointLots}
+    where ${pointLots.memberId} = ${members.id} and ${pointLots.isOpen} and ${pointLots.expiresAt} < ${today})`;
+}
+
+function canCollectOrUse(ctx: Context, template: VoucherTemplateRow, inStep: SQL | undefined): SQL | undefined {
+  const holders = (condition?: SQL) =>
+    ctx.db
+      .select({ id: vouchers.memberId })
+      .from(vouchers)
+      .where(and(eq(vouchers.templateId, template.id), inStep, condition));
+  const canUse = inArray(members.id, holders(inStatus('active', ctx.now())));
+  if (template.issued >= template.totalLimit) return canUse;
+  const atTheirLimit = holders()
+    .groupBy(vouchers.memberId)
+    .having(sql`count(*) >= ${template.perMemberLimit}`);
+  return or(notInArray(members.id, atTheirLimit), canUse);
+}
+
+export function announcementOf(promo: PromoRow, now: Date): Message {
+  const characters = [...promo.body.replace(/\s+/g, ' ')];
+  const excerpt = characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…` : characters.join('');
+  const lead = isEndingSoon(promo, now) ? { en: 'Limited time', id: 'Waktu terbatas' } : { en: 'New promo', id: 'Promo baru' };
+  return {
+    kind: 'promo',
+    occasion: occasionOf(promo.id),
+    title: { en: `${lead.en}: ${promo.title}`, id: `${lead.id}: ${promo.title}` },
+    body: { en: excerpt, id: excerpt },
+    targetType: 'promo',
+    targetId: promo.id,
+    sentAt: now,
+  };
+}
+
+/** Announces to one step's members. False when the promo was withdrawn meanwhile. */
+async function announceStep(ctx: Context, promoId: string, inStep: MemberStep): Promise<boolean> {
+  const [running] = await ctx.db
+    .select({ promo: promos, template: voucherTemplates })
+    .from(promos)
+    .leftJoin(voucherTemplates, eq(voucherTemplates.id, promos.voucherTemplateId))
+    .where(and(eq(promos.id, promoId), runningFor('member', ctx.now())));
+  if (!running) return false;
+  const { promo, template } = running;
+
+  const audience = and(
+    inStep(members.id),
+    followsAnyOf(promo.mallIds),
+    promo.minTier ? hasReached(ctx, promo.minTier) : undefined,
+    template ? canCollectOrUse(ctx, template, inStep(vouchers.memberId)) : undefined
+  );
+  await notifyAll(ctx.db, audience, announcementOf(promo, ctx.now()));
+  return true;
+}
+
+export const announceJob: Job<{ promoId: string }> = {
+  name: 'announce-promo',
+  timeoutSeconds: 300,
+  async run(ctx, { promoId }) {
+    for await (const inStep of memberSteps(ctx.db)) if (!(await announceStep(ctx, promoId, inStep))) return;
+  },
+};
+
+/** Marks the promos that have begun, and enqueues their jobs in the same transaction. */
+export async function enqueueAnnouncements(ctx: Context): Promise<void> {
+  const now = ctx.now();
+  const begun = await ctx.db.transaction(async tx => {
+    const marked = await tx
+      .update(promos)
+      .set({ announcedAt: now })
+      .where(and(isNull(promos.announcedAt), runningFor('member', now)))
+      .returning({ promoId: promos.id });
+    for (const data of marked) await ctx.jobs.enqueue(tx, announceJob, data);
+    return marked;
+  });
+  if (begun.length > 0) ctx.jobs.wake(announceJob);
+}

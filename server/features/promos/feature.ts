@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import { promosApi, staffPromosApi } from '../../../domain/api/promos';
+import { seedPromos } from '../../demo/seedPromos';
+import type { Feature } from '../../platform/host/Feature';
+import { wholeList } from '../../platform/http/cursor';
+import { announceJob, enqueueAnnouncements } from './announce';
+import { getPromo, listPromos, markOpened } from './browse';
+import { collectVoucher } from './collect';
+import { archivePromo, createPromo, endPromo, updatePromo } from './edit';
+import { promoResults } from './results';
+import { getStaffPromo, listStaffPromos } from './staffList';
+import { promoOpenings } from './tables';
+import { artworkAudience } from './visibility';
+
+export const promosFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(promosApi.list, async ({ caller, query }) => wholeList(await listPromos(ctx, caller, query)));
+    router.handle(promosApi.get, ({ caller, params }) => getPromo(ctx, caller, params.id));
+    router.handle(promosApi.collect, ({ caller, params, once }) => once(tx => collectVoucher(tx, ctx, caller.id, params.id)));
+    router.handle(promosApi.markOpened, async ({ caller, params }) => {
+      await markOpened(ctx, caller.id, params.id);
+      return { ok: true as const };
+    });
+
+    router.handle(staffPromosApi.list, ({ caller, query }) => listStaffPromos(ctx.db, caller, query));
+    router.handle(staffPromosApi.get, ({ caller, params }) => getStaffPromo(ctx.db, caller, params.id));
+    router.handle(staffPromosApi.results, ({ caller, params }) => promoResults(ctx, caller, params.id));
+    router.handle(staffPromosApi.create, ({ caller, body, once }) => once(tx => createPromo(tx, ctx, caller, body)));
+    router.handle(staffPromosApi.update, ({ caller, params, body, once }) => once(tx => updatePromo(tx, ctx, caller, params.id, body)));
+    router.handle(staffPromosApi.end, ({ caller, params, once }) => once(tx => endPromo(tx, ctx, caller, params.id)));
+    router.handle(staffPromosApi.archive, ({ caller, params, once }) => once(tx => archivePromo(tx, ctx, caller, params.id)));
+  },
+  jobs: [announceJob],
+  sweep: enqueueAnnouncements,
+  media: { promo: artworkAudience },
+  async erase(tx, memberId) {
+    await tx.delete(promoOpenings).where(eq(promoOpenings.memberId, memberId));
+    return [];
+  },
+  seedDemo: seedPromos,
+};

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { receiptsApi } from '../../../domain/api/receipts';
+import { sampleReceipt } from '../../demo/sampleReceipt';
+import type { Feature } from '../../platform/host/Feature';
+import { eraseReceipts } from './erase';
+import { photoAudience, removeOrphanPhotos } from './photos';
+import { presentReceipt } from './present';
+import { awaitOwnReceipt, claimAllowance, receiptPage } from './queries';
+import { readClaimJob, rescueStuckClaims } from './readClaim';
+import { submitClaim } from './submit';
+import { receipts } from './tables';
+
+export const receiptsFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(receiptsApi.submit, call => submitClaim(ctx, call));
+    router.handle(receiptsApi.list, async ({ caller, query, language }) => {
+      const page = await receiptPage(ctx.db, eq(receipts.memberId, caller.id), query);
+      return { ...page, items: page.items.map(named => presentReceipt(named, language)) };
+    });
+    router.handle(receiptsApi.get, async ({ caller, params, query, language }) =>
+      presentReceipt(await awaitOwnReceipt(ctx.db, caller.id, params.id, query.wait), language)
+    );
+    router.handle(receiptsApi.allowance, ({ caller }) => claimAllowance(ctx.db, ctx, caller.id));
+    router.handle(receiptsApi.sample, ({ query }) => sampleReceipt(ctx, query.mallId));
+  },
+  jobs: [readClaimJob],
+  sweep: rescueStuckClaims,
+  nightly: removeOrphanPhotos,
+  media: { receipt: photoAudience },
+  erase: eraseReceipts,
+};

@@ -1,0 +1,34 @@
+import { answerDueAt, isApproved, isUndecided } from '../../../domain/claims/claim';
+import type { ReceiptStep } from '../../../domain/claims/receipt';
+import { rejectionIn } from '../../../domain/claims/rejection';
+import type { Language } from '../../../domain/common/language';
+import type { NamedReceipt } from './queries';
+import type { ReceiptRow } from './tables';
+
+function timelineOf({ status, createdAt, sentToReviewAt, correctedFrom, decidedAt, decidedBy, reversedAt }: ReceiptRow) {
+  const approval = decidedBy ? 'approved' : 'auto_approved';
+  const decision = reversedAt ? approval : status;
+  const steps: [ReceiptStep, Date | null][] = [
+    ['submitted', createdAt],
+    ['in_review', sentToReviewAt],
+    ['corrected', correctedFrom && decidedAt],
+    [decision as ReceiptStep, isUndecided(status) ? null : (decidedAt ?? createdAt)],
+    ['reversed', reversedAt],
+  ];
+  return steps.flatMap(([step, at]) => (at ? [{ step, at }] : []));
+}
+
+/** What only staff may see is left to the answer's schema to drop. */
+export function presentReceipt({ receipt, ...names }: NamedReceipt, language: Language) {
+  const hasEarned = isApproved(receipt.status);
+  return {
+    ...receipt,
+    ...names,
+    rejectReason: rejectionIn(receipt.rejectCode, receipt.rejectReason)[language] || null,
+    points: hasEarned ? receipt.points : 0,
+    newBalance: hasEarned ? receipt.newBalance : null,
+    tierGained: hasEarned ? receipt.tierGained : null,
+    answerDueAt: receipt.status === 'in_review' ? answerDueAt(receipt.createdAt) : null,
+    timeline: timelineOf(receipt),
+  };
+}

@@ -1,0 +1,68 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, count, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { claimDay, CLAIMS_PER_DAY } from '../../../domain/claims/claim';
+import type { Context } from '../../platform/context/Context';
+import { type Database, single } from '../../platform/database/Database';
+import { pageOf, pastCursor } from '../../platform/http/cursor';
+import { found } from '../../platform/refusals/Refusal';
+import { malls, tenants } from '../malls/tables';
+import { receipts } from './tables';
+
+const selectReceipts = (db: Database) =>
+  db
+    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name })
+    .from(receipts)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .innerJoin(malls, eq(malls.id, receipts.mallId));
+
+export type NamedReceipt = Awaited<ReturnType<typeof selectReceipts>>[number];
+
+export const namedReceipt = async (db: Database, id: string) => found(await selectReceipts(db).where(eq(receipts.id, id)));
+
+export async function receiptPage(
+  db: Database,
+  filter: SQL | undefined,
+  { cursor, limit }: { cursor?: string; limit: number },
+  order: 'oldest' | 'newest' = 'newest'
+) {
+  const columns = [receipts.createdAt, receipts.id];
+  const rows = await selectReceipts(db)
+    .where(and(filter, pastCursor(cursor, receipts.createdAt, receipts.id, order === 'oldest')))
+    .orderBy(...(order === 'oldest' ? columns : columns.map(desc)))
+    .limit(limit + 1);
+  return pageOf(rows, limit, ({ receipt }) => [receipt.createdAt, receipt.id]);
+}
+
+/** Asks the database, since any node may be the one that reads the photo: often at first, and less as the wait grows. */
+export async function awaitOwnReceipt(db: Database, memberId: string, id: string, waitSeconds: number): Promise<NamedReceipt> {
+  const startedAt = performance.now();
+  for (;;) {
+    const named = found(await selectReceipts(db).where(and(eq(receipts.id, id), eq(receipts.memberId, memberId))));
+    const waitedMs = performance.now() - startedAt;
+    if (named.receipt.status !== 'pending' || waitedMs >= waitSeconds * 1000) return named;
+    await sleep(Math.max(40, waitedMs / 10));
+  }
+}
+
+export async function claimAllowance(db: Database, ctx: Context, memberId: string) {
+  const { startsAt, endsAt } = claimDay(ctx.now(), ctx.programme.timeZone);
+  const isToday = and(gte(receipts.createdAt, startsAt), lt(receipts.createdAt, endsAt));
+  const { claims } = single(
+    await db
+      .select({ claims: count() })
+      .from(receipts)
+      .where(and(eq(receipts.memberId, memberId), eq(receipts.isRefused, false), isToday))
+  );
+  return { claimsLeft: Math.max(0, CLAIMS_PER_DAY - claims), resetsAt: endsAt };
+}
+
+export async function tenantAndMall(db: Database, tenantId: string) {
+  const [shop] = await db
+    .select({ tenant: tenants, mall: malls })
+    .from(tenants)
+    .innerJoin(malls, eq(malls.id, tenants.mallId))
+    .where(eq(tenants.id, tenantId));
+  return shop;
+}
+
+export type Shop = NonNullable<Awaited<ReturnType<typeof tenantAndMall>>>;

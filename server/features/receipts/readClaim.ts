@@ -1,0 +1,96 @@
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { MIN_TOTAL_IDR } from '../../../domain/claims/claim';
+import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
+import { later, MINUTE_MS } from '../../../domain/common/time';
+import type { Context } from '../../platform/context/Context';
+import type { Job } from '../../platform/jobs/Job';
+import { tenants } from '../malls/tables';
+import { approve, changeClaim, lockClaim } from './decisions';
+import { lookAlikeIds, photoFingerprint, readingFingerprints, recordFingerprints } from './fingerprints';
+import { type ReceiptRow, receipts } from './tables';
+
+/** A photo whose job died this often is not given to the reader again. */
+const MAX_READ_ATTEMPTS = 3;
+const STUCK_AFTER_MS = 10 * MINUTE_MS;
+
+interface Finding {
+  reasons: ReviewReason[];
+  reading: Reading | null;
+}
+
+const READER_FAILED: Finding = { reasons: ['reader_failed'], reading: null };
+
+function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null): ReviewReason[] {
+  const totalIdr = reading?.totalIdr ?? receipt.amountIdr;
+  if (totalIdr < MIN_TOTAL_IDR) return ['below_minimum'];
+  return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
+}
+
+function settle(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
+  const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(reading) : [])];
+  return ctx.db.transaction(async tx => {
+    const receipt = await lockClaim(tx, claim);
+    if (receipt.status !== 'pending') return;
+    await recordFingerprints(tx, receipt.id, fingerprints);
+
+    const doubts = new Set([...receipt.reviewReasons, ...reasons, ...limitsBroken(ctx, receipt, reading)]);
+    if (receipt.numberKey === null) doubts.add('no_number');
+    if ((await lookAlikeIds(tx, receipt.id).limit(1)).length > 0) doubts.add('repeat');
+    if (doubts.size === 0) return approve(tx, ctx, receipt, { reading });
+
+    const reviewReasons = REVIEW_REASONS.filter(reason => doubts.has(reason));
+    return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, reading, sentToReviewAt: ctx.now() });
+  });
+}
+
+export async function readClaim(ctx: Context, receiptId: string, mayRead = true): Promise<void> {
+  const [pending] = await ctx.db
+    .select({ receipt: receipts, tenant: tenants })
+    .from(receipts)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .where(and(eq(receipts.id, receiptId), eq(receipts.status, 'pending')));
+  if (!pending) return;
+
+  const { receipt, tenant } = pending;
+  const { receiptNo, purchaseDate, amountIdr, imageKey } = receipt;
+  const photo = imageKey ? await ctx.media.get(imageKey) : null;
+  let finding = READER_FAILED;
+  if (photo && mayRead) {
+    const claim = { tenantNames: [tenant.name, ...tenant.aliases], outletText: tenant.outletText, receiptNo, purchaseDate, amountIdr };
+    try {
+      finding = await ctx.reader.check(photo, claim);
+    } catch (err) {
+      ctx.log.error({ err, receiptId }, 'reader failed');
+    }
+  }
+  await settle(ctx, receipt, photo, finding);
+}
+
+export const readClaimJob: Job<{ receiptId: string }> = {
+  name: 'read-claim',
+  timeoutSeconds: 30,
+  concurrency: ctx => ctx.reader.capacity,
+  run: (ctx, { receiptId }, attempt) => readClaim(ctx, receiptId, attempt <= MAX_READ_ATTEMPTS),
+};
+
+/** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
+export async function rescueStuckClaims(ctx: Context): Promise<void> {
+  const longAgo = later(ctx.now(), -STUCK_AFTER_MS);
+  const isWaitingLong = and(lt(receipts.createdAt, longAgo), or(isNull(receipts.requeuedAt), lt(receipts.requeuedAt, longAgo)));
+  const stuck = await ctx.db
+    .select()
+    .from(receipts)
+    .where(and(sql`${receipts.status} = 'pending'`, isWaitingLong))
+    .limit(100);
+  for (const receipt of stuck) {
+    if (receipt.requeuedAt) {
+      const photo = receipt.imageKey ? await ctx.media.get(receipt.imageKey).catch(() => null) : null;
+      await settle(ctx, receipt, photo, READER_FAILED);
+      continue;
+    }
+    await ctx.db.transaction(async tx => {
+      await changeClaim(tx, receipt.id, { requeuedAt: ctx.now() });
+      await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
+    });
+  }
+}

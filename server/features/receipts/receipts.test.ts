@@ -1,0 +1,216 @@
+import { eq } from 'drizzle-orm';
+import type { Reading } from '../../../domain/claims/reading';
+import { later, MINUTE_MS } from '../../../domain/common/time';
+import { balanceOf, claimsOn, freshNumber } from '../../../tests/api/claims';
+import { anyPhoto, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
+import { honestVerdict, type MemberClient, setUpServer } from '../../../tests/api/testServer';
+import { single } from '../../platform/database/Database';
+import { eraseReceipts } from './erase';
+import { newPhotoKey, removeOrphanPhotos } from './photos';
+import { readClaim, readClaimJob, rescueStuckClaims } from './readClaim';
+import { receipts } from './tables';
+
+const server = setUpServer();
+const { submit, readAs, settled } = claimsOn(server);
+let member: MemberClient;
+let other: MemberClient;
+
+beforeEach(async () => {
+  [member, other] = [await server.addMember(), await server.addMember()];
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await server.runJobs();
+  const stored: string[] = [];
+  for await (const key of server.ctx.media.keys()) stored.push(key);
+  const claimed = (await server.ctx.db.select().from(receipts)).flatMap(({ imageKey }) => imageKey ?? []);
+  expect(stored.sort()).toEqual(claimed.sort());
+});
+
+const rowOf = async (id: string) => single(await server.ctx.db.select().from(receipts).where(eq(receipts.id, id)));
+const historyOf = async (client: MemberClient) => (await client.get('/me/receipts')).body.items;
+
+describe('a claim', () => {
+  it.each(['235000', '235.000', '235,000', 'Rp 235.000,00', '235,000.00', 'Rp235.000,-'])('of %s earns 23 points', async amountIdr => {
+    expect(await settled(member, { amountIdr })).toMatchObject({ status: 'auto_approved', amountIdr: 235_000, points: 23, newBalance: 23 });
+    expect(await balanceOf(member)).toBe(23);
+  });
+
+  it('names a tier that it gained, and a waiting request hears of it', async () => {
+    const { body } = await submit(member, { amountIdr: 10_000_000 });
+    const waiting = member.get(`/me/receipts/${body.id}?wait=20`);
+    await server.runJobs();
+    expect((await waiting).body).toMatchObject({ tierGained: 'gold', timeline: [{ step: 'submitted' }, { step: 'auto_approved' }] });
+  });
+
+  it.each([
+    [{ amountIdr: 49_999 }, 'below_minimum'],
+    [{ purchaseDate: '2027-01-07' }, 'future_date'],
+    [{ purchaseDate: '2026-12-29' }, 'too_old'],
+    [{ mallId: WITA_MALL }, 'tenant_not_in_mall'],
+  ])('with %j is refused, and leaves a row without a photo', async (fields, code) => {
+    const { status, body } = await submit(member, fields);
+    expect([status, body.code]).toEqual([422, code]);
+    expect(await historyOf(member)).toMatchObject([{ id: body.receiptId, status: 'rejected', rejectReason: body.reason, imageKey: null }]);
+  });
+
+  it("counts the seventh day to its end by the mall's clock", async () => {
+    const fields = { tenantId: WITA_SHOP, purchaseDate: '2026-12-30' };
+    await server.travelTo('2027-01-06T15:59:59Z');
+    expect((await submit(member, fields)).status).toBe(200);
+    await server.travelTo('2027-01-06T16:00:00Z');
+    expect((await submit(member, fields)).body.code).toBe('too_old');
+    expect((await submit(member, { purchaseDate: '2026-12-30' })).status).toBe(200);
+  });
+
+  it.each([
+    { amountIdr: 'lots' },
+    { amountIdr: 1_000_000_001 },
+    { purchaseDate: '2027-02-30' },
+    { receiptNo: 'x'.repeat(65) },
+    { tenantId: 'none' },
+  ])('with the bad field %j leaves nothing', async fields => {
+    expect((await submit(member, fields)).status).toBe(422);
+    expect(await historyOf(member)).toEqual([]);
+  });
+
+  it('is one of ten a day, and the eleventh can be sent again tomorrow', async () => {
+    await submit(member, { amountIdr: 100 });
+    const answers = await Promise.all(Array.from({ length: 12 }, () => submit(member)));
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(10);
+    const [fields, photo] = [{ receiptNo: freshNumber(), purchaseDate: '2027-01-06' }, await anyPhoto()];
+    const send = () => submit(member, fields, photo, { 'idempotency-key': 'eleventh' });
+    expect(await send()).toMatchObject({ status: 422, body: { code: 'daily_limit', retryAfterSeconds: 12 * 3600 } });
+    expect(await historyOf(member)).toHaveLength(11);
+    expect((await member.get('/me/claim-allowance')).body.claimsLeft).toBe(0);
+    await server.travelTo('2027-01-06T17:00:00Z');
+    expect((await send()).status).toBe(200);
+  });
+
+  it.each([235_000, 40_000])('of %d that is retried gets its first answer', async amountIdr => {
+    const [fields, photo] = [{ receiptNo: freshNumber(), amountIdr }, await anyPhoto()];
+    const send = () => submit(member, fields, photo, { 'idempotency-key': 'retry' });
+    const [first, second] = await Promise.all([send(), send()]);
+    expect(second.body).toEqual(first.body);
+    expect(await historyOf(member)).toHaveLength(1);
+  });
+
+  it('is not acknowledged when its photo or its job cannot be stored', async () => {
+    jest.spyOn(server.ctx.media, 'put').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(server.ctx.jobs, 'enqueue').mockRejectedValueOnce(new Error('connection lost'));
+    expect([(await submit(member)).status, (await submit(member)).status]).toEqual([503, 503]);
+    expect(await historyOf(member)).toEqual([]);
+  });
+
+  it("shows its photo to its owner and that mall's staff alone", async () => {
+    const { id, imageKey } = await settled(member);
+    const viewers = [member, await server.addStaff(WIB_MALL), await server.addStaff(WITA_MALL), other, server.guest];
+    const answers = await Promise.all(viewers.map(viewer => viewer.get(`/media/${imageKey}`)));
+    expect(answers.map(({ status }) => status)).toEqual([200, 200, 404, 404, 404]);
+    expect((await other.get(`/me/receipts/${id}`)).status).toBe(404);
+  });
+});
+
+describe('duplicates', () => {
+  it('are found however the number is typed, while the first is still pending', async () => {
+    await submit(member, { receiptNo: 'INV-007' });
+    for (const receiptNo of [' inv 007 ', '1NV/OO7', '0INV007', 'INV-7']) {
+      expect(await submit(other, { receiptNo })).toMatchObject({ status: 409, body: { reason: 'already submitted' } });
+    }
+  });
+
+  it('sent at once leave one claim', async () => {
+    const receiptNo = freshNumber();
+    const answers = await Promise.all([member, other, member, other].map(client => submit(client, { receiptNo })));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  });
+
+  it.each([{ receiptNo: '' }, { receiptNo: '-' }, { receiptNo: '7', hasNoNumber: true }])('never arise from %j', async fields => {
+    for (const client of [member, other]) expect(await settled(client, fields)).toMatchObject({ status: 'in_review', receiptNo: null });
+  });
+});
+
+describe('review instead of approval', () => {
+  it.each([
+    ['below_minimum', 50_000, 49_500],
+    ['above_ceiling', 10_000_500, 10_000_000],
+  ])('is for %s', async (reason, amountIdr, totalIdr) => {
+    readAs({ totalIdr });
+    expect(await rowOf((await settled(member, { amountIdr })).id)).toMatchObject({ status: 'in_review', reviewReasons: [reason] });
+  });
+
+  it('follows a reader that crashed, a job that keeps dying, and one that is lost twice', async () => {
+    server.read = () => Promise.reject(new Error('crashed'));
+    const crashed = await settled(member);
+    readAs({});
+    const [dying, lost] = [(await submit(member)).body, (await submit(member)).body];
+    await readClaimJob.run(server.ctx, { receiptId: dying.id }, 4);
+    for (const status of ['pending', 'in_review']) {
+      await server.travelTo(later(server.now, 11 * MINUTE_MS));
+      await rescueStuckClaims(server.ctx);
+      expect((await rowOf(lost.id)).status).toBe(status);
+    }
+    for (const { id } of [crashed, dying, lost]) expect((await rowOf(id)).reviewReasons).toEqual(['reader_failed']);
+  });
+
+  it('is for the same photo, whatever was typed and read', async () => {
+    const photo = await anyPhoto();
+    await settled(member, {}, photo);
+    expect((await rowOf((await settled(other, { tenantId: WIB_SHOP, amountIdr: 90_000 }, photo)).id)).reviewReasons).toEqual(['repeat']);
+  });
+
+  it.each<[string, Partial<Reading>, Partial<Reading>, string]>([
+    ['a second printed number', { receiptNos: ['A-1', 'B-1'] }, { receiptNos: ['b1'] }, 'in_review'],
+    ['the same moment', { purchaseTime: '10:00:05' }, { purchaseTime: '10:00:05' }, 'in_review'],
+    ['the same minute, with seconds unread', { purchaseTime: '10:01:05' }, { purchaseTime: '10:01' }, 'in_review'],
+    ['other seconds', { purchaseTime: '10:02:05' }, { purchaseTime: '10:02:45' }, 'auto_approved'],
+    ['the same number on another total', { receiptNos: ['C-1'] }, { receiptNos: ['C-1'], totalIdr: 235_500 }, 'auto_approved'],
+    ['only the same total', {}, {}, 'auto_approved'],
+  ])('depends on the readings: %s', async (_name, first, second, status) => {
+    readAs(first);
+    await settled(member);
+    readAs(second);
+    expect((await settled(other, { tenantId: WIB_SHOP })).status).toBe(status);
+  });
+
+  it('holds when workers read copies at once, and when one job runs twice', async () => {
+    const claimants = [member, other, await server.addMember(), await server.addMember()];
+    const ids = await Promise.all(claimants.map(async client => (await submit(client)).body.id));
+    server.read = async (_photo, claim) => honestVerdict({ ...claim, receiptNo: 'RACE-1' });
+    await Promise.all([...ids, ...ids].map(id => readClaim(server.ctx, id)));
+    expect((await Promise.all(claimants.map(balanceOf))).sort()).toEqual([0, 0, 0, 23]);
+  });
+});
+
+it('erases photos and read text, and still knows the receipt afterwards', async () => {
+  const receiptNo = freshNumber();
+  const [paid, waiting] = [await settled(member, { receiptNo }), (await submit(member)).body];
+  for (const key of await server.ctx.db.transaction(tx => eraseReceipts(tx, member.id))) await server.ctx.media.remove(key);
+  expect(await rowOf(paid.id)).toMatchObject({ imageKey: null, reading: null, receiptNo: null, points: 23 });
+  expect((await submit(other, { receiptNo })).status).toBe(409);
+  expect((await settled(other, { receiptNo, tenantId: WIB_SHOP })).status).toBe('in_review');
+  expect(await rowOf(waiting.id)).toMatchObject({ status: 'rejected', reading: null });
+});
+
+it('leaves the photos of an earlier database alone', async () => {
+  const key = 'receipt-2026-12-01-earlier.jpg';
+  await server.ctx.media.put(key, await anyPhoto());
+  await removeOrphanPhotos(server.ctx);
+  expect(await server.ctx.media.get(key)).not.toBeNull();
+  await server.ctx.media.remove(key);
+});
+
+it('removes a photo that a crash left behind, but not one that may be in flight', async () => {
+  await submit(member);
+  const key = newPhotoKey(server.ctx);
+  await server.ctx.media.put(key, await anyPhoto());
+  await removeOrphanPhotos(server.ctx);
+  expect(await server.ctx.media.get(key)).not.toBeNull();
+  await server.travelDays(2);
+  await removeOrphanPhotos(server.ctx);
+  expect(await server.ctx.media.get(key)).toBeNull();
+});
+
+it('offers no sample receipt outside the demo', async () => {
+  expect((await member.get('/demo/sample-receipt')).status).toBe(404);
+});

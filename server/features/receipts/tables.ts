@@ -1,0 +1,93 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { ReceiptStatus } from '../../../domain/claims/claim';
+import type { Reading, ReviewReason } from '../../../domain/claims/reading';
+import type { RejectCode } from '../../../domain/claims/rejection';
+import type { Tier } from '../../../domain/points/points';
+import { instant, textList } from '../../platform/database/columns';
+import { malls, tenants } from '../malls/tables';
+import { members } from '../members/tables';
+
+export interface ClaimedFields {
+  tenantId: string;
+  receiptNo: string | null;
+  purchaseDate: string;
+  amountIdr: number;
+}
+
+export const receipts = pgTable(
+  'receipts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    mallId: text()
+      .notNull()
+      .references(() => malls.id),
+    tenantId: text()
+      .notNull()
+      .references(() => tenants.id),
+    receiptNo: text(),
+    /** `duplicateKey(receiptNo)`. It outlives the member's deletion. */
+    numberKey: text(),
+    purchaseDate: date().notNull(),
+    amountIdr: integer().notNull(),
+    imageKey: text().unique(),
+    status: text().$type<ReceiptStatus>().notNull(),
+    /** What approval posted. A reversal leaves it as it was. */
+    points: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+
+    /** Refused at once: such a row has no photo, never reaches staff, and does not count toward the day's claims. */
+    isRefused: boolean().notNull().default(false),
+    /** When the sweep gave a stuck claim a second reading job. */
+    requeuedAt: instant(),
+    reading: jsonb().$type<Reading>(),
+    reviewReasons: textList<ReviewReason>(),
+    sentToReviewAt: instant(),
+    /** What the member typed, when staff corrected it. */
+    correctedFrom: jsonb().$type<ClaimedFields>(),
+
+    decidedAt: instant(),
+    decidedBy: uuid().references(() => members.id),
+    rejectCode: text().$type<RejectCode>(),
+    /** As staff typed it. */
+    rejectReason: text(),
+    newBalance: integer(),
+    tierGained: text().$type<Tier>(),
+    reversedAt: instant(),
+  },
+  table => [
+    // A rejected claim frees its number and a reversed one keeps it.
+    uniqueIndex('receipts_number_held')
+      .on(table.tenantId, table.purchaseDate, table.numberKey)
+      .where(sql`${table.status} <> 'rejected' or ${table.reversedAt} is not null`),
+    index('receipts_of_member').on(table.memberId, table.createdAt, table.id),
+    index('receipts_of_mall').on(table.mallId, table.createdAt, table.id),
+    index('receipts_by_number').on(table.numberKey),
+    index('receipts_pending')
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'pending'`),
+    index('receipts_in_review')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.status} = 'in_review'`),
+    check('receipts_reversed_is_rejected', sql`${table.reversedAt} is null or ${table.status} = 'rejected'`),
+  ]
+);
+
+export type ReceiptRow = typeof receipts.$inferSelect;
+
+/** Hashes by which the same receipt is recognised again. They outlive the member's deletion. */
+export const receiptFingerprints = pgTable(
+  'receipt_fingerprints',
+  {
+    hash: text().notNull(),
+    receiptId: uuid()
+      .notNull()
+      .references(() => receipts.id),
+    /** For the hash of a minute, the printed seconds, which tell two sales within it apart. */
+    seconds: integer(),
+  },
+  table => [primaryKey({ columns: [table.hash, table.receiptId] }), index().on(table.receiptId)]
+);

@@ -1,0 +1,25 @@
+import { reviewApi } from '../../../domain/api/review';
+import { seedReviewQueue } from '../../demo/seedReview';
+import type { Feature } from '../../platform/host/Feature';
+import { approveClaim, rejectClaim, reverseClaim } from './decide';
+import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
+import { reviewSummary } from './summary';
+
+export const reviewFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(reviewApi.queue, call => reviewQueue(ctx, call));
+    router.handle(reviewApi.decided, call => decidedClaims(ctx, call));
+    router.handle(reviewApi.summary, call => reviewSummary(ctx, call));
+    router.handle(reviewApi.get, call => claimCase(ctx, call));
+    router.handle(reviewApi.approve, call =>
+      call.once(async tx => presentToStaff(ctx, call, await approveClaim(tx, ctx, call.caller, call.params.id, call.body ?? {})))
+    );
+    router.handle(reviewApi.reject, call =>
+      call.once(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
+    );
+    router.handle(reviewApi.reverse, call =>
+      call.once(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))
+    );
+  },
+  seedDemo: seedReviewQueue,
+};

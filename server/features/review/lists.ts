@@ -1,0 +1,119 @@
+import { and, count, desc, eq, exists, ilike, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { reviewApi } from '../../../domain/api/review';
+import { duplicateKey, MAX_TOTAL_IDR, REVIEW_DAYS } from '../../../domain/claims/claim';
+import type { ReviewReason } from '../../../domain/claims/reading';
+import type { Language } from '../../../domain/common/language';
+import { parseRupiah } from '../../../domain/common/money';
+import { DAY_MS, later } from '../../../domain/common/time';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Context } from '../../platform/context/Context';
+import { containing } from '../../platform/database/containing';
+import { single } from '../../platform/database/Database';
+import type { Call } from '../../platform/http/Router';
+import { tenants } from '../malls/tables';
+import { members } from '../members/tables';
+import { lookAlikeIds } from '../receipts/fingerprints';
+import { presentReceipt } from '../receipts/present';
+import { namedReceipt, type NamedReceipt, receiptPage } from '../receipts/queries';
+import { receipts } from '../receipts/tables';
+
+const RELATED = { limit: 5 };
+const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
+
+export const eachReason = sql<ReviewReason>`unnest(${receipts.reviewReasons})`;
+
+const overdueBefore = (ctx: Context) => later(ctx.now(), -REVIEW_DAYS * DAY_MS);
+
+export const presentToStaff = (ctx: Context, { caller, language }: { caller: Caller; language: Language }, named: NamedReceipt) => ({
+  ...presentReceipt(named, language),
+  isOverdue: named.receipt.status === 'in_review' && named.receipt.createdAt < overdueBefore(ctx),
+  isOwn: named.receipt.memberId === caller.id,
+});
+
+/** The claims that the caller may see, at one of their malls or at all of them. */
+export function atTheirMalls(caller: Caller, mallId?: string): SQL | undefined {
+  const mallIds = mallId ? [mallId] : caller.staffMallIds;
+  requireStaffOf(caller, mallIds);
+  return and(inArray(receipts.mallId, mallIds), eq(receipts.isRefused, false));
+}
+
+const atTenant = (tenantId?: string) => (tenantId ? eq(receipts.tenantId, tenantId) : undefined);
+
+export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queue>) {
+  const { mallId, tenantId, reason, isOverdue } = call.query;
+  const waiting = and(IN_REVIEW, atTheirMalls(call.caller, mallId));
+  const overdue = lt(receipts.createdAt, overdueBefore(ctx));
+  const filter = and(
+    waiting,
+    atTenant(tenantId),
+    reason && sql`${reason} = any(${receipts.reviewReasons})`,
+    isOverdue ? overdue : undefined
+  );
+  const [page, totals, reasons] = await Promise.all([
+    receiptPage(ctx.db, filter, call.query, 'oldest'),
+    ctx.db
+      .select({ waiting: count(), overdue: count(sql`nullif(${overdue}, false)`) })
+      .from(receipts)
+      .where(waiting),
+    ctx.db
+      .select({ reason: eachReason, count: count() })
+      .from(receipts)
+      .where(waiting)
+      .groupBy(sql`1`)
+      .orderBy(desc(count()), sql`1`),
+  ]);
+  return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)), counts: { ...single(totals), reasons } };
+}
+
+function matching(ctx: Context, q: string): SQL | undefined {
+  const part = containing(q);
+  const [numberKey, amountIdr] = [duplicateKey(q), parseRupiah(q)];
+  // With IN, a common name makes a list too large to hash, which is then searched once for each receipt.
+  const ofMembers = (who: SQL) =>
+    exists(
+      ctx.db
+        .select({ id: members.id })
+        .from(members)
+        .where(and(eq(members.id, receipts.memberId), who))
+    );
+  // Alone, an address is answered from indexes.
+  if (z.email().safeParse(q).success) return ofMembers(eq(members.email, q.toLowerCase()));
+  return or(
+    ilike(tenants.name, part),
+    ofMembers(ilike(members.name, part)),
+    numberKey ? eq(receipts.numberKey, numberKey) : undefined,
+    amountIdr && amountIdr <= MAX_TOTAL_IDR ? eq(receipts.amountIdr, amountIdr) : undefined
+  );
+}
+
+export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.decided>) {
+  const { mallId, tenantId, q, outcome } = call.query;
+  const statuses = { approved: ['auto_approved', 'approved'], rejected: ['rejected'] } as const;
+  const isDecided = inArray(receipts.status, outcome ? [...statuses[outcome]] : Object.values(statuses).flat());
+  const filter = and(atTheirMalls(call.caller, mallId), isDecided, atTenant(tenantId), q ? matching(ctx, q) : undefined);
+  const page = await receiptPage(ctx.db, filter, call.query);
+  return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)) };
+}
+
+export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) {
+  const named = await namedReceipt(ctx.db, call.params.id);
+  const { id, memberId, mallId } = named.receipt;
+  requireStaffOf(call.caller, [mallId]);
+  const visible = atTheirMalls(call.caller);
+  const isAlike = inArray(receipts.id, lookAlikeIds(ctx.db, id));
+  const [member, lookAlikes, elsewhere, recent] = await Promise.all([
+    ctx.db.select().from(members).where(eq(members.id, memberId)),
+    receiptPage(ctx.db, and(visible, isAlike), RELATED, 'oldest'),
+    ctx.db.$count(receipts, and(isAlike, sql`not ${visible}`)),
+    receiptPage(ctx.db, and(visible, eq(receipts.memberId, memberId), sql`${receipts.id} <> ${id}`), RELATED),
+  ]);
+  const present = (other: NamedReceipt) => presentToStaff(ctx, call, other);
+  return {
+    ...present(named),
+    member: single(member),
+    lookAlikes: lookAlikes.items.map(present),
+    lookAlikesElsewhere: elsewhere,
+    recentClaims: recent.items.map(present),
+  };
+}

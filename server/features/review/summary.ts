@@ -1,0 +1,53 @@
+import { and, count, desc, eq, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { reviewApi } from '../../../domain/api/review';
+import { REVIEW_DAYS } from '../../../domain/claims/claim';
+import { DAY_MS, later, MINUTE_MS } from '../../../domain/common/time';
+import type { Context } from '../../platform/context/Context';
+import { single } from '../../platform/database/Database';
+import type { Call } from '../../platform/http/Router';
+import { tenants } from '../malls/tables';
+import { receipts } from '../receipts/tables';
+import { atTheirMalls, eachReason } from './lists';
+
+const TENANTS_SHOWN = 10;
+
+const countOf = (condition: SQL) => count(sql`nullif(${condition}, false)`);
+
+export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof reviewApi.summary>) {
+  const since = later(ctx.now(), -query.days * DAY_MS);
+  const inPeriod = and(atTheirMalls(caller, query.mallId), gte(receipts.createdAt, since), sql`${receipts.status} <> 'pending'`);
+  const byStaff = isNotNull(receipts.decidedBy);
+  const minutes = sql`extract(epoch from ${receipts.decidedAt} - ${receipts.createdAt})::float8 / 60`;
+  const totals = await ctx.db
+    .select({
+      claims: count(),
+      autoApproved: countOf(sql`(${receipts.points} > 0 and not ${byStaff})`),
+      decidedByStaff: count(receipts.decidedBy),
+      decidedLate: countOf(sql`(${byStaff} and ${minutes} > ${(REVIEW_DAYS * DAY_MS) / MINUTE_MS})`),
+      medianDecisionMinutes: sql<number | null>`percentile_cont(0.5) within group (order by ${minutes}) filter (where ${byStaff})`,
+    })
+    .from(receipts)
+    .where(inPeriod);
+
+  const reviewed = and(inPeriod, isNotNull(receipts.sentToReviewAt));
+  const busiest = await ctx.db
+    .select({ tenantId: tenants.id, tenantName: tenants.name, reviewed: count() })
+    .from(receipts)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .where(reviewed)
+    .groupBy(tenants.id)
+    .orderBy(desc(count()), tenants.name)
+    .limit(TENANTS_SHOWN);
+  const tenantIds = busiest.map(({ tenantId }) => tenantId);
+  const reasons = await ctx.db
+    .select({ tenantId: receipts.tenantId, reason: eachReason, count: count() })
+    .from(receipts)
+    .where(and(reviewed, inArray(receipts.tenantId, tenantIds)))
+    .groupBy(sql`1, 2`)
+    .orderBy(desc(count()), sql`2`);
+
+  return {
+    ...single(totals),
+    tenants: busiest.map(row => ({ ...row, reasons: reasons.filter(({ tenantId }) => tenantId === row.tenantId) })),
+  };
+}

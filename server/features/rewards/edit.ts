@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNull } from 'drizzle-orm';
+import { endsAfterStart } from '../../../domain/promos/promo';
+import { PICK_UP_DAYS, type RewardChanges, type RewardInput } from '../../../domain/rewards/reward';
+import { voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import type { Context } from '../../platform/context/Context';
+import { type Database, single } from '../../platform/database/Database';
+import { endsBeforeStart, found, invalidField } from '../../platform/refusals/Refusal';
+import { createTemplate, requireTemplate } from '../vouchers/templates';
+import { presentReward } from './catalog';
+import { draws, type RewardRow, rewards } from './tables';
+
+type Draft = Omit<RewardInput, 'startsAt' | 'endsAt'> & { startsAt: Date; endsAt: Date };
+
+const { perMemberLimit, totalLimit } = voucherTemplateInputSchema.shape;
+/** So that the reward's stock is the only limit. */
+const UNLIMITED = { perMemberLimit: perMemberLimit.maxValue ?? 1, totalLimit: totalLimit.maxValue ?? 1 };
+
+async function templateFor(tx: Database, ctx: Context, caller: Caller, reward: Draft, before?: RewardRow): Promise<string> {
+  const { voucherTemplateId: id, title, description: terms = '', mallIds } = reward;
+  if (!id) return (await createTemplate(tx, ctx, caller, { ...UNLIMITED, title, terms, mallIds, validDays: PICK_UP_DAYS })).id;
+  if (id === before?.voucherTemplateId && mallIds.join() === before.mallIds.join()) return id;
+  const template = await requireTemplate(tx, caller, id);
+  if (mallIds.every(mallId => template.mallIds.includes(mallId))) return id;
+  throw invalidField('voucherTemplateId', { en: "not valid in all of the reward's malls", id: 'tidak berlaku di semua mal hadiah ini' });
+}
+
+async function drawFor(tx: Database, caller: Caller, reward: Draft, before?: RewardRow): Promise<string> {
+  const id = reward.drawId ?? randomUUID();
+  await tx.insert(draws).values({ id, name: reward.title, closesAt: reward.endsAt }).onConflictDoNothing();
+  const draw = single(await tx.select().from(draws).where(eq(draws.id, id)).for('no key update'));
+  const isJoining = id !== before?.drawId;
+  const closedWithReward = !isJoining && draw.closesAt.getTime() === before?.endsAt.getTime();
+  const isItsOnlyReward = closedWithReward && (await tx.$count(rewards, eq(rewards.drawId, id))) === 1;
+  const closesAt = new Date(reward.drawClosesAt ?? (isItsOnlyReward ? reward.endsAt : draw.closesAt));
+  const name = reward.drawName || draw.name;
+  if (isJoining || name !== draw.name || closesAt.getTime() !== draw.closesAt.getTime()) requireStaffOf(caller, draw.mallIds);
+  const mallIds = [...new Set([...draw.mallIds, ...reward.mallIds])];
+  await tx.update(draws).set({ name, closesAt, mallIds }).where(eq(draws.id, id));
+  return id;
+}
+
+/** Checks a reward, and gives its columns with the template or the draw that its kind needs. */
+async function settle(tx: Database, ctx: Context, caller: Caller, input: RewardInput | Draft, before?: RewardRow) {
+  const reward = { ...input, mallIds: [...new Set(input.mallIds)], startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
+  const { kind, mallIds, title, description, costPoints, startsAt, endsAt } = reward;
+  requireStaffOf(caller, mallIds);
+  if (!endsAfterStart(reward)) throw endsBeforeStart();
+  const voucherTemplateId = kind === 'voucher' ? await templateFor(tx, ctx, caller, reward, before) : null;
+  const drawId = kind === 'draw_entry' ? await drawFor(tx, caller, reward, before) : null;
+  return { kind, mallIds, title, description, costPoints, startsAt, endsAt, voucherTemplateId, drawId };
+}
+
+async function lockReward(tx: Database, caller: Caller, id: string): Promise<RewardRow> {
+  const stillListed = and(eq(rewards.id, id), isNull(rewards.archivedAt));
+  const reward = found(await tx.select().from(rewards).where(stillListed).for('no key update'));
+  requireStaffOf(caller, reward.mallIds);
+  return reward;
+}
+
+export async function createReward(tx: Database, ctx: Context, caller: Caller, input: RewardInput) {
+  const id = randomUUID();
+  const { stock, costPoints } = input;
+  await tx.insert(rewards).values({ ...(await settle(tx, ctx, caller, input)), id, stock, supplied: stock });
+  await audit(tx, { staffId: caller.id, action: 'reward.create', targetId: id, details: { stock, costPoints }, at: ctx.now() });
+  return presentReward(tx, id);
+}
+
+export async function updateReward(tx: Database, ctx: Context, caller: Caller, id: string, { stockWas, ...changes }: RewardChanges) {
+  const before = await lockReward(tx, caller, id);
+  const changed = { ...before, ...changes };
+  const period = { startsAt: new Date(changed.startsAt), endsAt: new Date(changed.endsAt) };
+  const columns = await settle(tx, ctx, caller, { ...changed, ...period }, before);
+  const stockChange = changes.stock === undefined ? 0 : Math.max(changes.stock - (stockWas ?? before.stock), -before.stock);
+  await tx
+    .update(rewards)
+    .set({ ...columns, stock: before.stock + stockChange, supplied: before.supplied + stockChange })
+    .where(eq(rewards.id, id));
+  const details = { stockChange, costPoints: columns.costPoints };
+  await audit(tx, { staffId: caller.id, action: 'reward.update', targetId: id, details, at: ctx.now() });
+  return presentReward(tx, id);
+}
+
+export async function archiveReward(tx: Database, ctx: Context, caller: Caller, id: string) {
+  await lockReward(tx, caller, id);
+  await tx.update(rewards).set({ archivedAt: ctx.now() }).where(eq(rewards.id, id));
+  await audit(tx, { staffId: caller.id, action: 'reward.archive', targetId: id, at: ctx.now() });
+  return { ok: true as const };
+}

@@ -1,0 +1,30 @@
+import { rewardsApi, staffRewardsApi } from '../../../domain/api/rewards';
+import { seedRewards } from '../../demo/seedRewards';
+import type { Feature } from '../../platform/host/Feature';
+import { wholeList } from '../../platform/http/cursor';
+import { listRewards, listStaffRewards } from './catalog';
+import { archiveReward, createReward, updateReward } from './edit';
+import { listEntries, voidEntries } from './entries';
+import { redeemReward } from './redeem';
+import { verifyRewards } from './verify';
+
+export const rewardsFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(rewardsApi.list, async ({ query }) => wholeList(await listRewards(ctx, query.mallId)));
+    router.handle(rewardsApi.redeem, ({ caller, params, query, once }) =>
+      once(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints))
+    );
+    router.handle(rewardsApi.entries, ({ caller, query }) => listEntries(ctx.db, caller.id, query));
+
+    router.handle(staffRewardsApi.list, async ({ caller }) => wholeList(await listStaffRewards(ctx.db, caller)));
+    router.handle(staffRewardsApi.create, ({ caller, body, once }) => once(tx => createReward(tx, ctx, caller, body)));
+    router.handle(staffRewardsApi.update, ({ caller, params, body, once }) => once(tx => updateReward(tx, ctx, caller, params.id, body)));
+    router.handle(staffRewardsApi.archive, ({ caller, params, once }) => once(tx => archiveReward(tx, ctx, caller, params.id)));
+  },
+  async erase(tx, memberId) {
+    await voidEntries(tx, memberId);
+    return [];
+  },
+  verify: verifyRewards,
+  seedDemo: seedRewards,
+};

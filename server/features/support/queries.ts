@@ -1,0 +1,47 @@
+import { and, asc, desc, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { TicketStatus } from '../../../domain/support/ticket';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Database } from '../../platform/database/Database';
+import { pageOf, pastCursor } from '../../platform/http/cursor';
+import { found } from '../../platform/refusals/Refusal';
+import { members } from '../members/tables';
+import { tickets } from './tables';
+
+type Paging = { cursor?: string; limit: number };
+
+const selectTickets = (db: Database) =>
+  db
+    .select({ ...getTableColumns(tickets), memberName: members.name })
+    .from(tickets)
+    .innerJoin(members, eq(members.id, tickets.memberId));
+
+async function pageOfTickets(db: Database, filter: SQL | undefined, { cursor, limit }: Paging, isOldestFirst = false) {
+  const order = isOldestFirst ? asc : desc;
+  const rows = await selectTickets(db)
+    .where(and(filter, pastCursor(cursor, tickets.updatedAt, tickets.id, isOldestFirst)))
+    .orderBy(order(tickets.updatedAt), order(tickets.id))
+    .limit(limit + 1);
+  return pageOf(rows, limit, ticket => [ticket.updatedAt, ticket.id]);
+}
+
+export const ticketsOfMember = (db: Database, caller: Caller, paging: Paging) => pageOfTickets(db, eq(tickets.memberId, caller.id), paging);
+
+export function ticketsForStaff(db: Database, caller: Caller, { status, ...paging }: Paging & { status?: TicketStatus }) {
+  const isTheirs = or(isNull(tickets.mallId), inArray(tickets.mallId, caller.staffMallIds));
+  return pageOfTickets(db, and(isTheirs, status && eq(tickets.status, status)), paging, status === 'open');
+}
+
+/** Inside a transaction these two hold the ticket's row, so that replies sent at once are all kept. */
+export async function ownTicket(db: Database, caller: Caller, id: string) {
+  return found(
+    await selectTickets(db)
+      .where(and(eq(tickets.id, id), eq(tickets.memberId, caller.id)))
+      .for('update', { of: tickets })
+  );
+}
+
+export async function ticketForStaff(db: Database, caller: Caller, id: string) {
+  const ticket = found(await selectTickets(db).where(eq(tickets.id, id)).for('update', { of: tickets }));
+  requireStaffOf(caller, ticket.mallId ? [ticket.mallId] : []);
+  return ticket;
+}

@@ -1,0 +1,101 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { z } from 'zod';
+import { formatRupiah } from '../../../domain/common/money';
+import { MAX_OPEN_TICKETS, MAX_TICKET_MESSAGES, type newTicketSchema, type TicketMessage } from '../../../domain/support/ticket';
+import type { Caller } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import { type Database, single } from '../../platform/database/Database';
+import { invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { tenants } from '../malls/tables';
+import { lockMember } from '../members/members';
+import { notify } from '../notifications/notify';
+import { receipts } from '../receipts/tables';
+import { vouchers } from '../vouchers/tables';
+import { ownTicket, ticketForStaff } from './queries';
+import { type TicketRow, tickets } from './tables';
+
+const tooManyTickets = () =>
+  new Refusal(409, 'too_many_tickets', {
+    en: `you already have ${MAX_OPEN_TICKETS} tickets that are not closed`,
+    id: `Anda sudah punya ${MAX_OPEN_TICKETS} tiket yang belum ditutup`,
+  });
+const ticketClosed = () =>
+  new Refusal(409, 'ticket_closed', {
+    en: 'this ticket is closed, please open a new one',
+    id: 'tiket ini sudah ditutup, silakan buat tiket baru',
+  });
+const ticketFull = () =>
+  new Refusal(409, 'ticket_full', {
+    en: `a ticket holds ${MAX_TICKET_MESSAGES} messages, please open a new one`,
+    id: `satu tiket memuat ${MAX_TICKET_MESSAGES} pesan, silakan buat tiket baru`,
+  });
+
+/** A linked receipt also decides the ticket's mall. */
+async function linkTo(tx: Database, memberId: string, refId: string): Promise<Partial<TicketRow>> {
+  const [receipt] = await tx
+    .select({ mallId: receipts.mallId, amountIdr: receipts.amountIdr, tenantName: tenants.name })
+    .from(receipts)
+    .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .where(and(eq(receipts.id, refId), eq(receipts.memberId, memberId)));
+  if (receipt)
+    return { refId, refType: 'receipt', refTitle: `${receipt.tenantName} · ${formatRupiah(receipt.amountIdr)}`, mallId: receipt.mallId };
+
+  const [voucher] = await tx
+    .select()
+    .from(vouchers)
+    .where(and(eq(vouchers.id, refId), eq(vouchers.memberId, memberId)));
+  if (voucher) return { refId, refType: 'voucher', refTitle: voucher.title };
+  throw invalidField('refId', { en: 'not one of your receipts or vouchers', id: 'bukan struk atau voucher Anda' });
+}
+
+export async function openTicket(tx: Database, caller: Caller, { topic, message, refId }: z.infer<typeof newTicketSchema>, at: Date) {
+  const { id: memberId, name, mallId } = await lockMember(tx, caller.id);
+  if ((await tx.$count(tickets, and(eq(tickets.memberId, memberId), ne(tickets.status, 'closed')))) >= MAX_OPEN_TICKETS)
+    throw tooManyTickets();
+  const link = refId ? await linkTo(tx, memberId, refId) : {};
+  const messages: TicketMessage[] = [{ from: 'member', text: message, at: at.toISOString() }];
+  const ticket = single(
+    await tx
+      .insert(tickets)
+      .values({ memberId, mallId, topic, status: 'open', messages, updatedAt: at, ...link })
+      .returning()
+  );
+  return { ...ticket, memberName: name };
+}
+
+async function change<Ticket extends TicketRow>(tx: Database, ticket: Ticket, changes: Partial<TicketRow>): Promise<Ticket> {
+  await tx.update(tickets).set(changes).where(eq(tickets.id, ticket.id));
+  return { ...ticket, ...changes };
+}
+
+function addMessage<Ticket extends TicketRow>(tx: Database, ticket: Ticket, from: TicketMessage['from'], text: string, at: Date) {
+  if (ticket.status === 'closed') throw ticketClosed();
+  if (ticket.messages.length >= MAX_TICKET_MESSAGES) throw ticketFull();
+  const messages = [...ticket.messages, { from, text, at: at.toISOString() }];
+  return change(tx, ticket, { messages, status: from === 'staff' ? 'answered' : 'open', updatedAt: at });
+}
+
+export async function replyAsMember(tx: Database, caller: Caller, id: string, text: string, at: Date) {
+  return addMessage(tx, await ownTicket(tx, caller, id), 'member', text, at);
+}
+
+export async function answerTicket(tx: Database, caller: Caller, id: string, text: string, at: Date) {
+  const ticket = await addMessage(tx, await ticketForStaff(tx, caller, id), 'staff', text, at);
+  await audit(tx, { staffId: caller.id, action: 'ticket.answer', targetId: id, at });
+  await notify(tx, ticket.memberId, {
+    kind: 'support',
+    occasion: `ticket:${id}:${ticket.messages.length}`,
+    title: { en: 'Support replied to your ticket', id: 'Tiket Anda sudah dibalas' },
+    body: { en: text, id: text },
+    targetType: 'ticket',
+    targetId: id,
+    sentAt: at,
+  });
+  return ticket;
+}
+
+export async function closeTicket(tx: Database, caller: Caller, id: string, at: Date) {
+  const ticket = await ticketForStaff(tx, caller, id);
+  await audit(tx, { staffId: caller.id, action: 'ticket.close', targetId: id, at });
+  return change(tx, ticket, { status: 'closed', updatedAt: at });
+}

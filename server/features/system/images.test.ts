@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { anyPhoto, WIB_MALL } from '../../../tests/api/fixtures';
+import { setUpServer } from '../../../tests/api/testServer';
+import { auditLog } from '../../platform/audit/tables';
+
+const server = setUpServer();
+const upload = async (image: Buffer) => (await server.addStaff(WIB_MALL)).upload('/staff/media', { kind: 'logo' }, image);
+const blank = (width: number, height: number) => sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+test('an upload is served upright, scaled down and without its metadata', async () => {
+  const { body } = await upload(await blank(1000, 500).withMetadata({ orientation: 6 }).jpeg().toBuffer());
+  const served = await server.guest.get(`/media/${body.key}`);
+  const { width, height, exif } = await sharp(served.body).metadata();
+  expect({ width, height, exif }).toEqual({ width: 160, height: 320, exif: undefined });
+});
+
+test('an upload is written to the audit log', async () => {
+  const { body } = await upload(await anyPhoto());
+  expect(await server.ctx.db.select().from(auditLog).where(eq(auditLog.targetId, body.key))).toMatchObject([{ action: 'media.upload' }]);
+});
+
+test.each([
+  ['text', async () => Buffer.from('not a photo'), 'not_an_image'],
+  ['an empty file', async () => Buffer.alloc(0), 'not_an_image'],
+  ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'not_an_image'],
+  ['half a JPEG', async () => (await anyPhoto()).subarray(0, 1200), 'not_an_image'],
+  ['over 8 MB', async () => Buffer.alloc(8 * 1024 * 1024 + 1), 'image_too_large'],
+  ['over 50 megapixels', () => blank(7200, 7000).jpeg().toBuffer(), 'image_too_large'],
+])('%s is refused', async (_name, make, code) => {
+  expect((await upload(await make())).body.code).toBe(code);
+});
+
+test('an image of a kind without a rule is shown to nobody', async () => {
+  await server.ctx.media.put('other-1.jpg', await anyPhoto());
+  expect((await server.guest.get('/media/other-1.jpg')).status).toBe(404);
+});

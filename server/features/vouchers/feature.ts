@@ -1,0 +1,27 @@
+import { vouchersApi } from '../../../domain/api/vouchers';
+import type { Feature } from '../../platform/host/Feature';
+import { wholeList } from '../../platform/http/cursor';
+import { redeemVoucher } from './redeem';
+import { enqueueReminders, remindJob } from './reminders';
+import { createTemplate, listTemplates, updateTemplate, verifyIssuedCounts } from './templates';
+import { getVoucher, listVouchers, voidVouchers } from './wallet';
+
+export const vouchersFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(vouchersApi.mine, ({ caller, query }) => listVouchers(ctx, caller.id, query));
+    router.handle(vouchersApi.get, ({ caller, params }) => getVoucher(ctx, caller.id, params.id));
+    router.handle(vouchersApi.redeem, ({ caller, body, once }) => once(tx => redeemVoucher(tx, ctx, caller, body)));
+    router.handle(vouchersApi.templates, async ({ caller }) => wholeList(await listTemplates(ctx.db, caller)));
+    router.handle(vouchersApi.createTemplate, ({ caller, body, once }) => once(tx => createTemplate(tx, ctx, caller, body)));
+    router.handle(vouchersApi.updateTemplate, ({ caller, params, body, once }) =>
+      once(tx => updateTemplate(tx, ctx, caller, params.id, body))
+    );
+  },
+  jobs: [remindJob],
+  sweep: enqueueReminders,
+  async erase(tx, memberId) {
+    await voidVouchers(tx, memberId);
+    return [];
+  },
+  verify: verifyIssuedCounts,
+};

@@ -1,0 +1,55 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context/Context';
+import type { Job } from '../../platform/jobs/Job';
+import { malls } from '../malls/tables';
+import { notify } from '../notifications/notify';
+import { writtenTime } from './redeem';
+import { vouchers } from './tables';
+import { inStatus } from './wallet';
+
+const PER_SWEEP = 500;
+
+export const remindJob: Job<{ voucherIds: string[] }> = {
+  name: 'remind-vouchers',
+  timeoutSeconds: 60,
+  async run(ctx, { voucherIds }) {
+    const due = await ctx.db
+      .select({ voucher: vouchers, zone: malls.timeZone })
+      .from(vouchers)
+      .leftJoin(malls, eq(malls.id, sql`${vouchers.mallIds}[1]`))
+      .where(and(inArray(vouchers.id, voucherIds), inStatus('active', ctx.now())));
+    for (const { voucher, zone } of due) {
+      const until = writtenTime(voucher.validUntil, zone ?? ctx.programme.timeZone);
+      await notify(ctx.db, voucher.memberId, {
+        kind: 'voucher_expiry',
+        occasion: `voucher:${voucher.id}`,
+        title: { en: 'Your voucher expires soon', id: 'Voucher Anda segera berakhir' },
+        body: { en: `Use “${voucher.title}” by ${until}.`, id: `Pakai “${voucher.title}” sebelum ${until}.` },
+        targetType: 'voucher',
+        targetId: voucher.id,
+        sentAt: ctx.now(),
+      });
+      await nextTurn();
+    }
+  },
+};
+
+/** Hands the vouchers whose reminder is due to a job, in the transaction that takes them off the list. */
+export async function enqueueReminders(ctx: Context): Promise<void> {
+  const isDue = lte(vouchers.remindAt, ctx.now());
+  const taken = await ctx.db.transaction(async tx => {
+    const due = await tx
+      .select({ id: vouchers.id })
+      .from(vouchers)
+      .where(isDue)
+      .limit(PER_SWEEP)
+      .for('no key update', { skipLocked: true });
+    const voucherIds = due.map(voucher => voucher.id);
+    if (voucherIds.length === 0) return 0;
+    await tx.update(vouchers).set({ remindAt: null }).where(inArray(vouchers.id, voucherIds));
+    await ctx.jobs.enqueue(tx, remindJob, { voucherIds });
+    return voucherIds.length;
+  });
+  if (taken > 0) ctx.jobs.wake(remindJob);
+}

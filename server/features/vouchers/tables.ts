@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { VoucherSource } from '../../../domain/vouchers/voucher';
+import { instant, textList } from '../../platform/database/columns';
+import { tenants } from '../malls/tables';
+import { members } from '../members/tables';
+
+export const voucherTemplates = pgTable(
+  'voucher_templates',
+  {
+    id: text().primaryKey(),
+    mallIds: textList(),
+    title: text().notNull(),
+    terms: text().notNull(),
+    perMemberLimit: integer().notNull(),
+    totalLimit: integer().notNull(),
+    issued: integer().notNull().default(0),
+    validDays: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [check('voucher_templates_within_limit', sql`${table.issued} between 0 and ${table.totalLimit}`)]
+);
+
+/** There is no status column: it follows from `usedAt`, `validUntil` and the clock. */
+export const vouchers = pgTable(
+  'vouchers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    templateId: text().references(() => voucherTemplates.id),
+    promoId: text(),
+    code: text().notNull().unique(),
+    title: text().notNull(),
+    terms: text().notNull(),
+    mallIds: textList(),
+    source: text().$type<VoucherSource>().notNull(),
+    issuedAt: instant().notNull(),
+    validUntil: instant().notNull(),
+    /** When the reminder is due; null once it is on its way, or no longer needed. */
+    remindAt: instant(),
+    usedAt: instant(),
+    usedAtTenantId: text().references(() => tenants.id),
+  },
+  table => [
+    index().on(table.memberId, table.templateId),
+    index().on(table.templateId),
+    index().on(table.promoId),
+    index()
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
+    check('vouchers_used_somewhere', sql`(${table.usedAt} is null) = (${table.usedAtTenantId} is null)`),
+  ]
+);
+
+export type VoucherTemplateRow = typeof voucherTemplates.$inferSelect;
+export type VoucherRow = typeof vouchers.$inferSelect;

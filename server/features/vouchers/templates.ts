@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { arrayContained, desc, eq, ne } from 'drizzle-orm';
+import type { VoucherTemplateInput } from '../../../domain/vouchers/voucher';
+import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { audit } from '../../platform/audit/audit';
+import type { Context } from '../../platform/context/Context';
+import { type Database, single } from '../../platform/database/Database';
+import { found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
+
+export const listTemplates = (db: Database, caller: Caller) =>
+  db
+    .select()
+    .from(voucherTemplates)
+    .where(arrayContained(voucherTemplates.mallIds, caller.staffMallIds))
+    .orderBy(desc(voucherTemplates.createdAt), voucherTemplates.title);
+
+/** The template that a promo or a reward names in `voucherTemplateId`. Giving its vouchers away needs rights to all of its malls. */
+export async function requireTemplate(db: Database, caller: Caller, id: string): Promise<VoucherTemplateRow> {
+  const [template] = await db.select().from(voucherTemplates).where(eq(voucherTemplates.id, id));
+  if (!template) throw invalidField('voucherTemplateId', { en: 'no such voucher template', id: 'templat voucher tidak ditemukan' });
+  requireStaffOf(caller, template.mallIds);
+  return template;
+}
+
+export async function createTemplate(tx: Database, ctx: Context, caller: Caller, input: VoucherTemplateInput) {
+  const mallIds = [...new Set(input.mallIds ?? caller.staffMallIds)];
+  requireStaffOf(caller, mallIds);
+  const template = { ...input, id: randomUUID(), mallIds, createdAt: ctx.now() };
+  await audit(tx, { staffId: caller.id, action: 'voucher_template.create', targetId: template.id, at: ctx.now() });
+  return single(await tx.insert(voucherTemplates).values(template).returning());
+}
+
+export async function updateTemplate(tx: Database, ctx: Context, caller: Caller, id: string, changes: Partial<VoucherTemplateInput>) {
+  const thisTemplate = eq(voucherTemplates.id, id);
+  const before = found(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
+  const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
+  requireStaffOf(caller, [...before.mallIds, ...mallIds]);
+  if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) {
+    throw new Refusal(409, 'below_issued', {
+      en: `the total cannot be below the ${before.issued} already issued`,
+      id: `jumlah total tidak boleh kurang dari ${before.issued} yang sudah diterbitkan`,
+    });
+  }
+  const details = { fields: Object.keys(changes) };
+  await audit(tx, { staffId: caller.id, action: 'voucher_template.update', targetId: id, details, at: ctx.now() });
+  return single(
+    await tx
+      .update(voucherTemplates)
+      .set({ ...changes, mallIds })
+      .where(thisTemplate)
+      .returning()
+  );
+}
+
+export async function verifyIssuedCounts({ db }: Context): Promise<string[]> {
+  const rows = db.$count(vouchers, eq(vouchers.templateId, voucherTemplates.id));
+  const { id, issued } = voucherTemplates;
+  const wrong = await db.select({ id, issued }).from(voucherTemplates).where(ne(issued, rows));
+  return wrong.map(
+    template => `Voucher template ${template.id} counts ${template.issued} issued, which is not the number of its vouchers.`
+  );
+}

@@ -1,0 +1,159 @@
+import { eq } from 'drizzle-orm';
+import { DAY_MS, later } from '../../../domain/common/time';
+import { formatCode } from '../../../domain/vouchers/voucher';
+import { WIB_CAFE, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
+import { addOffer, addTemplate, collect, TEMPLATE } from '../../../tests/api/promoFixtures';
+import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
+import { notifications } from '../notifications/tables';
+import { vouchersFeature } from './feature';
+import { issuePickUpVoucher, issueVoucher } from './issue';
+import { remindJob } from './reminders';
+import { voucherTemplates } from './tables';
+import { countActiveVouchers } from './wallet';
+
+const server = setUpServer();
+let staff: MemberClient;
+let member: MemberClient;
+
+beforeEach(async () => {
+  staff = await server.addStaff(WIB_MALL);
+  member = await server.addMember();
+});
+
+const voucherOf = async (holder: MemberClient, template: object = {}) => (await collect(holder, await addOffer(staff, template))).body;
+const redeem = (code: string, tenantId = WIB_CAFE, till = staff, headers = {}) =>
+  till.post('/staff/vouchers/redeem', { code, tenantId }, headers);
+const wallet = async (query = '') => (await member.get(`/me/vouchers${query}`)).body;
+
+describe('templates', () => {
+  it("take their creator's malls, and no others", async () => {
+    const template = await addTemplate(staff);
+    expect(template).toMatchObject({ ...TEMPLATE, mallIds: [WIB_MALL], issued: 0 });
+    const other = await server.addStaff(WITA_MALL);
+    expect((await other.post('/staff/voucher-templates', { ...TEMPLATE, mallIds: [WIB_MALL] })).status).toBe(403);
+    expect((await other.patch(`/staff/voucher-templates/${template.id}`, { mallIds: [WITA_MALL] })).status).toBe(403);
+    expect((await other.get('/staff/voucher-templates')).body.items).toEqual([]);
+  });
+
+  it('change without touching issued vouchers, and never to fewer than were issued', async () => {
+    const promo = await addOffer(staff, { perMemberLimit: 2 });
+    await Promise.all([collect(member, promo), collect(member, promo)]);
+    const path = `/staff/voucher-templates/${promo.voucherTemplateId}`;
+    expect((await staff.patch(path, { totalLimit: 1 })).status).toBe(409);
+    expect((await staff.patch(path, { title: 'Free tea', terms: '', totalLimit: 2 })).body).toMatchObject({ title: 'Free tea', issued: 2 });
+    expect((await wallet()).items[0]).toMatchObject({ title: TEMPLATE.title, terms: TEMPLATE.terms });
+  });
+
+  it('limit vouchers that are bought with points too', async () => {
+    const { id: templateId } = await addTemplate(staff, { totalLimit: 1 });
+    const buy = ({ id }: MemberClient) =>
+      server.ctx.db.transaction(tx => issueVoucher(tx, server.ctx, { memberId: id, templateId, source: 'redeemed' }));
+    expect(await buy(member)).toMatchObject({ source: 'redeemed', status: 'active' });
+    await expect(buy(member)).rejects.toMatchObject({ code: 'member_limit' });
+    await expect(buy(staff)).rejects.toMatchObject({ code: 'all_gone' });
+  });
+
+  it('are verified against their vouchers', async () => {
+    const { templateId } = await voucherOf(member);
+    expect(await vouchersFeature.verify!(server.ctx)).toEqual([]);
+    await server.ctx.db.update(voucherTemplates).set({ issued: 2 }).where(eq(voucherTemplates.id, templateId));
+    expect(await vouchersFeature.verify!(server.ctx)).toEqual([expect.stringContaining(templateId)]);
+  });
+});
+
+describe('the wallet', () => {
+  it('lists active vouchers first, expires them without a job, and is private', async () => {
+    const [short, used, long] = [await voucherOf(member, { validDays: 1 }), await voucherOf(member), await voucherOf(member)];
+    await redeem(used.code);
+    await server.travelTo(later(new Date(short.validUntil), 1));
+    const first = await wallet('?limit=2');
+    expect([...first.items, ...(await wallet(`?cursor=${first.nextCursor}`)).items]).toMatchObject([
+      { id: long.id, status: 'active' },
+      { id: short.id, status: 'expired' },
+      { id: used.id, status: 'used', usedAtTenantName: 'Kedai Barat' },
+    ]);
+    expect((await wallet('?status=expired')).items).toMatchObject([{ id: short.id }]);
+    expect(await countActiveVouchers(server.ctx.db, server.ctx, member.id)).toBe(1);
+    expect((await staff.get(`/me/vouchers/${long.id}`)).status).toBe(404);
+  });
+
+  it('of an erased member holds nothing that can be used', async () => {
+    const { code } = await voucherOf(member);
+    await server.travelDays(1);
+    await vouchersFeature.erase!(server.ctx.db, member.id);
+    expect((await redeem(code)).body.code).toBe('expired');
+  });
+});
+
+describe('redeeming', () => {
+  it.each([
+    ['in groups', formatCode],
+    ['in lower case with spaces', (code: string) => ` ${formatCode(code).replaceAll('-', ' ').toLowerCase()} `],
+  ])('takes a code typed %s', async (_name, typed) => {
+    const { id, code } = await voucherOf(member);
+    expect((await redeem(typed(code))).body).toMatchObject({ id, status: 'used', usedAt: START.toISOString(), usedAtTenantId: WIB_CAFE });
+  });
+
+  it('lets one of two tills succeed, and tells the other where and when', async () => {
+    const { code } = await voucherOf(member);
+    const answers = await Promise.all([redeem(code, WIB_CAFE), redeem(code, WIB_SHOP, await server.addStaff(WIB_MALL))]);
+    const [won, lost] = answers.sort((a, b) => a.status - b.status);
+    expect([won.status, lost.status]).toEqual([200, 409]);
+    expect(lost.body).toMatchObject({
+      reason: `already used at ${won.body.usedAtTenantName} on 06/01/2027 12:00 WIB`,
+      usedAt: won.body.usedAt,
+      usedAtTenantId: won.body.usedAtTenantId,
+    });
+  });
+
+  it('repeats the success when its reply was lost', async () => {
+    const { code } = await voucherOf(member);
+    const scan = () => redeem(code, WIB_CAFE, staff, { 'idempotency-key': 'scan' });
+    expect([(await scan()).status, (await scan()).status]).toEqual([200, 200]);
+  });
+
+  it("refuses an unknown code, one's own, another mall's and an expired one, and uses none", async () => {
+    const { code } = await voucherOf(member);
+    const elsewhere = await server.addStaff(WITA_MALL);
+    expect(await redeem('https://example.com/menu')).toMatchObject({ status: 404, body: { code: 'unknown_code' } });
+    expect(await redeem((await voucherOf(staff)).code)).toMatchObject({ status: 403, body: { code: 'own_voucher' } });
+    expect(await redeem(code, WITA_SHOP, elsewhere)).toMatchObject({ status: 409, body: { reason: 'not for this mall' } });
+    expect((await redeem(code, WIB_CAFE, elsewhere)).status).toBe(403);
+    expect((await redeem(code, 'none')).status).toBe(422);
+    await server.travelDays(8);
+    expect(await redeem(code)).toMatchObject({ status: 409, body: { code: 'expired' } });
+    expect((await wallet()).items).toMatchObject([{ usedAt: null }]);
+  });
+
+  it("takes a gift's pick-up voucher", async () => {
+    const gift = { memberId: member.id, title: 'Umbrella', terms: '', mallIds: [WIB_MALL], validDays: 30 };
+    const { code } = await issuePickUpVoucher(server.ctx.db, server.ctx, gift);
+    expect((await redeem(code)).body).toMatchObject({ title: 'Umbrella', templateId: null, status: 'used' });
+  });
+});
+
+describe('reminders', () => {
+  const remindersOf = (voucher: { id: string }) => server.ctx.db.select().from(notifications).where(eq(notifications.targetId, voucher.id));
+
+  it("go out three days ahead, once, in the member's language", async () => {
+    const voucher = await voucherOf(await server.addMember({ language: 'id' }));
+    await server.travelTo(later(START, 4 * DAY_MS - 1));
+    await server.runJobs();
+    expect(await remindersOf(voucher)).toEqual([]);
+    await server.travelTo(later(START, 4 * DAY_MS));
+    await Promise.all([server.runJobs(), server.runJobs()]);
+    await remindJob.run(server.ctx, { voucherIds: [voucher.id] }, 2);
+    expect(await remindersOf(voucher)).toMatchObject([
+      { kind: 'voucher_expiry', targetType: 'voucher', body: 'Pakai “Free coffee” sebelum 13/01/2027 12:00 WIB.' },
+    ]);
+  });
+
+  it('skip a used voucher, one that expired while the server was down, and a member who turned them off', async () => {
+    const quiet = await server.addMember({ notifPrefs: { promos: true, events: true, voucherExpiry: false, news: true } });
+    const skipped = [await voucherOf(member), await voucherOf(member, { validDays: 4 }), await voucherOf(quiet)];
+    await redeem(skipped[0].code);
+    await server.travelDays(5);
+    await server.runJobs();
+    expect(await Promise.all(skipped.map(remindersOf))).toEqual([[], [], []]);
+  });
+});

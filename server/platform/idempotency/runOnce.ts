@@ -1,0 +1,93 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../context/Context';
+import { type Database, single } from '../database/Database';
+import { statement } from '../database/statement';
+import { invalidField, Refusal } from '../refusals/Refusal';
+import { sha256 } from '../secrets';
+import { idempotencyKeys, type StoredAnswer } from './tables';
+
+const MAX_KEY_LENGTH = 128;
+
+interface KeyedRequest {
+  memberId: string | undefined;
+  key: string | string[] | undefined;
+  /** Whatever makes this request the same as its repeat. */
+  request: unknown;
+}
+
+const keyReused = () =>
+  new Refusal(422, 'idempotency_key_reused', {
+    en: 'this Idempotency-Key was already used for a different request',
+    id: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
+  });
+
+/** Buffers are hashed before JSON.stringify would spell them out byte by byte. */
+function hashable(value: unknown): unknown {
+  if (Buffer.isBuffer(value)) return sha256(value);
+  if (value === null || typeof value !== 'object' || value instanceof Date) return value;
+  return Object.entries(value).map(([name, inner]) => [name, hashable(inner)]);
+}
+
+function toStored(outcome: unknown): StoredAnswer {
+  if (!(outcome instanceof Refusal)) return { value: outcome };
+  const { status, code, reasons, details } = outcome;
+  return { refusal: { status, code, reasons, details } };
+}
+
+function fromStored(answer: StoredAnswer): unknown {
+  if ('value' in answer) return answer.value;
+  const { status, code, reasons, details } = answer.refusal;
+  return new Refusal(status, code, reasons, details);
+}
+
+/** A refusal that says when to try again is not the last word, so it is not remembered. */
+const isFinal = (error: unknown): error is Refusal => error instanceof Refusal && error.details.retryAfterSeconds === undefined;
+
+const claimKey = statement<{ memberId: string; key: string; requestHash: string; at: string }, { key: string }>(
+  'idempotency_claim',
+  sql`
+  insert into idempotency_keys (member_id, key, request_hash, created_at)
+  values (${sql.placeholder('memberId')}, ${sql.placeholder('key')}, ${sql.placeholder('requestHash')}, ${sql.placeholder('at')})
+  on conflict do nothing returning key`
+);
+
+// Prepared, because it runs while the work still holds its locks, such as a reward's in a rush.
+const storeAnswer = statement<{ memberId: string; key: string; answer: string }>(
+  'idempotency_store',
+  sql`
+  update idempotency_keys set answer = ${sql.placeholder('answer')}::text::jsonb
+  where member_id = ${sql.placeholder('memberId')} and key = ${sql.placeholder('key')}`
+);
+
+async function firstOutcome(ctx: Context, memberId: string, key: string, request: unknown, work: (tx: Database) => Promise<unknown>) {
+  const requestHash = sha256(JSON.stringify(hashable(request)));
+  const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
+
+  const attempt = (produce: typeof work) =>
+    ctx.db.transaction(async tx => {
+      // A concurrent repeat waits here until the first one commits.
+      const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
+      if (claimed.length === 0) {
+        const first = single(await tx.select().from(idempotencyKeys).where(thisKey));
+        return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : keyReused();
+      }
+      const outcome = await produce(tx);
+      await storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) });
+      return outcome;
+    });
+
+  return attempt(work).catch((error: unknown) => (isFinal(error) ? attempt(async () => error) : Promise.reject(error)));
+}
+
+export async function runOnce<Value>(
+  ctx: Context,
+  { memberId, key, request }: KeyedRequest,
+  work: (tx: Database) => Promise<Value | Refusal>
+): Promise<Value> {
+  if (key && key.length > MAX_KEY_LENGTH) {
+    throw invalidField('Idempotency-Key', { en: `at most ${MAX_KEY_LENGTH} characters`, id: `maksimal ${MAX_KEY_LENGTH} karakter` });
+  }
+  const outcome = memberId && key ? await firstOutcome(ctx, memberId, String(key), request, work) : await ctx.db.transaction(work);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome as Value;
+}

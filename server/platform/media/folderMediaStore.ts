@@ -1,0 +1,52 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, open, opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { mediaKeySchema } from '../../../domain/api/media';
+import { Refusal } from '../refusals/Refusal';
+import type { MediaStore } from './MediaStore';
+
+const cannotStore = (cause: unknown) =>
+  Object.assign(
+    new Refusal(
+      503,
+      'photo_storage_unavailable',
+      { en: 'photos cannot be stored right now, please try again shortly', id: 'foto belum dapat disimpan, coba lagi sebentar lagi' },
+      { retryAfterSeconds: 30 }
+    ),
+    { cause }
+  );
+
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Images as private files, spread over 256 subfolders. */
+export function folderMediaStore(root: string): MediaStore {
+  const pathOf = (key: string) => join(root, createHash('sha1').update(key).digest('hex').slice(0, 2), mediaKeySchema.parse(key));
+
+  async function write(path: string, image: Buffer): Promise<void> {
+    if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncFolder(root);
+    const draft = `${path}.${randomUUID()}.part`;
+    try {
+      await writeFile(draft, image, { flush: true, mode: 0o600 });
+      await rename(draft, path);
+    } finally {
+      await rm(draft, { force: true });
+    }
+    await syncFolder(dirname(path));
+  }
+
+  return {
+    put: (key, image) => write(pathOf(key), image).catch((error: unknown) => Promise.reject(cannotStore(error))),
+    get: key => readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? null : Promise.reject(error))),
+    remove: key => rm(pathOf(key), { force: true }),
+    async *keys() {
+      for await (const folder of await opendir(root)) {
+        if (!folder.isDirectory() || folder.name.length !== 2) continue;
+        for await (const { name } of await opendir(join(root, folder.name))) if (mediaKeySchema.safeParse(name).success) yield name;
+      }
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+import { DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR, MIN_TOTAL_IDR } from '../../domain/claims/claim';
+import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/time';
+import { OperatorError } from './OperatorError';
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+};
+const address = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be an address like ${example}` });
+const oneOf = <const Values extends readonly [string, ...string[]]>(values: Values) =>
+  z.enum(values, { error: `must be one of ${values.join(', ')}` });
+
+const settingsSchema = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: wholeNumber(0, 65_535).default(3000),
+    DATA_DIR: z.string().default('data'),
+    PHOTO_DIR: z.string().optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/database')
+      .optional(),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+    MAIL_FROM: z.string().includes('@', { error: 'must be an e-mail address' }).optional(),
+    SMS_GATEWAY_URL: address(/^https?$/, 'https://sms.example.com/send').optional(),
+    SMS_GATEWAY_TOKEN: z.string().optional(),
+    EXTRA_REDIRECT_URIS: z
+      .string()
+      .transform(list => list.split(',').map(uri => uri.trim()))
+      .pipe(z.array(address(/./, 'https://app.example.com/signed-in')))
+      .default([]),
+    TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+    PROGRAMME_TIME_ZONE: oneOf(TIME_ZONE_NAMES).default(DEFAULT_PROGRAMME_ZONE),
+    REVIEW_CEILING_IDR: wholeNumber(MIN_TOTAL_IDR, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
+    READERS: wholeNumber(0, 64).default(1),
+    LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, { path: ['MAIL_FROM'], error: 'must be set beside SMTP_URL' })
+  .refine(({ READERS, DATABASE_URL }) => READERS > 0 || DATABASE_URL, {
+    path: ['READERS'],
+    error: 'can be 0 only with DATABASE_URL, where a separate worker reads the receipts',
+  });
+
+export type Settings = z.output<typeof settingsSchema>;
+
+type Variables = Record<string, string | undefined>;
+
+/** A variable that is empty counts as not set. */
+export function parseSettings(...sources: Variables[]): Settings {
+  const given = sources.flatMap(source => Object.entries(source)).filter(([, value]) => value);
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new OperatorError(error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'));
+  return data;
+}
+
+export interface SettingOptions {
+  data?: string;
+  host?: string;
+  port?: string;
+}
+
+/** Options win over the environment, which wins over a `.env` file in the current folder. */
+export function loadSettings({ data, host, port }: SettingOptions): Settings {
+  if (existsSync('.env')) process.loadEnvFile();
+  return parseSettings(process.env, { DATA_DIR: data, HOST: host, PORT: port });
+}

@@ -1,9 +1,0 @@
-import type { ClaimToCheck, Verdict } from '../../domain/reading';
-
-export interface ReaderRequest {
-  photo: Buffer;
-  claim: ClaimToCheck;
-}
-
-/** A reader process says `ready` once, and then answers each request with its verdict. */
-export type ReaderMessage = 'ready' | Verdict;
