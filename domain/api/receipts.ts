@@ -33,7 +33,7 @@ export const receiptsApi = {
     query: z.object({ wait: z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).default(0) }),
     response: receiptSchema,
   }),
-  allowance: endpoint({
+  dailyQuota: endpoint({
     method: 'GET',
     path: '/me/claim-allowance',
     access: 'member',

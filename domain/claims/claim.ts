@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, flagSchema, idSchema, optionalText } from '../api/schemas';
 import { parseRupiah } from '../common/money';
-import { addDays, dateIn, DAY_MS, type Instant, instantAt, later, type TimeZone } from '../common/time';
+import { addDays, addMs, dateIn, DAY_MS, type Instant, instantAt, type TimeZone } from '../common/time';
 import { receiptNumberKey } from './receiptNumber';
 
 export const MIN_TOTAL_IDR = 50_000;
@@ -46,11 +46,11 @@ export const totalProblem = (amountIdr: number) => (amountIdr < MIN_TOTAL_IDR ? 
 /** The day over which the ten claims are counted. */
 export function claimDay(now: Instant, programmeZone: TimeZone): { startsAt: Date; endsAt: Date } {
   const startsAt = instantAt(dateIn(now, programmeZone), '00:00', programmeZone);
-  return { startsAt, endsAt: later(startsAt, DAY_MS) };
+  return { startsAt, endsAt: addMs(startsAt, DAY_MS) };
 }
 
 /** When staff owe an answer. Past it the claim is overdue, and still waits for a person. */
-export const answerDueAt = (submittedAt: Instant) => later(new Date(submittedAt), REVIEW_DAYS * DAY_MS);
+export const answerDueAt = (submittedAt: Instant) => addMs(new Date(submittedAt), REVIEW_DAYS * DAY_MS);
 
 /** What duplicates are compared by. A claim without one never collides. */
 export const duplicateKey = (receiptNo: string | null) => receiptNumberKey(receiptNo ?? '') || null;

@@ -39,4 +39,4 @@ export const addMonths = (date: string, months: number) => dayjs.utc(date).add(m
 
 export const daysBetween = (from: string, to: string) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
 
-export const later = (instant: Date, ms: number) => new Date(instant.getTime() + ms);
+export const addMs = (instant: Date, ms: number) => new Date(instant.getTime() + ms);

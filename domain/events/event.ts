@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
 import { CATEGORIES, categorySchema } from '../common/category';
+import { endsAfterStart } from '../common/period';
 import { addDays, addMonths, dateIn, daysBetween, MINUTE_MS, type TimeZone } from '../common/time';
-import { endsAfterStart } from '../promos/promo';
 
 /** An event stays in the schedule this long after its end. */
 export const PAST_EVENT_DAYS = 90;

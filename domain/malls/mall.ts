@@ -1,8 +1,10 @@
 import { z } from 'zod';
-import { text } from '../api/schemas';
+import { idSchema, text } from '../api/schemas';
 import { TIME_ZONE_NAMES } from '../common/time';
 
 const MALL_FORMATS = ['home_living', 'retail_center'] as const;
+
+export const mallIdsSchema = z.array(idSchema).min(1).max(100);
 
 export const floorNameSchema = text(12);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, text } from '../api/schemas';
+import { mallIdsSchema } from '../malls/mall';
 import type { NotifPrefs } from '../members/member';
-import { mallIdsSchema } from '../vouchers/voucher';
 
 const NOTIFICATION_KINDS = ['promo', 'event', 'voucher_expiry', 'news', 'receipt', 'support'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { mediaKeySchema } from '../api/media';
 import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
 import { categorySchema } from '../common/category';
+import { endsAfterStart, hasEnded, hasStarted, msLeft, type Period } from '../common/period';
 import { DAY_MS, type Instant } from '../common/time';
+import { mallIdsSchema } from '../malls/mall';
 import { TIERS } from '../points/points';
-import { mallIdsSchema, voucherTemplateSchema } from '../vouchers/voucher';
+import { voucherTemplateSchema } from '../vouchers/voucher';
 
 const PROMO_STATUSES = ['draft', 'published'] as const;
 export type PromoStatus = (typeof PROMO_STATUSES)[number];
@@ -69,15 +71,6 @@ const promoInputFields = z.object({
   minTier: z.enum(TIERS).nullish(),
 });
 
-interface Period {
-  startsAt: Instant;
-  endsAt: Instant;
-}
-
-const msBetween = (from: Instant, to: Instant) => new Date(to).getTime() - new Date(from).getTime();
-
-export const endsAfterStart = ({ startsAt, endsAt }: Period) => msBetween(startsAt, endsAt) > 0;
-
 export const promoInputSchema = promoInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
 export type PromoInput = z.infer<typeof promoInputSchema>;
 
@@ -95,11 +88,6 @@ export const promoResultsSchema = z.object({
 });
 export type PromoResults = z.infer<typeof promoResultsSchema>;
 
-export const msLeft = ({ endsAt }: Pick<Period, 'endsAt'>, now: Instant) => msBetween(now, endsAt);
-
-/** `endsAt` is a promo's last open instant. */
-export const hasEnded = (promo: Pick<Period, 'endsAt'>, now: Instant) => msLeft(promo, now) < 0;
-
 export const isEndingSoon = (promo: Pick<Period, 'endsAt'>, now: Instant) => !hasEnded(promo, now) && msLeft(promo, now) <= ENDING_SOON_MS;
 
 export const hasFewLeft = ({ remaining, totalLimit }: Offer) =>
@@ -110,7 +98,7 @@ export type PromoPhase = 'draft' | 'scheduled' | 'live' | 'ended';
 export function promoPhase(promo: Period & { status: PromoStatus }, now: Instant): PromoPhase {
   if (promo.status === 'draft') return 'draft';
   if (hasEnded(promo, now)) return 'ended';
-  return msBetween(now, promo.startsAt) > 0 ? 'scheduled' : 'live';
+  return hasStarted(promo, now) ? 'live' : 'scheduled';
 }
 
 export type CollectState = 'alreadyCollected' | 'ended' | 'allGone' | 'signIn' | 'tierLocked' | 'needsConnection' | 'collect';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
+import { endsAfterStart, hasEnded } from '../common/period';
 import type { Instant } from '../common/time';
-import { endsAfterStart, hasEnded } from '../promos/promo';
-import { mallIdsSchema, voucherSchema } from '../vouchers/voucher';
+import { mallIdsSchema } from '../malls/mall';
+import { voucherSchema } from '../vouchers/voucher';
 
 export const REWARD_KINDS = ['gift', 'voucher', 'draw_entry'] as const;
 export type RewardKind = (typeof REWARD_KINDS)[number];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, optionalText, text } from '../api/schemas';
 import { DAY_MS, type Instant } from '../common/time';
+import { mallIdsSchema } from '../malls/mall';
 
 export const VOUCHER_STATUSES = ['active', 'used', 'expired'] as const;
 export type VoucherStatus = (typeof VOUCHER_STATUSES)[number];
@@ -53,8 +54,6 @@ export const voucherSchema = z.object({
   usedAtMallId: z.string().nullable(),
 });
 export type Voucher = z.infer<typeof voucherSchema>;
-
-export const mallIdsSchema = z.array(idSchema).min(1).max(100);
 
 export const voucherTemplateInputSchema = z.object({
   title: text(120),

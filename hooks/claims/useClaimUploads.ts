@@ -22,7 +22,7 @@ export function useClaimUploads(): void {
   const toast = useToast();
   const navigation = useNavigation();
   useTenants(useMall().mall.id);
-  useResource(receiptsApi.allowance, {});
+  useResource(receiptsApi.dailyQuota, {});
 
   useEffect(
     () =>

@@ -21,7 +21,7 @@ export function useReceipt(id: string) {
 
 /** Today's claims that are left once the waiting ones have gone. Null until the server has said. */
 export function useClaimsLeft(now: Date): number | null {
-  const allowance = useResource(receiptsApi.allowance, {}).data;
+  const allowance = useResource(receiptsApi.dailyQuota, {}).data;
   const waitingCount = useWaitingCount();
   if (!allowance) return null;
   return Math.max(0, (now < new Date(allowance.resetsAt) ? allowance.claimsLeft : CLAIMS_PER_DAY) - waitingCount);

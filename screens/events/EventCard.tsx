@@ -7,9 +7,9 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
+import { hasEnded } from '../../domain/common/period';
 import { dateIn, DAY_MS } from '../../domain/common/time';
 import type { MallEvent } from '../../domain/events/event';
-import { hasEnded } from '../../domain/promos/promo';
 import { useMall } from '../../hooks/malls/useMall';
 
 interface EventProps {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
-import { hasEnded } from '../../domain/promos/promo';
+import { hasEnded } from '../../domain/common/period';
 import { useNow } from '../../hooks/device/useNow';
 import { useEvents } from '../../hooks/events/useEvents';
 import { useMall } from '../../hooks/malls/useMall';

@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { hasEnded } from '../../domain/promos/promo';
+import { hasEnded } from '../../domain/common/period';
 import { useNow } from '../../hooks/device/useNow';
 import { useMall } from '../../hooks/malls/useMall';
 import { usePromos } from '../../hooks/promos/usePromos';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
-import { hasEnded, hasFewLeft, isEndingSoon, type Promo } from '../../domain/promos/promo';
+import { hasEnded } from '../../domain/common/period';
+import { hasFewLeft, isEndingSoon, type Promo } from '../../domain/promos/promo';
 
 export function PromoBadges({ promo, now }: { promo: Promo; now: Date }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { OptionSheet } from '../../components/form/Select';
 import { ResourceList } from '../../components/ResourceList';
 import { Stack } from '../../components/Stack';
 import type { Category } from '../../domain/common/category';
-import { hasEnded } from '../../domain/promos/promo';
+import { hasEnded } from '../../domain/common/period';
 import { useSession } from '../../hooks/account/useSession';
 import { useNow } from '../../hooks/device/useNow';
 import { useMall } from '../../hooks/malls/useMall';

@@ -5,7 +5,7 @@ import { ResourceList } from '../../components/ResourceList';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
-import { hasEnded } from '../../domain/promos/promo';
+import { hasEnded } from '../../domain/common/period';
 import { type DrawEntry, formatSerial } from '../../domain/rewards/reward';
 import { useNow } from '../../hooks/device/useNow';
 import { useMall } from '../../hooks/malls/useMall';

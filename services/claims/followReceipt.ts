@@ -13,7 +13,7 @@ export const receiptInput = (id: string) => ({ params: { id }, query: {} });
 
 /** Everything that a claim or its decision changes. */
 export const renewStanding = () =>
-  invalidate(membersApi.me, pointsApi.summary, pointsApi.history, pointsApi.dashboard, receiptsApi.list, receiptsApi.allowance);
+  invalidate(membersApi.me, pointsApi.summary, pointsApi.history, pointsApi.dashboard, receiptsApi.list, receiptsApi.dailyQuota);
 
 /** Waits for the automatic check of a claim that was just accepted. Null if its result was not learned; screens then poll for it. */
 export async function followReceipt(accepted: Receipt): Promise<Receipt | null> {

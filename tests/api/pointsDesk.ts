@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { pointsFor, RUPIAH_PER_POINT } from '../../domain/points/points';
-import { adjustPoints, earnPoints, reverseEarning, spendPoints } from '../../server/features/points/ledger';
+import { postAdjustment, postEarning, postReversal, postSpending } from '../../server/features/points/ledger';
 import { receipts } from '../../server/features/receipts/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { single } from '../../server/platform/database/Database';
@@ -31,20 +31,20 @@ export function pointsDesk(ctx: Context, memberId: string) {
       ctx.db.transaction(async tx => {
         const receipt = receiptOf({ amountIdr: points * RUPIAH_PER_POINT, status: 'approved', points, ...fields });
         const { id } = single(await tx.insert(receipts).values(receipt).returning());
-        await earnPoints(tx, ctx, { memberId, receiptId: id, points: pointsFor(receipt.amountIdr) });
+        await postEarning(tx, ctx, { memberId, receiptId: id, points: pointsFor(receipt.amountIdr) });
         return id;
       }),
 
     spend: (points: number, refType: 'voucher' | 'draw_entry' = 'voucher') =>
       ctx.db.transaction(tx =>
-        spendPoints(tx, ctx, { memberId, points, refId: randomUUID(), refType, title: 'Tote bag', mallId: WIB_MALL })
+        postSpending(tx, ctx, { memberId, points, refId: randomUUID(), refType, title: 'Tote bag', mallId: WIB_MALL })
       ),
 
-    adjust: (points: number) => ctx.db.transaction(tx => adjustPoints(tx, ctx, { memberId, points, reason: 'Goodwill' })),
+    adjust: (points: number) => ctx.db.transaction(tx => postAdjustment(tx, ctx, { memberId, points, reason: 'Goodwill' })),
 
     reverse: (receiptId: string) =>
       ctx.db.transaction(async tx => {
-        const posted = await reverseEarning(tx, ctx, { memberId, receiptId, reason: 'Refunded' });
+        const posted = await postReversal(tx, ctx, { memberId, receiptId, reason: 'Refunded' });
         await tx.update(receipts).set({ status: 'rejected', reversedAt: ctx.now() }).where(eq(receipts.id, receiptId));
         return posted;
       }),

@@ -1,4 +1,4 @@
-import { DAY_MS, later } from '../../domain/common/time';
+import { addMs, DAY_MS } from '../../domain/common/time';
 import type { Client } from './client';
 import { WIB_MALL } from './fixtures';
 import { START } from './testServer';
@@ -10,8 +10,8 @@ export const PROMO = {
   title: 'Coffee week',
   body: 'Come by for a cup.',
   memberOnly: false,
-  startsAt: later(START, -DAY_MS).toISOString(),
-  endsAt: later(START, 10 * DAY_MS).toISOString(),
+  startsAt: addMs(START, -DAY_MS).toISOString(),
+  endsAt: addMs(START, 10 * DAY_MS).toISOString(),
 };
 
 async function create(staff: Client, path: string, fields: object) {

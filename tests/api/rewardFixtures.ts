@@ -1,4 +1,4 @@
-import { adjustPoints } from '../../server/features/points/ledger';
+import { postAdjustment } from '../../server/features/points/ledger';
 import type { Client } from './client';
 import { PROMO } from './promoFixtures';
 import type { TestServer } from './testServer';
@@ -17,6 +17,6 @@ export const redeem = (member: Client, reward: { id: string }, key?: string) =>
 
 export async function memberWith(server: TestServer, points: number, fields?: Parameters<TestServer['addMember']>[0]) {
   const member = await server.addMember(fields);
-  await server.ctx.db.transaction(tx => adjustPoints(tx, server.ctx, { memberId: member.id, points, reason: 'Welcome' }));
+  await server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, { memberId: member.id, points, reason: 'Welcome' }));
   return member;
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { ClaimToCheck, Verdict } from '../../domain/claims/reading';
-import { DAY_MS, later } from '../../domain/common/time';
+import { addMs, DAY_MS } from '../../domain/common/time';
 import { seedDemo } from '../../server/demo/seedDemo';
 import { startSession } from '../../server/features/auth/sessions';
 import { sessions } from '../../server/features/auth/tables';
@@ -97,7 +97,7 @@ export class TestServer {
   }
 
   travelDays(days: number): Promise<void> {
-    return this.travelTo(later(this.now, days * DAY_MS));
+    return this.travelTo(addMs(this.now, days * DAY_MS));
   }
 
   /** Runs the sweeps once, then every job that is due. */

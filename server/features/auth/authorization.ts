@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { later, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { newSecret, sha256 } from '../../platform/secrets';
 import { codeExpired } from './codes';
@@ -10,7 +10,7 @@ const AUTHORIZATION_LIFE_MS = 5 * MINUTE_MS;
 
 export async function issueAuthorizationCode(ctx: Context, grant: { memberId: string; codeChallenge: string; redirectUri: string }) {
   const code = newSecret();
-  await ctx.db.insert(authorizationCodes).values({ ...grant, codeHash: sha256(code), expiresAt: later(ctx.now(), AUTHORIZATION_LIFE_MS) });
+  await ctx.db.insert(authorizationCodes).values({ ...grant, codeHash: sha256(code), expiresAt: addMs(ctx.now(), AUTHORIZATION_LIFE_MS) });
   return code;
 }
 

@@ -1,6 +1,6 @@
 import { eq, inArray, lt, or } from 'drizzle-orm';
 import { authApi } from '../../../domain/api/auth';
-import { later } from '../../../domain/common/time';
+import { addMs } from '../../../domain/common/time';
 import type { Feature } from '../../platform/host/Feature';
 import { contactFrom } from '../members/contact';
 import { findOrRegister } from '../members/register';
@@ -28,7 +28,7 @@ export const authFeature: Feature = {
     await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now()));
     await db.delete(authorizationCodes).where(lt(authorizationCodes.expiresAt, now()));
     await db.delete(rateCounters).where(lt(rateCounters.resetsAt, now()));
-    await db.delete(sessions).where(lt(sessions.lastUsedAt, later(now(), -SESSION_IDLE_MS)));
+    await db.delete(sessions).where(lt(sessions.lastUsedAt, addMs(now(), -SESSION_IDLE_MS)));
   },
 
   async erase(tx, memberId) {

@@ -1,5 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
-import { later } from '../../../domain/common/time';
+import { addMs } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import { Refusal } from '../../platform/refusals/Refusal';
@@ -28,7 +28,7 @@ export async function countAgainst(ctx: Context, { key, max, windowMs }: RateLim
   const { count, resetsAt } = single(
     await ctx.db
       .insert(rateCounters)
-      .values({ keyHash: sha256(key), count: 1, resetsAt: later(now, windowMs) })
+      .values({ keyHash: sha256(key), count: 1, resetsAt: addMs(now, windowMs) })
       .onConflictDoUpdate({
         target: rateCounters.keyHash,
         set: {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { DAY_MS, later, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import { clientOf } from '../../../tests/api/client';
 import { setUpServer } from '../../../tests/api/testServer';
 import { rowsOf } from '../../platform/database/Database';
@@ -58,7 +58,7 @@ describe('one-time codes', () => {
 
   test('a code lasts ten minutes', async () => {
     const { requestId } = (await requestCode({ email: 'late@example.org' })).body;
-    server.now = later(server.now, 10 * MINUTE_MS);
+    server.now = addMs(server.now, 10 * MINUTE_MS);
     expect((await verify(requestId)).body.code).toBe('code_expired');
   });
 
@@ -66,7 +66,7 @@ describe('one-time codes', () => {
     for (let i = 0; i < 5; i++) expect((await requestCode({ email: 'eager@example.org' })).status).toBe(200);
     expect(await requestCode({ email: 'EAGER@example.org' })).toMatchObject({ status: 429, headers: { 'retry-after': '600' } });
     expect((await requestCode({ email: 'neighbour@example.org' })).status).toBe(200);
-    server.now = later(server.now, 10 * MINUTE_MS);
+    server.now = addMs(server.now, 10 * MINUTE_MS);
     expect((await requestCode({ email: 'eager@example.org' })).status).toBe(200);
   });
 
@@ -90,7 +90,7 @@ describe('tokens', () => {
       [89, 200],
       [91, 401],
     ] as const) {
-      server.now = later(server.now, days * DAY_MS);
+      server.now = addMs(server.now, days * DAY_MS);
       expect((await member.get('/me')).status).toBe(status);
     }
   });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { endsAfterStart } from '../../../domain/common/period';
 import type { EventChanges, EventInput } from '../../../domain/events/event';
-import { endsAfterStart } from '../../../domain/promos/promo';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, found, invalidField } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, firstOrNotFound, invalidField } from '../../platform/refusals/Refusal';
 import { planOf } from '../malls/queries';
 import { announceEventJob } from './announce';
 import { selectEvents } from './schedule';
@@ -27,7 +27,7 @@ async function checkedRow(tx: Database, caller: Caller, draft: Draft, before?: E
 }
 
 async function lockEvent(tx: Database, caller: Caller, id: string): Promise<EventRow> {
-  const event = found(await selectEvents(tx, eq(events.id, id)).for('no key update'));
+  const event = firstOrNotFound(await selectEvents(tx, eq(events.id, id)).for('no key update'));
   requireStaffOf(caller, [event.mallId]);
   return event;
 }

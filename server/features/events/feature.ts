@@ -3,7 +3,7 @@ import { eventsApi, staffEventsApi } from '../../../domain/api/events';
 import { seedEvents } from '../../demo/seedEvents';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { announceEventJob } from './announce';
 import { archiveEvent, createEvent, updateEvent } from './edit';
 import { listEvents, selectEvents } from './schedule';
@@ -12,14 +12,14 @@ import { events } from './tables';
 export const eventsFeature: Feature = {
   routes(router, ctx) {
     router.handle(eventsApi.list, async ({ query }) => wholeList(await listEvents(ctx, query.mallId)));
-    router.handle(eventsApi.get, async ({ params }) => found(await selectEvents(ctx.db, eq(events.id, params.id))));
+    router.handle(eventsApi.get, async ({ params }) => firstOrNotFound(await selectEvents(ctx.db, eq(events.id, params.id))));
 
     const wake = () => ctx.jobs.wake(announceEventJob);
-    router.handle(staffEventsApi.create, ({ caller, body, once }) => once(tx => createEvent(tx, ctx, caller, body)).finally(wake));
-    router.handle(staffEventsApi.update, ({ caller, params, body, once }) =>
-      once(tx => updateEvent(tx, ctx, caller, params.id, body)).finally(wake)
+    router.handle(staffEventsApi.create, ({ caller, body, transact }) => transact(tx => createEvent(tx, ctx, caller, body)).finally(wake));
+    router.handle(staffEventsApi.update, ({ caller, params, body, transact }) =>
+      transact(tx => updateEvent(tx, ctx, caller, params.id, body)).finally(wake)
     );
-    router.handle(staffEventsApi.archive, ({ caller, params, once }) => once(tx => archiveEvent(tx, ctx, caller, params.id)));
+    router.handle(staffEventsApi.archive, ({ caller, params, transact }) => transact(tx => archiveEvent(tx, ctx, caller, params.id)));
   },
   jobs: [announceEventJob],
   seedDemo: seedEvents,

@@ -1,5 +1,5 @@
 import { and, eq, gte, isNull, type SQL } from 'drizzle-orm';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import { PAST_EVENT_DAYS } from '../../../domain/events/event';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
@@ -13,6 +13,6 @@ export const selectEvents = (db: Database, ...conditions: (SQL | undefined)[]) =
     .where(and(isNull(events.archivedAt), ...conditions));
 
 export function listEvents(ctx: Context, mallId: string | undefined) {
-  const isRecent = gte(events.endsAt, later(ctx.now(), -PAST_EVENT_DAYS * DAY_MS));
+  const isRecent = gte(events.endsAt, addMs(ctx.now(), -PAST_EVENT_DAYS * DAY_MS));
   return selectEvents(ctx.db, isRecent, mallId ? eq(events.mallId, mallId) : undefined).orderBy(events.startsAt, events.title);
 }

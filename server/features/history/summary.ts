@@ -7,8 +7,8 @@ import { expiringSoon, expirySchedule, type LotDay, tierDrop } from '../../../do
 import type { Context } from '../../platform/context/Context';
 import { statement } from '../../platform/database/statement';
 import { pageOf, readCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
-import { expirePoints } from '../points/ledger';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
+import { postExpiries } from '../points/ledger';
 import { pointLots } from '../points/tables';
 
 const value = sql.placeholder;
@@ -55,7 +55,7 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
   from members m where m.id = ${value('memberId')}::uuid`
 );
 
-const postLapsed = (ctx: Context, memberId: string) => ctx.db.transaction(tx => expirePoints(tx, ctx, [memberId]));
+const postLapsed = (ctx: Context, memberId: string) => ctx.db.transaction(tx => postExpiries(tx, ctx, [memberId]));
 
 /** Posts what has lapsed ahead of the nightly run, so that the rows a member reads add up to the balance they see. */
 export async function bringUpToDate(ctx: Context, memberId: string): Promise<void> {
@@ -67,7 +67,7 @@ export async function bringUpToDate(ctx: Context, memberId: string): Promise<voi
 export async function pointsSummary(ctx: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
   const today = dateIn(ctx.now(), ctx.programme.timeZone);
   const beforeSeq = readCursor(cursor, seqSchema) ?? BEFORE_ALL;
-  const read = async () => found(await readFigures(ctx.db, { memberId, beforeSeq, limit: limit + 1 }));
+  const read = async () => firstOrNotFound(await readFigures(ctx.db, { memberId, beforeSeq, limit: limit + 1 }));
   let figures = await read();
   if (figures.days.some(([lastUsableOn]) => lastUsableOn < today)) {
     await postLapsed(ctx, memberId);

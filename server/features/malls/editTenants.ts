@@ -6,7 +6,7 @@ import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
 
@@ -55,7 +55,7 @@ export async function createTenant(tx: Database, ctx: Context, caller: Caller, f
 
 export async function updateTenant(tx: Database, ctx: Context, caller: Caller, id: string, body: TenantChanges): Promise<StaffTenant> {
   const isTheTenant = eq(tenants.id, id);
-  const { mallId } = found(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
+  const { mallId } = firstOrNotFound(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
   requireStaffOf(caller, [mallId, body.mallId ?? mallId]);
   if (body.mallId && body.mallId !== mallId) {
     throw invalidField('mallId', { en: 'a tenant cannot move to another mall', id: 'tenant tidak dapat dipindahkan ke mal lain' });

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import type { Context } from '../../platform/context/Context';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { planOf } from './queries';
 import { malls } from './tables';
 
-const mallOr404 = async ({ db }: Context, id: string) => found(await db.select().from(malls).where(eq(malls.id, id)));
+const mallOr404 = async ({ db }: Context, id: string) => firstOrNotFound(await db.select().from(malls).where(eq(malls.id, id)));
 
 export async function showPlan(ctx: Context, mallId: string): Promise<FloorPlan> {
   await mallOr404(ctx, mallId);

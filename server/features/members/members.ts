@@ -3,14 +3,14 @@ import { dateIn } from '../../../domain/common/time';
 import type { MemberChanges } from '../../../domain/members/member';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { found, invalidField } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, invalidField } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
 import { standingOf } from '../points/ledger';
 import { type MemberRow, members } from './tables';
 
 /** Holds the member's row until the transaction ends, which puts their claims, spending and collecting in single file. */
 export async function lockMember(tx: Database, memberId: string): Promise<MemberRow> {
-  return found(await tx.select().from(members).where(eq(members.id, memberId)).for('no key update'));
+  return firstOrNotFound(await tx.select().from(members).where(eq(members.id, memberId)).for('no key update'));
 }
 
 export async function memberProfile(ctx: Context, memberId: string) {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { notificationsApi } from '../../../domain/api/notifications';
 import type { Feature } from '../../platform/host/Feature';
-import { addPushToken, inboxOf, markAllRead, markRead } from './inbox';
+import { addPushToken, inboxOf, markRead, readWholeInbox } from './inbox';
 import { newsJob, sendNews } from './news';
 import { notifications } from './tables';
 
@@ -11,9 +11,9 @@ export const notificationsFeature: Feature = {
   routes(router, ctx) {
     router.handle(notificationsApi.inbox, ({ caller, query }) => inboxOf(ctx, caller.id, query));
     router.handle(notificationsApi.read, ({ caller, params }) => markRead(ctx, caller.id, params.id));
-    router.handle(notificationsApi.readAll, ({ caller }) => markAllRead(ctx, caller.id).then(done));
+    router.handle(notificationsApi.readAll, ({ caller }) => readWholeInbox(ctx, caller.id).then(done));
     router.handle(notificationsApi.addPushToken, ({ caller, body }) => addPushToken(ctx, caller.id, body.token).then(done));
-    router.handle(notificationsApi.sendNews, ({ caller, body, once }) => once(tx => sendNews(tx, ctx, caller, body)));
+    router.handle(notificationsApi.sendNews, ({ caller, body, transact }) => transact(tx => sendNews(tx, ctx, caller, body)));
   },
   jobs: [newsJob],
   async erase(tx, memberId) {

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { lockMember } from '../members/members';
 import { members } from '../members/tables';
 import { notifications } from './tables';
@@ -25,7 +25,7 @@ export async function markRead({ db, now }: Context, memberId: string, id: strin
     .update(notifications)
     .set({ readAt: now() })
     .where(and(unreadOf(memberId), eq(notifications.id, id)));
-  return found(
+  return firstOrNotFound(
     await db
       .select()
       .from(notifications)
@@ -33,7 +33,7 @@ export async function markRead({ db, now }: Context, memberId: string, id: strin
   );
 }
 
-export async function markAllRead({ db, now }: Context, memberId: string): Promise<void> {
+export async function readWholeInbox({ db, now }: Context, memberId: string): Promise<void> {
   await db.update(notifications).set({ readAt: now() }).where(unreadOf(memberId));
 }
 

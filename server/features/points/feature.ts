@@ -22,7 +22,9 @@ export const pointsFeature: Feature = {
       return { ...member, ...(await pointsSummary(ctx, member.id, { limit: 0 })) };
     });
     router.handle(pointsApi.memberHistory, async ({ params, query }) => history(ctx, (await requireMember(ctx.db, params.id)).id, query));
-    router.handle(pointsApi.adjust, ({ caller, params, body, once }) => once(tx => adjustAsStaff(tx, ctx, caller, params.id, body)));
+    router.handle(pointsApi.adjust, ({ caller, params, body, transact }) =>
+      transact(tx => adjustAsStaff(tx, ctx, caller, params.id, body))
+    );
   },
   async nightly(ctx) {
     await expireLapsedPoints(ctx);

@@ -4,7 +4,7 @@ import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { members } from '../members/tables';
 import { notifications } from '../notifications/tables';
-import { earnPoints } from './ledger';
+import { postEarning } from './ledger';
 import { BATCH_LOTS } from './nightly';
 import { pointLots, pointTxns } from './tables';
 import { verifyPoints } from './verify';
@@ -107,7 +107,7 @@ describe('expiry', () => {
     await server.travelTo('2024-05-01T05:00:00Z');
     await ctx.db.transaction(async tx => {
       await tx.insert(members).values(crowd);
-      for (const { id } of crowd) await earnPoints(tx, ctx, { memberId: id, receiptId: randomUUID(), points: 7 });
+      for (const { id } of crowd) await postEarning(tx, ctx, { memberId: id, receiptId: randomUUID(), points: 7 });
     });
     await server.travelTo('2025-04-15T05:00:00Z');
     await server.runNightly();
@@ -198,7 +198,7 @@ test('the database refuses a negative balance, a second earn or reversal, and an
   const theirRows = eq(pointTxns.memberId, member.id);
   const refusals: [() => Promise<unknown>, RegExp][] = [
     [() => ctx.db.update(members).set({ pointsBalance: -1 }).where(eq(members.id, member.id)), /members_balance_not_negative/],
-    [() => ctx.db.transaction(tx => earnPoints(tx, ctx, { memberId: member.id, receiptId, points: 23 })), /once_per_receipt/],
+    [() => ctx.db.transaction(tx => postEarning(tx, ctx, { memberId: member.id, receiptId, points: 23 })), /once_per_receipt/],
     [() => member.reverse(receiptId), /once_per_receipt/],
     [() => ctx.db.update(pointTxns).set({ title: 'Changed' }).where(theirRows), /cannot be changed/],
     [() => ctx.db.delete(pointTxns).where(theirRows), /cannot be changed/],

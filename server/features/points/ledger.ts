@@ -5,7 +5,7 @@ import { MAX_BALANCE, type Standing, type Tier, tierFor, type TxnRefType } from 
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { found, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
 import type { Account } from './Account';
 import { type Needs, openAccounts, saveAccounts } from './accountStore';
 import { pointNotes, pointTxns, type TxnRow } from './tables';
@@ -31,7 +31,7 @@ const addNote = (tx: Database, txn: TxnRow, reason: string) =>
     select ${txn.id}::uuid, id, ${reason} from members where id = ${txn.memberId} and erased_at is null`);
 
 async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
-  const account = found(await openAccounts(tx, ctx, [memberId], at, needs));
+  const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
   const txn = change(account);
   await saveAccounts(tx, [account], at);
@@ -39,7 +39,7 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
   return { ...account.standing, previousTier, txn };
 }
 
-export function earnPoints(
+export function postEarning(
   tx: Database,
   ctx: Context,
   { memberId, receiptId, points, at = ctx.now() }: { memberId: string; receiptId: string; points: number; at?: Date }
@@ -57,7 +57,7 @@ export interface Spending {
 }
 
 /** Refuses with 409 `insufficient_points` and the `shortfall`. */
-export function spendPoints(tx: Database, ctx: Context, { memberId, points, ...reward }: Spending): Promise<Posted> {
+export function postSpending(tx: Database, ctx: Context, { memberId, points, ...reward }: Spending): Promise<Posted> {
   const at = ctx.now();
   return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
 }
@@ -69,7 +69,7 @@ const balanceTooHigh = () =>
   });
 
 /** Goodwill, or a correction. Points taken off must be there to take. */
-export function adjustPoints(
+export function postAdjustment(
   tx: Database,
   ctx: Context,
   { memberId, points, reason }: { memberId: string; points: number; reason: string }
@@ -84,13 +84,13 @@ export function adjustPoints(
 }
 
 /** The answer's `txn` holds the points taken back and the shortfall. The database refuses a second reversal. */
-export async function reverseEarning(
+export async function postReversal(
   tx: Database,
   ctx: Context,
   { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: string }
 ): Promise<Posted> {
   const isItsEarning = and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.type, 'earn'));
-  const earning = found(
+  const earning = firstOrNotFound(
     await tx
       .select()
       .from(pointTxns)
@@ -102,7 +102,7 @@ export async function reverseEarning(
 }
 
 /** Posts what has lapsed for these members, and moves their tiers. */
-export async function expirePoints(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
+export async function postExpiries(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
   const at = ctx.now();
   await saveAccounts(tx, await openAccounts(tx, ctx, memberIds, at), at);
 }
@@ -120,6 +120,6 @@ const readStanding = statement<{ memberId: string; today: string }, Omit<Standin
 
 /** As of now, whether or not the nightly run has posted what lapsed. It neither locks nor writes. */
 export async function standingOf(db: Database, ctx: Context, memberId: string): Promise<Standing> {
-  const figures = found(await readStanding(db, { memberId, today: dateIn(ctx.now(), ctx.programme.timeZone) }));
+  const figures = firstOrNotFound(await readStanding(db, { memberId, today: dateIn(ctx.now(), ctx.programme.timeZone) }));
   return { ...figures, tier: tierFor(figures.pointsEarned12m) };
 }

@@ -4,7 +4,7 @@ import { EXPIRING_SOON_DAYS } from '../../../domain/points/points';
 import type { Context } from '../../platform/context/Context';
 import { rowsOf } from '../../platform/database/Database';
 import { lockMembers } from './accountStore';
-import { expirePoints } from './ledger';
+import { postExpiries } from './ledger';
 import { announceExpiry } from './notices';
 
 /** Each batch is a transaction of its own, so no member waits long for their row and a run that is cut short keeps its work. */
@@ -21,7 +21,7 @@ export async function expireLapsedPoints(ctx: Context): Promise<void> {
       sql`select member_id as "memberId" from point_lots where is_open and expires_at < ${today} order by expires_at limit ${BATCH_LOTS}`
     );
     if (due.length === 0) return;
-    await ctx.db.transaction(tx => expirePoints(tx, ctx, [...new Set(due.map(lot => lot.memberId))]));
+    await ctx.db.transaction(tx => postExpiries(tx, ctx, [...new Set(due.map(lot => lot.memberId))]));
   }
 }
 

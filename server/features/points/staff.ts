@@ -5,16 +5,16 @@ import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
 import type { Database } from '../../platform/database/Database';
-import { found, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
 import { normalizePhone } from '../members/contact';
 import { members } from '../members/tables';
-import { adjustPoints, standingOf } from './ledger';
+import { postAdjustment, standingOf } from './ledger';
 
 /** A member who has asked to be deleted is gone, as far as staff can tell. */
 const isPresent = isNull(members.deletionRequestedAt);
 
 export const requireMember = async (db: Database, memberId: string) =>
-  found(
+  firstOrNotFound(
     await db
       .select()
       .from(members)
@@ -49,7 +49,7 @@ export async function adjustAsStaff(tx: Database, ctx: Context, staff: Caller, i
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
   if (memberId === staff.id) throw ownPoints();
-  const { txn } = await adjustPoints(tx, ctx, { memberId, ...adjustment });
+  const { txn } = await postAdjustment(tx, ctx, { memberId, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });
   return { ...txn, createdAt: txn.createdAt.toISOString() };

@@ -4,7 +4,7 @@ import { pointsToTier } from '../../../domain/points/points';
 import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { members } from '../members/tables';
 import { standingOf } from '../points/ledger';
@@ -63,10 +63,10 @@ export function listPromos(ctx: Context, caller: Caller | null, filter: { mallId
 }
 
 export const getPromo = async (ctx: Context, caller: Caller | null, id: string) =>
-  found(await promosFor(ctx, caller, and(eq(promos.id, id), visibleTo(viewerOf(caller), ctx.now()))));
+  firstOrNotFound(await promosFor(ctx, caller, and(eq(promos.id, id), visibleTo(viewerOf(caller), ctx.now()))));
 
 export const requireVisiblePromo = async (db: Database, id: string, now: Date) =>
-  found(
+  firstOrNotFound(
     await db
       .select()
       .from(promos)

@@ -1,5 +1,5 @@
+import { hasEnded } from '../../../domain/common/period';
 import { pointsToTier, type Tier } from '../../../domain/points/points';
-import { hasEnded } from '../../../domain/promos/promo';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { Refusal } from '../../platform/refusals/Refusal';

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { later } from '../../../domain/common/time';
-import { endsAfterStart, type PromoChanges, type PromoInput, promoPhase } from '../../../domain/promos/promo';
+import { endsAfterStart } from '../../../domain/common/period';
+import { addMs } from '../../../domain/common/time';
+import { type PromoChanges, type PromoInput, promoPhase } from '../../../domain/promos/promo';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { requireTemplate } from '../vouchers/templates';
 import { getStaffPromo } from './staffList';
@@ -35,7 +36,7 @@ async function checkPromo(tx: Database, ctx: Context, caller: Caller, promo: New
 
 async function lockPromo(tx: Database, caller: Caller, id: string): Promise<PromoRow> {
   const thisPromo = and(eq(promos.id, id), isNull(promos.archivedAt));
-  const promo = found(await tx.select().from(promos).where(thisPromo).for('no key update'));
+  const promo = firstOrNotFound(await tx.select().from(promos).where(thisPromo).for('no key update'));
   requireStaffOf(caller, promo.mallIds);
   return promo;
 }
@@ -77,8 +78,8 @@ export async function endPromo(tx: Database, ctx: Context, caller: Caller, id: s
     throw new Refusal(409, 'not_running', { en: 'this promo is not running', id: 'promo ini tidak sedang berjalan' });
   }
   // `endsAt` is the last open instant, and must follow the start.
-  const endsAt = later(ctx.now(), -1);
-  await write(tx, ctx, caller, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : later(endsAt, -1) });
+  const endsAt = addMs(ctx.now(), -1);
+  await write(tx, ctx, caller, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });
   return getStaffPromo(tx, caller, id);
 }
 

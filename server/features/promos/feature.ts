@@ -16,7 +16,7 @@ export const promosFeature: Feature = {
   routes(router, ctx) {
     router.handle(promosApi.list, async ({ caller, query }) => wholeList(await listPromos(ctx, caller, query)));
     router.handle(promosApi.get, ({ caller, params }) => getPromo(ctx, caller, params.id));
-    router.handle(promosApi.collect, ({ caller, params, once }) => once(tx => collectVoucher(tx, ctx, caller.id, params.id)));
+    router.handle(promosApi.collect, ({ caller, params, transact }) => transact(tx => collectVoucher(tx, ctx, caller.id, params.id)));
     router.handle(promosApi.markOpened, async ({ caller, params }) => {
       await markOpened(ctx, caller.id, params.id);
       return { ok: true as const };
@@ -25,10 +25,12 @@ export const promosFeature: Feature = {
     router.handle(staffPromosApi.list, ({ caller, query }) => listStaffPromos(ctx.db, caller, query));
     router.handle(staffPromosApi.get, ({ caller, params }) => getStaffPromo(ctx.db, caller, params.id));
     router.handle(staffPromosApi.results, ({ caller, params }) => promoResults(ctx, caller, params.id));
-    router.handle(staffPromosApi.create, ({ caller, body, once }) => once(tx => createPromo(tx, ctx, caller, body)));
-    router.handle(staffPromosApi.update, ({ caller, params, body, once }) => once(tx => updatePromo(tx, ctx, caller, params.id, body)));
-    router.handle(staffPromosApi.end, ({ caller, params, once }) => once(tx => endPromo(tx, ctx, caller, params.id)));
-    router.handle(staffPromosApi.archive, ({ caller, params, once }) => once(tx => archivePromo(tx, ctx, caller, params.id)));
+    router.handle(staffPromosApi.create, ({ caller, body, transact }) => transact(tx => createPromo(tx, ctx, caller, body)));
+    router.handle(staffPromosApi.update, ({ caller, params, body, transact }) =>
+      transact(tx => updatePromo(tx, ctx, caller, params.id, body))
+    );
+    router.handle(staffPromosApi.end, ({ caller, params, transact }) => transact(tx => endPromo(tx, ctx, caller, params.id)));
+    router.handle(staffPromosApi.archive, ({ caller, params, transact }) => transact(tx => archivePromo(tx, ctx, caller, params.id)));
   },
   jobs: [announceJob],
   sweep: enqueueAnnouncements,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { DAY_MS, HOUR_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS, HOUR_MS } from '../../../domain/common/time';
 import type { Client } from '../../../tests/api/client';
 import { anyPhoto, WIB_CAFE, WIB_MALL, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
 import { addOffer, addPromo, addTemplate, collect, PROMO } from '../../../tests/api/promoFixtures';
@@ -8,7 +8,7 @@ import { type MemberClient, setUpServer, START } from '../../../tests/api/testSe
 import { auditLog } from '../../platform/audit/tables';
 import { members } from '../members/tables';
 import { notifications } from '../notifications/tables';
-import { earnPoints } from '../points/ledger';
+import { postEarning } from '../points/ledger';
 import { announceJob, enqueueAnnouncements } from './announce';
 import { promosFeature } from './feature';
 
@@ -21,12 +21,12 @@ beforeEach(async () => {
   member = await server.addMember();
 });
 
-const inHours = (hours: number) => later(START, hours * HOUR_MS).toISOString();
+const inHours = (hours: number) => addMs(START, hours * HOUR_MS).toISOString();
 const idsAt = async (client: Client, path: string): Promise<string[]> =>
   (await client.get(path)).body.items.map(({ id }: { id: string }) => id);
 const upload = async () => (await staff.upload('/staff/media', { kind: 'promo' }, await anyPhoto())).body.key;
 const earn = (memberId: string, points: number, at = START) =>
-  server.ctx.db.transaction(tx => earnPoints(tx, server.ctx, { memberId, points, at, receiptId: randomUUID() }));
+  server.ctx.db.transaction(tx => postEarning(tx, server.ctx, { memberId, points, at, receiptId: randomUUID() }));
 const noticesOf = (promo: { id: string }) => server.ctx.db.select().from(notifications).where(eq(notifications.targetId, promo.id));
 const heardBy = async (promo: { id: string }) => (await noticesOf(promo)).map(notice => notice.memberId);
 
@@ -92,7 +92,7 @@ describe('collecting', () => {
     const promo = await addOffer(staff, { perMemberLimit: 2 });
     const twin = await addPromo(staff, { voucherTemplateId: promo.voucherTemplateId });
     const { body: voucher } = await collect(member, promo);
-    expect(voucher).toMatchObject({ status: 'active', source: 'collected', validUntil: later(START, 7 * DAY_MS).toISOString() });
+    expect(voucher).toMatchObject({ status: 'active', source: 'collected', validUntil: addMs(START, 7 * DAY_MS).toISOString() });
     expect((await member.get(`/promos/${twin.id}`)).body.offer).toMatchObject({ collected: 1, remaining: 99, voucherId: voucher.id });
     const answers = await Promise.all([promo, twin, promo, twin].map(each => collect(member, each)));
     expect(answers.filter(answer => answer.status === 200)).toHaveLength(1);
@@ -117,7 +117,7 @@ describe('collecting', () => {
 
   it('is locked below the tier, with the points still needed, and again once earnings lapse', async () => {
     const promo = await addOffer(staff, { perMemberLimit: 5 }, { minTier: 'gold' });
-    await earn(member.id, 999, later(START, -364 * DAY_MS));
+    await earn(member.id, 999, addMs(START, -364 * DAY_MS));
     expect((await member.get(`/promos/${promo.id}`)).body.pointsNeeded).toBe(1);
     expect(await collect(member, promo)).toMatchObject({ status: 409, body: { code: 'tier_locked', pointsNeeded: 1 } });
     await earn(member.id, 1);
@@ -223,7 +223,7 @@ describe('announcements', () => {
       [{}, { mallId: WIB_MALL }, { mallId: WITA_MALL }, { notifPrefs }].map(fields => server.addMember(fields))
     );
     for (const { id } of gold) await earn(id, 5_000);
-    await earn(member.id, 5_000, later(START, -367 * DAY_MS));
+    await earn(member.id, 5_000, addMs(START, -367 * DAY_MS));
     const promo = await addPromo(staff, { minTier: 'platinum' });
     await server.runJobs();
     expect((await heardBy(promo)).sort()).toEqual([gold[0]!.id, gold[1]!.id].sort());

@@ -4,7 +4,7 @@ import { idSchema, instantInputSchema } from '../../../domain/api/schemas';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, readCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { vouchers } from '../vouchers/tables';
 import { promos } from './tables';
 
@@ -30,7 +30,7 @@ export async function listStaffPromos(db: Database, caller: Caller, { cursor, li
 }
 
 export async function getStaffPromo(db: Database, caller: Caller, id: string) {
-  const promo = found(await selectWithCounts(db).where(and(eq(promos.id, id), isNull(promos.archivedAt))));
+  const promo = firstOrNotFound(await selectWithCounts(db).where(and(eq(promos.id, id), isNull(promos.archivedAt))));
   requireStaffOf(caller, promo.mallIds);
   return promo;
 }

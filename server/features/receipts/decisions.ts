@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { lockMember } from '../members/members';
 import { notify } from '../notifications/notify';
-import { earnPoints } from '../points/ledger';
+import { postEarning } from '../points/ledger';
 import { namedReceipt, type NamedReceipt } from './queries';
 import { type ReceiptRow, receipts } from './tables';
 
@@ -62,7 +62,7 @@ export async function decide(tx: Database, ctx: Context, id: string, decision: P
 /** Posts a locked claim's points. Without `decidedBy` the approval is automatic. */
 export async function approve(tx: Database, ctx: Context, { id, memberId, amountIdr }: ReceiptRow, extra: Partial<ReceiptRow>) {
   const points = pointsFor(amountIdr);
-  const { balance, tier, previousTier } = await earnPoints(tx, ctx, { memberId, receiptId: id, points });
+  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, points });
   return decide(tx, ctx, id, {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',

@@ -5,7 +5,7 @@ import type { Feature } from '../../platform/host/Feature';
 import { eraseReceipts } from './erase';
 import { photoAudience, removeOrphanPhotos } from './photos';
 import { presentReceipt } from './present';
-import { awaitOwnReceipt, claimAllowance, receiptPage } from './queries';
+import { awaitOwnReceipt, dailyQuota, receiptPage } from './queries';
 import { readClaimJob, rescueStuckClaims } from './readClaim';
 import { submitClaim } from './submit';
 import { receipts } from './tables';
@@ -20,7 +20,7 @@ export const receiptsFeature: Feature = {
     router.handle(receiptsApi.get, async ({ caller, params, query, language }) =>
       presentReceipt(await awaitOwnReceipt(ctx.db, caller.id, params.id, query.wait), language)
     );
-    router.handle(receiptsApi.allowance, ({ caller }) => claimAllowance(ctx.db, ctx, caller.id));
+    router.handle(receiptsApi.dailyQuota, ({ caller }) => dailyQuota(ctx.db, ctx, caller.id));
     router.handle(receiptsApi.sample, ({ query }) => sampleReceipt(ctx, query.mallId));
   },
   jobs: [readClaimJob],

@@ -1,5 +1,5 @@
 import { eq, gt, inArray, sql } from 'drizzle-orm';
-import { addDays, dateIn, DAY_MS, later } from '../../../domain/common/time';
+import { addDays, addMs, dateIn, DAY_MS } from '../../../domain/common/time';
 import { type Caller, isStaffOf } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import type { MediaAudience } from '../../platform/host/Feature';
@@ -25,7 +25,7 @@ export async function removeOrphanPhotos(ctx: Context): Promise<void> {
   const claimDays = await ctx.db
     .selectDistinct({ day: sql<string>`substring(${receipts.imageKey} from 9 for 10)` })
     .from(receipts)
-    .where(gt(receipts.createdAt, later(ctx.now(), -ORPHAN_SEARCH_DAYS * DAY_MS)));
+    .where(gt(receipts.createdAt, addMs(ctx.now(), -ORPHAN_SEARCH_DAYS * DAY_MS)));
   const days = new Set(claimDays.map(({ day }) => day));
   const yesterday = addDays(today(ctx), -1);
   const batch: string[] = [];

@@ -4,7 +4,7 @@ import { claimDay, CLAIMS_PER_DAY } from '../../../domain/claims/claim';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { malls, tenants } from '../malls/tables';
 import { receipts } from './tables';
 
@@ -17,7 +17,7 @@ const selectReceipts = (db: Database) =>
 
 export type NamedReceipt = Awaited<ReturnType<typeof selectReceipts>>[number];
 
-export const namedReceipt = async (db: Database, id: string) => found(await selectReceipts(db).where(eq(receipts.id, id)));
+export const namedReceipt = async (db: Database, id: string) => firstOrNotFound(await selectReceipts(db).where(eq(receipts.id, id)));
 
 export async function receiptPage(
   db: Database,
@@ -37,14 +37,14 @@ export async function receiptPage(
 export async function awaitOwnReceipt(db: Database, memberId: string, id: string, waitSeconds: number): Promise<NamedReceipt> {
   const startedAt = performance.now();
   for (;;) {
-    const named = found(await selectReceipts(db).where(and(eq(receipts.id, id), eq(receipts.memberId, memberId))));
+    const named = firstOrNotFound(await selectReceipts(db).where(and(eq(receipts.id, id), eq(receipts.memberId, memberId))));
     const waitedMs = performance.now() - startedAt;
     if (named.receipt.status !== 'pending' || waitedMs >= waitSeconds * 1000) return named;
     await sleep(Math.max(40, waitedMs / 10));
   }
 }
 
-export async function claimAllowance(db: Database, ctx: Context, memberId: string) {
+export async function dailyQuota(db: Database, ctx: Context, memberId: string) {
   const { startsAt, endsAt } = claimDay(ctx.now(), ctx.programme.timeZone);
   const isToday = and(gte(receipts.createdAt, startsAt), lt(receipts.createdAt, endsAt));
   const { claims } = single(

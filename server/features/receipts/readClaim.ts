@@ -1,7 +1,7 @@
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { MIN_TOTAL_IDR } from '../../../domain/claims/claim';
 import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
-import { later, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { tenants } from '../malls/tables';
@@ -26,7 +26,7 @@ function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null
   return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
 }
 
-function settle(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
+function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
   const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(reading) : [])];
   return ctx.db.transaction(async tx => {
     const receipt = await lockClaim(tx, claim);
@@ -63,7 +63,7 @@ export async function readClaim(ctx: Context, receiptId: string, mayRead = true)
       ctx.log.error({ err, receiptId }, 'reader failed');
     }
   }
-  await settle(ctx, receipt, photo, finding);
+  await concludeCheck(ctx, receipt, photo, finding);
 }
 
 export const readClaimJob: Job<{ receiptId: string }> = {
@@ -75,7 +75,7 @@ export const readClaimJob: Job<{ receiptId: string }> = {
 
 /** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
 export async function rescueStuckClaims(ctx: Context): Promise<void> {
-  const longAgo = later(ctx.now(), -STUCK_AFTER_MS);
+  const longAgo = addMs(ctx.now(), -STUCK_AFTER_MS);
   const isWaitingLong = and(lt(receipts.createdAt, longAgo), or(isNull(receipts.requeuedAt), lt(receipts.requeuedAt, longAgo)));
   const stuck = await ctx.db
     .select()
@@ -85,7 +85,7 @@ export async function rescueStuckClaims(ctx: Context): Promise<void> {
   for (const receipt of stuck) {
     if (receipt.requeuedAt) {
       const photo = receipt.imageKey ? await ctx.media.get(receipt.imageKey).catch(() => null) : null;
-      await settle(ctx, receipt, photo, READER_FAILED);
+      await concludeCheck(ctx, receipt, photo, READER_FAILED);
       continue;
     }
     await ctx.db.transaction(async tx => {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Reading } from '../../../domain/claims/reading';
-import { later, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import { balanceOf, claimsOn, freshNumber } from '../../../tests/api/claims';
 import { anyPhoto, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
 import { honestVerdict, type MemberClient, setUpServer } from '../../../tests/api/testServer';
@@ -146,7 +146,7 @@ describe('review instead of approval', () => {
     const [dying, lost] = [(await submit(member)).body, (await submit(member)).body];
     await readClaimJob.run(server.ctx, { receiptId: dying.id }, 4);
     for (const status of ['pending', 'in_review']) {
-      await server.travelTo(later(server.now, 11 * MINUTE_MS));
+      await server.travelTo(addMs(server.now, 11 * MINUTE_MS));
       await rescueStuckClaims(server.ctx);
       expect((await rowOf(lost.id)).status).toBe(status);
     }

@@ -9,7 +9,7 @@ import { requireMall } from '../malls/queries';
 import { lockMember } from '../members/members';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
 import { presentReceipt } from './present';
-import { claimAllowance, type NamedReceipt, tenantAndMall } from './queries';
+import { dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
 import { readClaimJob } from './readClaim';
 import { brokenRule, claimRefusal } from './rules';
 import { receipts } from './tables';
@@ -43,7 +43,7 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
   const broken = brokenRule(shop, mall.id, row, createdAt);
   if (broken) return refuse(broken);
 
-  const { claimsLeft, resetsAt } = await claimAllowance(tx, ctx, memberId);
+  const { claimsLeft, resetsAt } = await dailyQuota(tx, ctx, memberId);
   const [receipt] = await tx
     .insert(receipts)
     .values({ ...row, imageKey, status: 'pending', reviewReasons: claim.isUnreadable ? ['unreadable'] : [] })
@@ -58,13 +58,13 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
 }
 
 /** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */
-export async function submitClaim(ctx: Context, { caller, body, image, language, once }: Call<typeof receiptsApi.submit>) {
+export async function submitClaim(ctx: Context, { caller, body, image, language, transact }: Call<typeof receiptsApi.submit>) {
   const photo = await reencodeImage(image);
   const imageKey = newPhotoKey(ctx);
   let isHeld = false;
   try {
     await ctx.media.put(imageKey, photo);
-    const answer = await once(async tx => {
+    const answer = await transact(async tx => {
       const stored = await storeClaim(tx, ctx, caller.id, body, imageKey);
       return stored instanceof Refusal ? stored : presentReceipt(stored, language);
     });

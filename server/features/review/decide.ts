@@ -7,10 +7,10 @@ import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { lockMember } from '../members/members';
-import { reverseEarning } from '../points/ledger';
+import { postReversal } from '../points/ledger';
 import { approve, changeClaim, decide, lockClaim } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
 import { tenantAndMall } from '../receipts/queries';
@@ -31,7 +31,7 @@ const notApproved = () =>
   });
 
 async function takeClaim(tx: Database, caller: Caller, id: string): Promise<ReceiptRow> {
-  const receipt = found(await tx.select().from(receipts).where(eq(receipts.id, id)));
+  const receipt = firstOrNotFound(await tx.select().from(receipts).where(eq(receipts.id, id)));
   requireStaffOf(caller, [receipt.mallId]);
   if (receipt.memberId === caller.id) throw ownClaim();
   return lockClaim(tx, receipt);
@@ -102,7 +102,7 @@ export async function reverseClaim(tx: Database, ctx: Context, caller: Caller, i
   if (!isApproved(status)) throw notApproved();
   const outcome = rejected(rejection);
   const reason = rejectionIn(outcome.rejectCode, outcome.rejectReason)[(await lockMember(tx, memberId)).language];
-  const { txn } = await reverseEarning(tx, ctx, { memberId, receiptId: id, reason });
+  const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
   const details = { preset: rejection.preset, points: txn.points, shortfall: txn.shortfall };
   await audit(tx, { staffId: caller.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
   return decide(tx, ctx, id, { ...outcome, reversedAt: ctx.now() });

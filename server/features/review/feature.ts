@@ -12,13 +12,13 @@ export const reviewFeature: Feature = {
     router.handle(reviewApi.summary, call => reviewSummary(ctx, call));
     router.handle(reviewApi.get, call => claimCase(ctx, call));
     router.handle(reviewApi.approve, call =>
-      call.once(async tx => presentToStaff(ctx, call, await approveClaim(tx, ctx, call.caller, call.params.id, call.body ?? {})))
+      call.transact(async tx => presentToStaff(ctx, call, await approveClaim(tx, ctx, call.caller, call.params.id, call.body ?? {})))
     );
     router.handle(reviewApi.reject, call =>
-      call.once(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
+      call.transact(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
     );
     router.handle(reviewApi.reverse, call =>
-      call.once(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))
+      call.transact(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))
     );
   },
   seedDemo: seedReviewQueue,

@@ -5,7 +5,7 @@ import { duplicateKey, MAX_TOTAL_IDR, REVIEW_DAYS } from '../../../domain/claims
 import type { ReviewReason } from '../../../domain/claims/reading';
 import type { Language } from '../../../domain/common/language';
 import { parseRupiah } from '../../../domain/common/money';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
@@ -23,7 +23,7 @@ const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
 
 export const eachReason = sql<ReviewReason>`unnest(${receipts.reviewReasons})`;
 
-const overdueBefore = (ctx: Context) => later(ctx.now(), -REVIEW_DAYS * DAY_MS);
+const overdueBefore = (ctx: Context) => addMs(ctx.now(), -REVIEW_DAYS * DAY_MS);
 
 export const presentToStaff = (ctx: Context, { caller, language }: { caller: Caller; language: Language }, named: NamedReceipt) => ({
   ...presentReceipt(named, language),

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { reviewApi } from '../../../domain/api/review';
 import { REVIEW_DAYS } from '../../../domain/claims/claim';
-import { DAY_MS, later, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
@@ -14,7 +14,7 @@ const TENANTS_SHOWN = 10;
 const countOf = (condition: SQL) => count(sql`nullif(${condition}, false)`);
 
 export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof reviewApi.summary>) {
-  const since = later(ctx.now(), -query.days * DAY_MS);
+  const since = addMs(ctx.now(), -query.days * DAY_MS);
   const inPeriod = and(atTheirMalls(caller, query.mallId), gte(receipts.createdAt, since), sql`${receipts.status} <> 'pending'`);
   const byStaff = isNotNull(receipts.decidedBy);
   const minutes = sql`extract(epoch from ${receipts.decidedAt} - ${receipts.createdAt})::float8 / 60`;

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { endsAfterStart } from '../../../domain/promos/promo';
+import { endsAfterStart } from '../../../domain/common/period';
 import { PICK_UP_DAYS, type RewardChanges, type RewardInput } from '../../../domain/rewards/reward';
 import { voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { endsBeforeStart, found, invalidField } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, firstOrNotFound, invalidField } from '../../platform/refusals/Refusal';
 import { createTemplate, requireTemplate } from '../vouchers/templates';
 import { presentReward } from './catalog';
 import { draws, type RewardRow, rewards } from './tables';
@@ -43,7 +43,7 @@ async function drawFor(tx: Database, caller: Caller, reward: Draft, before?: Rew
 }
 
 /** Checks a reward, and gives its columns with the template or the draw that its kind needs. */
-async function settle(tx: Database, ctx: Context, caller: Caller, input: RewardInput | Draft, before?: RewardRow) {
+async function checkedColumns(tx: Database, ctx: Context, caller: Caller, input: RewardInput | Draft, before?: RewardRow) {
   const reward = { ...input, mallIds: [...new Set(input.mallIds)], startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
   const { kind, mallIds, title, description, costPoints, startsAt, endsAt } = reward;
   requireStaffOf(caller, mallIds);
@@ -55,7 +55,7 @@ async function settle(tx: Database, ctx: Context, caller: Caller, input: RewardI
 
 async function lockReward(tx: Database, caller: Caller, id: string): Promise<RewardRow> {
   const stillListed = and(eq(rewards.id, id), isNull(rewards.archivedAt));
-  const reward = found(await tx.select().from(rewards).where(stillListed).for('no key update'));
+  const reward = firstOrNotFound(await tx.select().from(rewards).where(stillListed).for('no key update'));
   requireStaffOf(caller, reward.mallIds);
   return reward;
 }
@@ -63,7 +63,7 @@ async function lockReward(tx: Database, caller: Caller, id: string): Promise<Rew
 export async function createReward(tx: Database, ctx: Context, caller: Caller, input: RewardInput) {
   const id = randomUUID();
   const { stock, costPoints } = input;
-  await tx.insert(rewards).values({ ...(await settle(tx, ctx, caller, input)), id, stock, supplied: stock });
+  await tx.insert(rewards).values({ ...(await checkedColumns(tx, ctx, caller, input)), id, stock, supplied: stock });
   await audit(tx, { staffId: caller.id, action: 'reward.create', targetId: id, details: { stock, costPoints }, at: ctx.now() });
   return presentReward(tx, id);
 }
@@ -72,7 +72,7 @@ export async function updateReward(tx: Database, ctx: Context, caller: Caller, i
   const before = await lockReward(tx, caller, id);
   const changed = { ...before, ...changes };
   const period = { startsAt: new Date(changed.startsAt), endsAt: new Date(changed.endsAt) };
-  const columns = await settle(tx, ctx, caller, { ...changed, ...period }, before);
+  const columns = await checkedColumns(tx, ctx, caller, { ...changed, ...period }, before);
   const stockChange = changes.stock === undefined ? 0 : Math.max(changes.stock - (stockWas ?? before.stock), -before.stock);
   await tx
     .update(rewards)

@@ -11,15 +11,17 @@ import { verifyRewards } from './verify';
 export const rewardsFeature: Feature = {
   routes(router, ctx) {
     router.handle(rewardsApi.list, async ({ query }) => wholeList(await listRewards(ctx, query.mallId)));
-    router.handle(rewardsApi.redeem, ({ caller, params, query, once }) =>
-      once(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints))
+    router.handle(rewardsApi.redeem, ({ caller, params, query, transact }) =>
+      transact(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints))
     );
     router.handle(rewardsApi.entries, ({ caller, query }) => listEntries(ctx.db, caller.id, query));
 
     router.handle(staffRewardsApi.list, async ({ caller }) => wholeList(await listStaffRewards(ctx.db, caller)));
-    router.handle(staffRewardsApi.create, ({ caller, body, once }) => once(tx => createReward(tx, ctx, caller, body)));
-    router.handle(staffRewardsApi.update, ({ caller, params, body, once }) => once(tx => updateReward(tx, ctx, caller, params.id, body)));
-    router.handle(staffRewardsApi.archive, ({ caller, params, once }) => once(tx => archiveReward(tx, ctx, caller, params.id)));
+    router.handle(staffRewardsApi.create, ({ caller, body, transact }) => transact(tx => createReward(tx, ctx, caller, body)));
+    router.handle(staffRewardsApi.update, ({ caller, params, body, transact }) =>
+      transact(tx => updateReward(tx, ctx, caller, params.id, body))
+    );
+    router.handle(staffRewardsApi.archive, ({ caller, params, transact }) => transact(tx => archiveReward(tx, ctx, caller, params.id)));
   },
   async erase(tx, memberId) {
     await voidEntries(tx, memberId);

@@ -4,8 +4,8 @@ import { type Draw, isOver, PICK_UP_DAYS, type Reward } from '../../../domain/re
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { found, Refusal } from '../../platform/refusals/Refusal';
-import { spendPoints } from '../points/ledger';
+import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
+import { postSpending } from '../points/ledger';
 import { issuePickUpVoucher, issueVoucher } from '../vouchers/issue';
 
 const value = sql.placeholder;
@@ -66,7 +66,7 @@ const priceOf = ({ costPoints, title, mallIds }: Offered) => ({
 
 async function enterDraw(tx: Database, ctx: Context, memberId: string, reward: Offered, draw: Draw) {
   const entry = { id: randomUUID(), memberId, drawId: draw.id };
-  const { balance } = await spendPoints(tx, ctx, { ...priceOf(reward), memberId, refType: 'draw_entry', refId: entry.id });
+  const { balance } = await postSpending(tx, ctx, { ...priceOf(reward), memberId, refType: 'draw_entry', refId: entry.id });
   const at = ctx.now().toISOString();
   const [numbered] = await takeEntry(tx, { ...entry, rewardId: reward.id, at });
   if (!numbered) throw outOfStock();
@@ -77,7 +77,7 @@ async function enterDraw(tx: Database, ctx: Context, memberId: string, reward: O
 async function buyVoucher(tx: Database, ctx: Context, memberId: string, reward: Offered) {
   const { title, description, mallIds, voucherTemplateId: templateId } = reward;
   const id = randomUUID();
-  const { balance } = await spendPoints(tx, ctx, { ...priceOf(reward), memberId, refType: 'voucher', refId: id });
+  const { balance } = await postSpending(tx, ctx, { ...priceOf(reward), memberId, refType: 'voucher', refId: id });
   const voucher = await (templateId
     ? issueVoucher(tx, ctx, { id, memberId, templateId, source: 'redeemed' })
     : issuePickUpVoucher(tx, ctx, { id, memberId, title, terms: description, mallIds, validDays: PICK_UP_DAYS }));
@@ -87,7 +87,7 @@ async function buyVoucher(tx: Database, ctx: Context, memberId: string, reward: 
 
 /** Every refusal is thrown, which undoes the whole transaction. */
 export async function redeemReward(tx: Database, ctx: Context, memberId: string, rewardId: string, agreedCost?: number) {
-  const reward = found(await readReward(tx, { id: rewardId }));
+  const reward = firstOrNotFound(await readReward(tx, { id: rewardId }));
   requireOnOffer(reward, ctx.now(), agreedCost);
   return reward.draw ? enterDraw(tx, ctx, memberId, reward, reward.draw) : buyVoucher(tx, ctx, memberId, reward);
 }

@@ -2,7 +2,7 @@ import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import { eq } from 'drizzle-orm';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import { WIB_CAFE, WIB_MALL, WITA_MALL } from '../../../tests/api/fixtures';
 import { addTemplate } from '../../../tests/api/promoFixtures';
 import { addReward, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 afterEach(async () => expect(await verifyRewards(server.ctx)).toEqual([]));
 
 const KINDS = ['gift', 'voucher', 'draw_entry'];
-const inDays = (days: number) => later(START, days * DAY_MS).toISOString();
+const inDays = (days: number) => addMs(START, days * DAY_MS).toISOString();
 const balanceOf = async (member: MemberClient) => (await member.get('/me')).body.pointsBalance;
 const listed = async (id: string, query = '') =>
   (await server.guest.get(`/rewards${query}`)).body.items.find((reward: { id: string }) => reward.id === id);
@@ -82,7 +82,7 @@ describe('redeeming', () => {
       {},
       undefined,
     ]);
-    await server.travelTo(later(server.now, 1));
+    await server.travelTo(addMs(server.now, 1));
     expect(await redeem(member, reward)).toMatchObject(refusal('ended'));
     expect(await listed(reward.id)).toBeUndefined();
   });

@@ -7,18 +7,18 @@ import { answerTicket, closeTicket, openTicket, replyAsMember } from './tickets'
 
 export const supportFeature: Feature = {
   routes(router, { db, now }) {
-    router.handle(supportApi.create, ({ caller, body, once }) => once(tx => openTicket(tx, caller, body, now())));
+    router.handle(supportApi.create, ({ caller, body, transact }) => transact(tx => openTicket(tx, caller, body, now())));
     router.handle(supportApi.mine, ({ caller, query }) => ticketsOfMember(db, caller, query));
     router.handle(supportApi.get, ({ caller, params }) => ownTicket(db, caller, params.id));
-    router.handle(supportApi.reply, ({ caller, params, body, once }) =>
-      once(tx => replyAsMember(tx, caller, params.id, body.message, now()))
+    router.handle(supportApi.reply, ({ caller, params, body, transact }) =>
+      transact(tx => replyAsMember(tx, caller, params.id, body.message, now()))
     );
     router.handle(supportApi.queue, ({ caller, query }) => ticketsForStaff(db, caller, query));
     router.handle(supportApi.getAsStaff, ({ caller, params }) => ticketForStaff(db, caller, params.id));
-    router.handle(supportApi.answer, ({ caller, params, body, once }) =>
-      once(tx => answerTicket(tx, caller, params.id, body.message, now()))
+    router.handle(supportApi.answer, ({ caller, params, body, transact }) =>
+      transact(tx => answerTicket(tx, caller, params.id, body.message, now()))
     );
-    router.handle(supportApi.close, ({ caller, params, once }) => once(tx => closeTicket(tx, caller, params.id, now())));
+    router.handle(supportApi.close, ({ caller, params, transact }) => transact(tx => closeTicket(tx, caller, params.id, now())));
   },
 
   async erase(tx, memberId) {

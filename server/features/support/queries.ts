@@ -3,7 +3,7 @@ import type { TicketStatus } from '../../../domain/support/ticket';
 import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { members } from '../members/tables';
 import { tickets } from './tables';
 
@@ -33,7 +33,7 @@ export function ticketsForStaff(db: Database, caller: Caller, { status, ...pagin
 
 /** Inside a transaction these two hold the ticket's row, so that replies sent at once are all kept. */
 export async function ownTicket(db: Database, caller: Caller, id: string) {
-  return found(
+  return firstOrNotFound(
     await selectTickets(db)
       .where(and(eq(tickets.id, id), eq(tickets.memberId, caller.id)))
       .for('update', { of: tickets })
@@ -41,7 +41,7 @@ export async function ownTicket(db: Database, caller: Caller, id: string) {
 }
 
 export async function ticketForStaff(db: Database, caller: Caller, id: string) {
-  const ticket = found(await selectTickets(db).where(eq(tickets.id, id)).for('update', { of: tickets }));
+  const ticket = firstOrNotFound(await selectTickets(db).where(eq(tickets.id, id)).for('update', { of: tickets }));
   requireStaffOf(caller, ticket.mallId ? [ticket.mallId] : []);
   return ticket;
 }

@@ -10,11 +10,11 @@ export const vouchersFeature: Feature = {
   routes(router, ctx) {
     router.handle(vouchersApi.mine, ({ caller, query }) => listVouchers(ctx, caller.id, query));
     router.handle(vouchersApi.get, ({ caller, params }) => getVoucher(ctx, caller.id, params.id));
-    router.handle(vouchersApi.redeem, ({ caller, body, once }) => once(tx => redeemVoucher(tx, ctx, caller, body)));
+    router.handle(vouchersApi.redeem, ({ caller, body, transact }) => transact(tx => redeemVoucher(tx, ctx, caller, body)));
     router.handle(vouchersApi.templates, async ({ caller }) => wholeList(await listTemplates(ctx.db, caller)));
-    router.handle(vouchersApi.createTemplate, ({ caller, body, once }) => once(tx => createTemplate(tx, ctx, caller, body)));
-    router.handle(vouchersApi.updateTemplate, ({ caller, params, body, once }) =>
-      once(tx => updateTemplate(tx, ctx, caller, params.id, body))
+    router.handle(vouchersApi.createTemplate, ({ caller, body, transact }) => transact(tx => createTemplate(tx, ctx, caller, body)));
+    router.handle(vouchersApi.updateTemplate, ({ caller, params, body, transact }) =>
+      transact(tx => updateTemplate(tx, ctx, caller, params.id, body))
     );
   },
   jobs: [remindJob],

@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { found, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
 import { lockMember } from '../members/members';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
@@ -42,8 +42,8 @@ const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.ch
 
 /** A voucher's own copy of its wording, with a fresh code and its dates. */
 export function draftVoucher({ memberId, title, terms, mallIds, validDays }: Wording, issuedAt: Date) {
-  const validUntil = later(issuedAt, validDays * DAY_MS);
-  return { memberId, title, terms, mallIds, code: newCode(), issuedAt, validUntil, remindAt: later(validUntil, -REMINDER_LEAD_MS) };
+  const validUntil = addMs(issuedAt, validDays * DAY_MS);
+  return { memberId, title, terms, mallIds, code: newCode(), issuedAt, validUntil, remindAt: addMs(validUntil, -REMINDER_LEAD_MS) };
 }
 
 function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<Origin, 'source'>): VoucherRow {
@@ -85,7 +85,7 @@ type Order = Origin & { memberId: string };
 /** Issues one of a template's vouchers within both of its limits. A refusal is returned, with nothing written. */
 export async function tryIssueVoucher(tx: Database, ctx: Context, { memberId, ...origin }: Order): Promise<PresentedVoucher | Refusal> {
   await lockMember(tx, memberId);
-  const template = found(await readTemplate(tx, { memberId, templateId: origin.templateId }));
+  const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId }));
   if (template.isAtLimit) return atMemberLimit(origin.source);
   if (template.isGone) return allGone();
 

@@ -5,7 +5,7 @@ import { type Caller, requireStaffOf } from '../../platform/access/Caller';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { found, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
 
 export const listTemplates = (db: Database, caller: Caller) =>
@@ -33,7 +33,7 @@ export async function createTemplate(tx: Database, ctx: Context, caller: Caller,
 
 export async function updateTemplate(tx: Database, ctx: Context, caller: Caller, id: string, changes: Partial<VoucherTemplateInput>) {
   const thisTemplate = eq(voucherTemplates.id, id);
-  const before = found(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
+  const before = firstOrNotFound(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
   requireStaffOf(caller, [...before.mallIds, ...mallIds]);
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) {

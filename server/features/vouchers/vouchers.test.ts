@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import { formatCode } from '../../../domain/vouchers/voucher';
 import { WIB_CAFE, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
 import { addOffer, addTemplate, collect, TEMPLATE } from '../../../tests/api/promoFixtures';
@@ -65,7 +65,7 @@ describe('the wallet', () => {
   it('lists active vouchers first, expires them without a job, and is private', async () => {
     const [short, used, long] = [await voucherOf(member, { validDays: 1 }), await voucherOf(member), await voucherOf(member)];
     await redeem(used.code);
-    await server.travelTo(later(new Date(short.validUntil), 1));
+    await server.travelTo(addMs(new Date(short.validUntil), 1));
     const first = await wallet('?limit=2');
     expect([...first.items, ...(await wallet(`?cursor=${first.nextCursor}`)).items]).toMatchObject([
       { id: long.id, status: 'active' },
@@ -137,10 +137,10 @@ describe('reminders', () => {
 
   it("go out three days ahead, once, in the member's language", async () => {
     const voucher = await voucherOf(await server.addMember({ language: 'id' }));
-    await server.travelTo(later(START, 4 * DAY_MS - 1));
+    await server.travelTo(addMs(START, 4 * DAY_MS - 1));
     await server.runJobs();
     expect(await remindersOf(voucher)).toEqual([]);
-    await server.travelTo(later(START, 4 * DAY_MS));
+    await server.travelTo(addMs(START, 4 * DAY_MS));
     await Promise.all([server.runJobs(), server.runJobs()]);
     await remindJob.run(server.ctx, { voucherIds: [voucher.id] }, 2);
     expect(await remindersOf(voucher)).toMatchObject([

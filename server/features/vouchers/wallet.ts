@@ -3,7 +3,7 @@ import { voucherStatus, type VoucherStatus } from '../../../domain/vouchers/vouc
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
-import { found } from '../../platform/refusals/Refusal';
+import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { type VoucherRow, vouchers } from './tables';
 
@@ -44,7 +44,10 @@ export async function listVouchers(ctx: Context, memberId: string, query: { stat
 }
 
 export async function getVoucher(ctx: Context, memberId: string, id: string) {
-  return presentVoucher(found(await selectVouchers(ctx.db).where(and(eq(vouchers.id, id), eq(vouchers.memberId, memberId)))), ctx.now());
+  return presentVoucher(
+    firstOrNotFound(await selectVouchers(ctx.db).where(and(eq(vouchers.id, id), eq(vouchers.memberId, memberId)))),
+    ctx.now()
+  );
 }
 
 export const countActiveVouchers = (db: Database, ctx: Context, memberId: string): Promise<number> =>

@@ -9,7 +9,7 @@ export interface DatabaseConnection {
   /** Runs SQL as text, for pg-boss. Without values it may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Runs set-up work while no other node runs any: nodes that start together would deadlock on creating tables. */
-  alone(work: () => Promise<void>): Promise<void>;
+  withSetUpLock(work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -24,9 +24,9 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
   const db = drizzle(pool, { casing: 'snake_case' });
-  const alone: DatabaseConnection['alone'] = work => holdingSetUpLock(pool, work);
+  const withSetUpLock: DatabaseConnection['withSetUpLock'] = work => holdingSetUpLock(pool, work);
   try {
-    await alone(async () => {
+    await withSetUpLock(async () => {
       await refuseNewerSchema(db);
       await migrate(db, MIGRATIONS);
     });
@@ -34,5 +34,5 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     await pool.end();
     throw error;
   }
-  return { db, alone, executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
+  return { db, withSetUpLock, executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
 }

@@ -18,7 +18,7 @@ export type Call<E extends Endpoint> = ParsedInput<E> & {
    * Does the work in a transaction, once per `Idempotency-Key`; a repeat gets the first answer.
    * A Refusal that is thrown undoes the work's writes, and one that is returned keeps them.
    */
-  once(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
+  transact(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
 };
 
 export interface Router {

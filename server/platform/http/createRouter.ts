@@ -6,7 +6,7 @@ import { admit } from '../../features/auth/admit';
 import type { Caller } from '../access/Caller';
 import type { Context } from '../context/Context';
 import type { Database } from '../database/Database';
-import { runOnce } from '../idempotency/runOnce';
+import { runIdempotently } from '../idempotency/runIdempotently';
 import { limitUnderWay, MAX_UPLOADS_UNDER_WAY } from './capacity';
 import { acceptImageForms } from './forms';
 import { languageOf } from './language';
@@ -35,10 +35,10 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
   function callOf<E extends Endpoint>(endpoint: E, request: FastifyRequest): Call<E> {
     const { params, query, body, ip, headers } = request;
     const caller = callers.get(request) ?? null;
-    const once = (work: (tx: Database) => Promise<unknown>) =>
-      runOnce(ctx, { memberId: caller?.id, key: headers['idempotency-key'], request: [endpoint.path, params, query, body] }, work);
+    const transact = (work: (tx: Database) => Promise<unknown>) =>
+      runIdempotently(ctx, { memberId: caller?.id, key: headers['idempotency-key'], request: [endpoint.path, params, query, body] }, work);
     const image = endpoint.hasImage && (body as { image: Buffer }).image;
-    return { params, query, body, caller, ip, image, once, language: languageOf(request) } as unknown as Call<E>;
+    return { params, query, body, caller, ip, image, transact, language: languageOf(request) } as unknown as Call<E>;
   }
 
   return {

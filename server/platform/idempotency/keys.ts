@@ -1,5 +1,5 @@
 import { eq, lt, or, sql } from 'drizzle-orm';
-import { DAY_MS, later } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Feature } from '../host/Feature';
 import { idempotencyKeys } from './tables';
 
@@ -8,7 +8,7 @@ const KEY_LIFE_MS = 30 * DAY_MS;
 
 export const idempotencyFeature: Feature = {
   async nightly(ctx) {
-    await ctx.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, later(ctx.now(), -KEY_LIFE_MS)));
+    await ctx.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, addMs(ctx.now(), -KEY_LIFE_MS)));
   },
   async erase(tx, memberId) {
     // An answer that staff were given, such as a ticket, can be about this member too.

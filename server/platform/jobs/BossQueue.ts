@@ -42,7 +42,7 @@ export class BossQueue implements JobQueue {
       deleteAfterDays: 1,
     });
     boss.on('error', err => log.error({ err }, 'job queue failed'));
-    await connection.alone(async () => {
+    await connection.withSetUpLock(async () => {
       await boss.start();
       for (const { name } of jobs) await boss.createQueue(name);
     });

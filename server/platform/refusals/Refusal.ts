@@ -26,7 +26,7 @@ export const invalidField = (field: string, problem: InLanguages = { en: 'not va
 export const endsBeforeStart = () => invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
 
 /** The first row of a look-up, or a 404. */
-export function found<Row>([row]: Row[]): Row {
+export function firstOrNotFound<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();
   return row;
 }

@@ -79,7 +79,7 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
   return attempt(work).catch((error: unknown) => (isFinal(error) ? attempt(async () => error) : Promise.reject(error)));
 }
 
-export async function runOnce<Value>(
+export async function runIdempotently<Value>(
   ctx: Context,
   { memberId, key, request }: KeyedRequest,
   work: (tx: Database) => Promise<Value | Refusal>
