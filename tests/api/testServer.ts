@@ -14,6 +14,7 @@ import { BossQueue } from '../../server/platform/jobs/BossQueue';
 import { createLog } from '../../server/platform/log';
 import { memoryMediaStore } from '../../server/platform/media/MediaStore';
 import { parseSettings } from '../../server/platform/settings';
+import type { Storage } from '../../server/platform/storage/storage';
 import { type Client, clientOf } from './client';
 import { addTestMalls } from './fixtures';
 import { openTestDatabase } from './testDatabase';
@@ -46,13 +47,14 @@ export class TestServer {
   stop!: () => Promise<void>;
   private queue!: BossQueue;
 
-  async start({ isDemo = false } = {}): Promise<this> {
-    const connection = await openTestDatabase();
+  /** Given `storage`, it starts on what that holds and adds nothing. */
+  async start({ isDemo = false, storage }: { isDemo?: boolean; storage?: Storage } = {}): Promise<this> {
+    const { connection, media } = storage ?? { connection: await openTestDatabase(), media: memoryMediaStore() };
     const log = createLog(process.env.TEST_LOG ? 'warn' : 'silent');
     this.queue = await BossQueue.open(connection, JOBS, log);
     this.ctx = {
       db: connection.db,
-      media: memoryMediaStore(),
+      media,
       jobs: this.queue,
       reader: { capacity: 1, check: (photo, claim) => this.read(photo, claim), close: async () => undefined },
       codes: standInDelivery(),
@@ -60,7 +62,7 @@ export class TestServer {
       log,
       now: () => this.now,
     };
-    await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
+    if (!storage) await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
     this.app = await buildApp(this.ctx, parseSettings());
     this.guest = clientOf(this.app);
     this.stop = async () => {
