@@ -66,7 +66,7 @@ test('gives a well-formed answer for any text and geometry', () => {
   fc.assert(
     fc.property(page, text, (anyPage, name) => {
       const { problem: _, ...fields } = prefillFromPage(anyPage, [...TENANTS, { id: 'any', name, aliases: [] }]);
-      for (const field of Object.values(fields).filter(found => found !== null)) {
+      for (const field of Object.values(fields).filter(value => value !== null)) {
         for (const share of [field.confidence, ...Object.values(field.box ?? {})]) expect(share >= 0 && share <= 1).toBe(true);
       }
     }),

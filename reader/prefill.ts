@@ -1,5 +1,5 @@
 import type { KnownTenant, PhotoBox, PhotoProblem, Prefill, ReadField } from '../domain/claims/reading';
-import type { Found } from './fields/found';
+import type { ParsedField } from './fields/parsedField';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import { findTenant } from './fields/shop';
 import { legibilityOf, type Page, type TextLine } from './lines';
@@ -30,9 +30,9 @@ function problemOf({ layout: { rows }, total, date, numbers }: Receipt, page: Pa
 /** The claim form's values from a page's lines, whichever recogniser read them. */
 export function prefillFromPage(page: Page, tenants: KnownTenant[]): Prefill {
   const receipt = parseReceipt(page);
-  const field = <Value>(found: Found<Value> | null | undefined): ReadField<Value> | null => {
-    if (!found) return null;
-    return { value: found.value, confidence: found.confidence * legibilityOf(found.lines), box: boxAround(found.lines, page) };
+  const field = <Value>(parsed: ParsedField<Value> | null | undefined): ReadField<Value> | null => {
+    if (!parsed) return null;
+    return { value: parsed.value, confidence: parsed.confidence * legibilityOf(parsed.lines), box: boxAround(parsed.lines, page) };
   };
   return {
     tenantId: field(findTenant(receipt.shopTexts, tenants)),

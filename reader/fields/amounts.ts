@@ -1,4 +1,6 @@
+import { anyOf, everywhere, regex } from './regex';
 import { DIGIT_FOR } from './vocabulary/lookAlikes';
+import { CENTS, CURRENCY, GROUPED_THOUSANDS, NO_LETTER_AFTER, NO_LETTER_BEFORE } from './vocabulary/patterns';
 
 export interface PrintedAmount {
   /** Whole rupiah, without its sign. */
@@ -11,15 +13,39 @@ export interface PrintedAmount {
 }
 
 const LARGEST_IDR = 1_000_000_000;
-const FIGURE_WITH_LETTERS = /(?<![A-Z])[\dOILSB]{1,3}(?:[.,][\dOQDCUILZSGB]{3})+(?![A-Z])|(?<=\d)O+\b/g;
+
+const MISREAD_THOUSANDS = /[\dOILSB]{1,3}(?:[.,][\dOQDCUILZSGB]{3})+/;
+const MISREAD_LAST_ZEROS = /(?<=\d)O+\b/;
+const FIGURE_WITH_LETTERS = everywhere(anyOf(regex`${NO_LETTER_BEFORE}${MISREAD_THOUSANDS}${NO_LETTER_AFTER}`, MISREAD_LAST_ZEROS));
+
+const CLOSING_PUNCTUATION = /[ .,:;)\]=*|!'"_-]/;
+const TAX_FLAG = /[A-Z]/;
+const LAST_WORD = regex`(?<= )${anyOf(TAX_FLAG, CURRENCY)}$`;
 /** Closing brackets, `,-` and the tax flag or currency that some tills print after a figure. */
-const TAIL = /(?:[ .,:;)\]=*|!'"_-]|(?<= )(?:[A-Z]|RP|IDR)$)+$/;
+const TAIL = regex`${anyOf(CLOSING_PUNCTUATION, LAST_WORD)}+$`;
+
+const FIGURE_START = /(?<![\d.,])/;
+/** As in `RP.25.000`. */
+const AFTER_LABEL_DOT = /(?<=[.,])(?<!\d[.,])/;
+const NOT_IN_DATE_OR_TIME = /(?<!\d|\d[.,:/-])/;
+/** A separator may have gained a space or been read as a colon, and the first may be lost. */
+const LOOSE_THOUSANDS = /\d{1,6}(?: ?[.,:] ?\d{3})+/;
+const LOOSE_CENTS = / ?[.,] ?\d{1,2}|00/;
+const SPACED_THOUSANDS = /\d{1,3}(?: \d{3})+/;
+const PLAIN_DIGITS = /\d{1,9}/;
+const DECIMALS = /[.,]\d{1,2}/;
+/** Each captures the whole rupiah. */
 const FORMS = [
-  /(?<![\d.,])(\d{1,6}(?: ?[.,:] ?\d{3})+)(?: ?[.,] ?\d{1,2}|00)?$/,
-  /(?<=[.,])(?<!\d[.,])(\d{1,3}(?:[.,]\d{3})+)(?:[.,]\d{2})?$/,
-  /(?<![\d.,])(\d{1,3}(?: \d{3})+)(?:[.,]\d{2})?$/,
-  /(?<!\d|\d[.,:/-])(\d{1,9})(?:[.,]\d{1,2})?$/,
+  regex`${FIGURE_START}(${LOOSE_THOUSANDS})${LOOSE_CENTS}?$`,
+  regex`${AFTER_LABEL_DOT}(${GROUPED_THOUSANDS})${CENTS}?$`,
+  regex`${FIGURE_START}(${SPACED_THOUSANDS})${CENTS}?$`,
+  regex`${NOT_IN_DATE_OR_TIME}(${PLAIN_DIGITS})${DECIMALS}?$`,
 ];
+
+const ENDS_IN_CURRENCY = regex`${CURRENCY}[ .:]*$`;
+/** A minus or an opening bracket, and not the end of a row of dashes. */
+const NEGATIVE_SIGN = /(?:^|[^-])[-(]/;
+const ENDS_IN_NEGATIVE_SIGN = regex`${NEGATIVE_SIGN} ?${CURRENCY}?[ .]*$`;
 
 /** Puts back the digits that were read as letters, keeping every character in its place. */
 const withDigits = (text: string) =>
@@ -35,11 +61,11 @@ export function amountEnding(rowText: string): PrintedAmount | null {
     if (!match?.[1]) continue;
     const value = Number(match[1].replace(/\D/g, ''));
     const before = text.slice(0, match.index);
-    const hasCurrency = /(RP|IDR)[ .:]*$/.test(before);
+    const hasCurrency = ENDS_IN_CURRENCY.test(before);
     // A leading zero marks a code or a phone number.
     if (value > LARGEST_IDR || (/^0\d/.test(match[1]) && value > 0)) return null;
     // After a currency, a closing dash is `,-` with its comma lost.
-    const isNegative = /(?:^|[^-])[-(] ?(?:RP|IDR)?[ .]*$/.test(before) || (!hasCurrency && /\d-$/.test(rowText));
+    const isNegative = ENDS_IN_NEGATIVE_SIGN.test(before) || (!hasCurrency && /\d-$/.test(rowText));
     return { value, isNegative, isFormatted: hasCurrency || /[.,]/.test(match[1]), start: match.index };
   }
   return null;

@@ -1,5 +1,5 @@
 import { sum } from '../statistics';
-import { ADJUSTMENT_KINDS, PAYMENT_KINDS, TOTAL_KINDS, type Figure } from './figures';
+import { ADJUSTMENT_KINDS, type Figure, PAYMENT_KINDS, TOTAL_KINDS } from './figures';
 
 /** An amount that the receipt's own sums say was payable, and the figures that it follows from. */
 export interface Derived {
@@ -33,7 +33,7 @@ export function tenderTriples(figures: Figure[]): { total: Figure; tender: Figur
 }
 
 /** The results of applying each adjustment. Rounding and unlabelled amounts often lack their sign, so they go both ways. */
-function outcomes(base: number, adjustments: Figure[]): number[] {
+function adjustedTotals(base: number, adjustments: Figure[]): number[] {
   return adjustments.reduce(
     (totals, { kind, value, isNegative }) => {
       const signs = kind === 'charge' ? [1] : kind === 'discount' || isNegative ? [-1] : [1, -1];
@@ -56,7 +56,7 @@ export function followsFromAbove(figures: Figure[], figure: Figure): boolean {
     const between = above.slice(index + 1).filter(other => !isBase(other));
     const isAdjusted = between.length > 0 && !between.some(({ kind }) => PAYMENT_KINDS.includes(kind) || kind === 'change');
     const isPlausible = isBase(base) || between.every(({ kind }) => ADJUSTMENT_KINDS.includes(kind));
-    return isAdjusted && isPlausible && outcomes(base.value, between).some(total => Math.abs(total - figure.value) <= 2);
+    return isAdjusted && isPlausible && adjustedTotals(base.value, between).some(total => Math.abs(total - figure.value) <= 2);
   });
 }
 

@@ -1,11 +1,12 @@
 import { best, sum } from '../statistics';
-import { datesIn, embedsDate, isoDate, timeIn, type PrintedDate } from './dateForms';
-import type { Found } from './found';
+import { datesIn, embedsDate, isoDate, type PrintedDate, timeIn } from './dateForms';
+import type { ParsedField } from './parsedField';
+import { regex } from './regex';
 import { linesAt, type Row } from './rows';
 import { mentionOf } from './spelling';
 import { OTHER_DATE_LABELS, PURCHASE_DATE_LABELS, SECONDARY_DATE_LABELS } from './vocabulary/dates';
 
-export interface FoundDate extends Found<string> {
+export interface ParsedDate extends ParsedField<string> {
   time: string | null;
   /** The month-first meaning, where a till that prints in the American style leaves both open. */
   alternative: string | null;
@@ -19,13 +20,29 @@ const WEIGHT = { printed: 1, label: 2, time: 2, timeNearby: 1, inCode: 2, repeat
 const MOST_DATES_IN_A_ROW = 2;
 const LONG_CODE = /\d{6,}/g;
 
+/** `s.d.` or `s/d`, Indonesian for "until". */
+const PUNCTUATED_UNTIL = /\bS[./] ?D\b/;
+const OPENS_WITH_UNTIL = /^ ?(?:S[./]? ?D|SAMPAI|HINGGA)/;
+const DAY_NOT_MINUTES = /(?<![\d:])\d{1,2}/;
+const MONTH_WORD = / ?[A-Z]{3,9}/;
+/** The `1 AUG -` of `1 AUG - 31 AUG 2026`. */
+const ENDS_IN_RANGE_START = regex`${DAY_NOT_MINUTES}${MONTH_WORD}? - ?$`;
+const SLASHED_DATE = /\d\/\d+\/\d/;
+const AMERICAN_DATE_AND_TIME = regex`${SLASHED_DATE}.*\d ?[AP]M`;
+
+const YEAR = /20[23]\d/;
+const MONTH = /0\d|1[0-2]/;
+const DAY = /[0-3]\d/;
+const RUNNING_NUMBER = /[./-]?\d{3}/;
+const DATE_IN_CODE = regex`(${YEAR})(${MONTH})(${DAY})(?=${RUNNING_NUMBER})`;
+
 /** An expiry, a deadline or a promotion's period. Its words may end the row above. */
 function isOtherDate(rows: Row[], index: number, { start, end }: PrintedDate): boolean {
   const text = rows[index]?.text ?? '';
-  const before = text.slice(0, start).replace(/\bS[./] ?D\b/, 'SD');
-  const above = (rows[index - 1]?.text ?? '').replace(/\bS[./] ?D\b/, 'SD');
+  const before = text.slice(0, start).replace(PUNCTUATED_UNTIL, 'SD');
+  const above = (rows[index - 1]?.text ?? '').replace(PUNCTUATED_UNTIL, 'SD');
   const isRunOn = !timeIn(text) && !mentionsPurchaseDate(before) && !/\d{3}/.test(above) && mentionsOtherDate(above);
-  const isRange = /^ ?(S[./]? ?D|SAMPAI|HINGGA)/.test(text.slice(end)) || /(?<![\d:])\d{1,2}(?: ?[A-Z]{3,9})? - ?$/.test(before);
+  const isRange = OPENS_WITH_UNTIL.test(text.slice(end)) || ENDS_IN_RANGE_START.test(before);
   return mentionsOtherDate(before) || isRunOn || (isRange && !timeIn(text));
 }
 
@@ -48,16 +65,16 @@ function candidatesOn(rows: Row[], index: number, codes: string) {
         embedsDate(codes, value) ? WEIGHT.inCode : 0,
         !ownTime && (/\w[/-]$/.test(before) || /^[/-]\w/.test(after)) ? WEIGHT.partOfCode : 0,
       ]);
-      const isAmerican = /\d\/\d+\/\d.*\d ?[AP]M/.test(row.text) && !embedsDate(codes, value);
+      const isAmerican = AMERICAN_DATE_AND_TIME.test(row.text) && !embedsDate(codes, value);
       const monthFirst = isoDate(value.slice(0, 4), value.slice(8), value.slice(5, 7));
       return { value, score, time, alternative: isAmerican ? monthFirst : null, lines: linesAt(row, start, end) };
     });
 }
 
 /** Where no date is legible, many receipt numbers still spell it out as YYYYMMDD. */
-function dateInCode(rows: Row[]): FoundDate | null {
+function dateInCode(rows: Row[]): ParsedDate | null {
   for (const row of rows) {
-    const match = /(20[23]\d)(0\d|1[0-2])([0-3]\d)(?=[./-]?\d{3})/.exec(row.text);
+    const match = DATE_IN_CODE.exec(row.text);
     const value = match && isoDate(match[1] ?? '', match[2] ?? '', match[3] ?? '');
     if (value) return { value, confidence: 0.5, lines: linesAt(row, match.index, match.index + 8), time: null, alternative: null };
   }
@@ -65,7 +82,7 @@ function dateInCode(rows: Row[]): FoundDate | null {
 }
 
 /** The purchase date: the one with a label, a time beside it, or its echo in a receipt number. */
-export function findDate(rows: Row[]): FoundDate | null {
+export function findDate(rows: Row[]): ParsedDate | null {
   const codes = rows.flatMap(({ text }) => text.match(LONG_CODE) ?? []).join(' ');
   const candidates = rows.flatMap((_, index) => candidatesOn(rows, index, codes));
   const values = candidates.map(({ value }) => value);

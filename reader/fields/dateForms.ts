@@ -1,5 +1,7 @@
+import { anyOf, everywhere, regex } from './regex';
 import { patternOf } from './spelling';
 import { MONTH_NAMES } from './vocabulary/dates';
+import { HOURS_AND_MINUTES, NO_DIGIT_BEFORE, NO_LETTER_AFTER, NO_LETTER_BEFORE } from './vocabulary/patterns';
 
 export interface PrintedDate {
   /** What it may mean, as YYYY-MM-DD, the Indonesian order first. */
@@ -9,13 +11,7 @@ export interface PrintedDate {
 }
 
 const [FIRST_YEAR, LAST_YEAR] = [2010, 2059];
-const MONTHS = MONTH_NAMES.map(names => new RegExp(`^${patternOf(names)}$`));
-const MONTH_NAME = `(${patternOf(MONTH_NAMES.flat())})`;
-const SEPARATOR = ' ?[-/.,] ?';
-const GAP = "[-/.,' ]{0,3}";
-/** The space before a time is often lost. */
-const END = '(?=$|\\D|\\d{1,2}[:.]\\d\\d|\\d\\d-?\\d\\d:?\\d\\d$)';
-const YEAR = `(20\\d\\d(?!:\\d\\d(?!\\d))|\\d\\d(?![:.]\\d\\d(?![\\d:])|:\\d\\d:))`;
+const MONTHS = MONTH_NAMES.map(names => regex`^${patternOf(names)}$`);
 
 export function isoDate(yearText: string, monthText: string, dayText: string): string | null {
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
@@ -24,24 +20,82 @@ export function isoDate(yearText: string, monthText: string, dayText: string): s
   return year >= FIRST_YEAR && year <= LAST_YEAR && date.getUTCMonth() === month - 1 ? date.toISOString().slice(0, 10) : null;
 }
 
+const FULL_YEAR = /20\d\d/;
+const TWO_DIGITS = /\d\d/;
+const DAY_OR_MONTH = /\d{1,2}/;
+const MONTH_NAME = patternOf(MONTH_NAMES.flat());
+const ORDINAL = /ST|ND|RD|TH/;
+/** One digit alone counts only where no other follows it. */
+const LAST_DAY = /\d\d|\d(?!\d)/;
+/** One digit alone counts only where it opens the row. */
+const FIRST_DAY = /\d\d|^\d/;
+/** After `14 AUG`, the `20` of `20:15` is an hour. */
+const FULL_YEAR_NOT_TIME = regex`${FULL_YEAR}(?!:\d\d(?!\d))`;
+const REST_OF_TIME = /[:.]\d\d(?![\d:])|:\d\d:/;
+const YEAR_NOT_TIME = anyOf(FULL_YEAR_NOT_TIME, regex`${TWO_DIGITS}(?!${REST_OF_TIME})`);
+
+const SEPARATOR = / ?[-/.,] ?/;
+const DASH_OR_SLASH = / ?[-/] ?/;
+const SEPARATOR_OR_NONE = /[-/. ]?/;
+/** Around a month's name. */
+const GAP = /[-/.,' ]{0,3}/;
+
+const VERSION_PREFIX = /V\.?/;
+const NOT_IN_VERSION = regex`(?<!\d|${VERSION_PREFIX})`;
+const NOT_IN_AMOUNT_OR_VERSION = regex`(?<!\d|\d[.,]|${VERSION_PREFIX})`;
+const NO_THOUSANDS_AFTER = /(?![.,]\d{3})/;
+const NO_TIME_AFTER = /(?![\d:])/;
+const TIME_START = /\d{1,2}[:.]\d\d/;
+const TIME_WITH_COLONS_LOST = /\d\d-?\d\d:?\d\d$/;
+/** The space before a time is often lost. */
+const END = regex`(?=$|\D|${TIME_START}|${TIME_WITH_COLONS_LOST})`;
+const TIME_ENDING_ROW = /\d\d:?\d\d:\d\d$/;
+const TIME_AFTER = regex`(?=[- ]{1,3}${HOURS_AND_MINUTES}|${TIME_ENDING_ROW})`;
+
+/** Captures a date's three parts. */
+const threeParts = (first: RegExp, second: RegExp, third: RegExp, between: RegExp) =>
+  regex`(${first})${between}(${second})${between}(${third})`;
+
 /** Each form, with the orders in which its three parts may be year, month and day. */
 const FORMS = [
-  { source: `(?<!\\d|V\\.?)(20\\d\\d)${SEPARATOR}(\\d{1,2})${SEPARATOR}(\\d\\d|\\d(?!\\d))${END}`, orders: ['ymd'] },
-  { source: `(?<!\\d)(20\\d\\d)${GAP}${MONTH_NAME}${GAP}(\\d\\d)(?![\\d:])`, orders: ['ymd'] },
-  { source: `(\\d{1,2})(?:ST|ND|RD|TH)?${GAP}${MONTH_NAME}${GAP}${YEAR}${END}`, orders: ['dmy'] },
-  { source: `${MONTH_NAME}${GAP}(\\d{1,2})(?:ST|ND|RD|TH)?${GAP}(20\\d\\d)${END}`, orders: ['mdy'] },
-  { source: `(?<!\\d)(\\d{1,2})${SEPARATOR}(\\d{1,2})${SEPARATOR}(20\\d\\d)${END}`, orders: ['dmy', 'mdy'] },
-  { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d{1,2}) ?[-/] ?(\\d{1,2}) ?[-/] ?(\\d\\d)${END}`, orders: ['dmy', 'mdy', 'ymd'] },
-  { source: `(?<!\\d|\\d[.,]|V\\.?)(\\d\\d|^\\d)${SEPARATOR}(\\d\\d)${SEPARATOR}(\\d\\d)${END}(?![.,]\\d{3})`, orders: ['dmy', 'ymd'] },
-  // With a separator lost, only a time straight after it shows that the figures are a date.
-  { source: `(?<!\\d)(\\d\\d)[-/. ]?(\\d\\d)[-/. ]?(20\\d\\d|\\d\\d)(?=[- ]{1,3}\\d\\d:\\d\\d|\\d\\d:?\\d\\d:\\d\\d$)`, orders: ['dmy'] },
-].map(({ source, orders }) => ({ pattern: new RegExp(source, 'g'), orders }));
+  // 2026-08-14
+  { form: regex`${NOT_IN_VERSION}${threeParts(FULL_YEAR, DAY_OR_MONTH, LAST_DAY, SEPARATOR)}${END}`, orders: ['ymd'] },
+  // 2026 AUG 14
+  { form: regex`${NO_DIGIT_BEFORE}${threeParts(FULL_YEAR, MONTH_NAME, TWO_DIGITS, GAP)}${NO_TIME_AFTER}`, orders: ['ymd'] },
+  // 14TH AUG 26
+  { form: regex`(${DAY_OR_MONTH})${ORDINAL}?${GAP}(${MONTH_NAME})${GAP}(${YEAR_NOT_TIME})${END}`, orders: ['dmy'] },
+  // AUG 14TH, 2026
+  { form: regex`(${MONTH_NAME})${GAP}(${DAY_OR_MONTH})${ORDINAL}?${GAP}(${FULL_YEAR})${END}`, orders: ['mdy'] },
+  // 14.8.2026
+  { form: regex`${NO_DIGIT_BEFORE}${threeParts(DAY_OR_MONTH, DAY_OR_MONTH, FULL_YEAR, SEPARATOR)}${END}`, orders: ['dmy', 'mdy'] },
+  // 14/8/26
+  {
+    form: regex`${NOT_IN_AMOUNT_OR_VERSION}${threeParts(DAY_OR_MONTH, DAY_OR_MONTH, TWO_DIGITS, DASH_OR_SLASH)}${END}`,
+    orders: ['dmy', 'mdy', 'ymd'],
+  },
+  // 14.08.26
+  {
+    form: regex`${NOT_IN_AMOUNT_OR_VERSION}${threeParts(FIRST_DAY, TWO_DIGITS, TWO_DIGITS, SEPARATOR)}${END}${NO_THOUSANDS_AFTER}`,
+    orders: ['dmy', 'ymd'],
+  },
+  // 1408.26 10:15. With a separator lost, only a time straight after it shows that the figures are a date.
+  {
+    form: regex`${NO_DIGIT_BEFORE}${threeParts(TWO_DIGITS, TWO_DIGITS, anyOf(FULL_YEAR, TWO_DIGITS), SEPARATOR_OR_NONE)}${TIME_AFTER}`,
+    orders: ['dmy'],
+  },
+].map(({ form, orders }) => ({ pattern: everywhere(form), orders }));
 
-const COULD_HOLD_DATE = new RegExp(`\\d.*[-/.:].*[-/.:].*\\d|\\d\\d:\\d|${MONTH_NAME}`);
+const TWO_SEPARATORS_AMONG_DIGITS = /\d.*[-/.:].*[-/.:].*\d/;
+const PART_OF_TIME = /\d\d:\d/;
+const COULD_HOLD_DATE = anyOf(TWO_SEPARATORS_AMONG_DIGITS, PART_OF_TIME, MONTH_NAME);
+
+const ZERO_OR_ONE_AS_LETTER = /[OIL]/;
+const LETTER_BEFORE_DIGIT = regex`${NO_LETTER_BEFORE}${ZERO_OR_ONE_AS_LETTER}(?=\d|[-/.]\d)`;
+const LETTER_AFTER_DIGIT = regex`(?<=\d)${ZERO_OR_ONE_AS_LETTER}${NO_LETTER_AFTER}`;
+const MISREAD_DIGITS = everywhere(anyOf(LETTER_BEFORE_DIGIT, LETTER_AFTER_DIGIT));
 
 /** Puts back zeros and ones that were read as letters between digits and separators. */
-const withDigits = (text: string) =>
-  text.replace(/(?<![A-Z])[OIL](?=\d|[-/.]\d)|(?<=\d)[OIL](?![A-Z])/g, letter => (letter === 'O' ? '0' : '1'));
+const withDigits = (text: string) => text.replace(MISREAD_DIGITS, letter => (letter === 'O' ? '0' : '1'));
 
 /** The dates in a row's text. */
 export function datesIn(rowText: string): PrintedDate[] {
@@ -61,13 +115,21 @@ export function datesIn(rowText: string): PrintedDate[] {
   return dates.sort((a, b) => a.start - b.start);
 }
 
+const HOUR = /[01]\d|2[0-3]/;
+const MINUTE = /[0-5]\d/;
+const SECOND = MINUTE;
+const HALF_OF_DAY = /[AP]M/;
+const COLON_TIME = regex`(${HOUR}|\d) ?: ?(${MINUTE})(?::(${SECOND}))? ?(${HALF_OF_DAY})?`;
+
+const TIME_WORD = /JAM|PUKUL|WAKTU|TIME/;
+const AT_START_OR_AFTER_TIME_WORD = regex`(?<=(?:^|${TIME_WORD})[ ,:|(-]{0,4})`;
+const FIGURE_END = /(?![\d.,])/;
 /** Indonesian also writes a time with dots, which is told from an amount by the date or word before it. */
-const DOTTED_TIME = /(?<=(?:^|JAM|PUKUL|WAKTU|TIME)[ ,:|(-]{0,4})([01]\d|2[0-3])\.([0-5]\d)(?:\.([0-5]\d))?(?![\d.,])/;
+const DOTTED_TIME = regex`${AT_START_OR_AFTER_TIME_WORD}(${HOUR})\.(${MINUTE})(?:\.(${SECOND}))?${FIGURE_END}`;
 
 /** The first time of day in a text, as HH:mm or HH:mm:ss. */
 export function timeIn(text: string): string | null {
-  const [, hours, minutes, seconds, half] =
-    /([01]\d|2[0-3]|\d) ?: ?([0-5]\d)(?::([0-5]\d))? ?([AP]M)?/.exec(text) ?? DOTTED_TIME.exec(text) ?? [];
+  const [, hours, minutes, seconds, half] = COLON_TIME.exec(text) ?? DOTTED_TIME.exec(text) ?? [];
   if (!hours) return null;
   const hour = half && Number(hours) <= 12 ? (Number(hours) % 12) + (half === 'PM' ? 12 : 0) : Number(hours);
   return [String(hour).padStart(2, '0'), minutes, seconds].filter(Boolean).join(':');

@@ -5,29 +5,33 @@ import { kindOfLabel } from './figures';
 import { resemblesMark } from './marks';
 import { mightHoldNumber } from './numberForms';
 import type { Receipt } from './receipt';
+import { anyOf } from './regex';
 import type { Row } from './rows';
 
 const MOST_SUSPECT_ROWS = 3;
 const MOST_SUMMARY_ROWS = 7;
 
+const LIKE_TIME = /\d ?:\d/;
+const LIKE_DATE = /\d[-/]\d+[-/]\d/;
+const LIKE_DOTTED_DATE = /\d\d\.\d\d\.\d\d\b/;
+const LIKE_DATE_OR_TIME = anyOf(LIKE_TIME, LIKE_DATE, LIKE_DOTTED_DATE);
+
 const digitLines = (rows: Row[]) => rows.flatMap(({ lines }) => lines).filter(({ text }) => /\d.*\d/.test(text));
-const margins = ({ layout, sections }: Receipt) => layout.rows.filter((_, index) => !sections.isBody(index));
+const headAndFoot = ({ layout, sections }: Receipt) => layout.rows.filter((_, index) => !sections.isBody(index));
 
 /** The lines that hold the date, or else those that look as if they should. */
 export function dateLines(receipt: Receipt): TextLine[] {
   if (receipt.date && receipt.date.confidence >= SURE_CONFIDENCE) return receipt.date.lines;
-  const suspects = margins(receipt).filter(
-    ({ text }) => mentionsPurchaseDate(text) || /\d ?:\d|\d[-/]\d+[-/]\d|\d\d\.\d\d\.\d\d\b/.test(text)
-  );
+  const suspects = headAndFoot(receipt).filter(({ text }) => mentionsPurchaseDate(text) || LIKE_DATE_OR_TIME.test(text));
   return [...(receipt.date?.lines ?? []), ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
 }
 
 /** The lines that hold a receipt number, or else those that look as if they should. */
 export function numberLines(receipt: Receipt): TextLine[] {
-  const found = receipt.numbers.flatMap(({ lines }) => lines);
-  if (receipt.numbers.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) return found;
-  const suspects = margins(receipt).filter(({ text }) => mightHoldNumber(text));
-  return [...found, ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
+  const withNumber = receipt.numbers.flatMap(({ lines }) => lines);
+  if (receipt.numbers.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) return withNumber;
+  const suspects = headAndFoot(receipt).filter(({ text }) => mightHoldNumber(text));
+  return [...withNumber, ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
 }
 
 /** The lines of the sums and the payment, unless they already add up. */

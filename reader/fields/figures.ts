@@ -42,7 +42,7 @@ function figureOn(row: Row, index: number): Figure | null {
 }
 
 /** Gives labels that stand alone the bare amounts below them, or else just above: columns slip, and big totals wrap. */
-function pairStrays(rows: Row[], figures: (Figure | null)[]): void {
+function pairLabelsWithAmounts(rows: Row[], figures: (Figure | null)[]): void {
   const strayKinds = rows.map((row, index) => {
     const figure = figures[index];
     const kind = figure ? figure.kind : kindOfLabel(row.text);
@@ -68,7 +68,7 @@ function pairStrays(rows: Row[], figures: (Figure | null)[]): void {
 }
 
 /** `TOTAL BAYAR` is the money handed over when change follows it, or when a total that nothing has altered precedes it. */
-function settleTotalPaid(figures: Figure[]): void {
+function classifyTotalPaid(figures: Figure[]): void {
   figures.forEach((figure, index) => {
     if (figure.kind !== 'totalPaid') return;
     const before = figures.slice(0, index).filter(({ kind, value }) => kind !== 'other' && kind !== 'note' && value > 0);
@@ -80,7 +80,7 @@ function settleTotalPaid(figures: Figure[]): void {
   });
 }
 
-function settleVouchers(figures: Figure[]): void {
+function classifyVouchers(figures: Figure[]): void {
   const totalRows = figures.filter(({ kind }) => kind === 'total' || kind === 'grandTotal').map(({ row }) => row);
   const isBelowTotals = ({ row }: Figure) => totalRows.length > 0 && totalRows.every(totalRow => totalRow < row);
   for (const figure of figures) if (figure.kind === 'voucher') figure.kind = isBelowTotals(figure) ? 'cashless' : 'discount';
@@ -89,11 +89,11 @@ function settleVouchers(figures: Figure[]): void {
 /** Every amount that ends a row, from the top down. */
 export function figuresOf(rows: Row[]): Figure[] {
   const byRow = rows.map(figureOn);
-  pairStrays(rows, byRow);
+  pairLabelsWithAmounts(rows, byRow);
   const figures = byRow
     .filter(figure => figure !== null)
     .filter(({ kind, value }) => value >= SMALLEST_TOTAL || kind === 'change' || ADJUSTMENT_KINDS.includes(kind));
-  settleTotalPaid(figures);
-  settleVouchers(figures);
+  classifyTotalPaid(figures);
+  classifyVouchers(figures);
   return figures;
 }

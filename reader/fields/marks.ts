@@ -1,38 +1,47 @@
 import type { Figure } from './figures';
+import { anyOf, everywhere, regex } from './regex';
 import { cellsOf, type Layout, type Row } from './rows';
 import type { Sections } from './sections';
 import { compact, distance, isSpelling, mentionOf, ONLY_LOOK_ALIKES } from './spelling';
-import { MARK_COMPANIONS, MARK_WORDS, OWN_COPY_WORDS, TERMINAL_SIGNS, type Mark } from './vocabulary/marks';
+import { type Mark, MARK_COMPANIONS, MARK_WORDS, OWN_COPY_WORDS, TERMINAL_SIGNS } from './vocabulary/marks';
+import { NO_LETTER_AFTER, NO_LETTER_BEFORE } from './vocabulary/patterns';
 
-const MARKS = MARK_WORDS.map(({ mark, anywhere, alone, innocent }) => ({
+const MARKS = MARK_WORDS.map(({ mark, anywhere, onOwnLine, innocent }) => ({
   mark,
-  alone: [...alone, ...anywhere].map(compact),
+  onOwnLine: [...onOwnLine, ...anywhere].map(compact),
   isMentioned: mentionOf(anywhere, ONLY_LOOK_ALIKES),
   isInnocent: mentionOf(innocent, ONLY_LOOK_ALIKES),
 }));
 const SIGNS = TERMINAL_SIGNS.map(sign => mentionOf(sign));
 const mentionsOwnCopy = mentionOf(OWN_COPY_WORDS);
-const COMPANION = `(?:${[...MARK_COMPANIONS].sort((a, b) => b.length - a.length).join('|')})`;
+const COMPANION = new RegExp([...MARK_COMPANIONS].sort((a, b) => b.length - a.length).join('|'));
 /** A row of asterisks is often read as X's. */
-const TRIMMINGS = new RegExp(`^(?:${COMPANION}|X)+|(?:${COMPANION}|X)+$`, 'g');
+const TRIMMING = anyOf(COMPANION, /X/);
+const TRIMMINGS = everywhere(regex`^${TRIMMING}+|${TRIMMING}+$`);
+const SEPARATE_NUMBER = regex`${NO_LETTER_BEFORE}\d+${NO_LETTER_AFTER}`;
+const LAST_NUMBER = /\d+\W*$/;
+const NUMBERS = everywhere(anyOf(SEPARATE_NUMBER, LAST_NUMBER));
+const PART_BREAK = /[*=#()[\]<>:]+| - /;
 /** `Reprint: 0`, `Void: 0`. */
-const NONE_OF_THEM = /^\W*[A-Z -]+\W+0$/;
+const COUNT_OF_ZERO = /^\W*[A-Z -]+\W+0$/;
 const COPY_WORD = /\b(?:C[O0]PY|SALINAN|DUPLIKAT)\b/;
-const LATER_PRINTING = /(?:CETAK(?:AN)?|PRINT) ?KE\W*[2-9]/;
+const PRINTING_WORD = /CETAK(?:AN)?|PRINT/;
+/** `Cetakan ke-2`. */
+const REPEAT_PRINTING = regex`${PRINTING_WORD} ?KE\W*[2-9]`;
 const FEWEST_TERMINAL_SIGNS = 2;
 /** One unit may be taken back from a row that sold up to this many. */
 const MOST_UNITS = 4;
 
 /** Smudges turn into short words by chance, so those may have only one look-alike. */
-const spells = (text: string, word: string) => isSpelling(text, word) && (word.length > 5 || distance(text, word) <= 0.5);
+const isCloseSpelling = (text: string, word: string) => isSpelling(text, word) && (word.length > 5 || distance(text, word) <= 0.5);
 
-function standsAlone(text: string, words: string[]): boolean {
-  const letters = compact(text.replace(/(?<![A-Z])\d+(?![A-Z])|\d+\W*$/g, '')).slice(0, 60);
+function isWholeText(text: string, words: string[]): boolean {
+  const letters = compact(text.replace(NUMBERS, '')).slice(0, 60);
   const spellings = [letters, letters.replace(TRIMMINGS, '')];
-  return words.some(word => spellings.some(spelling => spells(spelling, word) || spelling.startsWith(word + word)));
+  return words.some(word => spellings.some(spelling => isCloseSpelling(spelling, word) || spelling.startsWith(word + word)));
 }
 
-const MARK_SPELLINGS = MARKS.flatMap(({ alone }) => alone);
+const MARK_SPELLINGS = MARKS.flatMap(({ onOwnLine }) => onOwnLine);
 
 /** Whether a line could be a mark with a letter or two lost, and so deserves a closer look. */
 export function resemblesMark(text: string): boolean {
@@ -43,10 +52,10 @@ export function resemblesMark(text: string): boolean {
 /** Outside the items, the word is a mark even in a sentence, unless the copy is the shopper's own. */
 const speaksOfCopy = (text: string) => COPY_WORD.test(text) && !mentionsOwnCopy(text);
 
-/** Words set off by asterisks or brackets, or after a colon, stand alone even on a longer line. */
+/** Words set off by asterisks or brackets, or after a colon, count as a line of their own. */
 const partsOf = (row: Row) =>
   [row, ...(COPY_WORD.test(row.text) && mentionsOwnCopy(row.text) ? [] : cellsOf(row))]
-    .flatMap(({ text }) => [text, ...text.split(/[*=#()[\]<>:]+| - /)])
+    .flatMap(({ text }) => [text, ...text.split(PART_BREAK)])
     .filter(part => /[A-Z]/.test(part));
 
 /** What the paper says against its being an original, paid receipt. */
@@ -59,13 +68,13 @@ export function findMarks({ rows, asides }: Layout, figures: Figure[], sections:
   );
   const isAboutAnItem = (index: number) => sections.isBody(index) && takenBack.some(({ row }) => row >= index - 1 && row <= index + 3);
 
-  const marks = MARKS.filter(({ mark, alone, isMentioned, isInnocent }) =>
+  const marks = MARKS.filter(({ mark, onOwnLine, isMentioned, isInnocent }) =>
     [...rows, ...asides].some((row, index) => {
-      if (NONE_OF_THEM.test(row.text)) return false;
-      if (mark === 'copy' && (LATER_PRINTING.test(row.text) || (!sections.isBody(index) && speaksOfCopy(row.text)))) return true;
+      if (COUNT_OF_ZERO.test(row.text)) return false;
+      if (mark === 'copy' && (REPEAT_PRINTING.test(row.text) || (!sections.isBody(index) && speaksOfCopy(row.text)))) return true;
       const parts = [...new Set(partsOf(row))].filter(part => !isInnocent(part));
       const isExcused = mark === 'void' && isAboutAnItem(index);
-      return parts.some(part => isMentioned(part) || (!isExcused && standsAlone(part, alone)));
+      return parts.some(part => isMentioned(part) || (!isExcused && isWholeText(part, onOwnLine)));
     })
   ).map(({ mark }) => mark);
 

@@ -1,8 +1,8 @@
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { embedsDate } from './dateForms';
 import type { Figure } from './figures';
-import type { Found } from './found';
 import { labelledSpans, type NumberSpan, stampSpans, unlabelledSpans } from './numberForms';
+import type { ParsedField } from './parsedField';
 import { linesAt, type Row } from './rows';
 import type { Sections } from './sections';
 
@@ -13,7 +13,7 @@ const LONGEST_NUMBER = 48;
 const MOST_NUMBERS = 4;
 
 /** Without stray spaces, and with the letter O where a zero was read in a part that has no other digit. */
-const tidied = (code: string) =>
+const cleanNumber = (code: string) =>
   code.replace(/ /g, '').replace(/[A-Z0-9]+/g, part => (/^(?:0?[A-Z]){2,}$/.test(part) ? part.replace(/0/g, 'O') : part));
 
 function spansOn(text: string, above: string, date: string | null): NumberSpan[] {
@@ -23,7 +23,7 @@ function spansOn(text: string, above: string, date: string | null): NumberSpan[]
 }
 
 /** Every number that identifies this sale, best first. */
-export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, date: string | null): Found<string>[] {
+export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, date: string | null): ParsedField<string>[] {
   // Items have barcodes and payments have references, so in the body only a label that names the sale counts.
   const isBelievable = ({ evidence }: NumberSpan, row: number) =>
     !sections.isBody(row) || (evidence === 'saleLabel' && !figures.some(figure => figure.row === row && figure.label.includes('TOTAL')));
@@ -32,7 +32,7 @@ export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, 
     spansOn(row.text, rows[index - 1]?.text ?? '', date)
       .filter(span => isBelievable(span, index))
       .map(({ start, end, evidence }) => {
-        const value = tidied(row.text.slice(start, end));
+        const value = cleanNumber(row.text.slice(start, end));
         const isDated = date !== null && embedsDate(value, date);
         const score =
           EVIDENCE_SCORE[evidence] + (isDated ? BONUS.dated : 0) + (value.length >= 8 ? BONUS.long : value.length <= 3 ? BONUS.short : 0);

@@ -1,12 +1,12 @@
 import type { Page } from '../lines';
-import { findDate, type FoundDate } from './date';
-import { figuresOf, type Figure } from './figures';
-import type { Found } from './found';
+import { findDate, type ParsedDate } from './date';
+import { type Figure, figuresOf } from './figures';
 import { findNumbers } from './numbers';
+import type { ParsedField } from './parsedField';
 import { layOut, type Layout } from './rows';
-import { sectionsOf, type Sections } from './sections';
-import { shopTextsOf, type ShopText } from './shop';
-import { findTotal, type FoundTotal } from './total';
+import { type Sections, sectionsOf } from './sections';
+import { type ShopText, shopTextsOf } from './shop';
+import { findTotal, type ParsedTotal } from './total';
 
 /** What a page's lines say, knowing nothing of any claim or tenant. */
 export interface Receipt {
@@ -14,10 +14,10 @@ export interface Receipt {
   sections: Sections;
   figures: Figure[];
   shopTexts: ShopText[];
-  total: FoundTotal | null;
-  date: FoundDate | null;
+  total: ParsedTotal | null;
+  date: ParsedDate | null;
   /** Best first. */
-  numbers: Found<string>[];
+  numbers: ParsedField<string>[];
 }
 
 export function parseReceipt(page: Page): Receipt {

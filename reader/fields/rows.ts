@@ -36,7 +36,7 @@ const ROW_TOLERANCE = 0.55;
 const angleOf = ([a, b]: Corners) => Math.atan2(b.y - a.y, b.x - a.x);
 const lengthOf = ([a, b]: Corners) => Math.hypot(b.x - a.x, b.y - a.y);
 const turnBetween = (from: number, to: number) => Math.atan2(Math.sin(to - from), Math.cos(to - from));
-const printed = (line: TextLine) => line.text.slice(0, MOST_CHARACTERS).replace(/\s+/g, ' ').trim().toUpperCase();
+const capitalsOf = (line: TextLine) => line.text.slice(0, MOST_CHARACTERS).replace(/\s+/g, ' ').trim().toUpperCase();
 
 function pageAngle(boxes: Corners[]): number {
   const weighted = (part: (angle: number) => number) => sum(boxes.map(box => lengthOf(box) * part(angleOf(box))));
@@ -44,7 +44,7 @@ function pageAngle(boxes: Corners[]): number {
   return mean + median(boxes.map(box => turnBetween(mean, angleOf(box))));
 }
 
-function place(line: TextLine, corners: Corners, angle: number): Placed {
+function placeUpright(line: TextLine, corners: Corners, angle: number): Placed {
   const [a, , c, d] = corners;
   const [x, y] = [(a.x + c.x) / 2, (a.y + c.y) / 2];
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
@@ -53,7 +53,7 @@ function place(line: TextLine, corners: Corners, angle: number): Placed {
 }
 
 /** Curl and perspective tilt each part of the paper differently, so each line is levelled by the long lines near it. */
-function level(lines: Placed[]): Placed[] {
+function levelLines(lines: Placed[]): Placed[] {
   const middle = median(lines.map(({ x }) => x));
   const guides = lines.filter(({ width, height }) => width > 2.5 * height);
   return lines.map(line => {
@@ -69,25 +69,27 @@ function level(lines: Placed[]): Placed[] {
 
 const gapBetween = (a: Placed, b: Placed) => Math.abs(a.x - b.x) - (a.width + b.width) / 2;
 const isStacked = (a: Placed, b: Placed) => -gapBetween(a, b) > Math.min(1.5 * a.height, 0.5 * a.width, 0.5 * b.width);
-const rise = (a: Placed, b: Placed) => Math.abs(a.y - b.y) / ((a.height + b.height) / 2);
+const verticalOffset = (a: Placed, b: Placed) => Math.abs(a.y - b.y) / ((a.height + b.height) / 2);
 
 /** Joins the best aligned pairs first, and never puts one line above another in a row. */
 function groupIntoRows(lines: Placed[]): Placed[][] {
   const sorted = [...lines].sort((a, b) => a.y - b.y);
   const pairs = sorted.flatMap((a, index) =>
-    sorted.slice(index + 1, index + 9).flatMap(b => (rise(a, b) < ROW_TOLERANCE ? [{ a, b, rise: rise(a, b) }] : []))
+    sorted
+      .slice(index + 1, index + 9)
+      .flatMap(b => (verticalOffset(a, b) < ROW_TOLERANCE ? [{ a, b, verticalOffset: verticalOffset(a, b) }] : []))
   );
   const rowOf = new Map(sorted.map(line => [line, [line]]));
-  for (const { a, b } of pairs.sort((one, other) => one.rise - other.rise)) {
+  for (const { a, b } of pairs.sort((one, other) => one.verticalOffset - other.verticalOffset)) {
     const [upper = [], lower = []] = [rowOf.get(a), rowOf.get(b)];
-    if (upper === lower || upper.some(one => lower.some(other => isStacked(one, other) || rise(one, other) > 1))) continue;
+    if (upper === lower || upper.some(one => lower.some(other => isStacked(one, other) || verticalOffset(one, other) > 1))) continue;
     upper.push(...lower);
     for (const line of lower) rowOf.set(line, upper);
   }
   return [...new Set(rowOf.values())].map(row => row.sort((a, b) => a.x - b.x));
 }
 
-const toRow = (lines: TextLine[], height: number): Row => ({ text: lines.map(printed).join(' '), lines, height });
+const toRow = (lines: TextLine[], height: number): Row => ({ text: lines.map(capitalsOf).join(' '), lines, height });
 const rowOfPlaced = (row: Placed[]) =>
   toRow(
     row.map(({ line }) => line),
@@ -96,11 +98,11 @@ const rowOfPlaced = (row: Placed[]) =>
 
 /** Rebuilds the printed rows from the lines' geometry. A line without any follows the line that came before it. */
 export function layOut(page: Page): Layout {
-  const lines = page.lines.slice(0, MOST_LINES).filter(line => printed(line) !== '');
+  const lines = page.lines.slice(0, MOST_LINES).filter(line => capitalsOf(line) !== '');
   const angle = pageAngle(lines.flatMap(({ corners }) => (corners ? [corners] : [])));
-  const placed = lines.flatMap(line => (line.corners ? [place(line, line.corners, angle)] : []));
+  const placed = lines.flatMap(line => (line.corners ? [placeUpright(line, line.corners, angle)] : []));
   const isAside = ({ tilt }: Placed) => Math.abs(tilt) > MOST_TILT;
-  const rows = groupIntoRows(level(placed.filter(line => !isAside(line)))).map(rowOfPlaced);
+  const rows = groupIntoRows(levelLines(placed.filter(line => !isAside(line)))).map(rowOfPlaced);
   lines.forEach((line, index) => {
     if (line.corners) return;
     const before = rows.findIndex(row => row.lines.some(other => other === lines[index - 1]));
@@ -114,7 +116,7 @@ export function linesAt(row: Row, start: number, end: number): TextLine[] {
   let next = 0;
   return row.lines.filter(line => {
     const from = next;
-    next += printed(line).length + 1;
+    next += capitalsOf(line).length + 1;
     return from < end && next - 1 > start;
   });
 }

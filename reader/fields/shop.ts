@@ -1,11 +1,13 @@
 import type { KnownTenant } from '../../domain/claims/reading';
 import { legibilityOf, type TextLine } from '../lines';
 import { best } from '../statistics';
-import type { Found } from './found';
 import { mentionsAddress } from './numberForms';
+import type { ParsedField } from './parsedField';
+import { regex } from './regex';
 import type { Layout, Row } from './rows';
 import type { Sections } from './sections';
 import { capitals, compact, distance, distanceWithin, mentionOf, patternOf, wordsOf } from './spelling';
+import { NO_LETTER_BEFORE } from './vocabulary/patterns';
 import { GREETINGS, NOT_THE_SHOP, TRADE_WORDS } from './vocabulary/shops';
 
 /** A row outside the body, where the shop may name itself. */
@@ -33,13 +35,15 @@ const MOST_ROWS = 60;
 const SHORT_NAME = 5;
 const MISTAKES_PER_LETTER = 0.17;
 
-const SOMEONE_ELSE = new RegExp(`(?<![A-Z])${patternOf(NOT_THE_SHOP)}(?![A-Z]| (?:CARE|SERVICE)).*$`);
+/** `Customer Care` is the shop's own desk, and no shopper's name. */
+const NO_LETTER_OR_DESK_AFTER = /(?![A-Z]| (?:CARE|SERVICE))/;
+const SOMEONE_ELSES_NAME = regex`${NO_LETTER_BEFORE}${patternOf(NOT_THE_SHOP)}${NO_LETTER_OR_DESK_AFTER}.*$`;
 const mentionsGreeting = mentionOf(GREETINGS);
 
 /** Leaves out the items, so that a drink or a book named like a tenant does not pass for that tenant. */
 export function shopTextsOf({ rows, asides }: Layout, sections: Sections): ShopText[] {
   const first = rows.find(({ text }) => /[A-Z]{4}/.test(text));
-  const ownText = (row: Row | undefined, index: number) => (row && !sections.isBody(index) ? row.text.replace(SOMEONE_ELSE, '') : '');
+  const ownText = (row: Row | undefined, index: number) => (row && !sections.isBody(index) ? row.text.replace(SOMEONE_ELSES_NAME, '') : '');
   const shopText = (row: Row, text: string, next: string, prominence: number): ShopText => {
     return {
       words: wordsOf(text),
@@ -61,7 +65,7 @@ export function shopTextsOf({ rows, asides }: Layout, sections: Sections): ShopT
     .slice(0, MOST_ROWS);
 }
 
-const allowance = (name: string) => MISTAKES_PER_LETTER * name.length;
+const mistakesAllowedIn = (name: string) => MISTAKES_PER_LETTER * name.length;
 
 /** A short name hides inside too many words, so it must be made of whole ones. */
 function distanceToWords(words: string[], name: string): number {
@@ -85,19 +89,19 @@ const spellingsOf = (name: string) =>
 function likeness(text: ShopText, { whole, distinctive, trades }: Spelling): number {
   if (whole.length <= SHORT_NAME) {
     const opensHeading = text.prominence === 1 && whole.length > 3 && text.joined.startsWith(whole);
-    return opensHeading || distanceToWords(text.words, whole) <= allowance(whole) - 0.2 ? 1 : 0;
+    return opensHeading || distanceToWords(text.words, whole) <= mistakesAllowedIn(whole) - 0.2 ? 1 : 0;
   }
-  const searched = distanceWithin(text.runOn.slice(text.joined.length), whole) <= allowance(whole) ? text.joined : text.runOn;
+  const searched = distanceWithin(text.runOn.slice(text.joined.length), whole) <= mistakesAllowedIn(whole) ? text.joined : text.runOn;
   const mistakes = distanceWithin(searched, whole);
-  if (mistakes <= allowance(whole) && distanceWithin(searched, distinctive) <= allowance(distinctive) + 0.2)
+  if (mistakes <= mistakesAllowedIn(whole) && distanceWithin(searched, distinctive) <= mistakesAllowedIn(distinctive) + 0.2)
     return 1 - mistakes / whole.length;
   // A heading often leaves out the trade, or puts it last: "Melati" or "Melati Cafe" for "Cafe Melati".
   const bare = trades.reduce((rest, trade) => rest.replace(trade, ''), text.joined);
-  return text.isFirst && distinctive.length >= SHORT_NAME && distance(bare, distinctive) <= allowance(distinctive) ? 0.75 : 0;
+  return text.isFirst && distinctive.length >= SHORT_NAME && distance(bare, distinctive) <= mistakesAllowedIn(distinctive) ? 0.75 : 0;
 }
 
 /** The row that best shows this name, allowing for misread letters and lost spaces. */
-function findSpelling(texts: ShopText[], spelling: Spelling): Found<number> | null {
+function findSpelling(texts: ShopText[], spelling: Spelling): ParsedField<number> | null {
   const { whole } = spelling;
   if (whole === '') return null;
   const matches = texts.map(text => ({ text, score: likeness(text, spelling) })).filter(({ score }) => score > 0);
@@ -117,7 +121,7 @@ function triplesOf(text: string): string[] {
 }
 
 /** The tenant that the paper names most prominently, unless two tie. */
-export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<string> | null {
+export function findTenant(texts: ShopText[], tenants: KnownTenant[]): ParsedField<string> | null {
   // Spelling out every name against every row is slow, so a name is tried only on rows that share some of its letter triples.
   const rowsWith = new Map<string, Set<ShopText>>();
   for (const text of texts) for (const triple of triplesOf(text.runOn)) rowsWith.set(triple, (rowsWith.get(triple) ?? new Set()).add(text));
@@ -132,8 +136,8 @@ export function findTenant(texts: ShopText[], tenants: KnownTenant[]): Found<str
   const matches = tenants.flatMap(({ id, name, aliases }) =>
     [name, ...aliases].flatMap(spellingsOf).flatMap(spelling => {
       const rows = likelyRows(spelling);
-      const found = rows.length > 0 && findSpelling(rows, spelling);
-      return found ? [{ id, ...found }] : [];
+      const match = rows.length > 0 && findSpelling(rows, spelling);
+      return match ? [{ id, ...match }] : [];
     })
   );
   const winner = best(matches, ({ value }) => value);

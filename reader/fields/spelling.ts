@@ -1,7 +1,7 @@
 import { LOOK_ALIKES } from './vocabulary/lookAlikes';
 
 const LOOK_ALIKE_COST = 0.4;
-/** An allowance for two look-alikes and no real mistake. */
+/** The most that may be wrong: two look-alikes and no real mistake. */
 export const ONLY_LOOK_ALIKES = 0.9;
 
 const substitutionCosts = new Float32Array(128 * 128).fill(1);
@@ -106,8 +106,8 @@ const PATTERN_FOR: Record<string, string> = {
   B: '[B8]',
 };
 
-/** Regular expression source for any of these phrases, longest first, for rules that need to know where one ends. */
-export function patternOf(phrases: readonly string[]): string {
+/** A pattern for any of these phrases, longest first, for rules that need to know where one ends. */
+export function patternOf(phrases: readonly string[]): RegExp {
   const longestFirst = [...phrases].sort((a, b) => b.length - a.length);
-  return `(?:${longestFirst.map(phrase => phrase.replace(/./g, character => PATTERN_FOR[character] ?? character)).join('|')})`;
+  return new RegExp(longestFirst.map(phrase => phrase.replace(/./g, character => PATTERN_FOR[character] ?? character)).join('|'));
 }

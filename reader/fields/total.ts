@@ -1,11 +1,11 @@
 import { legibilityOf, type TextLine } from '../lines';
 import { best, sum } from '../statistics';
-import { followsFromAbove, itemsSum, paidLessChange, tenderTriples, type Derived } from './arithmetic';
-import { ADJUSTMENT_KINDS, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS, type Figure } from './figures';
-import type { Found } from './found';
+import { type Derived, followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
+import { ADJUSTMENT_KINDS, type Figure, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS } from './figures';
+import type { ParsedField } from './parsedField';
 import { distance } from './spelling';
 
-export interface FoundTotal extends Found<number> {
+export interface ParsedTotal extends ParsedField<number> {
   /** The paper shows this to be the amount payable, and no smaller amount has nearly as good a case. */
   isPayable: boolean;
 }
@@ -32,24 +32,26 @@ const CONFIRMED = 4;
 const COIN_ROUNDING = 500;
 
 const isTotal = ({ kind }: Figure) => TOTAL_KINDS.includes(kind);
-const isSettlement = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';
+const isPaymentOrChange = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';
 
 /** The last total before the payment counts; one above it is a step on the way, and one after it is a summary of something else. */
 function labelWeight(figures: Figure[], figure: Figure): number {
   const weight = LABEL_WEIGHT[figure.kind] ?? 0;
   if (!isTotal(figure)) return weight;
   const firstTotal = figures.find(isTotal) ?? figure;
-  const paymentRow = figures.find(other => other.row > firstTotal.row && isSettlement(other))?.row ?? Infinity;
+  const paymentRow = figures.find(other => other.row > firstTotal.row && isPaymentOrChange(other))?.row ?? Infinity;
   if (figure.row > paymentRow) return figure.kind === 'grandTotal' ? weight : weight * SUPERSEDED;
-  const later = figures.filter(({ row }) => row > figure.row && row < paymentRow);
-  const isReplaced = later.some(
+  const figuresUpToPayment = figures.filter(({ row }) => row > figure.row && row < paymentRow);
+  const isReplaced = figuresUpToPayment.some(
     other =>
       other.value !== figure.value &&
       ((isTotal(other) && (LABEL_WEIGHT[other.kind] ?? 0) >= weight) ||
         (!ADJUSTMENT_KINDS.includes(other.kind) && followsFromAbove(figures, other)))
   );
-  const isAdjusted = figure.kind === 'sum' && later.some(({ kind, value }) => ADJUSTMENT_KINDS.includes(kind) && value >= SMALLEST_TOTAL);
-  const isCutShort = paymentRow === Infinity && later.some(({ kind, value }) => kind === 'discount' && value >= SMALLEST_TOTAL);
+  const isAdjusted =
+    figure.kind === 'sum' && figuresUpToPayment.some(({ kind, value }) => ADJUSTMENT_KINDS.includes(kind) && value >= SMALLEST_TOTAL);
+  const isCutShort =
+    paymentRow === Infinity && figuresUpToPayment.some(({ kind, value }) => kind === 'discount' && value >= SMALLEST_TOTAL);
   return isReplaced || isAdjusted || isCutShort ? weight * SUPERSEDED : weight;
 }
 
@@ -73,8 +75,8 @@ function printedCandidates(figures: Figure[]): Candidate[] {
     const isStep = printings.some(({ figure, weight }) => weight < ENOUGH_TO_PAY && (figure.kind === 'subtotal' || isTotal(figure)));
     const heaviest = (isOfKind: (figure: Figure) => boolean) => printings.find(({ figure }) => isOfKind(figure))?.weight ?? 0;
     const score = sum([
-      heaviest(figure => !isSettlement(figure)),
-      heaviest(isSettlement),
+      heaviest(figure => !isPaymentOrChange(figure)),
+      heaviest(isPaymentOrChange),
       printings.length > 1 ? WEIGHT.repeated : 0,
       !isStep && printings.some(({ figure }) => followsFromAbove(figures, figure)) ? WEIGHT.adjusted : 0,
       !isStep && value === items ? WEIGHT.items : 0,
@@ -119,7 +121,7 @@ function withPayments(figures: Figure[], printed: Candidate[]): Candidate[] {
 }
 
 /** Weighs each amount by its label and by the receipt's own arithmetic, and gives the one with the best case. */
-export function findTotal(figures: Figure[]): FoundTotal | null {
+export function findTotal(figures: Figure[]): ParsedTotal | null {
   const [winner, ...rivals] = withPayments(figures, printedCandidates(figures)).sort((a, b) => b.score - a.score);
   if (!winner || winner.score < ENOUGH_TO_SHOW) return null;
   const closeRivals = rivals.filter(({ score }) => score > Math.max(WEIGHT.unprinted, winner.score - 1));

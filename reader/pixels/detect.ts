@@ -1,9 +1,9 @@
 import { best, median, sum } from '../statistics';
-import { blobsOf, type Blob } from './blobs';
+import { type Blob, blobsOf } from './blobs';
 import type { Engine } from './engine';
 import { evenLighting } from './lighting';
-import { inkAndPaper, toTensor, type Photo } from './photo';
-import { cornersOf, pointIn, regionAround, type Region } from './region';
+import { inkAndPaper, type Photo, toTensor } from './photo';
+import { cornersOf, pointIn, type Region, regionAround } from './region';
 
 interface Detection {
   regions: Region[];
@@ -91,8 +91,8 @@ export async function detectLines(engine: Engine, photo: Photo): Promise<Region[
   const offset = (print.centre.x - whole.centre.x) * Math.cos(angle) + (print.centre.y - whole.centre.y) * Math.sin(angle);
   const band = { ...whole, centre: pointIn(whole, offset, 0), width: print.width + 2 * MARGIN_LINES * lineHeight };
   const scaleToSuit = (height: number) => Math.min(LINE_PIXELS / height, scaleFor(band, MOST_PIXELS));
-  const found = await detectIn(engine, photo, band, scaleToSuit(lineHeight));
+  const detection = await detectIn(engine, photo, band, scaleToSuit(lineHeight));
   // The survey runs small print together, and so takes it for larger than it is.
-  const betterScale = scaleToSuit(median(found.regions.map(({ height }) => height)));
-  return (betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? await detectIn(engine, photo, band, betterScale) : found).regions;
+  const betterScale = scaleToSuit(median(detection.regions.map(({ height }) => height)));
+  return (betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? await detectIn(engine, photo, band, betterScale) : detection).regions;
 }

@@ -1,9 +1,9 @@
-import { cornersOf, regionAround, type Region } from './region';
+import { cornersOf, type Region, regionAround } from './region';
 
 /** Two pieces of one straight line make a region hardly taller than either. */
 const MOST_GROWTH = 1.3;
 
-function joined(a: Region, b: Region): Region | null {
+function mergedPair(a: Region, b: Region): Region | null {
   const distance = Math.hypot(a.centre.x - b.centre.x, a.centre.y - b.centre.y);
   if (distance > (a.width + b.width) / 2 || Math.cos(a.angle - b.angle) < 0.98) return null;
   const angle = (a.angle * a.width + b.angle * b.width) / (a.width + b.width);
@@ -18,7 +18,7 @@ export function mergeOverlapping(regions: Region[]): Region[] {
   for (const region of regions) {
     let growing = region;
     for (let index = merged.length - 1; index >= 0; index--) {
-      const both = joined(merged[index]!, growing);
+      const both = mergedPair(merged[index]!, growing);
       if (!both) continue;
       growing = both;
       merged.splice(index, 1);

@@ -29,7 +29,7 @@ export class PitchGauge {
   }
 
   /** Notes the pitch at which a line's characters were actually read. */
-  saw(region: Region, pitch: number): void {
+  record(region: Region, pitch: number): void {
     if (this.isLarge(region)) return;
     this.sightings.push(pitch);
     if (this.sightings.length >= FEWEST_SIGHTINGS) this.usualPitch = quantile(this.sightings, SIGHTING_QUANTILE);

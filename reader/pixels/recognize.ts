@@ -1,6 +1,6 @@
 import { decode, type Recognition } from './ctc';
 import type { Engine } from './engine';
-import { inkAndPaper, toTensor, type Photo } from './photo';
+import { inkAndPaper, type Photo, toTensor } from './photo';
 import type { PitchedRegion } from './pitch';
 import type { Region } from './region';
 
@@ -10,7 +10,7 @@ export interface Look {
   /** The share of the region's height that is shown. */
   band: number;
   /** The width that each character is drawn at. The recogniser steps 8 pixels, and needs two steps to tell `00` from `0`. */
-  characterWidth: number;
+  drawnPitch: number;
   /** In case the pitch is overstated, the strip is at least this many times as wide as its true shape. */
   leastStretch: number;
 }
@@ -19,13 +19,13 @@ const WIDEST_STRIP = 1600;
 
 /** The cheapest looks that read well enough, by the most characters each is for. Squeezed amounts lose zeros, while words survive. */
 const GLANCES: [number, Look][] = [
-  [14, { height: 32, band: 1, characterWidth: 15, leastStretch: 0.85 }],
-  [26, { height: 32, band: 1, characterWidth: 14, leastStretch: 0.7 }],
-  [Infinity, { height: 24, band: 0.87, characterWidth: 14.5, leastStretch: 0.7 }],
+  [14, { height: 32, band: 1, drawnPitch: 15, leastStretch: 0.85 }],
+  [26, { height: 32, band: 1, drawnPitch: 14, leastStretch: 0.7 }],
+  [Infinity, { height: 24, band: 0.87, drawnPitch: 14.5, leastStretch: 0.7 }],
 ];
 
 /** For a line whose glance lost characters. */
-export const ROOMY: Look = { height: 32, band: 1, characterWidth: 20, leastStretch: 1.5 };
+export const ROOMY: Look = { height: 32, band: 1, drawnPitch: 20, leastStretch: 1.5 };
 
 export const glanceFor = ({ width, pitch }: PitchedRegion): Look => GLANCES.find(([characters]) => width / pitch <= characters)![1];
 
@@ -38,10 +38,7 @@ interface Strip {
 
 export function stripFor(region: PitchedRegion, look: Look): Strip {
   const shown = { ...region, height: region.height * look.band };
-  const wanted = Math.max(
-    (look.characterWidth * region.width) / region.pitch,
-    (look.leastStretch * look.height * shown.width) / shown.height
-  );
+  const wanted = Math.max((look.drawnPitch * region.width) / region.pitch, (look.leastStretch * look.height * shown.width) / shown.height);
   return { shown, width: Math.min(WIDEST_STRIP, Math.max(16, Math.round(wanted / 8) * 8)), height: look.height };
 }
 

@@ -2,13 +2,13 @@ import { best, sum } from '../statistics';
 import { logLikelihood, type Recognition } from './ctc';
 import type { Engine } from './engine';
 import type { Photo } from './photo';
-import { recognize, type Look } from './recognize';
+import { type Look, recognize } from './recognize';
 import type { ScannedLine } from './scan';
 
 const CLOSER_LOOKS: Look[] = [
-  { height: 32, band: 0.9, characterWidth: 18, leastStretch: 1 },
-  { height: 32, band: 1.1, characterWidth: 21, leastStretch: 1.6 },
-  { height: 48, band: 1.1, characterWidth: 23, leastStretch: 1.15 },
+  { height: 32, band: 0.9, drawnPitch: 18, leastStretch: 1 },
+  { height: 32, band: 1.1, drawnPitch: 21, leastStretch: 1.6 },
+  { height: 48, band: 1.1, drawnPitch: 23, leastStretch: 1.15 },
 ];
 const MOST_QUICK_LOOKS = 2;
 /** A look is believed once even its least certain digit has this probability. */
@@ -23,11 +23,11 @@ export function supportFor(engine: Engine, { reads }: ScannedLine, text: string)
   return sum(voters.map(({ steps }) => logLikelihood(steps, text, engine.alphabet))) / voters.length;
 }
 
-const gist = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').replace(/ /g, '');
+const comparableText = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').replace(/ /g, '');
 
-function isSettled(reads: Recognition[]): boolean {
+function needsNoMoreLooks(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
-  return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => gist(read) === gist(last!)));
+  return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => comparableText(read) === comparableText(last!)));
 }
 
 /**
@@ -37,7 +37,7 @@ function isSettled(reads: Recognition[]): boolean {
 export async function reread(engine: Engine, photo: Photo, line: ScannedLine, depth: 'quick' | 'thorough'): Promise<ScannedLine> {
   const reads = [...line.reads];
   for (const look of CLOSER_LOOKS.slice(reads.length - 1, depth === 'quick' ? MOST_QUICK_LOOKS : undefined)) {
-    if (depth === 'quick' && isSettled(reads)) break;
+    if (depth === 'quick' && needsNoMoreLooks(reads)) break;
     reads.push(await recognize(engine, photo, line.region, look));
   }
   // Among equally likely texts, the one that kept more of its spaces is easier to parse.

@@ -6,9 +6,9 @@ import type { Engine } from './engine';
 import { fitToInk } from './inkFit';
 import { mergeOverlapping } from './merge';
 import type { Photo } from './photo';
-import { PitchGauge, type PitchedRegion } from './pitch';
+import { type PitchedRegion, PitchGauge } from './pitch';
 import { glanceFor, recognize, recognizeAll, ROOMY, stripFor } from './recognize';
-import { cornersOf, upsideDown, type Region } from './region';
+import { cornersOf, type Region, upsideDown } from './region';
 
 /** A line together with the place it was read from, so that it can be read again. */
 export interface ScannedLine extends TextLine {
@@ -38,8 +38,8 @@ const trialCost = (region: Region) => Math.abs(region.width / region.height - 6)
 
 /** Finds and reads every line on the photo. */
 export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLine[]> {
-  const found = (await detectLines(engine, photo)).sort((a, b) => b.height - a.height).slice(0, MOST_LINES);
-  const regions = mergeOverlapping(found)
+  const detected = (await detectLines(engine, photo)).sort((a, b) => b.height - a.height).slice(0, MOST_LINES);
+  const regions = mergeOverlapping(detected)
     .map(region => fitToInk(photo, region))
     .sort((a, b) => trialCost(a) - trialCost(b));
   const gauge = new PitchGauge(regions);
@@ -51,27 +51,27 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
   };
 
   /** Gives a glance more room if it lost characters, and learns the pitch from it. */
-  async function settle(region: PitchedRegion, glance: Recognition): Promise<Recognition> {
+  async function finishGlance(region: PitchedRegion, glance: Recognition): Promise<Recognition> {
     const isCrowded = hasCollapsed(glance, gauge.isLarge(region) ? 0 : region.width / region.pitch);
     const read = isCrowded ? await recognize(engine, photo, region, ROOMY) : glance;
-    if (read.spacing && read.confidence > LEGIBLE) gauge.saw(region, read.spacing * region.width);
+    if (read.spacing && read.confidence > LEGIBLE) gauge.record(region, read.spacing * region.width);
     return read;
   }
 
-  const asFound: Recognition[] = [];
+  const unturned: Recognition[] = [];
   const turned: Recognition[] = [];
-  const lead = () => sum(turned.map(legibility)) - sum(asFound.map(legibility));
+  const lead = () => sum(turned.map(legibility)) - sum(unturned.map(legibility));
   for (let index = 0; index < Math.min(MOST_TRIAL_LINES, regions.length) && Math.abs(lead()) < CLEAR_LEAD; index++) {
     const ways = [regionAt(index, false), regionAt(index, true)];
     const glances = await recognizeAll(engine, photo, [stripAt(index, false), stripAt(index, true)]);
-    for (const [way, reads] of [asFound, turned].entries()) {
+    for (const [way, reads] of [unturned, turned].entries()) {
       const isBeaten = legibility(glances[1 - way]!) - legibility(glances[way]!) >= CLEAR_LEAD;
-      reads.push(isBeaten ? glances[way]! : await settle(ways[way]!, glances[way]!));
+      reads.push(isBeaten ? glances[way]! : await finishGlance(ways[way]!, glances[way]!));
     }
   }
 
   const isTurned = lead() > 0;
-  const reads = isTurned ? turned : asFound;
+  const reads = isTurned ? turned : unturned;
   for (let next = reads.length; next < regions.length; next++) {
     if (reads[next]) continue;
     const { width, height } = stripAt(next, isTurned);
@@ -81,7 +81,7 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
       .filter(strip => strip.width === width && strip.height === height)
       .slice(0, Math.ceil(WIDEST_BATCH / width));
     const glances = await recognizeAll(engine, photo, batch);
-    for (const [place, { index, region }] of batch.entries()) reads[index] = await settle(region, glances[place]!);
+    for (const [place, { index, region }] of batch.entries()) reads[index] = await finishGlance(region, glances[place]!);
   }
   return reads.flatMap((read, index) => {
     const region = regionAt(index, isTurned);

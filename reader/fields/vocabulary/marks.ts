@@ -7,7 +7,7 @@ interface MarkWords {
   /** These mark the paper wherever they appear. */
   anywhere: string[];
   /** These also occur in items and small print, so they count only on a line of their own, or with MARK_COMPANIONS. */
-  alone: string[];
+  onOwnLine: string[];
   /** Words that resemble the mark or contain it, and mean no harm. */
   innocent: string[];
 }
@@ -18,7 +18,7 @@ export const MARK_WORDS: MarkWords[] = [
     anywhere: phrases(
       'REPRINT, CETAK ULANG, CETAKAN ULANG, PRINT ULANG, DUPLICATE, COPY RECEIPT, RECEIPT COPY, COPY STRUK, STRUK COPY, COPY BILL, BILL COPY'
     ),
-    alone: phrases('COPY, COPIED, SALINAN, DUPLIKAT, TEMBUSAN'),
+    onOwnLine: phrases('COPY, COPIED, SALINAN, DUPLIKAT, TEMBUSAN'),
     innocent: phrases('PREPRINT, NO REPRINT, FOTO COPY, PHOTO COPY'),
   },
   {
@@ -28,13 +28,13 @@ export const MARK_WORDS: MarkWords[] = [
       TAGIHAN SEMENTARA, STRUK SEMENTARA, NOTA SEMENTARA, TEMPORARY BILL, PROFORMA, BUKAN BUKTI PEMBAYARAN, BUKAN BUKTI BAYAR, BUKAN STRUK, NOT A RECEIPT,
       NOT AN OFFICIAL RECEIPT, NOT A VALID RECEIPT, MENUNGGU PEMBAYARAN, PENDING PAYMENT, PAYMENT PENDING, AWAITING PAYMENT, BAYAR DI KASIR, PAY AT CASHIER,
       PAY AT THE CASHIER, PRESETTLEMENT, TRAINING MODE`),
-    alone: phrases('PREBILL, PRECHECK, DRAFT, PENDING, QUOTATION, PENAWARAN'),
+    onOwnLine: phrases('PREBILL, PRECHECK, DRAFT, PENDING, QUOTATION, PENAWARAN'),
     innocent: phrases('SEBELUM, SUDAH BAYAR, TELAH BAYAR'),
   },
   {
     mark: 'void',
     anywhere: phrases('TRANSAKSI BATAL, TRANSAKSI DIBATALKAN, VOID TRANSACTION, TRANSACTION VOID, VOID TRANSAKSI, TRANSACTION CANCELLED'),
-    alone: phrases('VOID, VOIDED, BATAL, DIBATALKAN, PEMBATALAN, CANCEL, CANCELED, CANCELLED, REFUND, REFUNDED, RETUR'),
+    onOwnLine: phrases('VOID, VOIDED, BATAL, DIBATALKAN, PEMBATALAN, CANCEL, CANCELED, CANCELLED, REFUND, REFUNDED, RETUR'),
     innocent: phrases('NO REFUND, NO RETUR, NO CANCEL'),
   },
 ];

@@ -1,7 +1,7 @@
 import type { TextLine } from '../lines';
 
 /** A value, how sure of it the rules are (0 to 1), and the lines that it was read from. */
-export interface Found<Value> {
+export interface ParsedField<Value> {
   value: Value;
   confidence: number;
   lines: TextLine[];
