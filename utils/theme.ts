@@ -1,4 +1,4 @@
-const lightColors = {
+const LIGHT_PALETTE = {
   page: '#F5F5F5',
   surface: '#FFFFFF',
   /** Skeletons, tracks and wells on a page or card. */
@@ -32,10 +32,10 @@ const lightColors = {
   transparent: 'transparent',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof LIGHT_PALETTE;
 
-const darkColors: Record<ColorName, string> = {
-  ...lightColors,
+const DARK_PALETTE: Record<ColorName, string> = {
+  ...LIGHT_PALETTE,
   page: '#121212',
   surface: '#1E1E1E',
   muted: '#2C2C2C',
@@ -101,12 +101,12 @@ const tokens = {
 export const lightTheme = {
   ...tokens,
   isDark: false,
-  colors: lightColors,
+  colors: LIGHT_PALETTE,
   shadow: { low: '0 1px 3px rgba(0, 0, 0, 0.1)', high: '0 4px 16px rgba(0, 0, 0, 0.2)' },
 };
 export type Theme = typeof lightTheme;
 
-export const darkTheme: Theme = { ...lightTheme, isDark: true, colors: darkColors };
+export const darkTheme: Theme = { ...lightTheme, isDark: true, colors: DARK_PALETTE };
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export type ThemeMode = (typeof THEME_MODES)[number];
