@@ -9,10 +9,10 @@ export const PHOTOS_FOLDER = 'photos';
 
 export const manifestSchema = z.object({
   format: z.int(),
-  /** How many migrations the database had. */
+  /** How many migrations the database had, which fixes the schema of the rows. */
   migrations: z.int(),
   createdAt: z.string(),
-  /** Each table's columns. A column that a later version adds takes its default. */
+  /** Each table's columns. */
   tables: z.record(z.string(), z.array(z.string())),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

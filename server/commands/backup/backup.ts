@@ -8,7 +8,7 @@ import { pack } from 'tar-stream';
 import { receipts } from '../../features/receipts/tables';
 import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf } from '../../platform/database/Database';
-import { knownMigrationCount } from '../../platform/database/migrations';
+import { appliedMigrationCount } from '../../platform/database/migrations';
 import { OperatorError } from '../../platform/OperatorError';
 import { syncToDisk } from '../../platform/syncToDisk';
 import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, PHOTOS_FOLDER, ROWS_FOLDER } from './archive';
@@ -22,7 +22,7 @@ async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<vo
   const tables = await listTables(tx);
   const manifest: Manifest = {
     format: BACKUP_FORMAT,
-    migrations: knownMigrationCount(),
+    migrations: await appliedMigrationCount(tx),
     createdAt: createdAt.toISOString(),
     tables: Object.fromEntries(tables.map(({ name, columns }) => [name, columns])),
   };
@@ -48,7 +48,11 @@ async function requireNoClaimedPhotos(db: Database): Promise<void> {
 }
 
 /** Writes one snapshot of the database, then the photos. An earlier file of that name is replaced only by a whole one. */
-export async function writeBackup(ctx: Context, file: string, onProgress: (copied: Copied) => void): Promise<Copied> {
+export async function writeBackup(
+  ctx: Pick<Context, 'db' | 'media' | 'now'>,
+  file: string,
+  onProgress: (copied: Copied) => void
+): Promise<Copied> {
   const copied = { rows: 0, photos: 0 };
   const archive = pack();
   const add: AddEntry = async (name, content, { rows = 0, photos = 0 } = {}) => {

@@ -5,11 +5,11 @@ import { createGunzip } from 'node:zlib';
 import { getTableName, sql } from 'drizzle-orm';
 import { extract } from 'tar-stream';
 import { installation } from '../../features/system/tables';
-import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf, single } from '../../platform/database/Database';
-import { knownMigrationCount } from '../../platform/database/migrations';
+import { applyMigrations, dropMigrated, knownMigrations, type Migration } from '../../platform/database/migrations';
 import { nightlyRuns } from '../../platform/host/tables';
 import { OperatorError } from '../../platform/OperatorError';
+import type { Storage } from '../../platform/storage/storage';
 import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, manifestSchema, PHOTOS_FOLDER } from './archive';
 import { listTables, type Table } from './catalog';
 
@@ -30,18 +30,20 @@ async function* entriesOf(file: string): AsyncGenerator<{ name: string; content:
   }
 }
 
-function manifestFrom(name: string, content: Buffer): Manifest {
+function manifestFrom(name: string, content: Buffer, migrations: Migration[]): Manifest {
   const manifest = name === MANIFEST_ENTRY && manifestSchema.safeParse(JSON.parse(content.toString())).data;
   if (!manifest) throw new OperatorError('This file is not a Mall Loyalty backup. Nothing was restored.');
-  if (manifest.format > BACKUP_FORMAT || manifest.migrations > knownMigrationCount()) {
+  if (manifest.format > BACKUP_FORMAT || manifest.migrations > migrations.length) {
     throw new OperatorError('This backup was made by a newer Mall Loyalty. Install that version or a later one.');
   }
   return manifest;
 }
 
-async function makeRoom(tx: Database, { name }: Table): Promise<void> {
+/** The lock keeps a server that is running from writing a row that would then be dropped. */
+async function requireEmpty(tx: Database, { name }: Table): Promise<void> {
+  if (BOOKKEEPING.includes(name)) return;
   const table = sql.identifier(name);
-  if (BOOKKEEPING.includes(name)) await tx.execute(sql`delete from ${table}`);
+  await tx.execute(sql`lock table ${table} in exclusive mode`);
   if ((await rowsOf(tx, sql`select from ${table} limit 1`)).length > 0) {
     throw new OperatorError('There is data here already, and it was left untouched. Restore into a new folder or an empty database.');
   }
@@ -63,28 +65,49 @@ async function resumeCounting(tx: Database, { name, counters }: Table): Promise<
   }
 }
 
-/** Loads a backup into an empty installation, whole or not at all. */
-export async function restoreBackup(ctx: Context, file: string, onProgress: (copied: Copied) => void): Promise<Copied> {
+/** Whatever schema the target has gives way to the backup's own. */
+async function rebuildSchema(tx: Database, migrations: Migration[], manifest: Manifest): Promise<void> {
+  for (const table of await listTables(tx)) await requireEmpty(tx, table);
+  await dropMigrated(tx, migrations);
+  await applyMigrations(tx, migrations.slice(0, manifest.migrations));
+}
+
+function cannotStorePhoto({ cause }: Error): never {
+  throw new OperatorError(`A photo could not be stored (${String(cause)}). Nothing was restored.`);
+}
+
+/**
+ * Loads a backup into an empty installation, in the schema that it was written in, and then applies the later migrations to its rows.
+ * One transaction holds all of that, so it happens whole or not at all.
+ */
+export async function restoreBackup(
+  { connection, media }: Storage,
+  file: string,
+  { migrations = knownMigrations(), onProgress }: { migrations?: Migration[]; onProgress?: (copied: Copied) => void } = {}
+): Promise<Copied> {
   const copied = { rows: 0, photos: 0 };
-  await ctx.db.transaction(async tx => {
-    const tables = await listTables(tx);
-    for (const table of tables) await makeRoom(tx, table);
+
+  async function load(tx: Database): Promise<void> {
     let manifest: Manifest | undefined;
     for await (const { name, content } of entriesOf(file)) {
       const [folder, subject = ''] = name.split('/');
       if (!manifest) {
-        manifest = manifestFrom(name, content);
+        manifest = manifestFrom(name, content, migrations);
+        await rebuildSchema(tx, migrations, manifest);
       } else if (folder === PHOTOS_FOLDER) {
-        await ctx.media.put(subject, content);
+        await media.put(subject, content).catch(cannotStorePhoto);
         copied.photos++;
       } else {
         copied.rows += await insertRows(tx, subject, manifest.tables[subject] ?? [], content.toString());
       }
-      onProgress(copied);
+      onProgress?.(copied);
     }
     if (!manifest) throw new OperatorError(`${file} is empty. Nothing was restored.`);
-    for (const table of tables) await resumeCounting(tx, table);
-  });
-  await ctx.db.execute(sql`analyze`);
+    for (const table of await listTables(tx)) await resumeCounting(tx, table);
+    await applyMigrations(tx, migrations);
+  }
+
+  await connection.withSetUpLock(() => connection.db.transaction(load));
+  await connection.db.execute(sql`analyze`);
   return copied;
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { OperatorError } from '../../platform/OperatorError';
+import type { Storage } from '../../platform/storage/storage';
 import type { Copied } from '../backup/archive';
 import { storedDataCommand, type StoredDataOptions, withContext } from './storedData';
 
@@ -17,6 +18,15 @@ function progressPrinter(): (copied: Copied) => void {
   };
 }
 
+/** A target that turns out to hold data must stay as it is, in its own schema. */
+async function openWithoutMigrating(options: StoredDataOptions): Promise<Storage> {
+  const { loadSettings } = await import('../../platform/settings');
+  const { createLog } = await import('../../platform/log');
+  const { openStorage } = await import('../../platform/storage/storage');
+  const settings = loadSettings(options);
+  return openStorage(settings, createLog(settings.LOG_LEVEL ?? 'warn'), []);
+}
+
 export function addBackupCommands(program: Command): void {
   storedDataCommand(program, 'backup <file>')
     .description('write the database and the photos to one file (.tar.gz)')
@@ -31,7 +41,8 @@ export function addBackupCommands(program: Command): void {
     .action(async (file: string, options: StoredDataOptions) => {
       if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
       const { restoreBackup } = await import('../backup/restore');
-      const copied = await withContext({ ...options, mayCreate: true }, ctx => restoreBackup(ctx, file, progressPrinter()));
+      const storage = await openWithoutMigrating(options);
+      const copied = await restoreBackup(storage, file, { onProgress: progressPrinter() }).finally(() => storage.connection.close());
       process.stdout.write(`Restored ${describe(copied)}.\n`);
     });
 }

@@ -1,9 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './Database';
-import { MIGRATIONS, refuseNewerSchema } from './migrations';
+import { migrateOnOpening, type Migration } from './migrations';
 
 const SET_UP_LOCK = 7_201;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -18,21 +17,16 @@ async function holdingSetUpLock(pool: pg.Pool, work: () => Promise<void>): Promi
   }
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<DatabaseConnection> {
+export function openPostgres(connectionString: string, log: Logger, migrations?: Migration[]): Promise<DatabaseConnection> {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
-  const db = drizzle(pool, { casing: 'snake_case' });
-  const withSetUpLock: DatabaseConnection['withSetUpLock'] = work => holdingSetUpLock(pool, work);
-  try {
-    await withSetUpLock(async () => {
-      await refuseNewerSchema(db);
-      await migrate(db, MIGRATIONS);
-    });
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
-  return { db, withSetUpLock, executeSql: (text, values) => pool.query(text, values), close: () => pool.end() };
+  const connection: DatabaseConnection = {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    executeSql: (text, values) => pool.query(text, values),
+    withSetUpLock: work => holdingSetUpLock(pool, work),
+    close: () => pool.end(),
+  };
+  return migrateOnOpening(connection, migrations);
 }

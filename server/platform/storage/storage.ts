@@ -2,6 +2,7 @@ import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from '../database/Database';
+import type { Migration } from '../database/migrations';
 import { folderMediaStore } from '../media/folderMediaStore';
 import { type MediaStore, memoryMediaStore } from '../media/MediaStore';
 import { OperatorError } from '../OperatorError';
@@ -24,21 +25,23 @@ async function explaining<Value>(problem: string, open: () => Promise<Value>): P
   }
 }
 
-async function openDataFolder(folder: string, log: Logger): Promise<DatabaseConnection> {
+async function openDataFolder(folder: string, log: Logger, migrations?: Migration[]): Promise<DatabaseConnection> {
   const release = claimDataFolder(folder);
   const { openDurableEmbedded } = await import('../database/durableEmbedded');
-  const connection = await openDurableEmbedded(join(folder, 'database'), log);
+  const connection = await openDurableEmbedded(join(folder, 'database'), log, migrations);
   return { ...connection, close: () => connection.close().finally(release) };
 }
 
-export async function openStorage({ DATABASE_URL, DATA_DIR, PHOTO_DIR }: Settings, log: Logger): Promise<Storage> {
+/** Opening brings the database to the newest schema, unless `migrations` names fewer. */
+export async function openStorage(settings: Settings, log: Logger, migrations?: Migration[]): Promise<Storage> {
+  const { DATABASE_URL, DATA_DIR, PHOTO_DIR } = settings;
   const folder = resolve(DATA_DIR);
   const connection = DATABASE_URL
     ? await explaining('Cannot use the database at DATABASE_URL', async () =>
-        (await import('../database/postgres')).openPostgres(DATABASE_URL, log)
+        (await import('../database/postgres')).openPostgres(DATABASE_URL, log, migrations)
       )
     : await explaining(`Cannot open the data in ${folder}. If it is damaged, \`restore\` a backup into a new folder. The cause`, () =>
-        openDataFolder(folder, log)
+        openDataFolder(folder, log, migrations)
       );
 
   const photos = resolve(PHOTO_DIR ?? join(folder, 'photos'));
