@@ -25,7 +25,7 @@ module.exports = {
       setupFiles: ['<rootDir>/tests/setup/app.ts'],
       testMatch: ['<rootDir>/{components,contexts,hooks,locales,navigation,repositories,screens,services,utils}/**/*.test.{ts,tsx}'],
     },
-    { ...inNode, displayName: 'system', testMatch: ['<rootDir>/tests/system/**/*.test.ts'] },
+    { ...inNode, displayName: 'system', testMatch: ['<rootDir>/tests/{system,released}/**/*.test.ts'] },
     { ...inNode, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.ts'] },
   ],
 };

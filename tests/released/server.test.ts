@@ -1,0 +1,131 @@
+import { createHash } from 'node:crypto';
+import { restoreBackup } from '../../server/commands/backup/restore';
+import { FEATURES } from '../../server/features/features';
+import { knownMigrations } from '../../server/platform/database/migrations';
+import type { Storage } from '../../server/platform/storage/storage';
+import { clientOf } from '../api/client';
+import { anyPhoto } from '../api/fixtures';
+import { TestServer } from '../api/testServer';
+import { type Answer, frozenServer as frozen, RELEASED_BACKUP, RELEASED_MIGRATION_COUNT, unpackDataFolder } from './frozen';
+import { describeOnPostgres, openPlace, type Place, setUpPlaces } from './places';
+
+const places = setUpPlaces();
+
+async function openDataFolder(): Promise<Storage> {
+  const place = await places.embedded();
+  unpackDataFolder(place.DATA_DIR);
+  const storage = await openPlace(place);
+  // The job queue goes by the database's own clock, so its jobs are brought up to the day on which the test runs.
+  await storage.connection.executeSql(
+    `update pgboss.job set start_after = now() - interval '1 second', keep_until = now() + interval '1 day' where state = 'created'`
+  );
+  return storage;
+}
+
+async function openRestored(place: Place, migrations = knownMigrations()): Promise<Storage> {
+  const target = await openPlace(place, []);
+  await restoreBackup(target, RELEASED_BACKUP, { migrations }).finally(() => target.connection.close());
+  return openPlace(place);
+}
+
+/** The English reason for a total below the minimum has been reworded since, so its code stands for it. */
+const comparable = (body: object): object =>
+  JSON.parse(JSON.stringify(body), (_key, value) => {
+    if (value?.rejectCode === 'below_minimum') delete value.rejectReason;
+    return value;
+  });
+
+/** The tests run in order: those that only read come first, and then the clock moves on. */
+function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}): void {
+  const server = new TestServer();
+  const as = (name: string) => clientOf(server.app, frozen.tokens[name]);
+  const ledgerProblems = async () => (await Promise.all(FEATURES.map(feature => feature.verify?.(server.ctx) ?? []))).flat();
+
+  async function expectAnswers(answers: Answer[]): Promise<void> {
+    for (const { body, ...request } of answers) {
+      const today = await as(request.as).get(request.url, { 'accept-language': request.language });
+      expect({ request, body: today.body }).toMatchObject({ request, body: comparable(body) });
+    }
+  }
+
+  beforeAll(async () => {
+    server.now = new Date(frozen.now);
+    await server.start({ storage: await open() });
+  });
+  afterAll(() => server.stop());
+
+  test('members and staff are still signed in, and every answer holds what the release answered', () => expectAnswers(frozen.answers));
+
+  test('every photo, artwork, logo and drawing is the same to the byte', async () => {
+    for (const { key, sha256 } of frozen.images) {
+      const { body } = await as('Staff A').get(`/media/${key}`);
+      expect({ key, sha256: createHash('sha256').update(body).digest('hex') }).toEqual({ key, sha256 });
+    }
+  });
+
+  test('the ledger is in order', async () => {
+    expect(await ledgerProblems()).toEqual([]);
+  });
+
+  test('a repeated write gets its stored answer, and changes nothing', async () => {
+    for (const { as: name, language, url, key, sent, photo, status, body } of frozen.repeats) {
+      const headers = { 'idempotency-key': key, 'accept-language': language };
+      const again = await (photo ? as(name).upload(url, sent, Buffer.from(photo, 'base64'), headers) : as(name).post(url, sent, headers));
+      expect({ url, status: again.status, body: again.body }).toMatchObject({ url, status, body });
+    }
+    await expectAnswers(frozen.answers.filter(({ url }) => url.startsWith('/me/history') || url === '/me/vouchers'));
+  });
+
+  test('sign-ins that were under way can be finished', async () => {
+    for (const { url, sent, memberId } of frozen.signIns) expect((await server.guest.post(url, sent)).body).toMatchObject({ memberId });
+  });
+
+  if (hasQueuedJobs) {
+    test('the queued jobs are done', async () => {
+      await server.runJobs();
+      const { items } = (await as('Member A').get('/me/notifications')).body;
+      expect(items).toEqual(expect.arrayContaining(frozen.owedNotifications.map(owed => expect.objectContaining(owed))));
+      expect(await server.ctx.media.get(frozen.photoToErase)).toBeNull();
+    });
+  }
+
+  test('pending claims earn their points, and the member who asked for it is erased', async () => {
+    server.now = new Date(frozen.afterWork.now);
+    await server.runJobs();
+    await server.runNightly();
+    await expectAnswers(frozen.afterWork.answers);
+    expect(await server.ctx.media.get(frozen.photoToErase)).toBeNull();
+  });
+
+  test('a receipt that was paid is not paid again, at its own tenant or at another', async () => {
+    const claim = async (tenantId: string) =>
+      (await as('Staff B').upload('/receipts', { ...frozen.paidReceipt, tenantId }, await anyPhoto())).body;
+    expect(await claim('tenant-c')).toMatchObject({ code: 'already_submitted' });
+    const { id } = await claim('tenant-a');
+    await server.runJobs();
+    expect((await as('Staff A').get(`/staff/receipts/${id}`)).body).toMatchObject({ status: 'in_review', reviewReasons: ['repeat'] });
+  });
+
+  test('points expire on their day, and the ledger stays in order', async () => {
+    server.now = new Date(frozen.afterExpiry.now);
+    await server.runNightly();
+    await expectAnswers(frozen.afterExpiry.answers);
+    expect(await ledgerProblems()).toEqual([]);
+  });
+}
+
+describe('the released data folder', () => {
+  opensWhole(openDataFolder, { hasQueuedJobs: true });
+});
+
+describe('the released backup, restored into the embedded database', () => {
+  opensWhole(async () => openRestored(await places.embedded()));
+});
+
+describeOnPostgres('the released backup, restored into PostgreSQL', () => {
+  opensWhole(async () => openRestored(await places.onPostgres()));
+});
+
+describeOnPostgres('a PostgreSQL database in the released schema, upgraded by a start', () => {
+  opensWhole(async () => openRestored(await places.onPostgres(), knownMigrations().slice(0, RELEASED_MIGRATION_COUNT)));
+});
