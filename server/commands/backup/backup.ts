@@ -77,7 +77,7 @@ export async function writeBackup(
   try {
     await pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), createWriteStream(draft, { mode: 0o600, flush: true }));
     await rename(draft, file);
-    syncToDisk(dirname(file));
+    await syncToDisk(dirname(file));
   } finally {
     await filled;
     await rm(draft, { force: true });

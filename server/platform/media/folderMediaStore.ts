@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { mediaKeySchema } from '../../../domain/api/media';
 import { Refusal } from '../refusals/Refusal';
+import { syncToDisk } from '../syncToDisk';
 import type { MediaStore } from './MediaStore';
 
 const cannotStore = (cause: unknown) =>
@@ -16,18 +17,12 @@ const cannotStore = (cause: unknown) =>
     { cause }
   );
 
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
-}
-
 /** Images as private files, spread over 256 subfolders. */
 export function folderMediaStore(root: string): MediaStore {
   const pathOf = (key: string) => join(root, createHash('sha1').update(key).digest('hex').slice(0, 2), mediaKeySchema.parse(key));
 
   async function write(path: string, image: Buffer): Promise<void> {
-    if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncFolder(root);
+    if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncToDisk(root);
     const draft = `${path}.${randomUUID()}.part`;
     try {
       await writeFile(draft, image, { flush: true, mode: 0o600 });
@@ -35,7 +30,7 @@ export function folderMediaStore(root: string): MediaStore {
     } finally {
       await rm(draft, { force: true });
     }
-    await syncFolder(dirname(path));
+    await syncToDisk(dirname(path));
   }
 
   return {
