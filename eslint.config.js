@@ -20,7 +20,7 @@ const MAY_IMPORT = {
   repositories: ['utils', 'domain'],
   locales: ['domain'],
   utils: ['domain'],
-  server: ['reader', 'domain'],
+  server: ['locales', 'reader', 'domain'],
   reader: ['domain'],
   domain: [],
 };

@@ -6,6 +6,10 @@ import { dateIn, type Instant, TIME_ZONES, type TimeZone, wallClock } from '../d
 
 const DAY = 'D MMM YYYY';
 const A_SUNDAY = '2023-01-01';
+const UNITS = {
+  day: { en: (count: number) => (count === 1 ? 'day' : 'days'), id: () => 'hari' },
+  month: { en: (count: number) => (count === 1 ? 'month' : 'months'), id: () => 'bulan' },
+};
 
 // Hermes has only part of Intl, so nothing here uses it.
 function formatsFor(language: Language) {
@@ -14,8 +18,12 @@ function formatsFor(language: Language) {
   const inZone = (instant: Instant, zone: TimeZone, pattern: string) => write(wallClock(instant, zone), pattern);
   const labelled = (instant: Instant, zone: TimeZone, pattern: string) => `${inZone(instant, zone, pattern)} ${TIME_ZONES[zone].label}`;
   const count = (value: number) => (language === 'id' ? groupDigits(value) : groupDigits(value).replace(/\./g, ','));
+  const span = (unit: keyof typeof UNITS) => (value: number) => `${count(value)} ${UNITS[unit][language](value)}`;
   return {
     count,
+    /** `1 day` or `7 days`. */
+    days: span('day'),
+    months: span('month'),
     /** `+23` or `−300`. */
     signed: (value: number) => `${value < 0 ? '−' : value > 0 ? '+' : ''}${count(Math.abs(value))}`,
     /** A YYYY-MM-DD date as `5 Jan 2027`, or in another dayjs pattern. */

@@ -26,4 +26,6 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-i18n.services.formatter?.add('number', (value: number) => FORMATS[currentLanguage()].count(value));
+for (const [name, format] of Object.entries({ number: 'count', days: 'days', months: 'months' } as const)) {
+  i18n.services.formatter?.add(name, (value: number) => FORMATS[currentLanguage()][format](value));
+}

@@ -25,7 +25,10 @@ jest.mock('@react-navigation/bottom-tabs', () => ({ BottomTabBarHeightContext: r
 jest.mock('../hooks/malls/useMall', () => ({
   useMall: () => ({ mall: { id: 'west', name: 'West Mall', timeZone: 'Asia/Jakarta' }, zoneOf: () => 'Asia/Jakarta' }),
   useTenants: () => mockTenants,
+}));
+jest.mock('../hooks/programme/useProgramme', () => ({
   useProgramme: () => ({ isDemo: false }),
+  useLimits: () => require('../domain/programme/limits').DEFAULT_LIMITS,
 }));
 jest.mock('../components/zoom/ZoomView', () => ({ ZoomView: ({ children }: { children: unknown }) => children }));
 jest.mock('../services/photos/preparePhoto', () => ({ preparePhoto: async (uri: string) => ({ uri, width: 1200, height: 1600 }) }));

@@ -40,7 +40,7 @@ function exportWebApp() {
 }
 
 const TARGETS = {
-  server: { sources: ['server', 'domain', 'reader'], build: bundleServer },
+  server: { sources: ['server', 'domain', 'reader', 'locales'], build: bundleServer },
   models: { sources: ['scripts/models'], build: runScript('scripts/models/build.ts') },
   reading: { sources: ['services/reading', 'reader', 'domain', 'scripts/models', 'scripts/buildReading.ts'], build: bundleReadingWorker },
   web: {

@@ -5,15 +5,36 @@ import { doneSchema, text } from './schemas';
 /** The app's link scheme. The sign-in page returns to `mallloyalty://signed-in`, or to `/signed-in` on the web. */
 export const LINK_SCHEME = 'mallloyalty';
 export const SIGNED_IN_PATH = 'signed-in';
-/** The sign-in page. It takes `redirect_uri`, `state`, `code_challenge`, `code_challenge_method=S256` and `ui_locales`. */
 export const AUTHORIZE_PATH = '/auth/authorize';
+export const CODE_LIFE_MINUTES = 10;
 
 export const contactSchema = z.object({ email: text(254).optional(), phone: text(32).optional() });
 export const codeSchema = z.object({ requestId: z.guid(), code: text(16) });
 export const codeRequestSchema = z.object({ requestId: z.string() });
 const sessionSchema = z.object({ token: z.string(), memberId: z.string() });
 
+/** The sign-in page's whole state is in its address, so it survives a reload after a switch to the mail app. */
+const signInLinkSchema = z.object({
+  redirect_uri: z.string(),
+  state: z.string().max(500).default(''),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256'),
+  ui_locales: z.string().max(100).optional(),
+  request: z.guid().optional(),
+});
+export type SignInLink = z.infer<typeof signInLinkSchema>;
+
+const signInPage = { path: AUTHORIZE_PATH, access: 'public', query: signInLinkSchema, produces: 'text/html' } as const;
+
 export const authApi = {
+  page: endpoint({ ...signInPage, method: 'GET', summary: 'The sign-in page, which returns to `redirect_uri` with an authorization code' }),
+  pageForm: endpoint({
+    ...signInPage,
+    method: 'POST',
+    summary: "The sign-in page's form: an address to send a code to, or the code",
+    body: z.object({ address: z.string().optional(), code: z.string().default('') }),
+    isForm: true,
+  }),
   requestCode: endpoint({
     method: 'POST',
     path: '/auth/otp/request',

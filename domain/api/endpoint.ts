@@ -1,29 +1,37 @@
 import type { z } from 'zod';
+import type { Permission } from '../members/permissions';
 
-/** `public` ignores the token; `optional` serves guests too, but a bad token is still a 401. */
-export type Access = 'public' | 'optional' | 'member' | 'staff';
+/** Who may call. `public` ignores the token; `optional` serves guests too, but a bad token is still a 401. */
+type Guard = { access: 'public' | 'optional' | 'member' } | { access: 'staff'; needs: Permission };
+export type Access = Guard['access'];
 
-/** One route of the API. The server's validation, the OpenAPI document and the app's calls all come from it. */
-export interface Endpoint {
+/** One route of the API. The server's validation, its access check and the OpenAPI document all come from it. */
+export type Route = Guard & {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** With `:name` for each of `params`. */
   path: string;
-  access: Access;
   summary: string;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The body is multipart: the fields of `body`, and one file named `image`. */
   hasImage?: true;
-  response: z.ZodType;
-}
+  /** The body comes from an HTML form. */
+  isForm?: true;
+};
 
-export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+/** A route that answers with JSON, which the app can call. */
+export type Endpoint = Route & { response: z.ZodType };
+
+/** A route that answers with a page or an image. */
+export type DocumentEndpoint = Route & { produces: 'text/html' | 'image/*' };
+
+export const endpoint = <const E extends Endpoint | DocumentEndpoint>(definition: E): E => definition;
 
 type Part = 'params' | 'query' | 'body';
 
 /** What a caller passes. */
-export type EndpointInput<E extends Endpoint> = { [P in Extract<Part, keyof E>]: z.input<E[P]> };
+export type EndpointInput<E extends Route> = { [P in Extract<Part, keyof E>]: z.input<E[P]> };
 /** What a handler receives, after validation. */
-export type ParsedInput<E extends Endpoint> = { [P in Extract<Part, keyof E>]: z.output<E[P]> };
+export type ParsedInput<E extends Route> = { [P in Extract<Part, keyof E>]: z.output<E[P]> };
 export type EndpointResponse<E extends Endpoint> = z.output<E['response']>;

@@ -11,10 +11,19 @@ export const mediaKeySchema = z.string().regex(/^[\w-]{1,100}\.(jpg|png|webp|svg
 export const mediaPath = (key: string) => `/media/${key}`;
 
 export const mediaApi = {
+  image: endpoint({
+    method: 'GET',
+    path: '/media/:key',
+    access: 'optional',
+    summary: 'An image, to those who may see it',
+    params: z.object({ key: mediaKeySchema }),
+    produces: 'image/*',
+  }),
   upload: endpoint({
     method: 'POST',
     path: '/staff/media',
     access: 'staff',
+    needs: 'images.upload',
     summary: "Upload a tenant's logo or a promo's artwork",
     body: z.object({ kind: z.enum(['logo', 'promo']) }),
     hasImage: true,

@@ -39,6 +39,7 @@ export const notificationsApi = {
     method: 'POST',
     path: '/staff/news',
     access: 'staff',
+    needs: 'news.send',
     summary: 'Send program news to the members of these malls, and to those who have chosen none',
     body: newsSchema,
     response: z.object({ id: z.string() }),

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { categorySchema } from '../common/category';
 import { memberSchema } from '../members/member';
 import { historyEntrySchema, historyFilterSchema, monthTotalSchema, pointTxnSchema } from '../points/history';
-import { MAX_ADJUSTMENT, TIERS } from '../points/points';
+import { MAX_ADJUSTMENT } from '../points/points';
+import { TIERS } from '../points/tiers';
 import { endpoint } from './endpoint';
-import { listOf, pageQuery, text, uuidParams } from './schemas';
+import { listOf, MAX_REASON_LENGTH, pageQuery, text, uuidParams } from './schemas';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_RESULTS = 30;
-export const MAX_REASON_LENGTH = 300;
 
 const standingSchema = z.object({ balance: z.int(), tier: z.enum(TIERS), pointsEarned12m: z.int() });
 
@@ -85,6 +85,7 @@ export const pointsApi = {
     method: 'GET',
     path: '/staff/members',
     access: 'staff',
+    needs: 'members.view',
     summary: `Up to ${MAX_SEARCH_RESULTS} members with this phone number, or with these words in their name or e-mail address`,
     query: z.object({ q: text(254).min(MIN_SEARCH_LENGTH) }),
     response: listOf(memberCardSchema),
@@ -93,6 +94,7 @@ export const pointsApi = {
     method: 'GET',
     path: '/staff/members/:id',
     access: 'staff',
+    needs: 'members.view',
     summary: 'A member and their points',
     params: uuidParams,
     response: memberCardSchema.extend(summarySchema.shape),
@@ -101,6 +103,7 @@ export const pointsApi = {
     method: 'GET',
     path: '/staff/members/:id/history',
     access: 'staff',
+    needs: 'members.view',
     summary: "A member's timeline, as they see it",
     params: uuidParams,
     query: historyQuery,
@@ -110,6 +113,7 @@ export const pointsApi = {
     method: 'POST',
     path: '/staff/members/:id/adjustments',
     access: 'staff',
+    needs: 'points.adjust',
     summary: 'Add points, or take them off with a negative number. Neither moves the tier',
     params: uuidParams,
     body: adjustmentSchema,

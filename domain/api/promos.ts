@@ -39,13 +39,14 @@ export const promosApi = {
   }),
 };
 
-const onePromo = { access: 'staff', params: idParams, response: staffPromoSchema } as const;
+const onePromo = { access: 'staff', needs: 'promos.edit', params: idParams, response: staffPromoSchema } as const;
 
 export const staffPromosApi = {
   list: endpoint({
     method: 'GET',
     path: '/staff/promos',
     access: 'staff',
+    needs: 'promos.edit',
     summary: 'The promos that the caller may edit, drafts too, newest first',
     query: pageQuery,
     response: listOf(staffPromoSchema),
@@ -54,6 +55,7 @@ export const staffPromosApi = {
     method: 'POST',
     path: '/staff/promos',
     access: 'staff',
+    needs: 'promos.edit',
     summary: 'Create a promo',
     body: promoInputSchema,
     response: staffPromoSchema,

@@ -5,13 +5,14 @@ import { flagSchema, idSchema, listOf, mallQuery, optionalText, pageQuery, uuidP
 
 const staffQuery = pageQuery.extend({ mallId: idSchema.optional(), tenantId: idSchema.optional() });
 const reasonCounts = z.array(z.object({ reason: reviewReasonSchema, count: z.int() }));
-const decision = { method: 'POST', access: 'staff', params: uuidParams, response: staffReceiptSchema } as const;
+const decision = { method: 'POST', access: 'staff', needs: 'claims.review', params: uuidParams, response: staffReceiptSchema } as const;
 
 export const reviewApi = {
   queue: endpoint({
     method: 'GET',
     path: '/staff/receipts',
     access: 'staff',
+    needs: 'claims.review',
     summary: "The claims in review at the caller's malls, oldest first. Of the filters, only `mallId` narrows the counts",
     query: staffQuery.extend({ reason: reviewReasonSchema.optional(), isOverdue: flagSchema.optional() }),
     response: listOf(staffReceiptSchema).extend({ counts: z.object({ waiting: z.int(), overdue: z.int(), reasons: reasonCounts }) }),
@@ -20,6 +21,7 @@ export const reviewApi = {
     method: 'GET',
     path: '/staff/receipts/decided',
     access: 'staff',
+    needs: 'claims.review',
     summary:
       "Decided claims, newest first. `q` is a receipt number, a total, a member's e-mail address, or part of a tenant's or member's name",
     query: staffQuery.extend({ q: optionalText(100).optional(), outcome: z.enum(['approved', 'rejected']).optional() }),
@@ -29,6 +31,7 @@ export const reviewApi = {
     method: 'GET',
     path: '/staff/receipts/summary',
     access: 'staff',
+    needs: 'claims.review',
     summary: 'How the claims of the last days were decided',
     query: mallQuery.extend({ days: z.coerce.number<number>().int().min(1).max(90).default(30) }),
     response: z.object({
@@ -44,6 +47,7 @@ export const reviewApi = {
     method: 'GET',
     path: '/staff/receipts/:id',
     access: 'staff',
+    needs: 'claims.review',
     summary: "A claim with its reading, its look-alikes and the member's recent claims",
     params: uuidParams,
     response: claimCaseSchema,
@@ -58,6 +62,7 @@ export const reviewApi = {
   reverse: endpoint({
     ...decision,
     path: '/staff/receipts/:id/reverse',
+    needs: 'claims.reverse',
     summary: "Take back an approved receipt's points. It keeps its number",
     body: rejectionSchema,
   }),

@@ -31,8 +31,8 @@ export const rewardsApi = {
   }),
 };
 
-const onRewards = { access: 'staff', path: '/staff/rewards' } as const;
-const onOneReward = { access: 'staff', path: '/staff/rewards/:id', params: idParams } as const;
+const onRewards = { access: 'staff', needs: 'rewards.edit', path: '/staff/rewards' } as const;
+const onOneReward = { access: 'staff', needs: 'rewards.edit', path: '/staff/rewards/:id', params: idParams } as const;
 
 export const staffRewardsApi = {
   list: endpoint({

@@ -3,6 +3,8 @@ import { z } from 'zod';
 // A check's message, where it has one, is a key under `validation` in the app's texts.
 
 export const MAX_PAGE_SIZE = 100;
+/** Of a reason that staff type for a member to read. */
+export const MAX_REASON_LENGTH = 500;
 
 /** Ids that people choose or read: malls, tenants, promos. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);

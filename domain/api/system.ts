@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { TIME_ZONE_NAMES } from '../common/time';
+import { DEFAULT_LIMITS, limitsSchema } from '../programme/limits';
 import { endpoint } from './endpoint';
 import { doneSchema } from './schemas';
 
@@ -11,11 +12,23 @@ export const systemApi = {
     summary: 'Whether the database answers and claims are being read',
     response: doneSchema,
   }),
+  openApi: endpoint({
+    method: 'GET',
+    path: '/openapi.json',
+    access: 'public',
+    summary: 'This document',
+    response: z.looseObject({}),
+  }),
   programme: endpoint({
     method: 'GET',
     path: '/programme',
     access: 'public',
     summary: "The installation's settings that the app needs",
-    response: z.object({ isDemo: z.boolean(), timeZone: z.enum(TIME_ZONE_NAMES) }),
+    response: z.object({
+      isDemo: z.boolean(),
+      timeZone: z.enum(TIME_ZONE_NAMES),
+      // A stored answer that lacks them is from when they were fixed.
+      limits: limitsSchema.default(DEFAULT_LIMITS),
+    }),
   }),
 };

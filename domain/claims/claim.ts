@@ -2,15 +2,12 @@ import { z } from 'zod';
 import { dateSchema, flagSchema, idSchema, optionalText } from '../api/schemas';
 import { parseRupiah } from '../common/money';
 import { addDays, addMs, dateIn, DAY_MS, type Instant, instantAt, type TimeZone } from '../common/time';
+import type { ClaimTerms } from '../programme/limits';
 import { receiptNumberKey } from './receiptNumber';
 
-export const MIN_TOTAL_IDR = 50_000;
 export const MAX_TOTAL_IDR = 1_000_000_000;
 /** Above this a receipt goes to staff, unless the operator sets another ceiling. */
 export const DEFAULT_REVIEW_CEILING_IDR = 10_000_000;
-export const CLAIM_WINDOW_DAYS = 7;
-export const CLAIMS_PER_DAY = 10;
-export const REVIEW_DAYS = 3;
 export const MAX_RECEIPT_NO_LENGTH = 64;
 
 export const RECEIPT_STATUSES = ['pending', 'auto_approved', 'in_review', 'approved', 'rejected'] as const;
@@ -23,34 +20,34 @@ export const isUndecided = (status: ReceiptStatus) => status === 'pending' || st
 export const REFUSAL_CODES = ['tenant_not_in_mall', 'future_date', 'too_old', 'below_minimum', 'already_submitted'] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
-/** The `code` of the answer to a day's eleventh claim, which carries `retryAfterSeconds` and leaves no row. */
+/** The `code` of the answer to a claim past the daily limit, which carries `retryAfterSeconds` and leaves no row. */
 export const DAILY_LIMIT_CODE = 'daily_limit';
 
 /** The last day, by the mall's clock, on which a purchase can be claimed. It counts to its end. */
-export const lastDayToClaim = (purchaseDate: string) => addDays(purchaseDate, CLAIM_WINDOW_DAYS);
+export const lastDayToClaim = (purchaseDate: string, terms: ClaimTerms) => addDays(purchaseDate, terms.claimWindowDays);
 
 /** The purchase dates that can be claimed at that instant, both included. */
-export function claimableDates(now: Instant, mallZone: TimeZone): { earliest: string; latest: string } {
+export function claimableDates(now: Instant, mallZone: TimeZone, terms: ClaimTerms): { earliest: string; latest: string } {
   const latest = dateIn(now, mallZone);
-  return { earliest: addDays(latest, -CLAIM_WINDOW_DAYS), latest };
+  return { earliest: addDays(latest, -terms.claimWindowDays), latest };
 }
 
-export function dateProblem(purchaseDate: string, now: Instant, mallZone: TimeZone): 'future_date' | 'too_old' | null {
-  const { earliest, latest } = claimableDates(now, mallZone);
+export function dateProblem(purchaseDate: string, now: Instant, mallZone: TimeZone, terms: ClaimTerms): 'future_date' | 'too_old' | null {
+  const { earliest, latest } = claimableDates(now, mallZone, terms);
   if (purchaseDate > latest) return 'future_date';
   return purchaseDate < earliest ? 'too_old' : null;
 }
 
-export const totalProblem = (amountIdr: number) => (amountIdr < MIN_TOTAL_IDR ? ('below_minimum' as const) : null);
+export const totalProblem = (amountIdr: number, terms: ClaimTerms) => (amountIdr < terms.minTotalIdr ? ('below_minimum' as const) : null);
 
-/** The day over which the ten claims are counted. */
+/** The day over which a member's claims are counted. */
 export function claimDay(now: Instant, programmeZone: TimeZone): { startsAt: Date; endsAt: Date } {
   const startsAt = instantAt(dateIn(now, programmeZone), '00:00', programmeZone);
   return { startsAt, endsAt: addMs(startsAt, DAY_MS) };
 }
 
 /** When staff owe an answer. Past it the claim is overdue, and still waits for a person. */
-export const answerDueAt = (submittedAt: Instant) => addMs(new Date(submittedAt), REVIEW_DAYS * DAY_MS);
+export const answerDueAt = (submittedAt: Instant, terms: ClaimTerms) => addMs(new Date(submittedAt), terms.reviewDays * DAY_MS);
 
 /** What duplicates are compared by. A claim without one never collides. */
 export const duplicateKey = (receiptNo: string | null) => receiptNumberKey(receiptNo ?? '') || null;

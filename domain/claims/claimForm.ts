@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../api/schemas';
 import type { Instant, TimeZone } from '../common/time';
+import type { ClaimTerms } from '../programme/limits';
 import { amountSchema, type Claim, dateProblem, duplicateKey, receiptNoSchema, totalProblem } from './claim';
 import { type Prefill, type ReadField, SURE_CONFIDENCE } from './reading';
 
@@ -51,9 +52,9 @@ export function doubtAbout(field: ReadFieldName, prefill: Prefill | null, edited
 }
 
 /** The refusals that the phone can foresee. */
-export function blockersOf({ amountIdr, purchaseDate }: ClaimValues, now: Instant, mallZone: TimeZone) {
-  const total = amountIdr === null ? null : totalProblem(amountIdr);
-  const date = purchaseDate ? dateProblem(purchaseDate, now, mallZone) : null;
+export function blockersOf({ amountIdr, purchaseDate }: ClaimValues, now: Instant, mallZone: TimeZone, terms: ClaimTerms) {
+  const total = amountIdr === null ? null : totalProblem(amountIdr, terms);
+  const date = purchaseDate ? dateProblem(purchaseDate, now, mallZone, terms) : null;
   return [total, date].filter(problem => problem !== null);
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../api/schemas';
-import { TIERS } from '../points/points';
+import { TIERS } from '../points/tiers';
 import { RECEIPT_STATUSES } from './claim';
 import { REJECT_CODES } from './rejection';
 

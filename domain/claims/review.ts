@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, optionalText } from '../api/schemas';
+import { dateSchema, idSchema, instantSchema, MAX_REASON_LENGTH, optionalText } from '../api/schemas';
 import { tenantFieldsSchema } from '../malls/tenant';
-import { TIERS } from '../points/points';
+import { TIERS } from '../points/tiers';
+import { claimTermsSchema, DEFAULT_LIMITS, termsOf } from '../programme/limits';
 import { amountSchema, receiptNoSchema } from './claim';
 import { REVIEW_REASONS } from './reading';
 import { receiptSchema } from './receipt';
 import { PRESETS } from './rejection';
-
-export const MAX_REASON_LENGTH = 500;
 
 export const reviewReasonSchema = z.enum(REVIEW_REASONS);
 
@@ -16,6 +15,8 @@ export const staffReceiptSchema = receiptSchema.extend({
   isOverdue: z.boolean(),
   /** Staff never decide their own claim. */
   isOwn: z.boolean(),
+  /** A stored answer that lacks them is from when the limits were fixed. */
+  terms: claimTermsSchema.default(termsOf(DEFAULT_LIMITS)),
 });
 export type StaffReceipt = z.infer<typeof staffReceiptSchema>;
 

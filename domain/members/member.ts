@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, text } from '../api/schemas';
 import { CATEGORIES, categorySchema } from '../common/category';
 import { LANGUAGES } from '../common/language';
-import { TIERS } from '../points/points';
+import { TIERS } from '../points/tiers';
 
 export const notifPrefsSchema = z.object({ promos: z.boolean(), events: z.boolean(), voucherExpiry: z.boolean(), news: z.boolean() });
 export type NotifPrefs = z.infer<typeof notifPrefsSchema>;

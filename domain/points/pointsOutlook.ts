@@ -1,5 +1,7 @@
 import { addDays } from '../common/time';
-import { EXPIRING_SOON_DAYS, type Tier, TIER_THRESHOLDS, tierFor, TIERS } from './points';
+import type { TierThresholds } from '../programme/limits';
+import { EXPIRING_SOON_DAYS } from './points';
+import { thresholdOf, type Tier, tierFor } from './tiers';
 
 /** What ends with one day: points that can still be spent, and earnings that still count toward the tier. */
 export type LotDay = [lastUsableOn: string, remaining: number, qualifying: number];
@@ -12,15 +14,6 @@ export interface ExpiryMonth {
 }
 
 export const monthOf = (date: string) => date.slice(0, 7);
-
-export const tierAbove = (tier: Tier): Tier | undefined => TIERS[TIERS.indexOf(tier) + 1];
-
-/** From 0 at the start of the member's tier to 1 at the next, and 1 at the top. */
-export function tierProgress(pointsEarned12m: number): number {
-  const tier = tierFor(pointsEarned12m);
-  const next = tierAbove(tier);
-  return next ? (pointsEarned12m - TIER_THRESHOLDS[tier]) / (TIER_THRESHOLDS[next] - TIER_THRESHOLDS[tier]) : 1;
-}
 
 // Each of the following takes the days in order, from today on.
 
@@ -44,12 +37,12 @@ export function expiringSoon(days: LotDay[], today: string): { points: number; f
 }
 
 /** The first day on a lower tier if nothing more is earned. Null for the lowest tier. */
-export function tierDrop(days: LotDay[], pointsEarned12m: number): { on: string; to: Tier } | null {
-  const floor = TIER_THRESHOLDS[tierFor(pointsEarned12m)];
+export function tierDrop(days: LotDay[], pointsEarned12m: number, thresholds: TierThresholds): { on: string; to: Tier } | null {
+  const floor = thresholdOf(tierFor(pointsEarned12m, thresholds), thresholds);
   let left = pointsEarned12m;
   for (const [on, , qualifying] of days) {
     left -= qualifying;
-    if (left < floor) return { on: addDays(on, 1), to: tierFor(left) };
+    if (left < floor) return { on: addDays(on, 1), to: tierFor(left, thresholds) };
   }
   return null;
 }

@@ -5,7 +5,7 @@ import { categorySchema } from '../common/category';
 import { endsAfterStart, hasEnded, hasStarted, msLeft, type Period } from '../common/period';
 import { DAY_MS, type Instant } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
-import { TIERS } from '../points/points';
+import { TIERS } from '../points/tiers';
 import { voucherTemplateSchema } from '../vouchers/voucher';
 
 const PROMO_STATUSES = ['draft', 'published'] as const;

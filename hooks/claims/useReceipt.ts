@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { receiptsApi } from '../../domain/api/receipts';
-import { CLAIMS_PER_DAY, type ReceiptStatus } from '../../domain/claims/claim';
+import type { ReceiptStatus } from '../../domain/claims/claim';
 import { receiptInput, renewStanding } from '../../services/claims/followReceipt';
 import { useResource } from '../data/useResource';
+import { useLimits } from '../programme/useProgramme';
 import { useWaitingCount } from './useClaimQueue';
 
 const POLL_MS: Partial<Record<ReceiptStatus, number>> = { pending: 2_000, in_review: 10_000 };
@@ -21,8 +22,9 @@ export function useReceipt(id: string) {
 
 /** Today's claims that are left once the waiting ones have gone. Null until the server has said. */
 export function useClaimsLeft(now: Date): number | null {
-  const allowance = useResource(receiptsApi.dailyQuota, {}).data;
+  const quota = useResource(receiptsApi.dailyQuota, {}).data;
+  const { claimsPerDay } = useLimits();
   const waitingCount = useWaitingCount();
-  if (!allowance) return null;
-  return Math.max(0, (now < new Date(allowance.resetsAt) ? allowance.claimsLeft : CLAIMS_PER_DAY) - waitingCount);
+  if (!quota) return null;
+  return Math.max(0, (now < new Date(quota.resetsAt) ? quota.claimsLeft : claimsPerDay) - waitingCount);
 }

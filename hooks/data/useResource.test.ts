@@ -112,6 +112,6 @@ test("a guest's screen asks for nothing that needs a member", async () => {
 
 test('what staff see is not stored on the device', async () => {
   fakeApi(() => page(['a shopper']));
-  expect(await prefetch({ ...list, access: 'staff' }, {})).toMatchObject({ items: ['a shopper'] });
+  expect(await prefetch({ ...list, access: 'staff', needs: 'claims.review' }, {})).toMatchObject({ items: ['a shopper'] });
   expect(await storedText()).not.toContain('a shopper');
 });

@@ -1,16 +1,13 @@
 import { useStore } from 'zustand';
 import { mallsApi } from '../../domain/api/malls';
-import { systemApi } from '../../domain/api/system';
-import { DEFAULT_PROGRAMME_ZONE, MINUTE_MS } from '../../domain/common/time';
+import { MINUTE_MS } from '../../domain/common/time';
 import { preferences, setPreferences } from '../../services/preferences';
 import { useMemberResource } from '../account/useSession';
-import { usePagedResource, useResource } from '../data/useResource';
-
-const SELDOM_CHANGES = { freshForMs: 5 * MINUTE_MS };
+import { usePagedResource } from '../data/useResource';
 
 const chooseMall = (mallId: string) => setPreferences({ mallId });
 
-export const useMalls = () => usePagedResource(mallsApi.list, {}, SELDOM_CHANGES);
+export const useMalls = () => usePagedResource(mallsApi.list, {}, { freshForMs: 5 * MINUTE_MS });
 
 /** Null until a mall is chosen, or when the chosen one has closed. */
 export function useChosenMall() {
@@ -36,6 +33,3 @@ export function useStaffMalls() {
 
 /** Of one mall, or of all when none is given. */
 export const useTenants = (mallId?: string) => usePagedResource(mallsApi.tenants, { query: { mallId } }, { freshForMs: MINUTE_MS });
-
-export const useProgramme = () =>
-  useResource(systemApi.programme, {}, SELDOM_CHANGES).data ?? { isDemo: false, timeZone: DEFAULT_PROGRAMME_ZONE };

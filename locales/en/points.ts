@@ -69,7 +69,7 @@ export const points = {
     shortfall: 'Already spent, not taken back',
     viewReceipt: 'View receipt',
     about: {
-      expire: 'These points were not used within {{months}} months.',
+      expire: 'These points were not used by their last day.',
       adjust: 'An adjustment changes the balance, not the tier.',
       reversal: 'Staff reversed this receipt, so it no longer counts toward the tier.',
     },
@@ -94,7 +94,7 @@ export const points = {
     },
     claim: {
       title: 'Claim in time',
-      body: 'Scan receipts of {{minimum}} or more within {{claimDays}} days, up to {{perDay}} a day. If staff need to look, they answer within {{reviewDays}} days.',
+      body: 'Scan receipts of {{minimum}} or more within {{claimDays, days}}, up to {{perDay}} a day. If staff need to look, they answer within {{reviewDays, days}}.',
     },
     redeem: {
       title: 'Redeem',
@@ -102,7 +102,7 @@ export const points = {
     },
     expire: {
       title: 'Use them in time',
-      body: 'Points last {{months}} months from the day they arrive. We remind you {{noticeDays}} days ahead.',
+      body: 'Points last {{lifeMonths, months}} from the day they arrive. We remind you {{noticeDays}} days ahead.',
     },
     tiers: 'Tiers',
     tiersBody: 'Your tier follows the points earned from receipts in the last {{months}} months. Redeeming never lowers it.',

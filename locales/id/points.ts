@@ -71,7 +71,7 @@ export const points: typeof en = {
     shortfall: 'Sudah terpakai, tidak ditarik',
     viewReceipt: 'Lihat struk',
     about: {
-      expire: 'Poin ini tidak dipakai dalam {{months}} bulan.',
+      expire: 'Poin ini tidak dipakai sampai hari terakhir berlakunya.',
       adjust: 'Penyesuaian mengubah saldo, bukan level.',
       reversal: 'Staf membatalkan struk ini, jadi tidak lagi dihitung untuk level.',
     },
@@ -96,7 +96,7 @@ export const points: typeof en = {
     },
     claim: {
       title: 'Klaim tepat waktu',
-      body: 'Pindai struk minimal {{minimum}} dalam {{claimDays}} hari, maksimal {{perDay}} struk sehari. Jika perlu diperiksa staf, jawabannya datang dalam {{reviewDays}} hari.',
+      body: 'Pindai struk minimal {{minimum}} dalam {{claimDays, days}}, maksimal {{perDay}} struk sehari. Jika perlu diperiksa staf, jawabannya datang dalam {{reviewDays, days}}.',
     },
     redeem: {
       title: 'Tukarkan',
@@ -104,7 +104,7 @@ export const points: typeof en = {
     },
     expire: {
       title: 'Pakai sebelum hangus',
-      body: 'Poin berlaku {{months}} bulan sejak diterima. Kami mengingatkan Anda {{noticeDays}} hari sebelumnya.',
+      body: 'Poin berlaku {{lifeMonths, months}} sejak diterima. Kami mengingatkan Anda {{noticeDays}} hari sebelumnya.',
     },
     tiers: 'Level',
     tiersBody: 'Level mengikuti poin dari struk selama {{months}} bulan terakhir. Menukar poin tidak menurunkan level.',

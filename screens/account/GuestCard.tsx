@@ -6,11 +6,12 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useResponsive } from '../../contexts/useResponsive';
 import { formatRupiah } from '../../domain/common/money';
-import { RUPIAH_PER_POINT } from '../../domain/points/points';
 import { useSession } from '../../hooks/account/useSession';
+import { useLimits } from '../../hooks/programme/useProgramme';
 
 export function GuestCard() {
   const { t } = useTranslation();
+  const { rupiahPerPoint } = useLimits();
   const { signIn, isSigningIn, isExpired } = useSession();
   const { isCramped } = useResponsive();
   return (
@@ -22,7 +23,7 @@ export function GuestCard() {
               {t('account.home.guestTitle')}
             </Text>
             <Text variant="small" color="textSecondary">
-              {isExpired ? t('account.signIn.expired') : t('account.home.guestMessage', { amount: formatRupiah(RUPIAH_PER_POINT) })}
+              {isExpired ? t('account.signIn.expired') : t('account.home.guestMessage', { amount: formatRupiah(rupiahPerPoint) })}
             </Text>
           </Stack>
           {!isCramped && <IconTile name="stars" tone="warning" size={56} />}

@@ -6,7 +6,7 @@ import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { dateIn } from '../../domain/common/time';
 import type { profileSchema } from '../../domain/members/member';
-import { useProgramme } from '../../hooks/malls/useMall';
+import { useProgramme } from '../../hooks/programme/useProgramme';
 
 type Profile = z.infer<typeof profileSchema>;
 

@@ -7,6 +7,7 @@ import { dateIn } from '../../domain/common/time';
 import type { WaitingClaim } from '../../hooks/claims/useClaimQueue';
 import { useNow } from '../../hooks/device/useNow';
 import { useMall } from '../../hooks/malls/useMall';
+import { useLimits } from '../../hooks/programme/useProgramme';
 
 export function UploadProgress({ progress }: { progress: number }) {
   const { t } = useTranslation();
@@ -15,9 +16,10 @@ export function UploadProgress({ progress }: { progress: number }) {
 
 export function LastDay({ claim: { body }, align }: { claim: WaitingClaim; align?: 'center' }) {
   const { t } = useTranslation();
+  const limits = useLimits();
   const format = useFormat();
   const today = dateIn(useNow(), useMall().zoneOf(body.mallId));
-  const lastDay = lastDayToClaim(body.purchaseDate);
+  const lastDay = lastDayToClaim(body.purchaseDate, limits);
   const when = today < lastDay ? 'lastDay' : today === lastDay ? 'lastDayToday' : 'lastDayPassed';
   return (
     <Text variant="label" color={today < lastDay ? 'text' : 'error'} align={align}>

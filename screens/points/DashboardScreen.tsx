@@ -16,9 +16,10 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import type { Dashboard } from '../../domain/api/points';
 import { formatRupiah } from '../../domain/common/money';
-import { POINT_LIFE_MONTHS, RUPIAH_PER_POINT } from '../../domain/points/points';
+import { TIER_MONTHS } from '../../domain/points/tiers';
 import { useRefreshAll } from '../../hooks/data/useRefreshAll';
 import { useDashboard } from '../../hooks/points/usePoints';
+import { useLimits } from '../../hooks/programme/useProgramme';
 import { HistoryRow } from './HistoryRow';
 import { MonthChart } from './MonthChart';
 import { MyPointsCard } from './MyPointsCard';
@@ -29,7 +30,7 @@ function Totals({ dashboard: { totals, pointsEarned12m } }: { dashboard: Dashboa
   const format = useFormat();
   return (
     <Card>
-      <SectionHeader title={t('points.dashboard.totals', { months: POINT_LIFE_MONTHS })} />
+      <SectionHeader title={t('points.dashboard.totals', { months: TIER_MONTHS })} />
       <DetailRow label={t('points.dashboard.shopping')}>{formatRupiah(totals.amountIdr)}</DetailRow>
       <DetailRow label={t('points.dashboard.receipts')}>{format.count(totals.receipts)}</DetailRow>
       <Divider />
@@ -62,6 +63,7 @@ function Categories({ dashboard: { categories, totals } }: { dashboard: Dashboar
 
 export function DashboardScreen() {
   const { t } = useTranslation();
+  const { rupiahPerPoint } = useLimits();
   const format = useFormat();
   const navigation = useNavigation();
   const dashboard = useDashboard();
@@ -91,7 +93,7 @@ export function DashboardScreen() {
               <EmptyState
                 icon="bar-chart"
                 title={t('points.history.emptyTitle')}
-                message={t('points.history.emptyMessage', { amount: formatRupiah(RUPIAH_PER_POINT) })}
+                message={t('points.history.emptyMessage', { amount: formatRupiah(rupiahPerPoint) })}
                 action={{ label: t('account.home.scan'), onPress: () => goTo('Scan') }}
               />
             ) : (

@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import { formatRupiah } from '../../domain/common/money';
 import type { HistoryEntry } from '../../domain/points/history';
-import { POINT_LIFE_MONTHS } from '../../domain/points/points';
-import { useMall, useProgramme } from '../../hooks/malls/useMall';
+import { useMall } from '../../hooks/malls/useMall';
+import { useProgramme } from '../../hooks/programme/useProgramme';
 import { kindOf } from './entryKind';
 
 interface EntrySheetProps {
@@ -45,7 +45,7 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
         )}
         {kind !== 'earn' && kind !== 'redeem' && (
           <Text variant="small" color="textSecondary">
-            {t(`points.entry.about.${kind}`, { months: POINT_LIFE_MONTHS })}
+            {t(`points.entry.about.${kind}`)}
           </Text>
         )}
       </Stack>

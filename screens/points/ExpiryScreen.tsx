@@ -12,7 +12,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import type { PointsSummary } from '../../domain/api/points';
-import { POINT_LIFE_MONTHS } from '../../domain/points/points';
+import { TIER_MONTHS } from '../../domain/points/tiers';
 import { usePointsSummary } from '../../hooks/points/usePoints';
 
 function TierOutlook({ summary: { tier, pointsEarned12m, tierDrop } }: { summary: PointsSummary }) {
@@ -23,7 +23,7 @@ function TierOutlook({ summary: { tier, pointsEarned12m, tierDrop } }: { summary
       <Text variant="heading" role="heading">
         {t('points.card.member', { tier: t(`common.tier.${tier}`) })}
       </Text>
-      <DetailRow label={t('points.expiry.earned', { months: POINT_LIFE_MONTHS })}>{format.count(pointsEarned12m)}</DetailRow>
+      <DetailRow label={t('points.expiry.earned', { months: TIER_MONTHS })}>{format.count(pointsEarned12m)}</DetailRow>
       {tierDrop && (
         <Banner icon="event" message={t('points.expiry.drop', { tier: t(`common.tier.${tierDrop.to}`), date: format.date(tierDrop.on) })} />
       )}

@@ -6,7 +6,8 @@ import { addDays, addMonths, dateIn } from '../../domain/common/time';
 import { type HistoryFilter, STATUS_FILTERS } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
 import { monthOf } from '../../domain/points/pointsOutlook';
-import { useMall, useProgramme } from '../../hooks/malls/useMall';
+import { useMall } from '../../hooks/malls/useMall';
+import { useProgramme } from '../../hooks/programme/useProgramme';
 
 function FilterChip<Value extends string>(props: {
   label: string;

@@ -6,22 +6,30 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
-import { CLAIM_WINDOW_DAYS, CLAIMS_PER_DAY, MIN_TOTAL_IDR, REVIEW_DAYS } from '../../domain/claims/claim';
 import { formatRupiah } from '../../domain/common/money';
-import { EXPIRING_SOON_DAYS, POINT_LIFE_MONTHS, pointsFor, RUPIAH_PER_POINT, TIER_THRESHOLDS, TIERS } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
+import { EXPIRING_SOON_DAYS } from '../../domain/points/points';
+import { TIER_MONTHS, TIERS } from '../../domain/points/tiers';
+import type { Limits } from '../../domain/programme/limits';
+import { useLimits } from '../../hooks/programme/useProgramme';
 
 const EXAMPLE_IDR = 235_000;
 
-const FIGURES = {
-  perPoint: formatRupiah(RUPIAH_PER_POINT),
-  example: formatRupiah(EXAMPLE_IDR),
-  examplePoints: pointsFor(EXAMPLE_IDR),
-  minimum: formatRupiah(MIN_TOTAL_IDR),
-  claimDays: CLAIM_WINDOW_DAYS,
-  perDay: CLAIMS_PER_DAY,
-  reviewDays: REVIEW_DAYS,
-  months: POINT_LIFE_MONTHS,
-  noticeDays: EXPIRING_SOON_DAYS,
+const figuresOf = (limits: Limits) => {
+  // The example is a receipt that would be accepted.
+  const amountIdr = Math.max(EXAMPLE_IDR, limits.minTotalIdr);
+  return {
+    perPoint: formatRupiah(limits.rupiahPerPoint),
+    example: formatRupiah(amountIdr),
+    examplePoints: earningOf({ ...limits, amountIdr }).points,
+    minimum: formatRupiah(limits.minTotalIdr),
+    claimDays: limits.claimWindowDays,
+    perDay: limits.claimsPerDay,
+    reviewDays: limits.reviewDays,
+    lifeMonths: limits.pointLifeMonths,
+    months: TIER_MONTHS,
+    noticeDays: EXPIRING_SOON_DAYS,
+  };
 };
 
 const TOPICS = [
@@ -34,6 +42,8 @@ const TOPICS = [
 export function HowPointsWorkScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
+  const limits = useLimits();
+  const figures = figuresOf(limits);
   const { tiers } = useTheme();
   return (
     <Screen>
@@ -43,7 +53,7 @@ export function HowPointsWorkScreen() {
             key={name}
             icon={icon}
             title={t(`points.how.${name}.title`)}
-            subtitle={t(`points.how.${name}.body`, FIGURES)}
+            subtitle={t(`points.how.${name}.body`, figures)}
             style={styles.topic}
           />
         ))}
@@ -51,7 +61,7 @@ export function HowPointsWorkScreen() {
       <Card>
         <SectionHeader title={t('points.how.tiers')} />
         <Text variant="small" color="textSecondary">
-          {t('points.how.tiersBody', FIGURES)}
+          {t('points.how.tiersBody', figures)}
         </Text>
         {TIERS.map(tier => (
           <Row key={tier} wrap justify="space-between" style={[styles.tier, { backgroundColor: tiers[tier] }]}>
@@ -59,8 +69,8 @@ export function HowPointsWorkScreen() {
               {t(`common.tier.${tier}`)}
             </Text>
             <Text variant="small" color="white">
-              {TIER_THRESHOLDS[tier] > 0
-                ? t('points.how.from', { points: t('common.points', { count: TIER_THRESHOLDS[tier] }) })
+              {tier !== 'silver'
+                ? t('points.how.from', { points: t('common.points', { count: limits.tierThresholds[tier] }) })
                 : t('points.how.onJoining')}
             </Text>
           </Row>

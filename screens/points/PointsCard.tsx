@@ -10,11 +10,11 @@ import { Touchable } from '../../components/Touchable';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import type { PointsSummary } from '../../domain/api/points';
-import { MIN_TOTAL_IDR } from '../../domain/claims/claim';
 import { formatRupiah } from '../../domain/common/money';
 import { addDays } from '../../domain/common/time';
-import { pointsToTier, RUPIAH_PER_POINT } from '../../domain/points/points';
-import { tierAbove, tierProgress } from '../../domain/points/pointsOutlook';
+import { spendingFor } from '../../domain/points/earning';
+import { pointsToTier, tierAbove, tierProgress } from '../../domain/points/tiers';
+import { useLimits } from '../../hooks/programme/useProgramme';
 import type { Tone } from '../../utils/theme';
 
 interface PointsCardProps {
@@ -27,15 +27,19 @@ interface PointsCardProps {
 
 function TierProgress({ summary: { tier, pointsEarned12m, tierDrop } }: { summary: PointsSummary }) {
   const { t } = useTranslation();
+  const limits = useLimits();
   const format = useFormat();
   const next = tierAbove(tier);
-  const needed = next ? pointsToTier(next, pointsEarned12m) : 0;
+  const needed = next ? pointsToTier(next, pointsEarned12m, limits.tierThresholds) : 0;
   const name = t(`common.tier.${next ?? tier}`);
-  // No receipt under the minimum earns, however few points are missing.
-  const amount = formatRupiah(Math.max(MIN_TOTAL_IDR, needed * RUPIAH_PER_POINT));
+  const amount = formatRupiah(spendingFor(needed, limits));
   return (
     <Stack gap="sm">
-      <ProgressBar color="white" value={tierProgress(pointsEarned12m)} label={t('points.card.progress', { tier: name })} />
+      <ProgressBar
+        color="white"
+        value={tierProgress(pointsEarned12m, limits.tierThresholds)}
+        label={t('points.card.progress', { tier: name })}
+      />
       <Stack gap="none">
         <Text variant="label" color="white">
           {next ? t('points.card.toNext', { count: needed, tier: name }) : t('points.card.topTier')}

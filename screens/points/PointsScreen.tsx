@@ -9,8 +9,8 @@ import { makeStyles } from '../../contexts/ThemeContext';
 import { useResponsive } from '../../contexts/useResponsive';
 import { formatRupiah } from '../../domain/common/money';
 import type { HistoryFilter } from '../../domain/points/history';
-import { RUPIAH_PER_POINT } from '../../domain/points/points';
 import { useHistory } from '../../hooks/points/usePoints';
+import { useLimits } from '../../hooks/programme/useProgramme';
 import { WaitingClaims } from '../claims/WaitingClaims';
 import { HistoryList } from './HistoryList';
 import { MyPointsCard } from './MyPointsCard';
@@ -44,6 +44,7 @@ function Links() {
 
 export function PointsScreen() {
   const { t } = useTranslation();
+  const { rupiahPerPoint } = useLimits();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<HistoryFilter>({});
   const history = useHistory(filter);
@@ -65,7 +66,7 @@ export function PointsScreen() {
         empty={{
           icon: 'receipt-long',
           title: t('points.history.emptyTitle'),
-          message: t('points.history.emptyMessage', { amount: formatRupiah(RUPIAH_PER_POINT) }),
+          message: t('points.history.emptyMessage', { amount: formatRupiah(rupiahPerPoint) }),
           action: { label: t('account.home.scan'), onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }) },
         }}
       />

@@ -11,7 +11,7 @@ import { useFormat } from '../../contexts/useFormat';
 import { claimableDates, duplicateKey } from '../../domain/claims/claim';
 import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
-import { pointsFor } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
 import { useMall, useTenants } from '../../hooks/malls/useMall';
 import { DecisionSheet } from './DecisionSheet';
 
@@ -31,7 +31,8 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
   const { control } = form;
   const values = useWatch({ control });
   const submit = form.handleSubmit(corrections => onApprove(corrections));
-  const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId));
+  const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId), claim.terms);
+  const { points } = earningOf({ ...claim.terms, amountIdr: Number(values.amountIdr) || 0 });
   const others = useTenants(claim.mallId).items.filter(({ id }) => id !== tenantId);
   const tenants = [{ id: tenantId, name: claim.tenantName }, ...others].map(({ id, name }) => ({ value: id, label: name }));
 
@@ -50,7 +51,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
   return (
     <DecisionSheet
       title={t('review.correctTitle')}
-      confirm={{ label: t('review.approve', { count: pointsFor(Number(values.amountIdr) || 0) }), isLoading: isPending, onPress: submit }}
+      confirm={{ label: t('review.approve', { count: points }), isLoading: isPending, onPress: submit }}
       error={error}
       hasTypedText={form.formState.isDirty}
       onClose={onClose}

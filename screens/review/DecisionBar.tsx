@@ -9,7 +9,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useResponsive } from '../../contexts/useResponsive';
 import { isApproved } from '../../domain/claims/claim';
 import type { Approval, ClaimCase, StaffReceipt } from '../../domain/claims/review';
-import { pointsFor } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -64,7 +64,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!isWide && HALF} />
           <Button
             icon="check"
-            label={t('review.approve', { count: pointsFor(claim.amountIdr) })}
+            label={t('review.approve', { count: earningOf({ ...claim.terms, amountIdr: claim.amountIdr }).points })}
             isLoading={approval.isPending}
             onPress={approve}
             style={!isWide && WHOLE}

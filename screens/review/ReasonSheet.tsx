@@ -10,10 +10,12 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useResponsive } from '../../contexts/useResponsive';
-import { type Preset, REJECT_PRESETS, REJECT_WORDS, REVERSE_PRESETS } from '../../domain/claims/rejection';
-import { MAX_REASON_LENGTH, rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
+import { MAX_REASON_LENGTH } from '../../domain/api/schemas';
+import { type Preset, REJECT_PRESETS, REVERSE_PRESETS } from '../../domain/claims/rejection';
+import { rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
+import { PRESET_WORDS } from '../../locales/server/rejections';
 import { DecisionSheet } from './DecisionSheet';
 
 interface ReasonSheetProps {
@@ -57,7 +59,7 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
       {kind === 'reverse' && <Text color="textSecondary">{t('review.reverseNote', { count: claim.points })}</Text>}
       <Stack gap="none" role="radiogroup" aria-label={t('review.reasonGiven')}>
         {presets.map((preset, index) => {
-          const words = REJECT_WORDS[preset][i18n.language === 'id' ? 'id' : 'en'];
+          const words = PRESET_WORDS[i18n.language === 'id' ? 'id' : 'en'][preset];
           const label = words.charAt(0).toUpperCase() + words.slice(1);
           const isChosen = preset === chosen;
           return (

@@ -1,7 +1,6 @@
 import type { HistoryEntry } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
 import { setUpServer } from '../../tests/api/testServer';
-import { verifyPoints } from '../features/points/verify';
 import { DEMO_MEMBER } from './accounts';
 
 const server = setUpServer({ isDemo: true });
@@ -14,5 +13,5 @@ test('the demo member has a Gold year with every kind of row, and the ledger is 
   expect(new Set(entries.flatMap(entry => entry.mallId ?? [])).size).toBe(2);
   const vouchers = entries.filter(entry => entry.refType === 'voucher').map(entry => member.get(`/me/vouchers/${entry.refId}`));
   expect((await Promise.all(vouchers)).map(({ body }) => body.status)).toEqual(['active', 'used', 'used', 'used']);
-  expect(await verifyPoints(server.ctx)).toEqual([]);
+  expect(await server.verify()).toEqual([]);
 });

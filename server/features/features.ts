@@ -1,9 +1,8 @@
 import type { Feature } from '../platform/host/Feature';
-import { idempotencyFeature } from '../platform/idempotency/keys';
 import { authFeature } from './auth/feature';
 import { eventsFeature } from './events/feature';
+import { historyFeature } from './history/feature';
 import { mallsFeature } from './malls/feature';
-import { membersFeature } from './members/feature';
 import { notificationsFeature } from './notifications/feature';
 import { pointsFeature } from './points/feature';
 import { profileFeature } from './profile/feature';
@@ -12,21 +11,22 @@ import { receiptsFeature } from './receipts/feature';
 import { reviewFeature } from './review/feature';
 import { rewardsFeature } from './rewards/feature';
 import { supportFeature } from './support/feature';
+import { systemFeature } from './system/feature';
 import { vouchersFeature } from './vouchers/feature';
 
 export const FEATURES: Feature[] = [
-  authFeature,
   mallsFeature,
-  membersFeature,
-  vouchersFeature,
-  promosFeature,
-  rewardsFeature,
-  pointsFeature,
-  receiptsFeature,
-  reviewFeature,
-  eventsFeature,
-  supportFeature,
+  authFeature,
   notificationsFeature,
+  eventsFeature,
+  vouchersFeature,
+  pointsFeature,
+  promosFeature,
+  receiptsFeature,
+  rewardsFeature,
+  historyFeature,
+  reviewFeature,
+  supportFeature,
   profileFeature,
-  idempotencyFeature,
+  systemFeature,
 ];

@@ -1,12 +1,19 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
-import { DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR, MIN_TOTAL_IDR } from '../../domain/claims/claim';
+import { DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
 import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/time';
+import { MAX_BALANCE } from '../../domain/points/points';
+import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { OperatorError } from './OperatorError';
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+  // Digits alone: as a number, the `10.000` that an Indonesian writes would be ten.
+  const digits = z
+    .string()
+    .trim()
+    .regex(/^\d+$/, { error: `${error}, written without dots or commas`, abort: true });
+  return digits.transform(Number).pipe(z.number().min(min, { error }).max(max, { error }));
 };
 const address = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be an address like ${example}` });
 const oneOf = <const Values extends readonly [string, ...string[]]>(values: Values) =>
@@ -33,7 +40,16 @@ const settingsSchema = z
       .default([]),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     PROGRAMME_TIME_ZONE: oneOf(TIME_ZONE_NAMES).default(DEFAULT_PROGRAMME_ZONE),
-    REVIEW_CEILING_IDR: wholeNumber(MIN_TOTAL_IDR, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
+    // A finer rate could carry a year's points past what the database's integers hold.
+    RUPIAH_PER_POINT: wholeNumber(1_000, 10_000_000).default(DEFAULT_LIMITS.rupiahPerPoint),
+    MIN_TOTAL_IDR: wholeNumber(1_000, MAX_TOTAL_IDR).default(DEFAULT_LIMITS.minTotalIdr),
+    CLAIM_WINDOW_DAYS: wholeNumber(1, 90).default(DEFAULT_LIMITS.claimWindowDays),
+    CLAIMS_PER_DAY: wholeNumber(1, 100).default(DEFAULT_LIMITS.claimsPerDay),
+    REVIEW_DAYS: wholeNumber(1, 30).default(DEFAULT_LIMITS.reviewDays),
+    REVIEW_CEILING_IDR: wholeNumber(1_000, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
+    POINT_LIFE_MONTHS: wholeNumber(1, 120).default(DEFAULT_LIMITS.pointLifeMonths),
+    GOLD_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.gold),
+    PLATINUM_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.platinum),
     READERS: wholeNumber(0, 64).default(1),
     LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   })
@@ -41,6 +57,18 @@ const settingsSchema = z
   .refine(({ READERS, DATABASE_URL }) => READERS > 0 || DATABASE_URL, {
     path: ['READERS'],
     error: 'can be 0 only with DATABASE_URL, where a separate worker reads the receipts',
+  })
+  .refine(({ MIN_TOTAL_IDR, RUPIAH_PER_POINT }) => MIN_TOTAL_IDR >= RUPIAH_PER_POINT, {
+    path: ['MIN_TOTAL_IDR'],
+    error: 'must be at least RUPIAH_PER_POINT, so that every approved receipt earns a point',
+  })
+  .refine(({ REVIEW_CEILING_IDR, MIN_TOTAL_IDR }) => REVIEW_CEILING_IDR >= MIN_TOTAL_IDR, {
+    path: ['REVIEW_CEILING_IDR'],
+    error: 'must be at least MIN_TOTAL_IDR',
+  })
+  .refine(({ GOLD_POINTS, PLATINUM_POINTS }) => PLATINUM_POINTS > GOLD_POINTS, {
+    path: ['PLATINUM_POINTS'],
+    error: 'must be more than GOLD_POINTS',
   });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { eventsApi } from '../../domain/api/events';
 import { mallsApi } from '../../domain/api/malls';
+import { systemApi } from '../../domain/api/system';
 import { MINUTE_MS } from '../../domain/common/time';
 import type { Mall } from '../../domain/malls/mall';
 import { bundledPlan } from '../../domain/plan/demoPlans';
@@ -30,6 +31,7 @@ export async function keepMallOffline(mall: Mall): Promise<void> {
   const [tenants] = await Promise.all([
     prefetch(mallsApi.tenants, { query }, FRESH_FOR_MS),
     prefetch(eventsApi.list, { query }, FRESH_FOR_MS),
+    prefetch(systemApi.programme, {}, FRESH_FOR_MS),
     keepPlan(mall),
   ]);
   const missing = (tenants?.items ?? []).flatMap(({ logoKey }) => (logoKey && !keptLogos.has(logoKey) ? [logoKey] : []));

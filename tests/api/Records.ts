@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { issueAuthorizationCode } from '../../server/features/auth/authorization';
 import { tickets } from '../../server/features/support/tables';
+import { sha256 } from '../../server/platform/secrets';
 import { formWithImage } from '../support/httpClient';
 import { addressOf, asText, exampleOf, type Fields, type Operation } from '../support/openApi';
 import type { Client } from './client';
@@ -23,6 +26,7 @@ export interface Call {
 
 const PERIOD = { startsAt: PROMO.startsAt, endsAt: PROMO.endsAt };
 const PLACE = { mallId: WIB_MALL, mallIds: [WIB_MALL], floor: 'G' };
+const anyAddress = () => `${randomUUID()}@example.org`;
 
 /** One member and one mall with records of every kind, and a valid call of each route on them. */
 export class Records {
@@ -115,8 +119,21 @@ export class Records {
     [/notifications\//, () => this.notification()],
   ];
 
+  /** The codes that signing in, or confirming the caller's new address, has to quote. */
+  private async secretsFor(path: string, caller: Client): Promise<Fields> {
+    const newCode = async (from: string) => ({ ...(await caller.post(from, { email: anyAddress() })).body, code: '000000' });
+    if (path === '/auth/otp/verify') return newCode('/auth/otp/request');
+    if (path === '/me/contact/verify') return newCode('/me/contact/request');
+    const [codeVerifier, redirectUri] = [randomUUID(), `${LINK_SCHEME}://${SIGNED_IN_PATH}`];
+    const codeChallenge = sha256(codeVerifier);
+    if (path === AUTHORIZE_PATH) return { redirect_uri: redirectUri, code_challenge: codeChallenge, address: anyAddress() };
+    if (path !== '/auth/token') return {};
+    const memberId = (await this.server.addMember()).id;
+    return { codeVerifier, redirectUri, code: await issueAuthorizationCode(this.server.ctx, { memberId, codeChallenge, redirectUri }) };
+  }
+
   /** On a record of its own, which no earlier call has changed. */
-  async validCall({ name, path, query, body }: Operation): Promise<Call> {
+  async validCall({ name, path, query, body }: Operation, caller: Client = this.owner): Promise<Call> {
     const add = path.includes('{') ? this.makers.find(([pattern]) => pattern.test(path))?.[1] : async () => '';
     if (!add) throw new Error(`Add a maker for the record that ${name} names.`);
     const known: Fields = {
@@ -126,7 +143,8 @@ export class Records {
       purchaseDate: '2027-01-06',
       amountIdr: 235_000,
       receiptNo: randomUUID(),
-      email: `${randomUUID()}@example.org`,
+      email: anyAddress(),
+      ...(await this.secretsFor(path, caller)),
       ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
       ...(path.includes('members') && { q: PRIVATE }),
       ...(path.includes('vouchers/redeem') && { code: (await this.voucher()).code }),
@@ -134,7 +152,7 @@ export class Records {
     return { id: await add(), query: exampleOf(query, known) as Fields, body: body && exampleOf(body, known) };
   }
 
-  /** Who may make the call. Writes that could sign the owner out, or use up an allowance, go to a new member. */
+  /** Who may make the call. Writes that could sign the owner out, or use up a daily limit, go to a new member. */
   async rightfulCaller({ access, method, path }: Operation): Promise<MemberClient> {
     if (access === 'staff') return this.staff;
     return method === 'GET' || path.includes('{') ? this.owner : this.server.addMember();

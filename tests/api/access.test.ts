@@ -1,28 +1,30 @@
 import { sql } from 'drizzle-orm';
+import type { Permission } from '../../domain/members/permissions';
 import { rowsOf } from '../../server/platform/database/Database';
 import { type Operation, operationsOf } from '../support/openApi';
+import { ACCESS_TABLE, type CallerKind, CALLERS, type Rule } from './accessTable';
 import { type Client, clientOf } from './client';
 import { WIB_MALL, WITA_MALL } from './fixtures';
-import { FOR_MEMBERS, PRIVATE, Records } from './Records';
-import { setUpServer } from './testServer';
-
-jest.setTimeout(240_000);
-
-const NOT_PART_OF_THE_API = ['GET /openapi.json', 'GET /auth/authorize', 'POST /auth/authorize'];
-/** Members belong to the whole group, so any mall's desk can look one up and adjust their points. */
-const isOpenToAllStaff = ({ path }: Operation) => path.startsWith('/staff/members');
-/** The record in the path is on show, to members at least. */
-const namesContent = ({ path }: Operation) => /^\/(malls|promos|rewards|events|tenants)\//.test(path);
-/** They need a one-time code, demo data or a floor plan, which their own tests give them. */
-const cannotSucceedHere = ({ path }: Operation) => /^\/(auth\/(otp\/verify|token)|me\/contact\/verify|demo\/|malls\/)/.test(path);
+import { pointsDesk } from './pointsDesk';
+import { addPromo } from './promoFixtures';
+import { type Call, FOR_MEMBERS, PRIVATE, Records } from './Records';
+import { type MemberClient, setUpServer } from './testServer';
 
 const server = setUpServer();
 let records: Records;
 let operations: Operation[];
 let tables: string[];
+/** The malls in which a staff member holds a permission, where that is not all of theirs. */
+const narrowed = new Map<string, string[]>();
 
 beforeAll(async () => {
   records = await Records.add(server);
+  server.ctx.programme.isDemo = true;
+  const { identify } = server;
+  server.identify = async (ctx, token) => {
+    const caller = await identify(ctx, token);
+    return caller && { ...caller, mallsWith: permission => narrowed.get(`${caller.id} ${permission}`) ?? caller.mallsWith(permission) };
+  };
   operations = operationsOf((await server.guest.get('/openapi.json')).body);
   const named = await rowsOf<{ name: string }>(server.ctx.db, sql`select tablename as name from pg_tables where schemaname = 'public'`);
   tables = named.map(({ name }) => name);
@@ -46,39 +48,55 @@ async function rowsMentioning(marks: string[]): Promise<string[]> {
   return rows.map(({ line }) => line);
 }
 
-interface Stranger {
-  client(): Promise<Client>;
-  /** The statuses that it may get, where it has to be refused. */
-  refusal(operation: Operation): number[] | false;
-  mayNotSee?: string[];
+async function staffHolding(permission: Permission | undefined, mallIds: string[]): Promise<MemberClient> {
+  const staff = await server.addStaff(WIB_MALL, WITA_MALL);
+  narrowed.set(`${staff.id} ${permission}`, mallIds);
+  return staff;
 }
 
-const needsSignIn = ({ access }: Operation) => access === 'member' || access === 'staff';
-const namesPrivateRecord = (operation: Operation) => operation.path.includes('{') && !namesContent(operation);
-
-const STRANGERS: Record<string, Stranger> = {
-  'a guest': {
-    client: async () => server.guest,
-    refusal: operation => (needsSignIn(operation) ? [401] : namesPrivateRecord(operation) && [404]),
-    mayNotSee: [FOR_MEMBERS],
-  },
-  'a made-up token': {
-    client: async () => clientOf(server.app, 'made-up'),
-    refusal: ({ access }) => access !== 'public' && [401],
-    mayNotSee: [FOR_MEMBERS],
-  },
-  'another member': {
-    client: () => server.addMember(),
-    refusal: operation => (operation.access === 'staff' ? [403] : namesPrivateRecord(operation) && [404]),
-  },
-  "another mall's staff": {
-    client: () => server.addStaff(WITA_MALL),
-    refusal: operation => namesPrivateRecord(operation) && [403, 404],
-  },
+const NEW_CALLER: Record<CallerKind, (operation: Operation, rule: Rule) => Promise<Client & { id?: string }>> = {
+  'a guest': async () => server.guest,
+  'a made-up token': async () => clientOf(server.app, 'made-up'),
+  'another member': () => server.addMember(),
+  'its owner': operation => records.rightfulCaller({ ...operation, access: 'member' }),
+  "the mall's staff": () => server.addStaff(WIB_MALL),
+  "another mall's staff": () => server.addStaff(WITA_MALL),
+  "the mall's staff, who hold the permission only in another mall": (_, { permission }) => staffHolding(permission, [WITA_MALL]),
+  "the mall's staff, who hold the permission nowhere": (_, { permission }) => staffHolding(permission, []),
 };
 
-test('the document lists every route that is served', () => {
-  expect(servedRoutes().sort()).toEqual([...operations.map(({ name }) => name), ...NOT_PART_OF_THE_API].sort());
+const upload = async (kind: string): Promise<string> => (await records.staff.upload('/staff/media', { kind }, records.photo)).body.key;
+const artworkOf = async (fields: object) => (await addPromo(records.staff, { ...fields, imageKey: await upload('promo') })).imageKey!;
+const DRAFT = { title: PRIVATE, status: 'draft' } as const;
+const MEMBER_ONLY = { title: FOR_MEMBERS, memberOnly: true };
+
+/** The kinds of record that the table names. */
+const NEW_RECORD: Record<string, (call: Call) => Promise<string>> = {
+  'a logo': () => upload('logo'),
+  "a public promo's artwork": () => artworkOf({}),
+  "a member-only promo's artwork": () => artworkOf(MEMBER_ONLY),
+  "a draft's artwork": () => artworkOf(DRAFT),
+  'artwork that no promo has yet': () => upload('promo'),
+  'a receipt photo': async call => call.id,
+  'a public promo': async () => (await addPromo(records.staff)).id,
+  'a member-only promo': async () => (await addPromo(records.staff, MEMBER_ONLY)).id,
+  'a draft': async () => (await addPromo(records.staff, DRAFT)).id,
+};
+
+const routeOf = (row: string) => row.split(': ')[0]!;
+const operationOf = (row: string) => operations.find(({ name }) => name === routeOf(row))!;
+
+/** What a caller's answer must not hold. Staff who may look members up see who they are, but no photo of another mall. */
+function secretsFrom(who: CallerKind, { permission }: Rule): string[] {
+  if (who === 'its owner' || who === "the mall's staff") return [];
+  if (who.includes('staff') && (permission === 'members.view' || permission === 'points.adjust')) return [`receipt-${PRIVATE}`];
+  return [records.owner.id, PRIVATE, ...(who === 'a guest' || who === 'a made-up token' ? [FOR_MEMBERS] : [])];
+}
+
+test('the document and the table each list every route that is served', () => {
+  const served = servedRoutes().sort();
+  expect(operations.map(({ name }) => name).sort()).toEqual(served);
+  expect([...new Set(Object.keys(ACCESS_TABLE).map(routeOf))].sort()).toEqual(served);
 });
 
 test('every route declares an access rule that fits its address', () => {
@@ -87,40 +105,52 @@ test('every route declares an access rule that fits its address', () => {
   expect(operations.filter(({ path, access }) => !fitting(path).includes(String(access))).map(({ name }) => name)).toEqual([]);
 });
 
-test("no route shows or changes what isn't the caller's, while the same call works for the one whose it is", async () => {
+test.each(Object.entries(ACCESS_TABLE))('%s answers each kind of caller as the table says', async (row, rule) => {
+  const operation = operationOf(row);
+  expect(operation).toMatchObject({ access: rule.access, permission: rule.access === 'staff' ? rule.permission : undefined });
+  const newRecord = NEW_RECORD[row.split(': ')[1] ?? ''];
+  const theirs = [records.owner.id, PRIVATE, ...(rule.access === 'staff' ? [WIB_MALL] : [])];
+
+  const statuses: Record<string, number> = {};
   const problems: string[] = [];
-  for (const operation of operations) {
-    const call = await records.validCall(operation);
-    const theirs = [records.owner.id, PRIVATE, ...(operation.access === 'staff' ? [WIB_MALL] : [])];
-    const before = await rowsMentioning(theirs);
+  for (const [column, who] of CALLERS.entries()) {
+    const caller = await NEW_CALLER[who](operation, rule);
+    if (caller.id && operation.path.endsWith('/redeem')) await pointsDesk(server.ctx, caller.id).adjust(1);
+    const call = await records.validCall(operation, caller);
+    if (newRecord) call.id = await newRecord(call);
 
-    for (const [who, { client, refusal, mayNotSee = [] }] of Object.entries(STRANGERS)) {
-      if (who.endsWith('staff') && isOpenToAllStaff(operation)) continue;
-      const { status, body } = await records.send(await client(), operation, call);
-      const expected = refusal(operation);
-      if (expected ? !expected.includes(status) : status >= 500) problems.push(`${operation.name} answers ${who} with ${status}`);
-      const answer = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
-      const shown = new RegExp([records.owner.id, PRIVATE, ...mayNotSee].join('|'), 'i').exec(answer);
-      if (shown) problems.push(`${operation.name} shows ${who} ${shown[0]}`);
-    }
+    const secrets = secretsFrom(who, rule);
+    const isWatched = operation.method !== 'GET' && (rule.statuses[column] !== 200 || secrets.includes(PRIVATE));
+    const before = isWatched ? await rowsMentioning(theirs) : [];
+    const { status, body } = await records.send(caller, operation, call);
+    const after = isWatched ? await rowsMentioning(theirs) : [];
+    statuses[who] = status;
 
-    const after = await rowsMentioning(theirs);
-    const changed = after.find(row => !before.includes(row)) ?? before.find(row => !after.includes(row));
-    if (changed) problems.push(`${operation.name} lets a stranger change ${changed}`);
-
-    // A stranger has claimed that receipt number, as anyone may.
-    const rightfulCall = operation.path === '/receipts' ? await records.validCall(operation) : call;
-    const { status, body } = await records.send(await records.rightfulCaller(operation), operation, rightfulCall);
-    if (status !== 200 && !cannotSucceedHere(operation)) problems.push(`${operation.name} refuses its rightful caller: ${body.reason}`);
+    const answer = (Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body)).toLowerCase();
+    problems.push(...secrets.filter(secret => answer.includes(secret.toLowerCase())).map(secret => `shows ${who} ${secret}`));
+    const changed = [...after.filter(line => !before.includes(line)), ...before.filter(line => !after.includes(line))];
+    problems.push(...changed.map(line => `lets ${who} change ${line}`));
   }
+  expect(statuses).toEqual(Object.fromEntries(CALLERS.map((who, column) => [who, rule.statuses[column]])));
   expect(problems).toEqual([]);
 });
 
-test("another mall's staff who look a member up get no receipt photo", async () => {
-  const staff = await server.addStaff(WITA_MALL);
-  for (const operation of operations.filter(isOpenToAllStaff)) {
-    const { status, body } = await records.send(staff, operation, await records.validCall(operation));
-    expect(status).toBe(200);
-    expect(JSON.stringify(body)).not.toContain(`receipt-${PRIVATE}`);
+test("staff lists that name no mall hold nothing of another mall's", async () => {
+  const lists = operations.filter(({ permission, query }) => permission && permission !== 'members.view' && query.properties?.mallId);
+  expect(lists.length).toBeGreaterThan(3);
+  for (const operation of lists) {
+    const elsewhere = await staffHolding(operation.permission, [WITA_MALL]);
+    const { status, body } = await elsewhere.get(operation.path);
+    expect([operation.name, status, JSON.stringify(body).includes(`"${WIB_MALL}`)]).toEqual([operation.name, 200, false]);
+  }
+});
+
+test("a record can't be pulled into the caller's mall by naming that mall in the change", async () => {
+  const elsewhere = await server.addStaff(WITA_MALL);
+  const changes = operations.filter(({ method, access }) => method === 'PATCH' && access === 'staff');
+  expect(changes.length).toBeGreaterThan(4);
+  for (const operation of changes) {
+    const call = { ...(await records.validCall(operation)), body: { mallId: WITA_MALL, mallIds: [WITA_MALL] } };
+    expect([operation.name, (await records.send(elsewhere, operation, call)).status]).toEqual([operation.name, 403]);
   }
 });

@@ -1,9 +1,9 @@
 import './queue/appInNode';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { CLAIMS_PER_DAY } from '../../domain/claims/claim';
 import type { Receipt } from '../../domain/claims/receipt';
 import { DAY_MS, MINUTE_MS } from '../../domain/common/time';
+import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
 import { fakeApi, type Reply } from '../app/fakeApi';
 import { anyPhoto, WIB_CAFE } from './fixtures';
@@ -132,13 +132,13 @@ test('the eleventh claim of a day is kept, and goes the next day', async () => {
   const phone = new Phone(Math.random, accountOf(member));
   connect(() => undefined);
   const app = await phone.open();
-  for (let count = 0; count <= CLAIMS_PER_DAY; count++) await submit(phone, app, member.id, { amountIdr: 70_000 + count });
+  for (let count = 0; count <= DEFAULT_LIMITS.claimsPerDay; count++) await submit(phone, app, member.id, { amountIdr: 70_000 + count });
   await phone.rest();
-  expect(await storedFor(member)).toHaveLength(CLAIMS_PER_DAY);
+  expect(await storedFor(member)).toHaveLength(DEFAULT_LIMITS.claimsPerDay);
   expect(await claimRows.list(member.id)).toHaveLength(1);
 
   await server.travelDays(1);
   await phone.rest(DAY_MS);
-  expect(await storedFor(member)).toHaveLength(CLAIMS_PER_DAY + 1);
+  expect(await storedFor(member)).toHaveLength(DEFAULT_LIMITS.claimsPerDay + 1);
   expect(await claimRows.list(member.id)).toEqual([]);
 });

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { pointsFor, RUPIAH_PER_POINT } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
+import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { postAdjustment, postEarning, postReversal, postSpending } from '../../server/features/points/ledger';
 import { receipts } from '../../server/features/receipts/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { single } from '../../server/platform/database/Database';
 import { WIB_CAFE, WIB_MALL } from './fixtures';
+
+const { rupiahPerPoint } = DEFAULT_LIMITS;
 
 type ReceiptFields = Partial<typeof receipts.$inferInsert>;
 
@@ -29,9 +32,9 @@ export function pointsDesk(ctx: Context, memberId: string) {
     /** Gives the id of the approved receipt. */
     earn: (points: number, fields: ReceiptFields = {}) =>
       ctx.db.transaction(async tx => {
-        const receipt = receiptOf({ amountIdr: points * RUPIAH_PER_POINT, status: 'approved', points, ...fields });
+        const receipt = receiptOf({ amountIdr: points * rupiahPerPoint, status: 'approved', points, ...fields });
         const { id } = single(await tx.insert(receipts).values(receipt).returning());
-        await postEarning(tx, ctx, { memberId, receiptId: id, points: pointsFor(receipt.amountIdr) });
+        await postEarning(tx, ctx, { memberId, receiptId: id, ...earningOf({ rupiahPerPoint, ...receipt }) });
         return id;
       }),
 

@@ -1,15 +1,18 @@
 import type { FastifyInstance } from 'fastify';
 import type { ClaimToCheck, Verdict } from '../../domain/claims/reading';
 import { addMs, DAY_MS } from '../../domain/common/time';
+import { APPLICATION } from '../../server/commands/serving/application';
 import { seedDemo } from '../../server/demo/seedDemo';
 import { startSession } from '../../server/features/auth/sessions';
 import { sessions } from '../../server/features/auth/tables';
 import { members } from '../../server/features/members/tables';
 import type { Context } from '../../server/platform/context/Context';
+import { programmeFrom } from '../../server/platform/context/programme';
 import { single } from '../../server/platform/database/Database';
 import { standInDelivery } from '../../server/platform/delivery/codeDelivery';
 import { buildApp } from '../../server/platform/host/buildApp';
-import { JOBS, runNightly, runSweeps } from '../../server/platform/host/schedule';
+import { verifyAll } from '../../server/platform/host/Feature';
+import { jobsOf, runNightly, runStarts, runSweeps } from '../../server/platform/host/schedule';
 import { BossQueue } from '../../server/platform/jobs/BossQueue';
 import { createLog } from '../../server/platform/log';
 import { memoryMediaStore } from '../../server/platform/media/MediaStore';
@@ -18,6 +21,8 @@ import type { Storage } from '../../server/platform/storage/storage';
 import { type Client, clientOf } from './client';
 import { addTestMalls } from './fixtures';
 import { openTestDatabase } from './testDatabase';
+
+const { features } = APPLICATION;
 
 /** 12:00 WIB on a Wednesday. */
 export const START = new Date('2027-01-06T05:00:00Z');
@@ -41,6 +46,7 @@ export const honestVerdict = (claim: ClaimToCheck): Verdict => ({
 export class TestServer {
   now = START;
   read: (photo: Buffer, claim: ClaimToCheck) => Promise<Verdict> = async (_photo, claim) => honestVerdict(claim);
+  identify = APPLICATION.identify;
   ctx!: Context;
   app!: FastifyInstance;
   guest!: Client;
@@ -51,19 +57,21 @@ export class TestServer {
   async start({ isDemo = false, storage }: { isDemo?: boolean; storage?: Storage } = {}): Promise<this> {
     const { connection, media } = storage ?? { connection: await openTestDatabase(), media: memoryMediaStore() };
     const log = createLog(process.env.TEST_LOG ? 'warn' : 'silent');
-    this.queue = await BossQueue.open(connection, JOBS, log);
+    this.queue = await BossQueue.open(connection, jobsOf(features), log);
     this.ctx = {
       db: connection.db,
       media,
       jobs: this.queue,
       reader: { capacity: 1, check: (photo, claim) => this.read(photo, claim), close: async () => undefined },
       codes: standInDelivery(),
-      programme: { timeZone: 'Asia/Jakarta', reviewCeilingIdr: 10_000_000, isDemo },
+      extraRedirectUris: [],
+      programme: programmeFrom(parseSettings(), isDemo),
       log,
       now: () => this.now,
     };
     if (!storage) await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
-    this.app = await buildApp(this.ctx, parseSettings());
+    await runStarts(this.ctx, features);
+    this.app = await buildApp(this.ctx, { features, identify: (ctx, token) => this.identify(ctx, token) });
     this.guest = clientOf(this.app);
     this.stop = async () => {
       await this.app.close();
@@ -102,14 +110,25 @@ export class TestServer {
     return this.travelTo(addMs(this.now, days * DAY_MS));
   }
 
+  /** As a restart with these variables would. */
+  async changeSettings(variables: Record<string, string>): Promise<void> {
+    this.ctx.programme = programmeFrom(parseSettings(variables), this.ctx.programme.isDemo);
+    await runStarts(this.ctx, features);
+  }
+
+  /** What `ledger verify` would print. */
+  verify(ctx = this.ctx): Promise<string[]> {
+    return verifyAll(ctx, features);
+  }
+
   /** Runs the sweeps once, then every job that is due. */
   async runJobs(): Promise<void> {
-    await runSweeps(this.ctx);
+    await runSweeps(this.ctx, features);
     await this.queue.drain(this.ctx);
   }
 
   async runNightly(): Promise<void> {
-    await runNightly(this.ctx);
+    await runNightly(this.ctx, features);
     await this.queue.drain(this.ctx);
   }
 }

@@ -1,4 +1,5 @@
 import type { Access, Endpoint } from '../../domain/api/endpoint';
+import type { Permission } from '../../domain/members/permissions';
 
 export interface JsonSchema {
   type?: string;
@@ -18,6 +19,7 @@ export interface JsonSchema {
 
 interface DocumentedOperation {
   'x-access'?: Access;
+  'x-permission'?: Permission;
   parameters?: { name: string; in: string; required?: boolean; schema: JsonSchema }[];
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
@@ -26,7 +28,7 @@ export type Fields = Record<string, unknown>;
 
 export function operationsOf({ paths }: { paths: Record<string, Record<string, DocumentedOperation>> }) {
   return Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, { 'x-access': access, parameters = [], requestBody }]) => {
+    Object.entries(methods).map(([method, { 'x-access': access, 'x-permission': permission, parameters = [], requestBody }]) => {
       const [contentType, content] = Object.entries(requestBody?.content ?? {})[0] ?? [];
       const inQuery = parameters.filter(parameter => parameter.in === 'query');
       const query: JsonSchema = {
@@ -39,6 +41,7 @@ export function operationsOf({ paths }: { paths: Record<string, Record<string, D
         method: method.toUpperCase() as Endpoint['method'],
         path,
         access,
+        permission,
         query,
         body: content?.schema,
         isMultipart: contentType === 'multipart/form-data',

@@ -2,7 +2,8 @@ import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { pointsFor } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
+import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { type HttpMember, signInOverHttp } from '../support/httpClient';
 import { testOnPostgres } from '../support/onPostgres';
 import { RunningProgram, runProgram, scratchFolder, until } from '../support/program';
@@ -68,7 +69,9 @@ async function shopThrough(server: RunningProgram, disturb: () => Promise<void>)
   await Promise.all([claiming(), redeeming(), disturb().finally(() => (isDisturbed = false))]);
 
   const receipts = await Promise.all(receiptIds.map(id => decisionOn(member, id, 150_000)));
-  const earned = receipts.filter(({ status }) => status === 'auto_approved').reduce((sum, { amountIdr }) => sum + pointsFor(amountIdr), 0);
+  const earned = receipts
+    .filter(({ status }) => status === 'auto_approved')
+    .reduce((sum, { amountIdr }) => sum + earningOf({ ...DEFAULT_LIMITS, amountIdr }).points, 0);
   expect(earned).toBeGreaterThan(0);
   expect(receipts.filter(({ status }) => status === 'rejected')).toEqual([]);
   expect((await member.get('/me/receipts')).body.items).toHaveLength(CLAIMS);

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import pg from 'pg';
-import { pointsFor } from '../../domain/points/points';
+import { earningOf } from '../../domain/points/earning';
+import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { MAX_REQUESTS_UNDER_WAY, MAX_UPLOADS_UNDER_WAY } from '../../server/platform/http/capacity';
 import { httpClient, type HttpMember, signInOverHttp } from '../support/httpClient';
 import { findPostgres } from '../support/installed';
@@ -83,7 +84,7 @@ jest.setTimeout(240_000);
 
     const { imageKey } = await decisionOn(member, claims[0]!.body.id);
     for (const node of [onNode(0, member), onNode(1, member)]) {
-      expect((await node.get('/me/points')).body.balance).toBe(pointsFor(fields.amountIdr) + 7);
+      expect((await node.get('/me/points')).body.balance).toBe(earningOf({ ...DEFAULT_LIMITS, amountIdr: fields.amountIdr }).points + 7);
       expect((await node.get(`/media/${imageKey}`)).status).toBe(200);
     }
     expect((await runProgram(['ledger', 'verify'], env)).status).toBe(0);

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useCapture } from '../../../hooks/claims/useCapture';
 import { useIsShown } from '../../../hooks/device/useIsShown';
-import { useProgramme } from '../../../hooks/malls/useMall';
+import { useProgramme } from '../../../hooks/programme/useProgramme';
 import { ReaderDownload } from '../ReaderDownload';
 import { CameraControls } from './CameraControls';
 import { FramingGuide } from './FramingGuide';

@@ -12,10 +12,11 @@ import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
 import { useResponsive } from '../../../contexts/useResponsive';
-import { MAX_RECEIPT_NO_LENGTH, REVIEW_DAYS } from '../../../domain/claims/claim';
+import { MAX_RECEIPT_NO_LENGTH } from '../../../domain/claims/claim';
 import { type CheckedValues, type ClaimValues, doubtAbout, type ReadFieldName } from '../../../domain/claims/claimForm';
 import type { Prefill } from '../../../domain/claims/reading';
 import type { Tenant } from '../../../domain/malls/tenant';
+import { useLimits } from '../../../hooks/programme/useProgramme';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 import { Note } from './Note';
 
@@ -31,6 +32,7 @@ interface ClaimFieldsProps {
 export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }: ClaimFieldsProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { reviewDays } = useLimits();
   const { isCramped } = useResponsive();
   const { errors } = useFormState({ control });
   const format = useFormat();
@@ -92,7 +94,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
           name="hasNoNumber"
           kind="checkbox"
           label={t('claims.form.noNumber')}
-          hint={hasNoNumber ? t('claims.form.noNumberHint', { days: REVIEW_DAYS }) : undefined}
+          hint={hasNoNumber ? t('claims.form.noNumberHint', { days: reviewDays }) : undefined}
         />
       </Stack>
     </>

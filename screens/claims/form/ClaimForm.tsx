@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Screen } from '../../../components/Screen';
-import { claimableDates, CLAIMS_PER_DAY, REVIEW_DAYS } from '../../../domain/claims/claim';
+import { claimableDates } from '../../../domain/claims/claim';
 import { blockersOf, claimFrom, type ReadFieldName } from '../../../domain/claims/claimForm';
 import { useClaimDraft, usePhotoAddress } from '../../../hooks/claims/useClaimDraft';
 import { useDraftReading } from '../../../hooks/claims/useDraftReading';
 import { useClaimsLeft } from '../../../hooks/claims/useReceipt';
 import { useNow } from '../../../hooks/device/useNow';
 import { useMall, useTenants } from '../../../hooks/malls/useMall';
+import { useLimits } from '../../../hooks/programme/useProgramme';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 import { ClaimFields } from './ClaimFields';
-import { CLAIM_LIMITS, ClaimRules } from './ClaimRules';
+import { ClaimRules, ruleFigures } from './ClaimRules';
 import { MarkedPhoto } from './MarkedPhoto';
 import { ReadingStatus } from './ReadingStatus';
 import { SubmitBar } from './SubmitBar';
@@ -26,6 +27,7 @@ interface ClaimFormProps {
 
 export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const { t } = useTranslation();
+  const limits = useLimits();
   const { mall } = useMall();
   const tenants = useTenants(mall.id);
   const now = useNow();
@@ -40,8 +42,8 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
 
   const { values, photo, refusedBecause } = draft;
   const problem = prefill?.problem ?? null;
-  const dates = claimableDates(now, mall.timeZone);
-  const blockers = [...blockersOf(values, now, mall.timeZone), ...(uri === null ? (['photo_lost'] as const) : [])];
+  const dates = claimableDates(now, mall.timeZone, limits);
+  const blockers = [...blockersOf(values, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
   const noneLeft = values.purchaseDate === dates.earliest ? 'noneLeftOnLastDay' : 'noneLeft';
   const isIncomplete = Object.keys(form.formState.errors).length > 0;
 
@@ -56,8 +58,8 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const footer = (
     <SubmitBar
       amountIdr={values.amountIdr}
-      blockers={blockers.map(code => t(`claims.blocker.${code}`, CLAIM_LIMITS))}
-      warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: CLAIMS_PER_DAY }) : null}
+      blockers={blockers.map(code => t(`claims.blocker.${code}`, ruleFigures(limits)))}
+      warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: limits.claimsPerDay }) : null}
       failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}
       isUnreadable={problem !== null}
       isSubmitting={form.formState.isSubmitting}
@@ -78,7 +80,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
         <Banner
           tone="warning"
           title={t('claims.unreadable.title')}
-          message={`${t(`claims.unreadable.${problem}`)} ${t('claims.unreadable.anyway', { days: REVIEW_DAYS })}`}
+          message={`${t(`claims.unreadable.${problem}`)} ${t('claims.unreadable.anyway', { days: limits.reviewDays })}`}
         />
       )}
       {!problem && !refusedBecause && <ReadingStatus isReading={isReading} wasRead={prefill !== null} readerDownload={readerDownload} />}

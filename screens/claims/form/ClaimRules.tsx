@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { CLAIM_WINDOW_DAYS, MIN_TOTAL_IDR } from '../../../domain/claims/claim';
 import { formatRupiah } from '../../../domain/common/money';
+import type { ClaimTerms } from '../../../domain/programme/limits';
+import { useLimits } from '../../../hooks/programme/useProgramme';
 
-export const CLAIM_LIMITS = { minimum: formatRupiah(MIN_TOTAL_IDR), days: CLAIM_WINDOW_DAYS };
+export const ruleFigures = (terms: ClaimTerms) => ({ minimum: formatRupiah(terms.minTotalIdr), days: terms.claimWindowDays });
 
 /** Where the claim is made, and the rules that it must meet. */
 export function ClaimRules({ mallName, claimsLeft }: { mallName: string; claimsLeft: number | null }) {
   const { t } = useTranslation();
+  const limits = useLimits();
   const navigation = useNavigation();
   return (
     <Stack gap="none">
       <Text variant="small" color="textSecondary">
-        {t('claims.form.rules', CLAIM_LIMITS)}
+        {t('claims.form.rules', ruleFigures(limits))}
         {claimsLeft ? ` ${t('claims.form.claimsLeft', { count: claimsLeft })}` : ''}
       </Text>
       <Row wrap gap="none">

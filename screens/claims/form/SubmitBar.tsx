@@ -4,7 +4,8 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { MAX_TOTAL_IDR } from '../../../domain/claims/claim';
-import { pointsFor } from '../../../domain/points/points';
+import { earningOf } from '../../../domain/points/earning';
+import { useLimits } from '../../../hooks/programme/useProgramme';
 import { Note } from './Note';
 
 interface SubmitBarProps {
@@ -23,8 +24,9 @@ interface SubmitBarProps {
 export function SubmitBar({ amountIdr, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const limits = useLimits();
   const isBlocked = blockers.length > 0;
-  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? pointsFor(amountIdr) : 0;
+  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, amountIdr }).points : 0;
   const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
   return (
     <>

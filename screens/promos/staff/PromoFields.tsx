@@ -11,7 +11,7 @@ import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TIERS } from '../../../domain/points/points';
+import { TIERS } from '../../../domain/points/tiers';
 import type { PromoInput } from '../../../domain/promos/promo';
 import { useStaffMalls, useTenants } from '../../../hooks/malls/useMall';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';

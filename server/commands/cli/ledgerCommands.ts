@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { verifyAll } from '../../platform/host/Feature';
 import { OperatorError } from '../../platform/OperatorError';
 import { storedDataCommand, type StoredDataOptions, withContext } from './storedData';
 
@@ -7,8 +8,7 @@ export function addLedgerCommands(program: Command): void {
     .description('check that balances, lots, stock and issued counts agree with their rows')
     .action(async (options: StoredDataOptions) => {
       const { FEATURES } = await import('../../features/features');
-      const problems = await withContext(options, ctx => Promise.all(FEATURES.map(feature => feature.verify?.(ctx) ?? [])));
-      const lines = problems.flat();
+      const lines = await withContext(options, ctx => verifyAll(ctx, FEATURES));
       process.stdout.write(`${lines.join('\n') || 'The ledger is in order.'}\n`);
       if (lines.length > 0) throw new OperatorError('The ledger does not agree with its rows.');
     });

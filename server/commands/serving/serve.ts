@@ -7,6 +7,7 @@ import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/OperatorError';
 import { loadSettings, type SettingOptions, type Settings } from '../../platform/settings';
 import { openMemoryStorage, openStorage } from '../../platform/storage/storage';
+import { APPLICATION } from './application';
 import { openContext } from './openContext';
 
 type Mode = 'real' | 'demo' | 'stand-in';
@@ -49,7 +50,7 @@ export async function serve(mode: Mode, options: SettingOptions): Promise<void> 
   const storage = await (mode === 'stand-in' ? openMemoryStorage() : openStorage(settings, log));
   const { ctx, close } = await openContext({ settings, storage, log, codes, isDemo, runsJobs: settings.READERS > 0 });
 
-  const app = await buildApp(ctx, settings);
+  const app = await buildApp(ctx, APPLICATION, settings.TRUSTED_PROXIES);
   await serveWebApp(app);
   await app.ready();
   const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: NodeJS.ErrnoException) => {

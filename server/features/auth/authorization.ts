@@ -8,19 +8,19 @@ import { authorizationCodes } from './tables';
 
 const AUTHORIZATION_LIFE_MS = 5 * MINUTE_MS;
 
-export async function issueAuthorizationCode(ctx: Context, grant: { memberId: string; codeChallenge: string; redirectUri: string }) {
+export async function issueAuthorizationCode(ctx: Context, issued: { memberId: string; codeChallenge: string; redirectUri: string }) {
   const code = newSecret();
-  await ctx.db.insert(authorizationCodes).values({ ...grant, codeHash: sha256(code), expiresAt: addMs(ctx.now(), AUTHORIZATION_LIFE_MS) });
+  await ctx.db.insert(authorizationCodes).values({ ...issued, codeHash: sha256(code), expiresAt: addMs(ctx.now(), AUTHORIZATION_LIFE_MS) });
   return code;
 }
 
 /** PKCE: only the app that opened the sign-in page knows the verifier. Any attempt uses the code up. */
 export async function exchangeAuthorizationCode(ctx: Context, request: { code: string; codeVerifier: string; redirectUri: string }) {
-  const [grant] = await ctx.db
+  const [issued] = await ctx.db
     .delete(authorizationCodes)
     .where(eq(authorizationCodes.codeHash, sha256(request.code)))
     .returning();
-  const isProven = grant?.codeChallenge === sha256(request.codeVerifier) && grant.redirectUri === request.redirectUri;
-  if (!isProven || grant.expiresAt <= ctx.now()) throw codeExpired();
-  return startSession(ctx.db, grant.memberId, ctx.now());
+  const isProven = issued?.codeChallenge === sha256(request.codeVerifier) && issued.redirectUri === request.redirectUri;
+  if (!isProven || issued.expiresAt <= ctx.now()) throw codeExpired();
+  return startSession(ctx.db, issued.memberId, ctx.now());
 }

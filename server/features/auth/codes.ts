@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { CODE_LIFE_MINUTES } from '../../../domain/api/auth';
 import type { Language } from '../../../domain/common/language';
 import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import { CODE_LIFE_MINUTES } from '../../platform/delivery/codeDelivery';
+import type { Channel } from '../../platform/delivery/codeDelivery';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
-import type { Channel, Contact } from '../members/contact';
+import type { Contact } from '../members/contact';
 import { countAgainst, type RateLimit, resetCounts, uncount } from './rateLimit';
 import { oneTimeCodes } from './tables';
 

@@ -7,11 +7,13 @@ import { findOrRegister } from '../members/register';
 import { members } from '../members/tables';
 import { exchangeAuthorizationCode } from './authorization';
 import { sendCode, useCode } from './codes';
+import { addSignInPage } from './page/routes';
 import { endAllSessions, endSession, SESSION_IDLE_MS, startSession } from './sessions';
 import { authorizationCodes, oneTimeCodes, rateCounters, sessions } from './tables';
 
 export const authFeature: Feature = {
   routes(router, ctx) {
+    addSignInPage(router, ctx);
     router.handle(authApi.requestCode, ({ body, ip, language }) => sendCode(ctx, { contact: contactFrom(body), ip, language }));
     router.handle(authApi.verifyCode, async ({ body, language }) => {
       const member = await findOrRegister(ctx, await useCode(ctx, body), language);

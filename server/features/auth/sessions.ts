@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { Language } from '../../../domain/common/language';
 import { DAY_MS } from '../../../domain/common/time';
 import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
-import { type Database, prepared } from '../../platform/database/Database';
+import type { Database } from '../../platform/database/Database';
+import { statement } from '../../platform/database/statement';
 import { newSecret, sha256 } from '../../platform/secrets';
-import { members } from '../members/tables';
 import { sessions } from './tables';
 
 export const SESSION_IDLE_MS = 90 * DAY_MS;
@@ -15,25 +16,25 @@ export async function startSession(db: Database, memberId: string, now: Date): P
   return { token, memberId };
 }
 
-const sessionByToken = prepared(db =>
-  db
-    .select({ id: members.id, staffMallIds: members.staffMallIds, lastUsedAt: sessions.lastUsedAt })
-    .from(sessions)
-    .innerJoin(members, eq(members.id, sessions.memberId))
-    // A sign-in that was under way can still start a session after a deletion request has ended the others.
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(members.deletionRequestedAt)))
-    .prepare('session_by_token')
+// A sign-in that was under way can still start a session after a deletion request has ended the others.
+const sessionByToken = statement<{ tokenHash: string }, { id: string; language: Language; staffMallIds: string[]; lastUsedAt: string }>(
+  'session_by_token',
+  sql`
+  select m.id, m.language, m.staff_mall_ids as "staffMallIds", to_json(s.last_used_at) as "lastUsedAt"
+  from sessions s join members m on m.id = s.member_id
+  where s.token_hash = ${sql.placeholder('tokenHash')} and m.deletion_requested_at is null`
 );
 
 export async function callerOf(ctx: Context, token: string): Promise<Caller | null> {
   const tokenHash = sha256(token);
-  const [session] = await sessionByToken(ctx.db).execute({ tokenHash });
+  const [session] = await sessionByToken(ctx.db, { tokenHash });
   if (!session) return null;
-  const idleMs = ctx.now().getTime() - session.lastUsedAt.getTime();
+  const idleMs = ctx.now().getTime() - Date.parse(session.lastUsedAt);
   if (idleMs > SESSION_IDLE_MS) return null;
   // At most once a day, so that reads stay reads.
   if (idleMs > DAY_MS) await ctx.db.update(sessions).set({ lastUsedAt: ctx.now() }).where(eq(sessions.tokenHash, tokenHash));
-  return { id: session.id, staffMallIds: session.staffMallIds, tokenHash };
+  // Staff hold every permission in each of their malls.
+  return { id: session.id, tokenHash, language: session.language, mallsWith: () => session.staffMallIds };
 }
 
 export async function endSession(db: Database, caller: Caller): Promise<void> {

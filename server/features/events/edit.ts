@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { endsAfterStart } from '../../../domain/common/period';
 import type { EventChanges, EventInput } from '../../../domain/events/event';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, firstOrNotFound, invalidField } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, invalidField } from '../../platform/refusals/Refusal';
 import { planOf } from '../malls/queries';
 import { announceEventJob } from './announce';
 import { selectEvents } from './schedule';
@@ -14,9 +14,8 @@ import { type EventRow, events } from './tables';
 
 type Draft = Omit<EventInput, 'startsAt' | 'endsAt'> & { id: string; startsAt: Date | string; endsAt: Date | string };
 
-async function checkedRow(tx: Database, caller: Caller, draft: Draft, before?: EventRow): Promise<EventRow> {
+async function checkedRow(tx: Database, draft: Draft, before?: EventRow): Promise<EventRow> {
   const { mallId, mapNodeId = null, major = false } = draft;
-  requireStaffOf(caller, [mallId]);
   if (!endsAfterStart(draft)) throw endsBeforeStart();
   const hasMoved = mapNodeId !== before?.mapNodeId || mallId !== before.mallId;
   if (mapNodeId && hasMoved && !(await planOf(tx, mallId)).nodes.some(node => node.id === mapNodeId)) {
@@ -26,35 +25,33 @@ async function checkedRow(tx: Database, caller: Caller, draft: Draft, before?: E
   return { ...draft, ...period, mapNodeId, major, tags: [...new Set(draft.tags)], archivedAt: null };
 }
 
-async function lockEvent(tx: Database, caller: Caller, id: string): Promise<EventRow> {
-  const event = firstOrNotFound(await selectEvents(tx, eq(events.id, id)).for('no key update'));
-  requireStaffOf(caller, [event.mallId]);
-  return event;
+async function lockEvent(tx: Database, staff: Staff, id: string): Promise<EventRow> {
+  return staff.requireFirst(await selectEvents(tx, eq(events.id, id)).for('no key update'));
 }
 
 const audienceOf = ({ mallId, tags, major }: EventRow) => [mallId, major, ...[...tags].sort()].join();
 
-export async function createEvent(tx: Database, ctx: Context, caller: Caller, input: EventInput): Promise<EventRow> {
-  const event = await checkedRow(tx, caller, { ...input, id: randomUUID() });
+export async function createEvent(tx: Database, ctx: Context, staff: Staff, input: EventInput): Promise<EventRow> {
+  const event = await checkedRow(tx, { ...input, id: randomUUID() });
   await tx.insert(events).values(event);
-  await audit(tx, { staffId: caller.id, action: 'event.create', targetId: event.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.create', targetId: event.id, at: ctx.now() });
   await ctx.jobs.enqueue(tx, announceEventJob, { eventId: event.id });
   return event;
 }
 
-export async function updateEvent(tx: Database, ctx: Context, caller: Caller, id: string, changes: EventChanges): Promise<EventRow> {
-  const before = await lockEvent(tx, caller, id);
-  const event = await checkedRow(tx, caller, { ...before, ...changes }, before);
+export async function updateEvent(tx: Database, ctx: Context, staff: Staff, id: string, changes: EventChanges): Promise<EventRow> {
+  const before = await lockEvent(tx, staff, id);
+  const event = await checkedRow(tx, { ...before, ...changes }, before);
   await tx.update(events).set(event).where(eq(events.id, id));
-  await audit(tx, { staffId: caller.id, action: 'event.update', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.update', targetId: id, at: ctx.now() });
   // One that had ended may have been saved with a wrong date, and never announced.
   if (audienceOf(event) !== audienceOf(before) || before.endsAt < ctx.now()) await ctx.jobs.enqueue(tx, announceEventJob, { eventId: id });
   return event;
 }
 
-export async function archiveEvent(tx: Database, ctx: Context, caller: Caller, id: string) {
-  await lockEvent(tx, caller, id);
+export async function archiveEvent(tx: Database, ctx: Context, staff: Staff, id: string) {
+  await lockEvent(tx, staff, id);
   await tx.update(events).set({ archivedAt: ctx.now() }).where(eq(events.id, id));
-  await audit(tx, { staffId: caller.id, action: 'event.archive', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.archive', targetId: id, at: ctx.now() });
   return { ok: true as const };
 }

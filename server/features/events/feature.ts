@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { eventsApi, staffEventsApi } from '../../../domain/api/events';
-import { seedEvents } from '../../demo/seedEvents';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
@@ -22,5 +21,4 @@ export const eventsFeature: Feature = {
     router.handle(staffEventsApi.archive, ({ caller, params, transact }) => transact(tx => archiveEvent(tx, ctx, caller, params.id)));
   },
   jobs: [announceEventJob],
-  seedDemo: seedEvents,
 };

@@ -1,12 +1,12 @@
 import { and, count, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { Dashboard } from '../../../domain/api/points';
-import { addMonths, dateIn } from '../../../domain/common/time';
-import { POINT_LIFE_MONTHS } from '../../../domain/points/points';
+import { addMonths } from '../../../domain/common/time';
 import { monthOf } from '../../../domain/points/pointsOutlook';
-import type { Context } from '../../platform/context/Context';
+import { TIER_MONTHS } from '../../../domain/points/tiers';
+import { type Context, todayOf } from '../../platform/context/Context';
 import { tenants } from '../malls/tables';
-import { standingOf } from '../points/ledger';
-import { pointTxns } from '../points/tables';
+import { standingOf } from '../points/standing';
+import { pointLots, pointTxns } from '../points/tables';
 import { receipts } from '../receipts/tables';
 import { countActiveVouchers } from '../vouchers/wallet';
 import { historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, withinDays } from './history';
@@ -38,19 +38,20 @@ function spendingByCategory(ctx: Context, memberId: string, today: string) {
     .from(pointTxns)
     .innerJoin(receipts, isReceiptOfTxn)
     .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
-    .where(and(eq(pointTxns.memberId, memberId), isStandingEarning, gte(pointTxns.expiresAt, today)))
+    .innerJoin(pointLots, eq(pointLots.txnId, pointTxns.id))
+    .where(and(eq(pointLots.memberId, memberId), gte(pointLots.qualifiesUntil, today)))
     .groupBy(tenants.category)
     .orderBy(desc(amountIdr), tenants.category);
 }
 
 export async function dashboard(ctx: Context, memberId: string): Promise<Dashboard> {
-  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  const today = todayOf(ctx);
   await bringUpToDate(ctx, memberId);
   const [standing, activeVouchers, recent, byMonth, categories] = await Promise.all([
     standingOf(ctx.db, ctx, memberId),
     countActiveVouchers(ctx.db, ctx, memberId),
     historyPage(ctx, memberId, {}, undefined, RECENT_ENTRIES),
-    pointsByMonth(ctx, memberId, addMonths(today, -POINT_LIFE_MONTHS)),
+    pointsByMonth(ctx, memberId, addMonths(today, -TIER_MONTHS)),
     spendingByCategory(ctx, memberId, today),
   ]);
   const months = Array.from({ length: CHART_MONTHS }, (_, index) => monthOf(addMonths(today, index + 1 - CHART_MONTHS)));

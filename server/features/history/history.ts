@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { instantInputSchema } from '../../../domain/api/schemas';
 import { isUndecided } from '../../../domain/claims/claim';
 import { addDays, dateIn, instantAt, TIME_ZONES } from '../../../domain/common/time';
+import { earningOf } from '../../../domain/points/earning';
 import { type HistoryEntry, type HistoryFilter, type MonthTotal, STATUSES_FOR } from '../../../domain/points/history';
-import { pointsFor } from '../../../domain/points/points';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
@@ -93,6 +93,7 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
       at: receipts.createdAt,
       status: receipts.status,
       amountIdr: receipts.amountIdr,
+      rupiahPerPoint: receipts.rupiahPerPoint,
       title: tenants.name,
       category: tenants.category,
     })
@@ -112,7 +113,7 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
     .limit(limit);
   return rows.map(({ id, mallId, at, title, ...receipt }): Placed => {
     const createdAt = at.toISOString();
-    const points = isUndecided(receipt.status) ? pointsFor(receipt.amountIdr) : 0;
+    const points = isUndecided(receipt.status) ? earningOf(receipt).points : 0;
     const date = dateIn(at, ctx.programme.timeZone);
     return { ...NOT_POSTED, id, refId: id, createdAt, position: [createdAt, id], date, points, title, mallId, receipt };
   });

@@ -1,10 +1,11 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReceiptStatus } from '../../../domain/claims/claim';
-import { dateIn } from '../../../domain/common/time';
-import { pointsFor, tierFor, type TxnRefType, type TxnType } from '../../../domain/points/points';
+import { earningOf } from '../../../domain/points/earning';
+import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { expiringSoon, expirySchedule, type LotDay, tierDrop } from '../../../domain/points/pointsOutlook';
-import type { Context } from '../../platform/context/Context';
+import { tierFor } from '../../../domain/points/tiers';
+import { type Context, todayOf } from '../../platform/context/Context';
 import { statement } from '../../platform/database/statement';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
@@ -33,7 +34,7 @@ interface Figures {
   balance: number;
   pointsEarned12m: number;
   days: LotDay[];
-  undecided: [ReceiptStatus, number][];
+  undecided: [status: ReceiptStatus, amountIdr: number, rupiahPerPoint: number][];
   txns: TxnTuple[];
 }
 
@@ -42,11 +43,14 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
   'points_summary',
   sql`
   select m.points_balance as balance, m.points_earned_12m as "pointsEarned12m",
-    (select coalesce(json_agg(json_build_array(expires_at, remaining, qualifying) order by expires_at), '[]') from (
-      select expires_at, sum(remaining) as remaining, sum(qualifying) as qualifying
-      from point_lots where member_id = m.id and is_open group by expires_at
+    (select coalesce(json_agg(json_build_array(last_day, remaining, qualifying) order by last_day), '[]') from (
+      select last_day, sum(remaining) as remaining, sum(qualifying) as qualifying from (
+        select expires_at as last_day, remaining, 0 as qualifying from point_lots where member_id = m.id and is_open
+        union all
+        select qualifies_until, 0, qualifying from point_lots where member_id = m.id and qualifies_until is not null
+      ) ending group by last_day
     ) day) as days,
-    (select coalesce(json_agg(json_build_array(status, amount_idr)), '[]')
+    (select coalesce(json_agg(json_build_array(status, amount_idr, rupiah_per_point)), '[]')
       from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
     (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall,
       to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
@@ -59,13 +63,13 @@ const postLapsed = (ctx: Context, memberId: string) => ctx.db.transaction(tx => 
 
 /** Posts what has lapsed ahead of the nightly run, so that the rows a member reads add up to the balance they see. */
 export async function bringUpToDate(ctx: Context, memberId: string): Promise<void> {
-  const today = dateIn(ctx.now(), ctx.programme.timeZone);
-  const lapsed = await ctx.db.$count(pointLots, and(eq(pointLots.memberId, memberId), sql`is_open`, lt(pointLots.expiresAt, today)));
-  if (lapsed > 0) await postLapsed(ctx, memberId);
+  const hasEnded = or(and(sql`is_open`, lt(pointLots.expiresAt, todayOf(ctx))), lt(pointLots.qualifiesUntil, todayOf(ctx)));
+  if ((await ctx.db.$count(pointLots, and(eq(pointLots.memberId, memberId), hasEnded))) > 0) await postLapsed(ctx, memberId);
 }
 
 export async function pointsSummary(ctx: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
-  const today = dateIn(ctx.now(), ctx.programme.timeZone);
+  const today = todayOf(ctx);
+  const { tierThresholds } = ctx.programme.limits;
   const beforeSeq = readCursor(cursor, seqSchema) ?? BEFORE_ALL;
   const read = async () => firstOrNotFound(await readFigures(ctx.db, { memberId, beforeSeq, limit: limit + 1 }));
   let figures = await read();
@@ -78,15 +82,15 @@ export async function pointsSummary(ctx: Context, memberId: string, { cursor, li
   return {
     balance,
     pointsEarned12m,
-    tier: tierFor(pointsEarned12m),
+    tier: tierFor(pointsEarned12m, tierThresholds),
     awaiting: {
       receipts: undecided.length,
-      points: undecided.reduce((sum, [, amountIdr]) => sum + pointsFor(amountIdr), 0),
+      points: undecided.reduce((sum, [, amountIdr, rupiahPerPoint]) => sum + earningOf({ amountIdr, rupiahPerPoint }).points, 0),
       checking: undecided.filter(([status]) => status === 'pending').length,
     },
     expiringSoon: expiringSoon(days, today),
     expirySchedule: expirySchedule(days),
-    tierDrop: tierDrop(days, pointsEarned12m),
+    tierDrop: tierDrop(days, pointsEarned12m, tierThresholds),
     items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt]) => {
       return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt };
     }),

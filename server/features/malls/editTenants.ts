@@ -1,21 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { MAX_TENANTS_PER_MALL, type NewTenant, type StaffTenant, type TenantChanges } from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
 
 const forStaff = (row: TenantRow): StaffTenant => ({ ...row, isArchived: row.archivedAt !== null });
 
-export async function listForStaff(db: Database, caller: Caller, mallId?: string): Promise<StaffTenant[]> {
-  const mallIds = mallId === undefined ? caller.staffMallIds : [mallId];
-  requireStaffOf(caller, mallIds);
-  return (await db.select().from(tenants).where(inArray(tenants.mallId, mallIds)).orderBy(tenants.name)).map(forStaff);
+export async function listForStaff(db: Database, staff: Staff): Promise<StaffTenant[]> {
+  return (await db.select().from(tenants).where(staff.reachedIn(tenants.mallId)).orderBy(tenants.name)).map(forStaff);
 }
 
 /** Checks the floor and the chosen node, and gives the node to store. */
@@ -32,9 +30,8 @@ async function requireLogo(ctx: Context, key: string | null | undefined): Promis
   if (key && !(await ctx.media.get(key))) throw invalidField('logoKey', { en: 'no such image', id: 'gambar tidak ditemukan' });
 }
 
-export async function createTenant(tx: Database, ctx: Context, caller: Caller, fields: NewTenant): Promise<StaffTenant> {
+export async function createTenant(tx: Database, ctx: Context, staff: Staff, fields: NewTenant): Promise<StaffTenant> {
   const { id = randomUUID(), mallId } = fields;
-  requireStaffOf(caller, [mallId]);
   await requireLogo(ctx, fields.logoKey);
   const mapNodeId = await placeOnPlan(tx, fields);
   if ((await tx.$count(tenants, eq(tenants.mallId, mallId))) >= MAX_TENANTS_PER_MALL) {
@@ -49,14 +46,13 @@ export async function createTenant(tx: Database, ctx: Context, caller: Caller, f
     .onConflictDoNothing()
     .returning();
   if (!row) throw new Refusal(409, 'id_taken', { en: 'another tenant has this id', id: 'id ini sudah dipakai tenant lain' });
-  await audit(tx, { staffId: caller.id, action: 'tenant.create', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'tenant.create', targetId: id, at: ctx.now() });
   return forStaff(row);
 }
 
-export async function updateTenant(tx: Database, ctx: Context, caller: Caller, id: string, body: TenantChanges): Promise<StaffTenant> {
+export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id: string, body: TenantChanges): Promise<StaffTenant> {
   const isTheTenant = eq(tenants.id, id);
-  const { mallId } = firstOrNotFound(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
-  requireStaffOf(caller, [mallId, body.mallId ?? mallId]);
+  const { mallId } = staff.requireFirst(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
   if (body.mallId && body.mallId !== mallId) {
     throw invalidField('mallId', { en: 'a tenant cannot move to another mall', id: 'tenant tidak dapat dipindahkan ke mal lain' });
   }
@@ -81,6 +77,6 @@ export async function updateTenant(tx: Database, ctx: Context, caller: Caller, i
       .returning()
   );
   const details = { fields: Object.keys(changes), isArchived };
-  await audit(tx, { staffId: caller.id, action: 'tenant.update', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'tenant.update', targetId: id, details, at: ctx.now() });
   return forStaff(row);
 }

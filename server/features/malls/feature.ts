@@ -12,12 +12,11 @@ export const mallsFeature: Feature = {
     router.handle(mallsApi.tenants, async ({ query }) => wholeList(await listTenants(db, query.mallId)));
     router.handle(mallsApi.plan, ({ params }) => showPlan(ctx, params.id));
     router.handle(mallsApi.drawing, ({ params, query }) => showDrawing(ctx, params.id, query.floor));
-    router.handle(staffTenantsApi.list, async ({ caller, query }) => wholeList(await listForStaff(db, caller, query.mallId)));
+    router.handle(staffTenantsApi.list, async ({ caller }) => wholeList(await listForStaff(db, caller)));
     router.handle(staffTenantsApi.create, ({ caller, body, transact }) => transact(tx => createTenant(tx, ctx, caller, body)));
     router.handle(staffTenantsApi.update, ({ caller, params, body, transact }) =>
       transact(tx => updateTenant(tx, ctx, caller, params.id, body))
     );
   },
   media: { logo: async () => 'public', plan: async () => 'public' },
-  seedDemo: async ctx => (await import('../../demo/seedMalls')).seedMalls(ctx),
 };

@@ -1,8 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
+import type { Channel } from '../../platform/delivery/codeDelivery';
 import { Refusal } from '../../platform/refusals/Refusal';
-
-export type Channel = 'email' | 'phone';
 
 /** An address in the one spelling that is stored. */
 export interface Contact {

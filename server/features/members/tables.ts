@@ -3,7 +3,7 @@ import { check, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg
 import type { Category } from '../../../domain/common/category';
 import type { Language } from '../../../domain/common/language';
 import type { NotifPrefs } from '../../../domain/members/member';
-import type { Tier } from '../../../domain/points/points';
+import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
 import { malls } from '../malls/tables';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and } from 'drizzle-orm';
 import type { News } from '../../../domain/notifications/notification';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
@@ -19,10 +19,9 @@ export const newsJob: Job<News & { id: string }> = {
   },
 };
 
-export async function sendNews(tx: Database, ctx: Context, caller: Caller, news: News): Promise<{ id: string }> {
-  requireStaffOf(caller, news.mallIds);
+export async function sendNews(tx: Database, ctx: Context, staff: Staff, news: News): Promise<{ id: string }> {
   const id = randomUUID();
   await ctx.jobs.enqueue(tx, newsJob, { ...news, id });
-  await audit(tx, { staffId: caller.id, action: 'news.send', targetId: id, details: { mallIds: news.mallIds }, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'news.send', targetId: id, details: { mallIds: news.mallIds }, at: ctx.now() });
   return { id };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, dateIn, instantAt, type TimeZone } from '../../../domain/common/time';
-import { lastUsableDate, type Standing, type Tier, tierFor } from '../../../domain/points/points';
+import { addDays, addMonths, dateIn, instantAt } from '../../../domain/common/time';
+import type { Standing } from '../../../domain/points/points';
+import { type Tier, TIER_MONTHS, tierFor } from '../../../domain/points/tiers';
+import type { Programme } from '../../platform/context/programme';
 import { Refusal } from '../../platform/refusals/Refusal';
 import type { LotRow, TxnRow } from './tables';
 
@@ -8,7 +10,7 @@ export interface AccountState extends Standing {
   memberId: string;
   lastSeq: number;
   lastPostedAt: string | null;
-  /** Soonest-expiring first: those that have lapsed, and as many of the others as the posting needs. */
+  /** Soonest-expiring first: those that have lapsed or stopped qualifying, and as many of the others as the posting needs. */
   lots: LotRow[];
 }
 
@@ -26,7 +28,7 @@ export class Account {
 
   constructor(
     private readonly state: AccountState,
-    private readonly zone: TimeZone
+    private readonly programme: Programme
   ) {
     this.memberId = state.memberId;
     this.storedTier = state.tier;
@@ -34,27 +36,28 @@ export class Account {
 
   get standing(): Standing {
     const { balance, pointsEarned12m } = this.state;
-    return { balance, pointsEarned12m, tier: tierFor(pointsEarned12m) };
+    return { balance, pointsEarned12m, tier: tierFor(pointsEarned12m, this.programme.limits.tierThresholds) };
   }
 
   /** Each day's lapsed points get one row, dated the midnight they lapsed at, so the ledger is the same however late this runs. */
   expire(at: Date): void {
-    const today = dateIn(at, this.zone);
+    const today = dateIn(at, this.programme.timeZone);
+    for (const lot of this.state.lots) if (lot.qualifiesUntil !== null && lot.qualifiesUntil < today) this.stopQualifying(lot);
     const lapsedByDate = new Map<string, number>();
     for (const lot of this.state.lots.filter(({ isOpen, expiresAt }) => isOpen && expiresAt < today)) {
       if (lot.remaining > 0) lapsedByDate.set(lot.expiresAt, (lapsedByDate.get(lot.expiresAt) ?? 0) + lot.remaining);
-      this.state.pointsEarned12m -= lot.qualifying;
       this.touchedLots.add(Object.assign(lot, { lapsed: lot.remaining, remaining: 0, isOpen: false }));
     }
     for (const [expiresAt, points] of lapsedByDate) {
-      this.post({ type: 'expire', points: -points, expiresAt }, instantAt(addDays(expiresAt, 1), '00:00', this.zone));
+      this.post({ type: 'expire', points: -points, expiresAt }, instantAt(addDays(expiresAt, 1), '00:00', this.programme.timeZone));
     }
   }
 
-  credit(entry: Entry, at: Date): TxnRow {
-    const expiresAt = lastUsableDate(dateIn(at, this.zone));
+  /** `qualifying` of the points count toward the tier. */
+  credit(entry: Entry, at: Date, qualifying = 0): TxnRow {
+    const today = dateIn(at, this.programme.timeZone);
+    const expiresAt = addMonths(today, this.programme.limits.pointLifeMonths);
     const row = this.post({ ...entry, expiresAt }, at);
-    const qualifying = row.type === 'earn' ? row.points : 0;
     const lot = {
       txnId: row.id,
       memberId: row.memberId,
@@ -63,6 +66,7 @@ export class Account {
       remaining: row.points,
       lapsed: 0,
       qualifying,
+      qualifiesUntil: qualifying > 0 ? addMonths(today, TIER_MONTHS) : null,
       isOpen: true,
     };
     this.state.lots.push(lot);
@@ -86,9 +90,14 @@ export class Account {
     const owed = earning.points - lot.lapsed;
     const taken = Math.min(owed, this.state.balance);
     this.take(taken, [lot, ...this.state.lots]);
-    if (lot.isOpen) this.state.pointsEarned12m -= lot.qualifying;
+    this.stopQualifying(lot);
     this.touchedLots.add(Object.assign(lot, { qualifying: 0 }));
     return this.post({ type: 'adjust', points: 0 - taken, shortfall: owed - taken, refType: 'receipt', refId: earning.refId }, at);
+  }
+
+  private stopQualifying(lot: LotRow): void {
+    if (lot.qualifiesUntil !== null) this.state.pointsEarned12m -= lot.qualifying;
+    this.touchedLots.add(Object.assign(lot, { qualifiesUntil: null }));
   }
 
   private take(points: number, lots: LotRow[]): void {

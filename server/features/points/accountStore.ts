@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { dateIn } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { type Database, rowsOf } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { Account, type AccountState } from './Account';
 import { announceTiers } from './notices';
@@ -17,7 +17,7 @@ export interface Needs {
 }
 
 // A statement of its own: one that waits for a lock still reads the other tables as they were before the wait.
-export const lockMembers = statement<{ memberIds: string[] }>(
+const lockMembers = statement<{ memberIds: string[] }>(
   'points_lock',
   sql`select from members where id = any(${value('memberIds')}::uuid[]) order by id for no key update`
 );
@@ -28,9 +28,12 @@ const readStates = statement<{ memberIds: string[]; today: string; points: numbe
   select m.id as "memberId", m.points_balance as balance, m.points_earned_12m as "pointsEarned12m", m.tier,
     coalesce(last.seq, 0) as "lastSeq", to_json(last.created_at) as "lastPostedAt",
     (select coalesce(json_agg(lot order by "expiresAt", seq), '[]') from (
-      select txn_id as "txnId", member_id as "memberId", seq, expires_at as "expiresAt", remaining, lapsed, qualifying, is_open as "isOpen"
+      select txn_id as "txnId", member_id as "memberId", seq, expires_at as "expiresAt", remaining, lapsed, qualifying,
+        qualifies_until as "qualifiesUntil", is_open as "isOpen"
       from (
         select * from point_lots where member_id = m.id and is_open and expires_at < ${value('today')}::date
+        union
+        select * from point_lots where member_id = m.id and qualifies_until < ${value('today')}::date
         union
         select (usable.lot).* from (
           select l as lot, sum(remaining) over (order by expires_at, seq) - remaining as before from point_lots l
@@ -53,11 +56,12 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
     select * from json_to_recordset(${value('rows')}::text::json) as r(id uuid, "memberId" uuid, seq int, type text, points int,
       "balanceAfter" int, "refType" text, "refId" text, title text, "mallId" text, shortfall int, "expiresAt" date, "createdAt" timestamptz)
   ), lots as (
-    insert into point_lots (txn_id, member_id, seq, expires_at, remaining, lapsed, qualifying, is_open)
+    insert into point_lots (txn_id, member_id, seq, expires_at, remaining, lapsed, qualifying, qualifies_until, is_open)
     select * from json_to_recordset(${value('lots')}::text::json) as l("txnId" uuid, "memberId" uuid, seq int, "expiresAt" date,
-      remaining int, lapsed int, qualifying int, "isOpen" boolean)
+      remaining int, lapsed int, qualifying int, "qualifiesUntil" date, "isOpen" boolean)
     on conflict (txn_id) do update
-    set remaining = excluded.remaining, lapsed = excluded.lapsed, qualifying = excluded.qualifying, is_open = excluded.is_open
+    set remaining = excluded.remaining, lapsed = excluded.lapsed, qualifying = excluded.qualifying,
+      qualifies_until = excluded.qualifies_until, is_open = excluded.is_open
   )
   update members set points_balance = s.balance, points_earned_12m = s."pointsEarned12m", tier = s.tier
   from json_to_recordset(${value('standings')}::text::json) as s(id uuid, balance int, "pointsEarned12m" int, tier text)
@@ -66,22 +70,37 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
 
 /** Locks the members until the transaction ends, and gives their accounts with what lapsed before `at` already taken off. */
 export async function openAccounts(tx: Database, ctx: Context, memberIds: string[], at: Date, needs: Needs = {}): Promise<Account[]> {
-  const zone = ctx.programme.timeZone;
+  const today = dateIn(at, ctx.programme.timeZone);
   await lockMembers(tx, { memberIds });
-  const states = await readStates(tx, { memberIds, today: dateIn(at, zone), points: needs.points ?? 0, txnId: needs.txnId ?? null });
+  const states = await readStates(tx, { memberIds, today, points: needs.points ?? 0, txnId: needs.txnId ?? null });
   return states.map(state => {
-    const account = new Account(state, zone);
+    const account = new Account(state, ctx.programme);
     account.expire(at);
     return account;
   });
 }
 
-export async function saveAccounts(tx: Database, accounts: Account[], at: Date): Promise<void> {
+export async function saveAccounts(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
   await writeChanges(tx, {
     rows: JSON.stringify(accounts.flatMap(account => account.newRows)),
     lots: JSON.stringify(accounts.flatMap(account => [...account.touchedLots])),
     standings: JSON.stringify(accounts.map(account => ({ id: account.memberId, ...account.standing }))),
     memberIds: accounts.map(account => account.memberId),
   });
-  await announceTiers(tx, accounts, at);
+  await announceTiers(tx, ctx, accounts);
+}
+
+/** Marks these members' lots that end with that day as announced, and gives the points that each member has left in them. */
+export async function markAnnounced(tx: Database, memberIds: string[], day: string): Promise<{ memberId: string; points: number }[]> {
+  await lockMembers(tx, { memberIds });
+  return rowsOf(
+    tx,
+    sql`
+    with marked as (
+      update point_lots set is_announced = true
+      where is_open and not is_announced and expires_at = ${day} and member_id = any(${sql.param(memberIds)}::uuid[])
+      returning member_id, remaining
+    )
+    select member_id as "memberId", sum(remaining)::int as points from marked group by member_id having sum(remaining) > 0`
+  );
 }

@@ -7,7 +7,6 @@ import { notifications } from '../notifications/tables';
 import { postEarning } from './ledger';
 import { BATCH_LOTS } from './nightly';
 import { pointLots, pointTxns } from './tables';
-import { verifyPoints } from './verify';
 
 const server = setUpServer();
 
@@ -29,7 +28,7 @@ const inboxOf = async ({ id }: MemberClient) =>
     ({ title, body }) => `${title}. ${body}`
   );
 
-afterEach(async () => expect(await verifyPoints(server.ctx)).toEqual([]));
+afterEach(async () => expect(await server.verify()).toEqual([]));
 
 describe('spending', () => {
   test('takes the lots that expire first', async () => {
@@ -107,7 +106,7 @@ describe('expiry', () => {
     await server.travelTo('2024-05-01T05:00:00Z');
     await ctx.db.transaction(async tx => {
       await tx.insert(members).values(crowd);
-      for (const { id } of crowd) await postEarning(tx, ctx, { memberId: id, receiptId: randomUUID(), points: 7 });
+      for (const { id } of crowd) await postEarning(tx, ctx, { memberId: id, receiptId: randomUUID(), points: 7, tierPoints: 7 });
     });
     await server.travelTo('2025-04-15T05:00:00Z');
     await server.runNightly();
@@ -198,7 +197,10 @@ test('the database refuses a negative balance, a second earn or reversal, and an
   const theirRows = eq(pointTxns.memberId, member.id);
   const refusals: [() => Promise<unknown>, RegExp][] = [
     [() => ctx.db.update(members).set({ pointsBalance: -1 }).where(eq(members.id, member.id)), /members_balance_not_negative/],
-    [() => ctx.db.transaction(tx => postEarning(tx, ctx, { memberId: member.id, receiptId, points: 23 })), /once_per_receipt/],
+    [
+      () => ctx.db.transaction(tx => postEarning(tx, ctx, { memberId: member.id, receiptId, points: 23, tierPoints: 23 })),
+      /once_per_receipt/,
+    ],
     [() => member.reverse(receiptId), /once_per_receipt/],
     [() => ctx.db.update(pointTxns).set({ title: 'Changed' }).where(theirRows), /cannot be changed/],
     [() => ctx.db.delete(pointTxns).where(theirRows), /cannot be changed/],
@@ -226,7 +228,7 @@ test.each([
   let problems: string[] = [];
   const undone = server.ctx.db.transaction(async db => {
     await db.execute(sql`${sql.raw(damage)} = ${member.id}`);
-    problems = await verifyPoints({ ...server.ctx, db });
+    problems = await server.verify({ ...server.ctx, db });
     db.rollback();
   });
   await expect(undone).rejects.toThrow('Rollback');

@@ -1,13 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { groupDigits } from '../../../domain/common/money';
-import { dateIn } from '../../../domain/common/time';
-import { MAX_BALANCE, type Standing, type Tier, tierFor, type TxnRefType } from '../../../domain/points/points';
+import type { Earning } from '../../../domain/points/earning';
+import { MAX_BALANCE, type Standing, type TxnRefType } from '../../../domain/points/points';
+import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { statement } from '../../platform/database/statement';
 import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
 import type { Account } from './Account';
-import { type Needs, openAccounts, saveAccounts } from './accountStore';
+import { markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
+import { announceExpiry } from './notices';
 import { pointNotes, pointTxns, type TxnRow } from './tables';
 
 // The only writer of points. Each posting locks the member itself, and first posts whatever has lapsed.
@@ -34,7 +35,7 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
   const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
   const txn = change(account);
-  await saveAccounts(tx, [account], at);
+  await saveAccounts(tx, ctx, [account]);
   if (reason) await addNote(tx, txn, reason);
   return { ...account.standing, previousTier, txn };
 }
@@ -42,9 +43,11 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
 export function postEarning(
   tx: Database,
   ctx: Context,
-  { memberId, receiptId, points, at = ctx.now() }: { memberId: string; receiptId: string; points: number; at?: Date }
+  { memberId, receiptId, points, tierPoints }: { memberId: string; receiptId: string } & Omit<Earning, 'awards'>
 ): Promise<Posted> {
-  return post(tx, ctx, { memberId, at }, account => account.credit({ type: 'earn', points, refType: 'receipt', refId: receiptId }, at));
+  const at = ctx.now();
+  const entry = { type: 'earn', points, refType: 'receipt', refId: receiptId } as const;
+  return post(tx, ctx, { memberId, at }, account => account.credit(entry, at, tierPoints));
 }
 
 export interface Spending {
@@ -103,23 +106,14 @@ export async function postReversal(
 
 /** Posts what has lapsed for these members, and moves their tiers. */
 export async function postExpiries(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
-  const at = ctx.now();
-  await saveAccounts(tx, await openAccounts(tx, ctx, memberIds, at), at);
+  await saveAccounts(tx, ctx, await openAccounts(tx, ctx, memberIds, ctx.now()));
 }
 
-const readStanding = statement<{ memberId: string; today: string }, Omit<Standing, 'tier'>>(
-  'points_standing',
-  sql`
-  select (m.points_balance - lapsed.points)::int as balance, (m.points_earned_12m - lapsed.qualifying)::int as "pointsEarned12m"
-  from members m, lateral (
-    select coalesce(sum(remaining), 0) as points, coalesce(sum(qualifying), 0) as qualifying
-    from point_lots where member_id = m.id and is_open and expires_at < ${sql.placeholder('today')}::date
-  ) lapsed
-  where m.id = ${sql.placeholder('memberId')}`
-);
+/** Tells these members, once, how many of their points are usable only through that day. */
+export async function noteComingExpiry(tx: Database, ctx: Context, memberIds: string[], lastUsableOn: string): Promise<void> {
+  await announceExpiry(tx, ctx, lastUsableOn, await markAnnounced(tx, memberIds, lastUsableOn));
+}
 
-/** As of now, whether or not the nightly run has posted what lapsed. It neither locks nor writes. */
-export async function standingOf(db: Database, ctx: Context, memberId: string): Promise<Standing> {
-  const figures = firstOrNotFound(await readStanding(db, { memberId, today: dateIn(ctx.now(), ctx.programme.timeZone) }));
-  return { ...figures, tier: tierFor(figures.pointsEarned12m) };
+export async function eraseNotes(tx: Database, memberId: string): Promise<void> {
+  await tx.delete(pointNotes).where(eq(pointNotes.memberId, memberId));
 }

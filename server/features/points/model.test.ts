@@ -4,9 +4,8 @@ import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { setUpServer, START } from '../../../tests/api/testServer';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { members } from '../members/tables';
-import { standingOf } from './ledger';
 import { expireLapsedPoints } from './nightly';
-import { verifyPoints } from './verify';
+import { standingOf } from './standing';
 
 const server = setUpServer();
 
@@ -109,7 +108,7 @@ test('random postings, clock jumps and missed nights agree with a simple model a
       }
       expect(await standingOf(ctx.db, ctx, member.id)).toEqual(model.standing);
     }
-    expect(await verifyPoints(ctx)).toEqual([]);
+    expect(await server.verify()).toEqual([]);
   });
   await fc.assert(property, { seed: 2_027, numRuns: 20 });
 }, 120_000);
@@ -135,7 +134,7 @@ test('the same steps, all at once on a few members, leave the ledger in order', 
     await server.travelDays(115);
   }
 
-  expect(await verifyPoints(ctx)).toEqual([]);
+  expect(await server.verify()).toEqual([]);
   for (const { member, posted } of accounts) {
     const { months } = (await member.get('/me/history?type=expire')).body;
     const expired = months.reduce((sum: number, month: { debited: number }) => sum + month.debited, 0);

@@ -3,7 +3,9 @@ import 'dayjs/locale/id';
 import { inArray, sql } from 'drizzle-orm';
 import type { Language } from '../../../domain/common/language';
 import { groupDigits } from '../../../domain/common/money';
-import { type Tier, TIER_THRESHOLDS, TIERS } from '../../../domain/points/points';
+import { thresholdOf, type Tier, TIERS } from '../../../domain/points/tiers';
+import type { TierThresholds } from '../../../domain/programme/limits';
+import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
@@ -13,11 +15,11 @@ const TIER_NAMES: Record<Tier, string> = { silver: 'Silver', gold: 'Gold', plati
 
 const ABOUT_POINTS = { kind: 'news', targetType: 'points', targetId: 'points' } as const;
 
-function tierNews(from: Tier, to: Tier): Pick<Message, 'title' | 'body'> {
+function tierNews(from: Tier, to: Tier, thresholds: TierThresholds): Pick<Message, 'title' | 'body'> {
   const name = TIER_NAMES[to];
-  const threshold = Math.max(TIER_THRESHOLDS[from], TIER_THRESHOLDS[to]);
+  const threshold = Math.max(thresholdOf(from, thresholds), thresholdOf(to, thresholds));
   const figure = { en: threshold.toLocaleString('en'), id: groupDigits(threshold) };
-  if (TIER_THRESHOLDS[to] > TIER_THRESHOLDS[from]) {
+  if (thresholdOf(to, thresholds) > thresholdOf(from, thresholds)) {
     return {
       title: { en: `Welcome to ${name}`, id: `Selamat, Anda kini ${name}` },
       body: {
@@ -35,20 +37,32 @@ function tierNews(from: Tier, to: Tier): Pick<Message, 'title' | 'body'> {
   };
 }
 
-export async function announceTiers(tx: Database, accounts: Account[], sentAt: Date): Promise<void> {
+export async function announceTiers(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
+  const sentAt = ctx.now();
   const moved = accounts.filter(account => account.storedTier !== account.standing.tier);
   for (const from of TIERS) {
     for (const to of TIERS) {
       const ids = moved.filter(account => account.storedTier === from && account.standing.tier === to).map(account => account.memberId);
       if (ids.length === 0) continue;
       const occasion = `tier:${to}:${sentAt.toISOString()}`;
-      await notifyAll(tx, inArray(members.id, ids), { ...ABOUT_POINTS, ...tierNews(from, to), occasion, sentAt });
+      await notifyAll(tx, inArray(members.id, ids), {
+        ...ABOUT_POINTS,
+        ...tierNews(from, to, ctx.programme.limits.tierThresholds),
+        occasion,
+        sentAt,
+      });
     }
   }
 }
 
 /** Tells each member how many of their points are usable only through that day. */
-export async function announceExpiry(tx: Database, lastUsableOn: string, pointsByMember: Map<string, number>, sentAt: Date): Promise<void> {
+export async function announceExpiry(
+  tx: Database,
+  ctx: Context,
+  lastUsableOn: string,
+  expiring: { memberId: string; points: number }[]
+): Promise<void> {
+  const [pointsByMember, sentAt] = [new Map(expiring.map(({ memberId, points }) => [memberId, points])), ctx.now()];
   const figures = Object.fromEntries([...pointsByMember].map(([memberId, points]) => [memberId, groupDigits(points)]));
   const points = sql`(${JSON.stringify(figures)}::text::jsonb ->> ${members.id}::text)`;
   const day = (language: Language) => dayjs(lastUsableOn).locale(language).format('D MMMM YYYY');

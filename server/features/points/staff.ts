@@ -1,6 +1,7 @@
 import { and, desc, eq, ilike, isNull, or, sql } from 'drizzle-orm';
 import { MAX_SEARCH_RESULTS } from '../../../domain/api/points';
-import type { Caller } from '../../platform/access/Caller';
+import { isOwn } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
@@ -8,7 +9,8 @@ import type { Database } from '../../platform/database/Database';
 import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
 import { normalizePhone } from '../members/contact';
 import { members } from '../members/tables';
-import { postAdjustment, standingOf } from './ledger';
+import { postAdjustment } from './ledger';
+import { standingOf } from './standing';
 
 /** A member who has asked to be deleted is gone, as far as staff can tell. */
 const isPresent = isNull(members.deletionRequestedAt);
@@ -45,10 +47,10 @@ export async function findMembers(ctx: Context, typed: string) {
 const ownPoints = () =>
   new Refusal(403, 'own_points', { en: 'you cannot adjust your own points', id: 'Anda tidak dapat menyesuaikan poin sendiri' });
 
-export async function adjustAsStaff(tx: Database, ctx: Context, staff: Caller, id: string, adjustment: { points: number; reason: string }) {
+export async function adjustAsStaff(tx: Database, ctx: Context, staff: Staff, id: string, adjustment: { points: number; reason: string }) {
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
-  if (memberId === staff.id) throw ownPoints();
+  if (isOwn(staff, { memberId })) throw ownPoints();
   const { txn } = await postAdjustment(tx, ctx, { memberId, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { instant } from '../../platform/database/columns';
 import { members } from '../members/tables';
@@ -64,9 +64,11 @@ export const pointLots = pgTable(
     expiresAt: date().notNull(),
     remaining: integer().notNull(),
     lapsed: integer().notNull().default(0),
-    /** What the lot adds to `pointsEarned12m` while it is open: nothing for goodwill or after a reversal. */
+    /** The points that it earned toward the tier: none for goodwill or after a reversal. */
     qualifying: integer().notNull(),
-    /** True until the lot's expiry is posted, however much is spent. Only open lots are indexed. */
+    /** The last day on which they count. Null once they have been taken out of `pointsEarned12m`, or when there are none. */
+    qualifiesUntil: date(),
+    /** True until the lot's expiry is posted, however much is spent. The indexes leave out what has ended. */
     isOpen: boolean().notNull().default(true),
     /** The nightly run has dealt with the notice of its expiry. */
     isAnnounced: boolean().notNull().default(false),
@@ -81,6 +83,12 @@ export const pointLots = pgTable(
     index('point_lots_to_announce')
       .on(table.expiresAt, table.memberId)
       .where(sql`${table.isOpen} and not ${table.isAnnounced}`),
+    index('point_lots_qualifying_by_member')
+      .on(table.memberId, table.qualifiesUntil)
+      .where(sql`${table.qualifiesUntil} is not null`),
+    index('point_lots_qualifying_by_date')
+      .on(table.qualifiesUntil, table.memberId)
+      .where(sql`${table.qualifiesUntil} is not null`),
     check('point_lots_not_negative', sql`least(${table.remaining}, ${table.lapsed}, ${table.qualifying}) >= 0`),
     check('point_lots_closed_is_empty', sql`${table.isOpen} or ${table.remaining} = 0`),
   ]
@@ -90,4 +98,9 @@ export type LotRow = Omit<typeof pointLots.$inferSelect, 'isAnnounced'>;
 /** The reasons that staff give, kept apart from the ledger so that they can be erased. */
 export const pointNotes = pgTable('point_notes', { txnId: txnId(), memberId: memberId(), reason: text().notNull() }, table => [
   index().on(table.memberId),
+]);
+
+/** Each set of thresholds that some member's stored tier may still follow. There is more than one from a change until the night after. */
+export const tierThresholds = pgTable('tier_thresholds', { gold: integer().notNull(), platinum: integer().notNull() }, table => [
+  primaryKey({ columns: [table.gold, table.platinum] }),
 ]);

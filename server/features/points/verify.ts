@@ -1,17 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { TIER_THRESHOLDS, TIERS } from '../../../domain/points/points';
+import type { TierThresholds } from '../../../domain/programme/limits';
 import type { Context } from '../../platform/context/Context';
-import { rowsOf } from '../../platform/database/Database';
+import { disagreementsIn } from '../../platform/database/disagreements';
+import { tierThresholds } from './tables';
+import { tierUnder } from './thresholds';
 
-const MAX_PER_CHECK = 100;
-
-const tierByEarnings = sql`case ${sql.join(
-  [...TIERS].reverse().map(tier => sql`when points_earned_12m >= ${TIER_THRESHOLDS[tier]} then ${tier}`),
-  sql` `
-)} end`;
-
-/** Each query gives one sentence for each disagreement. Being one statement, it is sound while the server runs. */
-const CHECKS: SQL[] = [
+const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
   sql`
   select problem from (
     select m.id, m.points_balance, m.points_earned_12m, m.tier,
@@ -22,7 +16,7 @@ const CHECKS: SQL[] = [
       select member_id, sum(points) as total, -sum(points) filter (where type = 'expire') as expired from point_txns group by member_id
     ) t on t.member_id = m.id
     left join (
-      select member_id, sum(remaining) as remaining, sum(lapsed) as lapsed, sum(qualifying) filter (where is_open) as qualifying
+      select member_id, sum(remaining) as remaining, sum(lapsed) as lapsed, sum(qualifying) filter (where qualifies_until is not null) as qualifying
       from point_lots group by member_id
     ) l on l.member_id = m.id
   ) sums, unnest(array[
@@ -31,7 +25,8 @@ const CHECKS: SQL[] = [
     case when lapsed <> expired then format('Member %s: %s lapsed in the lots, but the expire rows take %s.', id, lapsed, expired) end,
     case when points_earned_12m <> qualifying then
       format('Member %s: pointsEarned12m is %s, but the lots count %s.', id, points_earned_12m, qualifying) end,
-    case when tier <> ${tierByEarnings} then format('Member %s: the tier is %s with %s points earned.', id, tier, points_earned_12m) end
+    case when tier not in ${thresholds.map(tierUnder)} then
+      format('Member %s: the tier is %s with %s points earned.', id, tier, points_earned_12m) end
   ]) problem where problem is not null`,
 
   sql`
@@ -52,29 +47,9 @@ const CHECKS: SQL[] = [
     or l.remaining + l.lapsed > t.points
     or l.qualifying <> case when t.type = 'earn' and reversal.id is null then t.points else 0 end
     or (reversal.id is not null and (l.remaining > 0 or reversal.shortfall - reversal.points <> t.points - l.lapsed))`,
-
-  sql`
-  select format('Receipt %s: it is %s for %s points, but the ledger has %s earned and %s reversal.', r.id,
-    case when r.reversed_at is null then r.status else 'reversed' end, r.points, coalesce(earn.points, 0),
-    case when reversal.id is null then 'no' else 'a' end) as problem
-  from receipts r
-  left join point_txns earn on earn.ref_type = 'receipt' and earn.ref_id = r.id::text and earn.type = 'earn'
-  left join point_txns reversal on reversal.ref_type = 'receipt' and reversal.ref_id = r.id::text and reversal.type = 'adjust'
-  where (r.status in ('auto_approved', 'approved') or r.reversed_at is not null) <> (earn.id is not null)
-    or (r.reversed_at is not null) <> (reversal.id is not null)
-    or (earn.points, earn.member_id) <> (r.points, r.member_id)`,
 ];
 
-export async function verifyPoints(ctx: Context): Promise<string[]> {
-  const problems: string[] = [];
-  for (const check of CHECKS) {
-    const rows = await rowsOf<{ problem: string; found: number }>(
-      ctx.db,
-      sql`select problem, count(*) over ()::int as found from (${check}) problems limit ${MAX_PER_CHECK}`
-    );
-    problems.push(...rows.map(row => row.problem));
-    const unlisted = (rows[0]?.found ?? 0) - rows.length;
-    if (unlisted > 0) problems.push(`There are ${unlisted} more of this kind.`);
-  }
-  return problems;
+export async function verifyPoints({ db, programme }: Context): Promise<string[]> {
+  const recorded = await db.select().from(tierThresholds);
+  return disagreementsIn(db, checksUnder([...recorded, programme.limits.tierThresholds]));
 }

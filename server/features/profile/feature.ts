@@ -1,16 +1,22 @@
+import { membersApi } from '../../../domain/api/members';
 import { profileApi } from '../../../domain/api/profile';
 import type { Feature } from '../../platform/host/Feature';
 import { sendCode } from '../auth/codes';
 import { contactFrom } from '../members/contact';
-import { memberProfile } from '../members/members';
-import { standingOf } from '../points/ledger';
+import { standingOf } from '../points/standing';
 import { countOpenEntries } from '../rewards/entries';
 import { countActiveVouchers } from '../vouchers/wallet';
 import { confirmContact } from './contact';
-import { requestDeletion } from './deletion';
+import { eraseRequested, requestDeletion } from './deletion';
+import { changeMember, memberProfile } from './me';
 
 export const profileFeature: Feature = {
   routes(router, ctx) {
+    router.handle(membersApi.me, ({ caller }) => memberProfile(ctx, caller.id));
+    router.handle(membersApi.update, async ({ caller, body }) => {
+      await changeMember(ctx, caller.id, body);
+      return memberProfile(ctx, caller.id);
+    });
     router.handle(profileApi.requestContactCode, ({ caller, body, ip, language }) =>
       sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id })
     );
@@ -28,4 +34,5 @@ export const profileFeature: Feature = {
       return memberProfile(ctx, caller.id);
     });
   },
+  nightly: eraseRequested,
 };

@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { rowsOf } from '../../platform/database/Database';
-import { FEATURES } from '../features';
 
 const server = setUpServer();
 const code = '000000';
@@ -76,7 +75,7 @@ describe('deletion', () => {
 
     expect((await everythingStored()).match(/.{0,40}(zetasari|81277770001|1988-02-29).{0,40}/gi)).toBeNull();
     expect([await server.ctx.media.get(approved.imageKey), await server.ctx.media.get(rejected.imageKey)]).toEqual([null, null]);
-    expect((await Promise.all(FEATURES.map(feature => feature.verify?.(server.ctx) ?? []))).flat()).toEqual([]);
+    expect(await server.verify()).toEqual([]);
 
     const again = await server.clientFor(await signIn(DETAILS.email));
     expect((await again.upload('/receipts', CLAIM, photo)).body.reason).toBe('already submitted');

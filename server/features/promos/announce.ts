@@ -1,13 +1,11 @@
 import { and, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
-import { dateIn } from '../../../domain/common/time';
-import { type Tier, TIER_THRESHOLDS } from '../../../domain/points/points';
 import { isEndingSoon } from '../../../domain/promos/promo';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
-import { pointLots } from '../points/tables';
+import { hasReached } from '../points/standing';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from '../vouchers/tables';
 import { inStatus } from '../vouchers/wallet';
 import { type PromoRow, promos } from './tables';
@@ -16,15 +14,6 @@ import { runningFor } from './visibility';
 const EXCERPT_LENGTH = 140;
 
 export const occasionOf = (promoId: string) => `promo:${promoId}`;
-
-/** As `standingOf` has it: earnings that lapsed tonight no longer count, though the nightly run may not have posted them. */
-function hasReached(ctx: Context, tier: Tier): SQL {
-  const today = dateIn(ctx.now(), ctx.programme.timeZone);
-  const threshold = TIER_THRESHOLDS[tier];
-  return sql`${members.pointsEarned12m} >= ${threshold} and ${members.pointsEarned12m} - ${threshold} >= (
-    select coalesce(sum(${pointLots.qualifying}), 0) from ${pointLots}
-    where ${pointLots.memberId} = ${members.id} and ${pointLots.isOpen} and ${pointLots.expiresAt} < ${today})`;
-}
 
 function canCollectOrUse(ctx: Context, template: VoucherTemplateRow, inStep: SQL | undefined): SQL | undefined {
   const holders = (condition?: SQL) =>

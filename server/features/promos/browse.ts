@@ -1,13 +1,13 @@
 import { and, arrayContains, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Category } from '../../../domain/common/category';
-import { pointsToTier } from '../../../domain/points/points';
+import { pointsToTier } from '../../../domain/points/tiers';
 import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { members } from '../members/tables';
-import { standingOf } from '../points/ledger';
+import { standingOf } from '../points/standing';
 import { vouchers, voucherTemplates } from '../vouchers/tables';
 import { promoOpenings, promos } from './tables';
 import { runningFor, viewerOf, visibleTo } from './visibility';
@@ -50,7 +50,8 @@ async function promosFor(ctx: Context, caller: Caller | null, condition: SQL | u
       remaining: template.totalLimit - template.issued,
       ...(holdings.get(template.id) ?? { collected: 0, voucherId: null }),
     },
-    pointsNeeded: standing && promo.minTier ? pointsToTier(promo.minTier, standing.pointsEarned12m) : 0,
+    pointsNeeded:
+      standing && promo.minTier ? pointsToTier(promo.minTier, standing.pointsEarned12m, ctx.programme.limits.tierThresholds) : 0,
   }));
 }
 

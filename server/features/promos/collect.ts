@@ -1,9 +1,9 @@
 import { hasEnded } from '../../../domain/common/period';
-import { pointsToTier, type Tier } from '../../../domain/points/points';
+import { pointsToTier, type Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { Refusal } from '../../platform/refusals/Refusal';
-import { standingOf } from '../points/ledger';
+import { standingOf } from '../points/standing';
 import { tryIssueVoucher } from '../vouchers/issue';
 import { requireVisiblePromo } from './browse';
 
@@ -19,7 +19,8 @@ export async function collectVoucher(tx: Database, ctx: Context, memberId: strin
     return new Refusal(409, 'no_voucher', { en: 'this promo offers no voucher', id: 'promo ini tidak menyediakan voucher' });
   }
   if (promo.minTier) {
-    const pointsNeeded = pointsToTier(promo.minTier, (await standingOf(tx, ctx, memberId)).pointsEarned12m);
+    const { pointsEarned12m } = await standingOf(tx, ctx, memberId);
+    const pointsNeeded = pointsToTier(promo.minTier, pointsEarned12m, ctx.programme.limits.tierThresholds);
     if (pointsNeeded > 0) return tierLocked(promo.minTier, pointsNeeded);
   }
   return tryIssueVoucher(tx, ctx, { memberId, promoId, templateId: promo.voucherTemplateId, source: 'collected' });

@@ -3,11 +3,11 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { endsAfterStart } from '../../../domain/common/period';
 import { addMs } from '../../../domain/common/time';
 import { type PromoChanges, type PromoInput, promoPhase } from '../../../domain/promos/promo';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { requireTemplate } from '../vouchers/templates';
 import { getStaffPromo } from './staffList';
@@ -16,15 +16,14 @@ import { type PromoRow, promos } from './tables';
 type NewPromo = typeof promos.$inferInsert & { mallIds: string[] };
 
 /** Whatever a promo points at must exist, and belong to its malls. */
-async function checkPromo(tx: Database, ctx: Context, caller: Caller, promo: NewPromo, before?: PromoRow): Promise<void> {
+async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo: NewPromo, before?: PromoRow): Promise<void> {
   const { mallIds, tenantId, voucherTemplateId, imageKey } = promo;
-  requireStaffOf(caller, mallIds);
   if (!endsAfterStart(promo)) throw endsBeforeStart();
   if (tenantId && (await tx.$count(tenants, and(eq(tenants.id, tenantId), inArray(tenants.mallId, mallIds)))) === 0) {
     throw invalidField('tenantId', { en: "not a tenant of the promo's malls", id: 'bukan tenant di mal promo ini' });
   }
   if (voucherTemplateId && (voucherTemplateId !== before?.voucherTemplateId || mallIds.join() !== before.mallIds.join())) {
-    const template = await requireTemplate(tx, caller, voucherTemplateId);
+    const template = await requireTemplate(tx, staff, voucherTemplateId);
     if (!mallIds.some(mallId => template.mallIds.includes(mallId))) {
       throw invalidField('voucherTemplateId', { en: "not valid in any of the promo's malls", id: 'tidak berlaku di mal promo ini' });
     }
@@ -34,16 +33,14 @@ async function checkPromo(tx: Database, ctx: Context, caller: Caller, promo: New
   }
 }
 
-async function lockPromo(tx: Database, caller: Caller, id: string): Promise<PromoRow> {
+async function lockPromo(tx: Database, staff: Staff, id: string): Promise<PromoRow> {
   const thisPromo = and(eq(promos.id, id), isNull(promos.archivedAt));
-  const promo = firstOrNotFound(await tx.select().from(promos).where(thisPromo).for('no key update'));
-  requireStaffOf(caller, promo.mallIds);
-  return promo;
+  return staff.requireFirst(await tx.select().from(promos).where(thisPromo).for('no key update'));
 }
 
-async function write(tx: Database, ctx: Context, caller: Caller, action: string, id: string, columns: Partial<PromoRow>): Promise<void> {
+async function write(tx: Database, ctx: Context, staff: Staff, action: string, id: string, columns: Partial<PromoRow>): Promise<void> {
   await tx.update(promos).set(columns).where(eq(promos.id, id));
-  await audit(tx, { staffId: caller.id, action, targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action, targetId: id, at: ctx.now() });
 }
 
 const asColumns = ({ mallIds, startsAt, endsAt }: Pick<PromoInput | PromoRow, 'mallIds' | 'startsAt' | 'endsAt'>) => ({
@@ -52,39 +49,39 @@ const asColumns = ({ mallIds, startsAt, endsAt }: Pick<PromoInput | PromoRow, 'm
   endsAt: new Date(endsAt),
 });
 
-export async function createPromo(tx: Database, ctx: Context, caller: Caller, input: PromoInput) {
+export async function createPromo(tx: Database, ctx: Context, staff: Staff, input: PromoInput) {
   const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
-  await checkPromo(tx, ctx, caller, promo);
+  await checkPromo(tx, ctx, staff, promo);
   await tx.insert(promos).values(promo);
-  await audit(tx, { staffId: caller.id, action: 'promo.create', targetId: promo.id, at: ctx.now() });
-  return getStaffPromo(tx, caller, promo.id);
+  await audit(tx, { staffId: staff.id, action: 'promo.create', targetId: promo.id, at: ctx.now() });
+  return getStaffPromo(tx, staff, promo.id);
 }
 
-export async function updatePromo(tx: Database, ctx: Context, caller: Caller, id: string, changes: PromoChanges) {
-  const before = await lockPromo(tx, caller, id);
+export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: string, changes: PromoChanges) {
+  const before = await lockPromo(tx, staff, id);
   const changed = { ...before, ...changes };
   const promo = { ...changed, ...asColumns(changed) };
-  await checkPromo(tx, ctx, caller, promo, before);
+  await checkPromo(tx, ctx, staff, promo, before);
   // A promo that begins to run again is announced again, to those who have not heard of it.
   if (promoPhase(before, ctx.now()) !== 'live') promo.announcedAt = null;
   const action = promo.status === before.status ? 'update' : { published: 'publish', draft: 'withdraw' }[promo.status];
-  await write(tx, ctx, caller, `promo.${action}`, id, promo);
-  return getStaffPromo(tx, caller, id);
+  await write(tx, ctx, staff, `promo.${action}`, id, promo);
+  return getStaffPromo(tx, staff, id);
 }
 
-export async function endPromo(tx: Database, ctx: Context, caller: Caller, id: string) {
-  const promo = await lockPromo(tx, caller, id);
+export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: string) {
+  const promo = await lockPromo(tx, staff, id);
   if (promoPhase(promo, ctx.now()) !== 'live') {
     throw new Refusal(409, 'not_running', { en: 'this promo is not running', id: 'promo ini tidak sedang berjalan' });
   }
   // `endsAt` is the last open instant, and must follow the start.
   const endsAt = addMs(ctx.now(), -1);
-  await write(tx, ctx, caller, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });
-  return getStaffPromo(tx, caller, id);
+  await write(tx, ctx, staff, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });
+  return getStaffPromo(tx, staff, id);
 }
 
-export async function archivePromo(tx: Database, ctx: Context, caller: Caller, id: string) {
-  await lockPromo(tx, caller, id);
-  await write(tx, ctx, caller, 'promo.archive', id, { archivedAt: ctx.now() });
+export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string) {
+  await lockPromo(tx, staff, id);
+  await write(tx, ctx, staff, 'promo.archive', id, { archivedAt: ctx.now() });
   return { ok: true as const };
 }

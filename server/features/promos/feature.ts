@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { promosApi, staffPromosApi } from '../../../domain/api/promos';
-import { seedPromos } from '../../demo/seedPromos';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { announceJob, enqueueAnnouncements } from './announce';
@@ -39,5 +38,4 @@ export const promosFeature: Feature = {
     await tx.delete(promoOpenings).where(eq(promoOpenings.memberId, memberId));
     return [];
   },
-  seedDemo: seedPromos,
 };

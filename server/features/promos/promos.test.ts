@@ -26,7 +26,9 @@ const idsAt = async (client: Client, path: string): Promise<string[]> =>
   (await client.get(path)).body.items.map(({ id }: { id: string }) => id);
 const upload = async () => (await staff.upload('/staff/media', { kind: 'promo' }, await anyPhoto())).body.key;
 const earn = (memberId: string, points: number, at = START) =>
-  server.ctx.db.transaction(tx => postEarning(tx, server.ctx, { memberId, points, at, receiptId: randomUUID() }));
+  server.ctx.db.transaction(tx =>
+    postEarning(tx, { ...server.ctx, now: () => at }, { memberId, points, tierPoints: points, receiptId: randomUUID() })
+  );
 const noticesOf = (promo: { id: string }) => server.ctx.db.select().from(notifications).where(eq(notifications.targetId, promo.id));
 const heardBy = async (promo: { id: string }) => (await noticesOf(promo)).map(notice => notice.memberId);
 

@@ -2,7 +2,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { TIME_ZONES } from '../../../domain/common/time';
 import { type PromoResults, RESULT_MEASURES, type ResultMeasure } from '../../../domain/promos/promo';
-import type { Caller } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { rowsOf } from '../../platform/database/Database';
 import { requireMall } from '../malls/queries';
@@ -14,8 +14,8 @@ import { promoOpenings } from './tables';
 
 const noCounts = (): PromoResults['totals'] => ({ notified: 0, opened: 0, collected: 0, used: 0 });
 
-export async function promoResults(ctx: Context, caller: Caller, id: string): Promise<PromoResults> {
-  const promo = await getStaffPromo(ctx.db, caller, id);
+export async function promoResults(ctx: Context, staff: Staff, id: string): Promise<PromoResults> {
+  const promo = await getStaffPromo(ctx.db, staff, id);
   const { offsetMinutes } = TIME_ZONES[(await requireMall(ctx.db, promo.mallIds[0] ?? '')).timeZone];
   const sources: Record<ResultMeasure, [at: PgColumn, rows: SQL]> = {
     notified: [notifications.sentAt, eq(notifications.occasion, occasionOf(id))],

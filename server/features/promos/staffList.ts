@@ -1,10 +1,7 @@
-import { and, arrayContained, desc, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { idSchema, instantInputSchema } from '../../../domain/api/schemas';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { and, desc, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+import type { Staff } from '../../platform/access/Staff';
 import type { Database } from '../../platform/database/Database';
-import { pageOf, readCursor } from '../../platform/http/cursor';
-import { firstOrNotFound } from '../../platform/refusals/Refusal';
+import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { vouchers } from '../vouchers/tables';
 import { promos } from './tables';
 
@@ -14,23 +11,14 @@ function selectWithCounts(db: Database) {
   return db.select({ ...getTableColumns(promos), ...counts }).from(promos);
 }
 
-export async function listStaffPromos(db: Database, caller: Caller, { cursor, limit }: { cursor?: string; limit: number }) {
-  const after = readCursor(cursor, z.tuple([instantInputSchema, idSchema]));
+export async function listStaffPromos(db: Database, staff: Staff, { cursor, limit }: { cursor?: string; limit: number }) {
   const rows = await selectWithCounts(db)
-    .where(
-      and(
-        isNull(promos.archivedAt),
-        arrayContained(promos.mallIds, caller.staffMallIds),
-        after && sql`(${promos.createdAt}, ${promos.id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]})`
-      )
-    )
+    .where(and(isNull(promos.archivedAt), staff.reachedIn(promos.mallIds), pastCursor(cursor, promos.createdAt, promos.id)))
     .orderBy(desc(promos.createdAt), desc(promos.id))
     .limit(limit + 1);
   return pageOf(rows, limit, row => [row.createdAt, row.id]);
 }
 
-export async function getStaffPromo(db: Database, caller: Caller, id: string) {
-  const promo = firstOrNotFound(await selectWithCounts(db).where(and(eq(promos.id, id), isNull(promos.archivedAt))));
-  requireStaffOf(caller, promo.mallIds);
-  return promo;
+export async function getStaffPromo(db: Database, staff: Staff, id: string) {
+  return staff.requireFirst(await selectWithCounts(db).where(and(eq(promos.id, id), isNull(promos.archivedAt))));
 }

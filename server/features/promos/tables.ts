@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
-import type { Tier } from '../../../domain/points/points';
+import type { Tier } from '../../../domain/points/tiers';
 import type { PromoStatus } from '../../../domain/promos/promo';
 import { instant, textList } from '../../platform/database/columns';
 import { tenants } from '../malls/tables';

@@ -1,5 +1,6 @@
 import { and, eq, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
-import { type Caller, isStaffOf } from '../../platform/access/Caller';
+import type { Caller } from '../../platform/access/Caller';
+import { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import type { MediaAudience } from '../../platform/host/Feature';
 import { promos } from './tables';
@@ -32,6 +33,7 @@ export async function artworkAudience(ctx: Context, key: string, caller: Caller 
   // A public promo can yet become member-only.
   if (uses.some(use => use.isPublic)) return 'publicForNow';
   if (!caller) return null;
-  const isFreshUpload = uses.length === 0 && caller.staffMallIds.length > 0;
-  return isFreshUpload || uses.some(use => use.isForMembers || isStaffOf(caller, use.mallIds)) ? 'private' : null;
+  const editor = Staff.holding('promos.edit', caller);
+  const isFreshUpload = uses.length === 0 && editor !== null;
+  return isFreshUpload || uses.some(use => use.isForMembers || editor?.reaches(use)) ? 'private' : null;
 }

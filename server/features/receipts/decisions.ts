@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { rejectionIn } from '../../../domain/claims/rejection';
-import type { InLanguages } from '../../../domain/common/language';
+import { inLanguages, type InLanguages } from '../../../domain/common/language';
 import { formatRupiah, groupDigits } from '../../../domain/common/money';
-import { pointsFor } from '../../../domain/points/points';
+import { earningOf } from '../../../domain/points/earning';
+import { REJECT_WORDS, withTyped } from '../../../locales/server/rejections';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { lockMember } from '../members/members';
@@ -24,7 +24,9 @@ export async function changeClaim(tx: Database, id: string, changes: Partial<Rec
 function wordsFor({ receipt, tenantName }: NamedReceipt): { title: InLanguages; body: InLanguages } {
   const amount = formatRupiah(receipt.amountIdr);
   const [en, id] = [`Your ${amount} receipt from ${tenantName}`, `Struk ${amount} dari ${tenantName}`];
-  const why = rejectionIn(receipt.rejectCode, receipt.rejectReason);
+  const why = inLanguages(language =>
+    withTyped(receipt.rejectCode && REJECT_WORDS[language](receipt)[receipt.rejectCode], receipt.rejectReason)
+  );
   if (receipt.reversedAt) {
     return {
       title: { en: 'Receipt reversed', id: 'Struk dibatalkan' },
@@ -60,9 +62,10 @@ export async function decide(tx: Database, ctx: Context, id: string, decision: P
 }
 
 /** Posts a locked claim's points. Without `decidedBy` the approval is automatic. */
-export async function approve(tx: Database, ctx: Context, { id, memberId, amountIdr }: ReceiptRow, extra: Partial<ReceiptRow>) {
-  const points = pointsFor(amountIdr);
-  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, points });
+export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>) {
+  const { id, memberId } = receipt;
+  const { points, tierPoints } = earningOf(receipt);
+  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, points, tierPoints });
   return decide(tx, ctx, id, {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { receiptsApi } from '../../../domain/api/receipts';
-import { sampleReceipt } from '../../demo/sampleReceipt';
 import type { Feature } from '../../platform/host/Feature';
 import { eraseReceipts } from './erase';
 import { photoAudience, removeOrphanPhotos } from './photos';
@@ -9,6 +8,7 @@ import { awaitOwnReceipt, dailyQuota, receiptPage } from './queries';
 import { readClaimJob, rescueStuckClaims } from './readClaim';
 import { submitClaim } from './submit';
 import { receipts } from './tables';
+import { verifyReceipts } from './verify';
 
 export const receiptsFeature: Feature = {
   routes(router, ctx) {
@@ -21,11 +21,11 @@ export const receiptsFeature: Feature = {
       presentReceipt(await awaitOwnReceipt(ctx.db, caller.id, params.id, query.wait), language)
     );
     router.handle(receiptsApi.dailyQuota, ({ caller }) => dailyQuota(ctx.db, ctx, caller.id));
-    router.handle(receiptsApi.sample, ({ query }) => sampleReceipt(ctx, query.mallId));
   },
   jobs: [readClaimJob],
   sweep: rescueStuckClaims,
   nightly: removeOrphanPhotos,
   media: { receipt: photoAudience },
   erase: eraseReceipts,
+  verify: verifyReceipts,
 };

@@ -1,7 +1,8 @@
 import { eq, gt, inArray, sql } from 'drizzle-orm';
-import { addDays, addMs, dateIn, DAY_MS } from '../../../domain/common/time';
-import { type Caller, isStaffOf } from '../../platform/access/Caller';
-import type { Context } from '../../platform/context/Context';
+import { addDays, addMs, DAY_MS } from '../../../domain/common/time';
+import { type Caller, isOwn } from '../../platform/access/Caller';
+import { Staff } from '../../platform/access/Staff';
+import { type Context, todayOf } from '../../platform/context/Context';
 import type { MediaAudience } from '../../platform/host/Feature';
 import { newMediaKey } from '../../platform/media/images';
 import { receipts } from './tables';
@@ -9,10 +10,8 @@ import { receipts } from './tables';
 const BATCH_SIZE = 1_000;
 const ORPHAN_SEARCH_DAYS = 7;
 
-const today = (ctx: Context) => dateIn(ctx.now(), ctx.programme.timeZone);
-
 /** The key holds its day, which tells a photo that a crash left behind from one whose claim is about to commit. */
-export const newPhotoKey = (ctx: Context) => newMediaKey(`receipt-${today(ctx)}`);
+export const newPhotoKey = (ctx: Context) => newMediaKey(`receipt-${todayOf(ctx)}`);
 
 export async function removeUnclaimedPhotos(ctx: Context, keys: string[]): Promise<void> {
   const rows = await ctx.db.select({ key: receipts.imageKey }).from(receipts).where(inArray(receipts.imageKey, keys));
@@ -27,7 +26,7 @@ export async function removeOrphanPhotos(ctx: Context): Promise<void> {
     .from(receipts)
     .where(gt(receipts.createdAt, addMs(ctx.now(), -ORPHAN_SEARCH_DAYS * DAY_MS)));
   const days = new Set(claimDays.map(({ day }) => day));
-  const yesterday = addDays(today(ctx), -1);
+  const yesterday = addDays(todayOf(ctx), -1);
   const batch: string[] = [];
   for await (const key of ctx.media.keys()) {
     const day = /^receipt-(\d{4}-\d\d-\d\d)-/.exec(key)?.[1];
@@ -43,5 +42,5 @@ export async function photoAudience(ctx: Context, key: string, caller: Caller | 
     .select({ memberId: receipts.memberId, mallId: receipts.mallId })
     .from(receipts)
     .where(eq(receipts.imageKey, key));
-  return receipt && (receipt.memberId === caller.id || isStaffOf(caller, [receipt.mallId])) ? 'private' : null;
+  return receipt && (isOwn(caller, receipt) || Staff.holding('claims.review', caller)?.reaches(receipt)) ? 'private' : null;
 }

@@ -1,7 +1,7 @@
 import { answerDueAt, isApproved, isUndecided } from '../../../domain/claims/claim';
 import type { ReceiptStep } from '../../../domain/claims/receipt';
-import { rejectionIn } from '../../../domain/claims/rejection';
 import type { Language } from '../../../domain/common/language';
+import { REJECT_WORDS, withTyped } from '../../../locales/server/rejections';
 import type { NamedReceipt } from './queries';
 import type { ReceiptRow } from './tables';
 
@@ -24,11 +24,11 @@ export function presentReceipt({ receipt, ...names }: NamedReceipt, language: La
   return {
     ...receipt,
     ...names,
-    rejectReason: rejectionIn(receipt.rejectCode, receipt.rejectReason)[language] || null,
+    rejectReason: withTyped(receipt.rejectCode && REJECT_WORDS[language](receipt)[receipt.rejectCode], receipt.rejectReason) || null,
     points: hasEarned ? receipt.points : 0,
     newBalance: hasEarned ? receipt.newBalance : null,
     tierGained: hasEarned ? receipt.tierGained : null,
-    answerDueAt: receipt.status === 'in_review' ? answerDueAt(receipt.createdAt) : null,
+    answerDueAt: receipt.status === 'in_review' ? answerDueAt(receipt.createdAt, receipt) : null,
     timeline: timelineOf(receipt),
   };
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, count, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
-import { claimDay, CLAIMS_PER_DAY } from '../../../domain/claims/claim';
+import { claimDay } from '../../../domain/claims/claim';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
@@ -53,7 +53,7 @@ export async function dailyQuota(db: Database, ctx: Context, memberId: string) {
       .from(receipts)
       .where(and(eq(receipts.memberId, memberId), eq(receipts.isRefused, false), isToday))
   );
-  return { claimsLeft: Math.max(0, CLAIMS_PER_DAY - claims), resetsAt: endsAt };
+  return { claimsLeft: Math.max(0, ctx.programme.limits.claimsPerDay - claims), resetsAt: endsAt };
 }
 
 export async function tenantAndMall(db: Database, tenantId: string) {

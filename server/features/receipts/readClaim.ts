@@ -1,5 +1,4 @@
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
-import { MIN_TOTAL_IDR } from '../../../domain/claims/claim';
 import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
@@ -22,7 +21,7 @@ const READER_FAILED: Finding = { reasons: ['reader_failed'], reading: null };
 
 function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null): ReviewReason[] {
   const totalIdr = reading?.totalIdr ?? receipt.amountIdr;
-  if (totalIdr < MIN_TOTAL_IDR) return ['below_minimum'];
+  if (totalIdr < receipt.minTotalIdr) return ['below_minimum'];
   return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
 }
 

@@ -1,16 +1,28 @@
 import { dateProblem, type RefusalCode, totalProblem } from '../../../domain/claims/claim';
-import { REJECT_WORDS } from '../../../domain/claims/rejection';
+import { inLanguages } from '../../../domain/common/language';
 import { dateIn } from '../../../domain/common/time';
+import type { ClaimTerms } from '../../../domain/programme/limits';
+import { REJECT_WORDS } from '../../../locales/server/rejections';
 import { Refusal } from '../../platform/refusals/Refusal';
 import type { Shop } from './queries';
 import type { ClaimedFields } from './tables';
 
 /** The first rule that a claim breaks, other than being a duplicate, which the database decides. */
-export function brokenRule({ tenant, mall }: Shop, mallId: string, claim: ClaimedFields, submittedAt: Date): RefusalCode | null {
+export function brokenRule(
+  { tenant, mall }: Shop,
+  mallId: string,
+  claim: ClaimedFields & ClaimTerms,
+  submittedAt: Date
+): RefusalCode | null {
   const hadLeft = tenant.archivedAt !== null && claim.purchaseDate > dateIn(tenant.archivedAt, mall.timeZone);
   if (mall.id !== mallId || hadLeft) return 'tenant_not_in_mall';
-  return dateProblem(claim.purchaseDate, submittedAt, mall.timeZone) ?? totalProblem(claim.amountIdr);
+  return dateProblem(claim.purchaseDate, submittedAt, mall.timeZone, claim) ?? totalProblem(claim.amountIdr, claim);
 }
 
-export const claimRefusal = (code: RefusalCode, details?: { receiptId: string }) =>
-  new Refusal(code === 'already_submitted' ? 409 : 422, code, REJECT_WORDS[code], details);
+export const claimRefusal = (code: RefusalCode, terms: ClaimTerms, details?: { receiptId: string }) =>
+  new Refusal(
+    code === 'already_submitted' ? 409 : 422,
+    code,
+    inLanguages(language => REJECT_WORDS[language](terms)[code]),
+    details
+  );

@@ -1,8 +1,9 @@
 import type { receiptsApi } from '../../../domain/api/receipts';
-import { type Claim, CLAIMS_PER_DAY, DAILY_LIMIT_CODE, duplicateKey, type RefusalCode } from '../../../domain/claims/claim';
+import { type Claim, DAILY_LIMIT_CODE, duplicateKey, type RefusalCode } from '../../../domain/claims/claim';
+import { termsOf } from '../../../domain/programme/limits';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import type { Call } from '../../platform/http/Router';
+import type { JsonCall } from '../../platform/http/Router';
 import { reencodeImage } from '../../platform/media/images';
 import { Refusal, signInRequired } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
@@ -14,10 +15,10 @@ import { readClaimJob } from './readClaim';
 import { brokenRule, claimRefusal } from './rules';
 import { receipts } from './tables';
 
-function dailyLimit(now: Date, resetsAt: Date): Refusal {
+function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal {
   const reasons = {
-    en: `at most ${CLAIMS_PER_DAY} receipts can be submitted per day`,
-    id: `maksimal ${CLAIMS_PER_DAY} struk dapat dikirim per hari`,
+    en: `at most ${programme.limits.claimsPerDay} receipts can be submitted per day`,
+    id: `maksimal ${programme.limits.claimsPerDay} struk dapat dikirim per hari`,
   };
   return new Refusal(422, DAILY_LIMIT_CODE, reasons, { retryAfterSeconds: Math.ceil((resetsAt.getTime() - now.getTime()) / 1000) });
 }
@@ -26,18 +27,20 @@ function dailyLimit(now: Date, resetsAt: Date): Refusal {
 async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: Claim, imageKey: string): Promise<NamedReceipt | Refusal> {
   if ((await lockMember(tx, memberId)).deletionRequestedAt) throw signInRequired();
   const { tenantId, purchaseDate, amountIdr } = claim;
+  const terms = termsOf(ctx.programme.limits);
   const shop = await tenantAndMall(tx, tenantId);
-  if (!shop) throw claimRefusal('tenant_not_in_mall');
+  if (!shop) throw claimRefusal('tenant_not_in_mall', terms);
   const mall = claim.mallId && claim.mallId !== shop.mall.id ? await requireMall(tx, claim.mallId) : shop.mall;
 
   const createdAt = ctx.now();
   const typedNumber = claim.hasNoNumber ? null : (claim.receiptNo ?? null);
   const numberKey = duplicateKey(typedNumber);
-  const row = { memberId, mallId: mall.id, tenantId, receiptNo: numberKey && typedNumber, numberKey, purchaseDate, amountIdr, createdAt };
+  const claimed = { tenantId, receiptNo: numberKey && typedNumber, numberKey, purchaseDate, amountIdr };
+  const row = { memberId, mallId: mall.id, ...claimed, ...terms, createdAt };
 
   async function refuse(rejectCode: RefusalCode): Promise<Refusal> {
     const refused = { ...row, status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
-    return claimRefusal(rejectCode, single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+    return claimRefusal(rejectCode, terms, single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
   }
 
   const broken = brokenRule(shop, mall.id, row, createdAt);
@@ -51,14 +54,14 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
     .returning();
   if (!receipt) return refuse('already_submitted');
   // Checked last, so that nobody keeps a claim for tomorrow that could never be accepted.
-  if (claimsLeft === 0) throw dailyLimit(createdAt, resetsAt);
+  if (claimsLeft === 0) throw dailyLimit(ctx, createdAt, resetsAt);
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
   return { receipt, tenantName: shop.tenant.name, mallName: mall.name };
 }
 
 /** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */
-export async function submitClaim(ctx: Context, { caller, body, image, language, transact }: Call<typeof receiptsApi.submit>) {
+export async function submitClaim(ctx: Context, { caller, body, image, language, transact }: JsonCall<typeof receiptsApi.submit>) {
   const photo = await reencodeImage(image);
   const imageKey = newPhotoKey(ctx);
   let isHeld = false;

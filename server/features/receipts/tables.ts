@@ -3,7 +3,7 @@ import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text,
 import type { ReceiptStatus } from '../../../domain/claims/claim';
 import type { Reading, ReviewReason } from '../../../domain/claims/reading';
 import type { RejectCode } from '../../../domain/claims/rejection';
-import type { Tier } from '../../../domain/points/points';
+import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
 import { malls, tenants } from '../malls/tables';
 import { members } from '../members/tables';
@@ -38,6 +38,12 @@ export const receipts = pgTable(
     /** What approval posted. A reversal leaves it as it was. */
     points: integer().notNull().default(0),
     createdAt: instant().notNull(),
+
+    // The claim's terms: the limits when it was submitted. The defaults are those of claims from before the limits were settings.
+    rupiahPerPoint: integer().notNull().default(10_000),
+    minTotalIdr: integer().notNull().default(50_000),
+    claimWindowDays: integer().notNull().default(7),
+    reviewDays: integer().notNull().default(3),
 
     /** Refused at once: such a row has no photo, never reaches staff, and does not count toward the day's claims. */
     isRefused: boolean().notNull().default(false),

@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { duplicateKey, isApproved } from '../../../domain/claims/claim';
-import { rejectionIn } from '../../../domain/claims/rejection';
 import type { Approval, Rejection } from '../../../domain/claims/review';
 import { MAX_ALIASES } from '../../../domain/malls/tenant';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { staffReasonIn } from '../../../locales/server/rejections';
+import { isOwn } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { lockMember } from '../members/members';
 import { postReversal } from '../points/ledger';
@@ -30,20 +31,19 @@ const notApproved = () =>
     id: 'hanya struk yang disetujui yang dapat dibatalkan',
   });
 
-async function takeClaim(tx: Database, caller: Caller, id: string): Promise<ReceiptRow> {
-  const receipt = firstOrNotFound(await tx.select().from(receipts).where(eq(receipts.id, id)));
-  requireStaffOf(caller, [receipt.mallId]);
-  if (receipt.memberId === caller.id) throw ownClaim();
+async function takeClaim(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
+  const receipt = staff.requireFirst(await tx.select().from(receipts).where(eq(receipts.id, id)));
+  if (isOwn(staff, receipt)) throw ownClaim();
   return lockClaim(tx, receipt);
 }
 
-async function takeClaimInReview(tx: Database, caller: Caller, id: string): Promise<ReceiptRow> {
-  const receipt = await takeClaim(tx, caller, id);
+async function takeClaimInReview(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
+  const receipt = await takeClaim(tx, staff, id);
   if (receipt.status !== 'in_review') throw receipt.status === 'pending' ? stillPending() : alreadyDecided();
   return receipt;
 }
 
-/** The rules run again, with the seven days counted from when the member submitted. Returns the names of the fields that changed. */
+/** The rules run again, on the claim's own terms and as of when it was submitted. Returns the names of the fields that changed. */
 async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, alias: _alias, ...changes }: Approval) {
   const { tenantId, receiptNo, purchaseDate, amountIdr } = receipt;
   const before: ClaimedFields = { tenantId, receiptNo, purchaseDate, amountIdr };
@@ -51,11 +51,11 @@ async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, al
   const corrected = (Object.keys(before) as (keyof ClaimedFields)[]).filter(field => before[field] !== after[field]);
   if (corrected.length > 0) {
     const shop = await tenantAndMall(tx, after.tenantId);
-    const broken = shop ? brokenRule(shop, receipt.mallId, after, receipt.createdAt) : 'tenant_not_in_mall';
-    if (broken) throw claimRefusal(broken);
+    const broken = shop ? brokenRule(shop, receipt.mallId, { ...receipt, ...after }, receipt.createdAt) : 'tenant_not_in_mall';
+    if (broken) throw claimRefusal(broken, receipt);
     await changeClaim(tx, receipt.id, { ...after, numberKey: duplicateKey(after.receiptNo), correctedFrom: before }).catch(
       (error: { cause?: { code?: string } }) =>
-        Promise.reject(error.cause?.code === UNIQUE_VIOLATION ? claimRefusal('already_submitted') : error)
+        Promise.reject(error.cause?.code === UNIQUE_VIOLATION ? claimRefusal('already_submitted', receipt) : error)
     );
   }
   return { receipt: { ...receipt, ...after }, corrected };
@@ -73,15 +73,15 @@ async function keepAlias(tx: Database, tenantId: string, alias: string): Promise
     .where(eq(tenants.id, tenantId));
 }
 
-export async function approveClaim(tx: Database, ctx: Context, caller: Caller, id: string, approval: Approval) {
-  const { receipt, corrected } = await correct(tx, await takeClaimInReview(tx, caller, id), approval);
+export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id: string, approval: Approval) {
+  const { receipt, corrected } = await correct(tx, await takeClaimInReview(tx, staff, id), approval);
   const { alias } = approval;
   // What staff vouch for counts as read, so that a clear photo of an unreadable receipt is not paid again.
   await recordFingerprints(tx, id, numberFingerprints(receipt.amountIdr, [receipt.receiptNo]));
   if (alias) await keepAlias(tx, receipt.tenantId, alias);
-  const named = await approve(tx, ctx, receipt, { decidedBy: caller.id });
+  const named = await approve(tx, ctx, receipt, { decidedBy: staff.id });
   const details = { points: named.receipt.points, corrected, ...(alias && { aliasFor: receipt.tenantId }) };
-  await audit(tx, { staffId: caller.id, action: 'receipt.approve', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.approve', targetId: id, details, at: ctx.now() });
   return named;
 }
 
@@ -91,19 +91,19 @@ const rejected = ({ preset, reason }: Rejection) => ({
   rejectReason: reason || null,
 });
 
-export async function rejectClaim(tx: Database, ctx: Context, caller: Caller, id: string, rejection: Rejection) {
-  await takeClaimInReview(tx, caller, id);
-  await audit(tx, { staffId: caller.id, action: 'receipt.reject', targetId: id, details: { preset: rejection.preset }, at: ctx.now() });
-  return decide(tx, ctx, id, { ...rejected(rejection), decidedBy: caller.id, decidedAt: ctx.now() });
+export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
+  await takeClaimInReview(tx, staff, id);
+  await audit(tx, { staffId: staff.id, action: 'receipt.reject', targetId: id, details: { preset: rejection.preset }, at: ctx.now() });
+  return decide(tx, ctx, id, { ...rejected(rejection), decidedBy: staff.id, decidedAt: ctx.now() });
 }
 
-export async function reverseClaim(tx: Database, ctx: Context, caller: Caller, id: string, rejection: Rejection) {
-  const { status, memberId } = await takeClaim(tx, caller, id);
+export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
+  const { status, memberId } = await takeClaim(tx, staff, id);
   if (!isApproved(status)) throw notApproved();
   const outcome = rejected(rejection);
-  const reason = rejectionIn(outcome.rejectCode, outcome.rejectReason)[(await lockMember(tx, memberId)).language];
+  const reason = staffReasonIn((await lockMember(tx, memberId)).language, { preset: outcome.rejectCode, typed: outcome.rejectReason });
   const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
   const details = { preset: rejection.preset, points: txn.points, shortfall: txn.shortfall };
-  await audit(tx, { staffId: caller.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
   return decide(tx, ctx, id, { ...outcome, reversedAt: ctx.now() });
 }

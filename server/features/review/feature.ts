@@ -1,5 +1,4 @@
 import { reviewApi } from '../../../domain/api/review';
-import { seedReviewQueue } from '../../demo/seedReview';
 import type { Feature } from '../../platform/host/Feature';
 import { approveClaim, rejectClaim, reverseClaim } from './decide';
 import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
@@ -21,5 +20,4 @@ export const reviewFeature: Feature = {
       call.transact(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))
     );
   },
-  seedDemo: seedReviewQueue,
 };

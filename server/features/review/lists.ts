@@ -1,12 +1,13 @@
-import { and, count, desc, eq, exists, ilike, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, ilike, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { reviewApi } from '../../../domain/api/review';
-import { duplicateKey, MAX_TOTAL_IDR, REVIEW_DAYS } from '../../../domain/claims/claim';
+import { answerDueAt, duplicateKey, MAX_TOTAL_IDR } from '../../../domain/claims/claim';
 import type { ReviewReason } from '../../../domain/claims/reading';
 import type { Language } from '../../../domain/common/language';
 import { parseRupiah } from '../../../domain/common/money';
-import { addMs, DAY_MS } from '../../../domain/common/time';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { termsOf } from '../../../domain/programme/limits';
+import { isOwn } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
 import { single } from '../../platform/database/Database';
@@ -23,27 +24,25 @@ const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
 
 export const eachReason = sql<ReviewReason>`unnest(${receipts.reviewReasons})`;
 
-const overdueBefore = (ctx: Context) => addMs(ctx.now(), -REVIEW_DAYS * DAY_MS);
+/** `answerDueAt`, on rows. */
+export const ANSWER_DUE_AT = sql`${receipts.createdAt} + ${receipts.reviewDays} * interval '24 hours'`;
 
-export const presentToStaff = (ctx: Context, { caller, language }: { caller: Caller; language: Language }, named: NamedReceipt) => ({
+export const presentToStaff = (ctx: Context, { caller, language }: { caller: Staff; language: Language }, named: NamedReceipt) => ({
   ...presentReceipt(named, language),
-  isOverdue: named.receipt.status === 'in_review' && named.receipt.createdAt < overdueBefore(ctx),
-  isOwn: named.receipt.memberId === caller.id,
+  isOverdue: named.receipt.status === 'in_review' && answerDueAt(named.receipt.createdAt, named.receipt) < ctx.now(),
+  terms: termsOf(named.receipt),
+  isOwn: isOwn(caller, named.receipt),
 });
 
-/** The claims that the caller may see, at one of their malls or at all of them. */
-export function atTheirMalls(caller: Caller, mallId?: string): SQL | undefined {
-  const mallIds = mallId ? [mallId] : caller.staffMallIds;
-  requireStaffOf(caller, mallIds);
-  return and(inArray(receipts.mallId, mallIds), eq(receipts.isRefused, false));
-}
+/** The claims that staff may see. One that was refused at once never reaches them. */
+export const atTheirMalls = (staff: Staff) => and(staff.reachedIn(receipts.mallId), eq(receipts.isRefused, false));
 
 const atTenant = (tenantId?: string) => (tenantId ? eq(receipts.tenantId, tenantId) : undefined);
 
 export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queue>) {
-  const { mallId, tenantId, reason, isOverdue } = call.query;
-  const waiting = and(IN_REVIEW, atTheirMalls(call.caller, mallId));
-  const overdue = lt(receipts.createdAt, overdueBefore(ctx));
+  const { tenantId, reason, isOverdue } = call.query;
+  const waiting = and(IN_REVIEW, atTheirMalls(call.caller));
+  const overdue = sql`${ANSWER_DUE_AT} < ${ctx.now().toISOString()}`;
   const filter = and(
     waiting,
     atTenant(tenantId),
@@ -88,18 +87,17 @@ function matching(ctx: Context, q: string): SQL | undefined {
 }
 
 export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.decided>) {
-  const { mallId, tenantId, q, outcome } = call.query;
+  const { tenantId, q, outcome } = call.query;
   const statuses = { approved: ['auto_approved', 'approved'], rejected: ['rejected'] } as const;
   const isDecided = inArray(receipts.status, outcome ? [...statuses[outcome]] : Object.values(statuses).flat());
-  const filter = and(atTheirMalls(call.caller, mallId), isDecided, atTenant(tenantId), q ? matching(ctx, q) : undefined);
+  const filter = and(atTheirMalls(call.caller), isDecided, atTenant(tenantId), q ? matching(ctx, q) : undefined);
   const page = await receiptPage(ctx.db, filter, call.query);
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)) };
 }
 
 export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) {
   const named = await namedReceipt(ctx.db, call.params.id);
-  const { id, memberId, mallId } = named.receipt;
-  requireStaffOf(call.caller, [mallId]);
+  const { id, memberId } = call.caller.require(named.receipt);
   const visible = atTheirMalls(call.caller);
   const isAlike = inArray(receipts.id, lookAlikeIds(ctx.db, id));
   const [member, lookAlikes, elsewhere, recent] = await Promise.all([

@@ -1,13 +1,12 @@
 import { and, count, desc, eq, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { reviewApi } from '../../../domain/api/review';
-import { REVIEW_DAYS } from '../../../domain/claims/claim';
-import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
 import { tenants } from '../malls/tables';
 import { receipts } from '../receipts/tables';
-import { atTheirMalls, eachReason } from './lists';
+import { ANSWER_DUE_AT, atTheirMalls, eachReason } from './lists';
 
 const TENANTS_SHOWN = 10;
 
@@ -15,7 +14,7 @@ const countOf = (condition: SQL) => count(sql`nullif(${condition}, false)`);
 
 export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof reviewApi.summary>) {
   const since = addMs(ctx.now(), -query.days * DAY_MS);
-  const inPeriod = and(atTheirMalls(caller, query.mallId), gte(receipts.createdAt, since), sql`${receipts.status} <> 'pending'`);
+  const inPeriod = and(atTheirMalls(caller), gte(receipts.createdAt, since), sql`${receipts.status} <> 'pending'`);
   const byStaff = isNotNull(receipts.decidedBy);
   const minutes = sql`extract(epoch from ${receipts.decidedAt} - ${receipts.createdAt})::float8 / 60`;
   const totals = await ctx.db
@@ -23,7 +22,7 @@ export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof
       claims: count(),
       autoApproved: countOf(sql`(${receipts.points} > 0 and not ${byStaff})`),
       decidedByStaff: count(receipts.decidedBy),
-      decidedLate: countOf(sql`(${byStaff} and ${minutes} > ${(REVIEW_DAYS * DAY_MS) / MINUTE_MS})`),
+      decidedLate: countOf(sql`(${byStaff} and ${receipts.decidedAt} > ${ANSWER_DUE_AT})`),
       medianDecisionMinutes: sql<number | null>`percentile_cont(0.5) within group (order by ${minutes}) filter (where ${byStaff})`,
     })
     .from(receipts)

@@ -1,6 +1,6 @@
-import { and, arrayContained, arrayContains, desc, eq, getTableColumns, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { isOver } from '../../../domain/rewards/reward';
-import type { Caller } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { voucherTemplates } from '../vouchers/tables';
@@ -24,7 +24,7 @@ export async function listRewards(ctx: Context, mallId: string | undefined) {
   return rows.filter(reward => !isOver(reward, now));
 }
 
-export const listStaffRewards = (db: Database, caller: Caller) =>
-  selectRewards(db, arrayContained(rewards.mallIds, caller.staffMallIds)).orderBy(desc(rewards.endsAt), rewards.title);
+export const listStaffRewards = (db: Database, staff: Staff) =>
+  selectRewards(db, staff.reachedIn(rewards.mallIds)).orderBy(desc(rewards.endsAt), rewards.title);
 
 export const presentReward = async (db: Database, id: string) => single(await selectRewards(db, eq(rewards.id, id)));

@@ -3,11 +3,11 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { endsAfterStart } from '../../../domain/common/period';
 import { PICK_UP_DAYS, type RewardChanges, type RewardInput } from '../../../domain/rewards/reward';
 import { voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { endsBeforeStart, firstOrNotFound, invalidField } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, invalidField } from '../../platform/refusals/Refusal';
 import { createTemplate, requireTemplate } from '../vouchers/templates';
 import { presentReward } from './catalog';
 import { draws, type RewardRow, rewards } from './tables';
@@ -18,16 +18,16 @@ const { perMemberLimit, totalLimit } = voucherTemplateInputSchema.shape;
 /** So that the reward's stock is the only limit. */
 const UNLIMITED = { perMemberLimit: perMemberLimit.maxValue ?? 1, totalLimit: totalLimit.maxValue ?? 1 };
 
-async function templateFor(tx: Database, ctx: Context, caller: Caller, reward: Draft, before?: RewardRow): Promise<string> {
+async function templateFor(tx: Database, ctx: Context, staff: Staff, reward: Draft, before?: RewardRow): Promise<string> {
   const { voucherTemplateId: id, title, description: terms = '', mallIds } = reward;
-  if (!id) return (await createTemplate(tx, ctx, caller, { ...UNLIMITED, title, terms, mallIds, validDays: PICK_UP_DAYS })).id;
+  if (!id) return (await createTemplate(tx, ctx, staff, { ...UNLIMITED, title, terms, mallIds, validDays: PICK_UP_DAYS })).id;
   if (id === before?.voucherTemplateId && mallIds.join() === before.mallIds.join()) return id;
-  const template = await requireTemplate(tx, caller, id);
+  const template = await requireTemplate(tx, staff, id);
   if (mallIds.every(mallId => template.mallIds.includes(mallId))) return id;
   throw invalidField('voucherTemplateId', { en: "not valid in all of the reward's malls", id: 'tidak berlaku di semua mal hadiah ini' });
 }
 
-async function drawFor(tx: Database, caller: Caller, reward: Draft, before?: RewardRow): Promise<string> {
+async function drawFor(tx: Database, staff: Staff, reward: Draft, before?: RewardRow): Promise<string> {
   const id = reward.drawId ?? randomUUID();
   await tx.insert(draws).values({ id, name: reward.title, closesAt: reward.endsAt }).onConflictDoNothing();
   const draw = single(await tx.select().from(draws).where(eq(draws.id, id)).for('no key update'));
@@ -36,56 +36,53 @@ async function drawFor(tx: Database, caller: Caller, reward: Draft, before?: Rew
   const isItsOnlyReward = closedWithReward && (await tx.$count(rewards, eq(rewards.drawId, id))) === 1;
   const closesAt = new Date(reward.drawClosesAt ?? (isItsOnlyReward ? reward.endsAt : draw.closesAt));
   const name = reward.drawName || draw.name;
-  if (isJoining || name !== draw.name || closesAt.getTime() !== draw.closesAt.getTime()) requireStaffOf(caller, draw.mallIds);
+  if (isJoining || name !== draw.name || closesAt.getTime() !== draw.closesAt.getTime()) staff.require(draw);
   const mallIds = [...new Set([...draw.mallIds, ...reward.mallIds])];
   await tx.update(draws).set({ name, closesAt, mallIds }).where(eq(draws.id, id));
   return id;
 }
 
 /** Checks a reward, and gives its columns with the template or the draw that its kind needs. */
-async function checkedColumns(tx: Database, ctx: Context, caller: Caller, input: RewardInput | Draft, before?: RewardRow) {
+async function checkedColumns(tx: Database, ctx: Context, staff: Staff, input: RewardInput | Draft, before?: RewardRow) {
   const reward = { ...input, mallIds: [...new Set(input.mallIds)], startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
   const { kind, mallIds, title, description, costPoints, startsAt, endsAt } = reward;
-  requireStaffOf(caller, mallIds);
   if (!endsAfterStart(reward)) throw endsBeforeStart();
-  const voucherTemplateId = kind === 'voucher' ? await templateFor(tx, ctx, caller, reward, before) : null;
-  const drawId = kind === 'draw_entry' ? await drawFor(tx, caller, reward, before) : null;
+  const voucherTemplateId = kind === 'voucher' ? await templateFor(tx, ctx, staff, reward, before) : null;
+  const drawId = kind === 'draw_entry' ? await drawFor(tx, staff, reward, before) : null;
   return { kind, mallIds, title, description, costPoints, startsAt, endsAt, voucherTemplateId, drawId };
 }
 
-async function lockReward(tx: Database, caller: Caller, id: string): Promise<RewardRow> {
+async function lockReward(tx: Database, staff: Staff, id: string): Promise<RewardRow> {
   const stillListed = and(eq(rewards.id, id), isNull(rewards.archivedAt));
-  const reward = firstOrNotFound(await tx.select().from(rewards).where(stillListed).for('no key update'));
-  requireStaffOf(caller, reward.mallIds);
-  return reward;
+  return staff.requireFirst(await tx.select().from(rewards).where(stillListed).for('no key update'));
 }
 
-export async function createReward(tx: Database, ctx: Context, caller: Caller, input: RewardInput) {
+export async function createReward(tx: Database, ctx: Context, staff: Staff, input: RewardInput) {
   const id = randomUUID();
   const { stock, costPoints } = input;
-  await tx.insert(rewards).values({ ...(await checkedColumns(tx, ctx, caller, input)), id, stock, supplied: stock });
-  await audit(tx, { staffId: caller.id, action: 'reward.create', targetId: id, details: { stock, costPoints }, at: ctx.now() });
+  await tx.insert(rewards).values({ ...(await checkedColumns(tx, ctx, staff, input)), id, stock, supplied: stock });
+  await audit(tx, { staffId: staff.id, action: 'reward.create', targetId: id, details: { stock, costPoints }, at: ctx.now() });
   return presentReward(tx, id);
 }
 
-export async function updateReward(tx: Database, ctx: Context, caller: Caller, id: string, { stockWas, ...changes }: RewardChanges) {
-  const before = await lockReward(tx, caller, id);
+export async function updateReward(tx: Database, ctx: Context, staff: Staff, id: string, { stockWas, ...changes }: RewardChanges) {
+  const before = await lockReward(tx, staff, id);
   const changed = { ...before, ...changes };
   const period = { startsAt: new Date(changed.startsAt), endsAt: new Date(changed.endsAt) };
-  const columns = await checkedColumns(tx, ctx, caller, { ...changed, ...period }, before);
+  const columns = await checkedColumns(tx, ctx, staff, { ...changed, ...period }, before);
   const stockChange = changes.stock === undefined ? 0 : Math.max(changes.stock - (stockWas ?? before.stock), -before.stock);
   await tx
     .update(rewards)
     .set({ ...columns, stock: before.stock + stockChange, supplied: before.supplied + stockChange })
     .where(eq(rewards.id, id));
   const details = { stockChange, costPoints: columns.costPoints };
-  await audit(tx, { staffId: caller.id, action: 'reward.update', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'reward.update', targetId: id, details, at: ctx.now() });
   return presentReward(tx, id);
 }
 
-export async function archiveReward(tx: Database, ctx: Context, caller: Caller, id: string) {
-  await lockReward(tx, caller, id);
+export async function archiveReward(tx: Database, ctx: Context, staff: Staff, id: string) {
+  await lockReward(tx, staff, id);
   await tx.update(rewards).set({ archivedAt: ctx.now() }).where(eq(rewards.id, id));
-  await audit(tx, { staffId: caller.id, action: 'reward.archive', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'reward.archive', targetId: id, at: ctx.now() });
   return { ok: true as const };
 }

@@ -1,5 +1,4 @@
 import { rewardsApi, staffRewardsApi } from '../../../domain/api/rewards';
-import { seedRewards } from '../../demo/seedRewards';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { listRewards, listStaffRewards } from './catalog';
@@ -28,5 +27,4 @@ export const rewardsFeature: Feature = {
     return [];
   },
   verify: verifyRewards,
-  seedDemo: seedRewards,
 };

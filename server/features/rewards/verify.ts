@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
-import { rowsOf } from '../../platform/database/Database';
+import { disagreementsIn } from '../../platform/database/disagreements';
 
-// One statement, so it is sound while members redeem.
 const DISAGREEMENTS = sql`
   select format('Reward %s: %s were supplied and %s redeemed, but the stock is %s.', id, supplied, coalesce(redeemed, 0), stock) as problem
   from rewards left join (select reward_id, count(*) as redeemed from redemptions group by reward_id) r on reward_id = id
@@ -18,4 +17,4 @@ const DISAGREEMENTS = sql`
   ) e on draw_id = id
   where (coalesce(entries, 0), coalesce(lowest, 1), coalesce(highest, 0)) <> (last_serial, 1, last_serial)`;
 
-export const verifyRewards = async ({ db }: Context) => (await rowsOf<{ problem: string }>(db, DISAGREEMENTS)).map(row => row.problem);
+export const verifyRewards = ({ db }: Context) => disagreementsIn(db, [DISAGREEMENTS]);

@@ -1,6 +1,7 @@
-import { and, asc, desc, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { TicketStatus } from '../../../domain/support/ticket';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Caller } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
@@ -26,9 +27,8 @@ async function pageOfTickets(db: Database, filter: SQL | undefined, { cursor, li
 
 export const ticketsOfMember = (db: Database, caller: Caller, paging: Paging) => pageOfTickets(db, eq(tickets.memberId, caller.id), paging);
 
-export function ticketsForStaff(db: Database, caller: Caller, { status, ...paging }: Paging & { status?: TicketStatus }) {
-  const isTheirs = or(isNull(tickets.mallId), inArray(tickets.mallId, caller.staffMallIds));
-  return pageOfTickets(db, and(isTheirs, status && eq(tickets.status, status)), paging, status === 'open');
+export function ticketsForStaff(db: Database, staff: Staff, { status, ...paging }: Paging & { status?: TicketStatus }) {
+  return pageOfTickets(db, and(staff.reachedIn(tickets.mallId), status && eq(tickets.status, status)), paging, status === 'open');
 }
 
 /** Inside a transaction these two hold the ticket's row, so that replies sent at once are all kept. */
@@ -40,8 +40,6 @@ export async function ownTicket(db: Database, caller: Caller, id: string) {
   );
 }
 
-export async function ticketForStaff(db: Database, caller: Caller, id: string) {
-  const ticket = firstOrNotFound(await selectTickets(db).where(eq(tickets.id, id)).for('update', { of: tickets }));
-  requireStaffOf(caller, ticket.mallId ? [ticket.mallId] : []);
-  return ticket;
+export async function ticketForStaff(db: Database, staff: Staff, id: string) {
+  return staff.requireFirst(await selectTickets(db).where(eq(tickets.id, id)).for('update', { of: tickets }));
 }

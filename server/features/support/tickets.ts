@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { formatRupiah } from '../../../domain/common/money';
 import { MAX_OPEN_TICKETS, MAX_TICKET_MESSAGES, type newTicketSchema, type TicketMessage } from '../../../domain/support/ticket';
 import type { Caller } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import { type Database, single } from '../../platform/database/Database';
 import { invalidField, Refusal } from '../../platform/refusals/Refusal';
@@ -79,9 +80,9 @@ export async function replyAsMember(tx: Database, caller: Caller, id: string, te
   return addMessage(tx, await ownTicket(tx, caller, id), 'member', text, at);
 }
 
-export async function answerTicket(tx: Database, caller: Caller, id: string, text: string, at: Date) {
-  const ticket = await addMessage(tx, await ticketForStaff(tx, caller, id), 'staff', text, at);
-  await audit(tx, { staffId: caller.id, action: 'ticket.answer', targetId: id, at });
+export async function answerTicket(tx: Database, staff: Staff, id: string, text: string, at: Date) {
+  const ticket = await addMessage(tx, await ticketForStaff(tx, staff, id), 'staff', text, at);
+  await audit(tx, { staffId: staff.id, action: 'ticket.answer', targetId: id, at });
   await notify(tx, ticket.memberId, {
     kind: 'support',
     occasion: `ticket:${id}:${ticket.messages.length}`,
@@ -94,8 +95,8 @@ export async function answerTicket(tx: Database, caller: Caller, id: string, tex
   return ticket;
 }
 
-export async function closeTicket(tx: Database, caller: Caller, id: string, at: Date) {
-  const ticket = await ticketForStaff(tx, caller, id);
-  await audit(tx, { staffId: caller.id, action: 'ticket.close', targetId: id, at });
+export async function closeTicket(tx: Database, staff: Staff, id: string, at: Date) {
+  const ticket = await ticketForStaff(tx, staff, id);
+  await audit(tx, { staffId: staff.id, action: 'ticket.close', targetId: id, at });
   return change(tx, ticket, { status: 'closed', updatedAt: at });
 }

@@ -1,4 +1,3 @@
-import { seedDemo } from '../../demo/seedDemo';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { OperatorError } from '../../platform/OperatorError';
@@ -7,7 +6,7 @@ import { installation } from './tables';
 export const holdsDemo = async (db: Database) => (await db.select().from(installation))[0]?.isDemo ?? false;
 
 /** Marks a new database as real or as a demo, which is seeded in the same transaction, and refuses a database of the other kind. */
-export async function prepareInstallation(ctx: Context): Promise<void> {
+export async function prepareInstallation(ctx: Context, seedDemo: (ctx: Context) => Promise<void>): Promise<void> {
   const { isDemo } = ctx.programme;
   await ctx.db.transaction(async db => {
     const marked = await db.insert(installation).values({ isDemo }).onConflictDoNothing().returning();

@@ -1,7 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { type Instant, TIME_ZONES, type TimeZone, wallClock } from '../../../domain/common/time';
 import { normalizeCode, type RefusedVoucher } from '../../../domain/vouchers/voucher';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import { isOwn } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
@@ -37,19 +38,19 @@ async function refusalOf(tx: Database, voucher: PresentedVoucher, mallId: string
   return new Refusal(409, 'wrong_mall', { en: 'not for this mall', id: 'tidak berlaku di mal ini' }, details);
 }
 
-export async function redeemVoucher(tx: Database, ctx: Context, caller: Caller, { code, tenantId }: { code: string; tenantId: string }) {
+export async function redeemVoucher(tx: Database, ctx: Context, staff: Staff, { code, tenantId }: { code: string; tenantId: string }) {
   const [tenant] = await tx
     .select()
     .from(tenants)
     .where(and(eq(tenants.id, tenantId), isNull(tenants.archivedAt)));
   if (!tenant) throw invalidField('tenantId', { en: 'no such tenant', id: 'tenant tidak ditemukan' });
-  requireStaffOf(caller, [tenant.mallId]);
+  staff.require(tenant);
 
-  // A second till waits here, and then reads where and when the first one used it.
+  // A second counter waits here, and then reads where and when the first one used it.
   const thisVoucher = eq(vouchers.code, normalizeCode(code));
   const [locked] = await tx.select({ memberId: vouchers.memberId }).from(vouchers).where(thisVoucher).for('no key update');
   if (!locked) throw unknownCode();
-  if (locked.memberId === caller.id) throw ownVoucher();
+  if (isOwn(staff, locked)) throw ownVoucher();
 
   const now = ctx.now();
   const voucher = presentVoucher(single(await selectVouchers(tx).where(thisVoucher)), now);
@@ -58,6 +59,6 @@ export async function redeemVoucher(tx: Database, ctx: Context, caller: Caller, 
 
   const use = { usedAt: now, usedAtTenantId: tenant.id, remindAt: null };
   await tx.update(vouchers).set(use).where(thisVoucher);
-  await audit(tx, { staffId: caller.id, action: 'voucher.redeem', targetId: voucher.id, details: { tenantId }, at: now });
+  await audit(tx, { staffId: staff.id, action: 'voucher.redeem', targetId: voucher.id, details: { tenantId }, at: now });
   return presentVoucher({ ...voucher, ...use, usedAtTenantName: tenant.name, usedAtMallId: tenant.mallId }, now);
 }

@@ -1,41 +1,38 @@
 import { randomUUID } from 'node:crypto';
-import { arrayContained, desc, eq, ne } from 'drizzle-orm';
+import { desc, eq, ne } from 'drizzle-orm';
 import type { VoucherTemplateInput } from '../../../domain/vouchers/voucher';
-import { type Caller, requireStaffOf } from '../../platform/access/Caller';
+import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { firstOrNotFound, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, Refusal } from '../../platform/refusals/Refusal';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
 
-export const listTemplates = (db: Database, caller: Caller) =>
+export const listTemplates = (db: Database, staff: Staff) =>
   db
     .select()
     .from(voucherTemplates)
-    .where(arrayContained(voucherTemplates.mallIds, caller.staffMallIds))
+    .where(staff.reachedIn(voucherTemplates.mallIds))
     .orderBy(desc(voucherTemplates.createdAt), voucherTemplates.title);
 
 /** The template that a promo or a reward names in `voucherTemplateId`. Giving its vouchers away needs rights to all of its malls. */
-export async function requireTemplate(db: Database, caller: Caller, id: string): Promise<VoucherTemplateRow> {
+export async function requireTemplate(db: Database, staff: Staff, id: string): Promise<VoucherTemplateRow> {
   const [template] = await db.select().from(voucherTemplates).where(eq(voucherTemplates.id, id));
   if (!template) throw invalidField('voucherTemplateId', { en: 'no such voucher template', id: 'templat voucher tidak ditemukan' });
-  requireStaffOf(caller, template.mallIds);
-  return template;
+  return staff.require(template);
 }
 
-export async function createTemplate(tx: Database, ctx: Context, caller: Caller, input: VoucherTemplateInput) {
-  const mallIds = [...new Set(input.mallIds ?? caller.staffMallIds)];
-  requireStaffOf(caller, mallIds);
+export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput) {
+  const mallIds = [...new Set(input.mallIds ?? staff.mallIds)];
   const template = { ...input, id: randomUUID(), mallIds, createdAt: ctx.now() };
-  await audit(tx, { staffId: caller.id, action: 'voucher_template.create', targetId: template.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, at: ctx.now() });
   return single(await tx.insert(voucherTemplates).values(template).returning());
 }
 
-export async function updateTemplate(tx: Database, ctx: Context, caller: Caller, id: string, changes: Partial<VoucherTemplateInput>) {
+export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, id: string, changes: Partial<VoucherTemplateInput>) {
   const thisTemplate = eq(voucherTemplates.id, id);
-  const before = firstOrNotFound(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
+  const before = staff.requireFirst(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
-  requireStaffOf(caller, [...before.mallIds, ...mallIds]);
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) {
     throw new Refusal(409, 'below_issued', {
       en: `the total cannot be below the ${before.issued} already issued`,
@@ -43,7 +40,7 @@ export async function updateTemplate(tx: Database, ctx: Context, caller: Caller,
     });
   }
   const details = { fields: Object.keys(changes) };
-  await audit(tx, { staffId: caller.id, action: 'voucher_template.update', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, details, at: ctx.now() });
   return single(
     await tx
       .update(voucherTemplates)

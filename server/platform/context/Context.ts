@@ -1,18 +1,11 @@
 import type { Logger } from 'pino';
-import type { TimeZone } from '../../../domain/common/time';
+import { dateIn } from '../../../domain/common/time';
 import type { Database } from '../database/Database';
 import type { CodeDelivery } from '../delivery/codeDelivery';
 import type { MediaStore } from '../media/MediaStore';
 import type { ReceiptReader } from '../reading/ReceiptReader';
 import type { JobQueue } from './JobQueue';
-
-export interface Programme {
-  /** Decides the day for the daily claim limit, point expiry and the nightly run. */
-  timeZone: TimeZone;
-  /** A receipt above this always goes to staff. */
-  reviewCeilingIdr: number;
-  isDemo: boolean;
-}
+import type { Programme } from './programme';
 
 /** Everything outside itself that a route or a job may use. */
 export interface Context {
@@ -21,7 +14,12 @@ export interface Context {
   jobs: JobQueue;
   reader: ReceiptReader;
   codes: CodeDelivery;
+  /** Where sign-in may return to, besides the phone app and this server's own web app. */
+  extraRedirectUris: string[];
   programme: Programme;
   log: Logger;
   now(): Date;
 }
+
+/** The date in the programme's zone. */
+export const todayOf = (ctx: Context) => dateIn(ctx.now(), ctx.programme.timeZone);

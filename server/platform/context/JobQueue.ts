@@ -5,7 +5,8 @@ export interface JobKind<Data extends object> {
   name: string;
   /** After this long a run counts as dead and the job is taken up again. */
   timeoutSeconds: number;
-  run(ctx: never, data: Data, attempt: number): Promise<void>;
+  /** Only its type is used, to check the data. */
+  run?(ctx: never, data: Data, attempt: number): Promise<void>;
 }
 
 export interface JobQueue {

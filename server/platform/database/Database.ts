@@ -23,13 +23,3 @@ export function single<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The query returned no row');
   return row;
 }
-
-/** Builds a prepared statement once per database, which saves building and planning it on every request. */
-export function prepared<Statement>(prepare: (db: Database) => Statement): (db: Database) => Statement {
-  const statements = new WeakMap<Database, Statement>();
-  return db => {
-    const statement = statements.get(db) ?? prepare(db);
-    statements.set(db, statement);
-    return statement;
-  };
-}

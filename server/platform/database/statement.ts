@@ -4,10 +4,7 @@ import type { Database } from './Database';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
-/**
- * Raw SQL with `sql.placeholder`s, built once and prepared once per connection. Unlike `prepared`, it also saves that work
- * inside transactions. Rows come back as from `rowsOf`.
- */
+/** Raw SQL with `sql.placeholder`s, built once and prepared once per connection. Rows come back as from `rowsOf`. */
 export function statement<Values extends Record<string, unknown>, Row = never>(name: string, query: SQL) {
   const built = dialect.sqlToQuery(query);
   const run = async (db: Database, values: Values): Promise<Row[]> => {

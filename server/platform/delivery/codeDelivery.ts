@@ -1,11 +1,12 @@
 import { createTransport } from 'nodemailer';
+import { CODE_LIFE_MINUTES } from '../../../domain/api/auth';
 import type { InLanguages, Language } from '../../../domain/common/language';
-import type { Channel } from '../../features/members/contact';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
 
-export const CODE_LIFE_MINUTES = 10;
 const SEND_TIMEOUT_MS = 10_000;
+
+export type Channel = 'email' | 'phone';
 
 type Sender = (address: string, code: string, language: Language) => Promise<void>;
 

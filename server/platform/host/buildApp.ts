@@ -1,8 +1,4 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { addSignInPage } from '../../features/auth/page/routes';
-import { FEATURES } from '../../features/features';
-import { addSystemRoutes } from '../../features/system/feature';
-import { addMediaRoutes } from '../../features/system/images';
 import type { Context } from '../context/Context';
 import { limitUnderWay, MAX_REQUESTS_UNDER_WAY } from '../http/capacity';
 import { createRouter } from '../http/createRouter';
@@ -10,21 +6,18 @@ import { ignoreTypeOfEmptyBody } from '../http/emptyBodies';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from '../http/errors';
 import { setUpSchemas } from '../http/openApi';
 import { setUpSecurityHeaders } from '../http/securityHeaders';
-import type { Settings } from '../settings';
+import type { Application } from './Feature';
 
 /** Long enough for a photo on one bar of signal. */
 const REQUEST_TIMEOUT_MS = 180_000;
 
-export async function buildApp(
-  ctx: Context,
-  settings: Pick<Settings, 'TRUSTED_PROXIES' | 'EXTRA_REDIRECT_URIS'>
-): Promise<FastifyInstance> {
+export async function buildApp(ctx: Context, { features, identify }: Application, trustedProxies = 0): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: (_address, hop) => hop < settings.TRUSTED_PROXIES,
+    trustProxy: (_address, hop) => hop < trustedProxies,
     frameworkErrors: answerError,
   });
   setUpErrors(app);
@@ -36,11 +29,8 @@ export async function buildApp(
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
   });
-  await addSignInPage(app, ctx, settings.EXTRA_REDIRECT_URIS);
 
-  const router = createRouter(app, ctx);
-  addSystemRoutes(router, ctx);
-  addMediaRoutes(app, router, ctx, FEATURES);
-  for (const feature of FEATURES) feature.routes?.(router, ctx);
+  const router = createRouter(app, ctx, identify);
+  for (const feature of features) feature.routes?.(router, ctx, features);
   return app;
 }

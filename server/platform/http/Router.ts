@@ -1,19 +1,33 @@
 import type { z } from 'zod';
-import type { Endpoint, ParsedInput } from '../../../domain/api/endpoint';
+import type { DocumentEndpoint, Endpoint, ParsedInput, Route } from '../../../domain/api/endpoint';
 import type { Language } from '../../../domain/common/language';
 import type { Caller } from '../access/Caller';
+import type { Staff } from '../access/Staff';
 import type { Database } from '../database/Database';
 import type { Refusal } from '../refusals/Refusal';
 
 /** An answer before it is written: fields that the response's schema lacks are dropped, and Dates become text. */
 export type Answer<E extends Endpoint> = z.input<E['response']>;
 
-export type Call<E extends Endpoint> = ParsedInput<E> & {
-  caller: E['access'] extends 'member' | 'staff' ? Caller : E['access'] extends 'optional' ? Caller | null : null;
+interface Callers {
+  public: null;
+  optional: Caller | null;
+  member: Caller;
+  staff: Staff;
+}
+
+export type Call<E extends Route> = ParsedInput<E> & {
+  caller: Callers[E['access']];
+  /** Of `Accept-Language`, and English by default. */
   language: Language;
   ip: string;
+  /** The server's address, as the caller reached it. */
+  origin: { protocol: string; host: string };
   /** The uploaded file, as it was sent. */
   image: E['hasImage'] extends true ? Buffer : undefined;
+};
+
+export type JsonCall<E extends Endpoint> = Call<E> & {
   /**
    * Does the work in a transaction, once per `Idempotency-Key`; a repeat gets the first answer.
    * A Refusal that is thrown undoes the work's writes, and one that is returned keeps them.
@@ -21,6 +35,20 @@ export type Call<E extends Endpoint> = ParsedInput<E> & {
   transact(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
 };
 
+/** A page, an image or a redirect. */
+export interface Document {
+  status?: number;
+  headers: Record<string, string>;
+  content?: string | Buffer;
+}
+
 export interface Router {
-  handle<E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<Answer<E>>): void;
+  handle<E extends Endpoint>(endpoint: E, handler: (call: JsonCall<E>) => Promise<Answer<E>>): void;
+  /** `whenInvalid` answers a request that fails the endpoint's schemas, in place of a refusal. */
+  serve<E extends DocumentEndpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => Promise<Document>,
+    whenInvalid?: (language: Language) => Document
+  ): void;
+  openApiDocument(): Record<string, unknown>;
 }

@@ -1,64 +1,78 @@
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
-import { z } from 'zod';
-import type { Endpoint } from '../../../domain/api/endpoint';
-import { refusalSchema } from '../../../domain/api/schemas';
-import { admit } from '../../features/auth/admit';
+import formbody from '@fastify/formbody';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import type { DocumentEndpoint, Endpoint, Route } from '../../../domain/api/endpoint';
+import { PERMISSIONS } from '../../../domain/members/permissions';
 import type { Caller } from '../access/Caller';
+import { type InMalls, Staff } from '../access/Staff';
 import type { Context } from '../context/Context';
-import type { Database } from '../database/Database';
 import { runIdempotently } from '../idempotency/runIdempotently';
+import { authorize, type Identify } from './authorize';
 import { limitUnderWay, MAX_UPLOADS_UNDER_WAY } from './capacity';
 import { acceptImageForms } from './forms';
 import { languageOf } from './language';
-import type { Call, Router } from './Router';
+import { schemaOf } from './openApi';
+import type { Call, Document, Router } from './Router';
 
-const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
+const send = (reply: FastifyReply, { status = 200, headers, content }: Document) => reply.status(status).headers(headers).send(content);
 
-function schemaOf({ summary, access, path, params, query, body, hasImage, response }: Endpoint) {
-  return {
-    summary,
-    tags: [path.split('/')[1]],
-    'x-access': access,
-    security: { public: [], optional: [{}, { bearer: [] }], member: [{ bearer: [] }], staff: [{ bearer: [] }] }[access],
-    ...(params && { params }),
-    ...(query && { querystring: query }),
-    ...(body && { body }),
-    ...(hasImage && { consumes: ['multipart/form-data'], body: (body as z.ZodObject).safeExtend({ image: imageSchema }) }),
-    response: { 200: response, default: refusalSchema },
-  };
-}
-
-export function createRouter(app: FastifyInstance, ctx: Context): Router {
-  const callers = new WeakMap<FastifyRequest, Caller | null>();
+export function createRouter(app: FastifyInstance, ctx: Context, identify: Identify): Router {
+  const callers = new WeakMap<FastifyRequest, Caller | Staff | null>();
   const limitUploads = limitUnderWay(MAX_UPLOADS_UNDER_WAY);
 
-  function callOf<E extends Endpoint>(endpoint: E, request: FastifyRequest): Call<E> {
-    const { params, query, body, ip, headers } = request;
+  function callerOf(route: Route, request: FastifyRequest): Caller | Staff | null {
     const caller = callers.get(request) ?? null;
-    const transact = (work: (tx: Database) => Promise<unknown>) =>
-      runIdempotently(ctx, { memberId: caller?.id, key: headers['idempotency-key'], request: [endpoint.path, params, query, body] }, work);
-    const image = endpoint.hasImage && (body as { image: Buffer }).image;
-    return { params, query, body, caller, ip, image, transact, language: languageOf(request) } as unknown as Call<E>;
+    const isByMall = route.access === 'staff' && PERMISSIONS[route.needs] === 'mall';
+    if (!isByMall || !(caller instanceof Staff)) return caller;
+    return caller.within({ query: route.query && (request.query as InMalls), body: route.body && (request.body as InMalls) });
+  }
+
+  function callOf<E extends Route>(route: E, request: FastifyRequest): Call<E> {
+    const { params, query, body, ip, protocol, host } = request;
+    const image = route.hasImage && (body as { image: Buffer }).image;
+    const caller = callerOf(route, request);
+    return { params, query, body, caller, ip, origin: { protocol, host }, image, language: languageOf(request) } as unknown as Call<E>;
+  }
+
+  function add(route: Endpoint | DocumentEndpoint, options: Pick<RouteOptions, 'handler' | 'attachValidation'>): void {
+    void app.register(async scope => {
+      if (route.hasImage) await acceptImageForms(scope);
+      if (route.isForm) await scope.register(formbody);
+      scope.route({
+        ...options,
+        method: route.method,
+        url: route.path,
+        schema: schemaOf(route),
+        // Before the body is read, so that a stranger's upload costs nothing.
+        onRequest: async (request, reply) => {
+          reply.header('cache-control', 'no-store');
+          callers.set(request, await authorize(ctx, identify, route, request));
+          if (route.hasImage) await limitUploads(request, reply);
+        },
+      });
+    });
   }
 
   return {
     handle(endpoint, handler) {
-      const route: RouteOptions = {
-        method: endpoint.method,
-        url: endpoint.path,
-        schema: schemaOf(endpoint) as RouteOptions['schema'],
-        // Before the body is read, so that a stranger's upload costs nothing.
-        onRequest: async (request, reply) => {
-          reply.header('cache-control', 'no-store');
-          callers.set(request, await admit(ctx, endpoint.access, request.headers.authorization));
-          if (endpoint.hasImage) await limitUploads(request, reply);
+      add(endpoint, {
+        handler: request => {
+          const { params, query, body, headers } = request;
+          const keyed = {
+            memberId: callers.get(request)?.id,
+            key: headers['idempotency-key'],
+            request: [endpoint.path, params, query, body],
+          };
+          return handler({ ...callOf(endpoint, request), transact: work => runIdempotently(ctx, keyed, work) });
         },
-        handler: request => handler(callOf(endpoint, request)),
-      };
-      void app.register(async scope => {
-        if (endpoint.hasImage) await acceptImageForms(scope);
-        scope.route(route);
       });
     },
+    serve(endpoint, handler, whenInvalid) {
+      add(endpoint, {
+        attachValidation: whenInvalid !== undefined,
+        handler: async (request, reply) =>
+          send(reply, request.validationError && whenInvalid ? whenInvalid(languageOf(request)) : await handler(callOf(endpoint, request))),
+      });
+    },
+    openApiDocument: () => ({ ...app.swagger() }),
   };
 }

@@ -1,6 +1,6 @@
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { instantInputSchema, type List } from '../../../domain/api/schemas';
+import { idSchema, instantInputSchema, type List } from '../../../domain/api/schemas';
 import { invalidField } from '../refusals/Refusal';
 
 /** The position that a list continues after, or undefined on its first page. */
@@ -13,14 +13,16 @@ export function readCursor<Position>(cursor: string | undefined, schema: z.ZodTy
   }
 }
 
-const momentAndId = z.tuple([instantInputSchema, z.guid()]);
+const AFTER_UUID = z.tuple([instantInputSchema, z.guid()]);
+const AFTER_TEXT_ID = z.tuple([instantInputSchema, idSchema]);
 
 /** The rows past a cursor that holds an instant and an id, in a list that is newest first unless it says otherwise. */
 export function pastCursor(cursor: string | undefined, at: Column | SQL, id: Column, isOldestFirst = false): SQL | undefined {
-  const last = readCursor(cursor, momentAndId);
-  return (
-    last && sql`(${at}, ${id}) ${sql.raw(isOldestFirst ? '>' : '<')} (${new Date(last[0]).toISOString()}::timestamptz, ${last[1]}::uuid)`
-  );
+  const idType = id.getSQLType();
+  const last = readCursor(cursor, idType === 'uuid' ? AFTER_UUID : AFTER_TEXT_ID);
+  if (!last) return undefined;
+  const position = sql`(${new Date(last[0]).toISOString()}::timestamptz, ${last[1]}::${sql.raw(idType)})`;
+  return sql`(${at}, ${id}) ${sql.raw(isOldestFirst ? '>' : '<')} ${position}`;
 }
 
 /** A page from rows that were fetched with `limit + 1`, the extra one showing that more follow. */

@@ -1,8 +1,30 @@
 import swagger from '@fastify/swagger';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { DocumentEndpoint, Endpoint } from '../../../domain/api/endpoint';
+import { refusalSchema } from '../../../domain/api/schemas';
 import { version } from '../../../package.json';
+
+const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
+const BEARER = { bearer: [] };
+
+export function schemaOf(route: Endpoint | DocumentEndpoint): FastifySchema {
+  const { summary, access, path, params, query, body, hasImage, isForm } = route;
+  return {
+    summary,
+    tags: path.split('/').slice(1, 2),
+    ...{ 'x-access': access },
+    ...(route.access === 'staff' && { 'x-permission': route.needs }),
+    security: { public: [], optional: [{}, BEARER], member: [BEARER], staff: [BEARER] }[access],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(isForm && { consumes: ['application/x-www-form-urlencoded'] }),
+    ...(hasImage && { consumes: ['multipart/form-data'], body: (body as z.ZodObject).safeExtend({ image: imageSchema }) }),
+    ...('response' in route ? { response: { 200: route.response, default: refusalSchema } } : { 'x-produces': route.produces }),
+  };
+}
 
 /** Validation, answers and the OpenAPI document, all from the endpoints' schemas. */
 export async function setUpSchemas(app: FastifyInstance): Promise<void> {
@@ -20,5 +42,4 @@ export async function setUpSchemas(app: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
 }

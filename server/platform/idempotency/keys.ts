@@ -1,19 +1,19 @@
 import { eq, lt, or, sql } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
-import type { Feature } from '../host/Feature';
+import type { Context } from '../context/Context';
+import type { Database } from '../database/Database';
 import { idempotencyKeys } from './tables';
 
-/** Far longer than the seven days for which a queued claim can still be accepted. */
-const KEY_LIFE_MS = 30 * DAY_MS;
+const KEY_LIFE_DAYS = 30;
 
-export const idempotencyFeature: Feature = {
-  async nightly(ctx) {
-    await ctx.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, addMs(ctx.now(), -KEY_LIFE_MS)));
-  },
-  async erase(tx, memberId) {
-    // An answer that staff were given, such as a ticket, can be about this member too.
-    const isAboutThem = sql`${idempotencyKeys.answer}::text like ${`%${memberId}%`}`;
-    await tx.delete(idempotencyKeys).where(or(eq(idempotencyKeys.memberId, memberId), isAboutThem));
-    return [];
-  },
-};
+/** A key outlives the last day on which a queued claim could still be sent again. */
+export async function forgetOldKeys({ db, now, programme }: Context): Promise<void> {
+  const days = Math.max(KEY_LIFE_DAYS, programme.limits.claimWindowDays + 1);
+  await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, addMs(now(), -days * DAY_MS)));
+}
+
+export async function forgetKeysOf(tx: Database, memberId: string): Promise<void> {
+  // An answer that staff were given, such as a ticket, can be about this member too.
+  const isAboutThem = sql`${idempotencyKeys.answer}::text like ${`%${memberId}%`}`;
+  await tx.delete(idempotencyKeys).where(or(eq(idempotencyKeys.memberId, memberId), isAboutThem));
+}

@@ -1,4 +1,4 @@
-import { CODE_LIFE_MINUTES } from '../../../platform/delivery/codeDelivery';
+import { CODE_LIFE_MINUTES } from '../../../../domain/api/auth';
 
 const en = {
   title: 'Sign in or register',

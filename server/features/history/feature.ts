@@ -1,0 +1,20 @@
+import { pointsApi } from '../../../domain/api/points';
+import type { Feature } from '../../platform/host/Feature';
+import { requireMember } from '../points/staff';
+import { dashboard } from './dashboard';
+import { history } from './history';
+import { pointsSummary } from './summary';
+
+/** What members and staff read of points, receipts and vouchers together. It has no tables of its own. */
+export const historyFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(pointsApi.summary, ({ caller, query }) => pointsSummary(ctx, caller.id, query));
+    router.handle(pointsApi.history, ({ caller, query }) => history(ctx, caller.id, query));
+    router.handle(pointsApi.dashboard, ({ caller }) => dashboard(ctx, caller.id));
+    router.handle(pointsApi.member, async ({ params }) => {
+      const member = await requireMember(ctx.db, params.id);
+      return { ...member, ...(await pointsSummary(ctx, member.id, { limit: 0 })) };
+    });
+    router.handle(pointsApi.memberHistory, async ({ params, query }) => history(ctx, (await requireMember(ctx.db, params.id)).id, query));
+  },
+};

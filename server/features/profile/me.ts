@@ -1,0 +1,25 @@
+import { eq, sql } from 'drizzle-orm';
+import type { MemberChanges } from '../../../domain/members/member';
+import { type Context, todayOf } from '../../platform/context/Context';
+import { single } from '../../platform/database/Database';
+import { invalidField } from '../../platform/refusals/Refusal';
+import { requireMall } from '../malls/queries';
+import { members } from '../members/tables';
+import { standingOf } from '../points/standing';
+
+export async function memberProfile(ctx: Context, memberId: string) {
+  const member = single(await ctx.db.select().from(members).where(eq(members.id, memberId)));
+  const { balance: pointsBalance, ...standing } = await standingOf(ctx.db, ctx, memberId);
+  return { ...member, ...standing, pointsBalance, role: member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const) };
+}
+
+export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {
+  if (fields.mallId) await requireMall(ctx.db, fields.mallId);
+  if (fields.birthDate && fields.birthDate > todayOf(ctx)) {
+    throw invalidField('birthDate', { en: 'lies in the future', id: 'tidak boleh di masa depan' });
+  }
+  await ctx.db
+    .update(members)
+    .set({ ...fields, notifPrefs: sql`${members.notifPrefs} || ${JSON.stringify(notifPrefs)}::text::jsonb` })
+    .where(eq(members.id, memberId));
+}

@@ -1,0 +1,54 @@
+import { arrayContained, type Column, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { Language } from '../../../domain/common/language';
+import type { Permission } from '../../../domain/members/permissions';
+import { firstOrNotFound, otherMall } from '../refusals/Refusal';
+import type { Caller } from './Caller';
+
+/** A record of one mall, of several, or of none, which all staff may reach. */
+export interface InMalls {
+  mallId?: string | null;
+  mallIds?: string[];
+}
+
+/** A caller, narrowed to the malls in which they hold one permission. Every check of a staff member's malls is here. */
+export class Staff {
+  private constructor(
+    readonly id: string,
+    readonly language: Language,
+    readonly mallIds: string[]
+  ) {}
+
+  /** Null when the caller holds the permission nowhere. */
+  static holding(permission: Permission, caller: Caller): Staff | null {
+    const mallIds = caller.mallsWith(permission);
+    return mallIds.length > 0 ? new Staff(caller.id, caller.language, mallIds) : null;
+  }
+
+  /** A record of several malls needs all of them. */
+  reaches({ mallId, mallIds = [] }: InMalls): boolean {
+    return [...mallIds, ...(mallId ? [mallId] : [])].every(id => this.mallIds.includes(id));
+  }
+
+  /** The record, or a 403 when it is out of reach. */
+  require<Row extends InMalls>(record: Row): Row {
+    if (!this.reaches(record)) throw otherMall();
+    return record;
+  }
+
+  /** The same for the first row of a look-up, with a 404 when there is none. */
+  requireFirst<Row extends InMalls>(rows: Row[]): Row {
+    return this.require(firstOrNotFound(rows));
+  }
+
+  /** `reaches`, as a condition on a column that holds a mall's id or a list of them. */
+  reachedIn(column: Column): SQL | undefined {
+    if (column.dataType === 'array') return arrayContained(column, this.mallIds);
+    return or(column.notNull ? undefined : isNull(column), inArray(column, this.mallIds));
+  }
+
+  /** Refuses a request that names a mall out of reach, and keeps to the one mall that its query asks for. */
+  within({ query, body }: { query?: InMalls; body?: InMalls | null }): Staff {
+    for (const part of [query, body]) this.require(part ?? {});
+    return query?.mallId ? new Staff(this.id, this.language, [query.mallId]) : this;
+  }
+}

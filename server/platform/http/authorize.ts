@@ -1,0 +1,24 @@
+import type { FastifyRequest } from 'fastify';
+import type { Route } from '../../../domain/api/endpoint';
+import type { Caller } from '../access/Caller';
+import { Staff } from '../access/Staff';
+import type { Context } from '../context/Context';
+import { signInRequired, staffOnly } from '../refusals/Refusal';
+import { askedLanguage } from './language';
+
+/** Whom a token belongs to, or null. */
+export type Identify = (ctx: Context, token: string) => Promise<Caller | null>;
+
+/** Applies a route's access rule to a request's token. */
+export async function authorize(ctx: Context, identify: Identify, route: Route, request: FastifyRequest): Promise<Caller | Staff | null> {
+  const { authorization } = request.headers;
+  if (route.access === 'public' || (route.access === 'optional' && authorization === undefined)) return null;
+  const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+  const known = token === undefined ? null : await identify(ctx, token);
+  if (!known) throw signInRequired();
+  const caller = { ...known, language: askedLanguage(request) ?? known.language };
+  if (route.access !== 'staff') return caller;
+  const staff = Staff.holding(route.needs, caller);
+  if (!staff) throw staffOnly();
+  return staff;
+}
