@@ -8,3 +8,9 @@ export type Preset = (typeof PRESETS)[number];
 
 export const REJECT_CODES = [...REFUSAL_CODES, ...PRESETS, 'account_deleted'] as const;
 export type RejectCode = (typeof REJECT_CODES)[number];
+
+/** What staff said of a claim or of points. It is stored, and worded for whoever reads it. */
+export interface StaffReason {
+  preset: Preset | null;
+  typed: string | null;
+}

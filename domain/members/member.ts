@@ -28,7 +28,6 @@ export const memberSchema = z.object({
   deletionRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
-export type Member = z.infer<typeof memberSchema>;
 
 export const profileSchema = z.object({
   name: text(80),

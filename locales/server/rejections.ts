@@ -1,4 +1,4 @@
-import type { Preset, RejectCode } from '../../domain/claims/rejection';
+import type { Preset, RejectCode, StaffReason } from '../../domain/claims/rejection';
 import type { InLanguages, Language } from '../../domain/common/language';
 import { formatRupiah } from '../../domain/common/money';
 import type { ClaimTerms } from '../../domain/programme/limits';
@@ -51,12 +51,6 @@ export const REJECT_WORDS: InLanguages<(terms: ClaimTerms) => Record<RejectCode,
 
 /** Our words, what staff typed, or the one followed by the other. */
 export const withTyped = (words: string | null, typed: string | null) => [words, typed].filter(Boolean).join(': ');
-
-/** What staff said of a claim or of points. It is stored, and worded for whoever reads it. */
-export interface StaffReason {
-  preset: Preset | null;
-  typed: string | null;
-}
 
 export const staffReasonIn = (language: Language, { preset, typed }: StaffReason) =>
   withTyped(preset && PRESET_WORDS[language][preset], typed);

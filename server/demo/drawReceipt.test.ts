@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { drawReceipt, drawSampleReceipt } from './drawReceipt';
-import { fillBasket } from './receipt/basket';
+import { itemsCosting } from './receipt/boughtItems';
 import { GOODS } from './receipt/goods';
 
 const TENANT = { id: 'tenant', name: 'Griya Kenari' };
@@ -11,7 +11,7 @@ const sampleIn = (timeZone: 'Asia/Jakarta' | 'Asia/Makassar') =>
 test('the items add up to any total', () =>
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 1_000_000_000 }), totalIdr => {
-      const prices = fillBasket(GOODS.culinary, totalIdr).map(item => item.quantity * item.unitPriceIdr);
+      const prices = itemsCosting(GOODS.culinary, totalIdr).map(item => item.quantity * item.unitPriceIdr);
       expect(Math.min(...prices)).toBeGreaterThan(0);
       expect(prices.reduce((sum, price) => sum + price)).toBe(totalIdr);
     }),

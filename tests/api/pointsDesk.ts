@@ -47,7 +47,7 @@ export function pointsDesk(ctx: Context, memberId: string) {
 
     reverse: (receiptId: string) =>
       ctx.db.transaction(async tx => {
-        const posted = await postReversal(tx, ctx, { memberId, receiptId, reason: 'Refunded' });
+        const posted = await postReversal(tx, ctx, { memberId, receiptId, reason: { preset: null, typed: 'Refunded' } });
         await tx.update(receipts).set({ status: 'rejected', reversedAt: ctx.now() }).where(eq(receipts.id, receiptId));
         return posted;
       }),

@@ -1,6 +1,6 @@
 // Draws the papers that a purchase can leave: its receipt, or a card terminal's slip.
 import { addDays } from '../../domain/common/time';
-import { cashTendered, fillBasket } from '../../server/demo/receipt/basket';
+import { cashTendered, itemsCosting } from '../../server/demo/receipt/boughtItems';
 import { photograph } from '../../server/demo/receipt/photograph';
 import { loadTypeface, printRows, type Row } from '../../server/demo/receipt/printRows';
 import { itemRows } from '../../server/demo/receipt/tillRows';
@@ -48,7 +48,7 @@ function sumRows(purchase: Purchase): Row[] {
 function receiptRows(purchase: Purchase, hasTwoNumbers: boolean): Row[] {
   const { tenant, layout } = purchase;
   const money = amountForm(purchase);
-  const items = fillBasket(tenant.goods, purchase.subtotalIdr);
+  const items = itemsCosting(tenant.goods, purchase.subtotalIdr);
   const details: Row[] = [
     { left: layout.numberLabel + purchase.receiptNo },
     ...(hasTwoNumbers ? [{ left: layout.secondNumberLabel + purchase.secondNo }] : []),

@@ -4,8 +4,7 @@ import { CODE_LIFE_MINUTES } from '../../../domain/api/auth';
 import type { Language } from '../../../domain/common/language';
 import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import type { Channel } from '../../platform/delivery/codeDelivery';
-import { Refusal } from '../../platform/refusals/Refusal';
+import { refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
 import type { Contact } from '../members/contact';
 import { countAgainst, type RateLimit, resetCounts, uncount } from './rateLimit';
@@ -20,28 +19,7 @@ const limitsOfAddress = (address: string): RateLimit[] => [
 // A whole mall shares one Wi-Fi.
 const limitOfIp = (ip: string): RateLimit => ({ key: `code ip ${ip}`, max: 1_000, windowMs: 10 * MINUTE_MS });
 
-const channelUnavailable = (channel: Channel) =>
-  new Refusal(
-    422,
-    'channel_unavailable',
-    channel === 'email'
-      ? {
-          en: 'codes cannot be sent by e-mail, please use your phone number',
-          id: 'kode tidak dapat dikirim lewat email, gunakan nomor telepon',
-        }
-      : {
-          en: 'codes cannot be sent by SMS, please use your e-mail address',
-          id: 'kode tidak dapat dikirim lewat SMS, gunakan alamat email',
-        }
-  );
-const notSent = () =>
-  new Refusal(503, 'code_not_sent', { en: 'the code could not be sent, please try again', id: 'kode gagal dikirim, silakan coba lagi' });
-const wrongCode = () => new Refusal(422, 'wrong_code', { en: 'wrong code, please try again', id: 'kode salah, silakan coba lagi' });
-export const codeExpired = () =>
-  new Refusal(422, 'code_expired', {
-    en: 'this code is no longer valid, ask for a new one',
-    id: 'kode ini sudah tidak berlaku, minta kode baru',
-  });
+export const codeExpired = () => refusal(422, 'code_expired');
 
 const hashOf = (requestId: string, code: string) => sha256(`${requestId.toLowerCase()} ${code}`);
 
@@ -55,7 +33,7 @@ interface CodeRequest {
 
 export async function sendCode(ctx: Context, { contact, ip, language, memberId }: CodeRequest): Promise<{ requestId: string }> {
   const send = ctx.codes.senders[contact.channel];
-  if (!send) throw channelUnavailable(contact.channel);
+  if (!send) throw refusal(422, `channel_unavailable.${contact.channel}`);
   for (const limit of [limitOfIp(ip), ...limitsOfAddress(contact.address)]) await countAgainst(ctx, limit);
 
   const id = randomUUID();
@@ -67,7 +45,7 @@ export async function sendCode(ctx: Context, { contact, ip, language, memberId }
   } catch (cause) {
     await uncount(ctx, limitsOfAddress(contact.address));
     await ctx.db.delete(oneTimeCodes).where(eq(oneTimeCodes.id, id));
-    throw Object.assign(notSent(), { cause });
+    throw refusal(503, 'code_not_sent').causedBy(cause);
   }
   return { requestId: id };
 }
@@ -81,7 +59,8 @@ export async function useCode(ctx: Context, { requestId, code }: { requestId: st
     .where(and(thisRequest, gt(oneTimeCodes.triesLeft, 0), gt(oneTimeCodes.expiresAt, ctx.now())))
     .returning();
   if (!tried) throw codeExpired();
-  if (tried.codeHash !== hashOf(requestId, code.replace(/[\s-]/g, ''))) throw tried.triesLeft > 0 ? wrongCode() : codeExpired();
+  if (tried.codeHash !== hashOf(requestId, code.replace(/[\s-]/g, '')))
+    throw tried.triesLeft > 0 ? refusal(422, 'wrong_code') : codeExpired();
 
   const used = await ctx.db.delete(oneTimeCodes).where(thisRequest).returning();
   if (used.length === 0) throw codeExpired();

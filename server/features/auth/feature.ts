@@ -7,8 +7,8 @@ import { findOrRegister } from '../members/register';
 import { members } from '../members/tables';
 import { exchangeAuthorizationCode } from './authorization';
 import { sendCode, useCode } from './codes';
-import { addSignInPage } from './page/routes';
 import { endAllSessions, endSession, SESSION_IDLE_MS, startSession } from './sessions';
+import { addSignInPage } from './signInPage';
 import { authorizationCodes, oneTimeCodes, rateCounters, sessions } from './tables';
 
 export const authFeature: Feature = {

@@ -1,8 +1,8 @@
 import { inArray, sql } from 'drizzle-orm';
-import { addMs } from '../../../domain/common/time';
+import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
-import { Refusal } from '../../platform/refusals/Refusal';
+import { refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
 import { rateCounters } from './tables';
 
@@ -12,14 +12,8 @@ export interface RateLimit {
   windowMs: number;
 }
 
-function tooManyRequests(waitMs: number): Refusal {
-  const minutes = Math.ceil(waitMs / 60_000);
-  const reasons = {
-    en: `too many requests, try again in ${minutes} min`,
-    id: `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,
-  };
-  return new Refusal(429, 'too_many_requests', reasons, { retryAfterSeconds: Math.ceil(waitMs / 1000) });
-}
+const tooManyRequests = (waitMs: number) =>
+  refusal(429, 'too_many_requests', Math.ceil(waitMs / MINUTE_MS)).with({ retryAfterSeconds: Math.ceil(waitMs / 1000) });
 
 /** Counts one request, and refuses it when it is over the limit. */
 export async function countAgainst(ctx: Context, { key, max, windowMs }: RateLimit): Promise<void> {

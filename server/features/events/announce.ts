@@ -1,7 +1,4 @@
-import 'dayjs/locale/id';
 import { and, arrayOverlaps, eq, gte } from 'drizzle-orm';
-import type { Language } from '../../../domain/common/language';
-import { TIME_ZONES, wallClock } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
@@ -13,14 +10,11 @@ import { selectEvents } from './schedule';
 import { type EventRow, events } from './tables';
 
 function messageOf(event: EventRow, { name, timeZone }: MallRow, sentAt: Date): Message {
-  const lead = event.major ? { en: 'Don’t miss', id: 'Jangan lewatkan' } : { en: 'For you', id: 'Untuk Anda' };
-  const whenAndWhere = (language: Language, pattern: string) =>
-    `${wallClock(event.startsAt, timeZone).locale(language).format(pattern)} ${TIME_ZONES[timeZone].label} · ${event.locationText}, ${name}`;
+  const values = { title: event.title, startsAt: event.startsAt.toISOString(), zone: timeZone, place: event.locationText, mall: name };
   return {
     kind: 'event',
     occasion: `event:${event.id}`,
-    title: { en: `${lead.en}: ${event.title}`, id: `${lead.id}: ${event.title}` },
-    body: { en: whenAndWhere('en', 'D MMM YYYY, HH:mm'), id: whenAndWhere('id', 'D MMM YYYY, HH.mm') },
+    notice: { code: event.major ? 'event_major' : 'event_of_interest', values },
     targetType: 'event',
     targetId: event.id,
     sentAt,

@@ -19,7 +19,7 @@ async function checkedRow(tx: Database, draft: Draft, before?: EventRow): Promis
   if (!endsAfterStart(draft)) throw endsBeforeStart();
   const hasMoved = mapNodeId !== before?.mapNodeId || mallId !== before.mallId;
   if (mapNodeId && hasMoved && !(await planOf(tx, mallId)).nodes.some(node => node.id === mapNodeId)) {
-    throw invalidField('mapNodeId', { en: "not on this mall's floor plan", id: 'tidak ada di denah mal ini' });
+    throw invalidField('mapNodeId', 'not_on_mall_plan');
   }
   const period = { startsAt: new Date(draft.startsAt), endsAt: new Date(draft.endsAt) };
   return { ...draft, ...period, mapNodeId, major, tags: [...new Set(draft.tags)], archivedAt: null };

@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { WIB_MALL, WITA_MALL } from '../../../tests/api/fixtures';
+import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { floorPlans } from '../malls/tables';
 import { members } from '../members/tables';
@@ -32,10 +33,7 @@ async function addEvent(fields: object = {}) {
 }
 
 const heardBy = (member: MemberClient, event: { id: string }) =>
-  server.ctx.db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.memberId, member.id), eq(notifications.targetId, event.id)));
+  notificationsSent(server, eq(notifications.memberId, member.id), eq(notifications.targetId, event.id));
 const timesHeard = (audience: MemberClient[], event: { id: string }) =>
   Promise.all(audience.map(async member => (await heardBy(member, event)).length));
 

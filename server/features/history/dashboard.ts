@@ -9,7 +9,7 @@ import { standingOf } from '../points/standing';
 import { pointLots, pointTxns } from '../points/tables';
 import { receipts } from '../receipts/tables';
 import { countActiveVouchers } from '../vouchers/wallet';
-import { historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, withinDays } from './history';
+import { type HistoryOf, historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, withinDays } from './history';
 import { bringUpToDate } from './summary';
 
 const RECENT_ENTRIES = 4;
@@ -44,13 +44,14 @@ function spendingByCategory(ctx: Context, memberId: string, today: string) {
     .orderBy(desc(amountIdr), tenants.category);
 }
 
-export async function dashboard(ctx: Context, memberId: string): Promise<Dashboard> {
+export async function dashboard(ctx: Context, of: HistoryOf): Promise<Dashboard> {
+  const { memberId } = of;
   const today = todayOf(ctx);
   await bringUpToDate(ctx, memberId);
   const [standing, activeVouchers, recent, byMonth, categories] = await Promise.all([
     standingOf(ctx.db, ctx, memberId),
     countActiveVouchers(ctx.db, ctx, memberId),
-    historyPage(ctx, memberId, {}, undefined, RECENT_ENTRIES),
+    historyPage(ctx, of, {}, undefined, RECENT_ENTRIES),
     pointsByMonth(ctx, memberId, addMonths(today, -TIER_MONTHS)),
     spendingByCategory(ctx, memberId, today),
   ]);

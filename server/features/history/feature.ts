@@ -9,12 +9,15 @@ import { pointsSummary } from './summary';
 export const historyFeature: Feature = {
   routes(router, ctx) {
     router.handle(pointsApi.summary, ({ caller, query }) => pointsSummary(ctx, caller.id, query));
-    router.handle(pointsApi.history, ({ caller, query }) => history(ctx, caller.id, query));
-    router.handle(pointsApi.dashboard, ({ caller }) => dashboard(ctx, caller.id));
+    router.handle(pointsApi.history, ({ caller, query }) => history(ctx, { memberId: caller.id, language: caller.language }, query));
+    router.handle(pointsApi.dashboard, ({ caller }) => dashboard(ctx, { memberId: caller.id, language: caller.language }));
     router.handle(pointsApi.member, async ({ params }) => {
       const member = await requireMember(ctx.db, params.id);
       return { ...member, ...(await pointsSummary(ctx, member.id, { limit: 0 })) };
     });
-    router.handle(pointsApi.memberHistory, async ({ params, query }) => history(ctx, (await requireMember(ctx.db, params.id)).id, query));
+    router.handle(pointsApi.memberHistory, async ({ caller, params, query }) => {
+      const { id: memberId } = await requireMember(ctx.db, params.id);
+      return history(ctx, { memberId, language: caller.language }, query);
+    });
   },
 };

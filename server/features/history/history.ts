@@ -3,9 +3,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { instantInputSchema } from '../../../domain/api/schemas';
 import { isUndecided } from '../../../domain/claims/claim';
+import type { Language } from '../../../domain/common/language';
 import { addDays, dateIn, instantAt, TIME_ZONES } from '../../../domain/common/time';
 import { earningOf } from '../../../domain/points/earning';
 import { type HistoryEntry, type HistoryFilter, type MonthTotal, STATUSES_FOR } from '../../../domain/points/history';
+import { staffReasonIn } from '../../../locales/server/rejections';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
@@ -17,6 +19,12 @@ import { bringUpToDate, seqSchema } from './summary';
 const positionSchema = z.tuple([instantInputSchema, z.union([seqSchema, z.guid()])]);
 type Position = z.infer<typeof positionSchema>;
 type Placed = HistoryEntry & { position: Position };
+
+/** Whose history it is, and the language of whoever reads it. */
+export interface HistoryOf {
+  memberId: string;
+  language: Language;
+}
 
 export const isReceiptOfTxn = eq(receipts.id, sql`case when ${pointTxns.refType} = 'receipt' then ${pointTxns.refId}::uuid end`);
 const mallOfTxn = sql<string | null>`coalesce(${pointTxns.mallId}, ${receipts.mallId})`;
@@ -44,7 +52,13 @@ function txnsMatching(ctx: Context, memberId: string, { type, status, mallId, ..
   );
 }
 
-async function postedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+async function postedEntries(
+  ctx: Context,
+  { memberId, language }: HistoryOf,
+  filter: HistoryFilter,
+  after: Position | undefined,
+  limit: number
+) {
   const isOlder = after && (typeof after[1] === 'number' ? lt(pointTxns.seq, after[1]) : lt(pointTxns.createdAt, new Date(after[0])));
   const rows = await ctx.db
     .select({
@@ -52,7 +66,8 @@ async function postedEntries(ctx: Context, memberId: string, filter: HistoryFilt
       receipt: { status: receipts.status, amountIdr: receipts.amountIdr },
       tenant: { name: tenants.name, category: tenants.category },
       mallId: mallOfTxn,
-      reason: pointNotes.reason,
+      preset: pointNotes.preset,
+      typed: pointNotes.reason,
     })
     .from(pointTxns)
     .leftJoin(receipts, isReceiptOfTxn)
@@ -61,7 +76,7 @@ async function postedEntries(ctx: Context, memberId: string, filter: HistoryFilt
     .where(and(txnsMatching(ctx, memberId, filter), isOlder))
     .orderBy(desc(pointTxns.seq))
     .limit(limit);
-  return rows.map(({ txn, receipt, tenant, mallId, reason }): Placed => {
+  return rows.map(({ txn, receipt, tenant, mallId, ...note }): Placed => {
     const createdAt = txn.createdAt.toISOString();
     return {
       ...txn,
@@ -70,7 +85,7 @@ async function postedEntries(ctx: Context, memberId: string, filter: HistoryFilt
       date: dateIn(createdAt, ctx.programme.timeZone),
       title: tenant?.name ?? txn.title,
       mallId,
-      reason,
+      reason: staffReasonIn(language, note) || null,
       receipt: receipt && tenant && { ...receipt, category: tenant.category },
     };
   });
@@ -131,10 +146,10 @@ function monthTotals(ctx: Context, memberId: string, filter: HistoryFilter): Pro
     .orderBy(desc(month));
 }
 
-export async function historyPage(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+export async function historyPage(ctx: Context, of: HistoryOf, filter: HistoryFilter, after: Position | undefined, limit: number) {
   // Receipts first: one that is approved in between is then read twice, not missed, and its posted entry wins.
-  const unposted = await unpostedEntries(ctx, memberId, filter, after, limit + 1);
-  const posted = await postedEntries(ctx, memberId, filter, after, limit + 1);
+  const unposted = await unpostedEntries(ctx, of.memberId, filter, after, limit + 1);
+  const posted = await postedEntries(ctx, of, filter, after, limit + 1);
   const entries = [...posted, ...unposted.filter(({ id }) => !posted.some(({ refId }) => refId === id))];
   // The sort is stable, so it keeps the order within each instant.
   entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
@@ -143,11 +158,11 @@ export async function historyPage(ctx: Context, memberId: string, filter: Histor
 
 export async function history(
   ctx: Context,
-  memberId: string,
+  of: HistoryOf,
   { cursor, limit, ...filter }: HistoryFilter & { cursor?: string; limit: number }
 ) {
   const after = readCursor(cursor, positionSchema);
-  if (!after) await bringUpToDate(ctx, memberId);
-  const page = await historyPage(ctx, memberId, filter, after, limit);
-  return { ...page, months: after ? [] : await monthTotals(ctx, memberId, filter) };
+  if (!after) await bringUpToDate(ctx, of.memberId);
+  const page = await historyPage(ctx, of, filter, after, limit);
+  return { ...page, months: after ? [] : await monthTotals(ctx, of.memberId, filter) };
 }

@@ -6,7 +6,7 @@ import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
 
@@ -19,15 +19,15 @@ export async function listForStaff(db: Database, staff: Staff): Promise<StaffTen
 /** Checks the floor and the chosen node, and gives the node to store. */
 async function placeOnPlan(tx: Database, place: Pick<NewTenant, 'mallId' | 'floor' | 'unit' | 'mapNodeId'>): Promise<string | null> {
   const floors = (await lockMall(tx, place.mallId))?.floors ?? [];
-  if (!floors.includes(place.floor)) throw invalidField('floor', { en: 'the mall has no such floor', id: 'lantai ini tidak ada di mal' });
+  if (!floors.includes(place.floor)) throw invalidField('floor', 'no_such_floor');
   const { nodes } = await planOf(tx, place.mallId);
   if (!place.mapNodeId) return createUnitFinder(nodes)(place)?.id ?? null;
   if (nodes.some(({ id, floor }) => id === place.mapNodeId && floor === place.floor)) return place.mapNodeId;
-  throw invalidField('mapNodeId', { en: "not on this floor's plan", id: 'tidak ada di denah lantai ini' });
+  throw invalidField('mapNodeId', 'not_on_floor_plan');
 }
 
 async function requireLogo(ctx: Context, key: string | null | undefined): Promise<void> {
-  if (key && !(await ctx.media.get(key))) throw invalidField('logoKey', { en: 'no such image', id: 'gambar tidak ditemukan' });
+  if (key && !(await ctx.media.get(key))) throw invalidField('logoKey', 'no_such_logo');
 }
 
 export async function createTenant(tx: Database, ctx: Context, staff: Staff, fields: NewTenant): Promise<StaffTenant> {
@@ -35,17 +35,14 @@ export async function createTenant(tx: Database, ctx: Context, staff: Staff, fie
   await requireLogo(ctx, fields.logoKey);
   const mapNodeId = await placeOnPlan(tx, fields);
   if ((await tx.$count(tenants, eq(tenants.mallId, mallId))) >= MAX_TENANTS_PER_MALL) {
-    throw new Refusal(409, 'too_many_tenants', {
-      en: `a mall may have up to ${MAX_TENANTS_PER_MALL} tenants`,
-      id: `satu mal maksimal memiliki ${MAX_TENANTS_PER_MALL} tenant`,
-    });
+    throw refusal(409, 'too_many_tenants', MAX_TENANTS_PER_MALL);
   }
   const [row] = await tx
     .insert(tenants)
     .values({ ...fields, id, mapNodeId })
     .onConflictDoNothing()
     .returning();
-  if (!row) throw new Refusal(409, 'id_taken', { en: 'another tenant has this id', id: 'id ini sudah dipakai tenant lain' });
+  if (!row) throw refusal(409, 'id_taken');
   await audit(tx, { staffId: staff.id, action: 'tenant.create', targetId: id, at: ctx.now() });
   return forStaff(row);
 }
@@ -53,9 +50,7 @@ export async function createTenant(tx: Database, ctx: Context, staff: Staff, fie
 export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id: string, body: TenantChanges): Promise<StaffTenant> {
   const isTheTenant = eq(tenants.id, id);
   const { mallId } = staff.requireFirst(await tx.select({ mallId: tenants.mallId }).from(tenants).where(isTheTenant));
-  if (body.mallId && body.mallId !== mallId) {
-    throw invalidField('mallId', { en: 'a tenant cannot move to another mall', id: 'tenant tidak dapat dipindahkan ke mal lain' });
-  }
+  if (body.mallId && body.mallId !== mallId) throw invalidField('mallId', 'tenant_cannot_move');
   await lockMall(tx, mallId);
   const before = single(await tx.select().from(tenants).where(isTheTenant));
   const { isArchived = before.archivedAt !== null, ...changes } = body;

@@ -8,7 +8,7 @@ export const listMalls = (db: Database) => db.select().from(malls).orderBy(malls
 
 export async function requireMall(db: Database, mallId: string): Promise<MallRow> {
   const [mall] = await db.select().from(malls).where(eq(malls.id, mallId));
-  if (!mall) throw invalidField('mallId', { en: 'no such mall', id: 'mal tidak ditemukan' });
+  if (!mall) throw invalidField('mallId', 'no_such_mall');
   return mall;
 }
 

@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import type { Channel } from '../../platform/delivery/codeDelivery';
-import { Refusal } from '../../platform/refusals/Refusal';
+import { refusal } from '../../platform/refusals/Refusal';
 
 /** An address in the one spelling that is stored. */
 export interface Contact {
@@ -15,20 +15,18 @@ export function normalizePhone(typed: string): string | null {
   return phone?.isValid() ? phone.number : null;
 }
 
-const invalid = (en: string, id: string) => new Refusal(422, 'invalid_contact', { en, id });
-
 export function contactFrom({ email, phone }: { email?: string; phone?: string }): Contact {
   if (email !== undefined && phone === undefined) {
     const address = email.trim().toLowerCase();
     if (z.email().max(254).safeParse(address).success) return { channel: 'email', address };
-    throw invalid('that is not a valid e-mail address', 'alamat email tidak valid');
+    throw refusal(422, 'invalid_contact.email');
   }
   if (phone !== undefined && email === undefined) {
     const address = normalizePhone(phone.trim());
     if (address) return { channel: 'phone', address };
-    throw invalid('that is not a valid phone number', 'nomor telepon tidak valid');
+    throw refusal(422, 'invalid_contact.phone');
   }
-  throw invalid('give either an e-mail address or a phone number', 'isi salah satu: alamat email atau nomor telepon');
+  throw refusal(422, 'invalid_contact.either');
 }
 
 /** For a single field that takes either kind. */

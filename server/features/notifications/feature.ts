@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { notificationsApi } from '../../../domain/api/notifications';
 import type { Feature } from '../../platform/host/Feature';
-import { addPushToken, inboxOf, markRead, readWholeInbox } from './inbox';
+import { addPushToken, inboxOf, readNotification, readWholeInbox } from './inbox';
 import { newsJob, sendNews } from './news';
 import { notifications } from './tables';
 
@@ -9,8 +9,8 @@ const done = () => ({ ok: true as const });
 
 export const notificationsFeature: Feature = {
   routes(router, ctx) {
-    router.handle(notificationsApi.inbox, ({ caller, query }) => inboxOf(ctx, caller.id, query));
-    router.handle(notificationsApi.read, ({ caller, params }) => markRead(ctx, caller.id, params.id));
+    router.handle(notificationsApi.inbox, ({ caller, query }) => inboxOf(ctx, caller, query));
+    router.handle(notificationsApi.read, ({ caller, params }) => readNotification(ctx, caller, params.id));
     router.handle(notificationsApi.readAll, ({ caller }) => readWholeInbox(ctx, caller.id).then(done));
     router.handle(notificationsApi.addPushToken, ({ caller, body }) => addPushToken(ctx, caller.id, body.token).then(done));
     router.handle(notificationsApi.sendNews, ({ caller, body, transact }) => transact(tx => sendNews(tx, ctx, caller, body)));

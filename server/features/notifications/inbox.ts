@@ -1,4 +1,7 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { Language } from '../../../domain/common/language';
+import { noticeIn } from '../../../locales/server/notices';
+import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
@@ -10,27 +13,29 @@ const MAX_PUSH_TOKENS = 10;
 
 const unreadOf = (memberId: string) => and(eq(notifications.memberId, memberId), isNull(notifications.readAt));
 
-export async function inboxOf({ db }: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
+export const worded = (row: typeof notifications.$inferSelect, language: Language) => ({
+  ...row,
+  ...(row.notice ? noticeIn(language, row.notice) : { title: row.title ?? '', body: row.body ?? '' }),
+});
+
+export async function inboxOf({ db }: Context, { id: memberId, language }: Caller, { cursor, limit }: { cursor?: string; limit: number }) {
   const rows = await db
     .select()
     .from(notifications)
     .where(and(eq(notifications.memberId, memberId), pastCursor(cursor, notifications.sentAt, notifications.id)))
     .orderBy(desc(notifications.sentAt), desc(notifications.id))
     .limit(limit + 1);
-  return { ...pageOf(rows, limit, row => [row.sentAt, row.id]), unreadCount: await db.$count(notifications, unreadOf(memberId)) };
+  const items = rows.map(row => worded(row, language));
+  return { ...pageOf(items, limit, row => [row.sentAt, row.id]), unreadCount: await db.$count(notifications, unreadOf(memberId)) };
 }
 
-export async function markRead({ db, now }: Context, memberId: string, id: string) {
+export async function readNotification({ db, now }: Context, { id: memberId, language }: Caller, id: string) {
   await db
     .update(notifications)
     .set({ readAt: now() })
     .where(and(unreadOf(memberId), eq(notifications.id, id)));
-  return firstOrNotFound(
-    await db
-      .select()
-      .from(notifications)
-      .where(and(eq(notifications.memberId, memberId), eq(notifications.id, id)))
-  );
+  const isTheirs = and(eq(notifications.memberId, memberId), eq(notifications.id, id));
+  return worded(firstOrNotFound(await db.select().from(notifications).where(isTheirs)), language);
 }
 
 export async function readWholeInbox({ db, now }: Context, memberId: string): Promise<void> {

@@ -14,7 +14,8 @@ export const newsJob: Job<News & { id: string }> = {
   name: 'send-news',
   timeoutSeconds: 300,
   async run({ db, now }, { id, mallIds, title, body }) {
-    const message: Message = { kind: 'news', occasion: `news:${id}`, title, body, targetType: 'news', targetId: id, sentAt: now() };
+    const notice = { code: 'news', values: { title, body } } as const;
+    const message: Message = { kind: 'news', occasion: `news:${id}`, notice, targetType: 'news', targetId: id, sentAt: now() };
     for await (const inStep of memberSteps(db)) await notifyAll(db, and(inStep(members.id), followsAnyOf(mallIds)), message);
   },
 };

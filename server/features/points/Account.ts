@@ -3,7 +3,7 @@ import { addDays, addMonths, dateIn, instantAt } from '../../../domain/common/ti
 import type { Standing } from '../../../domain/points/points';
 import { type Tier, TIER_MONTHS, tierFor } from '../../../domain/points/tiers';
 import type { Programme } from '../../platform/context/programme';
-import { Refusal } from '../../platform/refusals/Refusal';
+import { refusal } from '../../platform/refusals/Refusal';
 import type { LotRow, TxnRow } from './tables';
 
 export interface AccountState extends Standing {
@@ -16,8 +16,7 @@ export interface AccountState extends Standing {
 
 type Entry = Pick<TxnRow, 'type' | 'points'> & Partial<Pick<TxnRow, 'refType' | 'refId' | 'title' | 'mallId' | 'shortfall' | 'expiresAt'>>;
 
-const tooFewPoints = (shortfall: number) =>
-  new Refusal(409, 'insufficient_points', { en: 'insufficient points', id: 'poin tidak cukup' }, { shortfall });
+const tooFewPoints = (shortfall: number) => refusal(409, 'insufficient_points').with({ shortfall });
 
 /** The ledger's arithmetic for one member, in memory. It collects the rows and lots that `saveAccounts` then writes. */
 export class Account {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { members } from '../members/tables';
@@ -24,9 +25,7 @@ const storedRows = ({ id }: MemberClient) =>
     .orderBy(pointTxns.seq);
 
 const inboxOf = async ({ id }: MemberClient) =>
-  (await server.ctx.db.select().from(notifications).where(eq(notifications.memberId, id)).orderBy(notifications.sentAt)).map(
-    ({ title, body }) => `${title}. ${body}`
-  );
+  (await notificationsSent(server, eq(notifications.memberId, id))).map(({ title, body }) => `${title}. ${body}`);
 
 afterEach(async () => expect(await server.verify()).toEqual([]));
 

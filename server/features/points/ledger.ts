@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { groupDigits } from '../../../domain/common/money';
+import type { StaffReason } from '../../../domain/claims/rejection';
 import type { Earning } from '../../../domain/points/earning';
 import { MAX_BALANCE, type Standing, type TxnRefType } from '../../../domain/points/points';
 import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import type { Account } from './Account';
 import { markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
 import { announceExpiry } from './notices';
@@ -22,14 +22,14 @@ interface Posting {
   memberId: string;
   at: Date;
   needs?: Needs;
-  reason?: string;
+  reason?: StaffReason;
 }
 
 /** Nothing more is written about a member whose data has been erased. */
-const addNote = (tx: Database, txn: TxnRow, reason: string) =>
+const addNote = (tx: Database, txn: TxnRow, { preset, typed }: StaffReason) =>
   tx.execute(sql`
-    insert into ${pointNotes} (txn_id, member_id, reason)
-    select ${txn.id}::uuid, id, ${reason} from members where id = ${txn.memberId} and erased_at is null`);
+    insert into ${pointNotes} (txn_id, member_id, preset, reason)
+    select ${txn.id}::uuid, id, ${preset}, ${typed} from members where id = ${txn.memberId} and erased_at is null`);
 
 async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
   const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
@@ -65,12 +65,6 @@ export function postSpending(tx: Database, ctx: Context, { memberId, points, ...
   return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
 }
 
-const balanceTooHigh = () =>
-  new Refusal(409, 'balance_limit', {
-    en: `an adjustment cannot lift a balance above ${groupDigits(MAX_BALANCE)} points`,
-    id: `penyesuaian tidak dapat membuat saldo melebihi ${groupDigits(MAX_BALANCE)} poin`,
-  });
-
 /** Goodwill, or a correction. Points taken off must be there to take. */
 export function postAdjustment(
   tx: Database,
@@ -79,9 +73,9 @@ export function postAdjustment(
 ): Promise<Posted> {
   const at = ctx.now();
   const entry = { type: 'adjust', points } as const;
-  return post(tx, ctx, { memberId, at, reason, needs: { points: -points } }, account => {
+  return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs: { points: -points } }, account => {
     if (points < 0) return account.debit(entry, at);
-    if (account.standing.balance + points > MAX_BALANCE) throw balanceTooHigh();
+    if (account.standing.balance + points > MAX_BALANCE) throw refusal(409, 'balance_limit', MAX_BALANCE);
     return account.credit(entry, at);
   });
 }
@@ -90,7 +84,7 @@ export function postAdjustment(
 export async function postReversal(
   tx: Database,
   ctx: Context,
-  { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: string }
+  { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: StaffReason }
 ): Promise<Posted> {
   const isItsEarning = and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.type, 'earn'));
   const earning = firstOrNotFound(

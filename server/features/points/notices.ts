@@ -1,40 +1,18 @@
-import dayjs from 'dayjs';
-import 'dayjs/locale/id';
-import { inArray, sql } from 'drizzle-orm';
-import type { Language } from '../../../domain/common/language';
-import { groupDigits } from '../../../domain/common/money';
+import { inArray } from 'drizzle-orm';
 import { thresholdOf, type Tier, TIERS } from '../../../domain/points/tiers';
 import type { TierThresholds } from '../../../domain/programme/limits';
+import type { Notice } from '../../../locales/server/notices';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { members } from '../members/tables';
-import { type Message, notifyAll } from '../notifications/notify';
+import { notifyAll, notifyEach } from '../notifications/notify';
 import type { Account } from './Account';
-
-const TIER_NAMES: Record<Tier, string> = { silver: 'Silver', gold: 'Gold', platinum: 'Platinum' };
 
 const ABOUT_POINTS = { kind: 'news', targetType: 'points', targetId: 'points' } as const;
 
-function tierNews(from: Tier, to: Tier, thresholds: TierThresholds): Pick<Message, 'title' | 'body'> {
-  const name = TIER_NAMES[to];
-  const threshold = Math.max(thresholdOf(from, thresholds), thresholdOf(to, thresholds));
-  const figure = { en: threshold.toLocaleString('en'), id: groupDigits(threshold) };
-  if (thresholdOf(to, thresholds) > thresholdOf(from, thresholds)) {
-    return {
-      title: { en: `Welcome to ${name}`, id: `Selamat, Anda kini ${name}` },
-      body: {
-        en: `You have earned ${figure.en} points or more in the last 12 months.`,
-        id: `Anda telah mengumpulkan sedikitnya ${figure.id} poin dalam 12 bulan terakhir.`,
-      },
-    };
-  }
-  return {
-    title: { en: `Your tier is now ${name}`, id: `Level Anda kini ${name}` },
-    body: {
-      en: `${TIER_NAMES[from]} needs ${figure.en} points from receipts in 12 months. Scan your receipts to get it back.`,
-      id: `${TIER_NAMES[from]} memerlukan ${figure.id} poin dari struk dalam 12 bulan. Pindai struk Anda untuk meraihnya lagi.`,
-    },
-  };
+function tierNews(from: Tier, to: Tier, thresholds: TierThresholds): Notice {
+  if (TIERS.indexOf(to) > TIERS.indexOf(from)) return { code: 'tier_gained', values: { tier: to, threshold: thresholdOf(to, thresholds) } };
+  return { code: 'tier_lost', values: { from, to, threshold: thresholdOf(from, thresholds) } };
 }
 
 export async function announceTiers(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
@@ -45,12 +23,8 @@ export async function announceTiers(tx: Database, ctx: Context, accounts: Accoun
       const ids = moved.filter(account => account.storedTier === from && account.standing.tier === to).map(account => account.memberId);
       if (ids.length === 0) continue;
       const occasion = `tier:${to}:${sentAt.toISOString()}`;
-      await notifyAll(tx, inArray(members.id, ids), {
-        ...ABOUT_POINTS,
-        ...tierNews(from, to, ctx.programme.limits.tierThresholds),
-        occasion,
-        sentAt,
-      });
+      const notice = tierNews(from, to, ctx.programme.limits.tierThresholds);
+      await notifyAll(tx, inArray(members.id, ids), { ...ABOUT_POINTS, notice, occasion, sentAt });
     }
   }
 }
@@ -62,18 +36,7 @@ export async function announceExpiry(
   lastUsableOn: string,
   expiring: { memberId: string; points: number }[]
 ): Promise<void> {
-  const [pointsByMember, sentAt] = [new Map(expiring.map(({ memberId, points }) => [memberId, points])), ctx.now()];
-  const figures = Object.fromEntries([...pointsByMember].map(([memberId, points]) => [memberId, groupDigits(points)]));
-  const points = sql`(${JSON.stringify(figures)}::text::jsonb ->> ${members.id}::text)`;
-  const day = (language: Language) => dayjs(lastUsableOn).locale(language).format('D MMMM YYYY');
-  await notifyAll(tx, inArray(members.id, [...pointsByMember.keys()]), {
-    ...ABOUT_POINTS,
-    occasion: `points-expiry:${lastUsableOn}`,
-    title: {
-      en: sql`replace(${points}, '.', ',') || ' of your points will expire soon'`,
-      id: sql`${points} || ' poin Anda segera hangus'`,
-    },
-    body: { en: `Redeem them by ${day('en')}.`, id: `Tukarkan paling lambat ${day('id')}.` },
-    sentAt,
-  });
+  const noticeOf = (points: number): Notice => ({ code: 'points_expiring', values: { points, lastUsableOn } });
+  const notices = Object.fromEntries(expiring.map(({ memberId, points }) => [memberId, noticeOf(points)]));
+  await notifyEach(tx, notices, { ...ABOUT_POINTS, occasion: `points-expiry:${lastUsableOn}`, sentAt: ctx.now() });
 }

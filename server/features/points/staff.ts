@@ -6,7 +6,7 @@ import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
 import type { Database } from '../../platform/database/Database';
-import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { normalizePhone } from '../members/contact';
 import { members } from '../members/tables';
 import { postAdjustment } from './ledger';
@@ -44,13 +44,10 @@ export async function findMembers(ctx: Context, typed: string) {
   return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));
 }
 
-const ownPoints = () =>
-  new Refusal(403, 'own_points', { en: 'you cannot adjust your own points', id: 'Anda tidak dapat menyesuaikan poin sendiri' });
-
 export async function adjustAsStaff(tx: Database, ctx: Context, staff: Staff, id: string, adjustment: { points: number; reason: string }) {
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
-  if (isOwn(staff, { memberId })) throw ownPoints();
+  if (isOwn(staff, { memberId })) throw refusal(403, 'own_points');
   const { txn } = await postAdjustment(tx, ctx, { memberId, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { Preset } from '../../../domain/claims/rejection';
 import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { instant } from '../../platform/database/columns';
 import { members } from '../members/tables';
@@ -95,10 +96,12 @@ export const pointLots = pgTable(
 );
 export type LotRow = Omit<typeof pointLots.$inferSelect, 'isAnnounced'>;
 
-/** The reasons that staff give, kept apart from the ledger so that they can be erased. */
-export const pointNotes = pgTable('point_notes', { txnId: txnId(), memberId: memberId(), reason: text().notNull() }, table => [
-  index().on(table.memberId),
-]);
+/** The reasons that staff give, kept apart from the ledger so that they can be erased: a preset, what they typed, or both. */
+export const pointNotes = pgTable(
+  'point_notes',
+  { txnId: txnId(), memberId: memberId(), preset: text().$type<Preset>(), reason: text() },
+  table => [index().on(table.memberId)]
+);
 
 /** Each set of thresholds that some member's stored tier may still follow. There is more than one from a change until the night after. */
 export const tierThresholds = pgTable('tier_thresholds', { gold: integer().notNull(), platinum: integer().notNull() }, table => [

@@ -1,12 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
-import { Refusal } from '../../platform/refusals/Refusal';
+import { refusal } from '../../platform/refusals/Refusal';
 import { useCode } from '../auth/codes';
 import { freeAddress } from '../members/register';
 import { members } from '../members/tables';
-
-const addressTaken = () =>
-  new Refusal(409, 'address_taken', { en: 'this address belongs to another account', id: 'alamat ini sudah dipakai akun lain' });
 
 /** Whether an address is taken is told only to someone who has proved that it is theirs. */
 export async function confirmContact(ctx: Context, memberId: string, code: { requestId: string; code: string }): Promise<void> {
@@ -14,7 +11,7 @@ export async function confirmContact(ctx: Context, memberId: string, code: { req
   const { channel, address } = contact;
   await ctx.db.transaction(async tx => {
     await freeAddress(tx, contact);
-    if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw addressTaken();
+    if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw refusal(409, 'address_taken');
     await tx
       .update(members)
       .set({ [channel]: address })

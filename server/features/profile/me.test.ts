@@ -24,8 +24,8 @@ test('members cannot set their own role, tier, balance or address', async () => 
 });
 
 test.each([
-  [{ name: 'x'.repeat(81) }, /^name: .*80/],
-  [{ name: 'a\0b' }, /^name/],
+  [{ name: 'x'.repeat(81) }, /^check the name: .*80/],
+  [{ name: 'a\0b' }, /^check the name/],
   [{ birthDate: '2030-01-01' }, /future/],
   [{ mallId: 'nowhere' }, /no such mall/],
 ])('%j is refused with its cause', async (changes, reason) => {

@@ -15,9 +15,7 @@ export async function memberProfile(ctx: Context, memberId: string) {
 
 export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {
   if (fields.mallId) await requireMall(ctx.db, fields.mallId);
-  if (fields.birthDate && fields.birthDate > todayOf(ctx)) {
-    throw invalidField('birthDate', { en: 'lies in the future', id: 'tidak boleh di masa depan' });
-  }
+  if (fields.birthDate && fields.birthDate > todayOf(ctx)) throw invalidField('birthDate', 'born_in_future');
   await ctx.db
     .update(members)
     .set({ ...fields, notifPrefs: sql`${members.notifPrefs} || ${JSON.stringify(notifPrefs)}::text::jsonb` })

@@ -32,12 +32,10 @@ function canCollectOrUse(ctx: Context, template: VoucherTemplateRow, inStep: SQL
 export function announcementOf(promo: PromoRow, now: Date): Message {
   const characters = [...promo.body.replace(/\s+/g, ' ')];
   const excerpt = characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…` : characters.join('');
-  const lead = isEndingSoon(promo, now) ? { en: 'Limited time', id: 'Waktu terbatas' } : { en: 'New promo', id: 'Promo baru' };
   return {
     kind: 'promo',
     occasion: occasionOf(promo.id),
-    title: { en: `${lead.en}: ${promo.title}`, id: `${lead.id}: ${promo.title}` },
-    body: { en: excerpt, id: excerpt },
+    notice: { code: isEndingSoon(promo, now) ? 'promo_ending' : 'promo_new', values: { title: promo.title, excerpt } },
     targetType: 'promo',
     targetId: promo.id,
     sentAt: now,

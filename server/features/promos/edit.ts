@@ -7,7 +7,7 @@ import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, invalidField, refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { requireTemplate } from '../vouchers/templates';
 import { getStaffPromo } from './staffList';
@@ -20,16 +20,16 @@ async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo: NewPr
   const { mallIds, tenantId, voucherTemplateId, imageKey } = promo;
   if (!endsAfterStart(promo)) throw endsBeforeStart();
   if (tenantId && (await tx.$count(tenants, and(eq(tenants.id, tenantId), inArray(tenants.mallId, mallIds)))) === 0) {
-    throw invalidField('tenantId', { en: "not a tenant of the promo's malls", id: 'bukan tenant di mal promo ini' });
+    throw invalidField('tenantId', 'tenant_outside_promo');
   }
   if (voucherTemplateId && (voucherTemplateId !== before?.voucherTemplateId || mallIds.join() !== before.mallIds.join())) {
     const template = await requireTemplate(tx, staff, voucherTemplateId);
     if (!mallIds.some(mallId => template.mallIds.includes(mallId))) {
-      throw invalidField('voucherTemplateId', { en: "not valid in any of the promo's malls", id: 'tidak berlaku di mal promo ini' });
+      throw invalidField('voucherTemplateId', 'template_outside_promo');
     }
   }
   if (imageKey && imageKey !== before?.imageKey && !(imageKey.startsWith('promo-') && (await ctx.media.get(imageKey)))) {
-    throw invalidField('imageKey', { en: 'no such promo image', id: 'gambar promo tidak ditemukan' });
+    throw invalidField('imageKey', 'no_such_artwork');
   }
 }
 
@@ -71,9 +71,7 @@ export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: 
 
 export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: string) {
   const promo = await lockPromo(tx, staff, id);
-  if (promoPhase(promo, ctx.now()) !== 'live') {
-    throw new Refusal(409, 'not_running', { en: 'this promo is not running', id: 'promo ini tidak sedang berjalan' });
-  }
+  if (promoPhase(promo, ctx.now()) !== 'live') throw refusal(409, 'not_running');
   // `endsAt` is the last open instant, and must follow the start.
   const endsAt = addMs(ctx.now(), -1);
   await write(tx, ctx, staff, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });

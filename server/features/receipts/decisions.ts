@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { inLanguages, type InLanguages } from '../../../domain/common/language';
-import { formatRupiah, groupDigits } from '../../../domain/common/money';
+import type { StaffReason } from '../../../domain/claims/rejection';
 import { earningOf } from '../../../domain/points/earning';
-import { REJECT_WORDS, withTyped } from '../../../locales/server/rejections';
+import type { Notice, NoticeValues } from '../../../locales/server/notices';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { lockMember } from '../members/members';
 import { notify } from '../notifications/notify';
-import { postEarning } from '../points/ledger';
+import { postEarning, postReversal } from '../points/ledger';
 import { namedReceipt, type NamedReceipt } from './queries';
 import { type ReceiptRow, receipts } from './tables';
 
@@ -21,39 +20,17 @@ export async function changeClaim(tx: Database, id: string, changes: Partial<Rec
   await tx.update(receipts).set(changes).where(eq(receipts.id, id));
 }
 
-function wordsFor({ receipt, tenantName }: NamedReceipt): { title: InLanguages; body: InLanguages } {
-  const amount = formatRupiah(receipt.amountIdr);
-  const [en, id] = [`Your ${amount} receipt from ${tenantName}`, `Struk ${amount} dari ${tenantName}`];
-  const why = inLanguages(language =>
-    withTyped(receipt.rejectCode && REJECT_WORDS[language](receipt)[receipt.rejectCode], receipt.rejectReason)
-  );
-  if (receipt.reversedAt) {
-    return {
-      title: { en: 'Receipt reversed', id: 'Struk dibatalkan' },
-      body: { en: `${en} no longer earns points: ${why.en}`, id: `${id} tidak lagi mendapat poin: ${why.id}` },
-    };
-  }
-  if (receipt.status === 'rejected') {
-    return {
-      title: { en: 'Receipt not accepted', id: 'Struk ditolak' },
-      body: { en: `${en} was rejected: ${why.en}`, id: `${id} ditolak: ${why.id}` },
-    };
-  }
-  return {
-    title: { en: `You earned ${receipt.points.toLocaleString('en-US')} points`, id: `Anda mendapat ${groupDigits(receipt.points)} poin` },
-    body: { en: `${en} was approved.`, id: `${id} telah disetujui.` },
-  };
-}
+type About = NoticeValues['receipt_approved'];
 
 /** Records a decision on a locked claim and tells its member. */
-export async function decide(tx: Database, ctx: Context, id: string, decision: Partial<ReceiptRow>): Promise<NamedReceipt> {
+async function decide(tx: Database, ctx: Context, id: string, decision: Partial<ReceiptRow>, noticeOf: (about: About) => Notice) {
   await changeClaim(tx, id, decision);
   const named = await namedReceipt(tx, id);
-  const occasion = `receipt:${id}:${named.receipt.status}`;
-  await notify(tx, named.receipt.memberId, {
-    ...wordsFor(named),
+  const { memberId, status, amountIdr, points } = named.receipt;
+  await notify(tx, memberId, {
     kind: 'receipt',
-    occasion,
+    occasion: `receipt:${id}:${status}`,
+    notice: noticeOf({ amountIdr, points, tenant: named.tenantName }),
     targetType: 'receipt',
     targetId: id,
     sentAt: ctx.now(),
@@ -62,16 +39,31 @@ export async function decide(tx: Database, ctx: Context, id: string, decision: P
 }
 
 /** Posts a locked claim's points. Without `decidedBy` the approval is automatic. */
-export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>) {
+export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>): Promise<NamedReceipt> {
   const { id, memberId } = receipt;
-  const { points, tierPoints } = earningOf(receipt);
-  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, points, tierPoints });
-  return decide(tx, ctx, id, {
+  const earning = earningOf(receipt);
+  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, ...earning });
+  const decision: Partial<ReceiptRow> = {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',
-    points,
+    points: earning.points,
     newBalance: balance,
     tierGained: tier === previousTier ? null : tier,
     decidedAt: ctx.now(),
-  });
+  };
+  return decide(tx, ctx, id, decision, values => ({ code: 'receipt_approved', values }));
+}
+
+const rejectedFor = ({ preset, typed }: StaffReason) => ({ status: 'rejected' as const, rejectCode: preset, rejectReason: typed });
+
+export function reject(tx: Database, ctx: Context, { id }: ReceiptRow, reason: StaffReason, decidedBy: string): Promise<NamedReceipt> {
+  const decision = { ...rejectedFor(reason), decidedBy, decidedAt: ctx.now() };
+  return decide(tx, ctx, id, decision, about => ({ code: 'receipt_rejected', values: { ...about, ...reason } }));
+}
+
+/** Takes back a locked, approved claim's points. */
+export async function reverse(tx: Database, ctx: Context, { id, memberId }: ReceiptRow, reason: StaffReason) {
+  const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
+  const decision = { ...rejectedFor(reason), reversedAt: ctx.now() };
+  return { txn, named: await decide(tx, ctx, id, decision, about => ({ code: 'receipt_reversed', values: { ...about, ...reason } })) };
 }

@@ -19,10 +19,7 @@ export function brokenRule(
   return dateProblem(claim.purchaseDate, submittedAt, mall.timeZone, claim) ?? totalProblem(claim.amountIdr, claim);
 }
 
-export const claimRefusal = (code: RefusalCode, terms: ClaimTerms, details?: { receiptId: string }) =>
-  new Refusal(
-    code === 'already_submitted' ? 409 : 422,
-    code,
-    inLanguages(language => REJECT_WORDS[language](terms)[code]),
-    details
-  );
+export function claimRefusal(code: RefusalCode, terms: ClaimTerms): Refusal {
+  const reasons = inLanguages(language => REJECT_WORDS[language](terms)[code]);
+  return new Refusal(code === 'already_submitted' ? 409 : 422, code, reasons);
+}

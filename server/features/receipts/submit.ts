@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { JsonCall } from '../../platform/http/Router';
 import { reencodeImage } from '../../platform/media/images';
-import { Refusal, signInRequired } from '../../platform/refusals/Refusal';
+import { refusal, Refusal, signInRequired } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
 import { lockMember } from '../members/members';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
@@ -16,11 +16,8 @@ import { brokenRule, claimRefusal } from './rules';
 import { receipts } from './tables';
 
 function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal {
-  const reasons = {
-    en: `at most ${programme.limits.claimsPerDay} receipts can be submitted per day`,
-    id: `maksimal ${programme.limits.claimsPerDay} struk dapat dikirim per hari`,
-  };
-  return new Refusal(422, DAILY_LIMIT_CODE, reasons, { retryAfterSeconds: Math.ceil((resetsAt.getTime() - now.getTime()) / 1000) });
+  const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
+  return refusal(422, DAILY_LIMIT_CODE, programme.limits.claimsPerDay).with({ retryAfterSeconds });
 }
 
 /** A Refusal that is returned has left a rejected row, and one that is thrown leaves nothing. */
@@ -40,7 +37,7 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
 
   async function refuse(rejectCode: RefusalCode): Promise<Refusal> {
     const refused = { ...row, status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
-    return claimRefusal(rejectCode, terms, single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+    return claimRefusal(rejectCode, terms).with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
   }
 
   const broken = brokenRule(shop, mall.id, row, createdAt);

@@ -1,18 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { duplicateKey, isApproved } from '../../../domain/claims/claim';
+import type { StaffReason } from '../../../domain/claims/rejection';
 import type { Approval, Rejection } from '../../../domain/claims/review';
 import { MAX_ALIASES } from '../../../domain/malls/tenant';
-import { staffReasonIn } from '../../../locales/server/rejections';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
-import { lockMember } from '../members/members';
-import { postReversal } from '../points/ledger';
-import { approve, changeClaim, decide, lockClaim } from '../receipts/decisions';
+import { approve, changeClaim, lockClaim, reject, reverse } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
 import { tenantAndMall } from '../receipts/queries';
 import { brokenRule, claimRefusal } from '../receipts/rules';
@@ -20,26 +18,16 @@ import { type ClaimedFields, type ReceiptRow, receipts } from '../receipts/table
 
 const UNIQUE_VIOLATION = '23505';
 
-const ownClaim = () =>
-  new Refusal(403, 'own_claim', { en: 'staff cannot decide their own claim', id: 'staf tidak boleh memutuskan klaimnya sendiri' });
-const alreadyDecided = () => new Refusal(409, 'already_decided', { en: 'already decided', id: 'klaim ini sudah diputuskan' });
-const stillPending = () =>
-  new Refusal(409, 'still_pending', { en: 'this claim is still being checked', id: 'klaim ini masih diperiksa' }, { retryAfterSeconds: 1 });
-const notApproved = () =>
-  new Refusal(409, 'not_approved', {
-    en: 'only an approved receipt can be reversed',
-    id: 'hanya struk yang disetujui yang dapat dibatalkan',
-  });
-
 async function takeClaim(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
   const receipt = staff.requireFirst(await tx.select().from(receipts).where(eq(receipts.id, id)));
-  if (isOwn(staff, receipt)) throw ownClaim();
+  if (isOwn(staff, receipt)) throw refusal(403, 'own_claim');
   return lockClaim(tx, receipt);
 }
 
 async function takeClaimInReview(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
   const receipt = await takeClaim(tx, staff, id);
-  if (receipt.status !== 'in_review') throw receipt.status === 'pending' ? stillPending() : alreadyDecided();
+  if (receipt.status !== 'in_review')
+    throw receipt.status === 'pending' ? refusal(409, 'still_pending').with({ retryAfterSeconds: 1 }) : refusal(409, 'already_decided');
   return receipt;
 }
 
@@ -64,9 +52,7 @@ async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, al
 async function keepAlias(tx: Database, tenantId: string, alias: string): Promise<void> {
   const { name, aliases } = single(await tx.select().from(tenants).where(eq(tenants.id, tenantId)).for('no key update'));
   if ([name, ...aliases].some(known => known.toLowerCase() === alias.toLowerCase())) return;
-  if (aliases.length >= MAX_ALIASES) {
-    throw invalidField('alias', { en: `a tenant has at most ${MAX_ALIASES}`, id: `maksimal ${MAX_ALIASES} per tenant` });
-  }
+  if (aliases.length >= MAX_ALIASES) throw invalidField('alias', 'too_many_aliases', MAX_ALIASES);
   await tx
     .update(tenants)
     .set({ aliases: [...aliases, alias] })
@@ -85,25 +71,19 @@ export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id:
   return named;
 }
 
-const rejected = ({ preset, reason }: Rejection) => ({
-  status: 'rejected' as const,
-  rejectCode: preset ?? null,
-  rejectReason: reason || null,
-});
+const reasonOf = ({ preset, reason }: Rejection): StaffReason => ({ preset: preset ?? null, typed: reason || null });
 
 export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
-  await takeClaimInReview(tx, staff, id);
+  const receipt = await takeClaimInReview(tx, staff, id);
   await audit(tx, { staffId: staff.id, action: 'receipt.reject', targetId: id, details: { preset: rejection.preset }, at: ctx.now() });
-  return decide(tx, ctx, id, { ...rejected(rejection), decidedBy: staff.id, decidedAt: ctx.now() });
+  return reject(tx, ctx, receipt, reasonOf(rejection), staff.id);
 }
 
 export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
-  const { status, memberId } = await takeClaim(tx, staff, id);
-  if (!isApproved(status)) throw notApproved();
-  const outcome = rejected(rejection);
-  const reason = staffReasonIn((await lockMember(tx, memberId)).language, { preset: outcome.rejectCode, typed: outcome.rejectReason });
-  const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
+  const receipt = await takeClaim(tx, staff, id);
+  if (!isApproved(receipt.status)) throw refusal(409, 'not_approved');
+  const { txn, named } = await reverse(tx, ctx, receipt, reasonOf(rejection));
   const details = { preset: rejection.preset, points: txn.points, shortfall: txn.shortfall };
   await audit(tx, { staffId: staff.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
-  return decide(tx, ctx, id, { ...outcome, reversedAt: ctx.now() });
+  return named;
 }

@@ -24,7 +24,7 @@ async function templateFor(tx: Database, ctx: Context, staff: Staff, reward: Dra
   if (id === before?.voucherTemplateId && mallIds.join() === before.mallIds.join()) return id;
   const template = await requireTemplate(tx, staff, id);
   if (mallIds.every(mallId => template.mallIds.includes(mallId))) return id;
-  throw invalidField('voucherTemplateId', { en: "not valid in all of the reward's malls", id: 'tidak berlaku di semua mal hadiah ini' });
+  throw invalidField('voucherTemplateId', 'template_outside_reward');
 }
 
 async function drawFor(tx: Database, staff: Staff, reward: Draft, before?: RewardRow): Promise<string> {

@@ -4,7 +4,7 @@ import { type Draw, isOver, PICK_UP_DAYS, type Reward } from '../../../domain/re
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { postSpending } from '../points/ledger';
 import { issuePickUpVoucher, issueVoucher } from '../vouchers/issue';
 
@@ -43,19 +43,14 @@ const takeEntry = statement<{ rewardId: string; id: string; drawId: string; memb
   returning serial`
 );
 
-const outOfStock = () => new Refusal(409, 'out_of_stock', { en: 'out of stock', id: 'stok habis' });
+const outOfStock = () => refusal(409, 'out_of_stock');
 
 function requireOnOffer(reward: Offered, now: Date, agreedCost = reward.costPoints): void {
   const { costPoints } = reward;
-  if (now < new Date(reward.startsAt)) {
-    throw new Refusal(409, 'not_started', { en: 'this reward is not available yet', id: 'hadiah ini belum tersedia' });
-  }
-  if (isOver(reward, now)) throw new Refusal(409, 'ended', { en: 'this reward has ended', id: 'masa penukaran hadiah ini sudah berakhir' });
+  if (now < new Date(reward.startsAt)) throw refusal(409, 'not_started');
+  if (isOver(reward, now)) throw refusal(409, 'ended.reward');
   if (reward.stock === 0) throw outOfStock();
-  if (agreedCost !== costPoints) {
-    const reasons = { en: `this reward now costs ${costPoints} points`, id: `hadiah ini sekarang seharga ${costPoints} poin` };
-    throw new Refusal(409, 'cost_changed', reasons, { costPoints });
-  }
+  if (agreedCost !== costPoints) throw refusal(409, 'cost_changed', costPoints).with({ costPoints });
 }
 
 const priceOf = ({ costPoints, title, mallIds }: Offered) => ({

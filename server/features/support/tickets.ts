@@ -6,7 +6,7 @@ import type { Caller } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import { type Database, single } from '../../platform/database/Database';
-import { invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
 import { lockMember } from '../members/members';
 import { notify } from '../notifications/notify';
@@ -14,22 +14,6 @@ import { receipts } from '../receipts/tables';
 import { vouchers } from '../vouchers/tables';
 import { ownTicket, ticketForStaff } from './queries';
 import { type TicketRow, tickets } from './tables';
-
-const tooManyTickets = () =>
-  new Refusal(409, 'too_many_tickets', {
-    en: `you already have ${MAX_OPEN_TICKETS} tickets that are not closed`,
-    id: `Anda sudah punya ${MAX_OPEN_TICKETS} tiket yang belum ditutup`,
-  });
-const ticketClosed = () =>
-  new Refusal(409, 'ticket_closed', {
-    en: 'this ticket is closed, please open a new one',
-    id: 'tiket ini sudah ditutup, silakan buat tiket baru',
-  });
-const ticketFull = () =>
-  new Refusal(409, 'ticket_full', {
-    en: `a ticket holds ${MAX_TICKET_MESSAGES} messages, please open a new one`,
-    id: `satu tiket memuat ${MAX_TICKET_MESSAGES} pesan, silakan buat tiket baru`,
-  });
 
 /** A linked receipt also decides the ticket's mall. */
 async function linkTo(tx: Database, memberId: string, refId: string): Promise<Partial<TicketRow>> {
@@ -46,13 +30,13 @@ async function linkTo(tx: Database, memberId: string, refId: string): Promise<Pa
     .from(vouchers)
     .where(and(eq(vouchers.id, refId), eq(vouchers.memberId, memberId)));
   if (voucher) return { refId, refType: 'voucher', refTitle: voucher.title };
-  throw invalidField('refId', { en: 'not one of your receipts or vouchers', id: 'bukan struk atau voucher Anda' });
+  throw invalidField('refId', 'not_your_record');
 }
 
 export async function openTicket(tx: Database, caller: Caller, { topic, message, refId }: z.infer<typeof newTicketSchema>, at: Date) {
   const { id: memberId, name, mallId } = await lockMember(tx, caller.id);
   if ((await tx.$count(tickets, and(eq(tickets.memberId, memberId), ne(tickets.status, 'closed')))) >= MAX_OPEN_TICKETS)
-    throw tooManyTickets();
+    throw refusal(409, 'too_many_tickets', MAX_OPEN_TICKETS);
   const link = refId ? await linkTo(tx, memberId, refId) : {};
   const messages: TicketMessage[] = [{ from: 'member', text: message, at: at.toISOString() }];
   const ticket = single(
@@ -70,8 +54,8 @@ async function change<Ticket extends TicketRow>(tx: Database, ticket: Ticket, ch
 }
 
 function addMessage<Ticket extends TicketRow>(tx: Database, ticket: Ticket, from: TicketMessage['from'], text: string, at: Date) {
-  if (ticket.status === 'closed') throw ticketClosed();
-  if (ticket.messages.length >= MAX_TICKET_MESSAGES) throw ticketFull();
+  if (ticket.status === 'closed') throw refusal(409, 'ticket_closed');
+  if (ticket.messages.length >= MAX_TICKET_MESSAGES) throw refusal(409, 'ticket_full', MAX_TICKET_MESSAGES);
   const messages = [...ticket.messages, { from, text, at: at.toISOString() }];
   return change(tx, ticket, { messages, status: from === 'staff' ? 'answered' : 'open', updatedAt: at });
 }
@@ -86,8 +70,7 @@ export async function answerTicket(tx: Database, staff: Staff, id: string, text:
   await notify(tx, ticket.memberId, {
     kind: 'support',
     occasion: `ticket:${id}:${ticket.messages.length}`,
-    title: { en: 'Support replied to your ticket', id: 'Tiket Anda sudah dibalas' },
-    body: { en: text, id: text },
+    notice: { code: 'ticket_answered', values: { text } },
     targetType: 'ticket',
     targetId: id,
     sentAt: at,

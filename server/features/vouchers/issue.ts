@@ -5,7 +5,7 @@ import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { firstOrNotFound, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { lockMember } from '../members/members';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
@@ -28,15 +28,9 @@ interface Origin {
   promoId?: string;
 }
 
-const allGone = () => new Refusal(409, 'all_gone', { en: 'all vouchers are gone', id: 'voucher sudah habis' });
+const allGone = () => refusal(409, 'all_gone');
 
-const atMemberLimit = (source: VoucherSource) =>
-  source === 'collected'
-    ? new Refusal(409, 'already_collected', { en: 'already collected', id: 'sudah diambil' })
-    : new Refusal(409, 'member_limit', {
-        en: 'already collected as often as one member may',
-        id: 'batas penukaran per member sudah tercapai',
-      });
+const atMemberLimit = (source: VoucherSource) => refusal(409, source === 'collected' ? 'already_collected' : 'member_limit');
 
 const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
 
@@ -80,10 +74,14 @@ const readTemplate = statement<
   from voucher_templates t where id = ${value('templateId')}`
 );
 
-type Order = Origin & { memberId: string };
+type VoucherOrder = Origin & { memberId: string };
 
 /** Issues one of a template's vouchers within both of its limits. A refusal is returned, with nothing written. */
-export async function tryIssueVoucher(tx: Database, ctx: Context, { memberId, ...origin }: Order): Promise<PresentedVoucher | Refusal> {
+export async function tryIssueVoucher(
+  tx: Database,
+  ctx: Context,
+  { memberId, ...origin }: VoucherOrder
+): Promise<PresentedVoucher | Refusal> {
   await lockMember(tx, memberId);
   const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId }));
   if (template.isAtLimit) return atMemberLimit(origin.source);
@@ -94,7 +92,7 @@ export async function tryIssueVoucher(tx: Database, ctx: Context, { memberId, ..
 }
 
 /** The same with the refusal thrown, which undoes what the transaction wrote before, such as spent points. */
-export async function issueVoucher(tx: Database, ctx: Context, order: Order): Promise<PresentedVoucher> {
+export async function issueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher> {
   const outcome = await tryIssueVoucher(tx, ctx, order);
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

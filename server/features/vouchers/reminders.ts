@@ -4,7 +4,6 @@ import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { malls } from '../malls/tables';
 import { notify } from '../notifications/notify';
-import { writtenTime } from './redeem';
 import { vouchers } from './tables';
 import { inStatus } from './wallet';
 
@@ -20,12 +19,11 @@ export const remindJob: Job<{ voucherIds: string[] }> = {
       .leftJoin(malls, eq(malls.id, sql`${vouchers.mallIds}[1]`))
       .where(and(inArray(vouchers.id, voucherIds), inStatus('active', ctx.now())));
     for (const { voucher, zone } of due) {
-      const until = writtenTime(voucher.validUntil, zone ?? ctx.programme.timeZone);
+      const values = { title: voucher.title, validUntil: voucher.validUntil.toISOString(), zone: zone ?? ctx.programme.timeZone };
       await notify(ctx.db, voucher.memberId, {
         kind: 'voucher_expiry',
         occasion: `voucher:${voucher.id}`,
-        title: { en: 'Your voucher expires soon', id: 'Voucher Anda segera berakhir' },
-        body: { en: `Use “${voucher.title}” by ${until}.`, id: `Pakai “${voucher.title}” sebelum ${until}.` },
+        notice: { code: 'voucher_expiring', values },
         targetType: 'voucher',
         targetId: voucher.id,
         sentAt: ctx.now(),

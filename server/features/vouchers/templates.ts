@@ -5,7 +5,7 @@ import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { invalidField, Refusal } from '../../platform/refusals/Refusal';
+import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
 
 export const listTemplates = (db: Database, staff: Staff) =>
@@ -18,7 +18,7 @@ export const listTemplates = (db: Database, staff: Staff) =>
 /** The template that a promo or a reward names in `voucherTemplateId`. Giving its vouchers away needs rights to all of its malls. */
 export async function requireTemplate(db: Database, staff: Staff, id: string): Promise<VoucherTemplateRow> {
   const [template] = await db.select().from(voucherTemplates).where(eq(voucherTemplates.id, id));
-  if (!template) throw invalidField('voucherTemplateId', { en: 'no such voucher template', id: 'templat voucher tidak ditemukan' });
+  if (!template) throw invalidField('voucherTemplateId', 'no_such_template');
   return staff.require(template);
 }
 
@@ -33,12 +33,7 @@ export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, i
   const thisTemplate = eq(voucherTemplates.id, id);
   const before = staff.requireFirst(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
-  if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) {
-    throw new Refusal(409, 'below_issued', {
-      en: `the total cannot be below the ${before.issued} already issued`,
-      id: `jumlah total tidak boleh kurang dari ${before.issued} yang sudah diterbitkan`,
-    });
-  }
+  if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) throw refusal(409, 'below_issued', before.issued);
   const details = { fields: Object.keys(changes) };
   await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, details, at: ctx.now() });
   return single(

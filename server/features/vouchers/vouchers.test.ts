@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import { formatCode } from '../../../domain/vouchers/voucher';
 import { WIB_CAFE, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
+import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { addOffer, addTemplate, collect, TEMPLATE } from '../../../tests/api/promoFixtures';
 import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
 import { notifications } from '../notifications/tables';
@@ -133,7 +134,7 @@ describe('redeeming', () => {
 });
 
 describe('reminders', () => {
-  const remindersOf = (voucher: { id: string }) => server.ctx.db.select().from(notifications).where(eq(notifications.targetId, voucher.id));
+  const remindersOf = (voucher: { id: string }) => notificationsSent(server, eq(notifications.targetId, voucher.id));
 
   it("go out three days ahead, once, in the member's language", async () => {
     const voucher = await voucherOf(await server.addMember({ language: 'id' }));

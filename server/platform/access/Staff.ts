@@ -1,7 +1,7 @@
 import { arrayContained, type Column, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Language } from '../../../domain/common/language';
 import type { Permission } from '../../../domain/members/permissions';
-import { firstOrNotFound, otherMall } from '../refusals/Refusal';
+import { firstOrNotFound, refusal } from '../refusals/Refusal';
 import type { Caller } from './Caller';
 
 /** A record of one mall, of several, or of none, which all staff may reach. */
@@ -31,7 +31,7 @@ export class Staff {
 
   /** The record, or a 403 when it is out of reach. */
   require<Row extends InMalls>(record: Row): Row {
-    if (!this.reaches(record)) throw otherMall();
+    if (!this.reaches(record)) throw refusal(403, 'other_mall');
     return record;
   }
 

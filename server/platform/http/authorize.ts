@@ -3,7 +3,7 @@ import type { Route } from '../../../domain/api/endpoint';
 import type { Caller } from '../access/Caller';
 import { Staff } from '../access/Staff';
 import type { Context } from '../context/Context';
-import { signInRequired, staffOnly } from '../refusals/Refusal';
+import { refusal, signInRequired } from '../refusals/Refusal';
 import { askedLanguage } from './language';
 
 /** Whom a token belongs to, or null. */
@@ -19,6 +19,6 @@ export async function authorize(ctx: Context, identify: Identify, route: Route, 
   const caller = { ...known, language: askedLanguage(request) ?? known.language };
   if (route.access !== 'staff') return caller;
   const staff = Staff.holding(route.needs, caller);
-  if (!staff) throw staffOnly();
+  if (!staff) throw refusal(403, 'staff_only');
   return staff;
 }

@@ -1,18 +1,15 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../refusals/Refusal';
+import { refusal } from '../refusals/Refusal';
 
 export const MAX_REQUESTS_UNDER_WAY = 2_000;
 /** Each is held in memory while it arrives. */
 export const MAX_UPLOADS_UNDER_WAY = 200;
 
-const busy = () =>
-  new Refusal(503, 'busy', { en: 'the server is busy, please try again shortly', id: 'server sedang sibuk, coba lagi sebentar lagi' });
-
 /** A hook that refuses at once while that many requests are under way, instead of queueing without bound. */
 export function limitUnderWay(max: number) {
   let underWay = 0;
   return async (_request: FastifyRequest, reply: FastifyReply) => {
-    if (underWay >= max) throw busy();
+    if (underWay >= max) throw refusal(503, 'busy');
     // A client that has already left raises no further `close`.
     if (reply.raw.destroyed) return;
     underWay++;

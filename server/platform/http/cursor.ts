@@ -9,7 +9,7 @@ export function readCursor<Position>(cursor: string | undefined, schema: z.ZodTy
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalidField('cursor');
+    throw invalidField('cursor', 'invalid', 'cursor');
   }
 }
 

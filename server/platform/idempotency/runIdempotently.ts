@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context/Context';
 import { type Database, single } from '../database/Database';
 import { statement } from '../database/statement';
-import { invalidField, Refusal } from '../refusals/Refusal';
+import { invalidField, refusal, Refusal } from '../refusals/Refusal';
 import { sha256 } from '../secrets';
 import { idempotencyKeys, type StoredAnswer } from './tables';
 
@@ -14,12 +14,6 @@ interface KeyedRequest {
   /** Whatever makes this request the same as its repeat. */
   request: unknown;
 }
-
-const keyReused = () =>
-  new Refusal(422, 'idempotency_key_reused', {
-    en: 'this Idempotency-Key was already used for a different request',
-    id: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
-  });
 
 /** Buffers are hashed before JSON.stringify would spell them out byte by byte. */
 function hashable(value: unknown): unknown {
@@ -69,7 +63,7 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
       const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
       if (claimed.length === 0) {
         const first = single(await tx.select().from(idempotencyKeys).where(thisKey));
-        return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : keyReused();
+        return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : refusal(422, 'idempotency_key_reused');
       }
       const outcome = await produce(tx);
       await storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) });
@@ -84,9 +78,7 @@ export async function runIdempotently<Value>(
   { memberId, key, request }: KeyedRequest,
   work: (tx: Database) => Promise<Value | Refusal>
 ): Promise<Value> {
-  if (key && key.length > MAX_KEY_LENGTH) {
-    throw invalidField('Idempotency-Key', { en: `at most ${MAX_KEY_LENGTH} characters`, id: `maksimal ${MAX_KEY_LENGTH} karakter` });
-  }
+  if (key && key.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'key_too_long', MAX_KEY_LENGTH);
   const outcome = memberId && key ? await firstOutcome(ctx, memberId, String(key), request, work) : await ctx.db.transaction(work);
   if (outcome instanceof Refusal) throw outcome;
   return outcome as Value;

@@ -2,20 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { mediaKeySchema } from '../../../domain/api/media';
-import { Refusal } from '../refusals/Refusal';
+import { refusal } from '../refusals/Refusal';
 import { syncToDisk } from '../syncToDisk';
 import type { MediaStore } from './MediaStore';
 
-const cannotStore = (cause: unknown) =>
-  Object.assign(
-    new Refusal(
-      503,
-      'photo_storage_unavailable',
-      { en: 'photos cannot be stored right now, please try again shortly', id: 'foto belum dapat disimpan, coba lagi sebentar lagi' },
-      { retryAfterSeconds: 30 }
-    ),
-    { cause }
-  );
+const cannotStore = (cause: unknown) => refusal(503, 'photo_storage_unavailable').with({ retryAfterSeconds: 30 }).causedBy(cause);
 
 /** Images as private files, spread over 256 subfolders. */
 export function folderMediaStore(root: string): MediaStore {

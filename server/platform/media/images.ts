@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { IMAGE_LONG_EDGE, MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '../../../domain/api/media';
-import { Refusal } from '../refusals/Refusal';
+import { refusal } from '../refusals/Refusal';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
-export function imageTooLarge(): Refusal {
-  const [megabytes, megapixels] = [MAX_IMAGE_BYTES / 1024 / 1024, MAX_IMAGE_PIXELS / 1e6];
-  return new Refusal(413, 'image_too_large', {
-    en: `an image may be up to ${megabytes} MB and ${megapixels} megapixels`,
-    id: `gambar maksimal ${megabytes} MB dan ${megapixels} megapiksel`,
-  });
-}
+export const imageTooLarge = () => refusal(413, 'image_too_large', MAX_IMAGE_BYTES / 1024 / 1024, MAX_IMAGE_PIXELS / 1e6);
 
 function notAnImage(): never {
-  throw new Refusal(422, 'not_an_image', {
-    en: 'the file is not a complete JPEG, PNG or WebP image',
-    id: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
-  });
+  throw refusal(422, 'not_an_image');
 }
 
 export const newMediaKey = (kind: string) => `${kind}-${randomUUID()}.jpg`;

@@ -1,4 +1,6 @@
-import type { InLanguages } from '../../../domain/common/language';
+import { inLanguages, type InLanguages } from '../../../domain/common/language';
+import { FIELD_PROBLEMS } from '../../../locales/server/fieldProblems';
+import { REFUSALS } from '../../../locales/server/refusals';
 
 /** The API's own "no": sent as `{code, reason}` in the caller's language, with any details beside them. */
 export class Refusal extends Error {
@@ -10,20 +12,43 @@ export class Refusal extends Error {
   ) {
     super(code);
   }
+
+  /** The same refusal, with more fields in its answer. */
+  with(details: Record<string, unknown>): this {
+    Object.assign(this.details, details);
+    return this;
+  }
+
+  /** A refusal with a cause is logged as a fault. */
+  causedBy(cause: unknown): this {
+    return Object.assign(this, { cause });
+  }
 }
 
-export const signInRequired = () => new Refusal(401, 'sign_in_required', { en: 'please sign in', id: 'silakan masuk terlebih dahulu' });
+type Wording = string | ((...values: never[]) => string);
+type ValuesOf<Text> = Text extends (...values: infer Values) => string ? Values : [];
+type Refusals = typeof REFUSALS.en;
+type Problems = typeof FIELD_PROBLEMS.en;
 
-export const staffOnly = () => new Refusal(403, 'staff_only', { en: 'for mall staff only', id: 'khusus staf mal' });
+const worded = (text: Wording, values: unknown[]) => (typeof text === 'string' ? text : text(...(values as never[])));
 
-export const otherMall = () => new Refusal(403, 'other_mall', { en: 'you are not staff of this mall', id: 'Anda bukan staf mal ini' });
+/** A refusal in the catalogue's words. */
+export function refusal<Key extends keyof Refusals>(status: number, key: Key, ...values: ValuesOf<Refusals[Key]>): Refusal {
+  const reasons = inLanguages(language => worded(REFUSALS[language][key], values));
+  return new Refusal(status, key.replace(/\..*/, ''), reasons);
+}
 
-export const notFound = () => new Refusal(404, 'not_found', { en: 'not found', id: 'tidak ditemukan' });
+/** The field's name goes beside the reason, for programs. */
+export function invalidField<Key extends keyof Problems>(field: string, problem: Key, ...values: ValuesOf<Problems[Key]>): Refusal {
+  const reasons = inLanguages(language => worded(FIELD_PROBLEMS[language][problem], values));
+  return new Refusal(422, 'invalid_request', reasons, { field });
+}
 
-export const invalidField = (field: string, problem: InLanguages = { en: 'not valid', id: 'tidak valid' }) =>
-  new Refusal(422, 'invalid_request', { en: `${field}: ${problem.en}`, id: `${field}: ${problem.id}` }, { field });
+export const signInRequired = () => refusal(401, 'sign_in_required');
 
-export const endsBeforeStart = () => invalidField('endsAt', { en: 'must be after the start', id: 'harus setelah waktu mulai' });
+export const notFound = () => refusal(404, 'not_found');
+
+export const endsBeforeStart = () => invalidField('endsAt', 'ends_before_start');
 
 /** The first row of a look-up, or a 404. */
 export function firstOrNotFound<Row>([row]: Row[]): Row {

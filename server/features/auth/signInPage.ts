@@ -1,14 +1,14 @@
-import { authApi, AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH, type SignInLink } from '../../../../domain/api/auth';
-import type { Language } from '../../../../domain/common/language';
-import type { Context } from '../../../platform/context/Context';
-import { firstLanguageIn } from '../../../platform/http/language';
-import type { Call, Document, Router } from '../../../platform/http/Router';
-import { Refusal } from '../../../platform/refusals/Refusal';
-import { contactFromAddress } from '../../members/contact';
-import { findOrRegister } from '../../members/register';
-import { issueAuthorizationCode } from '../authorization';
-import { addressAwaitingSignIn, codeExpired, sendCode, useCode } from '../codes';
-import { addressPage, badLinkPage, codePage, type PageView } from './render';
+import { authApi, AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH, type SignInLink } from '../../../domain/api/auth';
+import type { Language } from '../../../domain/common/language';
+import type { Context } from '../../platform/context/Context';
+import { firstLanguageIn } from '../../platform/http/language';
+import type { Call, Document, Router } from '../../platform/http/Router';
+import { Refusal } from '../../platform/refusals/Refusal';
+import { contactFromAddress } from '../members/contact';
+import { findOrRegister } from '../members/register';
+import { issueAuthorizationCode } from './authorization';
+import { addressAwaitingSignIn, codeExpired, sendCode, useCode } from './codes';
+import { addressPage, badLinkPage, codePage, type PageView } from './signInMarkup';
 
 type FormCall = Call<typeof authApi.pageForm>;
 

@@ -1,0 +1,65 @@
+import type { InLanguages, Language } from '../../domain/common/language';
+
+/** What people call the fields that they fill in. */
+const LABELS = new Map<string, InLanguages>(
+  Object.entries({
+    name: { en: 'name', id: 'nama' },
+    title: { en: 'title', id: 'judul' },
+    body: { en: 'text', id: 'teks' },
+    description: { en: 'description', id: 'deskripsi' },
+    message: { en: 'message', id: 'pesan' },
+    topic: { en: 'topic', id: 'topik' },
+    reason: { en: 'reason', id: 'alasan' },
+    preset: { en: 'reason', id: 'alasan' },
+    q: { en: 'search text', id: 'kata pencarian' },
+    email: { en: 'e-mail address', id: 'alamat email' },
+    phone: { en: 'phone number', id: 'nomor telepon' },
+    code: { en: 'code', id: 'kode' },
+    birthDate: { en: 'birth date', id: 'tanggal lahir' },
+    interests: { en: 'interests', id: 'minat' },
+    notifPrefs: { en: 'notification preferences', id: 'preferensi notifikasi' },
+    language: { en: 'language', id: 'bahasa' },
+    mallId: { en: 'mall', id: 'mal' },
+    mallIds: { en: 'malls', id: 'mal' },
+    tenantId: { en: 'tenant', id: 'tenant' },
+    receiptNo: { en: 'receipt number', id: 'nomor struk' },
+    purchaseDate: { en: 'purchase date', id: 'tanggal belanja' },
+    amountIdr: { en: 'total', id: 'total belanja' },
+    image: { en: 'photo', id: 'foto' },
+    points: { en: 'points', id: 'poin' },
+    from: { en: 'first day', id: 'tanggal awal' },
+    to: { en: 'last day', id: 'tanggal akhir' },
+    category: { en: 'category', id: 'kategori' },
+    tags: { en: 'interests', id: 'minat' },
+    floor: { en: 'floor', id: 'lantai' },
+    unit: { en: 'unit', id: 'unit' },
+    mapNodeId: { en: 'place on the floor plan', id: 'tempat di denah' },
+    locationText: { en: 'location', id: 'lokasi' },
+    hours: { en: 'opening hours', id: 'jam buka' },
+    logoKey: { en: 'logo', id: 'logo' },
+    imageKey: { en: 'image', id: 'gambar' },
+    alias: { en: 'other name', id: 'nama lain' },
+    aliases: { en: 'other names', id: 'nama lain' },
+    outletText: { en: 'outlet text', id: 'teks gerai' },
+    startsAt: { en: 'start', id: 'waktu mulai' },
+    endsAt: { en: 'end', id: 'waktu selesai' },
+    minTier: { en: 'lowest tier', id: 'level minimum' },
+    voucherTemplateId: { en: 'voucher template', id: 'templat voucher' },
+    terms: { en: 'terms', id: 'syarat dan ketentuan' },
+    perMemberLimit: { en: 'limit per member', id: 'batas per member' },
+    totalLimit: { en: 'total limit', id: 'batas total' },
+    validDays: { en: 'days of validity', id: 'masa berlaku' },
+    costPoints: { en: 'cost', id: 'harga poin' },
+    stock: { en: 'stock', id: 'stok' },
+    drawId: { en: 'draw', id: 'undian' },
+    drawName: { en: "draw's name", id: 'nama undian' },
+    drawClosesAt: { en: "draw's closing time", id: 'waktu penutupan undian' },
+    refId: { en: 'linked receipt or voucher', id: 'struk atau voucher terkait' },
+  })
+);
+
+/** For a field that only programs set. The refusal's `field` tells them which. */
+const ANY_OTHER: InLanguages = { en: 'details that were sent', id: 'data yang dikirim' };
+
+/** `field` may be a path, such as `hours.0.open`. */
+export const labelOf = (language: Language, field: string) => (LABELS.get(field.split('.')[0] ?? '') ?? ANY_OTHER)[language];

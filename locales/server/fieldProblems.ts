@@ -1,0 +1,68 @@
+import type { Language } from '../../domain/common/language';
+import { formatRupiah } from '../../domain/common/money';
+import { FORMATS } from '../format';
+import { labelOf as label } from './fieldLabels';
+
+const figure = (language: Language, field: string, value: number) =>
+  field.endsWith('Idr') ? formatRupiah(value) : FORMATS[language].count(value);
+
+const en = {
+  invalid: (field: string) => `check the ${label('en', field)}: this is not valid`,
+  missing: (field: string) => `fill in the ${label('en', field)}`,
+  too_short: (field: string, least: number) => `check the ${label('en', field)}: use at least ${FORMATS.en.count(least)} characters`,
+  too_long: (field: string, most: number) => `check the ${label('en', field)}: use at most ${FORMATS.en.count(most)} characters`,
+  too_few: (field: string, least: number) => `check the ${label('en', field)}: give at least ${FORMATS.en.count(least)}`,
+  too_many: (field: string, most: number) => `check the ${label('en', field)}: give at most ${FORMATS.en.count(most)}`,
+  too_small: (field: string, least: number) => `check the ${label('en', field)}: enter ${figure('en', field, least)} or more`,
+  too_big: (field: string, most: number) => `check the ${label('en', field)}: enter ${figure('en', field, most)} or less`,
+
+  key_too_long: (most: number) => `an Idempotency-Key has at most ${most} characters`,
+  ends_before_start: 'the end must come after the start',
+  born_in_future: 'the birth date cannot be in the future',
+  no_such_mall: 'there is no such mall',
+  no_such_floor: 'the mall has no such floor',
+  no_such_tenant: 'there is no such tenant',
+  no_such_logo: 'the logo was not found, please upload it again',
+  no_such_artwork: "the promo's image was not found, please upload it again",
+  no_such_template: 'there is no such voucher template',
+  not_on_mall_plan: "that place is not on this mall's floor plan",
+  not_on_floor_plan: "that place is not on this floor's plan",
+  tenant_cannot_move: 'a tenant cannot move to another mall',
+  too_many_aliases: (most: number) => `a tenant has at most ${most} other names`,
+  tenant_outside_promo: "the tenant is not in any of the promo's malls",
+  template_outside_promo: "the voucher is not valid in any of the promo's malls",
+  template_outside_reward: "the voucher is not valid in all of the reward's malls",
+  not_your_record: 'that is not one of your receipts or vouchers',
+};
+
+const id: typeof en = {
+  invalid: field => `periksa ${label('id', field)}: isiannya tidak valid`,
+  missing: field => `isi ${label('id', field)} terlebih dahulu`,
+  too_short: (field, least) => `periksa ${label('id', field)}: gunakan minimal ${FORMATS.id.count(least)} karakter`,
+  too_long: (field, most) => `periksa ${label('id', field)}: gunakan maksimal ${FORMATS.id.count(most)} karakter`,
+  too_few: (field, least) => `periksa ${label('id', field)}: isi minimal ${FORMATS.id.count(least)}`,
+  too_many: (field, most) => `periksa ${label('id', field)}: isi maksimal ${FORMATS.id.count(most)}`,
+  too_small: (field, least) => `periksa ${label('id', field)}: isi minimal ${figure('id', field, least)}`,
+  too_big: (field, most) => `periksa ${label('id', field)}: isi maksimal ${figure('id', field, most)}`,
+
+  key_too_long: most => `Idempotency-Key maksimal ${most} karakter`,
+  ends_before_start: 'waktu selesai harus setelah waktu mulai',
+  born_in_future: 'tanggal lahir tidak boleh di masa depan',
+  no_such_mall: 'mal tidak ditemukan',
+  no_such_floor: 'lantai ini tidak ada di mal',
+  no_such_tenant: 'tenant tidak ditemukan',
+  no_such_logo: 'logo tidak ditemukan, silakan unggah lagi',
+  no_such_artwork: 'gambar promo tidak ditemukan, silakan unggah lagi',
+  no_such_template: 'templat voucher tidak ditemukan',
+  not_on_mall_plan: 'tempat itu tidak ada di denah mal ini',
+  not_on_floor_plan: 'tempat itu tidak ada di denah lantai ini',
+  tenant_cannot_move: 'tenant tidak dapat dipindahkan ke mal lain',
+  too_many_aliases: most => `maksimal ${most} nama lain per tenant`,
+  tenant_outside_promo: 'tenant itu tidak berada di mal promo ini',
+  template_outside_promo: 'voucher itu tidak berlaku di mal promo ini',
+  template_outside_reward: 'voucher itu tidak berlaku di semua mal hadiah ini',
+  not_your_record: 'itu bukan struk atau voucher Anda',
+};
+
+/** Why a request's field is refused. Each is a whole sentence that never spells the field's name. */
+export const FIELD_PROBLEMS = { en, id };

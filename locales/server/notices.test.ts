@@ -1,0 +1,51 @@
+import { type Notice, noticeIn, type NoticeValues } from './notices';
+
+const promo = { title: 'Kopi', excerpt: 'Gratis' };
+const event = { title: 'Bazar', startsAt: '2027-01-09T07:00:00.000Z', zone: 'Asia/Makassar', place: 'Atrium', mall: 'East Mall' } as const;
+const receipt = { amountIdr: 12_350_000, tenant: 'Kedai' };
+
+/** As inboxes hold them. Change the words freely, and never these values. */
+const STORED: { [Code in keyof NoticeValues]: [values: NoticeValues[Code], en: string, id: string] } = {
+  promo_new: [promo, 'New promo: Kopi / Gratis', 'Promo baru: Kopi / Gratis'],
+  promo_ending: [promo, 'Limited time: Kopi / Gratis', 'Waktu terbatas: Kopi / Gratis'],
+  event_major: [event, 'Don’t miss: Bazar / 9 Jan 2027, 15:00 WITA · Atrium, East Mall', 'Jangan lewatkan: Bazar / 9 Jan 2027, 15.00 WITA'],
+  event_of_interest: [event, 'For you: Bazar / 9 Jan 2027', 'Untuk Anda: Bazar / 9 Jan 2027'],
+  voucher_expiring: [
+    { title: 'Kopi', validUntil: '2027-01-09T07:00:00.000Z', zone: 'Asia/Jakarta' },
+    'Use “Kopi” by 09/01/2027 14:00 WIB.',
+    'Pakai “Kopi” sebelum 09/01/2027 14:00 WIB.',
+  ],
+  news: [{ title: { en: 'News', id: 'Kabar' }, body: { en: 'Good', id: 'Baik' } }, 'News / Good', 'Kabar / Baik'],
+  tier_gained: [
+    { tier: 'gold', threshold: 1_000 },
+    'Welcome to Gold / You have earned 1,000 points',
+    'Gold / Anda telah mengumpulkan sedikitnya 1.000',
+  ],
+  tier_lost: [
+    { from: 'platinum', to: 'gold', threshold: 5_000 },
+    'now Gold / Platinum needs 5,000',
+    'kini Gold / Platinum memerlukan 5.000',
+  ],
+  points_expiring: [
+    { points: 1_200, lastUsableOn: '2027-08-01' },
+    '1,200 of your points will expire soon / Redeem them by 1 August 2027.',
+    '1.200 poin Anda segera hangus / Tukarkan paling lambat 1 Agustus 2027.',
+  ],
+  receipt_approved: [
+    { ...receipt, points: 1_235 },
+    'You earned 1,235 points / Your Rp12.350.000 receipt from Kedai was approved.',
+    'Anda mendapat 1.235 poin / Struk Rp12.350.000 dari Kedai telah disetujui.',
+  ],
+  receipt_rejected: [{ ...receipt, preset: null, typed: 'Buram' }, 'Kedai was rejected: Buram', 'Kedai ditolak: Buram'],
+  receipt_reversed: [
+    { ...receipt, preset: 'refunded', typed: null },
+    'points: the purchase was refunded',
+    'poin: pembelian telah dikembalikan',
+  ],
+  ticket_answered: [{ text: 'Sudah' }, 'Support replied to your ticket / Sudah', 'Tiket Anda sudah dibalas / Sudah'],
+};
+
+test.each(Object.entries(STORED))('a stored %s is worded in both languages', (code, [values, en, id]) => {
+  const wordedIn = (language: 'en' | 'id') => Object.values(noticeIn(language, { code, values } as Notice)).join(' / ');
+  expect([wordedIn('en'), wordedIn('id')]).toEqual([expect.stringContaining(en), expect.stringContaining(id)]);
+});

@@ -1,0 +1,114 @@
+import type { StaffReason } from '../../domain/claims/rejection';
+import type { InLanguages, Language } from '../../domain/common/language';
+import { formatRupiah } from '../../domain/common/money';
+import type { TimeZone } from '../../domain/common/time';
+import { type Tier, TIER_MONTHS } from '../../domain/points/tiers';
+import { FORMATS } from '../format';
+import { TIER_NAMES, writtenTime } from './phrases';
+import { staffReasonIn } from './rejections';
+
+interface AboutPromo {
+  title: string;
+  excerpt: string;
+}
+
+interface AboutEvent {
+  title: string;
+  startsAt: string;
+  zone: TimeZone;
+  place: string;
+  mall: string;
+}
+
+interface AboutReceipt {
+  amountIdr: number;
+  tenant: string;
+}
+
+/** The values of each kind of notification. Inboxes hold these codes and values, so neither is ever renamed or dropped. */
+export interface NoticeValues {
+  promo_new: AboutPromo;
+  promo_ending: AboutPromo;
+  event_major: AboutEvent;
+  event_of_interest: AboutEvent;
+  voucher_expiring: { title: string; validUntil: string; zone: TimeZone };
+  news: { title: InLanguages; body: InLanguages };
+  tier_gained: { tier: Tier; threshold: number };
+  tier_lost: { from: Tier; to: Tier; threshold: number };
+  points_expiring: { points: number; lastUsableOn: string };
+  receipt_approved: AboutReceipt & { points: number };
+  receipt_rejected: AboutReceipt & StaffReason;
+  receipt_reversed: AboutReceipt & StaffReason;
+  ticket_answered: { text: string };
+}
+
+type Code = keyof NoticeValues;
+export type Notice<Of extends Code = Code> = { [C in Of]: { code: C; values: NoticeValues[C] } }[Of];
+type Wordings = { [C in Code]: (values: NoticeValues[C]) => [title: string, body: string] };
+
+const whenAndWhere = (language: Language, { startsAt, zone, place, mall }: AboutEvent) =>
+  `${FORMATS[language].dateTime(startsAt, zone)} · ${place}, ${mall}`;
+
+const yourReceipt = ({ amountIdr, tenant }: AboutReceipt) => `Your ${formatRupiah(amountIdr)} receipt from ${tenant}`;
+const strukDari = ({ amountIdr, tenant }: AboutReceipt) => `Struk ${formatRupiah(amountIdr)} dari ${tenant}`;
+
+const en: Wordings = {
+  promo_new: ({ title, excerpt }) => [`New promo: ${title}`, excerpt],
+  promo_ending: ({ title, excerpt }) => [`Limited time: ${title}`, excerpt],
+  event_major: event => [`Don’t miss: ${event.title}`, whenAndWhere('en', event)],
+  event_of_interest: event => [`For you: ${event.title}`, whenAndWhere('en', event)],
+  voucher_expiring: ({ title, validUntil, zone }) => ['Your voucher expires soon', `Use “${title}” by ${writtenTime(validUntil, zone)}.`],
+  news: ({ title, body }) => [title.en, body.en],
+  tier_gained: ({ tier, threshold }) => [
+    `Welcome to ${TIER_NAMES.en[tier]}`,
+    `You have earned ${FORMATS.en.count(threshold)} points or more in the last ${TIER_MONTHS} months.`,
+  ],
+  tier_lost: ({ from, to, threshold }) => [
+    `Your tier is now ${TIER_NAMES.en[to]}`,
+    `${TIER_NAMES.en[from]} needs ${FORMATS.en.count(threshold)} points from receipts in ${TIER_MONTHS} months. Scan your receipts to get it back.`,
+  ],
+  points_expiring: ({ points, lastUsableOn }) => [
+    `${FORMATS.en.count(points)} of your points will expire soon`,
+    `Redeem them by ${FORMATS.en.date(lastUsableOn, 'D MMMM YYYY')}.`,
+  ],
+  receipt_approved: receipt => [
+    `You earned ${FORMATS.en.count(receipt.points)} ${receipt.points === 1 ? 'point' : 'points'}`,
+    `${yourReceipt(receipt)} was approved.`,
+  ],
+  receipt_rejected: receipt => ['Receipt not accepted', `${yourReceipt(receipt)} was rejected: ${staffReasonIn('en', receipt)}`],
+  receipt_reversed: receipt => ['Receipt reversed', `${yourReceipt(receipt)} no longer earns points: ${staffReasonIn('en', receipt)}`],
+  ticket_answered: ({ text }) => ['Support replied to your ticket', text],
+};
+
+const id: Wordings = {
+  promo_new: ({ title, excerpt }) => [`Promo baru: ${title}`, excerpt],
+  promo_ending: ({ title, excerpt }) => [`Waktu terbatas: ${title}`, excerpt],
+  event_major: event => [`Jangan lewatkan: ${event.title}`, whenAndWhere('id', event)],
+  event_of_interest: event => [`Untuk Anda: ${event.title}`, whenAndWhere('id', event)],
+  voucher_expiring: ({ title, validUntil, zone }) => [
+    'Voucher Anda segera berakhir',
+    `Pakai “${title}” sebelum ${writtenTime(validUntil, zone)}.`,
+  ],
+  news: ({ title, body }) => [title.id, body.id],
+  tier_gained: ({ tier, threshold }) => [
+    `Selamat, Anda kini ${TIER_NAMES.id[tier]}`,
+    `Anda telah mengumpulkan sedikitnya ${FORMATS.id.count(threshold)} poin dalam ${TIER_MONTHS} bulan terakhir.`,
+  ],
+  tier_lost: ({ from, to, threshold }) => [
+    `Level Anda kini ${TIER_NAMES.id[to]}`,
+    `${TIER_NAMES.id[from]} memerlukan ${FORMATS.id.count(threshold)} poin dari struk dalam ${TIER_MONTHS} bulan. Pindai struk Anda untuk meraihnya lagi.`,
+  ],
+  points_expiring: ({ points, lastUsableOn }) => [
+    `${FORMATS.id.count(points)} poin Anda segera hangus`,
+    `Tukarkan paling lambat ${FORMATS.id.date(lastUsableOn, 'D MMMM YYYY')}.`,
+  ],
+  receipt_approved: receipt => [`Anda mendapat ${FORMATS.id.count(receipt.points)} poin`, `${strukDari(receipt)} telah disetujui.`],
+  receipt_rejected: receipt => ['Struk ditolak', `${strukDari(receipt)} ditolak: ${staffReasonIn('id', receipt)}`],
+  receipt_reversed: receipt => ['Struk dibatalkan', `${strukDari(receipt)} tidak lagi mendapat poin: ${staffReasonIn('id', receipt)}`],
+  ticket_answered: ({ text }) => ['Tiket Anda sudah dibalas', text],
+};
+
+export function noticeIn<C extends Code>(language: Language, { code, values }: Notice<C>): { title: string; body: string } {
+  const [title, body] = { en, id }[language][code](values);
+  return { title, body };
+}

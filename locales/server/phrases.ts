@@ -1,0 +1,11 @@
+import type { InLanguages } from '../../domain/common/language';
+import { type Instant, TIME_ZONES, type TimeZone, wallClock } from '../../domain/common/time';
+import type { Tier } from '../../domain/points/tiers';
+import { common as en } from '../en/common';
+import { common as id } from '../id/common';
+
+export const TIER_NAMES: InLanguages<Record<Tier, string>> = { en: en.tier, id: id.tier };
+
+/** Both languages read the day first. */
+export const writtenTime = (instant: Instant, zone: TimeZone) =>
+  `${wallClock(instant, zone).format('DD/MM/YYYY HH:mm')} ${TIME_ZONES[zone].label}`;

@@ -1,0 +1,139 @@
+import type { Instant, TimeZone } from '../../domain/common/time';
+import type { Tier } from '../../domain/points/tiers';
+import { FORMATS } from '../format';
+import { TIER_NAMES, writtenTime } from './phrases';
+
+const en = {
+  sign_in_required: 'please sign in',
+  staff_only: 'for mall staff only',
+  other_mall: 'you are not staff of this mall',
+  not_found: 'not found',
+  bad_request: (detail: string) => detail,
+  body_too_large: (kilobytes: number) => `the request is over ${kilobytes} kB`,
+  idempotency_key_reused: 'this Idempotency-Key was already used for a different request',
+  too_many_requests: (minutes: number) => `too many requests, try again in ${minutes} min`,
+  busy: 'the server is busy, please try again shortly',
+  unavailable: 'the server could not complete this, please try again shortly',
+  database_down: 'the database does not answer',
+  jobs_stalled: 'receipts or other jobs are waiting and no worker is finishing them',
+
+  image_too_large: (megabytes: number, megapixels: number) => `an image may be up to ${megabytes} MB and ${megapixels} megapixels`,
+  not_an_image: 'the file is not a complete JPEG, PNG or WebP image',
+  photo_storage_unavailable: 'photos cannot be stored right now, please try again shortly',
+
+  'invalid_contact.email': 'that is not a valid e-mail address',
+  'invalid_contact.phone': 'that is not a valid phone number',
+  'invalid_contact.either': 'give either an e-mail address or a phone number',
+  'channel_unavailable.email': 'codes cannot be sent by e-mail, please use your phone number',
+  'channel_unavailable.phone': 'codes cannot be sent by SMS, please use your e-mail address',
+  code_not_sent: 'the code could not be sent, please try again',
+  wrong_code: 'wrong code, please try again',
+  code_expired: 'this code is no longer valid, ask for a new one',
+  address_taken: 'this address belongs to another account',
+
+  too_many_tenants: (most: number) => `a mall may have up to ${FORMATS.en.count(most)} tenants`,
+  id_taken: 'another tenant has this id',
+
+  daily_limit: (most: number) => `at most ${most} ${most === 1 ? 'receipt' : 'receipts'} can be submitted per day`,
+  own_claim: 'staff cannot decide their own claim',
+  already_decided: 'already decided',
+  still_pending: 'this claim is still being checked',
+  not_approved: 'only an approved receipt can be reversed',
+
+  insufficient_points: 'insufficient points',
+  balance_limit: (most: number) => `an adjustment cannot lift a balance above ${FORMATS.en.count(most)} points`,
+  own_points: 'you cannot adjust your own points',
+
+  'ended.promo': 'this promo has ended',
+  not_running: 'this promo is not running',
+  no_voucher: 'this promo offers no voucher',
+  tier_locked: (tier: Tier) => `needs ${TIER_NAMES.en[tier]} membership`,
+
+  all_gone: 'all vouchers are gone',
+  already_collected: 'already collected',
+  member_limit: 'already collected as often as one member may',
+  below_issued: (issued: number) => `the total cannot be below the ${FORMATS.en.count(issued)} already issued`,
+  unknown_code: 'no voucher has this code',
+  own_voucher: 'you cannot redeem your own voucher',
+  already_used: (tenant: string, at: Instant, zone: TimeZone) => `already used at ${tenant} on ${writtenTime(at, zone)}`,
+  expired: 'voucher expired',
+  wrong_mall: 'not for this mall',
+
+  not_started: 'this reward is not available yet',
+  'ended.reward': 'this reward has ended',
+  out_of_stock: 'out of stock',
+  cost_changed: (points: number) => `this reward now costs ${FORMATS.en.count(points)} points`,
+
+  too_many_tickets: (most: number) => `you already have ${most} tickets that are not closed`,
+  ticket_closed: 'this ticket is closed, please open a new one',
+  ticket_full: (most: number) => `a ticket holds ${most} messages, please open a new one`,
+};
+
+const id: typeof en = {
+  sign_in_required: 'silakan masuk terlebih dahulu',
+  staff_only: 'khusus staf mal',
+  other_mall: 'Anda bukan staf mal ini',
+  not_found: 'tidak ditemukan',
+  bad_request: detail => `permintaan tidak dapat dibaca (${detail})`,
+  body_too_large: kilobytes => `permintaan melebihi ${kilobytes} kB`,
+  idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
+  too_many_requests: minutes => `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,
+  busy: 'server sedang sibuk, coba lagi sebentar lagi',
+  unavailable: 'server belum dapat menyelesaikan permintaan ini, coba lagi sebentar lagi',
+  database_down: 'basis data tidak merespons',
+  jobs_stalled: 'struk atau tugas lain menunggu dan tidak ada pekerja yang menyelesaikannya',
+
+  image_too_large: (megabytes, megapixels) => `gambar maksimal ${megabytes} MB dan ${megapixels} megapiksel`,
+  not_an_image: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
+  photo_storage_unavailable: 'foto belum dapat disimpan, coba lagi sebentar lagi',
+
+  'invalid_contact.email': 'alamat email tidak valid',
+  'invalid_contact.phone': 'nomor telepon tidak valid',
+  'invalid_contact.either': 'isi salah satu: alamat email atau nomor telepon',
+  'channel_unavailable.email': 'kode tidak dapat dikirim lewat email, gunakan nomor telepon',
+  'channel_unavailable.phone': 'kode tidak dapat dikirim lewat SMS, gunakan alamat email',
+  code_not_sent: 'kode gagal dikirim, silakan coba lagi',
+  wrong_code: 'kode salah, silakan coba lagi',
+  code_expired: 'kode ini sudah tidak berlaku, minta kode baru',
+  address_taken: 'alamat ini sudah dipakai akun lain',
+
+  too_many_tenants: most => `satu mal maksimal memiliki ${FORMATS.id.count(most)} tenant`,
+  id_taken: 'id ini sudah dipakai tenant lain',
+
+  daily_limit: most => `maksimal ${most} struk dapat dikirim per hari`,
+  own_claim: 'staf tidak boleh memutuskan klaimnya sendiri',
+  already_decided: 'klaim ini sudah diputuskan',
+  still_pending: 'klaim ini masih diperiksa',
+  not_approved: 'hanya struk yang disetujui yang dapat dibatalkan',
+
+  insufficient_points: 'poin tidak cukup',
+  balance_limit: most => `penyesuaian tidak dapat membuat saldo melebihi ${FORMATS.id.count(most)} poin`,
+  own_points: 'Anda tidak dapat menyesuaikan poin sendiri',
+
+  'ended.promo': 'promo ini sudah berakhir',
+  not_running: 'promo ini tidak sedang berjalan',
+  no_voucher: 'promo ini tidak menyediakan voucher',
+  tier_locked: tier => `perlu keanggotaan ${TIER_NAMES.id[tier]}`,
+
+  all_gone: 'voucher sudah habis',
+  already_collected: 'sudah diambil',
+  member_limit: 'batas penukaran per member sudah tercapai',
+  below_issued: issued => `jumlah total tidak boleh kurang dari ${FORMATS.id.count(issued)} yang sudah diterbitkan`,
+  unknown_code: 'kode voucher tidak dikenal',
+  own_voucher: 'Anda tidak dapat menukarkan voucher milik sendiri',
+  already_used: (tenant, at, zone) => `sudah dipakai di ${tenant} pada ${writtenTime(at, zone)}`,
+  expired: 'voucher kedaluwarsa',
+  wrong_mall: 'tidak berlaku di mal ini',
+
+  not_started: 'hadiah ini belum tersedia',
+  'ended.reward': 'masa penukaran hadiah ini sudah berakhir',
+  out_of_stock: 'stok habis',
+  cost_changed: points => `hadiah ini sekarang seharga ${FORMATS.id.count(points)} poin`,
+
+  too_many_tickets: most => `Anda sudah punya ${most} tiket yang belum ditutup`,
+  ticket_closed: 'tiket ini sudah ditutup, silakan buat tiket baru',
+  ticket_full: most => `satu tiket memuat ${most} pesan, silakan buat tiket baru`,
+};
+
+/** By the API's `code`. Where one code has several wordings, a dot follows it. */
+export const REFUSALS = { en, id };
