@@ -27,6 +27,15 @@ const MAY_IMPORT = {
 const WITHOUT_REACT = ['services', 'repositories', 'server', 'reader', 'domain'];
 const PORTABLE = ['reader', 'domain'];
 
+const INLINE_WORDS = {
+  selector: "Property[key.name='en'][value.type=/Literal$/]",
+  message: 'Words for members and staff belong in locales/server/.',
+};
+const WRITES_POINTS = [
+  'CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name=/^point(Txns|Lots|Notes)$/]',
+  'TemplateElement[value.raw=/(insert into|update|delete from) point_/]',
+].map(selector => ({ selector, message: 'Points are written through server/features/points/ledger.ts alone.' }));
+
 function layerRule(layer, allowed) {
   const forbidden = LAYERS.filter(other => other !== layer && !allowed.includes(other));
   const patterns = [
@@ -38,6 +47,7 @@ function layerRule(layer, allowed) {
     },
   ];
   if (APP_LAYERS.includes(layer)) patterns.push({ regex: '^(\\.\\./)+server/', message: 'The app never imports the server.' });
+  if (layer === 'server') patterns.push({ regex: '/locales/(?!server/)', message: "The server's words are in locales/server/." });
   if (WITHOUT_REACT.includes(layer)) patterns.push({ regex: '^react$', message: `${layer}/ holds no React.` });
   if (PORTABLE.includes(layer)) patterns.push({ regex: '^(node:|react-native|expo)', message: `${layer}/ runs on every platform.` });
   return {
@@ -59,7 +69,7 @@ module.exports = typescript.config(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
-  { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['**/*.tsx', 'hooks/**/*.ts'],
     plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
@@ -74,6 +84,11 @@ module.exports = typescript.config(
     },
   },
   Object.entries(MAY_IMPORT).map(([layer, allowed]) => layerRule(layer, allowed)),
+  {
+    files: ['server/**/*.ts'],
+    ignores: ['**/*.test.*', 'server/features/points/{ledger,accountStore}.ts'],
+    rules: { 'no-restricted-syntax': ['error', INLINE_WORDS, ...WRITES_POINTS] },
+  },
   {
     // A missing element fails a test anyway, and pixel loops index within bounds by construction.
     files: ['**/*.test.*', 'tests/**', 'bench/**', 'reader/pixels/**'],
