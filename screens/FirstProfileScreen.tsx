@@ -4,7 +4,8 @@ import { Button } from '../components/Button';
 import { useZodForm } from '../components/form/useZodForm';
 import { Screen } from '../components/Screen';
 import { profileSchema } from '../domain/members/member';
-import { useSession, useUpdateMember } from '../hooks/account/useSession';
+import { useUpdateMember } from '../hooks/account/useMember';
+import { useSession } from '../hooks/account/useSession';
 import { ProfileFields } from './account/ProfileFields';
 import { Welcome } from './account/Welcome';
 

@@ -11,7 +11,7 @@ import { SectionHeader } from '../components/SectionHeader';
 import { Text } from '../components/Text';
 import { ZoomView } from '../components/zoom/ZoomView';
 import { makeStyles } from '../contexts/ThemeContext';
-import { useReceipt } from '../hooks/claims/useReceipt';
+import { useReceipt } from '../hooks/claims/useReceipts';
 import type { ScreenProps } from '../navigation/types';
 import { ClaimSummary } from './claims/result/ClaimSummary';
 import { ReceiptVerdict } from './claims/result/ReceiptVerdict';

@@ -24,8 +24,8 @@ jest.mock('@react-navigation/native', () => ({
 jest.mock('@react-navigation/bottom-tabs', () => ({ BottomTabBarHeightContext: require('react').createContext(0) }));
 jest.mock('../hooks/malls/useMall', () => ({
   useMall: () => ({ mall: { id: 'west', name: 'West Mall', timeZone: 'Asia/Jakarta' }, zoneOf: () => 'Asia/Jakarta' }),
-  useTenants: () => mockTenants,
 }));
+jest.mock('../hooks/directory/useTenants', () => ({ useTenants: () => mockTenants }));
 jest.mock('../hooks/programme/useProgramme', () => ({
   useProgramme: () => ({ isDemo: false }),
   useLimits: () => require('../domain/programme/limits').DEFAULT_LIMITS,

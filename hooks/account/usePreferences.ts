@@ -5,11 +5,11 @@ import { membersApi } from '../../domain/api/members';
 import type { Language } from '../../domain/common/language';
 import { currentLanguage } from '../../locales/i18n';
 import { callApi } from '../../services/api/callApi';
-import { invalidate } from '../../services/cache/resources';
+import { renewAfter } from '../../services/cache/changes';
 import { preferences, setPreferences } from '../../services/preferences';
 import { log } from '../../utils/log';
 import type { ThemeMode } from '../../utils/theme';
-import { useMemberResource } from './useSession';
+import { useMemberResource } from './useMember';
 
 export function usePreferences() {
   useTranslation();
@@ -31,6 +31,6 @@ export function usePreferenceSync(): void {
     if (!isDue) return;
     callApi(membersApi.update, { body: { language, mallId } })
       .catch(failure => log.info('Preferences were not sent', failure))
-      .then(() => invalidate(membersApi.me));
+      .then(() => renewAfter('profile'));
   }, [isDue, language, mallId]);
 }

@@ -1,13 +1,8 @@
 import { useStore } from 'zustand';
-import { membersApi } from '../../domain/api/members';
-import { setResource } from '../../services/cache/resources';
 import { session } from '../../services/session/session';
 import { signIn, signInProgress } from '../../services/session/signIn';
 import { signOut } from '../../services/session/signOut';
-import { useAction } from '../data/useAction';
-import { useResource } from '../data/useResource';
-
-export const useMemberResource = () => useResource(membersApi.me, {}, { freshForMs: 5_000 });
+import { useMemberResource } from './useMember';
 
 export function useSession() {
   const { memberId, expiredMemberId } = useStore(session);
@@ -31,8 +26,3 @@ export function useSignInError() {
   const error = useStore(signInProgress, state => state.error);
   return { error, dismiss: () => signInProgress.setState({ error: null }) };
 }
-
-export const useUpdateMember = () =>
-  useAction(membersApi.update, {
-    onSuccess: member => member.id === session.getState().memberId && setResource(membersApi.me, {}, member),
-  });

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { type Toast, useToast } from '../../contexts/ToastContext';
-import { receiptsApi } from '../../domain/api/receipts';
 import { isApproved } from '../../domain/claims/claim';
 import { i18n } from '../../locales/i18n';
 import type { Outcome } from '../../services/claims/queueTypes';
 import { startClaims } from '../../services/claims/startClaims';
-import { useResource } from '../data/useResource';
-import { useMall, useTenants } from '../malls/useMall';
+import { useTenants } from '../directory/useTenants';
+import { useMall } from '../malls/useMall';
+import { useDailyQuota } from './useReceipts';
 
 function newsOf(tenant: string, outcome: Outcome): Toast {
   const refused = (reason: string | null): Toast => ({ tone: 'error', message: i18n.t('claims.news.refused', { tenant, reason }) });
@@ -22,7 +22,7 @@ export function useClaimUploads(): void {
   const toast = useToast();
   const navigation = useNavigation();
   useTenants(useMall().mall.id);
-  useResource(receiptsApi.dailyQuota, {});
+  useDailyQuota();
 
   useEffect(
     () =>

@@ -1,4 +1,5 @@
 import { eventsApi, staffEventsApi } from '../../domain/api/events';
+import { staleAfter } from '../../services/cache/changes';
 import { useAction } from '../data/useAction';
 import { usePagedResource, useResource } from '../data/useResource';
 import { withListedCopy } from '../data/withListedCopy';
@@ -9,7 +10,7 @@ export const useEvents = (mallId: string) => usePagedResource(eventsApi.list, { 
 export const useEvent = (id: string) => withListedCopy(useResource(eventsApi.get, { params: { id } }), useEvents(useMall().mall.id), id);
 
 export function useEventWrites() {
-  const invalidates = [eventsApi.list, eventsApi.get];
+  const invalidates = staleAfter('events');
   return {
     create: useAction(staffEventsApi.create, { invalidates, isIdempotent: true }).run,
     update: useAction(staffEventsApi.update, { invalidates }).run,

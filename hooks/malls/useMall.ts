@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { mallsApi } from '../../domain/api/malls';
 import { MINUTE_MS } from '../../domain/common/time';
 import { preferences, setPreferences } from '../../services/preferences';
-import { useMemberResource } from '../account/useSession';
+import { useMemberResource } from '../account/useMember';
 import { usePagedResource } from '../data/useResource';
 
 const chooseMall = (mallId: string) => setPreferences({ mallId });
@@ -30,6 +30,3 @@ export function useStaffMalls() {
   const staffMallIds = useMemberResource().data?.staffMallIds ?? [];
   return useMalls().items.filter(mall => staffMallIds.includes(mall.id));
 }
-
-/** Of one mall, or of all when none is given. */
-export const useTenants = (mallId?: string) => usePagedResource(mallsApi.tenants, { query: { mallId } }, { freshForMs: MINUTE_MS });

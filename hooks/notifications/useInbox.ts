@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
 import { notificationsApi } from '../../domain/api/notifications';
 import type { NotificationTarget } from '../../domain/notifications/notification';
-import { onForeground } from '../../services/device/connectivity';
-import { INBOX_INPUT, registerDevice } from '../../services/push/feed';
-import type { Permission, Push } from '../../services/push/PushGateway';
-import { tray } from '../../services/push/tray';
+import { staleAfter } from '../../services/cache/changes';
+import { INBOX_INPUT } from '../../services/push/feed';
+import type { Push } from '../../services/push/PushGateway';
 import { useAction } from '../data/useAction';
 import { usePagedResource } from '../data/useResource';
 
-const invalidates = [notificationsApi.inbox];
+const invalidates = staleAfter('inbox');
 const DETAILS = {
   promo: 'PromoDetail',
   voucher: 'VoucherDetail',
@@ -37,20 +35,4 @@ export function useOpenNotification(): (push: Push) => void {
     void markRead.run({ params: { id } });
     goTo(targetType, targetId);
   };
-}
-
-export function useNotificationPermission() {
-  const [permission, setPermission] = useState<Permission>();
-  const look = useCallback(() => void tray.permission().then(setPermission), []);
-  useEffect(() => {
-    look();
-    return onForeground(look);
-  }, [look]);
-
-  async function ask() {
-    await tray.ask();
-    look();
-    await registerDevice();
-  }
-  return { permission, ask };
 }

@@ -1,27 +1,20 @@
-import { useEffect, useRef } from 'react';
-import { membersApi } from '../../domain/api/members';
 import { pointsApi } from '../../domain/api/points';
 import type { HistoryFilter } from '../../domain/points/history';
-import { invalidate } from '../../services/cache/resources';
+import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 
 const WHILE_CHECKING_MS = 1_500;
 const WHILE_IN_REVIEW_MS = 15_000;
 export const HISTORY_PAGE = 50;
 
-/** The card's figures. They are polled while a receipt is undecided, and a change in them renews the longer lists. */
+/** The card's figures. They are polled while a receipt is undecided, and a change in them renews whatever else shows points. */
 export function usePointsSummary() {
   const summary = useResource(
     pointsApi.summary,
     { query: { limit: 1 } },
     { pollMs: data => (data?.awaiting.checking ? WHILE_CHECKING_MS : Boolean(data?.awaiting.receipts) && WHILE_IN_REVIEW_MS) }
   );
-  const state = summary.data && JSON.stringify([summary.data.items[0]?.id, summary.data.awaiting]);
-  const seen = useRef(state);
-  useEffect(() => {
-    if (seen.current && state && seen.current !== state) void invalidate(pointsApi.history, pointsApi.dashboard, membersApi.me);
-    seen.current = state;
-  }, [state]);
+  useRenewOnChange(summary.data && JSON.stringify([summary.data.items[0]?.id, summary.data.awaiting]), 'claims', 'points');
   return summary;
 }
 

@@ -1,19 +1,14 @@
-import { useEffect, useState } from 'react';
 import { MIN_SEARCH_LENGTH, pointsApi } from '../../domain/api/points';
 import { reviewApi } from '../../domain/api/review';
 import type { HistoryFilter } from '../../domain/points/history';
+import { staleAfter } from '../../services/cache/changes';
 import { useAction } from '../data/useAction';
+import { useDebouncedText } from '../data/useDebouncedText';
 import { usePagedResource, useResource } from '../data/useResource';
 import { HISTORY_PAGE } from './usePoints';
 
-const TYPING_PAUSE_MS = 300;
-
 export function useMemberSearch(typed: string) {
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useDebouncedText(typed.trim());
   const isSearching = q.length >= MIN_SEARCH_LENGTH;
   return { ...usePagedResource(pointsApi.findMembers, isSearching ? { query: { q } } : null), isSearching };
 }
@@ -23,8 +18,6 @@ export const useStaffMember = (id: string) => useResource(pointsApi.member, { pa
 export const useMemberHistory = (id: string, filter: HistoryFilter) =>
   usePagedResource(pointsApi.memberHistory, { params: { id }, query: { ...filter, limit: HISTORY_PAGE } });
 
-const invalidates = [pointsApi.member, pointsApi.memberHistory, pointsApi.findMembers];
+export const useAdjustPoints = () => useAction(pointsApi.adjust, { isIdempotent: true, invalidates: staleAfter('memberLedgers') });
 
-export const useAdjustPoints = () => useAction(pointsApi.adjust, { isIdempotent: true, invalidates });
-
-export const useReverseReceipt = () => useAction(reviewApi.reverse, { invalidates });
+export const useReverseReceipt = () => useAction(reviewApi.reverse, { invalidates: staleAfter('reviews', 'memberLedgers') });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { promosApi } from '../../domain/api/promos';
 import { vouchersApi } from '../../domain/api/vouchers';
 import { callApi } from '../../services/api/callApi';
+import { staleAfter } from '../../services/cache/changes';
 import { setResource } from '../../services/cache/resources';
 import { useSession } from '../account/useSession';
 import { useAction } from '../data/useAction';
@@ -26,6 +27,6 @@ export function usePromo(id: string) {
 export const useCollect = () =>
   useAction(promosApi.collect, {
     isIdempotent: true,
-    invalidates: [promosApi.get, promosApi.list, vouchersApi.mine],
+    invalidates: staleAfter('vouchers'),
     onSuccess: voucher => setResource(vouchersApi.get, { params: { id: voucher.id } }, voucher),
   });

@@ -1,13 +1,13 @@
-import { promosApi, staffPromosApi } from '../../domain/api/promos';
-import { vouchersApi } from '../../domain/api/vouchers';
+import { staffPromosApi } from '../../domain/api/promos';
 import type { StaffPromo } from '../../domain/promos/promo';
+import { staleAfter } from '../../services/cache/changes';
 import { setResource } from '../../services/cache/resources';
 import { useAction } from '../data/useAction';
 import { usePagedResource, useResource } from '../data/useResource';
 
 const RESULTS_POLL_MS = 5_000;
 
-const invalidates = [staffPromosApi.list, promosApi.list, promosApi.get];
+const invalidates = staleAfter('promos');
 const promoWrite = { invalidates, onSuccess: (promo: StaffPromo) => setResource(staffPromosApi.get, { params: { id: promo.id } }, promo) };
 
 export const useStaffPromos = () => usePagedResource(staffPromosApi.list, { query: {} });
@@ -18,7 +18,3 @@ export const useCreatePromo = () => useAction(staffPromosApi.create, { ...promoW
 export const useUpdatePromo = () => useAction(staffPromosApi.update, promoWrite);
 export const useEndPromo = () => useAction(staffPromosApi.end, promoWrite);
 export const useArchivePromo = () => useAction(staffPromosApi.archive, { invalidates });
-
-export const useVoucherTemplates = () => usePagedResource(vouchersApi.templates, {});
-export const useCreateTemplate = () => useAction(vouchersApi.createTemplate, { invalidates: [vouchersApi.templates], isIdempotent: true });
-export const useUpdateTemplate = () => useAction(vouchersApi.updateTemplate, { invalidates: [vouchersApi.templates, ...invalidates] });

@@ -1,13 +1,13 @@
-import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect } from 'react';
 import type { EndpointInput } from '../../domain/api/endpoint';
 import { reviewApi } from '../../domain/api/review';
+import { staleAfter } from '../../services/cache/changes';
 import { prefetch } from '../../services/cache/resources';
 import { useAction } from '../data/useAction';
+import { useDebouncedText } from '../data/useDebouncedText';
 import { usePagedResource, useResource } from '../data/useResource';
 
 const POLL_MS = 15_000;
-const TYPING_PAUSE_MS = 250;
 
 export type QueueFilter = EndpointInput<typeof reviewApi.queue>['query'];
 export type DecidedFilter = EndpointInput<typeof reviewApi.decided>['query'];
@@ -15,13 +15,7 @@ export type DecidedFilter = EndpointInput<typeof reviewApi.decided>['query'];
 export const useReviewQueue = (query: QueueFilter) => usePagedResource(reviewApi.queue, { query }, { pollMs: POLL_MS });
 
 export function useDecidedClaims(filter: DecidedFilter | null) {
-  const [q, setQ] = useState('');
-  const search = useMemo(() => debounce(setQ, TYPING_PAUSE_MS), []);
-  const typed = filter?.q ?? '';
-  useEffect(() => {
-    search(typed);
-    return search.cancel;
-  }, [search, typed]);
+  const q = useDebouncedText(filter?.q ?? '');
   return usePagedResource(reviewApi.decided, filter && { query: { ...filter, q } });
 }
 
@@ -36,4 +30,4 @@ export function useClaimCase(id: string, nextId?: string) {
 }
 
 export const useDecision = <Kind extends 'approve' | 'reject' | 'reverse'>(kind: Kind) =>
-  useAction(reviewApi[kind], { isIdempotent: true, invalidates: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get] });
+  useAction(reviewApi[kind], { isIdempotent: true, invalidates: staleAfter('reviews', 'memberLedgers') });

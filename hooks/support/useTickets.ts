@@ -1,10 +1,11 @@
 import { supportApi } from '../../domain/api/support';
 import type { TicketStatus } from '../../domain/support/ticket';
+import { staleAfter } from '../../services/cache/changes';
 import { useAction } from '../data/useAction';
 import { usePagedResource, useResource } from '../data/useResource';
 
 const POLL_MS = 15_000;
-const invalidates = [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff];
+const invalidates = staleAfter('tickets');
 
 export const useTickets = () => usePagedResource(supportApi.mine, { query: {} });
 export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { vouchersApi } from '../../domain/api/vouchers';
 import type { Voucher } from '../../domain/vouchers/voucher';
+import { staleAfter } from '../../services/cache/changes';
 import { createScanGate } from '../../services/vouchers/scanGate';
 import { readTillTenant, rememberTillTenant } from '../../services/vouchers/till';
 import { type Outcome, useAction } from '../data/useAction';
-import { useStaffMalls, useTenants } from '../malls/useMall';
+import { useTenants } from '../directory/useTenants';
+import { useStaffMalls } from '../malls/useMall';
 
 /** The tenants at which the staff member may redeem, and the one that this device stands at. */
 export function useTill() {
@@ -22,7 +24,7 @@ export function useTill() {
 
 /** One voucher at a time: nothing more is scanned until its result has been dismissed. */
 export function useRedemption(tenantId: string) {
-  const { run, isPending } = useAction(vouchersApi.redeem, { isIdempotent: true });
+  const { run, isPending } = useAction(vouchersApi.redeem, { isIdempotent: true, invalidates: staleAfter('voucherCounts') });
   const [result, setResult] = useState<(Outcome<Voucher> & { code: string }) | null>(null);
   const [admits] = useState(() => createScanGate());
   const isBusy = useRef(false);

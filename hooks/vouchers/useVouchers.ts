@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
+import { MAX_PAGE_SIZE } from '../../domain/api/schemas';
 import { vouchersApi } from '../../domain/api/vouchers';
 import type { Voucher } from '../../domain/vouchers/voucher';
-import { invalidate } from '../../services/cache/resources';
+import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 import { withListedCopy } from '../data/withListedCopy';
 
@@ -10,12 +10,12 @@ const AT_THE_TILL = { pollMs: (voucher: Voucher | undefined) => voucher?.status 
 
 export const useVouchers = () => usePagedResource(vouchersApi.mine, { query: {} });
 
+export const useLatestVouchers = (isWanted: boolean) =>
+  usePagedResource(vouchersApi.mine, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
+
 export function useVoucher(id: string) {
   const voucher = withListedCopy(useResource(vouchersApi.get, { params: { id } }, AT_THE_TILL), useVouchers(), id);
-  const usedAt = voucher.data?.usedAt;
-  useEffect(() => {
-    if (usedAt) void invalidate(vouchersApi.mine);
-  }, [usedAt]);
+  useRenewOnChange(voucher.data?.status, 'vouchers');
   return voucher;
 }
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useMemberResource, useSession } from '../../hooks/account/useSession';
+import { useMemberResource } from '../../hooks/account/useMember';
+import { useSession } from '../../hooks/account/useSession';
 
 export function SignInPrompt({ title, message }: { title?: string; message?: string }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useResponsive } from '../../contexts/useResponsive';
 import type { Tenant } from '../../domain/malls/tenant';
 import { useNow } from '../../hooks/device/useNow';
-import { useTenant } from '../../hooks/directory/useDirectory';
+import { useTenant } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
 import type { ScreenProps } from '../../navigation/types';
 import { OpenBadge } from './OpenBadge';

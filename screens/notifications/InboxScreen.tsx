@@ -3,7 +3,8 @@ import { Linking, Platform } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ResourceList } from '../../components/ResourceList';
-import { useInbox, useMarkAllRead, useNotificationPermission, useOpenNotification } from '../../hooks/notifications/useInbox';
+import { useInbox, useMarkAllRead, useOpenNotification } from '../../hooks/notifications/useInbox';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { NotificationCard } from './NotificationCard';
 
 function PermissionBanner({ permission, ask }: ReturnType<typeof useNotificationPermission>) {

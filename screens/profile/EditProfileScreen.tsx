@@ -6,7 +6,8 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
 import { profileSchema } from '../../domain/members/member';
-import { useSession, useUpdateMember } from '../../hooks/account/useSession';
+import { useUpdateMember } from '../../hooks/account/useMember';
+import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ProfileFields } from '../account/ProfileFields';
 

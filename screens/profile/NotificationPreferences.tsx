@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { type NotifPrefs, notifPrefsSchema } from '../../domain/members/member';
-import { useUpdateMember } from '../../hooks/account/useSession';
+import { useUpdateMember } from '../../hooks/account/useMember';
 
 export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   const { t } = useTranslation();

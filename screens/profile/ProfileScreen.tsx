@@ -6,7 +6,7 @@ import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useMemberResource } from '../../hooks/account/useSession';
+import { useMemberResource } from '../../hooks/account/useMember';
 import type { ScreenProps } from '../../navigation/types';
 import { DisplaySettings } from '../account/DisplaySettings';
 import { SignOutButton } from '../account/SignOutButton';

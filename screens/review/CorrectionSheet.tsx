@@ -12,7 +12,8 @@ import { claimableDates, duplicateKey } from '../../domain/claims/claim';
 import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
 import { earningOf } from '../../domain/points/earning';
-import { useMall, useTenants } from '../../hooks/malls/useMall';
+import { useTenants } from '../../hooks/directory/useTenants';
+import { useMall } from '../../hooks/malls/useMall';
 import { DecisionSheet } from './DecisionSheet';
 
 interface CorrectionSheetProps {

@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
 import type { List } from '../../domain/api/schemas';
+import { i18n } from '../../locales/i18n';
 import { cacheRows } from '../../repositories/cacheRows';
 import { asApiError } from '../api/ApiError';
 import { callApi } from '../api/callApi';
@@ -25,6 +26,12 @@ session.subscribe(({ memberId }, before) => {
   for (const key of running.keys()) if (isGone(key)) running.delete(key);
   dropEntries(isGone);
   void cacheRows.remove(isGone);
+});
+
+// The server words a member's notifications, notes and reasons in the language of the request.
+i18n.on('languageChanged', () => {
+  const personal = Object.values(entries.getState()).flatMap(({ endpoint }) => (endpoint && endpoint.access !== 'public' ? endpoint : []));
+  void invalidate(...personal);
 });
 
 /** What staff see of other people stays off the disk. */

@@ -1,10 +1,11 @@
 import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
+import { renewAfter } from '../cache/changes';
 import { onForeground, onReconnect } from '../device/connectivity';
 import { sweepPhotos } from '../photos/keptPhotos';
 import { session } from '../session/session';
 import { loadDraft } from './draft';
-import { followReceipt, renewStanding } from './followReceipt';
+import { followReceipt } from './followReceipt';
 import type { Outcome } from './queueTypes';
 import { stopWatching, watched } from './submission';
 import { uploads } from './uploads';
@@ -25,7 +26,7 @@ export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => vo
     if (submission) watched.setState({ submission: { ...submission, outcome } });
 
     if ('refusal' in outcome) {
-      void renewStanding();
+      void renewAfter('claims');
       if (!submission) onNews(claim, outcome);
       return;
     }

@@ -9,7 +9,7 @@ import { isApproved } from '../../../domain/claims/claim';
 import type { Receipt } from '../../../domain/claims/receipt';
 import { useSubmission } from '../../../hooks/claims/useClaimDraft';
 import { useClaimQueue, type WaitingClaim } from '../../../hooks/claims/useClaimQueue';
-import { useReceipt } from '../../../hooks/claims/useReceipt';
+import { useReceipt } from '../../../hooks/claims/useReceipts';
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Submission } from '../../../services/claims/submission';
 import { LastDay, UploadProgress, useSetbackText } from '../WaitingParts';

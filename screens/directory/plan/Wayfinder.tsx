@@ -9,7 +9,7 @@ import type { Mall } from '../../../domain/malls/mall';
 import type { Tenant } from '../../../domain/malls/tenant';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import { createRouter } from '../../../domain/plan/route';
-import { useTenants } from '../../../hooks/malls/useMall';
+import { useTenants } from '../../../hooks/directory/useTenants';
 import { useFloorOptions } from '../useFloorOptions';
 import { FloorMap } from './FloorMap';
 import { PlacePicker } from './PlacePicker';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
-import { useStaffTenants } from '../../../hooks/directory/useStaffTenants';
+import { useStaffTenants } from '../../../hooks/directory/useTenants';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
 import type { ScreenProps } from '../../../navigation/types';
 import { TenantForm } from './TenantForm';

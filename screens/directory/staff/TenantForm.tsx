@@ -17,7 +17,7 @@ import type { Mall } from '../../../domain/malls/mall';
 import type { StaffTenant } from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
-import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useStaffTenants';
+import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTenants';
 import { useFloorOptions } from '../useFloorOptions';
 import { HoursField } from './HoursField';
 import { changesTo, formValuesOf, tenantFormSchema } from './tenantFormValues';

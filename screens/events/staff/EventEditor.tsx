@@ -9,8 +9,8 @@ import { useZodForm } from '../../../components/form/useZodForm';
 import { eventInputSchema, type MallEvent } from '../../../domain/events/event';
 import type { Mall } from '../../../domain/malls/mall';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
+import { useTenants } from '../../../hooks/directory/useTenants';
 import { useEventWrites } from '../../../hooks/events/useEvents';
-import { useTenants } from '../../../hooks/malls/useMall';
 import { usePlaces } from '../../directory/plan/usePlaces';
 
 const BLANK = { title: '', description: '', locationText: '', mapNodeId: null, tags: [], major: false };

@@ -13,9 +13,10 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TIERS } from '../../../domain/points/tiers';
 import type { PromoInput } from '../../../domain/promos/promo';
-import { useStaffMalls, useTenants } from '../../../hooks/malls/useMall';
+import { useTenants } from '../../../hooks/directory/useTenants';
+import { useStaffMalls } from '../../../hooks/malls/useMall';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
-import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
+import { useVoucherTemplates } from '../../../hooks/vouchers/useVoucherTemplates';
 import { describeLimits } from '../../vouchers/staff/describeLimits';
 import { TemplateSheet } from '../../vouchers/staff/TemplateSheet';
 

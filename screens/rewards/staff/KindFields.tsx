@@ -6,8 +6,8 @@ import { TextField } from '../../../components/form/TextField';
 import { useFormat } from '../../../contexts/useFormat';
 import type { TimeZone } from '../../../domain/common/time';
 import { PICK_UP_DAYS, type RewardInput } from '../../../domain/rewards/reward';
-import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
 import { useStaffRewards } from '../../../hooks/rewards/useRewards';
+import { useVoucherTemplates } from '../../../hooks/vouchers/useVoucherTemplates';
 import { describeLimits } from '../../vouchers/staff/describeLimits';
 
 type RewardForm = UseFormReturn<RewardInput, unknown, RewardInput>;

@@ -10,7 +10,7 @@ import { useZodForm } from '../../../components/form/useZodForm';
 import { Sheet } from '../../../components/Sheet';
 import { type VoucherTemplate, voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
-import { useCreateTemplate, useUpdateTemplate } from '../../../hooks/promos/useStaffPromos';
+import { useCreateTemplate, useUpdateTemplate } from '../../../hooks/vouchers/useVoucherTemplates';
 
 const BLANK = { title: '', terms: '', totalLimit: 100, perMemberLimit: 1, validDays: 14 };
 

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../contexts/ToastContext';
 import type { VoucherTemplate } from '../../../domain/vouchers/voucher';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
-import { useVoucherTemplates } from '../../../hooks/promos/useStaffPromos';
+import { useVoucherTemplates } from '../../../hooks/vouchers/useVoucherTemplates';
 import { describeLimits } from './describeLimits';
 import { TemplateSheet } from './TemplateSheet';
 

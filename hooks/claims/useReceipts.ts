@@ -1,8 +1,9 @@
-import { useEffect, useRef } from 'react';
 import { receiptsApi } from '../../domain/api/receipts';
+import { MAX_PAGE_SIZE } from '../../domain/api/schemas';
 import type { ReceiptStatus } from '../../domain/claims/claim';
-import { receiptInput, renewStanding } from '../../services/claims/followReceipt';
-import { useResource } from '../data/useResource';
+import { receiptInput } from '../../services/claims/followReceipt';
+import { useRenewOnChange } from '../data/useRenewOnChange';
+import { usePagedResource, useResource } from '../data/useResource';
 import { useLimits } from '../programme/useProgramme';
 import { useWaitingCount } from './useClaimQueue';
 
@@ -11,18 +12,18 @@ const POLL_MS: Partial<Record<ReceiptStatus, number>> = { pending: 2_000, in_rev
 /** An undecided receipt turns into its result by itself. */
 export function useReceipt(id: string) {
   const receipt = useResource(receiptsApi.get, receiptInput(id), { pollMs: data => (data && POLL_MS[data.status]) ?? false });
-  const status = receipt.data?.status;
-  const seen = useRef(status);
-  useEffect(() => {
-    if (seen.current && seen.current !== status) void renewStanding();
-    seen.current = status;
-  }, [status]);
+  useRenewOnChange(receipt.data?.status, 'claims', 'points');
   return receipt;
 }
 
+export const useLatestReceipts = (isWanted: boolean) =>
+  usePagedResource(receiptsApi.list, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
+
+export const useDailyQuota = () => useResource(receiptsApi.dailyQuota, {});
+
 /** Today's claims that are left once the waiting ones have gone. Null until the server has said. */
 export function useClaimsLeft(now: Date): number | null {
-  const quota = useResource(receiptsApi.dailyQuota, {}).data;
+  const quota = useDailyQuota().data;
   const { claimsPerDay } = useLimits();
   const waitingCount = useWaitingCount();
   if (!quota) return null;
