@@ -1,5 +1,4 @@
 import { MIN_SEARCH_LENGTH, pointsApi } from '../../domain/api/points';
-import { reviewApi } from '../../domain/api/review';
 import type { HistoryFilter } from '../../domain/points/history';
 import { staleAfter } from '../../services/cache/changes';
 import { useAction } from '../data/useAction';
@@ -19,5 +18,3 @@ export const useMemberHistory = (id: string, filter: HistoryFilter) =>
   usePagedResource(pointsApi.memberHistory, { params: { id }, query: { ...filter, limit: HISTORY_PAGE } });
 
 export const useAdjustPoints = () => useAction(pointsApi.adjust, { isIdempotent: true, invalidates: staleAfter('memberLedgers') });
-
-export const useReverseReceipt = () => useAction(reviewApi.reverse, { invalidates: staleAfter('reviews', 'memberLedgers') });

@@ -148,7 +148,6 @@ export const points = {
     overdraft: 'This is more than the member has.',
     post: 'Post adjustment',
     reverse: 'Reverse receipt',
-    reverseMessage: 'This takes back up to {{points}} and cannot be undone.',
     reversed: 'Receipt reversed',
     posted: 'Adjustment posted',
   },

@@ -23,6 +23,7 @@ export const vouchers = {
     empty: 'No voucher templates yet',
     emptyMessage: 'A template sets the wording and limits of the vouchers that a promo or reward gives.',
     issued: '{{issued, number}} of {{totalLimit, number}} issued',
+    saved: 'Template saved',
     issuedKeep: 'Vouchers already issued keep their wording, malls and expiry.',
     title: 'Voucher name',
     termsHint: 'One condition on each line.',

@@ -150,7 +150,6 @@ export const points: typeof en = {
     overdraft: 'Jumlah ini melebihi saldo member.',
     post: 'Simpan penyesuaian',
     reverse: 'Batalkan struk',
-    reverseMessage: 'Hingga {{points}} akan ditarik kembali. Tindakan ini tidak dapat diurungkan.',
     reversed: 'Struk dibatalkan',
     posted: 'Penyesuaian tersimpan',
   },

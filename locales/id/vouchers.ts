@@ -25,6 +25,7 @@ export const vouchers: typeof english = {
     empty: 'Belum ada templat voucher',
     emptyMessage: 'Templat menentukan isi dan batas voucher yang diberikan lewat promo atau hadiah.',
     issued: '{{issued, number}} dari {{totalLimit, number}} terbit',
+    saved: 'Templat tersimpan',
     issuedKeep: 'Isi, mal, dan masa berlaku voucher yang sudah terbit tidak berubah.',
     title: 'Nama voucher',
     termsHint: 'Satu ketentuan per baris.',

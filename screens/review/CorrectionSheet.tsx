@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { DateField } from '../../components/form/DateField';
+import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField } from '../../components/form/NumberField';
 import { SelectField } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
@@ -14,7 +15,6 @@ import { formatRupiah } from '../../domain/common/money';
 import { earningOf } from '../../domain/points/earning';
 import { useTenants } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
-import { DecisionSheet } from './DecisionSheet';
 
 interface CorrectionSheetProps {
   claim: ClaimCase;
@@ -50,7 +50,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
   const isNumberRead = readNumbers.some(number => duplicateKey(number) === duplicateKey(values.receiptNo ?? null));
 
   return (
-    <DecisionSheet
+    <FormSheet
       title={t('review.correctTitle')}
       confirm={{ label: t('review.approve', { count: points }), isLoading: isPending, onPress: submit }}
       error={error}
@@ -72,6 +72,6 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
       {readNumbers[0] && !isNumberRead ? offer('receiptNo', readNumbers[0], readNumbers[0]) : null}
       <DateField control={control} name="purchaseDate" label={t('review.field.date')} min={earliest} max={latest} />
       {readDate && readDate !== values.purchaseDate ? offer('purchaseDate', readDate, format.date(readDate)) : null}
-    </DecisionSheet>
+    </FormSheet>
   );
 }

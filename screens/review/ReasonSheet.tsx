@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { FormSheet } from '../../components/form/FormSheet';
 import { Input } from '../../components/form/Input';
 import { useField } from '../../components/form/useField';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -15,23 +16,31 @@ import { type Preset, REJECT_PRESETS, REVERSE_PRESETS } from '../../domain/claim
 import { rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
+import { currentLanguage } from '../../locales/i18n';
 import { PRESET_WORDS } from '../../locales/server/rejections';
-import { DecisionSheet } from './DecisionSheet';
 
 interface ReasonSheetProps {
   kind: 'reject' | 'reverse';
-  claim: StaffReceipt;
+  claim: Pick<StaffReceipt, 'id' | 'points'>;
+  /** In place of the review desk's words. */
+  labels?: { note: string; confirm: string };
   onDone: (claim: StaffReceipt) => void;
   onClose: () => void;
 }
 
-export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) {
-  const { t, i18n } = useTranslation();
+/** Rejects a claim or reverses a receipt, with a preset reason, a typed one or both. */
+export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonSheetProps) {
+  const { t } = useTranslation();
   const { isWide } = useResponsive();
   const decision = useDecision(kind);
   const form = useZodForm(rejectionSchema, { reason: '' });
   const chosen = useWatch({ control: form.control, name: 'preset' });
-  const note = useField({ control: form.control, name: 'reason', label: t('review.ownWords'), hint: t('review.ownWordsHint') });
+  const note = useField({
+    control: form.control,
+    name: 'reason',
+    label: labels?.note ?? t('review.ownWords'),
+    hint: t('review.ownWordsHint'),
+  });
   const noteInput = useRef<TextInput>(null);
   const presets: readonly Preset[] = kind === 'reject' ? REJECT_PRESETS : REVERSE_PRESETS;
 
@@ -49,9 +58,9 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
   useShortcuts(Object.fromEntries(presets.map((preset, index) => [index + 1, () => choose(preset)])), { isInDialog: true });
 
   return (
-    <DecisionSheet
+    <FormSheet
       title={t(`review.${kind}Title`)}
-      confirm={{ variant: 'danger', label: t(`review.${kind}Confirm`), isLoading: decision.isPending, onPress: submit }}
+      confirm={{ variant: 'danger', label: labels?.confirm ?? t(`review.${kind}Confirm`), isLoading: decision.isPending, onPress: submit }}
       error={decision.error}
       hasTypedText={Boolean(note.field.value)}
       onClose={onClose}
@@ -59,7 +68,7 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
       {kind === 'reverse' && <Text color="textSecondary">{t('review.reverseNote', { count: claim.points })}</Text>}
       <Stack gap="none" role="radiogroup" aria-label={t('review.reasonGiven')}>
         {presets.map((preset, index) => {
-          const words = PRESET_WORDS[i18n.language === 'id' ? 'id' : 'en'][preset];
+          const words = PRESET_WORDS[currentLanguage()][preset];
           const label = words.charAt(0).toUpperCase() + words.slice(1);
           const isChosen = preset === chosen;
           return (
@@ -87,7 +96,7 @@ export function ReasonSheet({ kind, claim, onDone, onClose }: ReasonSheetProps) 
         maxLength={MAX_REASON_LENGTH}
         onSubmitEditing={() => void submit()}
       />
-    </DecisionSheet>
+    </FormSheet>
   );
 }
 

@@ -7,15 +7,17 @@ import { SearchBar } from '../../../components/SearchBar';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { useStaffTenants } from '../../../hooks/directory/useTenants';
 import { useTenantSearch } from '../../../hooks/directory/useTenantSearch';
-import { useMall, useStaffMalls } from '../../../hooks/malls/useMall';
+import { useStaffMalls } from '../../../hooks/malls/useMall';
+import { useWorkMall } from '../../../hooks/malls/useWorkMall';
 import type { ScreenProps } from '../../../navigation/types';
 import { TenantCard } from '../TenantCard';
 
 export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) {
   const { t } = useTranslation();
   const malls = useStaffMalls();
-  const [wantedId, setWantedId] = useState(useMall().mall.id);
-  const mallId = (malls.find(({ id }) => id === wantedId) ?? malls[0])?.id;
+  const workMall = useWorkMall();
+  const [wantedId, setWantedId] = useState<string>();
+  const mallId = malls.find(({ id }) => id === (wantedId ?? workMall.id))?.id;
   const tenants = useStaffTenants(mallId);
   const { text, setText, matches } = useTenantSearch(tenants.items);
   const edit = (id?: string) => mallId && navigation.navigate('StaffTenant', { mallId, ...(id && { id }) });

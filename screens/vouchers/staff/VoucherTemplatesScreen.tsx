@@ -5,7 +5,6 @@ import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ResourceList } from '../../../components/ResourceList';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../contexts/ToastContext';
 import type { VoucherTemplate } from '../../../domain/vouchers/voucher';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
 import { useVoucherTemplates } from '../../../hooks/vouchers/useVoucherTemplates';
@@ -29,7 +28,6 @@ function TemplateCard({ template, onPress }: { template: VoucherTemplate; onPres
 
 export function VoucherTemplatesScreen() {
   const { t } = useTranslation();
-  const toast = useToast();
   const templates = useVoucherTemplates();
   const [editing, setEditing] = useState<{ template?: VoucherTemplate } | null>(null);
   return (
@@ -42,13 +40,7 @@ export function VoucherTemplatesScreen() {
         empty={{ icon: 'confirmation-number', title: t('vouchers.templates.empty'), message: t('vouchers.templates.emptyMessage') }}
         footer={<Button icon="add" label={t('vouchers.templates.create')} onPress={() => setEditing({})} />}
       />
-      {editing && (
-        <TemplateSheet
-          {...editing}
-          onSaved={() => toast({ message: t('common.saved'), tone: 'success' })}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {editing && <TemplateSheet {...editing} onClose={() => setEditing(null)} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { ErrorBanner } from '../../components/Banner';
-import { Button, type ButtonProps } from '../../components/Button';
-import { DiscardDialog } from '../../components/form/UnsavedGuard';
-import { Sheet } from '../../components/Sheet';
+import { ErrorBanner } from '../Banner';
+import { Button, type ButtonProps } from '../Button';
+import { Sheet } from '../Sheet';
+import { DiscardDialog } from './UnsavedGuard';
 
-interface DecisionSheetProps {
+interface FormSheetProps {
   title: string;
   confirm: ButtonProps;
   error: { message: string } | null;
@@ -14,7 +14,8 @@ interface DecisionSheetProps {
   children: ReactNode;
 }
 
-export function DecisionSheet({ title, confirm, error, hasTypedText, onClose, children }: DecisionSheetProps) {
+/** A form in a sheet, over the one button that sends it. */
+export function FormSheet({ title, confirm, error, hasTypedText, onClose, children }: FormSheetProps) {
   const [isAsking, setIsAsking] = useState(false);
   const footer = (
     <>
