@@ -8,12 +8,11 @@ const POLL_MS = 15_000;
 const invalidates = staleAfter('tickets');
 
 export const useTickets = () => usePagedResource(supportApi.mine, { query: {} });
-export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });
-
-export const useTicket = (id: string, isStaff: boolean) =>
-  useResource(isStaff ? supportApi.getAsStaff : supportApi.get, { params: { id } }, { pollMs: POLL_MS });
-
+export const useTicket = (id: string) => useResource(supportApi.get, { params: { id } }, { pollMs: POLL_MS });
 export const useOpenTicket = () => useAction(supportApi.create, { isIdempotent: true, invalidates });
-export const useReply = (isStaff: boolean) =>
-  useAction(isStaff ? supportApi.answer : supportApi.reply, { isIdempotent: true, invalidates });
+export const useReply = () => useAction(supportApi.reply, { isIdempotent: true, invalidates });
+
+export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });
+export const useStaffTicket = (id: string) => useResource(supportApi.getAsStaff, { params: { id } }, { pollMs: POLL_MS });
+export const useAnswer = () => useAction(supportApi.answer, { isIdempotent: true, invalidates });
 export const useCloseTicket = () => useAction(supportApi.close, { invalidates });

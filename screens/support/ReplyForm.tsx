@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -5,12 +6,17 @@ import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { ticketReplySchema } from '../../domain/support/ticket';
-import { useCloseTicket, useReply } from '../../hooks/support/useTickets';
+import type { useAnswer, useReply } from '../../hooks/support/useTickets';
 
-export function ReplyForm({ id, isStaff }: { id: string; isStaff: boolean }) {
+interface ReplyFormProps {
+  id: string;
+  reply: ReturnType<typeof useReply | typeof useAnswer>;
+  /** Offered only while there is no typed text to lose. */
+  whileEmpty?: ReactNode;
+}
+
+export function ReplyForm({ id, reply, whileEmpty }: ReplyFormProps) {
   const { t } = useTranslation();
-  const reply = useReply(isStaff);
-  const close = useCloseTicket();
   const form = useZodForm(ticketReplySchema, { message: '' });
   const send = form.handleSubmit(async body => {
     if ((await reply.run({ params: { id }, body })).ok) form.reset();
@@ -19,11 +25,9 @@ export function ReplyForm({ id, isStaff }: { id: string; isStaff: boolean }) {
   return (
     <>
       <TextField control={form.control} name="message" label={t('support.reply')} multiline />
-      <ErrorBanner error={reply.error ?? close.error} />
+      <ErrorBanner error={reply.error} />
       <Button icon="send" label={t('support.send')} isLoading={reply.isPending} onPress={send} />
-      {isStaff && !isTyping && (
-        <Button variant="text" label={t('support.close')} isLoading={close.isPending} onPress={() => close.run({ params: { id } })} />
-      )}
+      {!isTyping && whileEmpty}
       <UnsavedGuard control={form.control} />
     </>
   );

@@ -8,8 +8,8 @@ import { TwoPane } from '../../components/TwoPane';
 import { useResponsive } from '../../contexts/useResponsive';
 import { TICKET_STATUSES, type TicketStatus } from '../../domain/support/ticket';
 import { useTicketQueue } from '../../hooks/support/useTickets';
+import { StaffTicketPane } from './StaffTicketPane';
 import { TicketCard } from './TicketCard';
-import { TicketThread } from './TicketThread';
 
 export function StaffTicketsScreen() {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function StaffTicketsScreen() {
           empty={{ icon: 'support-agent', title: t('support.queueEmptyTitle'), message: t('support.queueEmptyMessage') }}
         />
       }
-      detail={selectedId && <TicketThread key={selectedId} id={selectedId} isStaff header={back} />}
+      detail={selectedId && <StaffTicketPane key={selectedId} id={selectedId} header={back} />}
       placeholder={<EmptyState icon="forum" title={t('nav.staffTickets')} message={t('support.choose')} />}
     />
   );
