@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { useResponsive } from '../contexts/useResponsive';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
+import { useScreenSize } from '../contexts/useScreenSize';
 import type { Tone } from '../utils/theme';
-import { Button, type Action } from './Button';
+import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone], action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useResponsive().isCramped || (action?.label.length ?? 0) > 12;
+  const isStacked = useScreenSize().isCramped || (action?.label.length ?? 0) > 12;
   const button = action && <Button variant="text" size="small" {...action} style={isStacked ? styles.below : styles.beside} />;
   return (
     <View

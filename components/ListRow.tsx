@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
-import { useResponsive } from '../contexts/useResponsive';
+import { useScreenSize } from '../contexts/useScreenSize';
 import type { Tone } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -25,7 +25,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'ari
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress, isSelected, style, ...rest }: ListRowProps) {
   const styles = useStyles();
-  const { isTextHuge } = useResponsive();
+  const { isTextHuge } = useScreenSize();
   const look = [styles.row, isSelected && styles.selected, style];
   const content = (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
-import { useResponsive } from '../contexts/useResponsive';
+import { useScreenSize } from '../contexts/useScreenSize';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ export function Sheet({ isOpen, title, onClose, children, header, footer, isCent
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const isDialog = useResponsive().isTablet || isCentered;
+  const isDialog = useScreenSize().isRoomy || isCentered;
   if (!isOpen) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>

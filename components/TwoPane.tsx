@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
-import { useResponsive } from '../contexts/useResponsive';
+import { useScreenSize } from '../contexts/useScreenSize';
 
 interface TwoPaneProps {
   list: ReactNode;
@@ -13,11 +13,11 @@ interface TwoPaneProps {
 /** List and detail side by side on a desktop. On a phone the detail, when there is one, takes the list's place. */
 export function TwoPane({ list, detail, placeholder }: TwoPaneProps) {
   const styles = useStyles();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.side : detail ? styles.hidden : styles.main}>{list}</View>
-      {(isWide || Boolean(detail)) && <View style={styles.main}>{detail || placeholder}</View>}
+      <View style={fitsTwoPanes ? styles.side : detail ? styles.hidden : styles.main}>{list}</View>
+      {(fitsTwoPanes || Boolean(detail)) && <View style={styles.main}>{detail || placeholder}</View>}
     </View>
   );
 }

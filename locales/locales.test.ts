@@ -12,7 +12,7 @@ function placeholders(texts: object, prefix = ''): [string, string[]][] {
 test('both languages have the same keys and placeholders', () => {
   // "One voucher" may leave out the count that Indonesian, which has no plural, keeps.
   const comparable = (texts: object) =>
-    Object.fromEntries(placeholders(texts).map(([key, found]) => [key, key.endsWith('_one') ? [] : found]));
+    Object.fromEntries(placeholders(texts).map(([key, names]) => [key, key.endsWith('_one') ? [] : names]));
   expect(comparable(id)).toEqual(comparable(en));
 });
 

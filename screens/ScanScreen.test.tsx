@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import type { Prefill } from '../domain/claims/reading';
 import { dropEntries } from '../services/cache/entries';
-import { invalidateAll } from '../services/cache/resources';
+import { invalidateWatched } from '../services/cache/resources';
 import { draftFromPicture } from '../services/claims/draft';
 import { forgetClaimsOf, startClaims } from '../services/claims/startClaims';
 import { stopWatching } from '../services/claims/submission';
@@ -52,19 +52,19 @@ let answer: Reply;
 let claimsSent: { key: unknown; fields: Record<string, unknown> }[];
 let stop: () => void;
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
+const runPendingWork = () => act(() => jest.advanceTimersByTimeAsync(0));
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function press(name: string, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await runPendingWork();
 }
 
 async function openForm(reading: Prefill | null | Promise<Prefill>) {
   jest.mocked(readReceipt).mockImplementation(async () => reading);
   await draftFromPicture(cachedPicture());
   render(<ScanScreen />);
-  await settle();
+  await runPendingWork();
 }
 
 beforeEach(async () => {
@@ -79,7 +79,7 @@ beforeEach(async () => {
   });
   await startSession('token', 'ani');
   stop = startClaims(jest.fn());
-  await settle();
+  await runPendingWork();
 });
 
 afterEach(async () => {
@@ -108,7 +108,7 @@ test('what the member types while reading runs is never overwritten, even a fiel
   type('Receipt number', 'X');
   type('Receipt number', '');
   finish(CLEAN);
-  await settle();
+  await runPendingWork();
   expect(screen.getByLabelText('Total (Rp)')).toHaveDisplayValue('120.000');
   expect(screen.getByLabelText('Receipt number')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Tenant: Kedai Barat')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ test.each([
 test('the minimum itself on the seventh day passes, and having no claims left only warns', async () => {
   await openForm({ ...CLEAN, totalIdr: read(50_000), purchaseDate: read('2026-12-30') });
   claimsLeft = 0;
-  await act(invalidateAll);
+  await act(invalidateWatched);
   expect(screen.getByText(/tomorrow this receipt will be too old/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
 });
@@ -175,7 +175,7 @@ test('a refused claim can be disputed, or corrected without retyping under a new
 test('with the camera denied, the gallery remains with a way to Settings', async () => {
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce({ status: 'denied', canAskAgain: false } as never);
   render(<ScanScreen />);
-  await settle();
+  await runPendingWork();
   expect(screen.getByRole('button', { name: 'Choose from gallery' })).toBeEnabled();
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { dateSchema } from '../../domain/api/schemas';
 import { dateIn, instantAt, TIME_ZONES, type TimeZone, wallClock } from '../../domain/common/time';
 import { Row, Stack } from '../Stack';
@@ -29,7 +29,7 @@ export function DateTimeField<Values extends FieldValues, Output>(props: DateTim
   const parts: Parts = field.value ? { date: dateIn(field.value, zone), time: wallClock(field.value, zone).format('HH:mm') } : unfinished;
   const zoneLabel = TIME_ZONES[zone].label;
   const isInvalid = Boolean(labelling.error);
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   const Line = isCramped ? Stack : Row;
 
   function change(changes: Partial<Parts>) {

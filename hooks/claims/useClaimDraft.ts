@@ -16,12 +16,12 @@ export function useSubmission() {
 
 /** Undefined while it is being looked up, and null when the photo is gone. */
 export function usePhotoAddress(photo: KeptPhoto): string | null | undefined {
-  const [found, setFound] = useState<{ id: string; uri: string | null }>();
+  const [address, setAddress] = useState<{ id: string; uri: string | null }>();
   const { id } = photo;
   useEffect(() => {
     let isWanted = true;
-    void photoAddress(id).then(uri => isWanted && setFound({ id, uri }));
+    void photoAddress(id).then(uri => isWanted && setAddress({ id, uri }));
     return () => void (isWanted = false);
   }, [id]);
-  return found?.id === id ? found.uri : undefined;
+  return address?.id === id ? address.uri : undefined;
 }

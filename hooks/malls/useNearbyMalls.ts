@@ -10,7 +10,7 @@ export function useNearbyMalls() {
   const [search, setSearch] = useState<'idle' | 'running' | 'ended'>('idle');
 
   useEffect(() => {
-    void findPosition(false).then(found => found && setPosition(found));
+    void findPosition(false).then(knownPosition => knownPosition && setPosition(knownPosition));
   }, []);
 
   async function locate() {

@@ -17,13 +17,13 @@ const DETAILS = {
 } as const;
 
 export const useInbox = () => usePagedResource(notificationsApi.inbox, INBOX_INPUT);
-export const useMarkAllRead = () => useAction(notificationsApi.readAll, { invalidates });
+export const useReadWholeInbox = () => useAction(notificationsApi.readAll, { invalidates });
 export const useSendNews = () => useAction(notificationsApi.sendNews, { isIdempotent: true });
 
 /** Marks a notification as read and goes to what it is about. News is read in the inbox itself. */
 export function useOpenNotification(): (push: Push) => void {
   const navigation = useNavigation();
-  const markRead = useAction(notificationsApi.read, { invalidates });
+  const readNotification = useAction(notificationsApi.read, { invalidates });
 
   function goTo(target: NotificationTarget, id: string) {
     if (target === 'points') navigation.navigate('Tabs', { screen: 'Points' }, { pop: true });
@@ -32,7 +32,7 @@ export function useOpenNotification(): (push: Push) => void {
   }
 
   return ({ id, targetType, targetId }) => {
-    void markRead.run({ params: { id } });
+    void readNotification.run({ params: { id } });
     goTo(targetType, targetId);
   };
 }

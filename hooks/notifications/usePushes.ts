@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
-import { invalidateAll } from '../../services/cache/resources';
+import { invalidateWatched } from '../../services/cache/resources';
 import { isInForeground, onForeground, onReconnect } from '../../services/device/connectivity';
 import { keepCheckingInBackground } from '../../services/push/backgroundCheck';
 import { checkInbox, registerDevice, showInTray } from '../../services/push/feed';
@@ -34,7 +34,7 @@ export function usePushes(): void {
   const toast = useToast();
   const open = useEffectEvent(useOpenNotification());
   const show = useEffectEvent((push: Push) => {
-    void invalidateAll();
+    void invalidateWatched();
     if (!isInForeground()) void showInTray(push);
     // The claim screens tell of a receipt's decision themselves.
     else if (push.targetType !== 'receipt')

@@ -5,8 +5,8 @@ import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 import { withListedCopy } from '../data/withListedCopy';
 
-/** While a code is held up at the till, so that it turns to Used as staff scan it. */
-const AT_THE_TILL = { pollMs: (voucher: Voucher | undefined) => voucher?.status === 'active' && 1_500 };
+/** While a code is held up at the counter, so that it turns to Used as staff scan it. */
+const AT_THE_COUNTER = { pollMs: (voucher: Voucher | undefined) => voucher?.status === 'active' && 1_500 };
 
 export const useVouchers = () => usePagedResource(vouchersApi.mine, { query: {} });
 
@@ -14,7 +14,7 @@ export const useLatestVouchers = (isWanted: boolean) =>
   usePagedResource(vouchersApi.mine, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
 
 export function useVoucher(id: string) {
-  const voucher = withListedCopy(useResource(vouchersApi.get, { params: { id } }, AT_THE_TILL), useVouchers(), id);
+  const voucher = withListedCopy(useResource(vouchersApi.get, { params: { id } }, AT_THE_COUNTER), useVouchers(), id);
   useRenewOnChange(voucher.data?.status, 'vouchers');
   return voucher;
 }

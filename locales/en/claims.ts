@@ -91,7 +91,7 @@ export const claims = {
     won_one: '+{{count, number}} point',
     won_other: '+{{count, number}} points',
     newBalance: 'New balance',
-    newTier: 'You’re now a {{tier}} member',
+    tierGained: 'You’re now a {{tier}} member',
     reviewMessage: 'Expect an answer by {{date}}. We’ll notify you.',
     overdueMessage: 'This is taking longer than usual. We’ll notify you as soon as it is decided.',
     correct: 'Correct the details',

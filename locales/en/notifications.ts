@@ -3,7 +3,7 @@ export const notifications = {
   unread_other: 'Notifications, {{count, number}} unread',
   new: 'New',
   open: 'Open',
-  markAllRead: 'Mark all as read',
+  readAll: 'Mark all as read',
   emptyTitle: 'Nothing here yet',
   emptyMessage: 'Receipt decisions, new promos and reminders arrive here. Choose which in your profile.',
   ask: 'Allow notifications so you don’t miss a promo or an expiring voucher.',

@@ -93,7 +93,7 @@ export const claims: typeof en = {
     won_one: '+{{count, number}} poin',
     won_other: '+{{count, number}} poin',
     newBalance: 'Saldo baru',
-    newTier: 'Selamat, Anda kini member {{tier}}',
+    tierGained: 'Selamat, Anda kini member {{tier}}',
     reviewMessage: 'Hasilnya paling lambat {{date}}. Kami akan mengabari Anda.',
     overdueMessage: 'Prosesnya lebih lama dari biasanya. Kami akan mengabari Anda begitu ada hasilnya.',
     correct: 'Perbaiki data',

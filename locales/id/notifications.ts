@@ -5,7 +5,7 @@ export const notifications: typeof en = {
   unread_other: 'Notifikasi, {{count, number}} belum dibaca',
   new: 'Baru',
   open: 'Buka',
-  markAllRead: 'Tandai semua sudah dibaca',
+  readAll: 'Tandai semua sudah dibaca',
   emptyTitle: 'Belum ada notifikasi',
   emptyMessage: 'Keputusan struk, promo baru, dan pengingat akan muncul di sini. Atur pilihannya di profil Anda.',
   ask: 'Izinkan notifikasi agar tidak ketinggalan promo dan voucher yang segera berakhir.',

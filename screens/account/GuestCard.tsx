@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { formatRupiah } from '../../domain/common/money';
 import { useSession } from '../../hooks/account/useSession';
 import { useLimits } from '../../hooks/programme/useProgramme';
@@ -13,7 +13,7 @@ export function GuestCard() {
   const { t } = useTranslation();
   const { rupiahPerPoint } = useLimits();
   const { signIn, isSigningIn, isExpired } = useSession();
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   return (
     <Card>
       <Stack>

@@ -8,7 +8,7 @@ import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import type { Tenant } from '../../domain/malls/tenant';
 import { useNow } from '../../hooks/device/useNow';
 import { useTenant } from '../../hooks/directory/useTenants';
@@ -21,7 +21,7 @@ import { WeekHours } from './WeekHours';
 function TenantFacts({ tenant }: { tenant: Tenant }) {
   const { t } = useTranslation();
   const { malls, zoneOf } = useMall();
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   const { name, category, description, floor, unit, mallId } = tenant;
   const schedule = { hours: tenant.hours, zone: zoneOf(mallId), now: useNow() };
   const Heading = isCramped ? Stack : Row;

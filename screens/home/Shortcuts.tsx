@@ -5,7 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { DESTINATIONS } from '../menu/destinations';
 
 const SHORTCUTS = ['Rewards', 'Vouchers', 'Directory', 'FloorPlan', 'Events'] as const;
@@ -14,7 +14,7 @@ export function Shortcuts() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCramped, isTextHuge } = useResponsive();
+  const { isCramped, isTextHuge } = useScreenSize();
   return (
     <Card isFlush style={styles.card}>
       {SHORTCUTS.map(name => (

@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ResourceList } from '../../components/ResourceList';
-import { useInbox, useMarkAllRead, useOpenNotification } from '../../hooks/notifications/useInbox';
+import { useInbox, useOpenNotification, useReadWholeInbox } from '../../hooks/notifications/useInbox';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { NotificationCard } from './NotificationCard';
 
@@ -19,17 +19,17 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const inbox = useInbox();
   const open = useOpenNotification();
-  const markAllRead = useMarkAllRead();
+  const readWholeInbox = useReadWholeInbox();
   const tray = useNotificationPermission();
   const footer = Boolean(inbox.data?.unreadCount) && (
     <>
-      <ErrorBanner error={markAllRead.error} />
+      <ErrorBanner error={readWholeInbox.error} />
       <Button
         variant="secondary"
         icon="done-all"
-        label={t('notifications.markAllRead')}
-        isLoading={markAllRead.isPending}
-        onPress={() => markAllRead.run({})}
+        label={t('notifications.readAll')}
+        isLoading={readWholeInbox.isPending}
+        onPress={() => readWholeInbox.run({})}
       />
     </>
   );

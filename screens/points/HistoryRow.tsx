@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { isApproved, isUndecided } from '../../domain/claims/claim';
 import { formatRupiah } from '../../domain/common/money';
 import type { HistoryEntry } from '../../domain/points/history';
@@ -26,7 +26,7 @@ export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   const { title, points, balanceAfter, reason } = entry;
   const kind = kindOf(entry);
   const receipt = kind === 'earn' ? entry.receipt : null;

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { formatRupiah } from '../../domain/common/money';
 import type { HistoryFilter } from '../../domain/points/history';
 import { useHistory } from '../../hooks/points/usePoints';
@@ -27,7 +27,7 @@ function Links() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   return (
     <Card isFlush style={styles.links}>
       {LINKS.map(({ name, icon, route }) => (

@@ -8,14 +8,14 @@ import { ResourceList } from '../../components/ResourceList';
 import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { TwoPane } from '../../components/TwoPane';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { useMemberSearch } from '../../hooks/points/useStaffMembers';
 import { MemberLedger } from './MemberLedger';
 
 export function StaffMembersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const [typed, setTyped] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const search = useMemberSearch(typed);
@@ -32,12 +32,12 @@ export function StaffMembersScreen() {
         message: t('points.staff.findMessage'),
       }}
       renderItem={({ id, name, phone, email, tier, balance }) => (
-        <Card isFlush isSelected={isWide && id === selectedId}>
+        <Card isFlush isSelected={fitsTwoPanes && id === selectedId}>
           <ListRow
             icon="person"
             title={name || t('points.staff.unnamed')}
             subtitle={[phone, email].filter(Boolean).join(' · ')}
-            onPress={() => (isWide ? setSelectedId(id) : navigation.navigate('StaffMember', { id }))}
+            onPress={() => (fitsTwoPanes ? setSelectedId(id) : navigation.navigate('StaffMember', { id }))}
           >
             <Text variant="tag">{`${t(`common.tier.${tier}`)} · ${t('common.points', { count: balance })}`}</Text>
           </ListRow>
@@ -49,7 +49,7 @@ export function StaffMembersScreen() {
   return (
     <TwoPane
       list={list}
-      detail={isWide && selectedId && <MemberLedger key={selectedId} id={selectedId} />}
+      detail={fitsTwoPanes && selectedId && <MemberLedger key={selectedId} id={selectedId} />}
       placeholder={<EmptyState icon="badge" tone="neutral" title={t('points.staff.choose')} />}
     />
   );

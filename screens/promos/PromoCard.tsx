@@ -4,7 +4,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import type { Promo } from '../../domain/promos/promo';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { PromoArtwork } from './PromoArtwork';
@@ -23,7 +23,7 @@ export function PromoCard({ promo, now, onPress, width }: PromoCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { names, zone, isElsewhere } = useMallsOf(promo.mallIds);
-  const isSideBySide = useResponsive().isTablet && !width;
+  const isSideBySide = useScreenSize().isRoomy && !width;
   const subject = promo.tenant?.name ?? (promo.category && t(`common.category.${promo.category}`));
   const place = [subject, (isElsewhere || !subject) && names].filter(Boolean).join(' · ');
   return (

@@ -8,7 +8,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { aliasSchema, type ClaimCase, type StaffReceipt } from '../../domain/claims/review';
 import { useMall } from '../../hooks/malls/useMall';
 import { useClaimCase } from '../../hooks/review/useReviewDesk';
@@ -50,7 +50,7 @@ function CaseTitle({ claim }: { claim: ClaimCase }) {
 export function CasePane({ id, nextId, onOpen, onDecided }: CasePaneProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isWide, width, height } = useResponsive();
+  const { fitsTwoPanes, width, height } = useScreenSize();
   const resource = useClaimCase(id, nextId);
   const [keepsAlias, setKeepsAlias] = useState(false);
   const claim = resource.data;
@@ -60,7 +60,7 @@ export function CasePane({ id, nextId, onOpen, onDecided }: CasePaneProps) {
 
   const header = (
     <Row>
-      {!isWide && <IconButton icon="close" label={t('review.backToList')} onPress={() => onOpen(null)} />}
+      {!fitsTwoPanes && <IconButton icon="close" label={t('review.backToList')} onPress={() => onOpen(null)} />}
       {claim && <CaseTitle claim={claim} />}
     </Row>
   );

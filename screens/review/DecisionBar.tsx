@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { isApproved } from '../../domain/claims/claim';
 import type { Approval, ClaimCase, StaffReceipt } from '../../domain/claims/review';
 import { earningOf } from '../../domain/points/earning';
@@ -25,7 +25,7 @@ interface DecisionBarProps {
 export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const approval = useDecision('approve');
   const [sheet, setSheet] = useState<'correct' | 'reject' | 'reverse' | null>(null);
   const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
@@ -55,19 +55,19 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
       {sheet === null && <ErrorBanner error={approval.error} />}
       {isOpenToDecide && (
         <Row wrap>
-          {isWide && Platform.OS === 'web' && (
+          {fitsTwoPanes && Platform.OS === 'web' && (
             <Text variant="caption" color="textSecondary" style={HINT}>
               {t('review.shortcuts')}
             </Text>
           )}
-          <Button variant="danger" label={t('review.reject')} onPress={() => show('reject')} style={!isWide && HALF} />
-          <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!isWide && HALF} />
+          <Button variant="danger" label={t('review.reject')} onPress={() => show('reject')} style={!fitsTwoPanes && HALF} />
+          <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!fitsTwoPanes && HALF} />
           <Button
             icon="check"
             label={t('review.approve', { count: earningOf({ ...claim.terms, amountIdr: claim.amountIdr }).points })}
             isLoading={approval.isPending}
             onPress={approve}
-            style={!isWide && WHOLE}
+            style={!fitsTwoPanes && WHOLE}
           />
         </Row>
       )}

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { MAX_REASON_LENGTH } from '../../domain/api/schemas';
 import { type Preset, REJECT_PRESETS, REVERSE_PRESETS } from '../../domain/claims/rejection';
 import { rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
@@ -31,7 +31,7 @@ interface ReasonSheetProps {
 /** Rejects a claim or reverses a receipt, with a preset reason, a typed one or both. */
 export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const decision = useDecision(kind);
   const form = useZodForm(rejectionSchema, { reason: '' });
   const chosen = useWatch({ control: form.control, name: 'preset' });
@@ -53,7 +53,7 @@ export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonShee
     form.setValue('preset', preset === chosen ? undefined : preset);
     form.clearErrors();
     // From the note, Enter confirms. The form's own setFocus is deferred, and would miss a quick typist's next keys.
-    if (isWide) noteInput.current?.focus();
+    if (fitsTwoPanes) noteInput.current?.focus();
   }
   useShortcuts(Object.fromEntries(presets.map((preset, index) => [index + 1, () => choose(preset)])), { isInDialog: true });
 
@@ -78,7 +78,7 @@ export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonShee
                 <Stack grow>
                   <Text variant="small">{label}</Text>
                 </Stack>
-                {isWide && (
+                {fitsTwoPanes && (
                   <Text variant="tag" color="textSecondary">
                     {index + 1}
                   </Text>

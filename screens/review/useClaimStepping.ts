@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import type { StaffReceipt } from '../../domain/claims/review';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 
@@ -13,7 +13,7 @@ interface SteppingOptions {
 
 /** Which of the listed claims is open, and the ways to another: the keys, going back, and deciding it. */
 export function useClaimStepping(listed: StaffReceipt[], { isQueue, linkedId }: SteppingOptions) {
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const [openId, setOpenId] = useState(linkedId ?? null);
   // These leave the queue at once, without waiting for it to be fetched again.
   const [decidedIds, setDecidedIds] = useState<string[]>([]);
@@ -23,11 +23,11 @@ export function useClaimStepping(listed: StaffReceipt[], { isQueue, linkedId }: 
   const nextId = [...claims.slice(place + 1), ...claims].find(({ id, isOwn }) => id !== openId && !isOwn)?.id;
 
   // Once open, a claim stays until the reviewer moves on, however the queue changes meanwhile.
-  if (isWide && isQueue && openId === null && nextId) setOpenId(nextId);
+  if (fitsTwoPanes && isQueue && openId === null && nextId) setOpenId(nextId);
 
   const step = (by: number) => setOpenId(claims[place + by]?.id ?? openId);
   useShortcuts({ j: () => step(1), k: () => step(-1) });
-  usePreventRemove(!isWide && openId !== null && openId !== linkedId, () => setOpenId(null));
+  usePreventRemove(!fitsTwoPanes && openId !== null && openId !== linkedId, () => setOpenId(null));
 
   function moveOn({ id }: StaffReceipt) {
     setDecidedIds(ids => [...ids, id]);

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ResourceList } from '../../components/ResourceList';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { TwoPane } from '../../components/TwoPane';
-import { useResponsive } from '../../contexts/useResponsive';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { TICKET_STATUSES, type TicketStatus } from '../../domain/support/ticket';
 import { useTicketQueue } from '../../hooks/support/useTickets';
 import { StaffTicketPane } from './StaffTicketPane';
@@ -13,11 +13,13 @@ import { TicketCard } from './TicketCard';
 
 export function StaffTicketsScreen() {
   const { t } = useTranslation();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const [status, setStatus] = useState<TicketStatus>('open');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const tickets = useTicketQueue(status);
-  const back = !isWide && <Button variant="text" icon="arrow-back" label={t('support.backToList')} onPress={() => setSelectedId(null)} />;
+  const back = !fitsTwoPanes && (
+    <Button variant="text" icon="arrow-back" label={t('support.backToList')} onPress={() => setSelectedId(null)} />
+  );
   return (
     <TwoPane
       list={

@@ -64,14 +64,14 @@ function fail({ key }: Request, failure: unknown): void {
 /** Replaces any fetch under way for the same request, whose answer is then ignored. */
 function run(request: Request, fetchPages: () => Promise<unknown[]>): Promise<void> {
   const { key, endpoint } = request;
-  const settle = (apply: () => void) => {
+  const applyUnlessReplaced = (apply: () => void) => {
     if (running.get(key) !== task) return running.get(key);
     running.delete(key);
     return apply();
   };
   const task: Promise<void> = fetchPages().then(
-    pages => settle(() => accept(request, pages)),
-    error => settle(() => fail(request, error))
+    pages => applyUnlessReplaced(() => accept(request, pages)),
+    error => applyUnlessReplaced(() => fail(request, error))
   );
   running.set(key, task);
   changeEntry(key, { endpoint, isFetching: true });
@@ -149,4 +149,4 @@ export function setResource<E extends Endpoint>(endpoint: E, input: EndpointInpu
   accept(request, [data]);
 }
 
-export const invalidateAll = () => invalidate(...[...watched].map(request => request.endpoint));
+export const invalidateWatched = () => invalidate(...[...watched].map(request => request.endpoint));

@@ -128,13 +128,13 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
         (receipt: Receipt): Outcome => ({ receipt }),
         (error: ApiError) => (isLastWord(asApiError(error)) ? { refusal: error } : Promise.reject(error))
       );
-      await this.settle(claim, outcome);
+      await this.removeAnswered(claim, outcome);
     } catch (error) {
       if (this.account === account) this.setBack(claim.id, this.setbackAfter(claim, asApiError(error)));
     }
   }
 
-  private async settle(claim: QueuedClaim, outcome: Outcome): Promise<void> {
+  private async removeAnswered(claim: QueuedClaim, outcome: Outcome): Promise<void> {
     await this.change(async () => {
       await this.ports.rows.remove(claim);
       if (claim.memberId === this.account?.memberId) this.emit('settled', claim, outcome);

@@ -17,10 +17,10 @@ export class ReadingWorker extends EventEmitter<{ progress: [fraction: number] }
 
   constructor() {
     super();
-    this.settled = new Promise(settle => {
+    this.settled = new Promise(resolve => {
       const receive = (message: WorkerMessage) => {
         this.receive(message);
-        if (message.type === 'ready' || message.type === 'failed') settle();
+        if (message.type === 'ready' || message.type === 'failed') resolve();
       };
       this.worker.onmessage = ({ data }: MessageEvent<WorkerMessage>) => receive(data);
       this.worker.onerror = () => receive({ type: 'failed' });

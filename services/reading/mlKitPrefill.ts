@@ -39,8 +39,8 @@ function cornersOf(line: MlKitLine, quarterTurns: number): Corners | null {
 
 /** ML Kit's blocks are columns as often as paragraphs, so they are dropped and the reader rebuilds rows from the lines. */
 export function prefillFromMlKit(result: TextRecognitionResult, size: { width: number; height: number }, tenants: KnownTenant[]): Prefill {
-  const found = result.blocks.flatMap(block => block.lines);
-  const quarterTurns = quarterTurnsOf(found);
-  const lines = found.map(line => ({ text: line.text, corners: cornersOf(line, quarterTurns) }));
+  const mlKitLines = result.blocks.flatMap(block => block.lines);
+  const quarterTurns = quarterTurnsOf(mlKitLines);
+  const lines = mlKitLines.map(line => ({ text: line.text, corners: cornersOf(line, quarterTurns) }));
   return prefillFromPage({ width: size.width, height: size.height, lines }, tenants);
 }

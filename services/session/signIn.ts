@@ -6,18 +6,18 @@ import { log } from '../../utils/log';
 import { ApiError } from '../api/ApiError';
 import { callApi } from '../api/callApi';
 import { startSession } from './session';
-import { openSignInPage, takeReturnedGrant } from './signInPage';
-import type { Grant } from './signInRequest';
+import { openSignInPage, takeReturnedCode } from './signInPage';
+import type { SignInCode } from './signInRequest';
 
 export const signInProgress = createStore<{ isSigningIn: boolean; error: string | null }>(() => ({ isSigningIn: false, error: null }));
 
-async function attempt(obtainGrant: () => Promise<Grant | null>): Promise<void> {
+async function attempt(obtainCode: () => Promise<SignInCode | null>): Promise<void> {
   if (signInProgress.getState().isSigningIn) return;
   signInProgress.setState({ isSigningIn: true, error: null });
   try {
-    const grant = await obtainGrant();
-    if (!grant) return;
-    const { token, memberId } = await callApi(authApi.exchangeCode, { body: grant });
+    const signInCode = await obtainCode();
+    if (!signInCode) return;
+    const { token, memberId } = await callApi(authApi.exchangeCode, { body: signInCode });
     await startSession(token, memberId);
   } catch (error) {
     log.info('Sign-in failed', error);
@@ -35,4 +35,4 @@ export const signIn = () =>
   });
 
 /** Finishes a sign-in whose page has sent the member back to a freshly started app. */
-export const resumeSignIn = () => attempt(takeReturnedGrant);
+export const resumeSignIn = () => attempt(takeReturnedCode);

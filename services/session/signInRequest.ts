@@ -3,14 +3,15 @@ import { AUTHORIZE_PATH, LINK_SCHEME } from '../../domain/api/auth';
 import { currentLanguage } from '../../locales/i18n';
 import { baseUrl } from '../api/baseUrl';
 
-export interface Grant {
+/** The code that the sign-in page returns, with what proves that this app asked for it. */
+export interface SignInCode {
   code: string;
   codeVerifier: string;
   redirectUri: string;
 }
 
 /** What must outlive the visit to the sign-in page. */
-export interface SignInRequest extends Omit<Grant, 'code'> {
+export interface SignInRequest extends Omit<SignInCode, 'code'> {
   url: string;
   state: string;
 }
@@ -21,7 +22,7 @@ export async function makeSignInRequest(redirectUri: string): Promise<SignInRequ
   return { url, redirectUri, state: request.state, codeVerifier: request.codeVerifier ?? '' };
 }
 
-export function grantFrom(returnUrl: string, request: SignInRequest | null): Grant {
+export function signInCodeFrom(returnUrl: string, request: SignInRequest | null): SignInCode {
   const answer = new URL(returnUrl).searchParams;
   const code = answer.get('code');
   if (!code || answer.get('state') !== request?.state) throw new Error('The answer does not belong to this sign-in');

@@ -2,10 +2,10 @@ import { createScanGate } from './scanGate';
 
 let now = 0;
 const gate = () => {
-  const admits = createScanGate(() => now);
+  const isNewScan = createScanGate(() => now);
   return (code: string, { afterMs = 300, isBusy = false } = {}) => {
     now += afterMs;
-    return admits(code, isBusy);
+    return isNewScan(code, isBusy);
   };
 };
 
@@ -14,12 +14,12 @@ it('admits a code once, however long it is held up', () => {
   expect(Array.from({ length: 50 }, () => scan('A')).filter(Boolean)).toHaveLength(1);
 });
 
-it('admits it again after it was taken away, so that staff see that it is used', () => {
+it('isNewScan it again after it was taken away, so that staff see that it is used', () => {
   const scan = gate();
   expect([scan('A'), scan('A', { afterMs: 5_000 })]).toEqual([true, true]);
 });
 
-it("admits the next shopper's code, held up early, as soon as the result is closed", () => {
+it("isNewScan the next shopper's code, held up early, as soon as the result is closed", () => {
   const scan = gate();
   expect([scan('A'), scan('B', { isBusy: true }), scan('B')]).toEqual([true, false, true]);
 });

@@ -4,7 +4,7 @@ const OUT_OF_SIGHT_MS = 3_000;
 /** A scanner reports a code many times a second. The gate lets it through once each time that it is held up. */
 export function createScanGate(now: () => number = Date.now) {
   let last: { code: string; seenAt: number } | null = null;
-  return function admits(code: string, isBusy: boolean): boolean {
+  return function isNewScan(code: string, isBusy: boolean): boolean {
     const isStillInSight = code === last?.code && now() - last.seenAt < OUT_OF_SIGHT_MS;
     const isAdmitted = !isBusy && !isStillInSight;
     if (isAdmitted || code === last?.code) last = { code, seenAt: now() };

@@ -11,7 +11,7 @@ import { CATEGORY_ICONS } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
-import { useResponsive } from '../../../contexts/useResponsive';
+import { useScreenSize } from '../../../contexts/useScreenSize';
 import { MAX_RECEIPT_NO_LENGTH } from '../../../domain/claims/claim';
 import { type CheckedValues, type ClaimValues, doubtAbout, type ReadFieldName } from '../../../domain/claims/claimForm';
 import type { Prefill } from '../../../domain/claims/reading';
@@ -33,7 +33,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
   const styles = useStyles();
   const { t } = useTranslation();
   const { reviewDays } = useLimits();
-  const { isCramped } = useResponsive();
+  const { isCramped } = useScreenSize();
   const { errors } = useFormState({ control });
   const format = useFormat();
   const { hasNoNumber, purchaseDate } = draft.values;

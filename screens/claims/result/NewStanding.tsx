@@ -18,7 +18,7 @@ export function NewStanding({ receipt: { newBalance, tierGained } }: { receipt: 
           <Row>
             <Icon name="workspace-premium" color="white" size={32} />
             <Text variant="heading" color="white" style={styles.news}>
-              {t('claims.result.newTier', { tier: t(`common.tier.${tierGained}`) })}
+              {t('claims.result.tierGained', { tier: t(`common.tier.${tierGained}`) })}
             </Text>
           </Row>
         </Card>

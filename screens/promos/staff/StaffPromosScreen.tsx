@@ -7,7 +7,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TwoPane } from '../../../components/TwoPane';
 import { makeStyles } from '../../../contexts/ThemeContext';
-import { useResponsive } from '../../../contexts/useResponsive';
+import { useScreenSize } from '../../../contexts/useScreenSize';
 import { promoPhase, type StaffPromo } from '../../../domain/promos/promo';
 import { useNow } from '../../../hooks/device/useNow';
 import { useStaffPromos } from '../../../hooks/promos/useStaffPromos';
@@ -42,12 +42,12 @@ function PromoRow({ promo, isSelected, onPress }: { promo: StaffPromo; isSelecte
 
 export function StaffPromosScreen({ route, navigation }: ScreenProps<'StaffPromos'>) {
   const { t } = useTranslation();
-  const { isWide } = useResponsive();
+  const { fitsTwoPanes } = useScreenSize();
   const promos = useStaffPromos();
   const selectedId = route.params?.id;
   // On a phone a promo is a screen of its own, so that Back returns to the list.
-  const select = (id: string) => (isWide ? navigation.setParams({ id }) : navigation.push('StaffPromos', { id }));
-  const deselect = () => (isWide ? navigation.setParams({ id: undefined }) : navigation.goBack());
+  const select = (id: string) => (fitsTwoPanes ? navigation.setParams({ id }) : navigation.push('StaffPromos', { id }));
+  const deselect = () => (fitsTwoPanes ? navigation.setParams({ id: undefined }) : navigation.goBack());
   const list = (
     <ResourceList
       resource={promos}

@@ -9,13 +9,14 @@ import { Screen } from '../../../components/Screen';
 import { redemptionSchema } from '../../../domain/vouchers/voucher';
 import { useIsShown } from '../../../hooks/device/useIsShown';
 import { useMall } from '../../../hooks/malls/useMall';
-import { useRedemption, useTill } from '../../../hooks/vouchers/useRedemption';
+import { useCounter } from '../../../hooks/vouchers/useCounter';
+import { useRedemption } from '../../../hooks/vouchers/useRedemption';
 import { QrScanner } from './QrScanner';
 import { RedemptionResult } from './RedemptionResult';
 
 const typedCodeSchema = redemptionSchema.pick({ code: true });
 
-function Till({ tenantId }: { tenantId: string }) {
+function Counter({ tenantId }: { tenantId: string }) {
   const { t } = useTranslation();
   const isShown = useIsShown();
   const { redeem, onScan, result, dismiss, isPending } = useRedemption(tenantId);
@@ -51,7 +52,7 @@ function Till({ tenantId }: { tenantId: string }) {
 export function RedeemScreen() {
   const { t } = useTranslation();
   const { malls } = useMall();
-  const { resource, tenants, tenant, choose } = useTill();
+  const { resource, tenants, tenant, choose } = useCounter();
   const options = tenants.map(({ id, name, mallId, unit }) => ({
     value: id,
     label: name,
@@ -64,7 +65,7 @@ export function RedeemScreen() {
           <>
             <Select label={t('nav.tenant')} options={options} value={tenant?.id} onChange={choose} />
             {tenant ? (
-              <Till tenantId={tenant.id} />
+              <Counter tenantId={tenant.id} />
             ) : (
               <EmptyState
                 icon="qr-code-scanner"

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export function useResponsive() {
+export function useScreenSize() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     width,
@@ -9,8 +9,8 @@ export function useResponsive() {
     isCramped: width / fontScale < 340,
     /** Text is so large that decoration beside it would break its words. */
     isTextHuge: width / fontScale < 240,
-    isTablet: width >= 600,
+    isRoomy: width >= 600,
     /** There is room for two panes. */
-    isWide: width >= 900,
+    fitsTwoPanes: width >= 900,
   };
 }
