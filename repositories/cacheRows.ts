@@ -7,7 +7,7 @@ const INDEX = 'cache-index';
 // Android allows about 2 MB a row and 6 MB in all, and the upload queue needs its share.
 export const MAX_ROW_CHARS = 600_000;
 export const MAX_TOTAL_CHARS = 2_400_000;
-export const MAX_ROWS = 200;
+const MAX_ROWS = 200;
 
 export interface CacheRow {
   data: unknown;

@@ -20,7 +20,7 @@ export function DiscardDialog({ isOpen, onDiscard, onKeep }: { isOpen: boolean; 
 }
 
 /** Asks before the screen, or the browser's tab, is closed. */
-export function LeaveGuard({ isActive }: { isActive: boolean }) {
+function LeaveGuard({ isActive }: { isActive: boolean }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setLeaving(data.action));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 /** In fractions (0 to 1) of the content's width and height. */
-export interface ContentPoint {
+interface ContentPoint {
   x: number;
   y: number;
 }

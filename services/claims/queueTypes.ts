@@ -26,7 +26,7 @@ export interface QueueState {
   upload: { id: string; progress: number } | null;
 }
 
-export interface Sending {
+interface Sending {
   photo: PhotoFile;
   token: string;
   signal: AbortSignal;

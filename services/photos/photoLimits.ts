@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE = 1600;
+const MAX_PHOTO_EDGE = 1600;
 export const MAX_PHOTO_BYTES = 1_500_000;
 
 const QUALITIES = [0.85, 0.7, 0.5, 0.3];
