@@ -1,12 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import english from './locales/en/system.json';
 
 const APP_ID = 'id.mallloyalty.app';
 const BLUE = '#1976D2';
 const ICON = './assets/icon.png';
 const MARK = './assets/icon-foreground.png';
 
-const cameraPermission = 'The camera photographs your receipts and scans vouchers.';
-const calendarPermission = 'An event that you choose is added to your calendar.';
+const prompts = english.ios;
+const cameraPermission = prompts.NSCameraUsageDescription;
 
 const config: ExpoConfig = {
   name: 'Mall Loyalty',
@@ -37,14 +38,11 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
-    [
-      'expo-image-picker',
-      { photosPermission: 'You pick a photo of a receipt to claim points.', cameraPermission, microphonePermission: false },
-    ],
+    ['expo-image-picker', { photosPermission: prompts.NSPhotoLibraryUsageDescription, cameraPermission, microphonePermission: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location sorts the malls by distance. It stays on this phone.',
+        locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -52,7 +50,12 @@ const config: ExpoConfig = {
     ],
     [
       'expo-calendar',
-      { writeOnlyAccess: true, calendarPermission, writeOnlyCalendarPermission: calendarPermission, remindersPermission: false },
+      {
+        writeOnlyAccess: true,
+        calendarPermission: prompts.NSCalendarsUsageDescription,
+        writeOnlyCalendarPermission: prompts.NSCalendarsWriteOnlyAccessUsageDescription,
+        remindersPermission: false,
+      },
     ],
     ['expo-notifications', { icon: MARK, color: BLUE }],
     ['expo-secure-store', { faceIDPermission: false }],

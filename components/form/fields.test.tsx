@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { text } from '../../domain/api/schemas';
+import { amountSchema } from '../../domain/claims/claim';
 import { i18n } from '../../locales/i18n';
 import { Button } from '../Button';
 import { NumberField } from './NumberField';
@@ -46,4 +47,17 @@ test.each([
   await screen.findByText(message);
   expect(screen.getByLabelText('Total').props.value).toBe(total);
   expect(onSave).not.toHaveBeenCalled();
+});
+
+function AmountForm() {
+  const { control, handleSubmit } = useZodForm(z.object({ amountIdr: amountSchema }), {});
+  return <NumberField control={control} name="amountIdr" label="Total" isMoney onSubmitEditing={handleSubmit(jest.fn())} />;
+}
+
+test('an amount that is too large is refused in rupiah', async () => {
+  await i18n.changeLanguage('en');
+  render(<AmountForm />);
+  fireEvent.changeText(screen.getByLabelText('Total'), '1000000001');
+  fireEvent(screen.getByLabelText('Total'), 'submitEditing');
+  expect(await screen.findByText('Enter an amount of Rp1.000.000.000 or less.')).toBeOnTheScreen();
 });

@@ -1,3 +1,6 @@
+import { MAX_TOTAL_IDR } from '../../domain/claims/claim';
+import { formatRupiah } from '../../domain/common/money';
+
 export const common = {
   appName: 'Mall Loyalty',
   retry: 'Retry',
@@ -104,6 +107,7 @@ export const validation = {
   tooLong: 'Use no more than {{limit, number}} characters.',
   tooSmall: 'Enter {{limit, number}} or more.',
   tooBig: 'Enter {{limit, number}} or less.',
+  amount: `Enter an amount of ${formatRupiah(MAX_TOTAL_IDR)} or less.`,
   number: 'Enter a whole number.',
   date: 'Enter a valid date.',
   time: 'Enter a time such as 10:00.',

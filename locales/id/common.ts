@@ -1,3 +1,5 @@
+import { MAX_TOTAL_IDR } from '../../domain/claims/claim';
+import { formatRupiah } from '../../domain/common/money';
 import type * as en from '../en/common';
 
 export const common: typeof en.common = {
@@ -106,6 +108,7 @@ export const validation: typeof en.validation = {
   tooLong: 'Maksimal {{limit, number}} karakter.',
   tooSmall: 'Isi minimal {{limit, number}}.',
   tooBig: 'Isi maksimal {{limit, number}}.',
+  amount: `Isi maksimal ${formatRupiah(MAX_TOTAL_IDR)}.`,
   number: 'Isi dengan bilangan bulat.',
   date: 'Isi tanggal yang benar.',
   time: 'Isi jam, misalnya 10:00.',
