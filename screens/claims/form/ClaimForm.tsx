@@ -44,7 +44,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const { values, photo, refusedBecause } = draft;
   const problem = prefill?.problem ?? null;
   const dates = claimableDates(now, mall.timeZone, limits);
-  const obstacles = [...blockersOf(values, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
+  const blockers = [...blockersOf(values, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
   const noneLeft = values.purchaseDate === dates.earliest ? 'noneLeftOnLastDay' : 'noneLeft';
   const isIncomplete = Object.keys(form.formState.errors).length > 0;
 
@@ -59,7 +59,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const footer = (
     <SubmitBar
       amountIdr={values.amountIdr}
-      obstacles={obstacles.map(code => t(`claims.blocker.${code}`, ruleFigures(limits)))}
+      blockers={blockers.map(code => t(`claims.blocker.${code}`, ruleFigures(limits)))}
       warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: limits.claimsPerDay }) : null}
       failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}
       isUnreadable={problem !== null}

@@ -11,7 +11,7 @@ import { Note } from './Note';
 interface SubmitBarProps {
   amountIdr: number | null;
   /** What stands in the way of submitting, in the member's words. */
-  obstacles: string[];
+  blockers: string[];
   warning: string | null;
   /** What went wrong with the last try. */
   failure: string | null;
@@ -21,16 +21,16 @@ interface SubmitBarProps {
   onRetake: () => void;
 }
 
-export function SubmitBar({ amountIdr, obstacles, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
+export function SubmitBar({ amountIdr, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const limits = useLimits();
-  const isBlocked = obstacles.length > 0;
+  const isBlocked = blockers.length > 0;
   const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, amountIdr }).points : 0;
   const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
   return (
     <>
-      {(isBlocked || !failure ? obstacles : [failure]).map(message => (
+      {(isBlocked || !failure ? blockers : [failure]).map(message => (
         <Note key={message} icon="error-outline" color="error">
           {message}
         </Note>
