@@ -32,7 +32,8 @@ export const authApi = {
     ...signInPage,
     method: 'POST',
     summary: "The sign-in page's form: an address to send a code to, or the code",
-    body: z.object({ address: z.string().optional(), code: z.string().default('') }),
+    // A form that can't be read counts as a wrong code, and is shown again.
+    body: z.object({ address: z.string().optional(), code: z.string().default('') }).catch({ code: '' }),
     isForm: true,
   }),
   requestCode: endpoint({

@@ -59,7 +59,7 @@ const LABELS = new Map<string, InLanguages>(
 );
 
 /** For a field that only programs set. The refusal's `field` tells them which. */
-const ANY_OTHER: InLanguages = { en: 'details that were sent', id: 'data yang dikirim' };
+const ANY_OTHER: InLanguages = { en: 'details of this request', id: 'data permintaan ini' };
 
 /** `field` may be a path, such as `hours.0.open`. */
 export const labelOf = (language: Language, field: string) => (LABELS.get(field.split('.')[0] ?? '') ?? ANY_OTHER)[language];

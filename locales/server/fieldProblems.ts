@@ -7,12 +7,12 @@ const figure = (language: Language, field: string, value: number) =>
   field.endsWith('Idr') ? formatRupiah(value) : FORMATS[language].count(value);
 
 const en = {
-  invalid: (field: string) => `check the ${label('en', field)}: this is not valid`,
-  missing: (field: string) => `fill in the ${label('en', field)}`,
+  invalid: (field: string) => `check the ${label('en', field)}, which could not be accepted`,
+  missing: (field: string) => `please provide the ${label('en', field)}`,
   too_short: (field: string, least: number) => `check the ${label('en', field)}: use at least ${FORMATS.en.count(least)} characters`,
   too_long: (field: string, most: number) => `check the ${label('en', field)}: use at most ${FORMATS.en.count(most)} characters`,
-  too_few: (field: string, least: number) => `check the ${label('en', field)}: give at least ${FORMATS.en.count(least)}`,
-  too_many: (field: string, most: number) => `check the ${label('en', field)}: give at most ${FORMATS.en.count(most)}`,
+  too_few: (field: string, least: number) => `check the ${label('en', field)}: choose at least ${FORMATS.en.count(least)}`,
+  too_many: (field: string, most: number) => `check the ${label('en', field)}: choose at most ${FORMATS.en.count(most)}`,
   too_small: (field: string, least: number) => `check the ${label('en', field)}: enter ${figure('en', field, least)} or more`,
   too_big: (field: string, most: number) => `check the ${label('en', field)}: enter ${figure('en', field, most)} or less`,
 
@@ -37,11 +37,11 @@ const en = {
 
 const id: typeof en = {
   invalid: field => `periksa ${label('id', field)}: isiannya tidak valid`,
-  missing: field => `isi ${label('id', field)} terlebih dahulu`,
+  missing: field => `lengkapi ${label('id', field)} terlebih dahulu`,
   too_short: (field, least) => `periksa ${label('id', field)}: gunakan minimal ${FORMATS.id.count(least)} karakter`,
   too_long: (field, most) => `periksa ${label('id', field)}: gunakan maksimal ${FORMATS.id.count(most)} karakter`,
-  too_few: (field, least) => `periksa ${label('id', field)}: isi minimal ${FORMATS.id.count(least)}`,
-  too_many: (field, most) => `periksa ${label('id', field)}: isi maksimal ${FORMATS.id.count(most)}`,
+  too_few: (field, least) => `periksa ${label('id', field)}: pilih minimal ${FORMATS.id.count(least)}`,
+  too_many: (field, most) => `periksa ${label('id', field)}: pilih maksimal ${FORMATS.id.count(most)}`,
   too_small: (field, least) => `periksa ${label('id', field)}: isi minimal ${figure('id', field, least)}`,
   too_big: (field, most) => `periksa ${label('id', field)}: isi maksimal ${figure('id', field, most)}`,
 

@@ -4,7 +4,7 @@ import { formatRupiah } from '../../domain/common/money';
 import type { TimeZone } from '../../domain/common/time';
 import { type Tier, TIER_MONTHS } from '../../domain/points/tiers';
 import { FORMATS } from '../format';
-import { TIER_NAMES, writtenTime } from './phrases';
+import { pointsInEnglish, TIER_NAMES, writtenTime } from './phrases';
 import { staffReasonIn } from './rejections';
 
 interface AboutPromo {
@@ -61,20 +61,17 @@ const en: Wordings = {
   news: ({ title, body }) => [title.en, body.en],
   tier_gained: ({ tier, threshold }) => [
     `Welcome to ${TIER_NAMES.en[tier]}`,
-    `You have earned ${FORMATS.en.count(threshold)} points or more in the last ${TIER_MONTHS} months.`,
+    `You have earned ${pointsInEnglish(threshold)} or more in the last ${TIER_MONTHS} months.`,
   ],
   tier_lost: ({ from, to, threshold }) => [
     `Your tier is now ${TIER_NAMES.en[to]}`,
-    `${TIER_NAMES.en[from]} needs ${FORMATS.en.count(threshold)} points from receipts in ${TIER_MONTHS} months. Scan your receipts to get it back.`,
+    `${TIER_NAMES.en[from]} needs ${pointsInEnglish(threshold)} from receipts in ${TIER_MONTHS} months. Scan your receipts to get it back.`,
   ],
   points_expiring: ({ points, lastUsableOn }) => [
     `${FORMATS.en.count(points)} of your points will expire soon`,
     `Redeem them by ${FORMATS.en.date(lastUsableOn, 'D MMMM YYYY')}.`,
   ],
-  receipt_approved: receipt => [
-    `You earned ${FORMATS.en.count(receipt.points)} ${receipt.points === 1 ? 'point' : 'points'}`,
-    `${yourReceipt(receipt)} was approved.`,
-  ],
+  receipt_approved: receipt => [`You earned ${pointsInEnglish(receipt.points)}`, `${yourReceipt(receipt)} was approved.`],
   receipt_rejected: receipt => ['Receipt not accepted', `${yourReceipt(receipt)} was rejected: ${staffReasonIn('en', receipt)}`],
   receipt_reversed: receipt => ['Receipt reversed', `${yourReceipt(receipt)} no longer earns points: ${staffReasonIn('en', receipt)}`],
   ticket_answered: ({ text }) => ['Support replied to your ticket', text],

@@ -2,6 +2,7 @@ import type { InLanguages } from '../../domain/common/language';
 import { type Instant, TIME_ZONES, type TimeZone, wallClock } from '../../domain/common/time';
 import type { Tier } from '../../domain/points/tiers';
 import { common as en } from '../en/common';
+import { FORMATS } from '../format';
 import { common as id } from '../id/common';
 
 export const TIER_NAMES: InLanguages<Record<Tier, string>> = { en: en.tier, id: id.tier };
@@ -9,3 +10,5 @@ export const TIER_NAMES: InLanguages<Record<Tier, string>> = { en: en.tier, id: 
 /** Both languages read the day first. */
 export const writtenTime = (instant: Instant, zone: TimeZone) =>
   `${wallClock(instant, zone).format('DD/MM/YYYY HH:mm')} ${TIME_ZONES[zone].label}`;
+
+export const pointsInEnglish = (points: number) => `${FORMATS.en.count(points)} ${points === 1 ? 'point' : 'points'}`;

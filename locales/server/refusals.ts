@@ -1,14 +1,14 @@
 import type { Instant, TimeZone } from '../../domain/common/time';
 import type { Tier } from '../../domain/points/tiers';
 import { FORMATS } from '../format';
-import { TIER_NAMES, writtenTime } from './phrases';
+import { pointsInEnglish, TIER_NAMES, writtenTime } from './phrases';
 
 const en = {
   sign_in_required: 'please sign in',
   staff_only: 'for mall staff only',
   other_mall: 'you are not staff of this mall',
   not_found: 'not found',
-  bad_request: (detail: string) => detail,
+  bad_request: 'the request could not be read',
   body_too_large: (kilobytes: number) => `the request is over ${kilobytes} kB`,
   idempotency_key_reused: 'this Idempotency-Key was already used for a different request',
   too_many_requests: (minutes: number) => `too many requests, try again in ${minutes} min`,
@@ -62,7 +62,7 @@ const en = {
   not_started: 'this reward is not available yet',
   'ended.reward': 'this reward has ended',
   out_of_stock: 'out of stock',
-  cost_changed: (points: number) => `this reward now costs ${FORMATS.en.count(points)} points`,
+  cost_changed: (points: number) => `this reward now costs ${pointsInEnglish(points)}`,
 
   too_many_tickets: (most: number) => `you already have ${most} tickets that are not closed`,
   ticket_closed: 'this ticket is closed, please open a new one',
@@ -74,7 +74,7 @@ const id: typeof en = {
   staff_only: 'khusus staf mal',
   other_mall: 'Anda bukan staf mal ini',
   not_found: 'tidak ditemukan',
-  bad_request: detail => `permintaan tidak dapat dibaca (${detail})`,
+  bad_request: 'permintaan tidak dapat dibaca',
   body_too_large: kilobytes => `permintaan melebihi ${kilobytes} kB`,
   idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
   too_many_requests: minutes => `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,

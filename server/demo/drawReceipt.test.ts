@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { programmeFrom } from '../platform/context/programme';
+import { parseSettings } from '../platform/settings';
 import { drawReceipt, drawSampleReceipt } from './drawReceipt';
 import { itemsCosting } from './receipt/boughtItems';
 import { GOODS } from './receipt/goods';
@@ -28,4 +30,13 @@ test("each sample has a number of its own and is dated by its mall's clock", asy
 test("a sample's fields draw the same photo again", async () => {
   const { photo, fields } = await sampleIn('Asia/Jakarta');
   expect(photo.equals(await drawReceipt(fields))).toBe(true);
+});
+
+test.each([
+  [{ MIN_TOTAL_IDR: '1000000' }, 1_000_000],
+  [{ REVIEW_CEILING_IDR: '100000' }, 100_000],
+])("a sample's total keeps within %j", async (variables, totalIdr) => {
+  const mall = { id: 'mall', name: 'Plaza Contoh', timeZone: 'Asia/Jakarta' } as const;
+  const { fields } = await drawSampleReceipt(TENANT, mall, NOW, programmeFrom(parseSettings(variables), true));
+  expect(fields.totalIdr).toBe(totalIdr);
 });

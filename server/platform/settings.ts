@@ -40,14 +40,15 @@ const settingsSchema = z
       .default([]),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     PROGRAMME_TIME_ZONE: oneOf(TIME_ZONE_NAMES).default(DEFAULT_PROGRAMME_ZONE),
-    // A finer rate could carry a year's points past what the database's integers hold.
+    // At the finest rate the largest receipt earns as much as the largest adjustment.
     RUPIAH_PER_POINT: wholeNumber(1_000, 10_000_000).default(DEFAULT_LIMITS.rupiahPerPoint),
     MIN_TOTAL_IDR: wholeNumber(1_000, MAX_TOTAL_IDR).default(DEFAULT_LIMITS.minTotalIdr),
     CLAIM_WINDOW_DAYS: wholeNumber(1, 90).default(DEFAULT_LIMITS.claimWindowDays),
     CLAIMS_PER_DAY: wholeNumber(1, 100).default(DEFAULT_LIMITS.claimsPerDay),
     REVIEW_DAYS: wholeNumber(1, 30).default(DEFAULT_LIMITS.reviewDays),
     REVIEW_CEILING_IDR: wholeNumber(1_000, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
-    POINT_LIFE_MONTHS: wholeNumber(1, 120).default(DEFAULT_LIMITS.pointLifeMonths),
+    // Longer than the notice that is given of their expiry.
+    POINT_LIFE_MONTHS: wholeNumber(2, 120).default(DEFAULT_LIMITS.pointLifeMonths),
     GOLD_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.gold),
     PLATINUM_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.platinum),
     READERS: wholeNumber(0, 64).default(1),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { earningOf } from '../../domain/points/earning';
-import { DEFAULT_LIMITS } from '../../domain/programme/limits';
+import { DEFAULT_LIMITS, termsOf } from '../../domain/programme/limits';
 import { postAdjustment, postEarning, postReversal, postSpending } from '../../server/features/points/ledger';
 import { receipts } from '../../server/features/receipts/tables';
 import type { Context } from '../../server/platform/context/Context';
@@ -22,6 +22,7 @@ export function pointsDesk(ctx: Context, memberId: string) {
     amountIdr: 235_000,
     status: 'in_review' as const,
     createdAt: ctx.now(),
+    ...termsOf(DEFAULT_LIMITS),
     ...fields,
   });
 
@@ -34,7 +35,7 @@ export function pointsDesk(ctx: Context, memberId: string) {
       ctx.db.transaction(async tx => {
         const receipt = receiptOf({ amountIdr: points * rupiahPerPoint, status: 'approved', points, ...fields });
         const { id } = single(await tx.insert(receipts).values(receipt).returning());
-        await postEarning(tx, ctx, { memberId, receiptId: id, ...earningOf({ rupiahPerPoint, ...receipt }) });
+        await postEarning(tx, ctx, { memberId, receiptId: id, ...earningOf(receipt) });
         return id;
       }),
 

@@ -33,12 +33,22 @@ test("a notification and a note follow their reader's language, and the profile'
 
 test.each([
   [{ birthDate: '2030-01-01' }, 'birthDate', 'the birth date cannot be in the future', 'tanggal lahir tidak boleh di masa depan'],
-  [{ name: ' ' }, 'name', 'fill in the name', 'isi nama terlebih dahulu'],
-  [{ interests: ['cars'] }, 'interests.0', 'check the interests: this is not valid', 'periksa minat: isiannya tidak valid'],
+  [{ name: ' ' }, 'name', 'please provide the name', 'lengkapi nama terlebih dahulu'],
+  [{ interests: ['cars'] }, 'interests.0', 'check the interests, which could not be accepted', 'periksa minat: isiannya tidak valid'],
 ])('%j is refused in words, with the field beside them', async (changes, field, en, id) => {
   const member = await server.addMember();
   const refusalIn = async (language: string) => (await member.send('PATCH', '/me', changes, asking(language))).body;
   expect([await refusalIn('en'), await refusalIn('id')]).toEqual([en, id].map(reason => ({ code: 'invalid_request', field, reason })));
+});
+
+test('a field that is left out is asked for', async () => {
+  const { body } = await (await server.addMember()).post('/tickets', { topic: 'technical' });
+  expect(body).toMatchObject({ field: 'message', reason: 'please provide the message' });
+});
+
+test("a request that can't be read keeps the parser's words out of its reason", async () => {
+  const { body } = await server.guest.send('POST', '/auth/otp/request', '{', { 'content-type': 'application/json', ...asking('id') });
+  expect(body).toEqual({ code: 'bad_request', reason: 'permintaan tidak dapat dibaca', detail: expect.stringContaining('JSON') });
 });
 
 test('a limit on money is written as money', async () => {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { formatRupiah } from '../../../domain/common/money';
 import { checkScan, prefillFromPhoto, type Scan, scanPhoto } from '../../../reader/readPhoto';
 import { UNREADABLE } from '../../../reader/verdict/verdict';
 import { OperatorError } from '../../platform/OperatorError';
@@ -52,7 +53,7 @@ export async function reportPrefills(files: string[], { json, threads }: ReportO
     const receiptNo = prefill?.receiptNo?.value ?? null;
     const purchaseDate = prefill?.purchaseDate?.value ?? null;
     const shown = [
-      `total ${totalIdr?.toLocaleString('id-ID') ?? 'not read'}`,
+      `total ${totalIdr === null ? 'not read' : formatRupiah(totalIdr)}`,
       `number ${receiptNo ?? 'not read'}`,
       `date ${purchaseDate ?? 'not read'}`,
     ];

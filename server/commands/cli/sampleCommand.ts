@@ -1,16 +1,18 @@
 import { randomInt } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
+import { programmeFrom } from '../../platform/context/programme';
 import { OperatorError } from '../../platform/OperatorError';
 
 async function writeSample({ out }: { out: string }): Promise<void> {
   const { drawSampleReceipt } = await import('../../demo/drawReceipt');
   const { DEMO_MALLS, DEMO_TENANTS } = await import('../../demo/malls');
+  const { loadSettings } = await import('../../platform/settings');
   const tenant = DEMO_TENANTS[randomInt(DEMO_TENANTS.length)];
   const mall = DEMO_MALLS.find(({ id }) => id === tenant?.mallId);
   if (!tenant || !mall) throw new Error('A demo tenant has no mall.');
 
-  const { photo, fields } = await drawSampleReceipt(tenant, mall, new Date());
+  const { photo, fields } = await drawSampleReceipt(tenant, mall, new Date(), programmeFrom(loadSettings({}), true));
   await writeFile(out, photo).catch((error: Error) => {
     throw new OperatorError(`The receipt could not be saved: ${error.message}`);
   });

@@ -15,10 +15,10 @@ export function refuse(problems: string[]): never {
 
 /** Gathers every problem of a file, so that one run names them all. */
 export class Problems {
-  private readonly found: string[] = [];
+  private readonly lines: string[] = [];
 
   add(where: string, cause: string): void {
-    this.found.push(`${where}: ${cause}`);
+    this.lines.push(`${where}: ${cause}`);
   }
 
   /** For a `catch`: notes a Problem, and throws anything else on. */
@@ -28,7 +28,7 @@ export class Problems {
   }
 
   refuseIfAny(): void {
-    if (this.found.length > 0) refuse(this.found);
+    if (this.lines.length > 0) refuse(this.lines);
   }
 }
 

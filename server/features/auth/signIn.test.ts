@@ -136,6 +136,11 @@ describe('the sign-in page', () => {
     { code_challenge_method: 'plain' },
   ])('refuses a link with %j', async change => expect((await submit(link(change), { address: 'page@example.org' })).status).toBe(400));
 
+  test.each(['', 'address=a&address=b'])('shows its form again when it is sent "%s"', async form => {
+    const { status, body } = await server.guest.send('POST', link(), form, { 'content-type': 'application/x-www-form-urlencoded' });
+    expect([status, String(body)]).toEqual([422, expect.stringContaining('<form')]);
+  });
+
   test('keeps what was typed as text, in the language asked for', async () => {
     const html = String((await submit(link({ ui_locales: 'id' }), { address: '"><script>@' })).body);
     expect(html).toContain('alamat email tidak valid');

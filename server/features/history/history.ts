@@ -12,7 +12,7 @@ import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
 import { pointNotes, pointTxns } from '../points/tables';
-import { receipts } from '../receipts/tables';
+import { PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
 /** The last entry of a page: its instant, and its `seq` or, for a receipt, its id. Within an instant the ledger's rows come first. */
@@ -107,8 +107,7 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
       mallId: receipts.mallId,
       at: receipts.createdAt,
       status: receipts.status,
-      amountIdr: receipts.amountIdr,
-      rupiahPerPoint: receipts.rupiahPerPoint,
+      ...PURCHASE_COLUMNS,
       title: tenants.name,
       category: tenants.category,
     })

@@ -1,7 +1,7 @@
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReceiptStatus } from '../../../domain/claims/claim';
-import { earningOf } from '../../../domain/points/earning';
+import { earningOf, type Purchase } from '../../../domain/points/earning';
 import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { expiringSoon, expirySchedule, type LotDay, tierDrop } from '../../../domain/points/pointsOutlook';
 import { tierFor } from '../../../domain/points/tiers';
@@ -11,6 +11,7 @@ import { pageOf, readCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { postExpiries } from '../points/ledger';
 import { pointLots } from '../points/tables';
+import { PURCHASE_COLUMNS } from '../receipts/tables';
 
 const value = sql.placeholder;
 
@@ -34,9 +35,11 @@ interface Figures {
   balance: number;
   pointsEarned12m: number;
   days: LotDay[];
-  undecided: [status: ReceiptStatus, amountIdr: number, rupiahPerPoint: number][];
+  undecided: [ReceiptStatus, Purchase][];
   txns: TxnTuple[];
 }
+
+const purchaseFields = Object.entries(PURCHASE_COLUMNS).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
 
 /** One statement, so that the figures and the rows are of one moment. */
 export const readFigures = statement<{ memberId: string; beforeSeq: number; limit: number }, Figures>(
@@ -50,7 +53,7 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
         select qualifies_until, 0, qualifying from point_lots where member_id = m.id and qualifies_until is not null
       ) ending group by last_day
     ) day) as days,
-    (select coalesce(json_agg(json_build_array(status, amount_idr, rupiah_per_point)), '[]')
+    (select coalesce(json_agg(json_build_array(status, json_build_object(${sql.join(purchaseFields, sql`, `)}))), '[]')
       from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
     (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall,
       to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
@@ -85,7 +88,7 @@ export async function pointsSummary(ctx: Context, memberId: string, { cursor, li
     tier: tierFor(pointsEarned12m, tierThresholds),
     awaiting: {
       receipts: undecided.length,
-      points: undecided.reduce((sum, [, amountIdr, rupiahPerPoint]) => sum + earningOf({ amountIdr, rupiahPerPoint }).points, 0),
+      points: undecided.reduce((sum, [, purchase]) => sum + earningOf(purchase).points, 0),
       checking: undecided.filter(([status]) => status === 'pending').length,
     },
     expiringSoon: expiringSoon(days, today),

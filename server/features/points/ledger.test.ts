@@ -151,6 +151,13 @@ describe('tiers', () => {
     expect(await member.points()).toMatchObject({ tier, pointsEarned12m: points, balance: points - 950 });
   });
 
+  test('only the part of an earning that counts toward the tier does', async () => {
+    const member = await newMember();
+    const earning = { memberId: member.id, receiptId: randomUUID(), points: 1_200, tierPoints: 600 };
+    const posted = await server.ctx.db.transaction(tx => postEarning(tx, server.ctx, earning));
+    expect(posted).toMatchObject({ balance: 1_200, pointsEarned12m: 600, tier: 'silver' });
+  });
+
   test('a member hears of each move, also when every point was spent', async () => {
     const member = await newMember();
     await member.earn(1_000);

@@ -45,7 +45,7 @@ const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
   where (t.points > 0) <> (l.txn_id is not null)
     or (l.txn_id is not null and (l.member_id, l.seq, l.expires_at) is distinct from (t.member_id, t.seq, t.expires_at))
     or l.remaining + l.lapsed > t.points
-    or l.qualifying <> case when t.type = 'earn' and reversal.id is null then t.points else 0 end
+    or case when t.type = 'earn' and reversal.id is null then l.qualifying not between 1 and t.points else l.qualifying <> 0 end
     or (reversal.id is not null and (l.remaining > 0 or reversal.shortfall - reversal.points <> t.points - l.lapsed))`,
 ];
 

@@ -3,6 +3,7 @@ import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text,
 import type { ReceiptStatus } from '../../../domain/claims/claim';
 import type { Reading, ReviewReason } from '../../../domain/claims/reading';
 import type { RejectCode } from '../../../domain/claims/rejection';
+import type { Purchase } from '../../../domain/points/earning';
 import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
 import { malls, tenants } from '../malls/tables';
@@ -39,11 +40,11 @@ export const receipts = pgTable(
     points: integer().notNull().default(0),
     createdAt: instant().notNull(),
 
-    // The claim's terms: the limits when it was submitted. The defaults are those of claims from before the limits were settings.
-    rupiahPerPoint: integer().notNull().default(10_000),
-    minTotalIdr: integer().notNull().default(50_000),
-    claimWindowDays: integer().notNull().default(7),
-    reviewDays: integer().notNull().default(3),
+    // The claim's terms: the limits when it was submitted.
+    rupiahPerPoint: integer().notNull(),
+    minTotalIdr: integer().notNull(),
+    claimWindowDays: integer().notNull(),
+    reviewDays: integer().notNull(),
 
     /** Refused at once: such a row has no photo, never reaches staff, and does not count toward the day's claims. */
     isRefused: boolean().notNull().default(false),
@@ -83,6 +84,12 @@ export const receipts = pgTable(
 );
 
 export type ReceiptRow = typeof receipts.$inferSelect;
+
+/** What a query selects in order to ask `earningOf`. */
+export const PURCHASE_COLUMNS = { amountIdr: receipts.amountIdr, rupiahPerPoint: receipts.rupiahPerPoint } satisfies Record<
+  keyof Purchase,
+  unknown
+>;
 
 /** Hashes by which the same receipt is recognised again. They outlive the member's deletion. */
 export const receiptFingerprints = pgTable(
