@@ -33,7 +33,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
   const values = useWatch({ control });
   const submit = form.handleSubmit(corrections => onApprove(corrections));
   const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId), claim.terms);
-  const { points } = earningOf({ ...claim.terms, amountIdr: Number(values.amountIdr) || 0 });
+  const { points } = earningOf({ ...claim, ...claim.terms, ...values, amountIdr: Number(values.amountIdr) || 0 });
   const others = useTenants(claim.mallId).items.filter(({ id }) => id !== tenantId);
   const tenants = [{ id: tenantId, name: claim.tenantName }, ...others].map(({ id, name }) => ({ value: id, label: name }));
 

@@ -64,7 +64,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!fitsTwoPanes && HALF} />
           <Button
             icon="check"
-            label={t('review.approve', { count: earningOf({ ...claim.terms, amountIdr: claim.amountIdr }).points })}
+            label={t('review.approve', { count: earningOf({ ...claim, ...claim.terms }).points })}
             isLoading={approval.isPending}
             onPress={approve}
             style={!fitsTwoPanes && WHOLE}

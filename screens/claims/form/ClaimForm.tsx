@@ -58,7 +58,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
 
   const footer = (
     <SubmitBar
-      amountIdr={values.amountIdr}
+      values={values}
       blockers={blockers.map(code => t(`claims.blocker.${code}`, ruleFigures(limits)))}
       warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: limits.claimsPerDay }) : null}
       failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}

@@ -4,12 +4,13 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { MAX_TOTAL_IDR } from '../../../domain/claims/claim';
+import type { ClaimValues } from '../../../domain/claims/claimForm';
 import { earningOf } from '../../../domain/points/earning';
 import { useLimits } from '../../../hooks/programme/useProgramme';
 import { Note } from './Note';
 
 interface SubmitBarProps {
-  amountIdr: number | null;
+  values: ClaimValues;
   /** What stands in the way of submitting, in the member's words. */
   blockers: string[];
   warning: string | null;
@@ -21,12 +22,13 @@ interface SubmitBarProps {
   onRetake: () => void;
 }
 
-export function SubmitBar({ amountIdr, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
+export function SubmitBar({ values, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const limits = useLimits();
+  const { amountIdr } = values;
   const isBlocked = blockers.length > 0;
-  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, amountIdr }).points : 0;
+  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, ...values, amountIdr }).points : 0;
   const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
   return (
     <>
