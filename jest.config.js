@@ -4,15 +4,34 @@ const inNode = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };
 
+// The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.
+const ALSO_ON_POSTGRES = [
+  // Races and locks, which the embedded database's one connection hides.
+  ...['history', 'inbox', 'model', 'promos', 'receipts', 'review', 'rewards', 'schedule', 'signIn', 'support', 'vouchers'],
+  // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
+  ...['badInput', 'events', 'importing', 'ledger', 'profile'],
+];
+
+const apiTests = name => [`<rootDir>/server/**/${name}.test.ts`, `<rootDir>/tests/api/**/${name}.test.ts`];
+
 module.exports = {
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/tests/setup/LongestFirst.js',
   projects: [
     {
       ...inNode,
       displayName: 'unit',
       testMatch: ['<rootDir>/{domain,reader,scripts}/**/*.test.ts', '<rootDir>/tests/receipts/**/*.test.ts'],
     },
-    { ...inNode, displayName: 'api', testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/tests/api/**/*.test.ts'] },
+    { ...inNode, displayName: 'api', testMatch: apiTests('*') },
+    {
+      ...inNode,
+      displayName: 'postgres',
+      testMatch: ALSO_ON_POSTGRES.flatMap(apiTests),
+      globalSetup: '<rootDir>/tests/setup/startPostgres.ts',
+      globalTeardown: '<rootDir>/tests/setup/stopPostgres.ts',
+      setupFiles: ['<rootDir>/tests/setup/usePostgres.ts'],
+    },
     {
       displayName: 'app',
       preset: 'jest-expo',

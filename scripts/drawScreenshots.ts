@@ -32,7 +32,7 @@ async function photograph(site: Site): Promise<Buffer[]> {
       await tap(page, claims.camera.sample);
       await expectText(page, claims.form.read);
     }
-    await driver.settle();
+    await driver.untilLoaded();
     // Pictures fade in.
     await page.waitForTimeout(1000);
     screens.push(await framed(await page.screenshot()));

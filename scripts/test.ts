@@ -1,44 +1,53 @@
-// `npm test`: every check, in the order of how soon it can fail.
+// `npm test`: every check, side by side wherever one needs nothing from another.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { findChromium, findPostgres } from '../tests/support/installed';
-import { startTemporaryPostgres } from '../tests/support/temporaryPostgres';
+import { scratchFolder } from '../tests/support/program';
 
-const MAX_WORKERS = 4;
-const JEST = [
-  '--experimental-vm-modules',
-  '--no-warnings',
-  'node_modules/jest/bin/jest.js',
-  `--maxWorkers=${Math.min(MAX_WORKERS, availableParallelism())}`,
-];
+const MAX_CORES = 8;
+const CHECKS = ['lint', 'typecheck', 'lint:imports', 'lint:unused'];
 
+const cores = Math.min(MAX_CORES, availableParallelism());
 const failed: string[] = [];
 const skipped: string[] = [];
 
-async function step(name: string, nodeArgs: string[], env: Record<string, string> = {}): Promise<void> {
-  process.stdout.write(`\n▶ ${name}\n`);
-  const [status] = await once(spawn(process.execPath, nodeArgs, { stdio: 'inherit', env: { ...process.env, ...env } }), 'exit');
+async function step(name: string, nodeArgs: string[]): Promise<void> {
+  process.stdout.write(`▶ ${name}\n`);
+  const [status] = await once(spawn(process.execPath, nodeArgs, { stdio: 'inherit' }), 'exit');
   if (status !== 0) failed.push(name);
 }
 
-async function main(): Promise<void> {
+const npmScript = (name: string, ...args: string[]) => [String(process.env.npm_execpath), 'run', '--silent', name, '--', ...args];
+const build = (...targets: string[]) => step(`build ${targets.join(', ')}`, ['scripts/launch.mjs', 'build', ...targets]);
+const jest = (projects: string[], workers: number) =>
+  step(`tests: ${projects.join(', ')}`, npmScript('jest', `--maxWorkers=${workers}`, '--selectProjects', ...projects));
+
+async function runChecks(): Promise<void> {
+  for (const name of CHECKS) await step(name, npmScript(name));
+}
+
+async function runTests(): Promise<void> {
   const [hasChromium, hasPostgres] = [findChromium(), findPostgres()];
   if (!hasChromium) skipped.push('the browser flows. Install Chromium (Debian: apt-get install chromium), or set CHROMIUM_PATH.');
   if (!hasPostgres) skipped.push('the tests on PostgreSQL. Install it (Debian: apt-get install postgresql), or set POSTGRES_BIN.');
 
+  // The web app takes longest to build, so all that can do without it runs meanwhile.
+  const webBuilt = build('web');
+  await build('server', 'models', 'reading');
   await Promise.all([
-    step('lint', ['node_modules/eslint/bin/eslint.js', '.']).then(() => step('types', ['node_modules/typescript/bin/tsc'])),
-    step('build', ['scripts/launch.mjs', 'build']),
+    webBuilt,
+    step('snapshots', ['--import', 'tsx', 'tests/setup/makeSnapshots.ts']),
+    jest(['unit', 'app'], Math.ceil(cores / 2)),
   ]);
-  await step('unit, component and API tests', [...JEST, '--selectProjects', 'unit', 'app', 'api']);
-  if (hasPostgres) {
-    const postgres = await startTemporaryPostgres({ fsync: 'off' });
-    await step('API tests on PostgreSQL', [...JEST, '--selectProjects', 'api'], { TEST_DATABASE_URL: postgres.url }).finally(
-      postgres.remove
-    );
-  }
-  await step('system tests and browser flows', [...JEST, '--selectProjects', 'system', ...(hasChromium ? ['browser'] : [])]);
+  // One worker more than there are cores, since the system tests spend much of their time waiting.
+  await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], cores + 1);
+}
+
+async function main(): Promise<void> {
+  const snapshots = scratchFolder();
+  process.env.TEST_SNAPSHOTS = snapshots.path;
+  await Promise.all([runChecks(), runTests()]).finally(snapshots.remove);
 
   for (const what of skipped) process.stdout.write(`Skipped ${what}\n`);
   if (process.env.CI === 'true' && skipped.length > 0) failed.push('nothing may be skipped under CI');

@@ -4,13 +4,12 @@ import type { DatabaseConnection } from '../../server/platform/database/Database
 import { openEmbedded } from '../../server/platform/database/embedded';
 import { openPostgres } from '../../server/platform/database/postgres';
 import { createLog } from '../../server/platform/log';
+import { databaseSnapshot } from '../support/snapshots';
 
 const { TEST_DATABASE_URL } = process.env;
 
-export const isOnPostgres = TEST_DATABASE_URL !== undefined;
-
-/** Creates an empty database on the given PostgreSQL server and returns its address. */
-export async function createPostgresDatabase(serverUrl = TEST_DATABASE_URL!): Promise<string> {
+/** Creates a database on the given PostgreSQL server and returns its address. */
+export async function createPostgresDatabase(serverUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(serverUrl);
   await client.connect();
@@ -20,5 +19,6 @@ export async function createPostgresDatabase(serverUrl = TEST_DATABASE_URL!): Pr
 }
 
 export async function openTestDatabase(): Promise<DatabaseConnection> {
-  return isOnPostgres ? openPostgres(await createPostgresDatabase(), createLog('silent')) : openEmbedded();
+  if (TEST_DATABASE_URL) return openPostgres(await createPostgresDatabase(TEST_DATABASE_URL), createLog('silent'));
+  return openEmbedded({ loadDataDir: databaseSnapshot() });
 }

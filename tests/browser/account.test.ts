@@ -1,6 +1,6 @@
-import { expectText, passSignInPage, setUpSite, shownText, tap } from './harness';
+import { expectText, setUpSite, shownText, tap } from './harness';
 
-const site = setUpSite();
+const site = setUpSite({ isStandIn: true });
 
 test('acceptance check 1, new account: register, complete the profile and land on Home with 0 points and Silver', async () => {
   const page = await site.open('/', { mallId: null });
@@ -8,7 +8,7 @@ test('acceptance check 1, new account: register, complete the profile and land o
   await tap(page, 'Continue');
   await expectText(page, 'Sign in to earn points');
   await tap(page, 'Sign in or register');
-  await passSignInPage(page, 'newcomer@example.org');
+  await site.passSignInPage(page, 'newcomer@example.org');
 
   await tap(page, 'Save and continue');
   await expectText(page, 'Fill this in.');
@@ -49,7 +49,7 @@ test('with the location the nearest mall comes first and is preselected', async 
 test('a wrong code can be corrected, and the guest lands where they were', async () => {
   const page = await site.open('/app/vouchers');
   await tap(page, 'Sign in or register');
-  await passSignInPage(page, 'member@example.com', '123456');
+  await site.passSignInPage(page, 'member@example.com', '123456');
   await page.getByRole('alert').waitFor();
   await page.locator('input[name=code]').fill('000000');
   await page.keyboard.press('Enter');

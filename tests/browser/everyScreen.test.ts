@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { en } from '../../locales/en';
 import { id } from '../../locales/id';
+import { watchForCode } from '../support/httpClient';
 import { flawsOf } from './flaws';
 import { expectText, setUpSite, tap, type Visit } from './harness';
 import { driverOf, planTours, type Tour } from './tour';
@@ -28,7 +29,7 @@ describe.each(LOOKS)('%s', (_name, look, texts) => {
       tours.map(async ({ role, as, stops }) => {
         const page = await site.open('/', { ...look, as });
         const driver = driverOf(page);
-        await driver.settle();
+        await driver.untilLoaded();
         for (const { name, url } of stops) {
           await driver.follow(url);
           expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
@@ -57,8 +58,9 @@ describe.each(LOOKS)('%s', (_name, look, texts) => {
     await page.getByText('Griya Nusa').first().click();
     await tap(page, texts.common.continue);
     await tap(page, texts.common.signIn);
-    for (const [field, value] of Object.entries({ address: `newcomer.${look.language}@example.org`, code: '000000' })) {
-      await page.locator(`input[name=${field}]`).fill(value);
+    const address = `newcomer.${look.language}@example.org`;
+    for (const [field, value] of Object.entries({ address: async () => address, code: watchForCode(site.server, address) })) {
+      await page.locator(`input[name=${field}]`).fill(await value());
       await inspect(page, `Sign-in page, ${field}`);
       await page.keyboard.press('Enter');
     }
@@ -70,7 +72,7 @@ describe.each(LOOKS)('%s', (_name, look, texts) => {
 
 test('the check notices a raw key, a missing name and an overflow', async () => {
   const page = await site.open('/');
-  await driverOf(page).settle();
+  await driverOf(page).untilLoaded();
   await page.evaluate(() => document.body.insertAdjacentHTML('beforeend', '<p style="width: 900px">promos.nothing</p><button></button>'));
   expect(await flawsOf(page)).toEqual(['shows "promos.nothing"', 'overflows: promos.nothing', expect.stringMatching(/^button-name/)]);
 });

@@ -1,11 +1,12 @@
 /// <reference types="jest" />
 import { mkdirSync } from 'node:fs';
-import { type Browser, type BrowserContext, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
 import type { Language } from '../../domain/common/language';
 import { packagePath } from '../../server/platform/paths';
-import { httpClient, type HttpMember, signInOverHttp } from '../support/httpClient';
-import { findChromium } from '../support/installed';
-import { RunningProgram } from '../support/program';
+import { httpClient, type HttpMember, signInOverHttp, watchForCode } from '../support/httpClient';
+import { RunningProgram, scratchFolder } from '../support/program';
+import { withDemoSnapshot } from '../support/snapshots';
+import { launchChromium } from './launchChromium';
 
 export const DEMO_MALL = 'griya-nusa';
 export const PHONE = { width: 390, height: 844 };
@@ -25,13 +26,7 @@ export interface Visit extends BrowserContextOptions {
   cameraFile?: string;
 }
 
-const fakeCamera = (file: string) => [
-  '--use-fake-device-for-media-stream',
-  '--use-fake-ui-for-media-stream',
-  `--use-file-for-fake-video-capture=${file}`,
-];
-
-/** The built stand-in, with the real reader, and Chromium to visit it with. */
+/** The built server, with the real reader, and Chromium to visit it with. */
 export class Site {
   server!: RunningProgram;
   guest!: ReturnType<typeof httpClient>;
@@ -40,8 +35,8 @@ export class Site {
   private faults: string[] = [];
   private registered = 0;
 
-  async start(): Promise<this> {
-    this.server = await RunningProgram.start(['stand-in']);
+  async start(command = ['stand-in']): Promise<this> {
+    this.server = await RunningProgram.start(command);
     this.guest = httpClient(this.server.url);
     return this;
   }
@@ -57,9 +52,17 @@ export class Site {
     return member;
   }
 
+  /** Fills in the sign-in page, which the app has opened, with the right code unless given another. */
+  async passSignInPage(page: Page, address: string, code?: string): Promise<void> {
+    const nextCode = watchForCode(this.server, address);
+    await page.locator('input[name=address]').fill(address);
+    await page.keyboard.press('Enter');
+    await page.locator('input[name=code]').fill(code ?? (await nextCode()));
+    await page.keyboard.press('Enter');
+  }
+
   private browserWith(cameraFile: string | undefined): Promise<Browser> {
-    const browser =
-      this.browsers.get(cameraFile) ?? chromium.launch({ executablePath: findChromium(), args: cameraFile ? fakeCamera(cameraFile) : [] });
+    const browser = this.browsers.get(cameraFile) ?? launchChromium(cameraFile);
     this.browsers.set(cameraFile, browser);
     return browser;
   }
@@ -113,13 +116,17 @@ export class Site {
   }
 }
 
-/** One site for a test file. A test fails on an uncaught error, and on any request that leaves our own origin. */
-export function setUpSite(): Site {
+/** One demo for a test file. A test fails on an uncaught error, and on any request that leaves our own origin. */
+export function setUpSite({ isStandIn = false } = {}): Site {
   const site = new Site();
+  let data: ReturnType<typeof scratchFolder>;
   jest.setTimeout(180_000);
-  beforeAll(() => site.start());
+  beforeAll(() => {
+    data = scratchFolder();
+    return site.start(isStandIn ? ['stand-in'] : ['serve', '--demo', '--data', withDemoSnapshot(data.path)]);
+  });
   afterEach(async () => expect(await site.closePages()).toEqual([]));
-  afterAll(() => site.stop());
+  afterAll(() => site.stop().finally(data.remove));
   return site;
 }
 
@@ -137,14 +144,6 @@ export async function expectText(page: Page, text: string | RegExp): Promise<voi
 
 export const tap = (page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') =>
   page.getByRole(role, { name }).filter({ visible: true }).first().click();
-
-/** Fills in the sign-in page, which the app has opened. */
-export async function passSignInPage(page: Page, address: string, code = '000000'): Promise<void> {
-  await page.locator('input[name=address]').fill(address);
-  await page.keyboard.press('Enter');
-  await page.locator('input[name=code]').fill(code);
-  await page.keyboard.press('Enter');
-}
 
 /** Saves a picture to look at, in tests/browser/output. */
 export async function screenshot(page: Page, name: string): Promise<string> {

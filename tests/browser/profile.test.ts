@@ -1,3 +1,4 @@
+import { watchForCode } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { until } from '../support/program';
 import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
@@ -64,8 +65,9 @@ test('a member edits the profile, confirms a phone number and asks for deletion'
 
   await tap(page, /Phone number/);
   await page.getByLabel('New phone number').fill('0812 3456 7890');
+  const nextCode = watchForCode(site.server, '+6281234567890');
   await tap(page, 'Send code');
-  await page.getByLabel('Six-digit code').fill('000000');
+  await page.getByLabel('Six-digit code').fill(await nextCode());
   await tap(page, 'Confirm');
   await expectText(page, '+6281234567890');
 

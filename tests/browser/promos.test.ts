@@ -7,7 +7,7 @@ import { anyPhoto } from '../api/fixtures';
 import type { HttpMember } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { scratchFolder, until } from '../support/program';
-import { DEMO_MALL, DESKTOP, expectText, passSignInPage, setUpSite, shownText, tap } from './harness';
+import { DEMO_MALL, DESKTOP, expectText, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
 const folder = scratchFolder();
@@ -24,16 +24,16 @@ const PUBLIC_PROMO = { id: 'pekan-ruang-tamu', title: 'Hemat Rp500.000 untuk sof
 const qrCode = (page: Page) => page.getByRole('img', { name: 'QR code of the voucher' });
 const storedOn = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }));
 
-async function openTill(tenant: string, cameraFile?: string): Promise<Page> {
+async function openCounter(tenant: string, cameraFile?: string): Promise<Page> {
   const page = await site.open('/app/staff/redeem', { as: staff, cameraFile });
   await tap(page, /^Tenant/);
   await tap(page, tenant, 'radio');
   return page;
 }
 
-async function typeCode(till: Page, code: string): Promise<void> {
-  await till.getByLabel('Voucher code').fill(code);
-  await till.keyboard.press('Enter');
+async function typeCode(counter: Page, code: string): Promise<void> {
+  await counter.getByLabel('Voucher code').fill(code);
+  await counter.keyboard.press('Enter');
 }
 
 test('acceptance check 8: Collection limit', async () => {
@@ -57,9 +57,9 @@ test('acceptance check 9: Voucher expiry', async () => {
   await expectText(page, 'can no longer be scanned');
   expect(await qrCode(page).count()).toBe(0);
 
-  const till = await openTill('Pulau Petualang');
-  await typeCode(till, formatCode(voucher.code).toLowerCase());
-  await expectText(till, 'It was valid until');
+  const counter = await openCounter('Pulau Petualang');
+  await typeCode(counter, formatCode(voucher.code).toLowerCase());
+  await expectText(counter, 'It was valid until');
 });
 
 test('a voucher that was never opened can be shown offline, and expires there on time', async () => {
@@ -93,7 +93,7 @@ test('a guest who taps Collect signs in and lands back on the promo', async () =
   await expectText(page, 'Members get more');
   await tap(page, PUBLIC_PROMO.title);
   await tap(page, 'Collect voucher');
-  await passSignInPage(page, email);
+  await site.passSignInPage(page, email);
   await page.waitForURL(`**/app/promos/${PUBLIC_PROMO.id}`);
   await until(async () => (await storedOn(page)).includes(email), 'the sign-in');
   await tap(page, 'Collect voucher');
@@ -106,7 +106,7 @@ test('a guest who opens a link to a member promo sees none of it, signs in and l
   await expectText(page, 'This link may be for members');
   expect(await page.content()).not.toContain(MEMBER_PROMO.title);
   await tap(page, 'Sign in');
-  await passSignInPage(page, email);
+  await site.passSignInPage(page, email);
   await page.getByRole('heading', { name: MEMBER_PROMO.title }).waitFor();
   await expectText(page, 'Ends in');
 });
@@ -179,17 +179,17 @@ test('a whole campaign: staff publish, a member is notified and collects, and st
     .jpeg()
     .toFile(cameraFile);
 
-  const till = await openTill('Roti Pagi Ceria', cameraFile);
+  const counter = await openCounter('Roti Pagi Ceria', cameraFile);
   const requests: string[] = [];
-  till.on('request', request => requests.push(new URL(request.url()).pathname));
-  await expectText(till, 'Redeemed at Roti Pagi Ceria');
+  counter.on('request', request => requests.push(new URL(request.url()).pathname));
+  await expectText(counter, 'Redeemed at Roti Pagi Ceria');
   await expectText(phone, 'At Roti Pagi Ceria on');
-  await tap(till, 'Next voucher');
+  await tap(counter, 'Next voucher');
   // The scanner reports the code that is still in view five more times.
-  await till.waitForTimeout(1_500);
+  await counter.waitForTimeout(1_500);
   expect(requests.filter(path => path === '/staff/vouchers/redeem')).toHaveLength(1);
-  await typeCode(till, (await member.get('/me/vouchers')).body.items[0].code);
-  await expectText(till, 'Already used');
+  await typeCode(counter, (await member.get('/me/vouchers')).body.items[0].code);
+  await expectText(counter, 'Already used');
 
   expect((await staff.get(results)).body.totals).toMatchObject({ opened: 1, collected: 1, used: 1 });
   await tap(desk, 'End early');

@@ -86,13 +86,14 @@ export function driverOf(page: Page) {
   page.on('requestfinished', request => underWay.delete(request));
   page.on('requestfailed', request => underWay.delete(request));
 
-  const settle = () => until(async () => underWay.size === 0 && (await hasContent(page)) && underWay.size === 0, `${page.url()} to load`);
+  const untilLoaded = () =>
+    until(async () => underWay.size === 0 && (await hasContent(page)) && underWay.size === 0, `${page.url()} to load`);
   async function follow(url: string) {
     await page.evaluate(to => {
       history.pushState(null, '', to);
       dispatchEvent(new PopStateEvent('popstate'));
     }, url);
-    await settle();
+    await untilLoaded();
   }
-  return { settle, follow };
+  return { untilLoaded, follow };
 }

@@ -15,6 +15,6 @@ export async function firstLoadOf(site: Site, as?: HttpMember): Promise<{ path: 
   });
   await page.goto('/');
   await expectText(page, 'Scan receipt');
-  await driver.settle();
+  await driver.untilLoaded();
   return Promise.all(files);
 }

@@ -15,7 +15,7 @@ const receiptNo = fc
     return form.replace(/#/g, () => String(supply.shift()));
   });
 
-export const FONTS = ['inconsolata', 'courier-prime', 'share-tech-mono', 'roboto-condensed'] as const;
+const FONTS = ['inconsolata', 'courier-prime', 'share-tech-mono', 'roboto-condensed'] as const;
 
 export const purchases = fc.noBias(
   fc.record({

@@ -37,21 +37,23 @@ export function formWithImage(fields: FormFields, image: Buffer): FormData {
 
 export type HttpMember = ReturnType<typeof httpClient> & { id: string; token: string; email: string };
 
-/** Signs in to a stand-in, or to a demo with the code that it prints. */
+/** Call before asking for a one-time code. The result waits for the code that a demo prints; a stand-in's is always the same. */
+export function watchForCode(server: RunningProgram, address: string): () => Promise<string> {
+  if (server.child.spawnargs.includes('stand-in')) return async () => '000000';
+  const printedSoFar = server.output.length;
+  const printedCode = () =>
+    server.output
+      .slice(printedSoFar)
+      .split(`${address}: `)[1]
+      ?.match(/^\d{6}/)?.[0];
+  return () => until(printedCode, `the code for ${address}`);
+}
+
+/** Signs in to a stand-in or a demo. */
 export async function signInOverHttp(server: RunningProgram, email: string): Promise<HttpMember> {
   const guest = httpClient(server.url);
-  const printedSoFar = server.output.length;
+  const nextCode = watchForCode(server, email);
   const { requestId } = (await guest.post('/auth/otp/request', { email })).body;
-  const code = server.child.spawnargs.includes('stand-in')
-    ? '000000'
-    : await until(
-        () =>
-          server.output
-            .slice(printedSoFar)
-            .split(`${email}: `)[1]
-            ?.match(/^\d{6}/)?.[0],
-        `the code for ${email}`
-      );
-  const { token, memberId } = (await guest.post('/auth/otp/verify', { requestId, code })).body;
+  const { token, memberId } = (await guest.post('/auth/otp/verify', { requestId, code: await nextCode() })).body;
   return { ...httpClient(server.url, token), id: memberId, token, email };
 }

@@ -4,6 +4,7 @@ import { signInOverHttp } from '../support/httpClient';
 import { testOnPostgres } from '../support/onPostgres';
 import { RunningProgram, runProgram, scratchFolder } from '../support/program';
 import { claimSample } from '../support/sampleClaim';
+import { withDemoSnapshot } from '../support/snapshots';
 import { startTemporaryPostgres } from '../support/temporaryPostgres';
 
 jest.setTimeout(240_000);
@@ -22,7 +23,7 @@ async function whatMembersSee(server: RunningProgram) {
 }
 
 beforeAll(async () => {
-  const server = await RunningProgram.start(['serve', '--demo', '--data', at('first')]);
+  const server = await RunningProgram.start(['serve', '--demo', '--data', withDemoSnapshot(at('first'))]);
   expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
   before = await whatMembersSee(server);
   await server.stop();

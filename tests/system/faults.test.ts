@@ -8,6 +8,7 @@ import { type HttpMember, signInOverHttp } from '../support/httpClient';
 import { testOnPostgres } from '../support/onPostgres';
 import { RunningProgram, runProgram, scratchFolder, until } from '../support/program';
 import { decisionOn, sampleClaim } from '../support/sampleClaim';
+import { withDemoSnapshot } from '../support/snapshots';
 import { freePort, startTemporaryPostgres } from '../support/temporaryPostgres';
 
 jest.setTimeout(300_000);
@@ -82,7 +83,7 @@ async function shopThrough(server: RunningProgram, disturb: () => Promise<void>)
 }
 
 test('on the embedded database, killing the server at random loses nothing and pays nothing twice', async () => {
-  const env = { DATA_DIR: join(folder.path, 'embedded'), PORT: String(await freePort()) };
+  const env = { DATA_DIR: withDemoSnapshot(join(folder.path, 'embedded')), PORT: String(await freePort()) };
   let server = await start(['serve', '--demo'], env);
   await shopThrough(server, async () => {
     for (const pause of PAUSES_MS) {
@@ -121,7 +122,7 @@ testOnPostgres('on PostgreSQL, killing the node, the worker and the database los
 test('while photos cannot be written a claim is refused for now, and goes through under the same key afterwards', async () => {
   const photos = join(folder.path, 'photos');
   const member = await signInOverHttp(
-    await start(['serve', '--demo'], { DATA_DIR: join(folder.path, 'unwritable'), PHOTO_DIR: photos }),
+    await start(['serve', '--demo'], { DATA_DIR: withDemoSnapshot(join(folder.path, 'unwritable')), PHOTO_DIR: photos }),
     'a@example.org'
   );
   const { fields, photo } = await sampleClaim(member);
