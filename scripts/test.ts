@@ -40,13 +40,14 @@ async function runTests(): Promise<void> {
     step('snapshots', ['--import', 'tsx', 'tests/setup/makeSnapshots.ts']),
     jest(['unit', 'app'], Math.ceil(cores / 2)),
   ]);
-  // One worker more than there are cores, since the system tests spend much of their time waiting.
-  await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], cores + 1);
+  await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], cores);
 }
 
 async function main(): Promise<void> {
   const snapshots = scratchFolder();
   process.env.TEST_SNAPSHOTS = snapshots.path;
+  // Compilers, linters and Jest make much short-lived garbage, which a larger young heap collects less often.
+  process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
   await Promise.all([runChecks(), runTests()]).finally(snapshots.remove);
 
   for (const what of skipped) process.stdout.write(`Skipped ${what}\n`);

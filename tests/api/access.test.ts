@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Permission } from '../../domain/members/permissions';
+import { containing } from '../../server/platform/database/containing';
 import { rowsOf } from '../../server/platform/database/Database';
 import { type Operation, operationsOf } from '../support/openApi';
 import { ACCESS_TABLE, type CallerKind, CALLERS, type Rule } from './accessTable';
@@ -44,7 +45,8 @@ function servedRoutes(): string[] {
 
 async function rowsMentioning(marks: string[]): Promise<string[]> {
   const everyRow = sql.raw(tables.map(table => `select '${table} ' || t::text as line from ${table} t`).join(' union all '));
-  const rows = await rowsOf<{ line: string }>(server.ctx.db, sql`select line from (${everyRow}) lines where line ~ ${marks.join('|')}`);
+  const anyMark = sql`any(${sql.param(marks.map(containing))}::text[])`;
+  const rows = await rowsOf<{ line: string }>(server.ctx.db, sql`select line from (${everyRow}) lines where line like ${anyMark}`);
   return rows.map(({ line }) => line);
 }
 

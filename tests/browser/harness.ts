@@ -106,6 +106,8 @@ export class Site {
   async closePages(): Promise<string[]> {
     const { contexts, faults } = this;
     this.contexts = [];
+    // A route that is still fetching when its page closes would otherwise fail the test.
+    await Promise.all(contexts.flatMap(context => context.pages()).map(page => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map(context => context.close()));
     this.faults = [];
     return faults;

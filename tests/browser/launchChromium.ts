@@ -1,5 +1,6 @@
 import { type Browser, chromium } from 'playwright-core';
 import { findChromium } from '../support/installed';
+import { WASM_FLAGS } from '../support/wasmFlags';
 
 const FEATURES_OFF = '--disable-features=';
 /** Even headless, every window would load its address bar's pop-ups, which costs more than many a test. */
@@ -22,6 +23,6 @@ const fakeCamera = (file: string) => [
 ];
 
 export async function launchChromium(cameraFile?: string): Promise<Browser> {
-  const args = [await featuresOffSwitch(), ...(cameraFile ? fakeCamera(cameraFile) : [])];
+  const args = [await featuresOffSwitch(), `--js-flags=${WASM_FLAGS.join(' ')}`, ...(cameraFile ? fakeCamera(cameraFile) : [])];
   return chromium.launch({ executablePath, args });
 }

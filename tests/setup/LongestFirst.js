@@ -1,16 +1,15 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
 // Jest orders files by their last run's times, and in a fresh clone by size. Started late, one of these would run on alone at the end.
-const LONGEST = ['faults', 'drawnReceipts', 'claims', 'everyScreen', 'package', 'access', 'badInput', 'claimQueue'];
-const THEN_BY_PROJECT = ['browser', 'system'];
+const SLOWEST_FIRST = [
+  /tests\/system\/(faults|package|backup)/,
+  /tests\/browser\/(claims|everyScreen)/,
+  /tests\/receipts\/drawnReceipts/,
+  /tests\/(browser|released|system|api)\//,
+  /model\.test|readerPool/,
+];
 
-function rankOf({ path, context }) {
-  const ranks = [
-    ...LONGEST.map(name => path.endsWith(`/${name}.test.ts`)),
-    ...THEN_BY_PROJECT.map(name => name === context.config.displayName.name),
-  ];
-  return [...ranks, true].indexOf(true);
-}
+const rankOf = ({ path }) => [...SLOWEST_FIRST.map(pattern => pattern.test(path)), true].indexOf(true);
 
 module.exports = class LongestFirst extends Sequencer {
   sort(tests) {

@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { packagePath } from '../../server/platform/paths';
+import { WASM_FLAGS } from './wasmFlags';
 
 const PROGRAM = packagePath('dist/cli.cjs');
 
@@ -30,7 +31,7 @@ export async function until<Value>(look: () => Value | Promise<Value>, what: str
 /** Runs a command of the built program to its end. */
 export function runProgram(args: string[], env: Record<string, string> = {}) {
   return new Promise<{ status: number | null; stdout: string; stderr: string }>(resolve => {
-    const child = execFile(process.execPath, [PROGRAM, ...args], isolated(env), (_error, stdout, stderr) =>
+    const child = execFile(process.execPath, [...WASM_FLAGS, PROGRAM, ...args], isolated(env), (_error, stdout, stderr) =>
       resolve({ status: child.exitCode, stdout, stderr })
     );
   });
@@ -51,7 +52,7 @@ export class RunningProgram {
 
   /** Listens on a free port, unless the arguments or settings name one. */
   static async start(args: string[], env: Record<string, string> = {}, program = PROGRAM): Promise<RunningProgram> {
-    const running = new RunningProgram(spawn(process.execPath, [program, ...args], isolated({ PORT: '0', ...env })));
+    const running = new RunningProgram(spawn(process.execPath, [...WASM_FLAGS, program, ...args], isolated({ PORT: '0', ...env })));
     const ready = await until(
       () => {
         if ((running.child.exitCode ?? running.child.signalCode) !== null) throw new Error(`${args.join(' ')} ended:\n${running.output}`);
