@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
 import { useScreenSize } from '../contexts/useScreenSize';
 import { IconButton } from './IconButton';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -42,7 +43,11 @@ export function Sheet({ isOpen, title, onClose, children, header, footer, isCent
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer && <View style={styles.part}>{footer}</View>}
+            {footer && (
+              <View style={styles.part}>
+                <TapGuard>{footer}</TapGuard>
+              </View>
+            )}
           </View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>

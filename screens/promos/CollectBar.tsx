@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Stack } from '../../components/Stack';
+import { TapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import type { CollectState, Promo } from '../../domain/promos/promo';
 
@@ -37,7 +37,7 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
   }
 
   return (
-    <Stack gap="sm">
+    <TapGuard key={promo.offer?.collected}>
       {note()}
       {onViewVoucher && (
         <Button variant={isCollected ? 'primary' : 'secondary'} icon="qr-code-2" label={t('promos.collect.view')} onPress={onViewVoucher} />
@@ -50,6 +50,6 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
         isLoading={isPending}
         onPress={onCollect}
       />
-    </Stack>
+    </TapGuard>
   );
 }

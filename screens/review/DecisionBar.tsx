@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
+import { TapShield, useTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
 import { useScreenSize } from '../../contexts/useScreenSize';
@@ -27,6 +28,8 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const toast = useToast();
   const { fitsTwoPanes } = useScreenSize();
   const approval = useDecision('approve');
+  // This claim's buttons may have appeared under a finger, or a key, that was still deciding the one before.
+  const guard = useTapGuard();
   const [sheet, setSheet] = useState<'correct' | 'reject' | 'reverse' | null>(null);
   const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
 
@@ -47,7 +50,8 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
     if (ok) finish(data);
   }
 
-  useShortcuts(isOpenToDecide && !approval.isPending ? { a: () => void approve(), c: () => show('correct'), r: () => show('reject') } : {});
+  const approveByKey = guard.isGuarded ? guard.prolong : () => void approve();
+  useShortcuts(isOpenToDecide && !approval.isPending ? { a: approveByKey, c: () => show('correct'), r: () => show('reject') } : {});
 
   if (claim.isOwn) return <Banner tone="neutral" message={t('review.ownNote')} />;
   return (
@@ -65,10 +69,12 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <Button
             icon="check"
             label={t('review.approve', { count: earningOf({ ...claim, ...claim.terms }).points })}
+            isDisabled={guard.isGuarded}
             isLoading={approval.isPending}
             onPress={approve}
             style={!fitsTwoPanes && WHOLE}
           />
+          <TapShield guard={guard} />
         </Row>
       )}
       {isApproved(claim.status) && <Button variant="danger" icon="undo" label={t('review.reverse')} onPress={() => show('reverse')} />}
@@ -83,6 +89,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           isPending={approval.isPending}
           error={approval.error}
           onApprove={approve}
+          onEdit={approval.reset}
           onClose={() => show(null)}
         />
       )}

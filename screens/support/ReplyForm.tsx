@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
+import { TapGuard } from '../../components/TapGuard';
 import { ticketReplySchema } from '../../domain/support/ticket';
 import type { useAnswer, useReply } from '../../hooks/support/useTickets';
 
@@ -27,7 +28,7 @@ export function ReplyForm({ id, reply, whileEmpty }: ReplyFormProps) {
       <TextField control={form.control} name="message" label={t('support.reply')} multiline />
       <ErrorBanner error={reply.error} />
       <Button icon="send" label={t('support.send')} isLoading={reply.isPending} onPress={send} />
-      {!isTyping && whileEmpty}
+      {!isTyping && whileEmpty && <TapGuard>{whileEmpty}</TapGuard>}
       <UnsavedGuard control={form.control} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Stack';
+import { TapGuard } from '../../../components/TapGuard';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { MAX_TOTAL_IDR } from '../../../domain/claims/claim';
@@ -31,7 +32,7 @@ export function SubmitBar({ values, blockers, warning, failure, isUnreadable, is
   const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, ...values, amountIdr }).points : 0;
   const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
   return (
-    <>
+    <TapGuard>
       {(isBlocked || !failure ? blockers : [failure]).map(message => (
         <Note key={message} icon="error-outline" color="error">
           {message}
@@ -62,7 +63,7 @@ export function SubmitBar({ values, blockers, warning, failure, isUnreadable, is
           <Button label={t('claims.form.submit')} {...submit} />
         </Row>
       )}
-    </>
+    </TapGuard>
   );
 }
 
