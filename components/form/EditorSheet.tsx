@@ -5,6 +5,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { FormSheet } from './FormSheet';
+import { useOnEdit } from './useOnEdit';
 
 type Write = Promise<{ error?: { message: string } }>;
 
@@ -25,10 +26,11 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
   const { title, form, onSave, savedMessage, archive, onClose, children } = props;
   const { t } = useTranslation();
   const toast = useToast();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const [isAskingToArchive, setIsAskingToArchive] = useState(false);
   const [isWriting, setIsWriting] = useState(false);
   const [error, setError] = useState<{ message: string } | null>(null);
+  useOnEdit(form, () => setError(null));
 
   async function finish(write: Write, message: string) {
     setIsWriting(true);
@@ -41,16 +43,13 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
     onClose();
   }
 
-  const save = form.handleSubmit(
-    values => finish(onSave(values), savedMessage ?? t('common.saved')),
-    () => setError({ message: t('common.editor.unfinished') })
-  );
+  const save = form.handleSubmit(values => finish(onSave(values), savedMessage ?? t('common.saved')));
   const archiving = { label: t('common.editor.archive'), variant: 'danger', icon: 'archive' } as const;
   return (
     <FormSheet
       title={title}
       confirm={{ label: t('common.save'), isLoading: isWriting, onPress: save }}
-      error={error}
+      error={Object.keys(errors).length > 0 ? { message: t('common.editor.unfinished') } : error}
       hasTypedText={isDirty}
       onClose={onClose}
     >

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { i18n } from '../../locales/i18n';
+import { useOnEdit } from './useOnEdit';
 
 function describe(issue: z.core.$ZodRawIssue): string {
   const { t } = i18n;
@@ -29,5 +30,12 @@ export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>
 ) {
-  return useForm<Input, unknown, Output>({ resolver: zodResolver(schema, { error: describe }), defaultValues });
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema, { error: describe }), defaultValues });
+  // By itself the form checks only the field that was typed in, though a new start can put the end right too.
+  const { errors } = form.formState;
+  useOnEdit(form, () => {
+    const flagged = Object.keys(errors) as FieldPath<Input>[];
+    if (flagged.length > 0) void form.trigger(flagged);
+  });
+  return form;
 }

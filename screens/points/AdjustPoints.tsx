@@ -8,6 +8,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
+import { useOnEdit } from '../../components/form/useOnEdit';
 import { useZodForm } from '../../components/form/useZodForm';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Sheet } from '../../components/Sheet';
@@ -19,7 +20,7 @@ import { useAdjustPoints } from '../../hooks/points/useStaffMembers';
 /** The sign is chosen apart, since a number pad has no minus. */
 const formSchema = adjustmentSchema.extend({ points: z.int().min(1).max(MAX_ADJUSTMENT) });
 
-/** Closing the sheet keeps what was typed. */
+/** Closing the sheet keeps what was typed, with its sign. With no figure typed, it opens on Add. */
 export function AdjustPoints({ member }: { member: MemberCard }) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -27,9 +28,22 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
   const form = useZodForm(formSchema, { reason: '' });
   const [isOpen, setIsOpen] = useState(false);
   const [sign, setSign] = useState(1);
-  const newBalance = member.balance + sign * (useWatch({ control: form.control, name: 'points' }) || 0);
+  const count = useWatch({ control: form.control, name: 'points' }) || 0;
+  const newBalance = member.balance + sign * count;
+  const verb = sign > 0 ? 'add' : 'takeOff';
   // After a lost reply the balance may already show this adjustment, and the retry must still get through.
   const isOverdraft = newBalance < 0 && !adjust.error;
+  useOnEdit(form, adjust.reset);
+
+  function open() {
+    if (!count) setSign(1);
+    setIsOpen(true);
+  }
+
+  function chooseSign(chosen: number) {
+    setSign(chosen);
+    adjust.reset();
+  }
 
   const submit = form.handleSubmit(async ({ points, reason }) => {
     const { ok } = await adjust.run({ params: { id: member.id }, body: { points: sign * points, reason } });
@@ -41,7 +55,7 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
 
   return (
     <>
-      <Button icon="tune" label={t('points.staff.adjust')} onPress={() => setIsOpen(true)} />
+      <Button icon="tune" label={t('points.staff.adjust')} onPress={open} />
       <Sheet
         isOpen={isOpen}
         title={t('points.staff.adjust')}
@@ -49,7 +63,12 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
         footer={
           <>
             <ErrorBanner error={isOverdraft ? { message: t('points.staff.overdraft') } : adjust.error} />
-            <Button label={t('points.staff.post')} isLoading={adjust.isPending} isDisabled={isOverdraft} onPress={submit} />
+            <Button
+              label={count > 0 ? t(`points.staff.${verb}Points`, { count }) : t(`points.staff.${verb}`)}
+              isLoading={adjust.isPending}
+              isDisabled={isOverdraft}
+              onPress={submit}
+            />
           </>
         }
       >
@@ -59,7 +78,7 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
             { value: -1, label: t('points.staff.takeOff') },
           ]}
           value={sign}
-          onChange={setSign}
+          onChange={chooseSign}
         />
         <NumberField control={form.control} name="points" label={t('points.staff.points')} />
         <TextField control={form.control} name="reason" label={t('points.entry.reason')} hint={t('points.staff.reasonHint')} multiline />

@@ -6,6 +6,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField } from '../../components/form/NumberField';
 import { SelectField } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
+import { useOnEdit } from '../../components/form/useOnEdit';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Row } from '../../components/Stack';
 import { useFormat } from '../../contexts/useFormat';
@@ -21,14 +22,16 @@ interface CorrectionSheetProps {
   isPending: boolean;
   error: { message: string } | null;
   onApprove: (corrections: Approval) => Promise<void>;
+  onEdit: () => void;
   onClose: () => void;
 }
 
-export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }: CorrectionSheetProps) {
+export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { tenantId, purchaseDate, amountIdr, reading } = claim;
   const form = useZodForm(correctionsSchema, { tenantId, purchaseDate, amountIdr, receiptNo: claim.receiptNo ?? '' });
+  useOnEdit(form, onEdit);
   const { control } = form;
   const values = useWatch({ control });
   const submit = form.handleSubmit(corrections => onApprove(corrections));
@@ -42,7 +45,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onClose }:
       <Chip
         icon="document-scanner"
         label={t('review.useRead', { value: shown })}
-        onPress={() => form.setValue(name, value, { shouldDirty: true, shouldValidate: true })}
+        onPress={() => form.setValue(name, value, { shouldDirty: true })}
       />
     </Row>
   );

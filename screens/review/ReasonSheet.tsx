@@ -51,7 +51,6 @@ export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonShee
 
   function choose(preset: Preset) {
     form.setValue('preset', preset === chosen ? undefined : preset);
-    form.clearErrors();
     // From the note, Enter confirms. The form's own setFocus is deferred, and would miss a quick typist's next keys.
     if (fitsTwoPanes) noteInput.current?.focus();
   }

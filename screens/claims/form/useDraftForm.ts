@@ -19,7 +19,7 @@ export function useDraftForm({ values, edited }: ClaimDraft) {
 
   useEffect(() => {
     const changed = READ_FIELDS.filter(field => !edited.includes(field) && form.getValues(field) !== values[field]);
-    for (const field of changed) form.setValue(field, values[field], { shouldValidate: form.getFieldState(field).invalid });
+    for (const field of changed) form.setValue(field, values[field]);
   }, [form, values, edited]);
 
   return form;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { UnsavedGuard } from '../../../components/form/UnsavedGuard';
+import { useOnEdit } from '../../../components/form/useOnEdit';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
@@ -52,6 +53,7 @@ function PromoEditor({ promo }: { promo?: StaffPromo }) {
     });
 
   const { isSubmitted, errors } = form.formState;
+  useOnEdit(form, () => [create, update].forEach(action => action.reset()));
   const unfinished = isSubmitted && Object.keys(errors).length > 0 ? { message: t('promos.editor.unfinished') } : null;
   const footer = (
     <>
