@@ -23,7 +23,7 @@ export const reviewApi = {
     access: 'staff',
     needs: 'claims.review',
     summary:
-      "Decided claims, newest first. `q` is a receipt number, a total, a member's e-mail address, or part of a tenant's or member's name",
+      "Decided claims, newest first. `q` is a receipt number, a total, a member's e-mail address or phone number, or part of a tenant's or member's name",
     query: staffQuery.extend({ q: optionalText(100).optional(), outcome: z.enum(['approved', 'rejected']).optional() }),
     response: listOf(staffReceiptSchema),
   }),

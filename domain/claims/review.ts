@@ -31,6 +31,8 @@ export const claimCaseSchema = staffReceiptSchema.extend({
     })
     .nullable(),
   member: z.object({ name: z.string(), tier: z.enum(TIERS), createdAt: instantSchema }),
+  /** The mall's other tenant whose name the printed heading is. */
+  headingTenantName: z.string().nullable().default(null),
   lookAlikes: z.array(staffReceiptSchema),
   /** Look-alikes in malls that the caller may not see. */
   lookAlikesElsewhere: z.int(),

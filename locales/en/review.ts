@@ -6,7 +6,7 @@ export const review = {
   empty: {
     queue: { title: 'All caught up', message: 'New claims appear here by themselves.' },
     filtered: { title: 'None of this kind', message: 'Choose All to see the rest of the queue.' },
-    decided: { title: 'No claims found', message: 'Try a whole receipt number, a total, a name or an e-mail address.' },
+    decided: { title: 'No claims found', message: 'Try a whole receipt number, a total, a name, a phone number or an e-mail address.' },
     summary: { title: 'No claims in this period', message: 'Choose a longer one.' },
   },
   status: {
@@ -73,6 +73,7 @@ export const review = {
   field: { total: 'Total', tenant: 'Tenant', number: 'Receipt number', date: 'Purchase date' },
   keepAlias: 'Keep “{{alias}}” as a name of this tenant',
   keepAliasHint: 'Once you approve, receipts with this heading pass the name check.',
+  otherTenant: 'The heading is the name of {{tenant}}, another tenant of this mall. If the receipt is theirs, choose Correct.',
   lookAlikes: 'Look-alike claims',
   bySameMember: 'Sent by the same member, {{time}}',
   byOtherMember: 'Sent by another member, {{time}}',

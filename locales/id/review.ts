@@ -8,7 +8,7 @@ export const review: typeof en = {
   empty: {
     queue: { title: 'Semua sudah diperiksa', message: 'Klaim baru akan muncul otomatis di sini.' },
     filtered: { title: 'Tidak ada klaim seperti ini', message: 'Pilih Semua untuk melihat antrean lainnya.' },
-    decided: { title: 'Klaim tidak ditemukan', message: 'Coba nomor struk lengkap, total, nama, atau alamat email.' },
+    decided: { title: 'Klaim tidak ditemukan', message: 'Coba nomor struk lengkap, total, nama, nomor telepon, atau alamat email.' },
     summary: { title: 'Tidak ada klaim pada periode ini', message: 'Pilih periode yang lebih panjang.' },
   },
   status: {
@@ -75,6 +75,7 @@ export const review: typeof en = {
   field: { total: 'Total', tenant: 'Tenant', number: 'Nomor struk', date: 'Tanggal belanja' },
   keepAlias: 'Simpan “{{alias}}” sebagai nama lain tenant ini',
   keepAliasHint: 'Setelah disetujui, struk dengan judul ini lolos pemeriksaan nama.',
+  otherTenant: 'Judul struk ini adalah nama {{tenant}}, tenant lain di mal ini. Jika struk ini dari sana, pilih Koreksi.',
   lookAlikes: 'Klaim yang mirip',
   bySameMember: 'Dikirim member yang sama, {{time}}',
   byOtherMember: 'Dikirim member lain, {{time}}',

@@ -29,6 +29,8 @@ const en = {
   not_on_floor_plan: "that place is not on this floor's plan",
   tenant_cannot_move: 'a tenant cannot move to another mall',
   too_many_aliases: (most: number) => `a tenant has at most ${most} other names`,
+  name_of_another_tenant: (tenant: string) =>
+    `that is the name of ${tenant}, another tenant of this mall, so it can't be kept for this one`,
   tenant_outside_promo: "the tenant is not in any of the promo's malls",
   template_outside_promo: "the voucher is not valid in any of the promo's malls",
   template_outside_reward: "the voucher is not valid in all of the reward's malls",
@@ -58,6 +60,7 @@ const id: typeof en = {
   not_on_floor_plan: 'tempat itu tidak ada di denah lantai ini',
   tenant_cannot_move: 'tenant tidak dapat dipindahkan ke mal lain',
   too_many_aliases: most => `maksimal ${most} nama lain per tenant`,
+  name_of_another_tenant: tenant => `itu nama ${tenant}, tenant lain di mal ini, sehingga tidak dapat dipakai untuk tenant ini`,
   tenant_outside_promo: 'tenant itu tidak berada di mal promo ini',
   template_outside_promo: 'voucher itu tidak berlaku di mal promo ini',
   template_outside_reward: 'voucher itu tidak berlaku di semua mal hadiah ini',

@@ -79,6 +79,9 @@ export function CaseFindings({ claim, alias, keepsAlias, onKeepAlias }: CaseFind
         </Stack>
       )}
       <Comparison claim={claim} />
+      {claim.status === 'in_review' && claim.headingTenantName && (
+        <Banner tone="warning" icon="storefront" message={t('review.otherTenant', { tenant: claim.headingTenantName })} />
+      )}
       {alias && (
         <Card>
           <Toggle

@@ -55,7 +55,7 @@ export function CasePane({ id, nextId, onOpen, onDecided }: CasePaneProps) {
   const [keepsAlias, setKeepsAlias] = useState(false);
   const claim = resource.data;
   const mayKeepAlias = claim?.status === 'in_review' && !claim.isOwn && claim.reviewReasons.includes('tenant_mismatch');
-  const alias = mayKeepAlias ? aliasSchema.safeParse(claim.reading?.heading).data : undefined;
+  const alias = mayKeepAlias && !claim.headingTenantName ? aliasSchema.safeParse(claim.reading?.heading).data : undefined;
   const isSideBySide = width >= SIDE_BY_SIDE_WIDTH && claim !== undefined;
 
   const header = (

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { spellingKey } from '../../../domain/common/search';
+import { createNamesakeFinder } from '../../../domain/malls/aliases';
 import { MAX_ALIASES, MAX_TENANTS_PER_MALL, type TenantFields } from '../../../domain/malls/tenant';
 import type { MapNode } from '../../../domain/plan/floorPlan';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
@@ -44,6 +45,7 @@ function planChanges(lines: TenantLine[], stored: TenantRow[], nodes: MapNode[])
   const problems = new Problems();
   const matches = matchTenants(lines, stored);
   const findUnit = createUnitFinder(nodes);
+  const findNamesake = createNamesakeFinder([...stored.filter(({ archivedAt }) => !archivedAt), ...lines]);
   const changes = lines.flatMap(line => {
     const before = matches.get(line);
     if (before === 'ambiguous') {
@@ -56,6 +58,10 @@ function planChanges(lines: TenantLine[], stored: TenantRow[], nodes: MapNode[])
     const fields = merge(line, before, findUnit(line));
     if (fields.aliases.length > MAX_ALIASES)
       problems.add(`Row ${line.row}`, `with the stored ones it has more than ${MAX_ALIASES} aliases`);
+    for (const alias of fields.aliases.slice(before?.aliases.length)) {
+      const namesake = findNamesake(line.name, alias);
+      if (namesake) problems.add(`Row ${line.row}`, `its alias ${quoted(alias)} is the name of another tenant, ${quoted(namesake)}`);
+    }
     return [{ line, before, fields }];
   });
   if (stored.length + lines.length - matches.size > MAX_TENANTS_PER_MALL)

@@ -133,3 +133,9 @@ test.each<[object, string]>([
 ])('a unit with %j is refused', (fields, cause) =>
   expect(loadMall(file => Object.assign(file.floors[0]!.nodes[2]!, fields))).rejects.toThrow(cause)
 );
+
+test("an alias that is another tenant's name, stored or in the file, is refused by its row", async () => {
+  await loadTenants();
+  const rows = 'Toko Satu,fashion,G,G-08,kafe daun jatuh\nToko Dua,fashion,G,G-09,TOKO SATU|Toko-Dua';
+  await expect(loadTenants(`${HEADER},aliases\n${rows}`)).rejects.toThrow(/^Row 2: .*Kafé Daun Jatuh.*\nRow 3: .*Toko Satu.*\nNothing was/);
+});

@@ -7,6 +7,7 @@ import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
+import { requireOwnAliases } from './aliases';
 import { lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
 
@@ -34,6 +35,7 @@ export async function createTenant(tx: Database, ctx: Context, staff: Staff, fie
   const { id = randomUUID(), mallId } = fields;
   await requireLogo(ctx, fields.logoKey);
   const mapNodeId = await placeOnPlan(tx, fields);
+  await requireOwnAliases(tx, { ...fields, id }, fields.aliases ?? []);
   if ((await tx.$count(tenants, eq(tenants.mallId, mallId))) >= MAX_TENANTS_PER_MALL) {
     throw refusal(409, 'too_many_tenants', MAX_TENANTS_PER_MALL);
   }
@@ -55,6 +57,8 @@ export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id:
   const before = single(await tx.select().from(tenants).where(isTheTenant));
   const { isArchived = before.archivedAt !== null, ...changes } = body;
   await requireLogo(ctx, changes.logoKey === before.logoKey ? null : changes.logoKey);
+  const newAliases = (changes.aliases ?? []).filter(alias => !before.aliases.includes(alias));
+  await requireOwnAliases(tx, { ...before, ...changes }, newAliases);
 
   const { floor = before.floor, unit = before.unit } = changes;
   const hasMoved = floor !== before.floor || unit !== before.unit;

@@ -2,14 +2,13 @@ import { eq } from 'drizzle-orm';
 import { duplicateKey, isApproved } from '../../../domain/claims/claim';
 import type { StaffReason } from '../../../domain/claims/rejection';
 import type { Approval, Rejection } from '../../../domain/claims/review';
-import { MAX_ALIASES } from '../../../domain/malls/tenant';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
-import { type Database, single } from '../../platform/database/Database';
-import { invalidField, refusal } from '../../platform/refusals/Refusal';
-import { tenants } from '../malls/tables';
+import type { Database } from '../../platform/database/Database';
+import { refusal } from '../../platform/refusals/Refusal';
+import { keepAlias } from '../malls/aliases';
 import { approve, changeClaim, lockClaim, reject, reverse } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
 import { tenantAndMall } from '../receipts/queries';
@@ -47,16 +46,6 @@ async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, al
     );
   }
   return { receipt: { ...receipt, ...after }, corrected };
-}
-
-async function keepAlias(tx: Database, tenantId: string, alias: string): Promise<void> {
-  const { name, aliases } = single(await tx.select().from(tenants).where(eq(tenants.id, tenantId)).for('no key update'));
-  if ([name, ...aliases].some(known => known.toLowerCase() === alias.toLowerCase())) return;
-  if (aliases.length >= MAX_ALIASES) throw invalidField('alias', 'too_many_aliases', MAX_ALIASES);
-  await tx
-    .update(tenants)
-    .set({ aliases: [...aliases, alias] })
-    .where(eq(tenants.id, tenantId));
 }
 
 export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id: string, approval: Approval) {

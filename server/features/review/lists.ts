@@ -12,7 +12,9 @@ import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
 import { single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
+import { namesakeOf } from '../malls/aliases';
 import { tenants } from '../malls/tables';
+import { normalizePhone } from '../members/contact';
 import { members } from '../members/tables';
 import { lookAlikeIds } from '../receipts/fingerprints';
 import { presentReceipt } from '../receipts/present';
@@ -67,7 +69,7 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
 
 function matching(ctx: Context, q: string): SQL | undefined {
   const part = containing(q);
-  const [numberKey, amountIdr] = [duplicateKey(q), parseRupiah(q)];
+  const [numberKey, amountIdr, phone] = [duplicateKey(q), parseRupiah(q), normalizePhone(q)];
   // With IN, a common name makes a list too large to hash, which is then searched once for each receipt.
   const ofMembers = (who: SQL) =>
     exists(
@@ -81,6 +83,8 @@ function matching(ctx: Context, q: string): SQL | undefined {
   return or(
     ilike(tenants.name, part),
     ofMembers(ilike(members.name, part)),
+    // A long receipt number can look like a phone number, so both are tried.
+    phone ? ofMembers(eq(members.phone, phone)) : undefined,
     numberKey ? eq(receipts.numberKey, numberKey) : undefined,
     amountIdr && amountIdr <= MAX_TOTAL_IDR ? eq(receipts.amountIdr, amountIdr) : undefined
   );
@@ -97,19 +101,21 @@ export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.de
 
 export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) {
   const named = await namedReceipt(ctx.db, call.params.id);
-  const { id, memberId } = call.caller.require(named.receipt);
+  const { id, memberId, mallId, tenantId, reading } = call.caller.require(named.receipt);
   const visible = atTheirMalls(call.caller);
   const isAlike = inArray(receipts.id, lookAlikeIds(ctx.db, id));
-  const [member, lookAlikes, elsewhere, recent] = await Promise.all([
+  const [member, lookAlikes, elsewhere, recent, namesake] = await Promise.all([
     ctx.db.select().from(members).where(eq(members.id, memberId)),
     receiptPage(ctx.db, and(visible, isAlike), RELATED, 'oldest'),
     ctx.db.$count(receipts, and(isAlike, sql`not ${visible}`)),
     receiptPage(ctx.db, and(visible, eq(receipts.memberId, memberId), sql`${receipts.id} <> ${id}`), RELATED),
+    namesakeOf(ctx.db, { id: tenantId, mallId, name: named.tenantName }, reading?.heading ? [reading.heading] : []),
   ]);
   const present = (other: NamedReceipt) => presentToStaff(ctx, call, other);
   return {
     ...present(named),
     member: single(member),
+    headingTenantName: namesake ?? null,
     lookAlikes: lookAlikes.items.map(present),
     lookAlikesElsewhere: elsewhere,
     recentClaims: recent.items.map(present),

@@ -147,3 +147,28 @@ it('searches decided claims by number, total, name and address', async () => {
   }
   expect((await staff.get('/staff/receipts/decided?q=99999999999999999999')).body.items).toEqual([]);
 });
+
+it("never keeps another tenant's name as an alias, and names that tenant", async () => {
+  readAs({ heading: 'KEDAI  BARAT.' }, ['tenant_mismatch']);
+  const { id } = await settled(member, { tenantId: WIB_SHOP });
+  expect((await staff.get(`/staff/receipts/${id}`)).body.headingTenantName).toBe('Kedai Barat');
+
+  const refusal = { status: 422, body: { reason: expect.stringContaining('the name of Kedai Barat') } };
+  expect(await act(id, 'approve', { alias: 'KEDAI  BARAT.' })).toMatchObject(refusal);
+  expect(await balanceOf(member)).toBe(0);
+  expect(await staff.patch(`/staff/tenants/${WIB_SHOP}`, { aliases: ['kedai-barat'] })).toMatchObject(refusal);
+  const outlet = { mallId: WIB_MALL, category: 'culinary', floor: '2', unit: '2-09', aliases: ['KEDAI BARAT'] };
+  expect(await staff.post('/staff/tenants', { ...outlet, name: 'Warung Baru' })).toMatchObject(refusal);
+
+  // A chain's second outlet has the same name, and another mall's tenant is no neighbour.
+  expect((await staff.post('/staff/tenants', { ...outlet, name: 'Kedai Barat' })).status).toBe(200);
+  expect((await act(id, 'approve', { alias: 'Butik Timur' })).status).toBe(200);
+});
+
+it("finds decided claims by their member's phone number, however it is typed", async () => {
+  const { id } = await settled(await server.addMember({ phone: '+6281255500011' }));
+  const lookAlike = await settled(member, { receiptNo: '081255500022' });
+  const search = async (q: string) => idsOf((await staff.get(`/staff/receipts/decided?q=${encodeURIComponent(q)}`)).body.items);
+  for (const typed of ['081255500011', '+62 812-5550-0011', '6281255500011']) expect(await search(typed)).toEqual([id]);
+  expect(await search('081255500022')).toEqual([lookAlike.id]);
+});
