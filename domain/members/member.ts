@@ -4,6 +4,9 @@ import { CATEGORIES, categorySchema } from '../common/category';
 import { LANGUAGES } from '../common/language';
 import { TIERS } from '../points/tiers';
 
+/** For this long after a deletion, an account on the same mailbox or phone number still counts as that person's. */
+export const PERSON_LINK_MONTHS = 12;
+
 export const notifPrefsSchema = z.object({ promos: z.boolean(), events: z.boolean(), voucherExpiry: z.boolean(), news: z.boolean() });
 export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
 

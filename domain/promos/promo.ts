@@ -37,7 +37,7 @@ const offerSchema = voucherTemplateSchema
   .pick({ title: true, terms: true, validDays: true, perMemberLimit: true, totalLimit: true })
   .extend({
     remaining: z.int(),
-    /** How many the caller has been issued, and the latest of them. */
+    /** How many the caller has been issued on any of their accounts, and the latest on this one. */
     collected: z.int(),
     voucherId: z.string().nullable(),
   });

@@ -57,6 +57,7 @@ const en = {
   own_voucher: 'you cannot redeem your own voucher',
   already_used: (tenant: string, at: Instant, zone: TimeZone) => `already used at ${tenant} on ${writtenTime(at, zone)}`,
   expired: 'voucher expired',
+  voided: 'this voucher is void, as its holder has deleted their account',
   wrong_mall: 'not for this mall',
 
   not_started: 'this reward is not available yet',
@@ -123,6 +124,7 @@ const id: typeof en = {
   own_voucher: 'Anda tidak dapat menukarkan voucher milik sendiri',
   already_used: (tenant, at, zone) => `sudah dipakai di ${tenant} pada ${writtenTime(at, zone)}`,
   expired: 'voucher kedaluwarsa',
+  voided: 'voucher ini tidak berlaku karena pemiliknya telah menghapus akun',
   wrong_mall: 'tidak berlaku di mal ini',
 
   not_started: 'hadiah ini belum tersedia',

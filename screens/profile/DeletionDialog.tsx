@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ResourceView } from '../../components/ResourceView';
 import { useToast } from '../../contexts/ToastContext';
+import { PERSON_LINK_MONTHS } from '../../domain/members/member';
 import { useDeletionLosses, useRequestDeletion } from '../../hooks/account/useProfile';
 
 export function DeletionDialog({ onClose }: { onClose: () => void }) {
@@ -23,7 +24,7 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
     <ConfirmDialog
       isOpen
       title={t('profile.deletion.title')}
-      message={t('profile.deletion.message')}
+      message={t('profile.deletion.message', { months: PERSON_LINK_MONTHS })}
       confirm={{
         label: t('profile.deletion.confirm'),
         variant: 'danger',

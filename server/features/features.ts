@@ -3,6 +3,7 @@ import { authFeature } from './auth/feature';
 import { eventsFeature } from './events/feature';
 import { historyFeature } from './history/feature';
 import { mallsFeature } from './malls/feature';
+import { membersFeature } from './members/feature';
 import { notificationsFeature } from './notifications/feature';
 import { pointsFeature } from './points/feature';
 import { profileFeature } from './profile/feature';
@@ -16,6 +17,7 @@ import { vouchersFeature } from './vouchers/feature';
 
 export const FEATURES: Feature[] = [
   mallsFeature,
+  membersFeature,
   authFeature,
   notificationsFeature,
   eventsFeature,

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { getTableName, sql } from 'drizzle-orm';
 import { extract } from 'tar-stream';
+import { personKey } from '../../features/members/tables';
 import { tierThresholds } from '../../features/points/tables';
 import { installation } from '../../features/system/tables';
 import { type Database, rowsOf, single } from '../../platform/database/Database';
@@ -15,7 +16,7 @@ import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, manifestSche
 import { listTables, type Table } from './catalog';
 
 /** A first start fills these by itself. */
-const BOOKKEEPING: string[] = [installation, nightlyRuns, tierThresholds].map(getTableName);
+const BOOKKEEPING: string[] = [installation, nightlyRuns, personKey, tierThresholds].map(getTableName);
 
 async function* entriesOf(file: string): AsyncGenerator<{ name: string; content: Buffer }> {
   const archive = extract();

@@ -3,6 +3,7 @@ import type { Language } from '../../../domain/common/language';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { Contact } from './contact';
+import { linkAccounts } from './personLinks';
 import { type MemberRow, members } from './tables';
 
 /** An account that awaits erasure gives up its address to whoever proves it next. */
@@ -21,6 +22,8 @@ export function findOrRegister(ctx: Context, contact: Contact, language?: Langua
       .insert(members)
       .values({ [channel]: address, language, createdAt: ctx.now() })
       .onConflictDoNothing();
-    return single(await tx.select().from(members).where(eq(members[channel], address)));
+    const member = single(await tx.select().from(members).where(eq(members[channel], address)));
+    await linkAccounts(tx, [member]);
+    return member;
   });
 }

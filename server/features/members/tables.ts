@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
 import type { Language } from '../../../domain/common/language';
 import type { NotifPrefs } from '../../../domain/members/member';
@@ -34,3 +34,23 @@ export const members = pgTable(
 );
 
 export type MemberRow = typeof members.$inferSelect;
+
+/** Each mailbox and phone number that an account has proved, as a keyed hash. Accounts that share one are the same person's. */
+export const personLinks = pgTable(
+  'person_links',
+  {
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    hash: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.memberId, table.hash] }), index().on(table.hash, table.memberId)]
+);
+
+/** One row, made at the first start. It is in the database so that every node has it and it travels with backups. */
+export const personKey = pgTable('person_key', {
+  isTheRow: boolean().primaryKey().default(true),
+  key: text().notNull(),
+  /** The accounts that are older than the key have all been linked. */
+  hasLinkedAll: boolean().notNull().default(false),
+});

@@ -2,6 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
 import { refusal } from '../../platform/refusals/Refusal';
 import { useCode } from '../auth/codes';
+import { linkAccounts } from '../members/personLinks';
 import { freeAddress } from '../members/register';
 import { members } from '../members/tables';
 
@@ -12,9 +13,11 @@ export async function confirmContact(ctx: Context, memberId: string, code: { req
   await ctx.db.transaction(async tx => {
     await freeAddress(tx, contact);
     if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw refusal(409, 'address_taken');
-    await tx
+    const changed = await tx
       .update(members)
       .set({ [channel]: address })
-      .where(eq(members.id, memberId));
+      .where(eq(members.id, memberId))
+      .returning();
+    await linkAccounts(tx, changed);
   });
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { tenants } from '../malls/tables';
+import { ofPerson } from '../members/person';
 import { members } from '../members/tables';
 import { standingOf } from '../points/standing';
 import { vouchers, voucherTemplates } from '../vouchers/tables';
@@ -14,14 +15,17 @@ import { runningFor, viewerOf, visibleTo } from './visibility';
 
 async function holdingsOf(db: Database, caller: Caller | null, templateIds: string[]) {
   if (!caller || templateIds.length === 0) return [];
+  const inTheirWallet = eq(vouchers.memberId, caller.id);
   return db
     .select({
       templateId: vouchers.templateId,
       collected: sql<number>`count(*)::int`,
-      voucherId: sql<string>`(array_agg(${vouchers.id}::text order by ${vouchers.issuedAt} desc))[1]`,
+      voucherId: sql<
+        string | null
+      >`(array_agg(${vouchers.id}::text order by ${vouchers.issuedAt} desc) filter (where ${inTheirWallet}))[1]`,
     })
     .from(vouchers)
-    .where(and(eq(vouchers.memberId, caller.id), inArray(vouchers.templateId, templateIds)))
+    .where(and(ofPerson(vouchers.memberId, caller.id), inArray(vouchers.templateId, templateIds)))
     .groupBy(vouchers.templateId);
 }
 

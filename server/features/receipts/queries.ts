@@ -6,6 +6,7 @@ import { type Database, single } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { malls, tenants } from '../malls/tables';
+import { ofPerson } from '../members/person';
 import { receipts } from './tables';
 
 const selectReceipts = (db: Database) =>
@@ -51,7 +52,7 @@ export async function dailyQuota(db: Database, ctx: Context, memberId: string) {
     await db
       .select({ claims: count() })
       .from(receipts)
-      .where(and(eq(receipts.memberId, memberId), eq(receipts.isRefused, false), isToday))
+      .where(and(ofPerson(receipts.memberId, memberId), eq(receipts.isRefused, false), isToday))
   );
   return { claimsLeft: Math.max(0, ctx.programme.limits.claimsPerDay - claims), resetsAt: endsAt };
 }

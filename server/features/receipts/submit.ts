@@ -5,9 +5,9 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { JsonCall } from '../../platform/http/Router';
 import { reencodeImage } from '../../platform/media/images';
-import { refusal, Refusal, signInRequired } from '../../platform/refusals/Refusal';
+import { refusal, Refusal } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
-import { lockMember } from '../members/members';
+import { lockPerson } from '../members/person';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
 import { presentReceipt } from './present';
 import { dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
@@ -22,7 +22,7 @@ function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal 
 
 /** A Refusal that is returned has left a rejected row, and one that is thrown leaves nothing. */
 async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: Claim, imageKey: string): Promise<NamedReceipt | Refusal> {
-  if ((await lockMember(tx, memberId)).deletionRequestedAt) throw signInRequired();
+  await lockPerson(tx, memberId);
   const { tenantId, purchaseDate, amountIdr } = claim;
   const terms = termsOf(ctx.programme.limits);
   const shop = await tenantAndMall(tx, tenantId);

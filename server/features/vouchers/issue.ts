@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
-import { lockMember } from '../members/members';
+import { lockPerson, ofPerson } from '../members/person';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
 
@@ -70,7 +70,8 @@ const readTemplate = statement<
   'voucher_template_for_member',
   sql`
   select title, terms, mall_ids as "mallIds", valid_days as "validDays", issued >= total_limit as "isGone",
-    (select count(*) from vouchers where member_id = ${value('memberId')}::uuid and template_id = t.id) >= per_member_limit as "isAtLimit"
+    (select count(*) from vouchers where ${ofPerson(sql`member_id`, value('memberId'))} and template_id = t.id)
+      >= per_member_limit as "isAtLimit"
   from voucher_templates t where id = ${value('templateId')}`
 );
 
@@ -82,7 +83,7 @@ export async function tryIssueVoucher(
   ctx: Context,
   { memberId, ...origin }: VoucherOrder
 ): Promise<PresentedVoucher | Refusal> {
-  await lockMember(tx, memberId);
+  await lockPerson(tx, memberId);
   const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId }));
   if (template.isAtLimit) return atMemberLimit(origin.source);
   if (template.isGone) return allGone();

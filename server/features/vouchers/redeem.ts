@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { normalizeCode, type RefusedVoucher } from '../../../domain/vouchers/voucher';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
@@ -8,6 +8,7 @@ import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { members } from '../members/tables';
 import { vouchers } from './tables';
 import { type PresentedVoucher, presentVoucher, selectVouchers } from './wallet';
 
@@ -20,6 +21,10 @@ async function refusalOf(tx: Database, voucher: PresentedVoucher, mallId: string
     return refusal(409, 'already_used', usedAtTenantName ?? '', usedAt, timeZone).with(details);
   }
   if (voucher.status === 'expired') return refusal(409, 'expired').with(details);
+  // Asked here, and not marked at the request, so that it also holds for a voucher that was being issued at that moment.
+  if (await tx.$count(members, and(eq(members.id, voucher.memberId), isNotNull(members.deletionRequestedAt)))) {
+    return refusal(409, 'voided').with(details);
+  }
   if (mallIds.includes(mallId)) return null;
   return refusal(409, 'wrong_mall').with(details);
 }

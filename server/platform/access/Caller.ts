@@ -7,9 +7,15 @@ export interface Caller {
   tokenHash: string;
   /** What their notifications and notes are worded in: the language that the request asks for, or else their profile's. */
   language: Language;
+  /** For staff, all of this person's accounts. */
+  personAccountIds: string[];
   /** None for a member who is not staff. */
   mallsWith(permission: Permission): string[];
 }
 
-/** Whether a claim, a voucher or points are the caller's own: members see only those, and staff never act on them. */
-export const isOwn = (caller: Pick<Caller, 'id'>, record: { memberId: string }) => record.memberId === caller.id;
+/**
+ * Whether a claim, a voucher or points are the caller's own. A member sees only what this account holds. Staff, who never act on
+ * their own, own what any of their accounts holds.
+ */
+export const isOwn = (caller: { id: string; ownAccountIds?: string[] }, { memberId }: { memberId: string }) =>
+  memberId === caller.id || (caller.ownAccountIds?.includes(memberId) ?? false);

@@ -12,16 +12,23 @@ export interface InMalls {
 
 /** A caller, narrowed to the malls in which they hold one permission. Every check of a staff member's malls is here. */
 export class Staff {
+  readonly id: string;
+  readonly language: Language;
+  readonly ownAccountIds: string[];
+
   private constructor(
-    readonly id: string,
-    readonly language: Language,
+    private readonly caller: Caller,
     readonly mallIds: string[]
-  ) {}
+  ) {
+    this.id = caller.id;
+    this.language = caller.language;
+    this.ownAccountIds = caller.personAccountIds;
+  }
 
   /** Null when the caller holds the permission nowhere. */
   static holding(permission: Permission, caller: Caller): Staff | null {
     const mallIds = caller.mallsWith(permission);
-    return mallIds.length > 0 ? new Staff(caller.id, caller.language, mallIds) : null;
+    return mallIds.length > 0 ? new Staff(caller, mallIds) : null;
   }
 
   /** A record of several malls needs all of them. */
@@ -49,6 +56,6 @@ export class Staff {
   /** Refuses a request that names a mall out of reach, and keeps to the one mall that its query asks for. */
   within({ query, body }: { query?: InMalls; body?: InMalls | null }): Staff {
     for (const part of [query, body]) this.require(part ?? {});
-    return query?.mallId ? new Staff(this.id, this.language, [query.mallId]) : this;
+    return query?.mallId ? new Staff(this.caller, [query.mallId]) : this;
   }
 }
