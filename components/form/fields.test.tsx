@@ -61,3 +61,22 @@ test('an amount that is too large is refused in rupiah', async () => {
   fireEvent(screen.getByLabelText('Total'), 'submitEditing');
   expect(await screen.findByText('Enter an amount of Rp1.000.000.000 or less.')).toBeOnTheScreen();
 });
+
+test('an error clears when another field puts it right', async () => {
+  const range = z.object({ from: z.int(), to: z.int() }).refine(({ from, to }) => from < to, { path: ['to'], message: 'Too low' });
+  function RangeForm() {
+    const { control, handleSubmit } = useZodForm(range, { from: 9, to: 5 });
+    return (
+      <>
+        <NumberField control={control} name="from" label="From" />
+        <NumberField control={control} name="to" label="To" />
+        <Button label="Save" onPress={handleSubmit(() => undefined)} />
+      </>
+    );
+  }
+  render(<RangeForm />);
+  fireEvent.press(screen.getByLabelText('Save'));
+  await screen.findByText('Too low');
+  fireEvent.changeText(screen.getByLabelText('From'), '1');
+  await waitFor(() => expect(screen.queryByText('Too low')).toBeNull());
+});
