@@ -20,7 +20,8 @@ export const profile = {
     action: 'Request data deletion',
     title: 'Delete your data?',
     message:
-      'You are signed out everywhere at once. Tonight we erase your details, receipt photos, tickets and notifications. This cannot be undone. For {{months, months}} we keep a scrambled form of your e-mail address or number, so that a new account gets no offer twice.',
+      'You are signed out everywhere at once. Tonight we erase your details, receipt photos, tickets and notifications. This cannot be undone.',
+    kept: 'For {{months, months}} we keep a scrambled form of your e-mail address or number, so that a new account gets no offer twice.',
     losses: 'You will lose:',
     vouchers_one: '{{count, number}} active voucher',
     vouchers_other: '{{count, number}} active vouchers',

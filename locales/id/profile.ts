@@ -22,7 +22,8 @@ export const profile: typeof en = {
     action: 'Minta penghapusan data',
     title: 'Hapus data Anda?',
     message:
-      'Anda langsung keluar dari semua perangkat. Malam ini kami menghapus data diri, foto struk, tiket, dan notifikasi Anda. Tindakan ini tidak dapat dibatalkan. Selama {{months, months}} kami menyimpan bentuk teracak alamat email atau nomor Anda, agar akun baru tidak mendapat penawaran dua kali.',
+      'Anda langsung keluar dari semua perangkat. Malam ini kami menghapus data diri, foto struk, tiket, dan notifikasi Anda. Tindakan ini tidak dapat dibatalkan.',
+    kept: 'Selama {{months, months}} kami menyimpan bentuk teracak alamat email atau nomor Anda, agar akun baru tidak mendapat penawaran dua kali.',
     losses: 'Anda akan kehilangan:',
     vouchers_one: '{{count, number}} voucher aktif',
     vouchers_other: '{{count, number}} voucher aktif',

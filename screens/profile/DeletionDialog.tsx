@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ResourceView } from '../../components/ResourceView';
+import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
 import { PERSON_LINK_MONTHS } from '../../domain/members/member';
 import { useDeletionLosses, useRequestDeletion } from '../../hooks/account/useProfile';
@@ -24,7 +25,7 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
     <ConfirmDialog
       isOpen
       title={t('profile.deletion.title')}
-      message={t('profile.deletion.message', { months: PERSON_LINK_MONTHS })}
+      message={t('profile.deletion.message')}
       confirm={{
         label: t('profile.deletion.confirm'),
         variant: 'danger',
@@ -48,6 +49,9 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
           />
         )}
       </ResourceView>
+      <Text variant="caption" color="textSecondary">
+        {t('profile.deletion.kept', { months: PERSON_LINK_MONTHS })}
+      </Text>
     </ConfirmDialog>
   );
 }
