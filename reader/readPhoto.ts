@@ -7,6 +7,7 @@ import { Photo, type Pixels } from './pixels/photo';
 import { isClearAtAGlance, reread, supportFor } from './pixels/reread';
 import { scanLines, type ScannedLine } from './pixels/scan';
 import { prefillFromPage } from './prefill';
+import { transcriptOf } from './tills/transcript';
 import { lineAsClaimed } from './verdict/misreadNumber';
 import { readingOf, reasonsAgainst } from './verdict/verdict';
 
@@ -70,7 +71,7 @@ export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdic
     const closer = await lookAgain(scan, doubted, 'thorough');
     reasons = reasonsAgainst(parseReceipt(withClaimedLetters(closer, claim.receiptNo ?? '')), claim);
   }
-  return { match: reasons.length === 0, reasons, reading: readingOf(receipt) };
+  return { match: reasons.length === 0, reasons, reading: readingOf(receipt), transcript: transcriptOf(receipt) };
 }
 
 export const checkPhoto = async (engine: Engine, pixels: Pixels, claim: ClaimToCheck) => checkScan(await scanPhoto(engine, pixels), claim);

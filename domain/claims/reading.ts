@@ -1,9 +1,13 @@
+import type { KnownTill, TillHint, Transcript } from './till';
+
 /** Why a claim goes to staff instead of being approved automatically. */
 export const REVIEW_REASONS = [
   'total_mismatch',
   'number_mismatch',
   'tenant_mismatch',
   'outlet_missing',
+  'unknown_till',
+  'till_rows_missing',
   'date_mismatch',
   'repeat',
   'unpaid',
@@ -39,6 +43,7 @@ export interface KnownTenant {
   id: string;
   name: string;
   aliases: string[];
+  tillHints?: TillHint[];
 }
 
 /** What is wrong with a photo that could not be read, so that the retake hint can be specific. */
@@ -60,6 +65,10 @@ export interface ClaimToCheck {
   tenantNames: string[];
   /** Text that a chain store's receipt must also show, such as the mall's name. */
   outletText?: string | null;
+  /** The tenant's known tills. With none, it is checked by name alone. */
+  tills?: KnownTill[];
+  /** The names and aliases of the mall's other tenants. */
+  otherTenantNames?: string[];
   /** Null when the member ticked "no number printed". */
   receiptNo: string | null;
   purchaseDate: string;
@@ -83,4 +92,6 @@ export interface Verdict {
   match: boolean;
   reasons: ReviewReason[];
   reading: Reading;
+  /** What a till is learnt from, should a person vouch for the claim. The same whatever was typed. An unreadable photo has none. */
+  transcript?: Transcript;
 }

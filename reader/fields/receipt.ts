@@ -20,8 +20,9 @@ export interface Receipt {
   numbers: ParsedField<string>[];
 }
 
-export function parseReceipt(page: Page): Receipt {
-  const layout = layOut(page);
+export const parseReceipt = (page: Page): Receipt => parseLayout(layOut(page));
+
+export function parseLayout(layout: Layout): Receipt {
   const figures = figuresOf(layout.rows);
   const sections = sectionsOf(layout.rows, figures);
   const date = findDate(layout.rows);

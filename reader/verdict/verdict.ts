@@ -4,6 +4,7 @@ import { findMarks } from '../fields/marks';
 import type { Receipt } from '../fields/receipt';
 import { findHeading, showsName } from '../fields/shop';
 import { compact, distanceWithin } from '../fields/spelling';
+import { isFromTill, lacksHabit } from '../tills/recognise';
 
 const TOTAL_TOLERANCE_IDR = 1000;
 const LONGEST_DAILY_COUNT = 4;
@@ -41,11 +42,15 @@ export function reasonsAgainst(receipt: Receipt, claim: ClaimToCheck): ReviewRea
   if (!total && !date && numbers.length === 0) return [...marks, 'unreadable'];
 
   const claimedKey = claim.receiptNo === null ? null : receiptNumberKey(claim.receiptNo);
+  const isNamed = claim.tenantNames.some(name => showsName(shopTexts, name));
+  const till = claim.tills?.find(known => isFromTill(receipt, known));
   const failures: [ReviewReason, boolean][] = [
     ['total_mismatch', !total?.isPayable || !(Math.abs(total.value - claim.amountIdr) <= TOTAL_TOLERANCE_IDR)],
     ['number_mismatch', claimedKey !== null && !numbers.some(({ value }) => receiptNumberKey(value) === claimedKey)],
-    ['tenant_mismatch', !claim.tenantNames.some(name => showsName(shopTexts, name))],
+    ['tenant_mismatch', !isNamed && !till],
     ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
+    ['unknown_till', isNamed && !till && !!claim.tills?.length],
+    ['till_rows_missing', !!till && lacksHabit(receipt, till)],
     ['date_mismatch', ![date?.value, date?.alternative].includes(claim.purchaseDate)],
     ['no_number', claimedKey === null],
   ];
