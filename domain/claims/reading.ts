@@ -1,5 +1,8 @@
 import type { KnownTill, TillHint, Transcript } from './till';
 
+/** The paper is not the original receipt of a paid sale. */
+const NO_SALE_REASONS = ['unpaid', 'void', 'copy', 'card_slip'] as const;
+
 /** Why a claim goes to staff instead of being approved automatically. */
 export const REVIEW_REASONS = [
   'total_mismatch',
@@ -10,10 +13,7 @@ export const REVIEW_REASONS = [
   'till_rows_missing',
   'date_mismatch',
   'repeat',
-  'unpaid',
-  'void',
-  'copy',
-  'card_slip',
+  ...NO_SALE_REASONS,
   'below_minimum',
   'above_ceiling',
   'no_number',
@@ -21,6 +21,8 @@ export const REVIEW_REASONS = [
   'reader_failed',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export const isNoSale = (reason: ReviewReason) => NO_SALE_REASONS.some(kind => kind === reason);
 
 /** A rectangle on the photo as it was taken, in fractions (0 to 1) of its width and height. */
 export interface PhotoBox {
