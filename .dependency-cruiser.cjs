@@ -29,6 +29,7 @@ const FOLDERS = {
     'rewards',
     'history',
     'review',
+    'oversight',
     'support',
     'profile',
     'system',

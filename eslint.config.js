@@ -32,7 +32,7 @@ const INLINE_WORDS = {
   message: 'Words for members and staff belong in locales/server/.',
 };
 const WRITES_POINTS = [
-  'CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name=/^point(Txns|Lots|Notes)$/]',
+  'CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name=/^point(Txns|Lots|Debts|Notes)$/]',
   'TemplateElement[value.raw=/(insert into|update|delete from) point_/]',
 ].map(selector => ({ selector, message: 'Points are written through server/features/points/ledger.ts alone.' }));
 

@@ -9,7 +9,8 @@ const inNode = {
 // The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
-  ...['history', 'inbox', 'model', 'person', 'promos', 'receipts', 'review', 'rewards', 'schedule', 'signIn', 'support', 'vouchers'],
+  ...['allowance', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal', 'review', 'rewards'],
+  ...['schedule', 'signIn', 'support', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'importing', 'ledger', 'profile'],
 ];

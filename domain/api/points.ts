@@ -16,6 +16,8 @@ const standingSchema = z.object({ balance: z.int(), tier: z.enum(TIERS), pointsE
 const expiringSchema = z.object({ points: z.int(), firstOn: z.string(), lastOn: z.string() });
 
 const summarySchema = standingSchema.extend({
+  /** Points that reversals could not take back from this person. Their next points pay it off. */
+  debt: z.int().default(0),
   /** Undecided receipts, and what they would earn. `checking` of them are still with the automatic check. */
   awaiting: z.object({ receipts: z.int(), points: z.int(), checking: z.int() }),
   expiringSoon: expiringSchema.nullable(),
@@ -97,7 +99,7 @@ export const pointsApi = {
     needs: 'members.view',
     summary: 'A member and their points',
     params: uuidParams,
-    response: memberCardSchema.extend(summarySchema.shape),
+    response: memberCardSchema.extend({ ...summarySchema.shape, suspension: memberSchema.shape.suspension }),
   }),
   memberHistory: endpoint({
     method: 'GET',

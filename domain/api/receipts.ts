@@ -33,6 +33,14 @@ export const receiptsApi = {
     query: z.object({ wait: z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).default(0) }),
     response: receiptSchema,
   }),
+  takeUp: endpoint({
+    method: 'POST',
+    path: '/me/receipts/:id/take-up',
+    access: 'member',
+    summary: 'Claim again what was refused as already submitted, with its photo and its first date. Returns the new claim',
+    params: uuidParams,
+    response: receiptSchema,
+  }),
   dailyQuota: endpoint({
     method: 'GET',
     path: '/me/claim-allowance',

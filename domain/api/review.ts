@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { approvalSchema, claimCaseSchema, rejectionSchema, reviewReasonSchema, staffReceiptSchema } from '../claims/review';
+import { approvalSchema, claimCaseSchema, rejectionSchema, reversalSchema, reviewReasonSchema, staffReceiptSchema } from '../claims/review';
 import { endpoint } from './endpoint';
 import { flagSchema, idSchema, listOf, mallQuery, optionalText, pageQuery, uuidParams } from './schemas';
 
@@ -63,7 +63,13 @@ export const reviewApi = {
     ...decision,
     path: '/staff/receipts/:id/reverse',
     needs: 'claims.reverse',
-    summary: "Take back an approved receipt's points. It keeps its number",
-    body: rejectionSchema,
+    summary:
+      "Take back an approved receipt's points, or with `refundIdr` a part of them. It keeps its number, unless the preset is `not_genuine` or `someone_elses`",
+    body: reversalSchema,
+  }),
+  confirm: endpoint({
+    ...decision,
+    path: '/staff/receipts/:id/confirm',
+    summary: 'Vouch for an automatic approval, which then counts as one that staff approved',
   }),
 };

@@ -3,6 +3,8 @@ import { z } from 'zod';
 // A check's message, where it has one, is a key under `validation` in the app's texts.
 
 export const MAX_PAGE_SIZE = 100;
+/** Sent with a claim, so that staff can be shown many accounts on one device. */
+export const DEVICE_HEADER = 'device-id';
 /** Of a reason that staff type for a member to read. */
 export const MAX_REASON_LENGTH = 500;
 

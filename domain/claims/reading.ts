@@ -2,6 +2,8 @@ import type { KnownTill, TillHint, Transcript } from './till';
 
 /** The paper is not the original receipt of a paid sale. */
 const NO_SALE_REASONS = ['unpaid', 'void', 'copy', 'card_slip'] as const;
+/** Nothing is wrong with the claim itself. To the member, each of these is a routine check. */
+const ROUTINE_REASONS = ['over_allowance', 'after_cheating', 'suspended'] as const;
 
 /** Why a claim goes to staff instead of being approved automatically. */
 export const REVIEW_REASONS = [
@@ -19,10 +21,12 @@ export const REVIEW_REASONS = [
   'no_number',
   'unreadable',
   'reader_failed',
+  ...ROUTINE_REASONS,
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
 export const isNoSale = (reason: ReviewReason) => NO_SALE_REASONS.some(kind => kind === reason);
+export const isRoutine = (reason: ReviewReason) => ROUTINE_REASONS.some(routine => routine === reason);
 
 /** A rectangle on the photo as it was taken, in fractions (0 to 1) of its width and height. */
 export interface PhotoBox {
@@ -87,6 +91,8 @@ export interface Reading {
   purchaseTime: string | null;
   /** The shop's name as printed, which staff can keep as an alias. */
   heading: string | null;
+  /** Each priced row's first letter and amount. A stored reading may lack them. */
+  itemRows?: string[];
 }
 
 /** The comparison of photo and claim, without the rules that need a database, a clock or the minimum. */

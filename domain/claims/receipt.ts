@@ -18,15 +18,23 @@ export const receiptSchema = z.object({
   receiptNo: z.string().nullable(),
   purchaseDate: z.string(),
   amountIdr: z.int(),
-  /** Null when the claim was refused at once, since that keeps no photo. */
+  /** Null when the claim was refused at once, unless another person held its number. */
   imageKey: z.string().nullable(),
   status: z.enum(RECEIPT_STATUSES),
   /** In the caller's language, or as staff typed it. */
   rejectReason: z.string().nullable(),
   /** Null when staff only typed a reason. */
   rejectCode: z.enum(REJECT_CODES).nullable(),
-  /** What it earned: 0 until it is approved, and again once it is reversed. */
+  /** What it earns: 0 until it is approved, less after a partial refund, and 0 again once it is reversed. */
   points: z.int(),
+  /** The part of its points that paid off debt. */
+  repaid: z.int().default(0),
+  /** The sum of its partial refunds. */
+  refundedIdr: z.int().default(0),
+  /** It waits for staff though nothing is wrong with it. */
+  isRoutineCheck: z.boolean().default(false),
+  /** It was refused as already submitted, its photo is still kept, and the number is free now. */
+  canTakeUp: z.boolean().default(false),
   createdAt: instantSchema,
   decidedBy: z.string().nullable(),
   decidedAt: instantSchema.nullable(),

@@ -15,6 +15,10 @@ export const staffReceiptSchema = receiptSchema.extend({
   isOverdue: z.boolean(),
   /** Staff never decide their own claim. */
   isOwn: z.boolean(),
+  /** It was approved automatically, and no one has confirmed it. */
+  isUnseen: z.boolean().default(false),
+  /** It was picked at random for staff to confirm or reverse. */
+  isSpotCheck: z.boolean().default(false),
   /** A stored answer that lacks them is from when the limits were fixed. */
   terms: claimTermsSchema.default(termsOf(DEFAULT_LIMITS)),
 });
@@ -30,13 +34,15 @@ export const claimCaseSchema = staffReceiptSchema.extend({
       heading: z.string().nullable(),
     })
     .nullable(),
-  member: z.object({ name: z.string(), tier: z.enum(TIERS), createdAt: instantSchema }),
+  member: z.object({ name: z.string(), tier: z.enum(TIERS), createdAt: instantSchema, isSuspended: z.boolean().default(false) }),
   /** The mall's other tenant whose name the printed heading is. */
   headingTenantName: z.string().nullable().default(null),
   lookAlikes: z.array(staffReceiptSchema),
   /** Look-alikes in malls that the caller may not see. */
   lookAlikesElsewhere: z.int(),
   recentClaims: z.array(staffReceiptSchema),
+  /** Other claims with its tenant, number and date: the one that holds the number, or those that were refused for it. */
+  duplicates: z.array(staffReceiptSchema).default([]),
 });
 export type ClaimCase = z.infer<typeof claimCaseSchema>;
 
@@ -53,8 +59,19 @@ export const aliasSchema = tenantFieldsSchema.shape.aliases.element;
 export const approvalSchema = correctionsSchema.extend({ alias: aliasSchema }).partial();
 export type Approval = z.output<typeof approvalSchema>;
 
+const reasonFields = z.object({ preset: z.enum(PRESETS).optional(), reason: optionalText(MAX_REASON_LENGTH).optional() });
+const REASON_NEEDED = { path: ['reason'], message: 'review.reasonNeeded' };
+
 /** A preset, a typed reason, or both. */
-export const rejectionSchema = z
-  .object({ preset: z.enum(PRESETS).optional(), reason: optionalText(MAX_REASON_LENGTH).optional() })
-  .refine(({ preset, reason }) => preset ?? reason, { path: ['reason'], message: 'review.reasonNeeded' });
+export const rejectionSchema = reasonFields.refine(({ preset, reason }) => preset ?? reason, REASON_NEEDED);
 export type Rejection = z.output<typeof rejectionSchema>;
+
+export const reversalSchema = reasonFields
+  .extend({
+    /** What the shop gave back this time, for part of a receipt. It needs no other reason. */
+    refundIdr: amountSchema.pipe(z.int().min(1)).optional(),
+    /** The receipt's `refundedIdr` as the caller last saw it, so that two colleagues don't both enter one refund. */
+    knownRefundedIdr: z.int().optional(),
+  })
+  .refine(({ preset, reason, refundIdr }) => preset ?? refundIdr ?? reason, REASON_NEEDED);
+export type Reversal = z.output<typeof reversalSchema>;

@@ -28,6 +28,8 @@ export const memberSchema = z.object({
   language: z.enum(LANGUAGES),
   /** The mall chosen in the app, which decides whose promos and events are announced. */
   mallId: z.string().nullable(),
+  /** While it is set, the member can't claim, redeem, collect or use a voucher. */
+  suspension: z.object({ reason: z.string().nullable(), since: instantSchema }).nullable().default(null),
   deletionRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });

@@ -6,6 +6,7 @@ export const PERMISSIONS = {
   'claims.review': 'mall',
   'claims.reverse': 'mall',
   'members.view': 'group',
+  'members.suspend': 'group',
   'points.adjust': 'group',
   'tickets.answer': 'mall',
   'vouchers.use': 'mall',

@@ -14,6 +14,10 @@ export const pointTxnSchema = z.object({
   refId: z.string().nullable(),
   /** What a reversal could not take back. */
   shortfall: z.int(),
+  /** What a reversal adds to the member's debt, or a repayment takes off it. */
+  debtChange: z.int().default(0),
+  /** The part of a credit that the next rows take to pay off debt. */
+  repaid: z.int().default(0),
   /** Declared, not checked: `instantSchema` on every row would slow the most requested list. */
   createdAt: z.string().meta({ format: 'date-time' }),
   /** The last usable day of the points credited, or of those that an `expire` row removes. */
@@ -33,7 +37,9 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   mallId: z.string().nullable(),
   /** Why staff made an adjustment. */
   reason: z.string().nullable(),
-  receipt: z.object({ status: z.enum(RECEIPT_STATUSES), amountIdr: z.int(), category: categorySchema }).nullable(),
+  receipt: z
+    .object({ status: z.enum(RECEIPT_STATUSES), amountIdr: z.int(), refundedIdr: z.int().default(0), category: categorySchema })
+    .nullable(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 

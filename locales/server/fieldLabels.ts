@@ -25,6 +25,8 @@ const LABELS = new Map<string, InLanguages>(
     receiptNo: { en: 'receipt number', id: 'nomor struk' },
     purchaseDate: { en: 'purchase date', id: 'tanggal belanja' },
     amountIdr: { en: 'total', id: 'total belanja' },
+    refundIdr: { en: 'refund', id: 'jumlah refund' },
+    knownRefundedIdr: { en: 'sum of earlier refunds', id: 'jumlah refund sebelumnya' },
     image: { en: 'photo', id: 'foto' },
     points: { en: 'points', id: 'poin' },
     from: { en: 'first day', id: 'tanggal awal' },

@@ -42,6 +42,14 @@ const STORED: { [Code in keyof NoticeValues]: [values: NoticeValues[Code], en: s
     'points: the purchase was refunded',
     'poin: pembelian telah dikembalikan',
   ],
+  receipt_refunded: [
+    { ...receipt, refundIdr: 100_000, points: 1_225, owed: 4 },
+    'now earns 1,225 points, after a refund of Rp100.000. Your balance was 4 points short',
+    'kini mendapat 1.225 poin, setelah refund Rp100.000. Saldo Anda kurang 4 poin',
+  ],
+  receipt_freed: [receipt, 'from Kedai is no longer held by another claim', 'dari Kedai tidak lagi dipakai klaim lain'],
+  account_suspended: [{ reason: 'Palsu' }, 'Your account is suspended / Palsu', 'Akun Anda ditangguhkan / Palsu'],
+  account_reinstated: [{}, 'Your account is active again', 'Akun Anda aktif kembali'],
   ticket_answered: [{ text: 'Sudah' }, 'Support replied to your ticket / Sudah', 'Tiket Anda sudah dibalas / Sudah'],
 };
 

@@ -25,6 +25,10 @@ interface AboutReceipt {
   tenant: string;
 }
 
+interface Owing {
+  owed?: number;
+}
+
 /** The values of each kind of notification. Inboxes hold these codes and values, so neither is ever renamed or dropped. */
 export interface NoticeValues {
   promo_new: AboutPromo;
@@ -36,9 +40,14 @@ export interface NoticeValues {
   tier_gained: { tier: Tier; threshold: number };
   tier_lost: { from: Tier; to: Tier; threshold: number };
   points_expiring: { points: number; lastUsableOn: string };
-  receipt_approved: AboutReceipt & { points: number };
+  receipt_approved: AboutReceipt & { points: number; repaid?: number };
   receipt_rejected: AboutReceipt & StaffReason;
-  receipt_reversed: AboutReceipt & StaffReason;
+  receipt_reversed: AboutReceipt & StaffReason & Owing;
+  /** `points` is what the receipt still earns. */
+  receipt_refunded: AboutReceipt & Owing & { refundIdr: number; points: number };
+  receipt_freed: AboutReceipt;
+  account_suspended: { reason: string };
+  account_reinstated: { reason?: string };
   ticket_answered: { text: string };
 }
 
@@ -51,6 +60,13 @@ const whenAndWhere = (language: Language, { startsAt, zone, place, mall }: About
 
 const yourReceipt = ({ amountIdr, tenant }: AboutReceipt) => `Your ${formatRupiah(amountIdr)} receipt from ${tenant}`;
 const strukDari = ({ amountIdr, tenant }: AboutReceipt) => `Struk ${formatRupiah(amountIdr)} dari ${tenant}`;
+
+/** Adds a sentence about these points, when there are any. */
+const andIfAny = (text: string, points: number | undefined, sentence: (points: number) => string) =>
+  points ? `${text.replace(/\.$/, '')}. ${sentence(points)}` : text;
+
+const youOwe = (points: number) => `Your balance was ${pointsInEnglish(points)} short, which your next points will pay off.`;
+const saldoKurang = (points: number) => `Saldo Anda kurang ${FORMATS.id.count(points)} poin, yang akan dilunasi dari poin berikutnya.`;
 
 const en: Wordings = {
   promo_new: ({ title, excerpt }) => [`New promo: ${title}`, excerpt],
@@ -71,9 +87,25 @@ const en: Wordings = {
     `${FORMATS.en.count(points)} of your points will expire soon`,
     `Redeem them by ${FORMATS.en.date(lastUsableOn, 'D MMMM YYYY')}.`,
   ],
-  receipt_approved: receipt => [`You earned ${pointsInEnglish(receipt.points)}`, `${yourReceipt(receipt)} was approved.`],
+  receipt_approved: receipt => [
+    `You earned ${pointsInEnglish(receipt.points)}`,
+    andIfAny(`${yourReceipt(receipt)} was approved.`, receipt.repaid, points => `${pointsInEnglish(points)} went toward what you owed.`),
+  ],
   receipt_rejected: receipt => ['Receipt not accepted', `${yourReceipt(receipt)} was rejected: ${staffReasonIn('en', receipt)}`],
-  receipt_reversed: receipt => ['Receipt reversed', `${yourReceipt(receipt)} no longer earns points: ${staffReasonIn('en', receipt)}`],
+  receipt_reversed: receipt => [
+    'Receipt reversed',
+    andIfAny(`${yourReceipt(receipt)} no longer earns points: ${staffReasonIn('en', receipt)}`, receipt.owed, youOwe),
+  ],
+  receipt_refunded: ({ refundIdr, points, owed, ...receipt }) => [
+    'Receipt partly refunded',
+    andIfAny(`${yourReceipt(receipt)} now earns ${pointsInEnglish(points)}, after a refund of ${formatRupiah(refundIdr)}.`, owed, youOwe),
+  ],
+  receipt_freed: receipt => [
+    'You can claim your receipt now',
+    `${yourReceipt(receipt)} is no longer held by another claim. Send it again, and the day you first sent it counts.`,
+  ],
+  account_suspended: ({ reason }) => ['Your account is suspended', reason],
+  account_reinstated: ({ reason }) => ['Your account is active again', reason || 'You can claim receipts, redeem points and use vouchers.'],
   ticket_answered: ({ text }) => ['Support replied to your ticket', text],
 };
 
@@ -99,9 +131,36 @@ const id: Wordings = {
     `${FORMATS.id.count(points)} poin Anda segera hangus`,
     `Tukarkan paling lambat ${FORMATS.id.date(lastUsableOn, 'D MMMM YYYY')}.`,
   ],
-  receipt_approved: receipt => [`Anda mendapat ${FORMATS.id.count(receipt.points)} poin`, `${strukDari(receipt)} telah disetujui.`],
+  receipt_approved: receipt => [
+    `Anda mendapat ${FORMATS.id.count(receipt.points)} poin`,
+    andIfAny(
+      `${strukDari(receipt)} telah disetujui.`,
+      receipt.repaid,
+      points => `${FORMATS.id.count(points)} poin dipakai untuk membayar utang poin Anda.`
+    ),
+  ],
   receipt_rejected: receipt => ['Struk ditolak', `${strukDari(receipt)} ditolak: ${staffReasonIn('id', receipt)}`],
-  receipt_reversed: receipt => ['Struk dibatalkan', `${strukDari(receipt)} tidak lagi mendapat poin: ${staffReasonIn('id', receipt)}`],
+  receipt_reversed: receipt => [
+    'Struk dibatalkan',
+    andIfAny(`${strukDari(receipt)} tidak lagi mendapat poin: ${staffReasonIn('id', receipt)}`, receipt.owed, saldoKurang),
+  ],
+  receipt_refunded: ({ refundIdr, points, owed, ...receipt }) => [
+    'Sebagian belanja dikembalikan',
+    andIfAny(
+      `${strukDari(receipt)} kini mendapat ${FORMATS.id.count(points)} poin, setelah refund ${formatRupiah(refundIdr)}.`,
+      owed,
+      saldoKurang
+    ),
+  ],
+  receipt_freed: receipt => [
+    'Struk Anda kini dapat diklaim',
+    `${strukDari(receipt)} tidak lagi dipakai klaim lain. Kirim ulang, dan tanggal kiriman pertama Anda yang dihitung.`,
+  ],
+  account_suspended: ({ reason }) => ['Akun Anda ditangguhkan', reason],
+  account_reinstated: ({ reason }) => [
+    'Akun Anda aktif kembali',
+    reason || 'Anda dapat mengklaim struk, menukar poin, dan memakai voucher lagi.',
+  ],
   ticket_answered: ({ text }) => ['Tiket Anda sudah dibalas', text],
 };
 

@@ -1,3 +1,4 @@
+import { formatRupiah } from '../../domain/common/money';
 import type { Instant, TimeZone } from '../../domain/common/time';
 import type { Tier } from '../../domain/points/tiers';
 import { FORMATS } from '../format';
@@ -39,6 +40,16 @@ const en = {
   already_decided: 'already decided',
   still_pending: 'this claim is still being checked',
   not_approved: 'only an approved receipt can be reversed',
+  not_unseen: 'staff have already looked at this claim',
+  refunded_meanwhile: (refundedIdr: number) =>
+    `a colleague has just recorded a refund, and ${formatRupiah(refundedIdr)} is refunded by now`,
+  nothing_to_take_up: 'this claim has already been sent again, or its photo is no longer kept',
+
+  suspended: 'your account is suspended, please write to support',
+  'suspended.holder': "this voucher cannot be used while its holder's account is suspended",
+  own_account: 'staff cannot do this for their own account',
+  already_suspended: 'this member is already suspended',
+  not_suspended: 'this member is not suspended',
 
   insufficient_points: 'insufficient points',
   balance_limit: (most: number) => `an adjustment cannot lift a balance above ${FORMATS.en.count(most)} points`,
@@ -106,6 +117,15 @@ const id: typeof en = {
   already_decided: 'klaim ini sudah diputuskan',
   still_pending: 'klaim ini masih diperiksa',
   not_approved: 'hanya struk yang disetujui yang dapat dibatalkan',
+  not_unseen: 'klaim ini sudah dilihat oleh staf',
+  refunded_meanwhile: refundedIdr => `rekan Anda baru saja mencatat refund, dan kini ${formatRupiah(refundedIdr)} sudah dikembalikan`,
+  nothing_to_take_up: 'klaim ini sudah dikirim ulang, atau fotonya tidak lagi disimpan',
+
+  suspended: 'akun Anda ditangguhkan, silakan hubungi layanan bantuan',
+  'suspended.holder': 'voucher ini tidak dapat dipakai selama akun pemiliknya ditangguhkan',
+  own_account: 'staf tidak boleh melakukan ini pada akunnya sendiri',
+  already_suspended: 'member ini sudah ditangguhkan',
+  not_suspended: 'member ini tidak sedang ditangguhkan',
 
   insufficient_points: 'poin tidak cukup',
   balance_limit: most => `penyesuaian tidak dapat membuat saldo melebihi ${FORMATS.id.count(most)} poin`,

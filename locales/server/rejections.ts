@@ -1,11 +1,11 @@
-import type { Preset, RejectCode, StaffReason } from '../../domain/claims/rejection';
+import type { NoteCode, RejectCode, StaffReason } from '../../domain/claims/rejection';
 import type { InLanguages, Language } from '../../domain/common/language';
 import { formatRupiah } from '../../domain/common/money';
 import type { ClaimTerms } from '../../domain/programme/limits';
 import { FORMATS } from '../format';
 
 /** The reasons that staff give with one tap. The review desk shows them as the member will read them. */
-export const PRESET_WORDS: InLanguages<Record<Preset, string>> = {
+export const PRESET_WORDS: InLanguages<Record<NoteCode, string>> = {
   en: {
     photo_unclear: 'the photo is too unclear to read',
     not_a_receipt: "the photo is not of the shop's original receipt",
@@ -14,7 +14,9 @@ export const PRESET_WORDS: InLanguages<Record<Preset, string>> = {
     claimed_before: 'this receipt has been claimed before',
     not_paid: 'the receipt shows an unpaid or cancelled purchase',
     refunded: 'the purchase was refunded',
+    partly_refunded: 'part of the purchase was refunded',
     not_genuine: 'the shop could not confirm this purchase',
+    someone_elses: 'this receipt belongs to another shopper',
   },
   id: {
     photo_unclear: 'foto struk kurang jelas sehingga tidak terbaca',
@@ -24,7 +26,9 @@ export const PRESET_WORDS: InLanguages<Record<Preset, string>> = {
     claimed_before: 'struk ini sudah pernah diklaim',
     not_paid: 'struk menunjukkan transaksi yang belum dibayar atau batal',
     refunded: 'pembelian telah dikembalikan (refund)',
+    partly_refunded: 'sebagian pembelian telah dikembalikan (refund)',
     not_genuine: 'toko tidak dapat mengonfirmasi transaksi ini',
+    someone_elses: 'struk ini milik pembeli lain',
   },
 };
 
@@ -52,5 +56,5 @@ export const REJECT_WORDS: InLanguages<(terms: ClaimTerms) => Record<RejectCode,
 /** Our words, what staff typed, or the one followed by the other. */
 export const withTyped = (words: string | null, typed: string | null) => [words, typed].filter(Boolean).join(': ');
 
-export const staffReasonIn = (language: Language, { preset, typed }: StaffReason) =>
+export const staffReasonIn = (language: Language, { preset, typed }: StaffReason<NoteCode>) =>
   withTyped(preset && PRESET_WORDS[language][preset], typed);

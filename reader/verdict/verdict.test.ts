@@ -135,6 +135,7 @@ test('calls a photo with no receipt on it unreadable', () => expect(reasonsFor({
 
 test('reads what identifies the sale, and no daily count', () => {
   expect(readingOf(receiptOf(ROWS))).toEqual({
+    itemRows: ['R80000', 'N120000'],
     totalIdr: 220_000,
     receiptNos: ['KS-270105-0042'],
     purchaseDate: '2027-01-05',

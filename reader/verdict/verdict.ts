@@ -2,6 +2,7 @@ import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { findMarks } from '../fields/marks';
 import type { Receipt } from '../fields/receipt';
+import { itemRowsOf } from '../fields/rowsDigest';
 import { findHeading, showsName } from '../fields/shop';
 import { compact, distanceWithin } from '../fields/spelling';
 import { isFromTill, lacksHabit } from '../tills/recognise';
@@ -25,6 +26,7 @@ export function readingOf({ total, numbers, date, layout, sections }: Receipt): 
     purchaseDate: date?.value ?? null,
     purchaseTime: date?.time ?? null,
     heading: findHeading(layout, sections),
+    itemRows: itemRowsOf(sections),
   };
 }
 

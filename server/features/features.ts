@@ -5,6 +5,7 @@ import { historyFeature } from './history/feature';
 import { mallsFeature } from './malls/feature';
 import { membersFeature } from './members/feature';
 import { notificationsFeature } from './notifications/feature';
+import { oversightFeature } from './oversight/feature';
 import { pointsFeature } from './points/feature';
 import { profileFeature } from './profile/feature';
 import { promosFeature } from './promos/feature';
@@ -28,6 +29,7 @@ export const FEATURES: Feature[] = [
   rewardsFeature,
   historyFeature,
   reviewFeature,
+  oversightFeature,
   supportFeature,
   profileFeature,
   systemFeature,

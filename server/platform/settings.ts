@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
-import { DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
+import { DEFAULT_ALLOWANCE, DEFAULT_SPOT_CHECK_PERCENT } from '../../domain/claims/allowance';
+import { DEFAULT_REFUSED_PHOTO_DAYS, DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
 import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/time';
 import { MAX_BALANCE } from '../../domain/points/points';
 import { DEFAULT_LIMITS } from '../../domain/programme/limits';
@@ -47,6 +48,13 @@ const settingsSchema = z
     CLAIMS_PER_DAY: wholeNumber(1, 100).default(DEFAULT_LIMITS.claimsPerDay),
     REVIEW_DAYS: wholeNumber(1, 30).default(DEFAULT_LIMITS.reviewDays),
     REVIEW_CEILING_IDR: wholeNumber(1_000, MAX_TOTAL_IDR).default(DEFAULT_REVIEW_CEILING_IDR),
+    ALLOWANCE_FIRST_IDR: wholeNumber(0, MAX_TOTAL_IDR).default(DEFAULT_ALLOWANCE.firstIdr),
+    ALLOWANCE_MAX_IDR: wholeNumber(0, MAX_TOTAL_IDR).default(DEFAULT_ALLOWANCE.maxIdr),
+    ALLOWANCE_PER_RECEIPT_IDR: wholeNumber(0, MAX_TOTAL_IDR).default(DEFAULT_ALLOWANCE.perReceiptIdr),
+    ALLOWANCE_DAYS: wholeNumber(1, 365).default(DEFAULT_ALLOWANCE.days),
+    ALLOWANCE_VOUCHED_MONTHS: wholeNumber(1, 120).default(DEFAULT_ALLOWANCE.vouchedMonths),
+    SPOT_CHECK_PERCENT: wholeNumber(0, 100).default(DEFAULT_SPOT_CHECK_PERCENT),
+    REFUSED_PHOTO_DAYS: wholeNumber(1, 365).default(DEFAULT_REFUSED_PHOTO_DAYS),
     // Longer than the notice that is given of their expiry.
     POINT_LIFE_MONTHS: wholeNumber(2, 120).default(DEFAULT_LIMITS.pointLifeMonths),
     GOLD_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.gold),
@@ -66,6 +74,10 @@ const settingsSchema = z
   .refine(({ REVIEW_CEILING_IDR, MIN_TOTAL_IDR }) => REVIEW_CEILING_IDR >= MIN_TOTAL_IDR, {
     path: ['REVIEW_CEILING_IDR'],
     error: 'must be at least MIN_TOTAL_IDR',
+  })
+  .refine(({ ALLOWANCE_FIRST_IDR, ALLOWANCE_MAX_IDR }) => ALLOWANCE_MAX_IDR >= ALLOWANCE_FIRST_IDR, {
+    path: ['ALLOWANCE_MAX_IDR'],
+    error: 'must be at least ALLOWANCE_FIRST_IDR',
   })
   .refine(({ GOLD_POINTS, PLATINUM_POINTS }) => PLATINUM_POINTS > GOLD_POINTS, {
     path: ['PLATINUM_POINTS'],

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { addMs, DAY_MS } from '../../domain/common/time';
 import { issueAuthorizationCode } from '../../server/features/auth/authorization';
+import { receipts } from '../../server/features/receipts/tables';
 import { tickets } from '../../server/features/support/tables';
 import { sha256 } from '../../server/platform/secrets';
 import { formWithImage } from '../support/httpClient';
@@ -63,6 +65,31 @@ export class Records {
     return { ...fields, id: await pointsDesk(this.server.ctx, this.owner.id).claim({ ...fields, sentToReviewAt: this.server.now }) };
   }
 
+  private async unseenClaim() {
+    return pointsDesk(this.server.ctx, this.owner.id).earn(10, {
+      ...(await this.receiptFields()),
+      status: 'auto_approved',
+      isSpotCheck: true,
+    });
+  }
+
+  /** The owner's other claims become yesterday's, so that the daily limit leaves room for it. */
+  private async refusedClaim() {
+    const { ctx, now } = this.server;
+    await ctx.db
+      .update(receipts)
+      .set({ createdAt: addMs(now, -DAY_MS) })
+      .where(eq(receipts.memberId, this.owner.id));
+    const refused = { status: 'rejected', isRefused: true, rejectCode: 'already_submitted' } as const;
+    return pointsDesk(ctx, this.owner.id).claim({ ...(await this.receiptFields()), ...refused });
+  }
+
+  private async suspendedMember() {
+    const { id } = await this.server.addMember();
+    await this.create(this.staff, `/staff/members/${id}/suspend`, { reason: 'Forgery' });
+    return id;
+  }
+
   private async voucher() {
     return (await collect(this.owner, await addOffer(this.staff))).body;
   }
@@ -100,9 +127,14 @@ export class Records {
   /** What the parameter in a path names: the first pattern that fits adds a new one. */
   private readonly makers: [RegExp, () => Promise<string>][] = [
     [/receipts\/.*\/reverse/, async () => pointsDesk(this.server.ctx, this.owner.id).earn(100, await this.receiptFields())],
+    [/receipts\/.*\/confirm/, () => this.unseenClaim()],
+    [/receipts\/.*\/take-up/, () => this.refusedClaim()],
     [/receipts\//, async () => (await this.claim()).id],
     [/media\//, async () => (await this.claim()).imageKey],
     [/malls\//, async () => WIB_MALL],
+    [/members\/.*\/unseen/, () => this.unseenClaim().then(() => this.owner.id)],
+    [/members\/.*\/(suspend|looked-at)/, async () => (await this.server.addMember()).id],
+    [/members\/.*\/reinstate/, () => this.suspendedMember()],
     [/members\//, async () => this.owner.id],
     [/tenants\//, () => this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'G-9' })],
     [/staff\/promos\/\{id\}$/, async () => (await addPromo(this.staff, { title: PRIVATE, status: 'draft' })).id],

@@ -112,6 +112,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /receipts': ANY_MEMBER,
   'GET /me/receipts': ANY_MEMBER,
   'GET /me/receipts/{id}': OWNER,
+  'POST /me/receipts/{id}/take-up': OWNER,
   'GET /me/claim-allowance': ANY_MEMBER,
   'GET /demo/sample-receipt': ANY_MEMBER,
   'GET /staff/receipts': staffOfItsMall('claims.review'),
@@ -121,6 +122,14 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /staff/receipts/{id}/approve': staffOfItsMall('claims.review'),
   'POST /staff/receipts/{id}/reject': staffOfItsMall('claims.review'),
   'POST /staff/receipts/{id}/reverse': staffOfItsMall('claims.reverse'),
+  'POST /staff/receipts/{id}/confirm': staffOfItsMall('claims.review'),
+
+  'GET /staff/worth-a-look': staffOfItsMall('claims.review'),
+  'GET /staff/members/{id}/unseen': staffOfAnyMall('claims.review'),
+  'POST /staff/members/{id}/unseen/reverse': staffOfAnyMall('claims.reverse'),
+  'POST /staff/members/{id}/looked-at': staffOfAnyMall('claims.review'),
+  'POST /staff/members/{id}/suspend': staffOfAnyMall('members.suspend'),
+  'POST /staff/members/{id}/reinstate': staffOfAnyMall('members.suspend'),
 
   'GET /rewards': ANYONE,
   'POST /rewards/{id}/redeem': ANY_MEMBER,

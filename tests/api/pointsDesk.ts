@@ -3,6 +3,8 @@ import { eq } from 'drizzle-orm';
 import { earningOf } from '../../domain/points/earning';
 import { DEFAULT_LIMITS, termsOf } from '../../domain/programme/limits';
 import { postAdjustment, postEarning, postReversal, postSpending } from '../../server/features/points/ledger';
+import { refund } from '../../server/features/receipts/decisions';
+import { namedReceipt } from '../../server/features/receipts/queries';
 import { receipts } from '../../server/features/receipts/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { single } from '../../server/platform/database/Database';
@@ -45,6 +47,9 @@ export function pointsDesk(ctx: Context, memberId: string) {
       ),
 
     adjust: (points: number) => ctx.db.transaction(tx => postAdjustment(tx, ctx, { memberId, points, reason: 'Goodwill' })),
+
+    refund: (receiptId: string, points: number) =>
+      ctx.db.transaction(async tx => refund(tx, ctx, (await namedReceipt(tx, receiptId)).receipt, points * rupiahPerPoint, null)),
 
     reverse: (receiptId: string) =>
       ctx.db.transaction(async tx => {

@@ -1,4 +1,8 @@
+import { PassThrough } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { parse } from 'csv-parse/sync';
 import { postAdjustment } from '../../server/features/points/ledger';
+import { exportDraw } from '../../server/features/rewards/exportDraw';
 import type { Client } from './client';
 import { PROMO } from './promoFixtures';
 import type { TestServer } from './testServer';
@@ -19,4 +23,10 @@ export async function memberWith(server: TestServer, points: number, fields?: Pa
   const member = await server.addMember(fields);
   await server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, { memberId: member.id, points, reason: 'Welcome' }));
   return member;
+}
+
+export async function exportedEntries(server: TestServer, drawId: string): Promise<Record<string, string>[]> {
+  const output = new PassThrough();
+  const [csv] = await Promise.all([text(output), exportDraw(server.ctx, drawId, output).finally(() => output.end())]);
+  return parse(csv, { columns: true });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import type { ClaimToCheck, Verdict } from '../../domain/claims/reading';
 import { addMs, DAY_MS } from '../../domain/common/time';
@@ -5,6 +6,7 @@ import { APPLICATION } from '../../server/commands/serving/application';
 import { seedDemo } from '../../server/demo/seedDemo';
 import { startSession } from '../../server/features/auth/sessions';
 import { sessions } from '../../server/features/auth/tables';
+import { findOrRegister } from '../../server/features/members/register';
 import { members } from '../../server/features/members/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { programmeFrom } from '../../server/platform/context/programme';
@@ -94,6 +96,13 @@ export class TestServer {
         .returning()
     );
     return this.clientFor(member.id);
+  }
+
+  /** The accounts of one new person, on aliases of their mailbox. */
+  async addPerson(accounts: number): Promise<MemberClient[]> {
+    const mailbox = randomUUID();
+    const register = (tag: number) => findOrRegister(this.ctx, { channel: 'email', address: `${mailbox}+${tag}@example.org` });
+    return Promise.all(Array.from({ length: accounts }, async (_, tag) => this.clientFor((await register(tag)).id)));
   }
 
   addStaff(...staffMallIds: string[]): Promise<MemberClient> {

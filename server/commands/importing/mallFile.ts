@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, text } from '../../../domain/api/schemas';
+import { amountSchema } from '../../../domain/claims/claim';
 import { spellingKey } from '../../../domain/common/search';
 import { floorNameSchema, mallSchema } from '../../../domain/malls/mall';
 import { changesFloor, type FloorPlan, type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
@@ -41,6 +42,7 @@ const fileSchema = z.strictObject({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   timeZone: mallSchema.shape.timeZone,
+  allowanceFirstIdr: amountSchema.nullable().optional(),
   floors: z.array(floorSchema).min(1).max(MAX_FLOORS),
 });
 export type MallFile = z.infer<typeof fileSchema>;

@@ -7,7 +7,7 @@ import { type Context, todayOf } from '../../platform/context/Context';
 import { tenants } from '../malls/tables';
 import { standingOf } from '../points/standing';
 import { pointLots, pointTxns } from '../points/tables';
-import { receipts } from '../receipts/tables';
+import { NET_AMOUNT, receipts } from '../receipts/tables';
 import { countActiveVouchers } from '../vouchers/wallet';
 import { type HistoryOf, historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, withinDays } from './history';
 import { bringUpToDate } from './summary';
@@ -16,6 +16,7 @@ const RECENT_ENTRIES = 4;
 const CHART_MONTHS = 12;
 
 const isStandingEarning = and(eq(pointTxns.type, 'earn'), isNull(receipts.reversedAt));
+const stillEarned = sumWhere(sql`${pointTxns.points} - ${receipts.refundedPoints}`, isStandingEarning);
 const pointsOut = (type: 'redeem' | 'expire') => sumWhere(sql`-${pointTxns.points}`, eq(pointTxns.type, type));
 
 const total = <Key extends string>(rows: Record<Key, number>[], key: Key) => rows.reduce((sum, row) => sum + row[key], 0);
@@ -23,7 +24,7 @@ const total = <Key extends string>(rows: Record<Key, number>[], key: Key) => row
 function pointsByMonth(ctx: Context, memberId: string, from: string) {
   const month = monthOfTxn(ctx);
   return ctx.db
-    .select({ month, earned: sumWhere(pointTxns.points, isStandingEarning), spent: pointsOut('redeem'), expired: pointsOut('expire') })
+    .select({ month, earned: stillEarned, spent: pointsOut('redeem'), expired: pointsOut('expire') })
     .from(pointTxns)
     .leftJoin(receipts, isReceiptOfTxn)
     .where(and(eq(pointTxns.memberId, memberId), withinDays(ctx, pointTxns.createdAt, { from })))
@@ -32,7 +33,7 @@ function pointsByMonth(ctx: Context, memberId: string, from: string) {
 
 /** Of the receipts that count toward the tier today. */
 function spendingByCategory(ctx: Context, memberId: string, today: string) {
-  const amountIdr = sql`sum(${receipts.amountIdr})`.mapWith(Number);
+  const amountIdr = sql`sum(${NET_AMOUNT})`.mapWith(Number);
   return ctx.db
     .select({ category: tenants.category, receipts: count(), amountIdr })
     .from(pointTxns)

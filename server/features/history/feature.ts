@@ -1,5 +1,6 @@
 import { pointsApi } from '../../../domain/api/points';
 import type { Feature } from '../../platform/host/Feature';
+import { suspensionOf } from '../members/suspension';
 import { requireMember } from '../points/staff';
 import { dashboard } from './dashboard';
 import { history } from './history';
@@ -13,7 +14,7 @@ export const historyFeature: Feature = {
     router.handle(pointsApi.dashboard, ({ caller }) => dashboard(ctx, { memberId: caller.id, language: caller.language }));
     router.handle(pointsApi.member, async ({ params }) => {
       const member = await requireMember(ctx.db, params.id);
-      return { ...member, ...(await pointsSummary(ctx, member.id, { limit: 0 })) };
+      return { ...member, ...(await pointsSummary(ctx, member.id, { limit: 0 })), suspension: await suspensionOf(ctx.db, member.id) };
     });
     router.handle(pointsApi.memberHistory, async ({ caller, params, query }) => {
       const { id: memberId } = await requireMember(ctx.db, params.id);

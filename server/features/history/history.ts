@@ -63,7 +63,7 @@ async function postedEntries(
   const rows = await ctx.db
     .select({
       txn: pointTxns,
-      receipt: { status: receipts.status, amountIdr: receipts.amountIdr },
+      receipt: { status: receipts.status, amountIdr: receipts.amountIdr, refundedIdr: receipts.refundedIdr },
       tenant: { name: tenants.name, category: tenants.category },
       mallId: mallOfTxn,
       preset: pointNotes.preset,
@@ -91,7 +91,16 @@ async function postedEntries(
   });
 }
 
-const NOT_POSTED = { type: 'earn', refType: 'receipt', balanceAfter: null, shortfall: 0, expiresAt: null, reason: null } as const;
+const NOT_POSTED = {
+  type: 'earn',
+  refType: 'receipt',
+  balanceAfter: null,
+  shortfall: 0,
+  debtChange: 0,
+  repaid: 0,
+  expiresAt: null,
+  reason: null,
+} as const;
 
 async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
   const { type = 'earn', status, mallId } = filter;
@@ -108,6 +117,7 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
       at: receipts.createdAt,
       status: receipts.status,
       ...PURCHASE_COLUMNS,
+      refundedIdr: receipts.refundedIdr,
       title: tenants.name,
       category: tenants.category,
     })

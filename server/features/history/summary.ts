@@ -10,6 +10,7 @@ import { statement } from '../../platform/database/statement';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { postExpiries } from '../points/ledger';
+import { debtOfPerson } from '../points/standing';
 import { pointLots } from '../points/tables';
 import { PURCHASE_COLUMNS } from '../receipts/tables';
 
@@ -27,6 +28,8 @@ type TxnTuple = [
   refType: TxnRefType | null,
   refId: string | null,
   shortfall: number,
+  debtChange: number,
+  repaid: number,
   createdAt: string,
   expiresAt: string | null,
 ];
@@ -34,6 +37,7 @@ type TxnTuple = [
 interface Figures {
   balance: number;
   pointsEarned12m: number;
+  debt: number;
   days: LotDay[];
   undecided: [ReceiptStatus, Purchase][];
   txns: TxnTuple[];
@@ -45,7 +49,7 @@ const purchaseFields = Object.entries(PURCHASE_COLUMNS).map(([name, column]) => 
 export const readFigures = statement<{ memberId: string; beforeSeq: number; limit: number }, Figures>(
   'points_summary',
   sql`
-  select m.points_balance as balance, m.points_earned_12m as "pointsEarned12m",
+  select m.points_balance as balance, m.points_earned_12m as "pointsEarned12m", ${debtOfPerson(sql`m.id`)} as debt,
     (select coalesce(json_agg(json_build_array(last_day, remaining, qualifying) order by last_day), '[]') from (
       select last_day, sum(remaining) as remaining, sum(qualifying) as qualifying from (
         select expires_at as last_day, remaining, 0 as qualifying from point_lots where member_id = m.id and is_open
@@ -55,7 +59,7 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
     ) day) as days,
     (select coalesce(json_agg(json_build_array(status, json_build_object(${sql.join(purchaseFields, sql`, `)}))), '[]')
       from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
-    (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall,
+    (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall, debt_change, repaid,
       to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
       select * from point_txns where member_id = m.id and seq < ${value('beforeSeq')}::int order by seq desc limit ${value('limit')}::int
     ) page) as txns
@@ -80,11 +84,12 @@ export async function pointsSummary(ctx: Context, memberId: string, { cursor, li
     await postLapsed(ctx, memberId);
     figures = await read();
   }
-  const { balance, pointsEarned12m, days, undecided, txns } = figures;
+  const { balance, pointsEarned12m, debt, days, undecided, txns } = figures;
   const { items, nextCursor } = pageOf(txns, limit, ([seq]) => seq);
   return {
     balance,
     pointsEarned12m,
+    debt,
     tier: tierFor(pointsEarned12m, tierThresholds),
     awaiting: {
       receipts: undecided.length,
@@ -94,8 +99,8 @@ export async function pointsSummary(ctx: Context, memberId: string, { cursor, li
     expiringSoon: expiringSoon(days, today),
     expirySchedule: expirySchedule(days),
     tierDrop: tierDrop(days, pointsEarned12m, tierThresholds),
-    items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt]) => {
-      return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, createdAt, expiresAt };
+    items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt]) => {
+      return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt };
     }),
     nextCursor,
   };

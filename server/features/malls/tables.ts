@@ -1,4 +1,4 @@
-import { doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
 import type { TimeZone } from '../../../domain/common/time';
 import type { Mall } from '../../../domain/malls/mall';
@@ -16,6 +16,8 @@ export const malls = pgTable('malls', {
   floors: textList(),
   planImageKeys: jsonb().$type<Mall['planImageKeys']>().notNull().default({}),
   timeZone: text().$type<TimeZone>().notNull(),
+  /** In place of the programme's first figure, for claims at this mall. */
+  allowanceFirstIdr: integer(),
 });
 
 /** A plan is always read and replaced whole. */

@@ -1,7 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { signInRequired } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal, signInRequired } from '../../platform/refusals/Refusal';
 
 // A person is a mailbox or a phone number. Their accounts are separate sign-ins, and share every limit that is set per member.
 
@@ -13,17 +13,27 @@ export const accountsOfPerson = (memberId: SQLWrapper | string): SQL<string[]> =
 /** A condition on a column of member ids. */
 export const ofPerson = (column: SQLWrapper, memberId: SQLWrapper | string): SQL => sql`${column} = any(${accountsOfPerson(memberId)})`;
 
+export const isPersonSuspended = (memberId: SQLWrapper | string): SQL<boolean> =>
+  sql`exists (select from suspensions stopped where ${ofPerson(sql`stopped.member_id`, memberId)})`;
+
+export const suspended = () => refusal(403, 'suspended');
+
 // The member's row comes first, as everywhere, and then their links in one order. No other account's row is taken.
-const lock = statement<{ memberId: string }, { isDeleted: boolean }>(
+const lock = statement<{ memberId: string }, { isDeleted: boolean; isSuspended: boolean }>(
   'person_lock',
   sql`
   with member as (select id, deletion_requested_at from members where id = ${sql.placeholder('memberId')}::uuid for no key update)
-  select deletion_requested_at is not null as "isDeleted", pg_advisory_xact_lock(hashtextextended(hash, 0))::text
+  select deletion_requested_at is not null as "isDeleted", ${isPersonSuspended(sql.placeholder('memberId'))} as "isSuspended",
+    pg_advisory_xact_lock(hashtextextended(hash, 0))::text
   from member left join person_links on member_id = id order by hash`
 );
 
-/** `lockMember`, and the person's other accounts wait too, so that a shared limit can be counted and then used. A deleted account is refused. */
-export async function lockPerson(tx: Database, memberId: string): Promise<void> {
-  const [member] = await lock(tx, { memberId });
-  if (!member || member.isDeleted) throw signInRequired();
+/** `lockMember`, and the person's other accounts wait too, so that a shared limit can be counted and then used. */
+export const lockPerson = async (tx: Database, memberId: string) => firstOrNotFound(await lock(tx, { memberId }));
+
+/** The same for what members do themselves: a deleted account and a suspended person are refused. */
+export async function lockActivePerson(tx: Database, memberId: string): Promise<void> {
+  const { isDeleted, isSuspended } = await lockPerson(tx, memberId);
+  if (isDeleted) throw signInRequired();
+  if (isSuspended) throw suspended();
 }

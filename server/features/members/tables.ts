@@ -54,3 +54,12 @@ export const personKey = pgTable('person_key', {
   /** The accounts that are older than the key have all been linked. */
   hasLinkedAll: boolean().notNull().default(false),
 });
+
+/** A row suspends every account of its member's person. It outlives a deletion, without its reason. */
+export const suspensions = pgTable('suspensions', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id),
+  reason: text(),
+  since: instant().notNull(),
+});

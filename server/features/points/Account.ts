@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { sum } from '../../../domain/common/sum';
 import { addDays, addMonths, dateIn, instantAt } from '../../../domain/common/time';
+import type { Earning } from '../../../domain/points/earning';
 import type { Standing } from '../../../domain/points/points';
 import { type Tier, TIER_MONTHS, tierFor } from '../../../domain/points/tiers';
 import type { Programme } from '../../platform/context/programme';
 import { refusal } from '../../platform/refusals/Refusal';
-import type { LotRow, TxnRow } from './tables';
+import type { Debt, LotRow, TxnRow } from './tables';
 
 export interface AccountState extends Standing {
   memberId: string;
@@ -14,7 +16,22 @@ export interface AccountState extends Standing {
   lots: LotRow[];
 }
 
-type Entry = Pick<TxnRow, 'type' | 'points'> & Partial<Pick<TxnRow, 'refType' | 'refId' | 'title' | 'mallId' | 'shortfall' | 'expiresAt'>>;
+const BLANK_ENTRY = {
+  refType: null,
+  refId: null,
+  refPart: '',
+  title: null,
+  mallId: null,
+  shortfall: 0,
+  debtChange: 0,
+  debtorId: null,
+  repaid: 0,
+  expiresAt: null,
+};
+
+type Entry = Pick<TxnRow, 'type' | 'points'> & Partial<Pick<TxnRow, keyof typeof BLANK_ENTRY>>;
+
+export type Earned = Omit<Earning, 'awards'>;
 
 const tooFewPoints = (shortfall: number) => refusal(409, 'insufficient_points').with({ shortfall });
 
@@ -52,8 +69,8 @@ export class Account {
     }
   }
 
-  /** `qualifying` of the points count toward the tier. */
-  credit(entry: Entry, at: Date, qualifying = 0): TxnRow {
+  /** `qualifying` of the points count toward the tier. The new points pay off `debts` first, each in a row of its own. */
+  credit(entry: Entry, at: Date, debts: Debt[], qualifying = 0): TxnRow {
     const today = dateIn(at, this.programme.timeZone);
     const expiresAt = addMonths(today, this.programme.limits.pointLifeMonths);
     const row = this.post({ ...entry, expiresAt }, at);
@@ -71,6 +88,13 @@ export class Account {
     this.state.lots.push(lot);
     this.touchedLots.add(lot);
     this.state.pointsEarned12m += qualifying;
+    for (const debt of debts) {
+      const points = Math.min(debt.points, lot.remaining);
+      if (points === 0) break;
+      this.take(points, [lot]);
+      this.post({ type: 'adjust', points: -points, debtChange: -points, debtorId: debt.memberId }, at);
+      row.repaid += points;
+    }
     return row;
   }
 
@@ -82,16 +106,30 @@ export class Account {
     return this.post(entry, at);
   }
 
-  /** Takes from the receipt's own lot first, so that the member's other points keep their dates. */
-  reverse(earning: TxnRow, at: Date): TxnRow {
-    const lot = this.state.lots.find(({ txnId }) => txnId === earning.id);
-    if (!lot) throw new Error(`The lot of row ${earning.id} is missing`);
-    const owed = earning.points - lot.lapsed;
+  /**
+   * Brings a receipt, whose rows so far are `rows`, down to what it still earns. Points that lapsed unspent are not taken again.
+   * Its own lots give first, so that the member's other points keep their dates, and what the balance lacks becomes debt.
+   */
+  reverse(rows: TxnRow[], left: Earned, reference: Pick<Entry, 'refType' | 'refId' | 'refPart'>, at: Date): TxnRow {
+    const ownLots = this.state.lots.filter(({ txnId }) => rows.some(({ id }) => id === txnId));
+    const gained = sum(rows.map(({ points, shortfall }) => points - shortfall)) - sum(ownLots.map(({ lapsed }) => lapsed));
+    const owed = Math.max(0, gained - left.points);
     const taken = Math.min(owed, this.state.balance);
-    this.take(taken, [lot, ...this.state.lots]);
-    this.stopQualifying(lot);
-    this.touchedLots.add(Object.assign(lot, { qualifying: 0 }));
-    return this.post({ type: 'adjust', points: 0 - taken, shortfall: owed - taken, refType: 'receipt', refId: earning.refId }, at);
+    this.take(taken, [...ownLots, ...this.state.lots]);
+    this.leaveQualifying(left.tierPoints, ownLots);
+    const shortfall = owed - taken;
+    const debt = shortfall > 0 && { shortfall, debtChange: shortfall, debtorId: this.memberId };
+    return this.post({ ...reference, ...debt, type: 'adjust', points: 0 - taken }, at);
+  }
+
+  private leaveQualifying(points: number, lots: LotRow[]): void {
+    let left = points;
+    for (const lot of lots) {
+      const qualifying = Math.min(left, lot.qualifying);
+      left -= qualifying;
+      if (lot.qualifiesUntil !== null) this.state.pointsEarned12m -= lot.qualifying - qualifying;
+      this.touchedLots.add(Object.assign(lot, { qualifying, qualifiesUntil: qualifying > 0 ? lot.qualifiesUntil : null }));
+    }
   }
 
   private stopQualifying(lot: LotRow): void {
@@ -117,9 +155,8 @@ export class Account {
     const createdAt = new Date(Math.max(at.getTime(), Date.parse(state.lastPostedAt ?? '') || 0));
     state.lastPostedAt = createdAt.toISOString();
     state.balance += entry.points;
-    const { type, points, refType = null, refId = null, title = null, mallId = null, shortfall = 0, expiresAt = null } = entry;
     const position = { id: randomUUID(), memberId: this.memberId, seq: ++state.lastSeq, balanceAfter: state.balance, createdAt };
-    const row = { ...position, type, points, refType, refId, title, mallId, shortfall, expiresAt };
+    const row = { ...BLANK_ENTRY, ...entry, ...position };
     this.newRows.push(row);
     return row;
   }

@@ -3,8 +3,10 @@ import { dateIn } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
+import { ofPerson } from '../members/person';
 import { Account, type AccountState } from './Account';
 import { announceTiers } from './notices';
+import { type Debt, pointDebts } from './tables';
 
 const value = sql.placeholder;
 
@@ -12,8 +14,8 @@ const value = sql.placeholder;
 export interface Needs {
   /** Enough to take this many points. */
   points?: number;
-  /** That of this row. */
-  txnId?: string;
+  /** Those of these rows. */
+  txnIds?: string[];
 }
 
 // A statement of its own: one that waits for a lock still reads the other tables as they were before the wait.
@@ -22,7 +24,7 @@ const lockMembers = statement<{ memberIds: string[] }>(
   sql`select from members where id = any(${value('memberIds')}::uuid[]) order by id for no key update`
 );
 
-const readStates = statement<{ memberIds: string[]; today: string; points: number; txnId: string | null }, AccountState>(
+const readStates = statement<{ memberIds: string[]; today: string; points: number; txnIds: string[] }, AccountState>(
   'points_read',
   sql`
   select m.id as "memberId", m.points_balance as balance, m.points_earned_12m as "pointsEarned12m", m.tier,
@@ -40,7 +42,7 @@ const readStates = statement<{ memberIds: string[]; today: string; points: numbe
           where member_id = m.id and is_open and expires_at >= ${value('today')}::date and remaining > 0 and ${value('points')}::int > 0
         ) usable where before < ${value('points')}::int
         union
-        select * from point_lots where txn_id = ${value('txnId')}::uuid
+        select * from point_lots where txn_id = any(${value('txnIds')}::uuid[])
       ) needed
     ) lot) as lots
   from members m
@@ -52,9 +54,11 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
   'points_write',
   sql`
   with posted as (
-    insert into point_txns (id, member_id, seq, type, points, balance_after, ref_type, ref_id, title, mall_id, shortfall, expires_at, created_at)
+    insert into point_txns (id, member_id, seq, type, points, balance_after, ref_type, ref_id, ref_part, title, mall_id,
+      shortfall, debt_change, debtor_id, repaid, expires_at, created_at)
     select * from json_to_recordset(${value('rows')}::text::json) as r(id uuid, "memberId" uuid, seq int, type text, points int,
-      "balanceAfter" int, "refType" text, "refId" text, title text, "mallId" text, shortfall int, "expiresAt" date, "createdAt" timestamptz)
+      "balanceAfter" int, "refType" text, "refId" text, "refPart" text, title text, "mallId" text,
+      shortfall int, "debtChange" int, "debtorId" uuid, repaid int, "expiresAt" date, "createdAt" timestamptz)
   ), lots as (
     insert into point_lots (txn_id, member_id, seq, expires_at, remaining, lapsed, qualifying, qualifies_until, is_open)
     select * from json_to_recordset(${value('lots')}::text::json) as l("txnId" uuid, "memberId" uuid, seq int, "expiresAt" date,
@@ -72,7 +76,7 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
 export async function openAccounts(tx: Database, ctx: Context, memberIds: string[], at: Date, needs: Needs = {}): Promise<Account[]> {
   const today = dateIn(at, ctx.programme.timeZone);
   await lockMembers(tx, { memberIds });
-  const states = await readStates(tx, { memberIds, today, points: needs.points ?? 0, txnId: needs.txnId ?? null });
+  const states = await readStates(tx, { memberIds, today, points: needs.points ?? 0, txnIds: needs.txnIds ?? [] });
   return states.map(state => {
     const account = new Account(state, ctx.programme);
     account.expire(at);
@@ -80,13 +84,30 @@ export async function openAccounts(tx: Database, ctx: Context, memberIds: string
   });
 }
 
+/** The debts of all of this person's accounts, held until the transaction ends so that none is paid off twice. */
+export const lockDebts = statement<{ memberId: string }, Debt>(
+  'points_debts',
+  sql`
+  select member_id as "memberId", points from point_debts
+  where ${ofPerson(sql`member_id`, value('memberId'))} and points > 0 order by member_id for update`
+);
+
+async function moveDebt(tx: Database, memberId: string, change: number): Promise<void> {
+  await tx
+    .insert(pointDebts)
+    .values({ memberId, points: Math.max(0, change) })
+    .onConflictDoUpdate({ target: pointDebts.memberId, set: { points: sql`${pointDebts.points} + ${change}` } });
+}
+
 export async function saveAccounts(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
+  const rows = accounts.flatMap(account => account.newRows);
   await writeChanges(tx, {
-    rows: JSON.stringify(accounts.flatMap(account => account.newRows)),
+    rows: JSON.stringify(rows),
     lots: JSON.stringify(accounts.flatMap(account => [...account.touchedLots])),
     standings: JSON.stringify(accounts.map(account => ({ id: account.memberId, ...account.standing }))),
     memberIds: accounts.map(account => account.memberId),
   });
+  for (const { debtorId, debtChange } of rows) if (debtorId) await moveDebt(tx, debtorId, debtChange);
   await announceTiers(tx, ctx, accounts);
 }
 

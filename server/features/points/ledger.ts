@@ -1,13 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { StaffReason } from '../../../domain/claims/rejection';
-import type { Earning } from '../../../domain/points/earning';
+import type { NoteCode, StaffReason } from '../../../domain/claims/rejection';
+import { sum } from '../../../domain/common/sum';
 import { MAX_BALANCE, type Standing, type TxnRefType } from '../../../domain/points/points';
 import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
-import type { Account } from './Account';
-import { markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
+import { firstOrNotFound, notFound, refusal } from '../../platform/refusals/Refusal';
+import { lockMember } from '../members/members';
+import type { Account, Earned } from './Account';
+import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
 import { announceExpiry } from './notices';
 import { pointNotes, pointTxns, type TxnRow } from './tables';
 
@@ -22,19 +23,21 @@ interface Posting {
   memberId: string;
   at: Date;
   needs?: Needs;
-  reason?: StaffReason;
+  reason?: StaffReason<NoteCode>;
 }
 
+type Change = (account: Account) => TxnRow | Promise<TxnRow>;
+
 /** Nothing more is written about a member whose data has been erased. */
-const addNote = (tx: Database, txn: TxnRow, { preset, typed }: StaffReason) =>
+const addNote = (tx: Database, txn: TxnRow, { preset, typed }: StaffReason<NoteCode>) =>
   tx.execute(sql`
     insert into ${pointNotes} (txn_id, member_id, preset, reason)
     select ${txn.id}::uuid, id, ${preset}, ${typed} from members where id = ${txn.memberId} and erased_at is null`);
 
-async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: (account: Account) => TxnRow) {
+async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: Change) {
   const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
-  const txn = change(account);
+  const txn = await change(account);
   await saveAccounts(tx, ctx, [account]);
   if (reason) await addNote(tx, txn, reason);
   return { ...account.standing, previousTier, txn };
@@ -43,11 +46,11 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
 export function postEarning(
   tx: Database,
   ctx: Context,
-  { memberId, receiptId, points, tierPoints }: { memberId: string; receiptId: string } & Omit<Earning, 'awards'>
+  { memberId, receiptId, points, tierPoints }: { memberId: string; receiptId: string } & Earned
 ): Promise<Posted> {
   const at = ctx.now();
   const entry = { type: 'earn', points, refType: 'receipt', refId: receiptId } as const;
-  return post(tx, ctx, { memberId, at }, account => account.credit(entry, at, tierPoints));
+  return post(tx, ctx, { memberId, at }, async account => account.credit(entry, at, await lockDebts(tx, { memberId }), tierPoints));
 }
 
 export interface Spending {
@@ -73,29 +76,35 @@ export function postAdjustment(
 ): Promise<Posted> {
   const at = ctx.now();
   const entry = { type: 'adjust', points } as const;
-  return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs: { points: -points } }, account => {
+  return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs: { points: -points } }, async account => {
     if (points < 0) return account.debit(entry, at);
     if (account.standing.balance + points > MAX_BALANCE) throw refusal(409, 'balance_limit', MAX_BALANCE);
-    return account.credit(entry, at);
+    return account.credit(entry, at, await lockDebts(tx, { memberId }));
   });
 }
 
-/** The answer's `txn` holds the points taken back and the shortfall. The database refuses a second reversal. */
-export async function postReversal(
-  tx: Database,
-  ctx: Context,
-  { memberId, receiptId, reason }: { memberId: string; receiptId: string; reason: StaffReason }
-): Promise<Posted> {
-  const isItsEarning = and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.type, 'earn'));
-  const earning = firstOrNotFound(
-    await tx
-      .select()
-      .from(pointTxns)
-      .where(and(isItsEarning, eq(pointTxns.memberId, memberId)))
-  );
+interface Reversal {
+  memberId: string;
+  receiptId: string;
+  reason: StaffReason<NoteCode>;
+  /** For a partial refund: all that has been refunded by now, and what the rest of the receipt earns. */
+  refund?: { refundedIdr: number; left: Earned };
+}
+
+const NOTHING: Earned = { points: 0, tierPoints: 0 };
+
+/** The answer's `txn` holds the points taken back and the shortfall. The database refuses the same reversal a second time. */
+export async function postReversal(tx: Database, ctx: Context, { memberId, receiptId, reason, refund }: Reversal): Promise<Posted> {
+  await lockMember(tx, memberId);
+  const rows = await tx
+    .select()
+    .from(pointTxns)
+    .where(and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.memberId, memberId)));
+  if (rows.length === 0) throw notFound();
   const at = ctx.now();
-  const needs = { points: earning.points, txnId: earning.id };
-  return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(earning, at));
+  const needs = { points: sum(rows.map(({ points }) => points)), txnIds: rows.map(({ id }) => id) };
+  const reference = { refType: 'receipt', refId: receiptId, refPart: refund ? `refund:${refund.refundedIdr}` : '' } as const;
+  return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(rows, refund?.left ?? NOTHING, reference, at));
 }
 
 /** Posts what has lapsed for these members, and moves their tiers. */

@@ -5,6 +5,7 @@ import { type Context, todayOf } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
+import { ofPerson } from '../members/person';
 
 // A member's figures as of today, whether or not the nightly run has posted what has ended. Nothing here locks or writes.
 
@@ -31,3 +32,7 @@ export function hasReached(ctx: Context, tier: Tier): SQL {
   const threshold = thresholdOf(tier, ctx.programme.limits.tierThresholds);
   return sql`members.points_earned_12m >= ${threshold} and ${earnedOn(todayOf(ctx))} >= ${threshold}`;
 }
+
+/** The points that a person owes, over all their accounts. */
+export const debtOfPerson = (memberId: SQLWrapper): SQL<number> =>
+  sql`(select coalesce(sum(owed.points), 0)::int from point_debts owed where ${ofPerson(sql`owed.member_id`, memberId)})`;

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import type { Preset } from '../../../domain/claims/rejection';
+import type { NoteCode } from '../../../domain/claims/rejection';
 import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { instant } from '../../platform/database/columns';
 import { members } from '../members/tables';
@@ -23,11 +23,18 @@ export const pointTxns = pgTable(
     balanceAfter: integer().notNull(),
     refType: text().$type<TxnRefType>(),
     refId: text(),
+    /** Tells a receipt's rows of one type apart, so that none is posted twice. Empty for its base earning and its last reversal. */
+    refPart: text().notNull().default(''),
     /** The reward's title when it was redeemed. */
     title: text(),
     mallId: text(),
     /** What a reversal could not take back. */
     shortfall: integer().notNull().default(0),
+    /** What a reversal adds to the debt of `debtorId`, or a repayment takes off it. That may be another account of the same person. */
+    debtChange: integer().notNull().default(0),
+    debtorId: uuid(),
+    /** The part of a credit that the next rows take to pay off debt. */
+    repaid: integer().notNull().default(0),
     /** The last usable day of the points credited, or of those that an `expire` row removes. */
     expiresAt: date(),
     createdAt: instant().notNull(),
@@ -35,7 +42,7 @@ export const pointTxns = pgTable(
   table => [
     uniqueIndex().on(table.memberId, table.seq),
     uniqueIndex('point_txns_once_per_receipt')
-      .on(table.refId, table.type)
+      .on(table.refId, table.type, table.refPart)
       .where(sql`${table.refType} = 'receipt'`),
     check('point_txns_balance_not_negative', sql`${table.balanceAfter} >= 0 and ${table.shortfall} >= 0`),
     check(
@@ -96,10 +103,16 @@ export const pointLots = pgTable(
 );
 export type LotRow = Omit<typeof pointLots.$inferSelect, 'isAnnounced'>;
 
+/** What reversals could not take back from an account, less what has been paid off. */
+export const pointDebts = pgTable('point_debts', { memberId: memberId().primaryKey(), points: integer().notNull() }, table => [
+  check('point_debts_not_negative', sql`${table.points} >= 0`),
+]);
+export type Debt = typeof pointDebts.$inferSelect;
+
 /** The reasons that staff give, kept apart from the ledger so that they can be erased: a preset, what they typed, or both. */
 export const pointNotes = pgTable(
   'point_notes',
-  { txnId: txnId(), memberId: memberId(), preset: text().$type<Preset>(), reason: text() },
+  { txnId: txnId(), memberId: memberId(), preset: text().$type<NoteCode>(), reason: text() },
   table => [index().on(table.memberId)]
 );
 

@@ -41,12 +41,29 @@ const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
   select format('Member %s: row %s (%s) and its lot disagree.', t.member_id, t.seq, t.id) as problem
   from point_txns t
   left join point_lots l on l.txn_id = t.id
-  left join point_txns reversal on t.type = 'earn' and reversal.type = 'adjust' and reversal.ref_type = 'receipt' and reversal.ref_id = t.ref_id
+  left join point_txns reversal on t.type = 'earn' and reversal.type = 'adjust' and reversal.ref_type = 'receipt'
+    and reversal.ref_id = t.ref_id and reversal.ref_part = ''
   where (t.points > 0) <> (l.txn_id is not null)
     or (l.txn_id is not null and (l.member_id, l.seq, l.expires_at) is distinct from (t.member_id, t.seq, t.expires_at))
-    or l.remaining + l.lapsed > t.points
+    or l.remaining + l.lapsed + t.repaid > t.points
     or case when t.type = 'earn' and reversal.id is null then l.qualifying not between 1 and t.points else l.qualifying <> 0 end
-    or (reversal.id is not null and (l.remaining > 0 or reversal.shortfall - reversal.points <> t.points - l.lapsed))`,
+    or (reversal.id is not null and l.remaining > 0)`,
+
+  sql`
+  select format('Member %s: the debt is %s, but the ledger makes it %s.', member_id, coalesce(d.points, 0), coalesce(t.total, 0)) as problem
+  from point_debts d
+  full join (select debtor_id as member_id, sum(debt_change) as total from point_txns where debt_change <> 0 group by 1) t using (member_id)
+  where coalesce(d.points, 0) <> coalesce(t.total, 0)`,
+
+  sql`
+  select format('Member %s: credits gave %s toward debt, but %s were taken and %s paid off.', member_id, given, taken, paid) as problem from (
+    select member_id, sum(repaid) as given, coalesce(-sum(points) filter (where debt_change < 0), 0) as taken, -sum(least(debt_change, 0)) as paid
+    from point_txns where repaid > 0 or debt_change < 0 group by member_id
+  ) sums where given <> taken or taken <> paid`,
+
+  sql`
+  select format('Member %s: the balance is %s beside a debt of %s.', m.id, m.points_balance, d.points) as problem
+  from point_debts d join members m on m.id = d.member_id where d.points > 0 and m.points_balance > 0`,
 ];
 
 export async function verifyPoints({ db, programme }: Context): Promise<string[]> {

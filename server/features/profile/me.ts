@@ -4,13 +4,15 @@ import { type Context, todayOf } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import { invalidField } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
+import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
 import { standingOf } from '../points/standing';
 
 export async function memberProfile(ctx: Context, memberId: string) {
   const member = single(await ctx.db.select().from(members).where(eq(members.id, memberId)));
   const { balance: pointsBalance, ...standing } = await standingOf(ctx.db, ctx, memberId);
-  return { ...member, ...standing, pointsBalance, role: member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const) };
+  const role = member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const);
+  return { ...member, ...standing, pointsBalance, role, suspension: await suspensionOf(ctx.db, memberId) };
 }
 
 export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {

@@ -1,18 +1,19 @@
 import { eq } from 'drizzle-orm';
 import type { StaffReason } from '../../../domain/claims/rejection';
-import { earningOf } from '../../../domain/points/earning';
+import { earningAfterRefund, earningOf } from '../../../domain/points/earning';
 import type { Notice, NoticeValues } from '../../../locales/server/notices';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { lockMember } from '../members/members';
+import { lockPerson } from '../members/person';
 import { notify } from '../notifications/notify';
 import { postEarning, postReversal } from '../points/ledger';
 import { namedReceipt, type NamedReceipt } from './queries';
+import { announceFreedNumber } from './refusedDuplicates';
 import { type ReceiptRow, receipts } from './tables';
 
-/** Every change to a claim holds its member first and then its row. */
+/** Every change to a claim holds its person first and then its row. */
 export async function lockClaim(tx: Database, { id, memberId }: ReceiptRow): Promise<ReceiptRow> {
-  await lockMember(tx, memberId);
+  await lockPerson(tx, memberId);
   return single(await tx.select().from(receipts).where(eq(receipts.id, id)).for('no key update'));
 }
 
@@ -22,19 +23,20 @@ export async function changeClaim(tx: Database, id: string, changes: Partial<Rec
 
 type About = NoticeValues['receipt_approved'];
 
-/** Records a decision on a locked claim and tells its member. */
+/** Records a decision on a locked claim and tells its member, and anyone for whom it frees the number. */
 async function decide(tx: Database, ctx: Context, id: string, decision: Partial<ReceiptRow>, noticeOf: (about: About) => Notice) {
   await changeClaim(tx, id, decision);
   const named = await namedReceipt(tx, id);
-  const { memberId, status, amountIdr, points } = named.receipt;
+  const { memberId, status, amountIdr, points, refundedIdr } = named.receipt;
   await notify(tx, memberId, {
     kind: 'receipt',
-    occasion: `receipt:${id}:${status}`,
+    occasion: `receipt:${id}:${status}:${refundedIdr}`,
     notice: noticeOf({ amountIdr, points, tenant: named.tenantName }),
     targetType: 'receipt',
     targetId: id,
     sentAt: ctx.now(),
   });
+  if (status === 'rejected') await announceFreedNumber(tx, ctx, named);
   return named;
 }
 
@@ -42,16 +44,17 @@ async function decide(tx: Database, ctx: Context, id: string, decision: Partial<
 export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>): Promise<NamedReceipt> {
   const { id, memberId } = receipt;
   const earning = earningOf(receipt);
-  const { balance, tier, previousTier } = await postEarning(tx, ctx, { memberId, receiptId: id, ...earning });
+  const { balance, tier, previousTier, txn } = await postEarning(tx, ctx, { memberId, receiptId: id, ...earning });
   const decision: Partial<ReceiptRow> = {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',
     points: earning.points,
+    repaid: txn.repaid,
     newBalance: balance,
     tierGained: tier === previousTier ? null : tier,
     decidedAt: ctx.now(),
   };
-  return decide(tx, ctx, id, decision, values => ({ code: 'receipt_approved', values }));
+  return decide(tx, ctx, id, decision, about => ({ code: 'receipt_approved', values: { ...about, repaid: txn.repaid } }));
 }
 
 const rejectedFor = ({ preset, typed }: StaffReason) => ({ status: 'rejected' as const, rejectCode: preset, rejectReason: typed });
@@ -64,6 +67,20 @@ export function reject(tx: Database, ctx: Context, { id }: ReceiptRow, reason: S
 /** Takes back a locked, approved claim's points. */
 export async function reverse(tx: Database, ctx: Context, { id, memberId }: ReceiptRow, reason: StaffReason) {
   const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
-  const decision = { ...rejectedFor(reason), reversedAt: ctx.now() };
-  return { txn, named: await decide(tx, ctx, id, decision, about => ({ code: 'receipt_reversed', values: { ...about, ...reason } })) };
+  const noticeOf = (about: About): Notice => ({ code: 'receipt_reversed', values: { ...about, ...reason, owed: txn.shortfall } });
+  return { txn, named: await decide(tx, ctx, id, { ...rejectedFor(reason), reversedAt: ctx.now() }, noticeOf) };
+}
+
+/** Takes back what a locked, approved claim no longer earns after this refund, which may be everything. */
+export async function refund(tx: Database, ctx: Context, receipt: ReceiptRow, refundIdr: number, typed: string | null) {
+  const { id, memberId } = receipt;
+  const refundedIdr = receipt.refundedIdr + refundIdr;
+  const left = earningAfterRefund(receipt, refundedIdr);
+  if (left.points === 0) return reverse(tx, ctx, receipt, { preset: 'refunded', typed });
+
+  const reason = { preset: 'partly_refunded', typed } as const;
+  const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason, refund: { refundedIdr, left } });
+  const values = { refundIdr, points: left.points, owed: txn.shortfall };
+  const noticeOf = (about: About): Notice => ({ code: 'receipt_refunded', values: { ...about, ...values } });
+  return { txn, named: await decide(tx, ctx, id, { refundedIdr, refundedPoints: receipt.points - left.points }, noticeOf) };
 }

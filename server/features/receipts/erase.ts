@@ -14,7 +14,7 @@ export async function eraseReceipts(tx: Database, memberId: string): Promise<str
     .where(and(isTheirs, inArray(receipts.status, ['pending', 'in_review'])));
   await tx
     .update(receipts)
-    .set({ imageKey: null, receiptNo: null, reading: null, correctedFrom: null, rejectReason: null })
+    .set({ imageKey: null, receiptNo: null, reading: null, correctedFrom: null, rejectReason: null, deviceHash: null })
     .where(isTheirs);
   return photos.flatMap(({ key }) => key ?? []);
 }

@@ -6,13 +6,15 @@ import { photoAudience, removeOrphanPhotos } from './photos';
 import { presentReceipt } from './present';
 import { awaitOwnReceipt, dailyQuota, receiptPage } from './queries';
 import { readClaimJob, rescueStuckClaims } from './readClaim';
-import { submitClaim } from './submit';
+import { removeRefusedPhotos } from './refusedDuplicates';
+import { submitClaim, takeUpClaim } from './submit';
 import { receipts } from './tables';
 import { verifyReceipts } from './verify';
 
 export const receiptsFeature: Feature = {
   routes(router, ctx) {
     router.handle(receiptsApi.submit, call => submitClaim(ctx, call));
+    router.handle(receiptsApi.takeUp, call => takeUpClaim(ctx, call));
     router.handle(receiptsApi.list, async ({ caller, query, language }) => {
       const page = await receiptPage(ctx.db, eq(receipts.memberId, caller.id), query);
       return { ...page, items: page.items.map(named => presentReceipt(named, language)) };
@@ -24,7 +26,10 @@ export const receiptsFeature: Feature = {
   },
   jobs: [readClaimJob],
   sweep: rescueStuckClaims,
-  nightly: removeOrphanPhotos,
+  async nightly(ctx) {
+    await removeRefusedPhotos(ctx);
+    await removeOrphanPhotos(ctx);
+  },
   media: { receipt: photoAudience },
   erase: eraseReceipts,
   verify: verifyReceipts,

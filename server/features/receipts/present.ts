@@ -1,4 +1,5 @@
 import { answerDueAt, isApproved, isUndecided } from '../../../domain/claims/claim';
+import { isRoutine } from '../../../domain/claims/reading';
 import type { ReceiptStep } from '../../../domain/claims/receipt';
 import type { Language } from '../../../domain/common/language';
 import { REJECT_WORDS, withTyped } from '../../../locales/server/rejections';
@@ -25,7 +26,8 @@ export function presentReceipt({ receipt, ...names }: NamedReceipt, language: La
     ...receipt,
     ...names,
     rejectReason: withTyped(receipt.rejectCode && REJECT_WORDS[language](receipt)[receipt.rejectCode], receipt.rejectReason) || null,
-    points: hasEarned ? receipt.points : 0,
+    points: hasEarned ? receipt.points - receipt.refundedPoints : 0,
+    isRoutineCheck: receipt.status === 'in_review' && receipt.reviewReasons.some(isRoutine),
     newBalance: hasEarned ? receipt.newBalance : null,
     tierGained: hasEarned ? receipt.tierGained : null,
     answerDueAt: receipt.status === 'in_review' ? answerDueAt(receipt.createdAt, receipt) : null,

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, count, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { claimDay } from '../../../domain/claims/claim';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
@@ -7,11 +8,24 @@ import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { malls, tenants } from '../malls/tables';
 import { ofPerson } from '../members/person';
-import { receipts } from './tables';
+import { holdsItsNumber, type ReceiptRow, receipts } from './tables';
+
+export type Numbered = Pick<ReceiptRow, 'tenantId' | 'purchaseDate' | 'numberKey'>;
+
+/** The claims for one receipt. Those without a number are never the same. */
+export const withSameNumber = ({ tenantId, purchaseDate, numberKey }: Record<keyof Numbered, SQLWrapper | string | null>): SQL =>
+  sql`(${receipts.tenantId} = ${tenantId} and ${receipts.purchaseDate} = ${purchaseDate} and ${receipts.numberKey} = ${numberKey})`;
+
+const holder = alias(receipts, 'holder');
+
+export const REFUSED_WITH_PHOTO = sql`(${receipts.isRefused} and ${receipts.imageKey} is not null)`;
+
+export const CAN_TAKE_UP = sql<boolean>`(${REFUSED_WITH_PHOTO}
+  and not exists (select from receipts holder where ${withSameNumber(holder)} and ${holdsItsNumber(holder)}))`;
 
 const selectReceipts = (db: Database) =>
   db
-    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name })
+    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name, canTakeUp: CAN_TAKE_UP })
     .from(receipts)
     .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
     .innerJoin(malls, eq(malls.id, receipts.mallId));

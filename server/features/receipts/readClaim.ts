@@ -1,9 +1,12 @@
+import { randomInt } from 'node:crypto';
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
+import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { routineCheckFor } from './allowance';
 import { approve, changeClaim, lockClaim } from './decisions';
 import { lookAlikeIds, photoFingerprint, readingFingerprints, recordFingerprints } from './fingerprints';
 import { type ReceiptRow, receipts } from './tables';
@@ -25,8 +28,9 @@ function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null
   return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
 }
 
-function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
-  const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(reading) : [])];
+async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
+  const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(claim.tenantId, reading) : [])];
+  const mall = await requireMall(ctx.db, claim.mallId);
   return ctx.db.transaction(async tx => {
     const receipt = await lockClaim(tx, claim);
     if (receipt.status !== 'pending') return;
@@ -34,8 +38,12 @@ function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { 
 
     const doubts = new Set([...receipt.reviewReasons, ...reasons, ...limitsBroken(ctx, receipt, reading)]);
     if (receipt.numberKey === null) doubts.add('no_number');
-    if ((await lookAlikeIds(tx, receipt.id).limit(1)).length > 0) doubts.add('repeat');
-    if (doubts.size === 0) return approve(tx, ctx, receipt, { reading });
+    if ((await lookAlikeIds(tx, receipt).limit(1)).length > 0) doubts.add('repeat');
+    if (doubts.size === 0) {
+      const routineCheck = await routineCheckFor(tx, ctx, receipt, mall);
+      if (!routineCheck) return approve(tx, ctx, receipt, { reading, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
+      doubts.add(routineCheck);
+    }
 
     const reviewReasons = REVIEW_REASONS.filter(reason => doubts.has(reason));
     return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, reading, sentToReviewAt: ctx.now() });

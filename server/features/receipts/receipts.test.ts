@@ -3,6 +3,7 @@ import type { Reading } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import { balanceOf, claimsOn, freshNumber } from '../../../tests/api/claims';
 import { anyPhoto, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
+import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { honestVerdict, type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { single } from '../../platform/database/Database';
 import { eraseReceipts } from './erase';
@@ -37,7 +38,8 @@ describe('a claim', () => {
   });
 
   it('names a tier that it gained, and a waiting request hears of it', async () => {
-    const { body } = await submit(member, { amountIdr: 10_000_000 });
+    await pointsDesk(server.ctx, member.id).earn(990);
+    const { body } = await submit(member);
     const waiting = member.get(`/me/receipts/${body.id}?wait=20`);
     await server.runJobs();
     expect((await waiting).body).toMatchObject({ tierGained: 'gold', timeline: [{ step: 'submitted' }, { step: 'auto_approved' }] });

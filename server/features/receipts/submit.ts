@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import type { receiptsApi } from '../../../domain/api/receipts';
 import { type Claim, DAILY_LIMIT_CODE, duplicateKey, type RefusalCode } from '../../../domain/claims/claim';
 import { termsOf } from '../../../domain/programme/limits';
@@ -5,13 +6,16 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { JsonCall } from '../../platform/http/Router';
 import { reencodeImage } from '../../platform/media/images';
-import { refusal, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
+import { sha256 } from '../../platform/secrets';
 import { requireMall } from '../malls/queries';
-import { lockPerson } from '../members/person';
+import { lockActivePerson } from '../members/person';
+import { changeClaim } from './decisions';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
 import { presentReceipt } from './present';
 import { dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
 import { readClaimJob } from './readClaim';
+import { firstRefusalOf, mayKeepPhoto } from './refusedDuplicates';
 import { brokenRule, claimRefusal } from './rules';
 import { receipts } from './tables';
 
@@ -20,9 +24,14 @@ function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal 
   return refusal(422, DAILY_LIMIT_CODE, programme.limits.claimsPerDay).with({ retryAfterSeconds });
 }
 
-/** A Refusal that is returned has left a rejected row, and one that is thrown leaves nothing. */
-async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: Claim, imageKey: string): Promise<NamedReceipt | Refusal> {
-  await lockPerson(tx, memberId);
+interface Sender {
+  caller: { id: string };
+  deviceId: string | undefined;
+}
+
+/** A Refusal that is returned has left a rejected row, and one that is thrown leaves nothing. The caller holds the person's lock. */
+async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Claim, imageKey: string): Promise<NamedReceipt | Refusal> {
+  const memberId = sender.caller.id;
   const { tenantId, purchaseDate, amountIdr } = claim;
   const terms = termsOf(ctx.programme.limits);
   const shop = await tenantAndMall(tx, tenantId);
@@ -32,15 +41,18 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
   const createdAt = ctx.now();
   const typedNumber = claim.hasNoNumber ? null : (claim.receiptNo ?? null);
   const numberKey = duplicateKey(typedNumber);
-  const claimed = { tenantId, receiptNo: numberKey && typedNumber, numberKey, purchaseDate, amountIdr };
-  const row = { memberId, mallId: mall.id, ...claimed, ...terms, createdAt };
+  const claimed = { memberId, tenantId, receiptNo: numberKey && typedNumber, numberKey, purchaseDate, amountIdr };
+  const first = await firstRefusalOf(tx, claimed);
+  const origin = { createdAt, firstSubmittedAt: first?.createdAt, deviceHash: sender.deviceId ? sha256(sender.deviceId) : null };
+  const row = { mallId: mall.id, ...claimed, ...termsOf(first ?? terms), ...origin };
 
-  async function refuse(rejectCode: RefusalCode): Promise<Refusal> {
-    const refused = { ...row, status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
-    return claimRefusal(rejectCode, terms).with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+  async function refuse(rejectCode: RefusalCode, keepsPhoto = false): Promise<Refusal> {
+    const outcome = { status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
+    const refused = { ...row, ...outcome, imageKey: keepsPhoto ? imageKey : null };
+    return claimRefusal(rejectCode, row).with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
   }
 
-  const broken = brokenRule(shop, mall.id, row, createdAt);
+  const broken = brokenRule(shop, mall.id, row, row.firstSubmittedAt ?? createdAt);
   if (broken) return refuse(broken);
 
   const { claimsLeft, resetsAt } = await dailyQuota(tx, ctx, memberId);
@@ -49,23 +61,25 @@ async function storeClaim(tx: Database, ctx: Context, memberId: string, claim: C
     .values({ ...row, imageKey, status: 'pending', reviewReasons: claim.isUnreadable ? ['unreadable'] : [] })
     .onConflictDoNothing()
     .returning();
-  if (!receipt) return refuse('already_submitted');
+  if (!receipt) return refuse('already_submitted', await mayKeepPhoto(tx, ctx, row));
   // Checked last, so that nobody keeps a claim for tomorrow that could never be accepted.
   if (claimsLeft === 0) throw dailyLimit(ctx, createdAt, resetsAt);
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
-  return { receipt, tenantName: shop.tenant.name, mallName: mall.name };
+  return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false };
 }
 
 /** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */
-export async function submitClaim(ctx: Context, { caller, body, image, language, transact }: JsonCall<typeof receiptsApi.submit>) {
+export async function submitClaim(ctx: Context, call: JsonCall<typeof receiptsApi.submit>) {
+  const { caller, body, image, language, transact } = call;
   const photo = await reencodeImage(image);
   const imageKey = newPhotoKey(ctx);
   let isHeld = false;
   try {
     await ctx.media.put(imageKey, photo);
     const answer = await transact(async tx => {
-      const stored = await storeClaim(tx, ctx, caller.id, body, imageKey);
+      await lockActivePerson(tx, caller.id);
+      const stored = await storeClaim(tx, ctx, call, body, imageKey);
       return stored instanceof Refusal ? stored : presentReceipt(stored, language);
     });
     isHeld = answer.imageKey === imageKey;
@@ -74,4 +88,21 @@ export async function submitClaim(ctx: Context, { caller, body, image, language,
   } finally {
     if (!isHeld) await removeUnclaimedPhotos(ctx, [imageKey]).catch((err: unknown) => ctx.log.warn({ err }, 'photo left for tonight'));
   }
+}
+
+/** The refused claim hands its photo to a new one, which is checked like any other. A refusal leaves the first as it was. */
+export async function takeUpClaim(ctx: Context, call: JsonCall<typeof receiptsApi.takeUp>) {
+  const { caller, params, language, transact } = call;
+  const answer = await transact(async tx => {
+    await lockActivePerson(tx, caller.id);
+    const isThatClaim = and(eq(receipts.id, params.id), eq(receipts.memberId, caller.id));
+    const { imageKey, receiptNo, ...refused } = firstOrNotFound(await tx.select().from(receipts).where(isThatClaim).for('update'));
+    if (!refused.isRefused || !imageKey) throw refusal(409, 'nothing_to_take_up');
+    await changeClaim(tx, refused.id, { imageKey: null });
+    const stored = await storeClaim(tx, ctx, call, { ...refused, receiptNo: receiptNo ?? '' }, imageKey);
+    if (stored instanceof Refusal) throw stored.with({ receiptId: refused.id });
+    return presentReceipt(stored, language);
+  });
+  ctx.jobs.wake(readClaimJob);
+  return answer;
 }

@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { ReceiptStatus } from '../../../domain/claims/claim';
 import type { Reading, ReviewReason } from '../../../domain/claims/reading';
-import type { RejectCode } from '../../../domain/claims/rejection';
+import { FREEING_PRESETS, type RejectCode } from '../../../domain/claims/rejection';
 import type { Purchase } from '../../../domain/points/earning';
 import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
@@ -15,6 +15,12 @@ export interface ClaimedFields {
   purchaseDate: string;
   amountIdr: number;
 }
+
+const FREEING = sql.raw(FREEING_PRESETS.map(preset => `'${preset}'`).join(', '));
+
+/** A rejected claim frees its number. A reversed one keeps it, unless the receipt was never its member's. */
+export const holdsItsNumber = ({ status, reversedAt, rejectCode }: Record<'status' | 'reversedAt' | 'rejectCode', SQLWrapper>): SQL =>
+  sql`(${status} <> 'rejected' or (${reversedAt} is not null and coalesce(${rejectCode}, '') not in (${FREEING})))`;
 
 export const receipts = pgTable(
   'receipts',
@@ -38,7 +44,12 @@ export const receipts = pgTable(
     status: text().$type<ReceiptStatus>().notNull(),
     /** What approval posted. A reversal leaves it as it was. */
     points: integer().notNull().default(0),
+    /** The part of them that paid off debt. */
+    repaid: integer().notNull().default(0),
     createdAt: instant().notNull(),
+    /** When the same claim was refused as already submitted. The claim window goes by that date. */
+    firstSubmittedAt: instant(),
+    deviceHash: text(),
 
     // The claim's terms: the limits when it was submitted.
     rupiahPerPoint: integer().notNull(),
@@ -46,7 +57,7 @@ export const receipts = pgTable(
     claimWindowDays: integer().notNull(),
     reviewDays: integer().notNull(),
 
-    /** Refused at once: such a row has no photo, never reaches staff, and does not count toward the day's claims. */
+    /** Refused at once: such a row is in none of the desk's lists, and does not count toward the day's claims. */
     isRefused: boolean().notNull().default(false),
     /** When the sweep gave a stuck claim a second reading job. */
     requeuedAt: instant(),
@@ -64,12 +75,16 @@ export const receipts = pgTable(
     newBalance: integer(),
     tierGained: text().$type<Tier>(),
     reversedAt: instant(),
+    /** The sum of its partial refunds, and the points that it no longer earns for them. */
+    refundedIdr: integer().notNull().default(0),
+    refundedPoints: integer().notNull().default(0),
+
+    // Of an automatic approval.
+    isSpotCheck: boolean().notNull().default(false),
+    confirmedAt: instant(),
   },
   table => [
-    // A rejected claim frees its number and a reversed one keeps it.
-    uniqueIndex('receipts_number_held')
-      .on(table.tenantId, table.purchaseDate, table.numberKey)
-      .where(sql`${table.status} <> 'rejected' or ${table.reversedAt} is not null`),
+    uniqueIndex('receipts_number_held').on(table.tenantId, table.purchaseDate, table.numberKey).where(holdsItsNumber(table)),
     index('receipts_of_member').on(table.memberId, table.createdAt, table.id),
     index('receipts_of_mall').on(table.mallId, table.createdAt, table.id),
     index('receipts_by_number').on(table.numberKey),
@@ -79,11 +94,17 @@ export const receipts = pgTable(
     index('receipts_in_review')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'in_review'`),
+    index('receipts_refused_with_photo')
+      .on(table.createdAt)
+      .where(sql`${table.isRefused} and ${table.imageKey} is not null`),
     check('receipts_reversed_is_rejected', sql`${table.reversedAt} is null or ${table.status} = 'rejected'`),
   ]
 );
 
 export type ReceiptRow = typeof receipts.$inferSelect;
+
+/** Less its partial refunds. */
+export const NET_AMOUNT = sql<number>`(${receipts.amountIdr} - ${receipts.refundedIdr})`;
 
 /** What a query selects in order to ask `earningOf`. */
 export const PURCHASE_COLUMNS = { amountIdr: receipts.amountIdr, rupiahPerPoint: receipts.rupiahPerPoint } satisfies Record<
@@ -101,6 +122,8 @@ export const receiptFingerprints = pgTable(
       .references(() => receipts.id),
     /** For the hash of a minute, the printed seconds, which tell two sales within it apart. */
     seconds: integer(),
+    /** Strangers' purchases share it by chance, so it counts only among one person's claims. */
+    isPersonal: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.hash, table.receiptId] }), index().on(table.receiptId)]
 );

@@ -4,13 +4,20 @@ import { disagreementsIn } from '../../platform/database/disagreements';
 
 const AGAINST_THE_LEDGER = sql`
   select format('Receipt %s: it is %s for %s points, but the ledger has %s earned and %s reversal.', r.id,
-    case when r.reversed_at is null then r.status else 'reversed' end, r.points, coalesce(earn.points, 0),
-    case when reversal.id is null then 'no' else 'a' end) as problem
+    case when r.reversed_at is null then r.status else 'reversed' end, r.points - r.refunded_points, coalesce(l.earned, 0),
+    case when l.reversals > 0 then format('a %s-point', l.charged) else 'no' end) as problem
   from receipts r
-  left join point_txns earn on earn.ref_type = 'receipt' and earn.ref_id = r.id::text and earn.type = 'earn'
-  left join point_txns reversal on reversal.ref_type = 'receipt' and reversal.ref_id = r.id::text and reversal.type = 'adjust'
-  where (r.status in ('auto_approved', 'approved') or r.reversed_at is not null) <> (earn.id is not null)
-    or (r.reversed_at is not null) <> (reversal.id is not null)
-    or (earn.points, earn.member_id) <> (r.points, r.member_id)`;
+  left join (
+    select t.ref_id, t.member_id, coalesce(sum(t.points) filter (where t.type = 'earn'), 0) as earned,
+      count(*) filter (where t.type = 'adjust') as reversals, bool_or(t.type = 'adjust' and t.ref_part = '') as is_reversed,
+      coalesce(sum(t.shortfall - t.points) filter (where t.type = 'adjust'), 0) as charged,
+      coalesce(sum(lot.lapsed), 0) as lapsed, coalesce(sum(lot.qualifying), 0) as qualifying
+    from point_txns t left join point_lots lot on lot.txn_id = t.id where t.ref_type = 'receipt' group by 1, 2
+  ) l on l.ref_id = r.id::text,
+  lateral (select case when r.reversed_at is null then r.refunded_points else r.points end as lost) since
+  where (r.status in ('auto_approved', 'approved') or r.reversed_at is not null) <> (l.ref_id is not null)
+    or (l.earned, l.member_id, l.is_reversed) <> (r.points, r.member_id, r.reversed_at is not null)
+    or l.charged not between lost - l.lapsed and least(lost, r.points - l.lapsed)
+    or l.qualifying > r.points - lost`;
 
 export const verifyReceipts = ({ db }: Context) => disagreementsIn(db, [AGAINST_THE_LEDGER]);

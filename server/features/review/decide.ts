@@ -1,17 +1,18 @@
 import { eq } from 'drizzle-orm';
 import { duplicateKey, isApproved } from '../../../domain/claims/claim';
 import type { StaffReason } from '../../../domain/claims/rejection';
-import type { Approval, Rejection } from '../../../domain/claims/review';
+import type { Approval, Rejection, Reversal } from '../../../domain/claims/review';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { refusal } from '../../platform/refusals/Refusal';
+import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { keepAlias } from '../malls/aliases';
-import { approve, changeClaim, lockClaim, reject, reverse } from '../receipts/decisions';
+import { isUnseen } from '../receipts/allowance';
+import { approve, changeClaim, lockClaim, refund, reject, reverse } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
-import { tenantAndMall } from '../receipts/queries';
+import { namedReceipt, tenantAndMall } from '../receipts/queries';
 import { brokenRule, claimRefusal } from '../receipts/rules';
 import { type ClaimedFields, type ReceiptRow, receipts } from '../receipts/tables';
 
@@ -37,8 +38,9 @@ async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, al
   const after = { ...before, ...changes, ...(typed !== undefined && { receiptNo: duplicateKey(typed) && typed }) };
   const corrected = (Object.keys(before) as (keyof ClaimedFields)[]).filter(field => before[field] !== after[field]);
   if (corrected.length > 0) {
+    const submittedAt = receipt.firstSubmittedAt ?? receipt.createdAt;
     const shop = await tenantAndMall(tx, after.tenantId);
-    const broken = shop ? brokenRule(shop, receipt.mallId, { ...receipt, ...after }, receipt.createdAt) : 'tenant_not_in_mall';
+    const broken = shop ? brokenRule(shop, receipt.mallId, { ...receipt, ...after }, submittedAt) : 'tenant_not_in_mall';
     if (broken) throw claimRefusal(broken, receipt);
     await changeClaim(tx, receipt.id, { ...after, numberKey: duplicateKey(after.receiptNo), correctedFrom: before }).catch(
       (error: { cause?: { code?: string } }) =>
@@ -68,11 +70,29 @@ export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: 
   return reject(tx, ctx, receipt, reasonOf(rejection), staff.id);
 }
 
-export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
+export async function confirmClaim(tx: Database, ctx: Context, staff: Staff, id: string) {
+  const receipt = await takeClaim(tx, staff, id);
+  if (!isUnseen(receipt)) throw refusal(409, 'not_unseen');
+  await changeClaim(tx, receipt.id, { confirmedAt: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.confirm', targetId: receipt.id, at: ctx.now() });
+  return namedReceipt(tx, receipt.id);
+}
+
+function takeBack(tx: Database, ctx: Context, receipt: ReceiptRow, { refundIdr, knownRefundedIdr, ...rejection }: Reversal) {
+  const reason = reasonOf(rejection);
+  if (refundIdr === undefined) return reverse(tx, ctx, receipt, reason);
+  const { amountIdr, refundedIdr } = receipt;
+  if (reason.preset && reason.preset !== 'refunded') throw invalidField('refundIdr', 'refund_for_other_reason');
+  if ((knownRefundedIdr ?? refundedIdr) !== refundedIdr) throw refusal(409, 'refunded_meanwhile', refundedIdr);
+  if (refundIdr > amountIdr - refundedIdr) throw invalidField('refundIdr', 'refund_too_large', amountIdr - refundedIdr);
+  return refund(tx, ctx, receipt, refundIdr, reason.typed);
+}
+
+export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id: string, reversal: Reversal) {
   const receipt = await takeClaim(tx, staff, id);
   if (!isApproved(receipt.status)) throw refusal(409, 'not_approved');
-  const { txn, named } = await reverse(tx, ctx, receipt, reasonOf(rejection));
-  const details = { preset: rejection.preset, points: txn.points, shortfall: txn.shortfall };
+  const { txn, named } = await takeBack(tx, ctx, receipt, reversal);
+  const details = { preset: reversal.preset, refundIdr: reversal.refundIdr, points: txn.points, shortfall: txn.shortfall };
   await audit(tx, { staffId: staff.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
   return named;
 }

@@ -1,6 +1,6 @@
 import { reviewApi } from '../../../domain/api/review';
 import type { Feature } from '../../platform/host/Feature';
-import { approveClaim, rejectClaim, reverseClaim } from './decide';
+import { approveClaim, confirmClaim, rejectClaim, reverseClaim } from './decide';
 import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
 import { reviewSummary } from './summary';
 
@@ -15,6 +15,9 @@ export const reviewFeature: Feature = {
     );
     router.handle(reviewApi.reject, call =>
       call.transact(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
+    );
+    router.handle(reviewApi.confirm, call =>
+      call.transact(async tx => presentToStaff(ctx, call, await confirmClaim(tx, ctx, call.caller, call.params.id)))
     );
     router.handle(reviewApi.reverse, call =>
       call.transact(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, exists, ilike, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, ilike, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { reviewApi } from '../../../domain/api/review';
 import { answerDueAt, duplicateKey, MAX_TOTAL_IDR } from '../../../domain/claims/claim';
@@ -15,11 +15,13 @@ import type { Call } from '../../platform/http/Router';
 import { namesakeOf } from '../malls/aliases';
 import { tenants } from '../malls/tables';
 import { normalizePhone } from '../members/contact';
+import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
+import { isUnseen } from '../receipts/allowance';
 import { lookAlikeIds } from '../receipts/fingerprints';
 import { presentReceipt } from '../receipts/present';
-import { namedReceipt, type NamedReceipt, receiptPage } from '../receipts/queries';
-import { receipts } from '../receipts/tables';
+import { namedReceipt, type NamedReceipt, receiptPage, REFUSED_WITH_PHOTO, withSameNumber } from '../receipts/queries';
+import { holdsItsNumber, receipts } from '../receipts/tables';
 
 const RELATED = { limit: 5 };
 const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
@@ -34,9 +36,10 @@ export const presentToStaff = (ctx: Context, { caller, language }: { caller: Sta
   isOverdue: named.receipt.status === 'in_review' && answerDueAt(named.receipt.createdAt, named.receipt) < ctx.now(),
   terms: termsOf(named.receipt),
   isOwn: isOwn(caller, named.receipt),
+  isUnseen: isUnseen(named.receipt),
 });
 
-/** The claims that staff may see. One that was refused at once never reaches them. */
+/** The claims in the desk's lists, which leave out those that were refused at once. */
 export const atTheirMalls = (staff: Staff) => and(staff.reachedIn(receipts.mallId), eq(receipts.isRefused, false));
 
 const atTenant = (tenantId?: string) => (tenantId ? eq(receipts.tenantId, tenantId) : undefined);
@@ -103,21 +106,25 @@ export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) 
   const named = await namedReceipt(ctx.db, call.params.id);
   const { id, memberId, mallId, tenantId, reading } = call.caller.require(named.receipt);
   const visible = atTheirMalls(call.caller);
-  const isAlike = inArray(receipts.id, lookAlikeIds(ctx.db, id));
-  const [member, lookAlikes, elsewhere, recent, namesake] = await Promise.all([
+  const isAlike = inArray(receipts.id, lookAlikeIds(ctx.db, named.receipt));
+  const isRival = or(holdsItsNumber(receipts), REFUSED_WITH_PHOTO);
+  const [member, lookAlikes, elsewhere, recent, duplicates, suspension, namesake] = await Promise.all([
     ctx.db.select().from(members).where(eq(members.id, memberId)),
     receiptPage(ctx.db, and(visible, isAlike), RELATED, 'oldest'),
     ctx.db.$count(receipts, and(isAlike, sql`not ${visible}`)),
-    receiptPage(ctx.db, and(visible, eq(receipts.memberId, memberId), sql`${receipts.id} <> ${id}`), RELATED),
+    receiptPage(ctx.db, and(visible, eq(receipts.memberId, memberId), ne(receipts.id, id)), RELATED),
+    receiptPage(ctx.db, and(call.caller.reachedIn(receipts.mallId), withSameNumber(named.receipt), isRival, ne(receipts.id, id)), RELATED),
+    suspensionOf(ctx.db, memberId),
     namesakeOf(ctx.db, { id: tenantId, mallId, name: named.tenantName }, reading?.heading ? [reading.heading] : []),
   ]);
   const present = (other: NamedReceipt) => presentToStaff(ctx, call, other);
   return {
     ...present(named),
-    member: single(member),
+    member: { ...single(member), isSuspended: suspension !== null },
     headingTenantName: namesake ?? null,
     lookAlikes: lookAlikes.items.map(present),
     lookAlikesElsewhere: elsewhere,
     recentClaims: recent.items.map(present),
+    duplicates: duplicates.items.map(present),
   };
 }

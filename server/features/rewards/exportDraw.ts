@@ -1,12 +1,14 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
 import { hasEnded } from '../../../domain/common/period';
 import { TIME_ZONES, wallClock } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { OperatorError } from '../../platform/OperatorError';
+import { isPersonSuspended, ofPerson } from '../members/person';
 import { members } from '../members/tables';
+import { debtOfPerson } from '../points/standing';
 import { drawEntries, draws } from './tables';
 
 type DrawRow = typeof draws.$inferSelect;
@@ -25,17 +27,24 @@ export async function describeDraws(ctx: Context): Promise<string> {
   return all.length === 0 ? 'There are no draws.' : ['The draws are:', ...lines].join('\n');
 }
 
-/** A member who asked for deletion has given up their entries, which stay in the list as void so that no number is missing. */
+/** Every entry stays in the list, so that no number is missing. A member who asked for deletion has given theirs up. */
+const status = sql`case
+  when ${members.id} is null then 'void'
+  when ${isPersonSuspended(members.id)} then 'suspended'
+  when ${debtOfPerson(members.id)} > 0 then 'in_debt'
+  when exists (select from members account where ${ofPerson(sql`account.id`, members.id)} and account.staff_mall_ids <> '{}') then 'staff'
+  else 'valid' end`;
+
 async function* entryRows(ctx: Context, draw: DrawRow) {
   const { id: entryId, serial, createdAt } = drawEntries;
   for (let first = 1; first <= draw.lastSerial; first += ENTRIES_PER_READ) {
     const rows = await ctx.db
-      .select({ serial, entryId, createdAt, memberId: members.id, name: members.name, email: members.email, phone: members.phone })
+      .select({ serial, status, entryId, createdAt, memberId: members.id, name: members.name, email: members.email, phone: members.phone })
       .from(drawEntries)
       .leftJoin(members, and(eq(members.id, drawEntries.memberId), isNull(members.deletionRequestedAt)))
       .where(and(eq(drawEntries.drawId, draw.id), between(serial, first, first + ENTRIES_PER_READ - 1)))
       .orderBy(serial);
-    yield* rows.map(row => ({ ...row, status: row.memberId ? 'valid' : 'void', enteredAt: localTime(ctx, row.createdAt) }));
+    yield* rows.map(row => ({ ...row, enteredAt: localTime(ctx, row.createdAt) }));
   }
 }
 

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
+import { isPersonSuspended, suspended } from '../members/person';
 import { postSpending } from '../points/ledger';
 import { issuePickUpVoucher, issueVoucher } from '../vouchers/issue';
 
@@ -12,12 +13,13 @@ const value = sql.placeholder;
 
 type Offered = Omit<Reward, 'available' | 'template' | 'drawId'>;
 
-const readReward = statement<{ id: string }, Offered>(
+const readReward = statement<{ id: string; memberId: string }, Offered & { isSuspended: boolean }>(
   'reward_read',
   sql`
   select r.id, kind, r.mall_ids as "mallIds", title, description, cost_points as "costPoints", stock,
     to_json(starts_at) as "startsAt", to_json(ends_at) as "endsAt", voucher_template_id as "voucherTemplateId",
-    (select json_build_object('id', d.id, 'name', name, 'closesAt', closes_at) from draws d where d.id = r.draw_id) as draw
+    (select json_build_object('id', d.id, 'name', name, 'closesAt', closes_at) from draws d where d.id = r.draw_id) as draw,
+    ${isPersonSuspended(value('memberId'))} as "isSuspended"
   from rewards r where r.id = ${value('id')} and archived_at is null`
 );
 
@@ -82,7 +84,8 @@ async function buyVoucher(tx: Database, ctx: Context, memberId: string, reward: 
 
 /** Every refusal is thrown, which undoes the whole transaction. */
 export async function redeemReward(tx: Database, ctx: Context, memberId: string, rewardId: string, agreedCost?: number) {
-  const reward = firstOrNotFound(await readReward(tx, { id: rewardId }));
+  const reward = firstOrNotFound(await readReward(tx, { id: rewardId, memberId }));
+  if (reward.isSuspended) throw suspended();
   requireOnOffer(reward, ctx.now(), agreedCost);
   return reward.draw ? enterDraw(tx, ctx, memberId, reward, reward.draw) : buyVoucher(tx, ctx, memberId, reward);
 }

@@ -1,15 +1,11 @@
-import { PassThrough } from 'node:stream';
-import { text } from 'node:stream/consumers';
-import { parse } from 'csv-parse/sync';
 import { eq } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import { WIB_CAFE, WIB_MALL, WITA_MALL } from '../../../tests/api/fixtures';
 import { addTemplate } from '../../../tests/api/promoFixtures';
-import { addReward, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
+import { addReward, exportedEntries, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
 import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
 import { members } from '../members/tables';
 import { pointTxns } from '../points/tables';
-import { exportDraw } from './exportDraw';
 import { rewardsFeature } from './feature';
 import { draws, rewards } from './tables';
 import { verifyRewards } from './verify';
@@ -125,11 +121,7 @@ describe('redeeming', () => {
 });
 
 describe('draws', () => {
-  async function exported(drawId: string): Promise<Record<string, string>[]> {
-    const output = new PassThrough();
-    const [csv] = await Promise.all([text(output), exportDraw(server.ctx, drawId, output).finally(() => output.end())]);
-    return parse(csv, { columns: true });
-  }
+  const exported = (drawId: string) => exportedEntries(server, drawId);
 
   test('two rewards share one run of numbers without gaps, and both end when the draw closes', async () => {
     const entry = { kind: 'draw_entry', drawId: 'car', costPoints: 10, stock: 3 };

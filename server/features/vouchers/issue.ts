@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
-import { lockPerson, ofPerson } from '../members/person';
+import { lockActivePerson, ofPerson } from '../members/person';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
 
@@ -83,7 +83,7 @@ export async function tryIssueVoucher(
   ctx: Context,
   { memberId, ...origin }: VoucherOrder
 ): Promise<PresentedVoucher | Refusal> {
-  await lockPerson(tx, memberId);
+  await lockActivePerson(tx, memberId);
   const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId }));
   if (template.isAtLimit) return atMemberLimit(origin.source);
   if (template.isGone) return allGone();

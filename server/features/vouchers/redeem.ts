@@ -8,6 +8,7 @@ import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
 import { vouchers } from './tables';
 import { type PresentedVoucher, presentVoucher, selectVouchers } from './wallet';
@@ -25,6 +26,7 @@ async function refusalOf(tx: Database, voucher: PresentedVoucher, mallId: string
   if (await tx.$count(members, and(eq(members.id, voucher.memberId), isNotNull(members.deletionRequestedAt)))) {
     return refusal(409, 'voided').with(details);
   }
+  if (await suspensionOf(tx, voucher.memberId)) return refusal(409, 'suspended.holder').with(details);
   if (mallIds.includes(mallId)) return null;
   return refusal(409, 'wrong_mall').with(details);
 }

@@ -1,3 +1,4 @@
+import type { AllowanceRule } from '../../../domain/claims/allowance';
 import type { TimeZone } from '../../../domain/common/time';
 import type { Limits } from '../../../domain/programme/limits';
 import type { Settings } from '../settings';
@@ -8,6 +9,10 @@ export interface Programme {
   limits: Limits;
   /** A receipt above this always goes to staff. Members are not told of it. */
   reviewCeilingIdr: number;
+  allowance: AllowanceRule;
+  /** The share of automatic approvals that staff are asked to confirm. */
+  spotCheckPercent: number;
+  refusedPhotoDays: number;
   isDemo: boolean;
 }
 
@@ -23,5 +28,14 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
     tierThresholds: { gold: settings.GOLD_POINTS, platinum: settings.PLATINUM_POINTS },
   },
   reviewCeilingIdr: settings.REVIEW_CEILING_IDR,
+  allowance: {
+    firstIdr: settings.ALLOWANCE_FIRST_IDR,
+    maxIdr: settings.ALLOWANCE_MAX_IDR,
+    perReceiptIdr: settings.ALLOWANCE_PER_RECEIPT_IDR,
+    days: settings.ALLOWANCE_DAYS,
+    vouchedMonths: settings.ALLOWANCE_VOUCHED_MONTHS,
+  },
+  spotCheckPercent: settings.SPOT_CHECK_PERCENT,
+  refusedPhotoDays: settings.REFUSED_PHOTO_DAYS,
   isDemo,
 });

@@ -21,6 +21,8 @@ export type Call<E extends Route> = ParsedInput<E> & {
   /** Of `Accept-Language`, and English by default. */
   language: Language;
   ip: string;
+  /** The random name that an installed app gives itself, if the request carries one. */
+  deviceId: string | undefined;
   /** The server's address, as the caller reached it. */
   origin: { protocol: string; host: string };
   /** The uploaded file, as it was sent. */

@@ -1,6 +1,7 @@
 import formbody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { DocumentEndpoint, Endpoint, Route } from '../../../domain/api/endpoint';
+import { DEVICE_HEADER } from '../../../domain/api/schemas';
 import { PERMISSIONS } from '../../../domain/members/permissions';
 import type { Caller } from '../access/Caller';
 import { type InMalls, Staff } from '../access/Staff';
@@ -30,7 +31,8 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
     const { params, query, body, ip, protocol, host } = request;
     const image = route.hasImage && (body as { image: Buffer }).image;
     const caller = callerOf(route, request);
-    return { params, query, body, caller, ip, origin: { protocol, host }, image, language: languageOf(request) } as unknown as Call<E>;
+    const sender = { caller, ip, deviceId: request.headers[DEVICE_HEADER], language: languageOf(request) };
+    return { ...sender, params, query, body, origin: { protocol, host }, image } as unknown as Call<E>;
   }
 
   function add(route: Endpoint | DocumentEndpoint, options: Pick<RouteOptions, 'handler' | 'attachValidation'>): void {

@@ -1,0 +1,36 @@
+import { sum } from '../common/sum';
+
+/** How much of a person's spending is approved with nobody looking. Members are never told these figures. */
+export interface AllowanceRule {
+  /** What a newcomer gets, unless the mall has its own figure. */
+  firstIdr: number;
+  maxIdr: number;
+  /** The most that one receipt that staff vouched for adds. */
+  perReceiptIdr: number;
+  /** The days over which automatic approvals are added up. */
+  days: number;
+  /** For how long a receipt that staff vouched for adds to it. */
+  vouchedMonths: number;
+}
+
+export const DEFAULT_ALLOWANCE: AllowanceRule = {
+  firstIdr: 3_000_000,
+  maxIdr: 30_000_000,
+  perReceiptIdr: 10_000_000,
+  days: 30,
+  vouchedMonths: 12,
+};
+
+export const DEFAULT_SPOT_CHECK_PERCENT = 1;
+
+/** The amounts of a person's receipts, less refunds, within the rule's two periods. */
+export interface ClaimRecord {
+  unseenIdr: number[];
+  vouchedIdr: number[];
+}
+
+export const allowanceOf = (rule: AllowanceRule, vouchedIdr: number[]) =>
+  Math.min(rule.maxIdr, rule.firstIdr + sum(vouchedIdr.map(amountIdr => Math.min(amountIdr, rule.perReceiptIdr))));
+
+export const fitsAllowance = (rule: AllowanceRule, { unseenIdr, vouchedIdr }: ClaimRecord, amountIdr: number) =>
+  sum(unseenIdr) + amountIdr <= allowanceOf(rule, vouchedIdr);

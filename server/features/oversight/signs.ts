@@ -1,0 +1,50 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { WORTH_A_LOOK } from '../../../domain/claims/oversight';
+
+// Each query reads `recent`, the claims that count, and gives rows of (person, kind, count, tenant_id).
+
+const { nearAllowance, atOneTenant, consecutiveNumbers, duplicates, accounts } = WORTH_A_LOOK;
+
+/** Only a first sieve, by a newcomer's allowance. The caller holds what is left against each person's own. */
+const NEAR_ALLOWANCE = sql`
+  select person, 'near_allowance' as kind, count(*) as count, null::text as tenant_id from recent where is_unseen group by person
+  having count(*) >= ${nearAllowance.claims} and sum(amount_idr) >= ${nearAllowance.share}::numeric * min(first_idr)`;
+
+const ONE_TENANT = sql`
+  select person, case when sum(claims) >= ${atOneTenant.inAll} then 'one_tenant' else 'one_tenant_one_day' end,
+    case when sum(claims) >= ${atOneTenant.inAll} then sum(claims) else max(claims) end, tenant_id
+  from (select person, tenant_id, count(*) as claims from recent where is_unchecked group by person, tenant_id, purchase_date) days
+  group by person, tenant_id having sum(claims) >= ${atOneTenant.inAll} or max(claims) >= ${atOneTenant.onOneDay}`;
+
+// A number is a stem and the serial that ends it. Along a run, the serial less its rank stays the same.
+const CONSECUTIVE_NUMBERS = sql`
+  select person, 'consecutive_numbers', max(length), tenant_id from (
+    select person, tenant_id, count(distinct serial) as length from (
+      select *, serial - dense_rank() over (partition by person, tenant_id, stem order by serial) as run from (
+        select person, tenant_id, regexp_replace(number_key, '[0-9]+(?=[^0-9]*$)', '#') as stem,
+          substring(number_key from '([0-9]+)[^0-9]*$')::numeric as serial
+        from (
+          select person, tenant_id, unnest(array_agg(number_key)) as number_key from recent where is_unchecked
+          group by person, tenant_id having count(*) >= ${consecutiveNumbers}
+        ) regulars
+      ) numbers
+    ) ranked group by person, tenant_id, stem, run
+  ) runs group by person, tenant_id having max(length) >= ${consecutiveNumbers}`;
+
+const DUPLICATES = sql`
+  select person, 'duplicates', count(*), null from recent where is_duplicate group by person having count(*) >= ${duplicates}`;
+
+const ONE_MAILBOX = sql`select person, 'one_mailbox', count(*), null from claimants group by person having count(*) >= ${accounts}`;
+
+const ONE_DEVICE = sql`
+  select person, 'one_device', max(accounts), null from (
+    select person, count(*) over (partition by device_hash) as accounts
+    from (select distinct device_hash, member_id, person from recent where device_hash is not null) users
+  ) devices group by person having max(accounts) >= ${accounts}`;
+
+const SPOT_CHECK = sql`select person, 'spot_check', count(*), null from recent where is_unseen and is_spot_check group by person`;
+
+export const SIGNS: SQL = sql.join(
+  [NEAR_ALLOWANCE, ONE_TENANT, CONSECUTIVE_NUMBERS, DUPLICATES, ONE_MAILBOX, ONE_DEVICE, SPOT_CHECK],
+  sql` union all `
+);

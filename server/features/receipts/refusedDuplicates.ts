@@ -1,0 +1,71 @@
+import { and, eq, gte, inArray, lt, not } from 'drizzle-orm';
+import { claimDay } from '../../../domain/claims/claim';
+import { addMs, DAY_MS } from '../../../domain/common/time';
+import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
+import { ofPerson } from '../members/person';
+import { notify } from '../notifications/notify';
+import { CAN_TAKE_UP, type NamedReceipt, type Numbered, REFUSED_WITH_PHOTO, withSameNumber } from './queries';
+import { holdsItsNumber, receipts } from './tables';
+
+// A claim that is refused as already submitted may be the owner's, after someone else was quicker with their receipt.
+
+const BATCH_SIZE = 1_000;
+
+/** Only for a receipt that another person holds, once, and for no more in a day than the daily limit. */
+export async function mayKeepPhoto(tx: Database, ctx: Context, claim: Numbered & { memberId: string }): Promise<boolean> {
+  const isTheirs = ofPerson(receipts.memberId, claim.memberId);
+  if ((await tx.$count(receipts, and(withSameNumber(claim), holdsItsNumber(receipts), not(isTheirs)))) === 0) return false;
+  if ((await tx.$count(receipts, and(withSameNumber(claim), REFUSED_WITH_PHOTO, isTheirs))) > 0) return false;
+  const { startsAt } = claimDay(ctx.now(), ctx.programme.timeZone);
+  return (
+    (await tx.$count(receipts, and(REFUSED_WITH_PHOTO, isTheirs, gte(receipts.createdAt, startsAt)))) < ctx.programme.limits.claimsPerDay
+  );
+}
+
+/** The first time that this member's claim for this receipt was refused as already submitted. */
+export async function firstRefusalOf(tx: Database, claim: Numbered & { memberId: string }) {
+  const [first] = await tx
+    .select()
+    .from(receipts)
+    .where(and(withSameNumber(claim), eq(receipts.memberId, claim.memberId), eq(receipts.rejectCode, 'already_submitted')))
+    .orderBy(receipts.createdAt)
+    .limit(1);
+  return first;
+}
+
+/** Once a claim has been rejected or reversed: if that freed its number, tells each member who was refused for it. */
+export async function announceFreedNumber(tx: Database, ctx: Context, { receipt, tenantName }: NamedReceipt): Promise<void> {
+  const refused = await tx
+    .select()
+    .from(receipts)
+    .where(and(withSameNumber(receipt), CAN_TAKE_UP));
+  for (const { id, memberId, amountIdr } of refused) {
+    await notify(tx, memberId, {
+      kind: 'receipt',
+      occasion: `receipt:${id}:freed:${receipt.id}`,
+      notice: { code: 'receipt_freed', values: { amountIdr, tenant: tenantName } },
+      targetType: 'receipt',
+      targetId: id,
+      sentAt: ctx.now(),
+    });
+  }
+}
+
+export async function removeRefusedPhotos(ctx: Context): Promise<void> {
+  const isOld = and(REFUSED_WITH_PHOTO, lt(receipts.createdAt, addMs(ctx.now(), -ctx.programme.refusedPhotoDays * DAY_MS)));
+  const removeBatch = async (tx: Database) => {
+    const old = await tx
+      .select({ key: receipts.imageKey })
+      .from(receipts)
+      .where(isOld)
+      .limit(BATCH_SIZE)
+      .for('update', { skipLocked: true });
+    const keys = old.flatMap(({ key }) => key ?? []);
+    await tx.update(receipts).set({ imageKey: null }).where(inArray(receipts.imageKey, keys));
+    // Before the commit: a crash in between would otherwise leave files that nothing points to.
+    for (const key of keys) await ctx.media.remove(key);
+    return keys.length;
+  };
+  while ((await ctx.db.transaction(removeBatch)) === BATCH_SIZE);
+}
