@@ -14,7 +14,12 @@ import { fakeApi, refusal, type Reply } from '../tests/app/fakeApi';
 import { ScanScreen } from './ScanScreen';
 
 const mockNavigate = jest.fn();
-const mockTenants = { items: [{ id: 'cafe', name: 'Kedai Barat', unit: 'G-01', category: 'culinary', aliases: [] }] };
+const mockTenants = {
+  items: [
+    { id: 'cafe', name: 'Kedai Barat', unit: 'G-01', category: 'culinary', aliases: [], earnsOn: 'sales' },
+    { id: 'bank', name: 'Bank Barat', unit: 'G-02', category: 'lifestyle', aliases: [], earnsOn: 'nothing' },
+  ],
+};
 
 jest.mock('@react-navigation/native', () => ({
   NavigationContext: require('react').createContext(undefined),
@@ -126,6 +131,7 @@ test('doubtful and unread fields are flagged until they are entered, and an unre
 
 test.each([
   ['a total under the minimum', { totalIdr: read(49_999) }, 'The minimum for a receipt is Rp50.000.'],
+  ['a tenant that does not earn', { tenantId: read('bank') }, 'Receipts from Bank Barat don’t earn points.'],
   ['the eighth day', { purchaseDate: read('2026-12-29') }, /more than 7 days old/],
   ['a future date', { purchaseDate: read('2027-01-07') }, /in the future/],
 ])('%s blocks Submit and says why beside it', async (_case, fields, message) => {

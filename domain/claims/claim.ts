@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema, flagSchema, idSchema, optionalText } from '../api/schemas';
 import { parseRupiah } from '../common/money';
 import { addDays, addMs, dateIn, DAY_MS, type Instant, instantAt, type TimeZone } from '../common/time';
+import { isEarning, type Tenant } from '../malls/tenant';
 import type { ClaimTerms } from '../programme/limits';
 import { receiptNumberKey } from './receiptNumber';
 
@@ -19,7 +20,14 @@ export const isApproved = (status: ReceiptStatus) => status === 'auto_approved' 
 export const isUndecided = (status: ReceiptStatus) => status === 'pending' || status === 'in_review';
 
 /** Why a claim is refused at once. Each is the `code` of the API's answer and the `rejectCode` of the row it leaves. */
-export const REFUSAL_CODES = ['tenant_not_in_mall', 'future_date', 'too_old', 'below_minimum', 'already_submitted'] as const;
+export const REFUSAL_CODES = [
+  'tenant_not_in_mall',
+  'tenant_not_earning',
+  'future_date',
+  'too_old',
+  'below_minimum',
+  'already_submitted',
+] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** The `code` of the answer to a claim past the daily limit, which carries `retryAfterSeconds` and leaves no row. */
@@ -41,6 +49,8 @@ export function dateProblem(purchaseDate: string, now: Instant, mallZone: TimeZo
 }
 
 export const totalProblem = (amountIdr: number, terms: ClaimTerms) => (amountIdr < terms.minTotalIdr ? ('below_minimum' as const) : null);
+
+export const tenantProblem = (tenant: Pick<Tenant, 'earnsOn'>) => (isEarning(tenant) ? null : ('tenant_not_earning' as const));
 
 /** The day over which a member's claims are counted. */
 export function claimDay(now: Instant, programmeZone: TimeZone): { startsAt: Date; endsAt: Date } {

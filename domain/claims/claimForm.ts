@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../api/schemas';
 import type { Instant, TimeZone } from '../common/time';
+import type { Tenant } from '../malls/tenant';
 import type { ClaimTerms } from '../programme/limits';
-import { amountSchema, type Claim, dateProblem, duplicateKey, receiptNoSchema, totalProblem } from './claim';
+import { amountSchema, type Claim, dateProblem, duplicateKey, receiptNoSchema, tenantProblem, totalProblem } from './claim';
 import { type Prefill, type ReadField, SURE_CONFIDENCE } from './reading';
 
 export const claimFormSchema = z
@@ -52,10 +53,16 @@ export function doubtAbout(field: ReadFieldName, prefill: Prefill | null, edited
 }
 
 /** The refusals that the phone can foresee. */
-export function blockersOf({ amountIdr, purchaseDate }: ClaimValues, now: Instant, mallZone: TimeZone, terms: ClaimTerms) {
+export function blockersOf(
+  { amountIdr, purchaseDate }: ClaimValues,
+  tenant: Tenant | undefined,
+  now: Instant,
+  mallZone: TimeZone,
+  terms: ClaimTerms
+) {
   const total = amountIdr === null ? null : totalProblem(amountIdr, terms);
   const date = purchaseDate ? dateProblem(purchaseDate, now, mallZone, terms) : null;
-  return [total, date].filter(problem => problem !== null);
+  return [tenant ? tenantProblem(tenant) : null, total, date].filter(problem => problem !== null);
 }
 
 export function claimFrom({ receiptNo, ...values }: CheckedValues, mallId: string, isUnreadable: boolean): Claim {

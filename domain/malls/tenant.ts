@@ -15,6 +15,12 @@ export const WEEKDAYS = ['0', '1', '2', '3', '4', '5', '6'] as const;
 const hoursSchema = z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema);
 export type Hours = z.infer<typeof hoursSchema>;
 
+/** An arcade or a food court earns on top-ups too. A bank is listed, and earns on nothing. */
+export const EARNS_ON = ['sales', 'sales_and_top_ups', 'nothing'] as const;
+export type EarnsOn = (typeof EARNS_ON)[number];
+
+export const isEarning = ({ earnsOn }: { earnsOn: EarnsOn }) => earnsOn !== 'nothing';
+
 export const tenantSchema = z.object({
   id: z.string(),
   mallId: z.string(),
@@ -30,6 +36,7 @@ export const tenantSchema = z.object({
   aliases: z.array(z.string()),
   /** For a chain store, text that only this outlet's receipts show. */
   outletText: z.string().nullable(),
+  earnsOn: z.enum(EARNS_ON).default('sales'),
 });
 export type Tenant = z.infer<typeof tenantSchema>;
 
@@ -54,11 +61,14 @@ export const tenantFieldsSchema = z.object({
 });
 export type TenantFields = z.infer<typeof tenantFieldsSchema>;
 
+/** With what only staff set, and an import leaves as it is. */
+export const staffTenantFieldsSchema = tenantFieldsSchema.extend({ earnsOn: z.enum(EARNS_ON) });
+
 /** Without a `mapNodeId`, a tenant is put in the plan's unit that has its number. */
-export const newTenantSchema = tenantFieldsSchema
-  .partial({ description: true, mapNodeId: true, hours: true, logoKey: true, aliases: true, outletText: true })
+export const newTenantSchema = staffTenantFieldsSchema
+  .partial({ description: true, mapNodeId: true, hours: true, logoKey: true, aliases: true, outletText: true, earnsOn: true })
   .extend({ id: idSchema.optional(), mallId: idSchema });
 export type NewTenant = z.infer<typeof newTenantSchema>;
 
-export const tenantChangesSchema = tenantFieldsSchema.extend({ mallId: idSchema, isArchived: z.boolean() }).partial();
+export const tenantChangesSchema = staffTenantFieldsSchema.extend({ mallId: idSchema, isArchived: z.boolean() }).partial();
 export type TenantChanges = z.infer<typeof tenantChangesSchema>;

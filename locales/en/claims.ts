@@ -56,6 +56,7 @@ export const claims = {
     discardMessage: 'The photo and what you entered will be removed.',
   },
   blocker: {
+    tenant_not_earning: 'Receipts from {{tenant}} don’t earn points.',
     below_minimum: 'The minimum for a receipt is {{minimum}}.',
     too_old: 'This receipt is more than {{days, days}} old. Check the date.',
     future_date: 'The purchase date is in the future. Check the date.',

@@ -44,6 +44,7 @@ export const directory = {
     noRoute: 'The plan has no walkway between these places. Ask at the information desk.',
     empty: { title: 'No floor plan yet', message: 'The directory lists each tenant’s floor and unit.' },
   },
+  noPoints: 'Earns no points',
   editor: {
     mall: 'Mall',
     add: 'Add tenant',
@@ -60,6 +61,13 @@ export const directory = {
     hoursHint: 'A closing time before the opening time means after midnight.',
     copyHours: 'Use Monday’s hours every day',
     receipts: 'Receipt checks',
+    earnsOn: 'Members earn points on',
+    earning: { sales: 'Purchases', sales_and_top_ups: 'Purchases and top-ups', nothing: 'Nothing' },
+    earningHint: {
+      sales: 'A receipt for a top-up goes to review.',
+      sales_and_top_ups: 'For an arcade or a food court, where visitors pay by loading a card.',
+      nothing: 'For a bank, say. It stays in the directory, but its receipts can’t be claimed.',
+    },
     aliases: 'Other names on receipts',
     aliasesHint: 'One name a line, such as the company’s legal name.',
     outletText: 'Outlet text',

@@ -58,6 +58,7 @@ export const claims: typeof en = {
     discardMessage: 'Foto dan data yang Anda isi akan dihapus.',
   },
   blocker: {
+    tenant_not_earning: 'Struk dari {{tenant}} tidak mendapat poin.',
     below_minimum: 'Minimal belanja per struk {{minimum}}.',
     too_old: 'Struk ini sudah lebih dari {{days, days}}. Periksa tanggalnya.',
     future_date: 'Tanggal belanja melewati hari ini. Periksa tanggalnya.',

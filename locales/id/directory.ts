@@ -46,6 +46,7 @@ export const directory: typeof en = {
     noRoute: 'Denah tidak memuat jalur di antara kedua tempat ini. Tanyakan ke meja informasi.',
     empty: { title: 'Belum ada denah', message: 'Lantai dan unit setiap tenant tercantum di direktori.' },
   },
+  noPoints: 'Tidak mendapat poin',
   editor: {
     mall: 'Mal',
     add: 'Tambah tenant',
@@ -62,6 +63,13 @@ export const directory: typeof en = {
     hoursHint: 'Jam tutup yang lebih awal dari jam buka berarti lewat tengah malam.',
     copyHours: 'Pakai jam Senin untuk setiap hari',
     receipts: 'Pemeriksaan struk',
+    earnsOn: 'Transaksi yang mendapat poin',
+    earning: { sales: 'Belanja', sales_and_top_ups: 'Belanja dan isi saldo', nothing: 'Tidak ada' },
+    earningHint: {
+      sales: 'Struk isi saldo akan ditinjau staf.',
+      sales_and_top_ups: 'Untuk arena bermain atau pujasera, yang pengunjungnya membayar dengan mengisi saldo kartu.',
+      nothing: 'Misalnya bank. Tenant tetap tampil di direktori, tetapi struknya tidak dapat diklaim.',
+    },
     aliases: 'Nama lain di struk',
     aliasesHint: 'Satu nama per baris, misalnya nama badan usaha.',
     outletText: 'Teks gerai',

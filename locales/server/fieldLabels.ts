@@ -43,6 +43,7 @@ const LABELS = new Map<string, InLanguages>(
     alias: { en: 'other name', id: 'nama lain' },
     aliases: { en: 'other names', id: 'nama lain' },
     outletText: { en: 'outlet text', id: 'teks gerai' },
+    earnsOn: { en: 'earning setting', id: 'pengaturan poin' },
     startsAt: { en: 'start', id: 'waktu mulai' },
     endsAt: { en: 'end', id: 'waktu selesai' },
     minTier: { en: 'lowest tier', id: 'level minimum' },

@@ -7,9 +7,10 @@ import { Icon } from '../../components/Icon';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
+import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useScreenSize } from '../../contexts/useScreenSize';
-import type { Tenant } from '../../domain/malls/tenant';
+import { isEarning, type Tenant } from '../../domain/malls/tenant';
 import { useNow } from '../../hooks/device/useNow';
 import { useTenant } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
@@ -39,6 +40,7 @@ function TenantFacts({ tenant }: { tenant: Tenant }) {
                 {t(`common.category.${category}`)}
               </Text>
               <OpenBadge {...schedule} />
+              {!isEarning(tenant) && <StatusBadge label={t('directory.noPoints')} />}
             </Stack>
           </Heading>
           {description ? <Text>{description}</Text> : null}

@@ -44,13 +44,13 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const { values, photo, refusedBecause } = draft;
   const problem = prefill?.problem ?? null;
   const dates = claimableDates(now, mall.timeZone, limits);
-  const blockers = [...blockersOf(values, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
+  const tenant = tenants.items.find(({ id }) => id === values.tenantId);
+  const blockers = [...blockersOf(values, tenant, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
   const noneLeft = values.purchaseDate === dates.earliest ? 'noneLeftOnLastDay' : 'noneLeft';
   const isIncomplete = Object.keys(form.formState.errors).length > 0;
 
   const onSubmit = form.handleSubmit(async checked => {
     setSaveFailure(null);
-    const tenant = tenants.items.find(({ id }) => id === checked.tenantId);
     // It was chosen in another mall, or has closed since.
     if (!tenant) return form.setError('tenantId', { message: 'required' });
     await submit(claimFrom(checked, mall.id, problem !== null), tenant.name).catch((error: Error) => setSaveFailure(error.message));
@@ -59,7 +59,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const footer = (
     <SubmitBar
       values={values}
-      blockers={blockers.map(code => t(`claims.blocker.${code}`, ruleFigures(limits)))}
+      blockers={blockers.map(code => t(`claims.blocker.${code}`, { ...ruleFigures(limits), tenant: tenant?.name }))}
       warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: limits.claimsPerDay }) : null}
       failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}
       isUnreadable={problem !== null}

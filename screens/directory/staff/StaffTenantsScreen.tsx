@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/Chip';
 import { ResourceList } from '../../../components/ResourceList';
 import { SearchBar } from '../../../components/SearchBar';
 import { StatusBadge } from '../../../components/StatusBadge';
+import { isEarning } from '../../../domain/malls/tenant';
 import { useStaffTenants } from '../../../hooks/directory/useTenants';
 import { useTenantSearch } from '../../../hooks/directory/useTenantSearch';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
@@ -40,6 +41,7 @@ export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) 
       renderItem={tenant => (
         <TenantCard tenant={tenant} onPress={() => edit(tenant.id)}>
           {tenant.isArchived && <StatusBadge label={t('directory.editor.archived')} />}
+          {!tenant.isArchived && !isEarning(tenant) && <StatusBadge label={t('directory.noPoints')} />}
         </TenantCard>
       )}
       empty={

@@ -14,7 +14,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useToast } from '../../../contexts/ToastContext';
 import type { Mall } from '../../../domain/malls/mall';
-import type { StaffTenant } from '../../../domain/malls/tenant';
+import { EARNS_ON, type StaffTenant } from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
 import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTenants';
@@ -30,8 +30,13 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
   const [create, update] = [useCreateTenant(), useUpdateTenant()];
   const nodes = useFloorPlan(mall).data?.nodes;
   const findUnit = useMemo(() => createUnitFinder(nodes ?? []), [nodes]);
-  const [floor, unit] = useWatch({ control, name: ['floor', 'unit'] });
+  const [floor, unit, earnsOn] = useWatch({ control, name: ['floor', 'unit', 'earnsOn'] });
   const unitHint = t(findUnit({ floor, unit }) ? 'directory.editor.unitOnPlan' : 'directory.editor.unitOffPlan');
+  const earningOptions = EARNS_ON.map(value => ({
+    value,
+    label: t(`directory.editor.earning.${value}`),
+    detail: t(`directory.editor.earningHint.${value}`),
+  }));
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   const save = handleSubmit(async values => {
@@ -69,6 +74,13 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
       <ImageField control={control} name="logoKey" kind="logo" label={t('directory.editor.logo')} isOptional />
       <HoursField control={control} zone={mall.timeZone} />
       <SectionHeader title={t('directory.editor.receipts')} />
+      <SelectField
+        control={control}
+        name="earnsOn"
+        label={t('directory.editor.earnsOn')}
+        hint={t(`directory.editor.earningHint.${earnsOn}`)}
+        options={earningOptions}
+      />
       <TextField
         control={control}
         name="aliases"

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { type StaffTenant, type TenantChanges, tenantFieldsSchema, WEEKDAYS } from '../../../domain/malls/tenant';
+import { type StaffTenant, staffTenantFieldsSchema, type TenantChanges, WEEKDAYS } from '../../../domain/malls/tenant';
 
 export const USUAL_HOURS = { open: '10:00', close: '22:00' };
 
-export const tenantFormSchema = tenantFieldsSchema.omit({ mapNodeId: true }).extend({
+export const tenantFormSchema = staffTenantFieldsSchema.omit({ mapNodeId: true }).extend({
   aliases: z
     .string()
     .transform(lines => lines.split('\n').filter(line => line.trim()))
-    .pipe(tenantFieldsSchema.shape.aliases),
+    .pipe(staffTenantFieldsSchema.shape.aliases),
   isArchived: z.boolean(),
 });
 export type TenantFormInput = z.input<typeof tenantFormSchema>;
@@ -16,7 +16,7 @@ export type TenantFormOutput = z.output<typeof tenantFormSchema>;
 export function formValuesOf(tenant: StaffTenant | undefined): Partial<TenantFormInput> {
   if (tenant) return { ...tenant, aliases: tenant.aliases.join('\n') };
   const hours = Object.fromEntries(WEEKDAYS.map(day => [day, USUAL_HOURS]));
-  return { name: '', description: '', unit: '', hours, logoKey: null, aliases: '', outletText: null, isArchived: false };
+  return { name: '', description: '', unit: '', hours, logoKey: null, aliases: '', outletText: null, earnsOn: 'sales', isArchived: false };
 }
 
 /** Sending only these keeps what someone else changed meanwhile, such as an alias learned in a review. */

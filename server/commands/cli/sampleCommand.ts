@@ -6,9 +6,9 @@ import { OperatorError } from '../../platform/OperatorError';
 
 async function writeSample({ out }: { out: string }): Promise<void> {
   const { drawSampleReceipt } = await import('../../demo/drawReceipt');
-  const { DEMO_MALLS, DEMO_TENANTS } = await import('../../demo/malls');
+  const { DEMO_MALLS, EARNING_DEMO_TENANTS } = await import('../../demo/malls');
   const { loadSettings } = await import('../../platform/settings');
-  const tenant = DEMO_TENANTS[randomInt(DEMO_TENANTS.length)];
+  const tenant = EARNING_DEMO_TENANTS[randomInt(EARNING_DEMO_TENANTS.length)];
   const mall = DEMO_MALLS.find(({ id }) => id === tenant?.mallId);
   if (!tenant || !mall) throw new Error('A demo tenant has no mall.');
 

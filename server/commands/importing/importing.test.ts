@@ -103,6 +103,14 @@ test('a tenant that moved keeps its id, and what the file leaves out', async () 
   expect((await directory())[0]).toEqual({ ...before, floor: '1', unit: '1-03', mapNodeId: '1-03', aliases: [...before!.aliases, 'KDJ'] });
 });
 
+test('an import keeps what staff set a tenant to earn on', async () => {
+  await loadTenants(`${HEADER}\nBank,lifestyle,G,G-01`);
+  const staff = await server.addStaff(mallId);
+  await staff.patch(`/staff/tenants/${(await directory())[0]!.id}`, { earnsOn: 'nothing' });
+  await loadTenants(`${HEADER}\nBank,lifestyle,1,1-01\nRoti,culinary,G,G-01`);
+  expect(await directory()).toMatchObject([{ unit: '1-01', earnsOn: 'nothing' }, { earnsOn: 'sales' }]);
+});
+
 test("a chain's outlets stay apart, and an unclear move is refused", async () => {
   await loadTenants(`${HEADER}\nRoti,culinary,G,G-01\nRoti,culinary,1,1-01`);
   await expect(loadTenants(`${HEADER}\nRoti,culinary,G,G-03`)).rejects.toThrow('unclear which "Roti"');

@@ -31,7 +31,7 @@ test('a drawing is served by floor, and an unknown floor or mall has none', asyn
 test('staff add a tenant, move it, archive it and restore it, and each step is audited', async () => {
   const staff = await server.addStaff(MALL);
   const logoKey = (await staff.upload('/staff/media', { kind: 'logo' }, await anyPhoto())).body.key;
-  const kept = { logoKey, hours: { 1: { open: '10:00', close: '01:00' } }, aliases: ['PT Baru'], outletText: 'Griya' };
+  const kept = { logoKey, hours: { 1: { open: '10:00', close: '01:00' } }, aliases: ['PT Baru'], outletText: 'Griya', earnsOn: 'nothing' };
   const { body: added } = await staff.post('/staff/tenants', { ...NEW_TENANT, ...kept });
   const change = async (changes: object) => (await staff.patch(`/staff/tenants/${added.id}`, changes)).body;
   const listed = async () => (await directory()).find(tenant => tenant.id === added.id);
@@ -44,6 +44,15 @@ test('staff add a tenant, move it, archive it and restore it, and each step is a
   await change({ isArchived: false });
   expect(await listed()).toMatchObject(kept);
   expect(await server.ctx.db.$count(auditLog, eq(auditLog.targetId, added.id))).toBe(4);
+});
+
+test('a tenant earns on sales until staff say otherwise', async () => {
+  const staff = await server.addStaff(MALL);
+  const { body: added } = await staff.post('/staff/tenants', { ...NEW_TENANT, name: 'Arkade Baru' });
+  const setTo = (earnsOn: string) => staff.patch(`/staff/tenants/${added.id}`, { earnsOn });
+  expect(added.earnsOn).toBe('sales');
+  expect((await setTo('sales_and_top_ups')).body.earnsOn).toBe('sales_and_top_ups');
+  expect((await setTo('everything')).status).toBe(422);
 });
 
 test('only staff of the mall may list, add or change its tenants', async () => {

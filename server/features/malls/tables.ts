@@ -2,7 +2,7 @@ import { doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-o
 import type { Category } from '../../../domain/common/category';
 import type { TimeZone } from '../../../domain/common/time';
 import type { Mall } from '../../../domain/malls/mall';
-import type { Hours } from '../../../domain/malls/tenant';
+import type { EarnsOn, Hours } from '../../../domain/malls/tenant';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import { instant, textList } from '../../platform/database/columns';
 
@@ -45,6 +45,7 @@ export const tenants = pgTable(
     logoKey: text(),
     aliases: textList(),
     outletText: text(),
+    earnsOn: text().$type<EarnsOn>().notNull().default('sales'),
     archivedAt: instant(),
   },
   table => [index().on(table.mallId)]

@@ -1,0 +1,1 @@
+ALTER TABLE "tenants" ADD COLUMN "earns_on" text DEFAULT 'sales' NOT NULL;
