@@ -4,6 +4,7 @@ import { common, nav, validation } from './en/common';
 import { directory } from './en/directory';
 import { events } from './en/events';
 import { notifications } from './en/notifications';
+import { oversight } from './en/oversight';
 import { points } from './en/points';
 import { profile } from './en/profile';
 import { promos } from './en/promos';
@@ -19,6 +20,7 @@ export const en = {
   account,
   claims,
   review,
+  oversight,
   points,
   promos,
   vouchers,

@@ -4,6 +4,7 @@ import { common, nav, validation } from './id/common';
 import { directory } from './id/directory';
 import { events } from './id/events';
 import { notifications } from './id/notifications';
+import { oversight } from './id/oversight';
 import { points } from './id/points';
 import { profile } from './id/profile';
 import { promos } from './id/promos';
@@ -19,6 +20,7 @@ export const id = {
   account,
   claims,
   review,
+  oversight,
   points,
   promos,
   vouchers,

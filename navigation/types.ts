@@ -50,6 +50,8 @@ export type PromosParams = {
 export type ReviewParams = {
   /** With an id, that claim opens first. */
   ReviewDesk: { id?: string } | undefined;
+  WorthALook: undefined;
+  StaffPerson: { id: string };
 };
 
 export type RewardsParams = {

@@ -11,6 +11,7 @@ import { useSession } from '../hooks/account/useSession';
 import { useRefreshAll } from '../hooks/data/useRefreshAll';
 import { useMall } from '../hooks/malls/useMall';
 import { GuestCard } from './account/GuestCard';
+import { SuspensionNotice } from './account/SuspensionNotice';
 import { ClaimsSection } from './home/ClaimsSection';
 import { EventsSection } from './home/EventsSection';
 import { InboxButton } from './home/InboxButton';
@@ -46,6 +47,7 @@ export function HomeScreen() {
         </Touchable>
         {isSignedIn && <InboxButton />}
       </Row>
+      <SuspensionNotice />
       {isSignedIn ? <PointsSection /> : <GuestCard />}
       <ClaimsSection />
       <Button

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ErrorBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { DetailRow } from '../components/DetailRow';
@@ -11,7 +12,8 @@ import { SectionHeader } from '../components/SectionHeader';
 import { Text } from '../components/Text';
 import { ZoomView } from '../components/zoom/ZoomView';
 import { makeStyles } from '../contexts/ThemeContext';
-import { useReceipt } from '../hooks/claims/useReceipts';
+import { formatRupiah } from '../domain/common/money';
+import { useReceipt, useTakeUp } from '../hooks/claims/useReceipts';
 import type { ScreenProps } from '../navigation/types';
 import { ClaimSummary } from './claims/result/ClaimSummary';
 import { ReceiptVerdict } from './claims/result/ReceiptVerdict';
@@ -42,15 +44,28 @@ export function ReceiptDetailScreen({ route, navigation }: ScreenProps<'ReceiptD
   const { id } = route.params;
   const resource = useReceipt(id);
   const ask = () => navigation.navigate('NewTicket', { topic: 'receipt', refId: id });
+  const takeUp = useTakeUp();
+
+  async function sendAgain() {
+    const { ok, data } = await takeUp.run({ params: { id } });
+    if (ok) navigation.replace('ReceiptDetail', { id: data.id });
+  }
+
   return (
     <Screen resource={resource}>
       <ResourceView resource={resource}>
         {receipt => (
           <>
             <ReceiptVerdict receipt={receipt} />
-            {receipt.rejectCode === 'already_submitted' && <Button label={t('claims.result.mine')} onPress={ask} />}
+            <ErrorBanner error={takeUp.error} />
+            {receipt.canTakeUp || (takeUp.error && !takeUp.error.isFinal) ? (
+              <Button label={t('claims.takeUp.action')} isLoading={takeUp.isPending} onPress={sendAgain} />
+            ) : (
+              receipt.rejectCode === 'already_submitted' && <Button label={t('claims.result.mine')} onPress={ask} />
+            )}
             <ClaimSummary claim={receipt}>
               <DetailRow label={t('claims.detail.mall')}>{receipt.mallName}</DetailRow>
+              {receipt.refundedIdr > 0 && <DetailRow label={t('claims.detail.refunded')}>{formatRupiah(receipt.refundedIdr)}</DetailRow>}
             </ClaimSummary>
             <SectionHeader title={t('claims.detail.timeline')} />
             <Card>

@@ -2,14 +2,17 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/Skeleton';
+import { useSession } from '../hooks/account/useSession';
 import { useClaimDraft, useSubmission } from '../hooks/claims/useClaimDraft';
 import { useReaderDownload } from '../hooks/claims/useDraftReading';
+import { SuspensionNotice } from './account/SuspensionNotice';
 import { Capture } from './claims/camera/Capture';
 import { ClaimForm } from './claims/form/ClaimForm';
 import { ClaimResult } from './claims/result/ClaimResult';
 
 /** Camera, form and result. Which one shows follows from what is stored, so a claim carries on after the app was closed. */
 export function ScanScreen() {
+  const { isSuspended } = useSession();
   const { draft, isLoaded } = useClaimDraft();
   const { submission, dismiss } = useSubmission();
   const readerDownload = useReaderDownload();
@@ -21,13 +24,7 @@ export function ScanScreen() {
     if (!isCurrentTab) dismiss();
   }, [isCurrentTab, dismiss]);
 
-  if (!isLoaded) {
-    return (
-      <Screen>
-        <SkeletonRows />
-      </Screen>
-    );
-  }
+  if (isSuspended || !isLoaded) return <Screen>{isSuspended ? <SuspensionNotice /> : <SkeletonRows />}</Screen>;
   if (draft && draft.id !== retakenId) {
     return <ClaimForm key={draft.id} draft={draft} readerDownload={readerDownload} onRetake={() => setRetakenId(draft.id)} />;
   }

@@ -15,7 +15,10 @@ export function StaffScreen() {
           <StatusBadge key={mall.id} tone="info" icon="place" label={mall.name} />
         ))}
       </Row>
-      <MenuGroup title={t('account.menu.desk')} destinations={['ReviewDesk', 'StaffRedeem', 'StaffMembers', 'StaffTickets']} />
+      <MenuGroup
+        title={t('account.menu.desk')}
+        destinations={['ReviewDesk', 'StaffRedeem', 'StaffMembers', 'WorthALook', 'StaffTickets']}
+      />
       <MenuGroup
         title={t('account.menu.content')}
         destinations={['StaffPromos', 'StaffVoucherTemplates', 'StaffRewards', 'StaffEvents', 'StaffTenants', 'StaffNews']}

@@ -49,6 +49,9 @@ const memberCardSchema = memberSchema
   .extend(standingSchema.shape);
 export type MemberCard = z.infer<typeof memberCardSchema>;
 
+const staffMemberSchema = memberCardSchema.extend({ ...summarySchema.shape, suspension: memberSchema.shape.suspension });
+export type StaffMember = z.infer<typeof staffMemberSchema>;
+
 export const adjustmentSchema = z.object({
   points: z
     .int()
@@ -99,7 +102,7 @@ export const pointsApi = {
     needs: 'members.view',
     summary: 'A member and their points',
     params: uuidParams,
-    response: memberCardSchema.extend({ ...summarySchema.shape, suspension: memberSchema.shape.suspension }),
+    response: staffMemberSchema,
   }),
   memberHistory: endpoint({
     method: 'GET',

@@ -69,7 +69,7 @@ export type Rejection = z.output<typeof rejectionSchema>;
 export const reversalSchema = reasonFields
   .extend({
     /** What the shop gave back this time, for part of a receipt. It needs no other reason. */
-    refundIdr: amountSchema.pipe(z.int().min(1)).optional(),
+    refundIdr: amountSchema.pipe(z.int().min(1)).nullish(),
     /** The receipt's `refundedIdr` as the caller last saw it, so that two colleagues don't both enter one refund. */
     knownRefundedIdr: z.int().optional(),
   })

@@ -14,6 +14,7 @@ export function useSession() {
     member,
     isSignedIn: memberId !== null,
     isStaff: member?.role === 'staff',
+    isSuspended: Boolean(member?.suspension),
     /** The server stopped accepting the token, and the member is a guest until they sign in again. */
     isExpired: expiredMemberId !== null,
     isSigningIn,

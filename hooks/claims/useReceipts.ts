@@ -1,7 +1,9 @@
 import { receiptsApi } from '../../domain/api/receipts';
 import { MAX_PAGE_SIZE } from '../../domain/api/schemas';
 import type { ReceiptStatus } from '../../domain/claims/claim';
+import { staleAfter } from '../../services/cache/changes';
 import { receiptInput } from '../../services/claims/followReceipt';
+import { useAction } from '../data/useAction';
 import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 import { useLimits } from '../programme/useProgramme';
@@ -18,6 +20,8 @@ export function useReceipt(id: string) {
 
 export const useLatestReceipts = (isWanted: boolean) =>
   usePagedResource(receiptsApi.list, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
+
+export const useTakeUp = () => useAction(receiptsApi.takeUp, { isIdempotent: true, invalidates: staleAfter('claims') });
 
 export const useDailyQuota = () => useResource(receiptsApi.dailyQuota, {});
 

@@ -29,5 +29,5 @@ export function useClaimCase(id: string, nextId?: string) {
   return useResource(reviewApi.get, { params: { id } }, { pollMs: POLL_MS });
 }
 
-export const useDecision = <Kind extends 'approve' | 'reject' | 'reverse'>(kind: Kind) =>
+export const useDecision = <Kind extends 'approve' | 'reject' | 'reverse' | 'confirm'>(kind: Kind) =>
   useAction(reviewApi[kind], { isIdempotent: true, invalidates: staleAfter('reviews', 'memberLedgers') });

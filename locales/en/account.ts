@@ -48,4 +48,9 @@ export const account = {
     desk: 'Service desk',
     content: 'Content',
   },
+  suspended: {
+    title: 'Your account is suspended',
+    message: 'For now you can’t claim receipts, redeem points, or collect or use vouchers.',
+    write: 'Write to support',
+  },
 };

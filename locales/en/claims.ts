@@ -100,6 +100,15 @@ export const claims = {
     another: 'Scan another',
     details: 'View receipt',
   },
+  routine: {
+    title: 'Routine check',
+    message: 'Our staff look over some receipts by hand. There is nothing you need to do.',
+  },
+  takeUp: {
+    title: 'You can claim this receipt now',
+    message: 'The other claim for it no longer stands. We kept your photo, and the day you first sent it counts.',
+    action: 'Send it again',
+  },
   status: {
     pending: 'Checking your receipt',
     in_review: 'Our staff are checking it',
@@ -111,6 +120,7 @@ export const claims = {
     mall: 'Mall',
     total: 'Total',
     timeline: 'Timeline',
+    refunded: 'Refunded',
     noPhoto: 'The photo of this receipt was not kept.',
     ask: 'Ask about this receipt',
     step: {

@@ -71,6 +71,7 @@ export const nav = {
   mallPicker: 'Choose your mall',
   receipt: 'Receipt',
   reviewDesk: 'Review receipts',
+  worthALook: 'Worth a look',
   dashboard: 'Dashboard',
   staffMembers: 'Members',
   promo: 'Promo',

@@ -13,6 +13,14 @@ export const points = {
     expiringOn: '{{points}} to use by {{date}}',
     expiringFrom: '{{points}} expiring soon, from {{date}}',
   },
+  debt: {
+    card_one: '{{count, number}} point owed. New points pay it off first.',
+    card_other: '{{count, number}} points owed. New points pay them off first.',
+    added_one: '{{count, number}} point was already spent, and is owed',
+    added_other: '{{count, number}} points were already spent, and are owed',
+    repaid_one: '{{count, number}} point paid off what was owed',
+    repaid_other: '{{count, number}} points paid off what was owed',
+  },
   links: {
     redeem: 'Redeem',
     expiry: 'Expiry',
@@ -34,6 +42,7 @@ export const points = {
     expire: 'Points expired',
     adjust: 'Adjustment by staff',
     reversal: 'Points taken back',
+    repayment: 'Paid off points owed',
   },
   filter: {
     type: 'Type',
@@ -67,11 +76,13 @@ export const points = {
     usableThrough: 'Usable through',
     reason: 'Reason',
     shortfall: 'Already spent, not taken back',
+    owed: 'Already spent, and owed',
     viewReceipt: 'View receipt',
     about: {
       expire: 'These points were not used by their last day.',
       adjust: 'An adjustment changes the balance, not the tier.',
-      reversal: 'Staff reversed this receipt, so it no longer counts toward the tier.',
+      reversal: 'Staff reversed this receipt or a part of it. What was reversed no longer counts toward the tier.',
+      repayment: 'An earlier reversal took back points that were already spent. New points pay those off first.',
     },
   },
   expiry: {
@@ -152,6 +163,7 @@ export const points = {
     takeOffPoints_other: 'Take off {{count, number}} points',
     reverse: 'Reverse receipt',
     reversed: 'Receipt reversed',
+    refunded: 'Refund recorded',
     posted: 'Adjustment posted',
   },
 };

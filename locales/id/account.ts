@@ -50,4 +50,9 @@ export const account: typeof en = {
     desk: 'Layanan pelanggan',
     content: 'Konten',
   },
+  suspended: {
+    title: 'Akun Anda ditangguhkan',
+    message: 'Untuk sementara Anda tidak dapat mengklaim struk, menukar poin, mengambil, atau memakai voucher.',
+    write: 'Hubungi bantuan',
+  },
 };

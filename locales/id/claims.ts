@@ -102,6 +102,12 @@ export const claims: typeof en = {
     another: 'Pindai struk lain',
     details: 'Lihat struk',
   },
+  routine: { title: 'Pemeriksaan rutin', message: 'Sebagian struk diperiksa langsung oleh staf kami. Anda tidak perlu melakukan apa pun.' },
+  takeUp: {
+    title: 'Struk ini kini dapat diklaim',
+    message: 'Klaim lain atas struk ini sudah tidak berlaku. Foto Anda masih kami simpan, dan tanggal kiriman pertama yang dihitung.',
+    action: 'Kirim ulang',
+  },
   status: {
     pending: 'Memeriksa struk Anda',
     in_review: 'Sedang diperiksa staf',
@@ -113,6 +119,7 @@ export const claims: typeof en = {
     mall: 'Mal',
     total: 'Total',
     timeline: 'Riwayat proses',
+    refunded: 'Dikembalikan',
     noPhoto: 'Foto struk ini tidak disimpan.',
     ask: 'Tanya tentang struk ini',
     step: {

@@ -72,6 +72,7 @@ export const nav: typeof en.nav = {
   mallPicker: 'Pilih mal Anda',
   receipt: 'Struk',
   reviewDesk: 'Tinjau struk',
+  worthALook: 'Perlu dicek',
   dashboard: 'Ringkasan',
   staffMembers: 'Member',
   promo: 'Promo',

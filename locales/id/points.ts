@@ -15,6 +15,14 @@ export const points: typeof en = {
     expiringOn: '{{points}} berlaku hingga {{date}}',
     expiringFrom: '{{points}} segera hangus, mulai {{date}}',
   },
+  debt: {
+    card_one: 'Utang {{count, number}} poin. Poin baru lebih dulu melunasinya.',
+    card_other: 'Utang {{count, number}} poin. Poin baru lebih dulu melunasinya.',
+    added_one: '{{count, number}} poin sudah terpakai dan menjadi utang',
+    added_other: '{{count, number}} poin sudah terpakai dan menjadi utang',
+    repaid_one: '{{count, number}} poin dipakai membayar utang poin',
+    repaid_other: '{{count, number}} poin dipakai membayar utang poin',
+  },
   links: {
     redeem: 'Tukar',
     expiry: 'Masa berlaku',
@@ -36,6 +44,7 @@ export const points: typeof en = {
     expire: 'Poin hangus',
     adjust: 'Penyesuaian oleh staf',
     reversal: 'Poin ditarik kembali',
+    repayment: 'Pembayaran utang poin',
   },
   filter: {
     type: 'Jenis',
@@ -69,11 +78,13 @@ export const points: typeof en = {
     usableThrough: 'Berlaku hingga',
     reason: 'Alasan',
     shortfall: 'Sudah terpakai, tidak ditarik',
+    owed: 'Sudah terpakai, menjadi utang',
     viewReceipt: 'Lihat struk',
     about: {
       expire: 'Poin ini tidak dipakai sampai hari terakhir berlakunya.',
       adjust: 'Penyesuaian mengubah saldo, bukan level.',
-      reversal: 'Staf membatalkan struk ini, jadi tidak lagi dihitung untuk level.',
+      reversal: 'Staf membatalkan seluruh atau sebagian struk ini. Bagian yang dibatalkan tidak lagi dihitung untuk level.',
+      repayment: 'Pembatalan sebelumnya menarik poin yang sudah terpakai. Poin baru lebih dulu dipakai untuk melunasinya.',
     },
   },
   expiry: {
@@ -154,6 +165,7 @@ export const points: typeof en = {
     takeOffPoints_other: 'Kurangi {{count, number}} poin',
     reverse: 'Batalkan struk',
     reversed: 'Struk dibatalkan',
+    refunded: 'Refund tercatat',
     posted: 'Penyesuaian tersimpan',
   },
 };

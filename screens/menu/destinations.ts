@@ -16,6 +16,7 @@ export const DESTINATIONS = {
   Profile: { icon: 'person-outline', title: 'profile' },
   Tickets: { icon: 'support-agent', title: 'tickets' },
   ReviewDesk: { icon: 'fact-check', title: 'reviewDesk' },
+  WorthALook: { icon: 'person-search', title: 'worthALook' },
   StaffRedeem: { icon: 'qr-code-scanner', title: 'staffRedeem' },
   StaffMembers: { icon: 'people-outline', title: 'staffMembers' },
   StaffTickets: { icon: 'support-agent', title: 'staffTickets' },

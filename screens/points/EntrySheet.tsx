@@ -22,7 +22,7 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useProgramme();
-  const { points, title, receipt, balanceAfter, expiresAt, shortfall, reason } = entry;
+  const { points, title, receipt, balanceAfter, expiresAt, shortfall, debtChange, repaid, reason } = entry;
   const kind = kindOf(entry);
   const mall = useMall().malls.find(({ id }) => id === entry.mallId);
   const facts = [
@@ -30,9 +30,11 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
     [t(receipt ? 'points.entry.tenant' : 'nav.rewards'), title],
     [t('points.filter.mall'), mall?.name],
     [t('points.entry.total'), receipt && formatRupiah(receipt.amountIdr)],
+    [t('claims.detail.refunded'), receipt && receipt.refundedIdr > 0 && formatRupiah(receipt.refundedIdr)],
     [t('points.filter.status'), kind === 'earn' && receipt && t(`claims.status.${receipt.status}`)],
     [t('points.entry.usableThrough'), expiresAt && format.date(expiresAt)],
-    [t('points.entry.shortfall'), shortfall > 0 && t('common.points', { count: shortfall })],
+    [t(debtChange > 0 ? 'points.entry.owed' : 'points.entry.shortfall'), shortfall > 0 && t('common.points', { count: shortfall })],
+    [t('points.kind.repayment'), repaid > 0 && t('common.points', { count: repaid })],
     [t('points.entry.balanceAfter'), balanceAfter !== null && t('common.points', { count: balanceAfter })],
   ] as const;
   return (

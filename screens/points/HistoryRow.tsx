@@ -20,6 +20,7 @@ const LOOKS = {
   expire: { icon: 'timer-off', tone: 'neutral' },
   adjust: { icon: 'tune', tone: 'neutral' },
   reversal: { icon: 'undo', tone: 'error' },
+  repayment: { icon: 'done-all', tone: 'neutral' },
 } satisfies Record<ReturnType<typeof kindOf>, { icon: IconName; tone: Tone }>;
 
 export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (entry: HistoryEntry) => void }) {
@@ -27,7 +28,7 @@ export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
   const { t } = useTranslation();
   const format = useFormat();
   const { isCramped } = useScreenSize();
-  const { title, points, balanceAfter, reason } = entry;
+  const { title, points, balanceAfter, reason, debtChange, repaid } = entry;
   const kind = kindOf(entry);
   const receipt = kind === 'earn' ? entry.receipt : null;
   const isPosted = balanceAfter !== null;
@@ -57,6 +58,11 @@ export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {[format.date(entry.date, 'D MMM'), detail].filter(Boolean).join(' · ')}
         </Text>
+        {(debtChange > 0 || repaid > 0) && (
+          <Text variant="caption" color="warning">
+            {repaid > 0 ? t('points.debt.repaid', { count: repaid }) : t('points.debt.added', { count: debtChange })}
+          </Text>
+        )}
         {receipt && !isApproved(receipt.status) && (
           <StatusBadge
             tone={isUndecided(receipt.status) ? 'info' : 'error'}

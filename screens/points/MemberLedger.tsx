@@ -1,22 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../contexts/useFormat';
+import { Button } from '../../components/Button';
 import type { HistoryEntry, HistoryFilter } from '../../domain/points/history';
 import { useSession } from '../../hooks/account/useSession';
 import { useMemberHistory, useStaffMember } from '../../hooks/points/useStaffMembers';
-import { useProgramme } from '../../hooks/programme/useProgramme';
+import { Suspension } from '../oversight/Suspension';
 import { AdjustPoints } from './AdjustPoints';
 import { HistoryList } from './HistoryList';
+import { MemberHeading } from './MemberHeading';
 import { PointsCard } from './PointsCard';
 import { StaffEntrySheet } from './StaffEntrySheet';
 
 export function MemberLedger({ id }: { id: string }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { timeZone } = useProgramme();
+  const navigation = useNavigation();
   const { memberId } = useSession();
   const [filter, setFilter] = useState<HistoryFilter>({});
   const [opened, setOpened] = useState<HistoryEntry | null>(null);
@@ -25,18 +24,16 @@ export function MemberLedger({ id }: { id: string }) {
 
   const intro = member && (
     <>
-      <Stack gap="none">
-        <Text variant="title" role="heading">
-          {member.name || t('points.staff.unnamed')}
-        </Text>
-        <Text variant="small" color="textSecondary" selectable>
-          {[member.phone, member.email, t('points.staff.joined', { date: format.dateIn(member.createdAt, timeZone) })]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      </Stack>
+      <MemberHeading member={member} />
+      {member.suspension && <Suspension member={member} />}
       <PointsCard summary={member} />
       {member.id === memberId ? <Banner message={t('points.staff.own')} /> : <AdjustPoints member={member} />}
+      <Button
+        variant="secondary"
+        icon="person-search"
+        label={t('oversight.check')}
+        onPress={() => navigation.navigate('StaffPerson', { id })}
+      />
     </>
   );
 

@@ -73,7 +73,7 @@ export function PointsCard({ summary, asOf, onPress, onPressExpiring }: PointsCa
   const { t } = useTranslation();
   const format = useFormat();
   const { tiers } = useTheme();
-  const { balance, tier, awaiting, expiringSoon } = summary;
+  const { balance, tier, debt, awaiting, expiringSoon } = summary;
   const Face = onPress ? Touchable : View;
   return (
     <Card isFlush>
@@ -103,6 +103,8 @@ export function PointsCard({ summary, asOf, onPress, onPressExpiring }: PointsCa
         </View>
         <TierProgress summary={summary} />
       </Face>
+      {debt > 0 && <Note icon="undo" tone="warning" text={t('points.debt.card', { count: debt })} />}
+      {debt > 0 && (awaiting.receipts > 0 || expiringSoon) && <Divider />}
       {awaiting.receipts > 0 && (
         <Note
           icon="hourglass-top"

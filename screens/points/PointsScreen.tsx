@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -11,6 +11,7 @@ import { formatRupiah } from '../../domain/common/money';
 import type { HistoryFilter } from '../../domain/points/history';
 import { useHistory } from '../../hooks/points/usePoints';
 import { useLimits } from '../../hooks/programme/useProgramme';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 import { WaitingClaims } from '../claims/WaitingClaims';
 import { HistoryList } from './HistoryList';
 import { MyPointsCard } from './MyPointsCard';
@@ -58,6 +59,7 @@ export function PointsScreen() {
         onOpen={open}
         intro={
           <>
+            <SuspensionNotice />
             <MyPointsCard />
             <Links />
           </>

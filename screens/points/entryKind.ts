@@ -1,4 +1,7 @@
 import type { HistoryEntry } from '../../domain/points/history';
 
-/** A reversal is an `adjust` row, but reads differently to a member. */
-export const kindOf = ({ type, refType }: HistoryEntry) => (type === 'adjust' && refType === 'receipt' ? 'reversal' : type);
+/** A reversal and a repayment are `adjust` rows, but read differently to a member. */
+export function kindOf({ type, refType, debtChange }: HistoryEntry) {
+  if (debtChange < 0) return 'repayment';
+  return type === 'adjust' && refType === 'receipt' ? 'reversal' : type;
+}

@@ -4,6 +4,8 @@ import { Button } from '../../components/Button';
 import { TapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import type { CollectState, Promo } from '../../domain/promos/promo';
+import { useSession } from '../../hooks/account/useSession';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 
 interface CollectBarProps {
   promo: Promo;
@@ -17,11 +19,13 @@ interface CollectBarProps {
 /** "Collect voucher", with whatever stands in its way said beside it. */
 export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, error }: CollectBarProps) {
   const { t } = useTranslation();
+  const { isSuspended } = useSession();
   const isCollected = state === 'alreadyCollected';
   // Being offline is only the phone's guess, so that tap is still tried.
-  const isBlocked = state === 'ended' || state === 'allGone' || state === 'tierLocked';
+  const isBlocked = isSuspended || state === 'ended' || state === 'allGone' || state === 'tierLocked';
 
   function note() {
+    if (isSuspended) return <SuspensionNotice />;
     if (error) return <ErrorBanner error={error} />;
     if (state === 'collect' || isCollected) return null;
     if (state === 'signIn') {
@@ -37,7 +41,7 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
   }
 
   return (
-    <TapGuard key={promo.offer?.collected}>
+    <TapGuard resetKey={promo.offer?.collected}>
       {note()}
       {onViewVoucher && (
         <Button variant={isCollected ? 'primary' : 'secondary'} icon="qr-code-2" label={t('promos.collect.view')} onPress={onViewVoucher} />

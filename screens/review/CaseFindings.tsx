@@ -71,6 +71,10 @@ export function CaseFindings({ claim, alias, keepsAlias, onKeepAlias }: CaseFind
   return (
     <>
       {claim.rejectReason && <Banner tone="neutral" title={t('review.reasonGiven')} message={claim.rejectReason} />}
+      {claim.member.isSuspended && <Banner tone="error" icon="block" message={t('oversight.isSuspended')} />}
+      {claim.refundedIdr > 0 && (
+        <Banner tone="neutral" icon="undo" message={t('review.refunded', { amount: formatRupiah(claim.refundedIdr) })} />
+      )}
       {claim.reviewReasons.length > 0 && (
         <Stack gap="sm">
           {claim.reviewReasons.map(reason => (

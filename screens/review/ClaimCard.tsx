@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { MediaImage } from '../../components/MediaImage';
 import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
@@ -12,7 +13,7 @@ import { useNow } from '../../hooks/device/useNow';
 import { useDuration } from './useDuration';
 
 /** The time left for a claim in review, and otherwise what became of it. */
-export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt } }: { claim: StaffReceipt }) {
+export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt, isUnseen } }: { claim: StaffReceipt }) {
   const { t } = useTranslation();
   const duration = useDuration();
   const now = Number(useNow(MINUTE_MS));
@@ -24,7 +25,8 @@ export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt
     );
   }
   const tone = isApproved(status) ? 'success' : status === 'rejected' ? 'error' : 'info';
-  return <StatusBadge tone={tone} label={t(`review.status.${reversedAt ? 'reversed' : status}`)} />;
+  const outcome = reversedAt ? 'reversed' : status === 'auto_approved' && !isUnseen ? 'confirmed' : status;
+  return <StatusBadge tone={tone} label={t(`review.status.${outcome}`)} />;
 }
 
 export function ClaimFacts({ claim }: { claim: StaffReceipt }) {
@@ -52,6 +54,16 @@ export function ClaimFacts({ claim }: { claim: StaffReceipt }) {
   );
 }
 
+export function ClaimWithPhoto({ claim, note }: { claim: StaffReceipt; note?: string }) {
+  return (
+    <Stack gap="sm">
+      <ClaimFacts claim={claim} />
+      {note ? <Text variant="small">{note}</Text> : null}
+      {claim.imageKey && <MediaImage isPrivate mediaKey={claim.imageKey} contentFit="contain" style={THUMBNAIL} />}
+    </Stack>
+  );
+}
+
 export function ClaimCard({ claim, ...card }: { claim: StaffReceipt; isSelected: boolean; onPress: () => void }) {
   return (
     <Card {...card}>
@@ -61,3 +73,4 @@ export function ClaimCard({ claim, ...card }: { claim: StaffReceipt; isSelected:
 }
 
 const FITS = { flexShrink: 1 };
+const THUMBNAIL = { height: 260 };

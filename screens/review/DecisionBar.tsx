@@ -4,17 +4,18 @@ import { Platform } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
-import { TapShield, useTapGuard } from '../../components/TapGuard';
+import { TapGuard, TapShield, useTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
-import { useToast } from '../../contexts/ToastContext';
 import { useScreenSize } from '../../contexts/useScreenSize';
 import { isApproved } from '../../domain/claims/claim';
 import type { Approval, ClaimCase, StaffReceipt } from '../../domain/claims/review';
 import { earningOf } from '../../domain/points/earning';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
+import { ConfirmOrReverse } from './ConfirmOrReverse';
 import { CorrectionSheet } from './CorrectionSheet';
-import { ReasonSheet } from './ReasonSheet';
+import { RejectSheet } from './RejectSheet';
+import { useDecisionToast } from './useDecisionToast';
 
 interface DecisionBarProps {
   claim: ClaimCase;
@@ -25,12 +26,12 @@ interface DecisionBarProps {
 
 export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const announce = useDecisionToast();
   const { fitsTwoPanes } = useScreenSize();
   const approval = useDecision('approve');
   // This claim's buttons may have appeared under a finger, or a key, that was still deciding the one before.
   const guard = useTapGuard();
-  const [sheet, setSheet] = useState<'correct' | 'reject' | 'reverse' | null>(null);
+  const [sheet, setSheet] = useState<'correct' | 'reject' | null>(null);
   const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
 
   function show(next: typeof sheet) {
@@ -39,8 +40,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   }
 
   function finish(decided: StaffReceipt) {
-    const outcome = isApproved(decided.status) ? 'approved' : decided.reversedAt ? 'reversed' : 'rejected';
-    toast({ message: t(`review.done.${outcome}`, { tenant: decided.tenantName, count: decided.points }) });
+    announce(decided);
     setSheet(null);
     onDecided(decided);
   }
@@ -77,7 +77,11 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <TapShield guard={guard} />
         </Row>
       )}
-      {isApproved(claim.status) && <Button variant="danger" icon="undo" label={t('review.reverse')} onPress={() => show('reverse')} />}
+      {isApproved(claim.status) && (
+        <TapGuard>
+          <ConfirmOrReverse claim={claim} />
+        </TapGuard>
+      )}
       {claim.status === 'rejected' && (
         <Text variant="small" color="textSecondary" align="center">
           {t('review.closed')}
@@ -93,7 +97,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           onClose={() => show(null)}
         />
       )}
-      {(sheet === 'reject' || sheet === 'reverse') && <ReasonSheet kind={sheet} claim={claim} onDone={finish} onClose={() => show(null)} />}
+      {sheet === 'reject' && <RejectSheet id={claim.id} onDone={finish} onClose={() => show(null)} />}
     </>
   );
 }

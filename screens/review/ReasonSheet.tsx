@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { FormSheet } from '../../components/form/FormSheet';
 import { Input } from '../../components/form/Input';
 import { useField } from '../../components/form/useField';
+import { useOnEdit } from '../../components/form/useOnEdit';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
@@ -12,42 +13,40 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useScreenSize } from '../../contexts/useScreenSize';
 import { MAX_REASON_LENGTH } from '../../domain/api/schemas';
-import { type Preset, REJECT_PRESETS, REVERSE_PRESETS } from '../../domain/claims/rejection';
-import { rejectionSchema, type StaffReceipt } from '../../domain/claims/review';
+import type { Preset } from '../../domain/claims/rejection';
+import { type Reversal, reversalSchema } from '../../domain/claims/review';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
-import { useDecision } from '../../hooks/review/useReviewDesk';
 import { currentLanguage } from '../../locales/i18n';
 import { PRESET_WORDS } from '../../locales/server/rejections';
 
+export const useReasonForm = (preset?: Preset) => useZodForm(reversalSchema, { preset, reason: '' });
+
 interface ReasonSheetProps {
-  kind: 'reject' | 'reverse';
-  claim: Pick<StaffReceipt, 'id' | 'points'>;
-  /** In place of the review desk's words. */
-  labels?: { note: string; confirm: string };
-  onDone: (claim: StaffReceipt) => void;
+  title: string;
+  form: ReturnType<typeof useReasonForm>;
+  presets: readonly Preset[];
+  labels: { note?: string; confirm: string };
+  action: { isPending: boolean; error: { message: string } | null; reset: () => void };
+  onSubmit: (reason: Reversal) => Promise<void>;
   onClose: () => void;
+  /** What the choice leads to, under the presets. */
+  children?: ReactNode;
 }
 
-/** Rejects a claim or reverses a receipt, with a preset reason, a typed one or both. */
-export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonSheetProps) {
+/** Asks for a preset reason, a typed one or both. */
+export function ReasonSheet({ title, form, presets, labels, action, onSubmit, onClose, children }: ReasonSheetProps) {
   const { t } = useTranslation();
   const { fitsTwoPanes } = useScreenSize();
-  const decision = useDecision(kind);
-  const form = useZodForm(rejectionSchema, { reason: '' });
-  const chosen = useWatch({ control: form.control, name: 'preset' });
+  const [chosen, typed] = useWatch({ control: form.control, name: ['preset', 'reason'] });
   const note = useField({
     control: form.control,
     name: 'reason',
-    label: labels?.note ?? t('review.ownWords'),
+    label: labels.note ?? t('review.ownWords'),
     hint: t('review.ownWordsHint'),
   });
   const noteInput = useRef<TextInput>(null);
-  const presets: readonly Preset[] = kind === 'reject' ? REJECT_PRESETS : REVERSE_PRESETS;
-
-  const submit = form.handleSubmit(async body => {
-    const { ok, data } = await decision.run({ params: { id: claim.id }, body });
-    if (ok) onDone(data);
-  });
+  const submit = form.handleSubmit(onSubmit);
+  useOnEdit(form, action.reset);
 
   function choose(preset: Preset) {
     form.setValue('preset', preset === chosen ? undefined : preset);
@@ -58,13 +57,12 @@ export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonShee
 
   return (
     <FormSheet
-      title={t(`review.${kind}Title`)}
-      confirm={{ variant: 'danger', label: labels?.confirm ?? t(`review.${kind}Confirm`), isLoading: decision.isPending, onPress: submit }}
-      error={decision.error}
-      hasTypedText={Boolean(note.field.value)}
+      title={title}
+      confirm={{ variant: 'danger', label: labels.confirm, isLoading: action.isPending, onPress: submit }}
+      error={action.error}
+      hasTypedText={Boolean(typed)}
       onClose={onClose}
     >
-      {kind === 'reverse' && <Text color="textSecondary">{t('review.reverseNote', { count: claim.points })}</Text>}
       <Stack gap="none" role="radiogroup" aria-label={t('review.reasonGiven')}>
         {presets.map((preset, index) => {
           const words = PRESET_WORDS[currentLanguage()][preset];
@@ -87,10 +85,11 @@ export function ReasonSheet({ kind, claim, labels, onDone, onClose }: ReasonShee
           );
         })}
       </Stack>
+      {children}
       <Input
         {...note.labelling}
         ref={noteInput}
-        value={note.field.value}
+        value={typed}
         onChangeText={note.field.onChange}
         maxLength={MAX_REASON_LENGTH}
         onSubmitEditing={() => void submit()}

@@ -11,10 +11,12 @@ interface RewardCardProps {
   reward: Reward;
   /** Undefined for a guest. */
   balance: number | undefined;
+  /** For a reason that the screen gives. */
+  isBlocked: boolean;
   onRedeem: () => void;
 }
 
-export function RewardCard({ reward, balance, onRedeem }: RewardCardProps) {
+export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardProps) {
   const { t } = useTranslation();
   const isSoldOut = reward.available === 0;
   const shortfall = isSoldOut || balance === undefined ? 0 : reward.costPoints - balance;
@@ -40,7 +42,7 @@ export function RewardCard({ reward, balance, onRedeem }: RewardCardProps) {
           size="small"
           label={t('rewards.redeem')}
           accessibilityLabel={`${t('rewards.redeem')}: ${reward.title}`}
-          isDisabled={isSoldOut || shortfall > 0}
+          isDisabled={isBlocked || isSoldOut || shortfall > 0}
           onPress={onRedeem}
         />
       </Row>

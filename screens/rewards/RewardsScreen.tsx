@@ -14,13 +14,14 @@ import { useMall } from '../../hooks/malls/useMall';
 import { useRewards } from '../../hooks/rewards/useRewards';
 import type { ScreenProps } from '../../navigation/types';
 import { GuestCard } from '../account/GuestCard';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardCard } from './RewardCard';
 import { KIND_ICONS } from './RewardSummary';
 
 export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
   const { t } = useTranslation();
-  const { member, isSignedIn, signIn } = useSession();
+  const { member, isSignedIn, isSuspended, signIn } = useSession();
   const rewards = { ...useRewards(useMall().mall.id), ...useRefreshAll() };
   const now = useNow();
   const [kind, setKind] = useState<RewardKind>('gift');
@@ -47,9 +48,11 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
         resource={rewards}
         items={rewards.items.filter(reward => reward.kind === kind && !isOver(reward, now))}
         keyOf={reward => reward.id}
-        renderItem={reward => <RewardCard reward={reward} balance={balance} onRedeem={isSignedIn ? () => setChosen(reward) : signIn} />}
+        renderItem={reward => (
+          <RewardCard reward={reward} balance={balance} isBlocked={isSuspended} onRedeem={isSignedIn ? () => setChosen(reward) : signIn} />
+        )}
         header={header}
-        intro={isSignedIn ? myEntries : <GuestCard />}
+        intro={isSuspended ? <SuspensionNotice /> : isSignedIn ? myEntries : <GuestCard />}
         empty={{ icon: KIND_ICONS[kind], title: t('rewards.empty.title'), message: t('rewards.empty.message') }}
       />
       {chosen && balance !== undefined && (

@@ -16,6 +16,7 @@ import { useMall } from '../../hooks/malls/useMall';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useVoucher } from '../../hooks/vouchers/useVouchers';
 import type { ScreenProps } from '../../navigation/types';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 import { Terms } from './Terms';
 
 function Code({ code }: { code: string }) {
@@ -80,6 +81,7 @@ export function VoucherDetailScreen({ route }: ScreenProps<'VoucherDetail'>) {
   const voucher = useVoucher(route.params.id);
   return (
     <Screen resource={voucher}>
+      <SuspensionNotice />
       <ResourceView resource={voucher}>{data => <VoucherView voucher={data} />}</ResourceView>
     </Screen>
   );

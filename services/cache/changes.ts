@@ -3,6 +3,7 @@ import { eventsApi } from '../../domain/api/events';
 import { mallsApi, staffTenantsApi } from '../../domain/api/malls';
 import { membersApi } from '../../domain/api/members';
 import { notificationsApi } from '../../domain/api/notifications';
+import { oversightApi } from '../../domain/api/oversight';
 import { pointsApi } from '../../domain/api/points';
 import { profileApi } from '../../domain/api/profile';
 import { promosApi, staffPromosApi } from '../../domain/api/promos';
@@ -33,7 +34,7 @@ const SHOWN_BY = {
 
   // Other members', as staff see them.
   memberLedgers,
-  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get],
+  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.worthALook, oversightApi.unseen],
   voucherCounts,
 
   // Shared by members and staff.

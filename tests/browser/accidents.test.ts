@@ -86,6 +86,13 @@ test.each([
   await expectDecisions(1, () => inQuickSuccession(desk, [...strokes, () => desk.keyboard.up(key)]));
 });
 
+test('taps after Confirm confirm one unseen claim, though the next takes its place', async () => {
+  const [{ id }] = (await staff.get('/staff/members?q=newcomer@example.com')).body.items;
+  const desk = await site.open(`/app/staff/people/${id}`, { as: staff });
+  await keepTapping(desk.getByRole('button', { name: 'Confirm' }).first());
+  expect((await staff.get(`/staff/members/${id}/unseen`)).body.totals.claims).toBe(2);
+});
+
 test('taps after Collect take one voucher of the several that a member may have', async () => {
   const period = { startsAt: new Date(Date.now() - 60_000).toISOString(), endsAt: new Date(Date.now() + 3_600_000).toISOString() };
   const promo = await addOffer(staff, { perMemberLimit: 5 }, { mallIds: [DEMO_MALL], ...period });

@@ -8,6 +8,7 @@ import { formatRupiah } from '../../domain/common/money';
 import type { HttpMember } from '../support/httpClient';
 import { until } from '../support/program';
 import { freshReceipt, pickFromGallery } from './claiming';
+import { goOfflineAfter } from './goOffline';
 import { expectText, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
@@ -112,9 +113,7 @@ test('acceptance check 11: Offline receipt', async () => {
 test('a browser that goes offline before its first scan takes the claim by hand', async () => {
   const member = await site.newMember();
   const page = await site.open('/', { as: member });
-  await page.waitForResponse(/ScanScreen/);
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOfflineAfter(page, 'ScanScreen', '/tenants');
 
   await tap(page, /^Scan/);
   const fields = await enterByHand(page, 275_000);

@@ -81,7 +81,7 @@ test('staff find a member and adjust their points', async () => {
   await page.getByRole('textbox', { name: 'Points' }).fill('1.500');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Lift was out of order');
   await screenshot(page, 'points-adjust');
-  await tap(page, 'Post adjustment');
+  await tap(page, 'Add 1,500 points');
   await expectText(page, 'Balance 1,500');
   await screenshot(page, 'points-staff');
   expect((await member.get('/me')).body.pointsBalance).toBe(1_500);

@@ -77,6 +77,7 @@ test('the queue is worked with the keyboard alone', async () => {
     [second, 'r'],
   ]) {
     await expectHeading(desk, claim.tenantName);
+    await desk.getByRole('button', { name: /^Approve/ }).click({ trial: true });
     await desk.keyboard.press(key);
   }
   await expectText(desk, 'Why is it rejected?');

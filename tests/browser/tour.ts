@@ -36,6 +36,7 @@ const LISTS: Record<string, string> = {
   'promos/:id': `/promos?mallId=${DEMO_MALL}`,
   'vouchers/:id': '/me/vouchers?status=active',
   'tickets/:id': '/me/tickets',
+  'staff/people/:id': '/staff/worth-a-look',
   'staff/members/:id': `/staff/members?q=${DEMO_MEMBER.email}`,
 };
 

@@ -80,7 +80,7 @@ export async function confirmClaim(tx: Database, ctx: Context, staff: Staff, id:
 
 function takeBack(tx: Database, ctx: Context, receipt: ReceiptRow, { refundIdr, knownRefundedIdr, ...rejection }: Reversal) {
   const reason = reasonOf(rejection);
-  if (refundIdr === undefined) return reverse(tx, ctx, receipt, reason);
+  if (!refundIdr) return reverse(tx, ctx, receipt, reason);
   const { amountIdr, refundedIdr } = receipt;
   if (reason.preset && reason.preset !== 'refunded') throw invalidField('refundIdr', 'refund_for_other_reason');
   if ((knownRefundedIdr ?? refundedIdr) !== refundedIdr) throw refusal(409, 'refunded_meanwhile', refundedIdr);

@@ -1,0 +1,33 @@
+import type { oversight as en } from '../en/oversight';
+
+export const oversight: typeof en = {
+  title: 'Periksa member',
+  check: 'Periksa atau tangguhkan member',
+  intro: 'Pola pada klaim terbaru, dan beberapa klaim yang dipilih acak. Kebanyakan punya penjelasan yang wajar.',
+  empty: { title: 'Tidak ada yang perlu dicek', message: 'Member muncul di sini jika klaimnya menunjukkan suatu pola.' },
+  choose: 'Pilih member untuk melihat klaimnya',
+  dismiss: 'Tidak ada masalah',
+  dismissed: 'Dihapus dari daftar',
+  viewPoints: 'Lihat poin dan riwayat',
+  unseen: 'Belum dilihat staf',
+  unseenTotals_one: '{{count, number}} klaim senilai {{amount}} disetujui tanpa dilihat staf.',
+  unseenTotals_other: '{{count, number}} klaim senilai {{amount}} disetujui tanpa dilihat staf.',
+  noUnseen: 'Semua klaim yang disetujui di mal Anda sudah dilihat staf.',
+  spotCheck: 'Terpilih acak untuk dicek',
+  more: 'Tampilkan klaim lebih lama',
+  reverseAll: 'Batalkan {{count, number}} klaim ini sekaligus',
+  reversedAll_one: '{{count, number}} klaim dibatalkan',
+  reversedAll_other: '{{count, number}} klaim dibatalkan',
+  suspend: 'Tangguhkan member ini',
+  suspendTitle: 'Mengapa ditangguhkan?',
+  suspendNote:
+    'Semua akun orang ini tidak akan bisa mengklaim, menukar poin, mengambil, atau memakai voucher. Ia tetap bisa menghubungi bantuan.',
+  suspendConfirm: 'Tangguhkan',
+  suspendedSince: 'Ditangguhkan sejak {{date}}',
+  isSuspended: 'Member ini sedang ditangguhkan.',
+  noReason: 'Alasannya terhapus bersama akun sebelumnya.',
+  reinstate: 'Akhiri penangguhan',
+  reinstateTitle: 'Akhiri penangguhan?',
+  reinstateNote: 'Member akan dikabari, dan dapat mengklaim, menukar poin, serta memakai vouchernya lagi.',
+  reinstateConfirm: 'Aktifkan kembali',
+};
