@@ -9,7 +9,7 @@ import { scanLines, type ScannedLine } from './pixels/scan';
 import { prefillFromPage } from './prefill';
 import { transcriptOf } from './tills/transcript';
 import { lineAsClaimed } from './verdict/misreadNumber';
-import { readingOf, reasonsAgainst } from './verdict/verdict';
+import { originOf, readingOf, reasonsAgainst } from './verdict/verdict';
 
 interface ScannedPage extends Page {
   lines: ScannedLine[];
@@ -23,16 +23,22 @@ export interface Scan {
 }
 
 const SMALLEST_SIDE = 32;
-/** A claimed letter is believed when it is at least a thousandth as likely as the look-alike that was read. */
-const PLAUSIBLE = Math.log(1 / 1000);
+/** A claimed character is believed when it is at least this likely, beside the one that was read. */
+const PLAUSIBLE = { lookAlike: Math.log(1 / 1000), other: Math.log(1 / 30) };
 
 /** Where to look again when a claim fails for each reason. The total is left out: a claim never sways it. */
-const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt) => TextLine[]>> = {
-  number_mismatch: numberLines,
+const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt, claim: ClaimToCheck) => TextLine[]>> = {
+  number_mismatch: (receipt, claim) => numberLines(originOf(receipt, claim).till?.receipt ?? receipt),
   date_mismatch: dateLines,
-  tenant_mismatch: headingLines,
+  tenant_mismatch: (receipt, claim) => [...headingLines(receipt), ...strangeLines(receipt, claim)],
   outlet_missing: headingLines,
+  unknown_till: strangeLines,
+  till_rows_missing: dateLines,
 };
+
+function strangeLines(receipt: Receipt, claim: ClaimToCheck): TextLine[] {
+  return originOf(receipt, claim).till?.strangeLines ?? [];
+}
 
 async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thorough'): Promise<Scan> {
   const lines = [];
@@ -55,9 +61,12 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
 function withClaimedLetters({ engine, page }: Scan, claimedNumber: string): Page {
   const { numbers } = parseReceipt(page);
   const lines = page.lines.map(line => {
-    const number = numbers.find(({ lines }) => lines.includes(line));
-    const text = number && lineAsClaimed(line.text, number.value, claimedNumber);
-    return text && supportFor(engine, line, text) - supportFor(engine, line, line.text) > PLAUSIBLE ? { ...line, text } : line;
+    const claimed = numbers.flatMap(
+      ({ value, lines }) => (lines.includes(line) && lineAsClaimed(line.text, value, claimedNumber)) || []
+    )[0];
+    if (!claimed) return line;
+    const odds = supportFor(engine, line, claimed.text) - supportFor(engine, line, line.text);
+    return odds > (claimed.isLookAlike ? PLAUSIBLE.lookAlike : PLAUSIBLE.other) ? { ...line, text: claimed.text } : line;
   });
   return { ...page, lines };
 }
@@ -66,10 +75,11 @@ function withClaimedLetters({ engine, page }: Scan, claimedNumber: string): Page
 export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdict> {
   const receipt = parseReceipt(scan.page);
   let reasons = reasonsAgainst(receipt, claim);
-  if (reasons.length > 0 && reasons.every(reason => reason in LINES_TO_DOUBT)) {
-    const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(receipt) ?? []);
+  const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(receipt, claim) ?? []);
+  if (doubted.length > 0) {
     const closer = await lookAgain(scan, doubted, 'thorough');
-    reasons = reasonsAgainst(parseReceipt(withClaimedLetters(closer, claim.receiptNo ?? '')), claim);
+    const settled = reasons.filter(reason => !(reason in LINES_TO_DOUBT));
+    reasons = [...new Set([...settled, ...reasonsAgainst(parseReceipt(withClaimedLetters(closer, claim.receiptNo ?? '')), claim)])];
   }
   return { match: reasons.length === 0, reasons, reading: readingOf(receipt), transcript: transcriptOf(receipt) };
 }

@@ -17,35 +17,54 @@ export interface Vouched {
 /** What some tills print on every receipt, with another value each time. */
 export type Habit = 'time' | 'payment';
 
-/** The orders in which a date's figures may be its day, month and year. */
-export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
-/** A row that is not about one sale, as hashes of its runs of letters and digits. */
-export interface FixedRow {
-  zone: 'letterhead' | 'labels' | 'footer';
-  runs: number[];
+/** A row in which the shop speaks of itself. */
+export interface ShopRow {
+  /** `name` is any other row of the letterhead. A `notice`, such as a returns policy, could be any shop's. */
+  kind: 'name' | 'address' | 'contact' | 'notice';
+  isLetterhead: boolean;
+  /** Its capitals and digits. */
+  text: string;
 }
 
+/** Hashes of the word before a value, too coarse to spell it. */
+const labelSchema = z.array(z.int());
+
 const numberFormSchema = z.object({
-  /** Hashes of the label before the number. */
-  label: z.array(z.int()),
-  /** The number with `9` for any digit, `a` for any letter and `?` for either. Null when its length varies. */
-  shape: z.string().nullable(),
+  label: labelSchema,
+  rowsBelowDate: z.int().nullable(),
+  /** Its letters and digits, with `#` for a digit, `@` for a letter that varies and `?` for either. */
+  shape: z.string(),
 });
 /** Where a till prints the receipt's number, and what it looks like. */
 export type NumberForm = z.infer<typeof numberFormSchema>;
 
-/** How a till prints. It holds nothing about a sale or a shopper. */
-export interface TillProfile {
-  rows: FixedRow[];
+const dateFormSchema = z.object({ label: labelSchema, orders: z.array(z.enum(['dmy', 'mdy', 'ymd'])) });
+/** Where a till prints the date, and the orders in which its figures may be day, month and year. */
+export type DateForm = z.infer<typeof dateFormSchema>;
+export type DateOrder = DateForm['orders'][number];
+
+/** How a till prints, going by one receipt that a person vouched for. It holds nothing about the sale or the shopper. */
+export interface TillExample {
+  rows: ShopRow[];
+  /** Which of the words that the reader knows from receipts' columns and sums it uses. */
+  captions: string[];
   habits: Habit[];
-  number: NumberForm | null;
-  dateOrders: DateOrder[];
+  numbers: NumberForm[];
+  date: DateForm | null;
 }
 
-/** How a till prints, going by one receipt that a person vouched for. */
-export type TillExample = TillProfile;
+/** A row that most of a till's examples print. */
+export interface TillRow extends ShopRow {
+  /** A receipt with other text in the place of a constant row is from somewhere else. */
+  isConstant: boolean;
+  /** How many of its characters were misread on the worst example. */
+  noise: number;
+}
+
+/** What a till's examples have in common. */
+export interface TillProfile extends TillExample {
+  rows: TillRow[];
+}
 
 /** Examples that agree with one another. */
 export interface LearntTill {
@@ -57,15 +76,15 @@ export interface LearntTill {
 
 /** A tenant's till, as a claim is checked against it. */
 export interface KnownTill extends TillProfile {
-  /** The runs that a neighbour's till prints too. */
+  /** The runs of letters in its rows that a neighbour's till prints too. */
   shared: number[];
 }
 
 export const tillHintSchema = z.object({
-  /** A sample of the till's runs, too sparse to spell its text. */
+  /** Hashes of a few runs of letters that this till alone prints, too sparse to spell its text. */
   runs: z.array(z.int()),
-  number: numberFormSchema.nullable(),
-  dateOrders: z.array(z.enum(DATE_ORDERS)),
+  numbers: z.array(numberFormSchema),
+  date: dateFormSchema.nullable(),
 });
 /** What a phone is told of a known till. */
 export type TillHint = z.infer<typeof tillHintSchema>;

@@ -1,3 +1,4 @@
+import type { DateOrder } from '../../domain/claims/till';
 import { best, sum } from '../statistics';
 import { datesIn, embedsDate, isoDate, type PrintedDate, timeIn } from './dateForms';
 import type { ParsedField } from './parsedField';
@@ -12,11 +13,17 @@ export interface ParsedDate extends ParsedField<string> {
   alternative: string | null;
 }
 
+/** What is known of how the till prints its date. */
+interface Expected {
+  orders: DateOrder[];
+  follows(textBefore: string): boolean;
+}
+
 export const mentionsPurchaseDate = mentionOf(PURCHASE_DATE_LABELS);
 const mentionsSecondaryDate = mentionOf(SECONDARY_DATE_LABELS);
 const mentionsOtherDate = mentionOf(OTHER_DATE_LABELS);
 
-const WEIGHT = { printed: 1, label: 2, time: 2, timeNearby: 1, inCode: 2, repeated: 1, secondary: -1.5, partOfCode: -2.5 };
+const WEIGHT = { printed: 1, label: 2, time: 2, timeNearby: 1, inCode: 2, repeated: 1, expected: 3, secondary: -1.5, partOfCode: -2.5 };
 const MOST_DATES_IN_A_ROW = 2;
 const LONG_CODE = /\d{6,}/g;
 
@@ -46,26 +53,29 @@ function isOtherDate(rows: Row[], index: number, { start, end }: PrintedDate): b
   return mentionsOtherDate(before) || isRunOn || (isRange && !timeIn(text));
 }
 
-function candidatesOn(rows: Row[], index: number, codes: string) {
+function candidatesOn(rows: Row[], index: number, codes: string, expected?: Expected) {
   const row = rows[index];
   if (!row) return [];
   return datesIn(row.text)
     .slice(0, MOST_DATES_IN_A_ROW)
-    .filter(date => !isOtherDate(rows, index, date))
+    .filter(date => expected?.follows(row.text.slice(0, date.start)) || !isOtherDate(rows, index, date))
     .map(({ meanings, start, end }) => {
       const [before, after] = [row.text.slice(0, start), row.text.slice(end)];
-      const value = meanings.find(meaning => embedsDate(codes, meaning)) ?? meanings[0] ?? '';
+      const inOrder = meanings.filter(({ order }) => expected?.orders.includes(order));
+      const values = (inOrder.length > 0 ? inOrder : meanings).map(meaning => meaning.value);
+      const value = values.find(meaning => embedsDate(codes, meaning)) ?? values[0] ?? '';
       const ownTime = timeIn(after) ?? timeIn(before);
       const time = ownTime ?? timeIn(rows[index + 1]?.text ?? '') ?? timeIn(rows[index - 1]?.text ?? '');
       const score = sum([
         WEIGHT.printed,
         mentionsPurchaseDate(before) ? WEIGHT.label : 0,
+        expected?.follows(before) ? WEIGHT.expected : 0,
         mentionsSecondaryDate(before) ? WEIGHT.secondary : 0,
         ownTime ? WEIGHT.time : time ? WEIGHT.timeNearby : 0,
         embedsDate(codes, value) ? WEIGHT.inCode : 0,
         !ownTime && (/\w[/-]$/.test(before) || /^[/-]\w/.test(after)) ? WEIGHT.partOfCode : 0,
       ]);
-      const isAmerican = AMERICAN_DATE_AND_TIME.test(row.text) && !embedsDate(codes, value);
+      const isAmerican = AMERICAN_DATE_AND_TIME.test(row.text) && !embedsDate(codes, value) && expected?.orders.length !== 1;
       const monthFirst = isoDate(value.slice(0, 4), value.slice(8), value.slice(5, 7));
       return { value, score, time, alternative: isAmerican ? monthFirst : null, lines: linesAt(row, start, end) };
     });
@@ -82,9 +92,9 @@ function dateInCode(rows: Row[]): ParsedDate | null {
 }
 
 /** The purchase date: the one with a label, a time beside it, or its echo in a receipt number. */
-export function findDate(rows: Row[]): ParsedDate | null {
+export function findDate(rows: Row[], expected?: Expected): ParsedDate | null {
   const codes = rows.flatMap(({ text }) => text.match(LONG_CODE) ?? []).join(' ');
-  const candidates = rows.flatMap((_, index) => candidatesOn(rows, index, codes));
+  const candidates = rows.flatMap((_, index) => candidatesOn(rows, index, codes, expected));
   const values = candidates.map(({ value }) => value);
   const isRepeated = (value: string) => values.indexOf(value) !== values.lastIndexOf(value);
   const winner = best(candidates, ({ value, score }) => score + (isRepeated(value) ? WEIGHT.repeated : 0));

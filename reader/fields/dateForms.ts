@@ -1,3 +1,4 @@
+import type { DateOrder } from '../../domain/claims/till';
 import { anyOf, everywhere, regex } from './regex';
 import { patternOf } from './spelling';
 import { MONTH_NAMES } from './vocabulary/dates';
@@ -5,7 +6,7 @@ import { HOURS_AND_MINUTES, NO_DIGIT_BEFORE, NO_LETTER_AFTER, NO_LETTER_BEFORE }
 
 export interface PrintedDate {
   /** What it may mean, as YYYY-MM-DD, the Indonesian order first. */
-  meanings: string[];
+  meanings: { value: string; order: DateOrder }[];
   start: number;
   end: number;
 }
@@ -51,13 +52,15 @@ const TIME_WITH_COLONS_LOST = /\d\d-?\d\d:?\d\d$/;
 const END = regex`(?=$|\D|${TIME_START}|${TIME_WITH_COLONS_LOST})`;
 const TIME_ENDING_ROW = /\d\d:?\d\d:\d\d$/;
 const TIME_AFTER = regex`(?=[- ]{1,3}${HOURS_AND_MINUTES}|${TIME_ENDING_ROW})`;
+const ONE_SEPARATOR_AFTER = /(?=\d+[-/]\d)/;
+const AFTER_TIME_OR_LABEL = regex`(?<=${HOURS_AND_MINUTES}[^#:]* )${ONE_SEPARATOR_AFTER}|(?<=(?:TANGGAL|TGL|DATE)\W*)`;
 
 /** Captures a date's three parts. */
 const threeParts = (first: RegExp, second: RegExp, third: RegExp, between: RegExp) =>
   regex`(${first})${between}(${second})${between}(${third})`;
 
 /** Each form, with the orders in which its three parts may be year, month and day. */
-const FORMS = [
+const FORMS: { form: RegExp; orders: DateOrder[] }[] = [
   // 2026-08-14
   { form: regex`${NOT_IN_VERSION}${threeParts(FULL_YEAR, DAY_OR_MONTH, LAST_DAY, SEPARATOR)}${END}`, orders: ['ymd'] },
   // 2026 AUG 14
@@ -83,7 +86,13 @@ const FORMS = [
     form: regex`${NO_DIGIT_BEFORE}${threeParts(TWO_DIGITS, TWO_DIGITS, anyOf(FULL_YEAR, TWO_DIGITS), SEPARATOR_OR_NONE)}${TIME_AFTER}`,
     orders: ['dmy'],
   },
-].map(({ form, orders }) => ({ pattern: everywhere(form), orders }));
+  // 10:15 1408-26 or TGL 14/082026, where a time or a label before it does.
+  {
+    form: regex`${AFTER_TIME_OR_LABEL}${threeParts(TWO_DIGITS, TWO_DIGITS, anyOf(FULL_YEAR, TWO_DIGITS), /[-/]?/)}(?!\S)`,
+    orders: ['dmy'],
+  },
+];
+const PATTERNS = FORMS.map(({ form, orders }) => ({ pattern: everywhere(form), orders }));
 
 const TWO_SEPARATORS_AMONG_DIGITS = /\d.*[-/.:].*[-/.:].*\d/;
 const PART_OF_TIME = /\d\d:\d/;
@@ -102,12 +111,13 @@ export function datesIn(rowText: string): PrintedDate[] {
   if (!COULD_HOLD_DATE.test(rowText)) return [];
   const text = withDigits(rowText);
   const dates: PrintedDate[] = [];
-  for (const { pattern, orders } of FORMS) {
+  for (const { pattern, orders } of PATTERNS) {
     for (const match of text.matchAll(pattern)) {
       const [start, end] = [match.index, match.index + match[0].length];
       const meanings = orders.flatMap(order => {
         const part = (name: string) => match[order.indexOf(name) + 1] ?? '';
-        return isoDate(part('y'), part('m'), part('d')) ?? [];
+        const value = isoDate(part('y'), part('m'), part('d'));
+        return value ? [{ value, order }] : [];
       });
       if (meanings.length > 0 && dates.every(other => other.end <= start || other.start >= end)) dates.push({ meanings, start, end });
     }
@@ -133,6 +143,14 @@ export function timeIn(text: string): string | null {
   if (!hours) return null;
   const hour = half && Number(hours) <= 12 ? (Number(hours) % 12) + (half === 'PM' ? 12 : 0) : Number(hours);
   return [String(hour).padStart(2, '0'), minutes, seconds].filter(Boolean).join(':');
+}
+
+const WHOLE_TIMES = everywhere(regex`${NO_DIGIT_BEFORE}${COLON_TIME}`);
+
+/** The text with a bar for each character of a date or a time, so that the rest keeps its place. */
+export function withoutDatesAndTimes(text: string): string {
+  const undated = datesIn(text).reduce((rest, { start, end }) => rest.slice(0, start).padEnd(end, '|') + rest.slice(end), text);
+  return undated.replace(WHOLE_TIMES, time => '|'.repeat(time.length));
 }
 
 /** Whether a code such as a receipt number has this date packed into it. */

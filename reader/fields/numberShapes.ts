@@ -7,12 +7,15 @@ const PUNCTUATION = /[/._-]+/;
 const COLON_IN_CODE = /(?<=\d{5}):(?=\d{3})/;
 const SPACE_THEN_PUNCTUATION = / [/-]/;
 const PUNCTUATION_THEN_SPACE = /[/-] (?=\w*\d)/;
-const JOINT = anyOf(PUNCTUATION, COLON_IN_CODE, SPACE_THEN_PUNCTUATION, PUNCTUATION_THEN_SPACE);
+/** In a code that has dots, the next may have gained a space or be read as a comma. A date or a time is no part of it. */
+const SPOILT_DOT = /(?<=\w\.\w+)(?: ?[.,] ?)(?=\d)(?!\d\d?[:/-]\d)/;
+const COMMA_BEFORE_DOTS = /,(?=\w+\.\w)/;
+const JOINT = anyOf(SPOILT_DOT, COMMA_BEFORE_DOTS, PUNCTUATION, COLON_IN_CODE, SPACE_THEN_PUNCTUATION, PUNCTUATION_THEN_SPACE);
 /** Letters and digits with the punctuation between them, which may have gained a space on one side. */
 export const CODE = everywhere(regex`${CODE_PART}(?:${JOINT}${CODE_PART})*`);
 
 /** The `AB ` of `AB 1234`. */
-const SPACED_PREFIX = /[A-Z]{1,3} (?=\d{4})/;
+const SPACED_PREFIX = /[A-Z]{1,3} (?=\d{4})|[A-Z] (?=\d{3})/;
 export const LEADING_CODE = regex`^${SPACED_PREFIX}?${CODE}`;
 
 const END_OF_TIME = /:\d\d/;
@@ -26,6 +29,21 @@ export const STAMPS = [
   regex`${END_OF_TIME}\/${SOFTWARE_VERSION}\/${STORE_CODE}(\d{3,8}?)(?=${CASHIER_AND_TILL_AFTER_MISREAD_SLASH}|\D|$)`,
   regex`${STAMP_START}(\d{3,8})(?=${CASHIER_AND_TILL})`,
 ];
+
+// These three are for a text whose dates and times are barred out.
+
+const MIXED_CODE = /(?=(?:[A-Z]*\d){2})[A-Z\d]{4,}/;
+const AFTER_SLASHED_BAR = /(?<=\| ?\/ ?(?:[A-Z]+\/)?)/;
+const BEFORE_SLASHED_BAR = /(?= ?\/ ?\|)/;
+/** Captures the code in `date/time/code`, `date/code/time` or `code/date/time`. */
+export const SLASHED_CODE = regex`(${AFTER_SLASHED_BAR}${MIXED_CODE}(?![\w.-])|(?<!\S)${MIXED_CODE}${BEFORE_SLASHED_BAR})`;
+
+export const NOTHING_OR_NEXT_FIELD = /^$|^ \||^ [A-Z]+ ?:/;
+
+/** The ` 0042 17` of `1010 0042 17`. */
+export const FURTHER_GROUPS = /^(?: (?:[/-] )?[A-Z]{0,2}\d[\w/-]*(?![\w:#]))+/;
+
+export const LETTER_CODE = /^[A-Z][A-Z01]{3,15}$/;
 
 const AFTER_NO = /NO\W*\d/;
 const AFTER_HASH = /#\W*\d/;

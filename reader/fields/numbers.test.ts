@@ -1,10 +1,11 @@
 import { typedPage } from '../../tests/receipts/typedPage';
+import { NUMBER_CONFIDENCE } from './numbers';
 import { parseReceipt } from './receipt';
 
+const codesOn = (head: string, foot = '') =>
+  parseReceipt(typedPage(`TOKO MELATI\n${head}\nKemeja Biru         90.000\nTOTAL               90.000\n${foot}`)).numbers;
 const numbersOn = (head: string, foot = '') =>
-  parseReceipt(typedPage(`TOKO MELATI\n${head}\nKemeja Biru         90.000\nTOTAL               90.000\n${foot}`)).numbers.map(
-    ({ value }) => value
-  );
+  codesOn(head, foot).flatMap(({ value, confidence }, rank) => (rank === 0 || confidence > NUMBER_CONFIDENCE.possible ? [value] : []));
 
 test.each([
   ['Bon K123-456-0501AB7C Kasir : Ani', 'K123-456-0501AB7C'],
@@ -35,7 +36,48 @@ test.each([
   ['05.01.27-18:20/3.0.12/AB1C 44712/ANI/02', '44712'],
   ['05.01.27-18:20/3.0.12/AB1C-447127ANI/02', '44712'],
   ['05.01.27-18:20  3.0.12  44712/ANI/02', '44712'],
+  ['05-01-2027/14:22/BD7741C9A2', 'BD7741C9A2'],
+  ['05-01-2027/14:22:10/BD7741C9A2/ANI', 'BD7741C9A2'],
+  ['05/01/2027 / 14:22 / 88213', '88213'],
+  ['BD7741C9A2/05-01-2027/14:22', 'BD7741C9A2'],
+  ['05-01-2027/BD7741C9A2/14:22', 'BD7741C9A2'],
+  ['ORD #58 -REG #12- 05/01/2027', '58'],
+  ['ORD#58-REG#12-05/01/2027 14:22:10', '58'],
+  ['ORD 58-REG 12- 05/01/2027', '58'],
+  ['Inv No: 5521Pax(s): 2', '5521'],
+  ['Nota: 12-POS-0042', '12-POS-0042'],
+  ['No. INV-0042', 'INV-0042'],
+  ['No. Struk: A 123', 'A123'],
+  ['No : SI 000123', 'SI000123'],
+  ['ABC01.02. 20270105.0042', 'ABC01.02.20270105.0042'],
+  ['No: ABC01,02.20270105,0042', 'ABC01.02.20270105.0042'],
+  ['No. Nota: 12.345.678.9012', '12.345.678.9012'],
+  ['No. Nota: 104.220.317', '104.220.317'],
+  ['Nota: S0042.05.01.27', 'S0042.05.01.27'],
+  ['Nota: ABC01.02.20270105.\n0042', 'ABC01.02.20270105.0042'],
+  ['Nota: A1.0042, 05/01/2027', 'A1.0042'],
+  ['Receipt Number     aKoRe', 'AKORE'],
+  ['Order ID: xYzQ  05/01/2027', 'XYZQ'],
+  ['No. Struk: 7gHk  Kasir: Ani', '7GHK'],
+  ['INVDICENO:18/10/T0230', '18/10/T0230'],
+  ['TAXINVOICE NO.3521/06', '3521/06'],
+  ['BILL N O HP01-1883', 'HP01-1883'],
+  ['CB#: 41876', '41876'],
 ])('reads the number in %j', (head, number) => expect(numbersOn(head)).toEqual([number]));
+
+test.each([
+  ['05/01/2027 14:22  #:41876', '41876'],
+  ['#:41876  05/01/2027', '41876'],
+  ['5 Jan 2027 2:22 PM#:41876', '41876'],
+  ['Ani #:41876  05/01/27', '41876'],
+  ['05-01-27 14:22 T4 R000418765', 'R000418765'],
+  ['41876  05/01/2027 14:22', '41876'],
+])('reads the number in the footer %j', (foot, number) => expect(numbersOn('', `Terima kasih\n${foot}`)).toEqual([number]));
+
+test.each([
+  ['TRX 004471', ['004471', 'TRX004471']],
+  ['No. Struk: 1010 008 4471  05/01/2027', ['1010', '10100084471']],
+])('allows for each way in which %j may be typed', (head, numbers) => expect(codesOn(head).map(({ value }) => value)).toEqual(numbers));
 
 test.each([
   'NPWP: 01.234.567.8-901.000',
@@ -63,6 +105,14 @@ test.each([
   'Check In 18:20',
   'Tanggal Transaksi: 05/01/2027',
   'No. Rek 1234567890',
+  'No. 53, Jalan Kenanga',
+  'Company No: 1208604-T',
+  'No. Struk:  Kasir: Ani',
+  'No. Order: DINE IN',
+  'Order: Budi',
+  'Member #880012',
+  '05/01/2027 18:20  Kasir: 20120455',
+  '05/01/2027  Telp 021-55501234',
 ])('finds no number in %j', head => expect(numbersOn(head)).toEqual([]));
 
 test('gives both printed numbers, the receipt’s own first', () => {

@@ -1,38 +1,58 @@
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
-import { embedsDate } from './dateForms';
+import { datesIn, embedsDate } from './dateForms';
 import type { Figure } from './figures';
-import { labelledSpans, type NumberSpan, stampSpans, unlabelledSpans } from './numberForms';
+import { hasSaleLabel, labelledSpans, looseSpans, type NumberSpan, stampSpans, unlabelledSpans } from './numberForms';
 import type { ParsedField } from './parsedField';
 import { linesAt, type Row } from './rows';
 import type { Sections } from './sections';
 
-const EVIDENCE_SCORE: Record<NumberSpan['evidence'], number> = { saleLabel: 6, stamp: 6, orderLabel: 4, bareLabel: 4, shape: 3 };
+const EVIDENCE_SCORE: Record<NumberSpan['evidence'], number> = { saleLabel: 6, stamp: 6, orderLabel: 4, bareLabel: 4, shape: 3, place: -2 };
 const BONUS = { dated: 2, long: 1, short: -1 };
-const SURE_SCORE = 5;
+const [SURE_SCORE, LIKELY_SCORE] = [5, 2];
+/** A code that is no more than possible bears out a claim of it, but may be one that other sales share. */
+export const NUMBER_CONFIDENCE = { sure: 0.9, likely: 0.6, possible: 0.4 };
 const LONGEST_NUMBER = 48;
-const MOST_NUMBERS = 4;
+const SHORTEST_WRAPPED = 12;
+const MOST_NUMBERS = 6;
 
 /** Without stray spaces, and with the letter O where a zero was read in a part that has no other digit. */
 const cleanNumber = (code: string) =>
-  code.replace(/ /g, '').replace(/[A-Z0-9]+/g, part => (/^(?:0?[A-Z]){2,}$/.test(part) ? part.replace(/0/g, 'O') : part));
+  code
+    .replace(/ /g, '')
+    .replace(/,/g, '.')
+    .replace(/[A-Z0-9]+/g, part => (/^(?:0?[A-Z]){2,}$/.test(part) ? part.replace(/0/g, 'O') : part));
 
 function spansOn(text: string, above: string, date: string | null): NumberSpan[] {
-  const named = [...labelledSpans(text, above), ...stampSpans(text)];
-  const isApart = (span: NumberSpan) => named.every(({ start, end }) => end <= span.start || start >= span.end);
-  return [...named, ...unlabelledSpans(text, above, date).filter(isApart)];
+  const isExpected = datesIn(text).length > 0 || hasSaleLabel(text) || (hasSaleLabel(above) && !/\d/.test(above) && !text.includes(' '));
+  const spans = [...labelledSpans(text, above), ...stampSpans(text)];
+  for (const span of [...unlabelledSpans(text, above, date), ...(isExpected ? looseSpans(text) : [])]) {
+    if (spans.every(({ start, end, evidence }) => evidence === 'place' || end <= span.start || start >= span.end)) spans.push(span);
+  }
+  return spans;
 }
+
+/** A long number that breaks off at the end of its row, and goes on alone in the next. */
+function wrappedPart(row: Row, { start, end }: NumberSpan, next: Row | undefined): string {
+  const joined = row.text.slice(end) + (next?.text ?? '');
+  return next && end - start >= SHORTEST_WRAPPED && /^[./-][\w./-]*\d$/.test(joined) && datesIn(next.text).length === 0 ? joined : '';
+}
+
+const confidenceOf = (score: number) => NUMBER_CONFIDENCE[score >= SURE_SCORE ? 'sure' : score >= LIKELY_SCORE ? 'likely' : 'possible'];
 
 /** Every number that identifies this sale, best first. */
 export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, date: string | null): ParsedField<string>[] {
-  // Items have barcodes and payments have references, so in the body only a label that names the sale counts.
-  const isBelievable = ({ evidence }: NumberSpan, row: number) =>
-    !sections.isBody(row) || (evidence === 'saleLabel' && !figures.some(figure => figure.row === row && figure.label.includes('TOTAL')));
+  // Items have barcodes and payments have references, so in the body only a label that names the sale counts, or a date beside it.
+  const isBelievable = ({ evidence }: NumberSpan, { text }: Row, index: number) =>
+    !sections.isBody(index) ||
+    datesIn(text).length > 0 ||
+    (evidence === 'saleLabel' && !figures.some(({ row, label }) => row === index && label.includes('TOTAL')));
 
   const candidates = rows.flatMap((row, index) =>
     spansOn(row.text, rows[index - 1]?.text ?? '', date)
-      .filter(span => isBelievable(span, index))
-      .map(({ start, end, evidence }) => {
-        const value = cleanNumber(row.text.slice(start, end));
+      .filter(span => isBelievable(span, row, index))
+      .map(span => {
+        const { start, end, evidence } = span;
+        const value = cleanNumber(row.text.slice(start, end) + wrappedPart(row, span, rows[index + 1]));
         const isDated = date !== null && embedsDate(value, date);
         const score =
           EVIDENCE_SCORE[evidence] + (isDated ? BONUS.dated : 0) + (value.length >= 8 ? BONUS.long : value.length <= 3 ? BONUS.short : 0);
@@ -40,11 +60,13 @@ export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, 
         return { value, key: receiptNumberKey(value), score, isStray, lines: linesAt(row, start, end) };
       })
   );
-  const ranked = candidates.filter(({ value, key }) => value.length <= LONGEST_NUMBER && key !== '0').sort((a, b) => b.score - a.score);
   // Beside a sure number, a code in the head or in the middle of a row may be anything.
-  const hasSureNumber = ranked.some(({ score }) => score >= SURE_SCORE);
-  return ranked
-    .filter(({ key, isStray }, index) => ranked.findIndex(other => other.key === key) === index && !(isStray && hasSureNumber))
+  const whole = candidates.filter(({ value, key }) => value.length <= LONGEST_NUMBER && key !== '0');
+  const hasSureNumber = whole.some(({ score }) => score >= SURE_SCORE);
+  return whole
+    .filter(({ isStray }) => !(isStray && hasSureNumber))
+    .sort((a, b) => b.score - a.score)
+    .filter(({ key }, index, ranked) => ranked.findIndex(other => other.key === key) === index)
     .slice(0, MOST_NUMBERS)
-    .map(({ value, score, lines }) => ({ value, lines, confidence: score >= SURE_SCORE ? 0.9 : 0.6 }));
+    .map(({ value, score, lines }) => ({ value, lines, confidence: confidenceOf(score) }));
 }

@@ -111,3 +111,14 @@ export function patternOf(phrases: readonly string[]): RegExp {
   const longestFirst = [...phrases].sort((a, b) => b.length - a.length);
   return new RegExp(longestFirst.map(phrase => phrase.replace(/./g, character => PATTERN_FOR[character] ?? character)).join('|'));
 }
+
+const SHORTEST_SMUDGED = 6;
+
+/** A pattern for the long ones of these words, each with one inner letter misread or lost. */
+export function smudgedPatternOf(words: readonly string[]): RegExp {
+  const sourceOf = (letters: string) => patternOf([letters]).source;
+  const spellings = words
+    .filter(({ length }) => length >= SHORTEST_SMUDGED)
+    .flatMap(word => [...word.slice(1)].map((_, at) => `${sourceOf(word.slice(0, at + 1))}\\w?${sourceOf(word.slice(at + 2))}`));
+  return new RegExp(spellings.join('|'));
+}

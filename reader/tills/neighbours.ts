@@ -1,18 +1,27 @@
-import type { KnownTill, TillProfile } from '../../domain/claims/till';
-import { allRuns } from './runs';
+import type { KnownTill, ShopRow, TillProfile } from '../../domain/claims/till';
+import { runsOfRows } from './runs';
+
+export const isTelling = ({ kind }: ShopRow) => kind !== 'notice';
 
 /** Each tenant's tills, with what another tenant of the mall prints too marked as shared. */
 export function tellApart(tills: { tenantId: string; profile: TillProfile }[]): Map<string, KnownTill[]> {
-  const printers = new Map<number, Set<string>>();
-  for (const { tenantId, profile } of tills) {
-    for (const run of allRuns(profile.rows)) printers.set(run, (printers.get(run) ?? new Set()).add(tenantId));
+  const printed = tills.map(till => ({ ...till, runs: [...runsOfRows(till.profile.rows)] }));
+  const firstPrinter = new Map<number, string>();
+  const sharedRuns = new Set<number>();
+  for (const { tenantId, runs } of printed) {
+    for (const run of runs) {
+      if ((firstPrinter.get(run) ?? tenantId) === tenantId) firstPrinter.set(run, tenantId);
+      else sharedRuns.add(run);
+    }
   }
   const byTenant = new Map<string, KnownTill[]>();
-  for (const { tenantId, profile } of tills) {
-    const shared = allRuns(profile.rows).filter(run => printers.get(run)?.size !== 1);
+  for (const { tenantId, profile } of printed) {
+    const shared = [...runsOfRows(profile.rows.filter(isTelling))].filter(run => sharedRuns.has(run));
     byTenant.set(tenantId, [...(byTenant.get(tenantId) ?? []), { ...profile, shared }]);
   }
   return byTenant;
 }
 
-export const ownRuns = ({ rows, shared }: KnownTill) => allRuns(rows).filter(run => !shared.includes(run));
+/** The runs of these rows that say whose till it is. */
+export const ownRuns = ({ shared }: KnownTill, rows: ShopRow[]) =>
+  [...runsOfRows(rows.filter(isTelling))].filter(run => !shared.includes(run));

@@ -1,19 +1,70 @@
-import type { Habit, KnownTill } from '../../domain/claims/till';
-import { PAYMENT_KINDS } from '../fields/figures';
+import type { KnownTill, TillRow } from '../../domain/claims/till';
 import type { Receipt } from '../fields/receipt';
+import { legibilityOf, type TextLine } from '../lines';
+import { best } from '../statistics';
 import { ownRuns } from './neighbours';
-import { runsOf, shareIn } from './runs';
+import { isFromElsewhere, replacedRows } from './replacedRows';
+import { countIn, runsOf, runsOfRows } from './runs';
+import { captionsOn, habitsOf, unpricedRuns } from './saleRows';
+import { shopRowsOf } from './shopRows';
+import { hasTillsNumber, readAtTill } from './tillFields';
 
-const LEAST_SHARE = 0.5;
-
-export function habitsOf({ date, figures }: Receipt): Habit[] {
-  return [
-    ...(date?.time ? ['time' as const] : []),
-    ...(figures.some(({ kind }) => PAYMENT_KINDS.includes(kind)) ? ['payment' as const] : []),
-  ];
+/** How a paper compares with one of the tenant's tills. */
+export interface TillMatch {
+  isFromTill: boolean;
+  /** Whether it has all that the till always prints. */
+  isComplete: boolean;
+  /** The paper, with its number and date read where the till prints them. */
+  receipt: Receipt;
+  /** The lines that say something else than the till does. */
+  strangeLines: TextLine[];
 }
 
-export const lacksHabit = (receipt: Receipt, till: KnownTill) => till.habits.some(habit => !habitsOf(receipt).includes(habit));
+/** The share of the till's print that a faded or cut-off receipt still shows. */
+const LEAST_FIT = 0.3;
+const RUNS_PER_CAPTION = 5;
+const LEAST_CAPTIONS = 0.5;
+const ENOUGH_CAPTIONS = 4;
+/** With no name to go by, the paper must show this share of what the till alone prints. */
+const LEAST_OWN = { ofAllRows: 0.4, ofOneRow: 0.6 };
+const ENOUGH_RUNS = 3;
+/** Text that was read with less confidence may differ by misreading alone. */
+const LEGIBLE = 0.9;
 
-export const isFromTill = ({ layout }: Receipt, till: KnownTill) =>
-  shareIn(ownRuns(till), new Set(layout.rows.flatMap(({ text }) => runsOf(text)))) >= LEAST_SHARE;
+/** The share of the till's print that the paper shows, apart from the tenant's name, which anyone can type. */
+function fitOf(till: KnownTill, printed: Set<number>, captionCount: number, tenantNames: string[]): number {
+  const name = new Set(tenantNames.flatMap(text => runsOf(text)));
+  const runs = [...runsOfRows(till.rows)].filter(run => !name.has(run));
+  const whole = runs.length + RUNS_PER_CAPTION * till.captions.length;
+  return whole === 0 ? 1 : (countIn(runs, printed) + RUNS_PER_CAPTION * captionCount) / whole;
+}
+
+function showsOwnPrint(till: KnownTill, printed: Set<number>, isNumberedAlike: boolean): boolean {
+  const shows = (rows: TillRow[], share: number, fewestRuns = 1) => {
+    const runs = ownRuns(till, rows);
+    return runs.length >= fewestRuns && countIn(runs, printed) >= share * runs.length;
+  };
+  // A neighbour whose till is not known yet prints the mall's address too, so that alone is not enough.
+  const particular = till.rows.filter(({ kind }) => kind === 'name' || kind === 'contact');
+  const telling = particular.some(({ kind }) => kind === 'contact') ? particular : till.rows;
+  if (isNumberedAlike && telling.some(row => shows([row], LEAST_OWN.ofOneRow, ENOUGH_RUNS))) return true;
+  return shows(till.rows, LEAST_OWN.ofAllRows) && shows(telling, LEAST_OWN.ofAllRows);
+}
+
+/** Compares the paper with the till that it is most like. `isNamed` says whether it shows the tenant's name. */
+export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: string[], isNamed: boolean): TillMatch | undefined {
+  if (tills.length === 0) return undefined;
+  const [printed, rows, habits] = [unpricedRuns(paper), shopRowsOf(paper), habitsOf(paper)];
+  const matches = tills.flatMap(till => {
+    const captionCount = captionsOn(paper, till.captions).length;
+    const fit = fitOf(till, printed, captionCount, tenantNames);
+    if (fit < LEAST_FIT) return [];
+    const receipt = readAtTill(paper, till);
+    const replacements = replacedRows(till.rows, rows).filter(({ printed }) => legibilityOf(printed.row.lines) >= LEGIBLE);
+    const isFromTill = !isFromElsewhere(replacements, isNamed) && (isNamed || showsOwnPrint(till, printed, hasTillsNumber(receipt, till)));
+    const hasCaptions = till.captions.length < ENOUGH_CAPTIONS || captionCount >= LEAST_CAPTIONS * till.captions.length;
+    const isComplete = hasCaptions && till.habits.every(habit => habits.includes(habit));
+    return [{ fit, isFromTill, isComplete, receipt, strangeLines: replacements.flatMap(({ printed }) => printed.row.lines) }];
+  });
+  return best(matches, ({ fit, isFromTill, isComplete }) => 4 * Number(isFromTill) + 2 * Number(isComplete) + fit);
+}

@@ -1,18 +1,20 @@
 import { compact } from '../fields/spelling';
 
 const RUN_LENGTH = 5;
-/** The largest prime of 16 bits. Hundreds of runs share each hash. */
-const HASHES = 65_521;
 
-/** Hashes of each run of letters and digits in a text, in an order that says nothing of it. */
-export function runsOf(text: string): number[] {
-  const letters = compact(text);
-  const hashes = new Set<number>();
-  for (let end = RUN_LENGTH; end <= letters.length; end++) hashes.add(parseInt(letters.slice(end - RUN_LENGTH, end), 36) % HASHES);
-  return [...hashes].sort((a, b) => a - b);
+/** The characters that are most often taken for one another, each with the one that stands for them all. */
+const FOLDED: Record<string, string> = { O: '0', Q: '0', D: '0', I: '1', L: '1', S: '5', B: '8', N: 'M', H: 'M' };
+
+/** Each run of letters and digits in a text, as a number. */
+export function runsOf(text: string, length = RUN_LENGTH): number[] {
+  const letters = compact(text).replace(/[A-Z]/g, letter => FOLDED[letter] ?? letter);
+  return Array.from({ length: letters.length - length + 1 }, (_, start) => parseInt(letters.slice(start, start + length), 36));
 }
 
-/** The share of the runs that are among the others, or 0 of none. */
-export const shareIn = (runs: number[], others: ReadonlySet<number>) => runs.filter(run => others.has(run)).length / (runs.length || 1);
+export const runsOfRows = (rows: { text: string }[]) => new Set(rows.flatMap(({ text }) => runsOf(text)));
 
-export const allRuns = (rows: { runs: number[] }[]) => [...new Set(rows.flatMap(({ runs }) => runs))];
+export const countIn = <Item>(items: Iterable<Item>, others: ReadonlySet<Item>) => [...items].filter(item => others.has(item)).length;
+
+/** From 0, with nothing in common, to 1, with everything. */
+export const overlapOf = <Item>(one: ReadonlySet<Item>, other: ReadonlySet<Item>) =>
+  (2 * countIn(one, other)) / (one.size + other.size || 1);

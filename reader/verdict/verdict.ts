@@ -1,11 +1,13 @@
 import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { findMarks } from '../fields/marks';
+import { NUMBER_CONFIDENCE } from '../fields/numbers';
 import type { Receipt } from '../fields/receipt';
 import { itemRowsOf } from '../fields/rowsDigest';
-import { findHeading, showsName } from '../fields/shop';
+import { findHeading } from '../fields/shop';
 import { compact, distanceWithin } from '../fields/spelling';
-import { isFromTill, lacksHabit } from '../tills/recognise';
+import { namesTenant } from '../fields/tenantNames';
+import { matchTill } from '../tills/recognise';
 
 const TOTAL_TOLERANCE_IDR = 1000;
 const LONGEST_DAILY_COUNT = 4;
@@ -19,7 +21,10 @@ export const UNREADABLE: Verdict = {
 
 export function readingOf({ total, numbers, date, layout, sections }: Receipt): Reading {
   // A short number beside a better one is the day's running count, which other sales will share.
-  const unique = numbers.filter(({ value }, index) => index === 0 || receiptNumberKey(value).length > LONGEST_DAILY_COUNT);
+  const unique = numbers.filter(
+    ({ value, confidence }, index) =>
+      index === 0 || (confidence > NUMBER_CONFIDENCE.possible && receiptNumberKey(value).length > LONGEST_DAILY_COUNT)
+  );
   return {
     totalIdr: total?.value ?? null,
     receiptNos: unique.map(({ value }) => value),
@@ -37,22 +42,28 @@ function showsOutlet({ layout, sections }: Receipt, outletText: string): boolean
   return distanceWithin(paper, outlet) <= OUTLET_MISTAKES_PER_LETTER * outlet.length;
 }
 
+/** Whether the paper names the tenant, and how it compares with the tenant's tills. */
+export function originOf(paper: Receipt, { tenantNames, otherTenantNames = [], tills = [] }: ClaimToCheck) {
+  const isNamed = namesTenant(paper.shopTexts, tenantNames, otherTenantNames);
+  return { isNamed, till: matchTill(paper, tills, tenantNames, isNamed) };
+}
+
 /** Each way in which the receipt fails to bear the claim out. None means that it may be approved automatically. */
-export function reasonsAgainst(receipt: Receipt, claim: ClaimToCheck): ReviewReason[] {
-  const { total, numbers, date, shopTexts, layout, figures, sections } = receipt;
+export function reasonsAgainst(paper: Receipt, claim: ClaimToCheck): ReviewReason[] {
+  const { isNamed, till } = originOf(paper, claim);
+  const receipt = till?.isFromTill ? till.receipt : paper;
+  const { total, numbers, date, layout, figures, sections } = receipt;
   const marks = findMarks(layout, figures, sections);
   if (!total && !date && numbers.length === 0) return [...marks, 'unreadable'];
 
   const claimedKey = claim.receiptNo === null ? null : receiptNumberKey(claim.receiptNo);
-  const isNamed = claim.tenantNames.some(name => showsName(shopTexts, name));
-  const till = claim.tills?.find(known => isFromTill(receipt, known));
   const failures: [ReviewReason, boolean][] = [
     ['total_mismatch', !total?.isPayable || !(Math.abs(total.value - claim.amountIdr) <= TOTAL_TOLERANCE_IDR)],
     ['number_mismatch', claimedKey !== null && !numbers.some(({ value }) => receiptNumberKey(value) === claimedKey)],
-    ['tenant_mismatch', !isNamed && !till],
+    ['tenant_mismatch', !isNamed && !till?.isFromTill],
     ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
-    ['unknown_till', isNamed && !till && !!claim.tills?.length],
-    ['till_rows_missing', !!till && lacksHabit(receipt, till)],
+    ['unknown_till', isNamed && !till?.isFromTill && !!claim.tills?.length],
+    ['till_rows_missing', !!till?.isFromTill && !till.isComplete],
     ['date_mismatch', ![date?.value, date?.alternative].includes(claim.purchaseDate)],
     ['no_number', claimedKey === null],
   ];

@@ -11,3 +11,6 @@ export const CENTS = /[.,]\d\d/;
 
 /** `14:05`. */
 export const HOURS_AND_MINUTES = /\d\d:\d\d/;
+
+/** A part of `www.melati.co.id`, `halo@melati.com` or `@melati`. */
+export const WEB_ADDRESS = /WWW|HTTP|[A-Z][.,] ?(?:COM|CO\.ID|NET)\b|[A-Z]{4}\.ID\b|@[A-Z]{3}/;

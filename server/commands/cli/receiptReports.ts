@@ -1,24 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { z } from 'zod';
 import { formatRupiah } from '../../../domain/common/money';
-import { checkScan, prefillFromPhoto, type Scan, scanPhoto } from '../../../reader/readPhoto';
-import { UNREADABLE } from '../../../reader/verdict/verdict';
-import { OperatorError } from '../../platform/OperatorError';
+import { prefillFromPhoto, scanPhoto } from '../../../reader/readPhoto';
 import { decodePhoto, loadEngine } from '../../platform/reading/localReader';
+import { ClaimBatch } from './ClaimBatch';
+import { readClaims } from './claimsFile';
 
 interface ReportOptions {
   json?: boolean;
   threads: number;
 }
-
-const claimLine = z.object({
-  file: z.string(),
-  tenantName: z.string(),
-  outletText: z.string().nullish(),
-  receiptNo: z.string().nullish(),
-  purchaseDate: z.iso.date(),
-  amountIdr: z.number(),
-});
 
 const print = (line: string) => process.stdout.write(`${line}\n`);
 
@@ -28,20 +18,6 @@ async function openPhoto(file: string) {
   if (pixels && !(pixels instanceof Error)) return pixels;
   process.stderr.write(`${file}: ${pixels?.message ?? 'not a whole JPEG, PNG or WebP image of up to 50 megapixels'}\n`);
   return null;
-}
-
-function parseClaim(line: string, place: string) {
-  try {
-    return claimLine.parse(JSON.parse(line));
-  } catch (error) {
-    throw new OperatorError(`${place}: ${error instanceof z.ZodError ? z.prettifyError(error) : 'not valid JSON'}`);
-  }
-}
-
-async function readClaims(claimsFile: string) {
-  const bytes = await readFile(claimsFile).catch((error: Error) => Promise.reject(new OperatorError(error.message)));
-  const lines = new TextDecoder().decode(bytes).split(/\r\n?|\n/);
-  return lines.flatMap((line, index) => (line.trim() ? [parseClaim(line, `${claimsFile}, line ${index + 1}`)] : []));
 }
 
 export async function reportPrefills(files: string[], { json, threads }: ReportOptions): Promise<void> {
@@ -64,15 +40,12 @@ export async function reportPrefills(files: string[], { json, threads }: ReportO
 export async function reportVerdicts(claimsFile: string, { json, threads }: ReportOptions): Promise<void> {
   const claims = await readClaims(claimsFile);
   const engine = await loadEngine(threads);
-  let latest: { file: string; scan: Scan | null } | undefined;
-  for (const { file, tenantName, receiptNo, ...claim } of claims) {
-    if (latest?.file !== file) {
-      const pixels = await openPhoto(file);
-      latest = { file, scan: pixels && (await scanPhoto(engine, pixels)) };
-    }
-    const { match, reasons } = latest.scan
-      ? await checkScan(latest.scan, { ...claim, tenantNames: [tenantName], receiptNo: receiptNo || null })
-      : UNREADABLE;
-    print(json ? JSON.stringify({ match, reasons }) : `${file}: ${match ? 'matches' : `needs review (${reasons.join(', ')})`}`);
+  const batch = new ClaimBatch(claims, async file => {
+    const pixels = await openPhoto(file);
+    return pixels && scanPhoto(engine, pixels);
+  });
+  for (const claim of claims) {
+    const { match, reasons } = await batch.check(claim);
+    print(json ? JSON.stringify({ match, reasons }) : `${claim.file}: ${match ? 'matches' : `needs review (${reasons.join(', ')})`}`);
   }
 }

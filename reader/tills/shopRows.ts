@@ -1,0 +1,91 @@
+// Picks out the rows in which a shop speaks of itself. They outlive the shopper's erasure, so a row is kept only when
+// its place or its words show that it is the shop's.
+import type { ShopRow } from '../../domain/claims/till';
+import { datesIn, timeIn } from '../fields/dateForms';
+import { mentionsAddress } from '../fields/numberForms';
+import { NPWP } from '../fields/numberShapes';
+import type { Receipt } from '../fields/receipt';
+import { anyOf, regex } from '../fields/regex';
+import type { Row } from '../fields/rows';
+import { compact, mentionOf, patternOf } from '../fields/spelling';
+import { NO_LETTER_AFTER, NO_LETTER_BEFORE, WEB_ADDRESS } from '../fields/vocabulary/patterns';
+import { SOCIAL_NETWORKS } from '../fields/vocabulary/shops';
+import * as WORDS from '../fields/vocabulary/tills';
+import { isPriced, lastSumRow } from './saleRows';
+import { namesShopper } from './shopper';
+
+export interface PrintedShopRow extends ShopRow {
+  row: Row;
+}
+
+const MOST_LETTERHEAD_ROWS = 12;
+const MOST_FOOTER_ROWS = 8;
+const [FEWEST_CHARACTERS, MOST_CHARACTERS] = [4, 60];
+/** An address or a phone number this close below a shopper's row is theirs. */
+const SHOPPER_BLOCK_ROWS = 3;
+
+const mentionsBuilding = mentionOf(WORDS.BUILDING_WORDS);
+const mentionsContact = mentionOf([...WORDS.CONTACT_LABELS, ...SOCIAL_NETWORKS]);
+const mentionsMaker = mentionOf(WORDS.MAKER_WORDS);
+const mentionsNotice = mentionOf(WORDS.NOTICE_WORDS);
+const mentionsSalutation = mentionOf(WORDS.SALUTATIONS);
+const mentionsTitle = mentionOf(WORDS.TITLES);
+
+const SALE_DETAIL = regex`${NO_LETTER_BEFORE}${patternOf(WORDS.SALE_DETAIL_LABELS)}${NO_LETTER_AFTER}`;
+const PHONE_ALONE = /^\(?(?:0|\+\d)[\d ()./-]{8,}$/;
+const UNLABELLED_CONTACT = anyOf(PHONE_ALONE, NPWP, WEB_ADDRESS);
+/** The part of an e-mail address that may be a person's name. */
+const MAILBOX = /[\w.+-]+(?=@[\w-]+\.)/g;
+
+function kindOf(text: string): 'address' | 'contact' | null {
+  if (mentionsContact(text) || UNLABELLED_CONTACT.test(text)) return 'contact';
+  return mentionsAddress(text) || mentionsBuilding(text) ? 'address' : null;
+}
+
+function shopRow(row: Row, kind: ShopRow['kind'], isLetterhead: boolean): PrintedShopRow {
+  // A notice's digits may be a code made for one shopper.
+  const text = compact(row.text.replace(MAILBOX, '').replace(/\d/g, digit => (kind === 'notice' ? '' : digit)));
+  return { row, kind, isLetterhead, text: text.slice(0, MOST_CHARACTERS) };
+}
+
+/** The opening rows, down to the last that says where the shop is or how to reach it. Without one, the first alone. */
+function letterheadOf({ layout, numbers }: Receipt, isPersonal: (row: Row) => boolean): PrintedShopRow[] {
+  const numbered = numbers.slice(0, 1).flatMap(({ lines }) => lines);
+  const opening: PrintedShopRow[] = [];
+  for (const row of layout.rows.slice(0, MOST_LETTERHEAD_ROWS)) {
+    const { text, lines } = row;
+    const kind = kindOf(text);
+    if (!kind && isPriced(text)) break;
+    if (isPersonal(row)) {
+      if (opening.length > 0) break;
+      continue;
+    }
+    const isDetail = datesIn(text).length > 0 || timeIn(text) || SALE_DETAIL.test(text) || lines.some(line => numbered.includes(line));
+    const isAboutSale = !kind && (isDetail || mentionsTitle(text));
+    if (isAboutSale && opening.some(above => above.kind !== 'name')) break;
+    const isWorded = kind ? compact(text).length >= FEWEST_CHARACTERS : /[A-Z]{3}/.test(compact(text));
+    if (isWorded && !isAboutSale && !mentionsSalutation(text)) opening.push(shopRow(row, kind ?? 'name', true));
+  }
+  return opening.slice(0, Math.max(1, ...opening.map(({ kind }, index) => (kind === 'name' ? 0 : index + 1))));
+}
+
+function footerOf({ layout: { rows } }: Receipt, isPersonal: (row: Row) => boolean): PrintedShopRow[] {
+  const start = lastSumRow(rows) + 1;
+  if (start === 0) return [];
+  const footer = rows.flatMap((row, index) => {
+    const { text } = row;
+    if (index < start || isPersonal(row) || mentionsSalutation(text) || datesIn(text).length > 0) return [];
+    const above = rows.slice(Math.max(start, index - SHOPPER_BLOCK_ROWS), index);
+    const kind = above.some(isPersonal) ? null : kindOf(text);
+    const isMakers = mentionsMaker(text) || (kind !== null && mentionsMaker(above.at(-1)?.text ?? ''));
+    if (kind && !isMakers) return [shopRow(row, kind, false)];
+    return (isMakers || mentionsNotice(text)) && !isPriced(text) && !SALE_DETAIL.test(text) ? [shopRow(row, 'notice', false)] : [];
+  });
+  return footer.filter(({ text }) => text.length > FEWEST_CHARACTERS).slice(0, MOST_FOOTER_ROWS);
+}
+
+/** The letterhead and the footer, from the top down. `shopper` is whatever is known of who bought. */
+export function shopRowsOf(receipt: Receipt, shopper: string[] = []): PrintedShopRow[] {
+  const isPersonal = namesShopper(receipt.layout.rows, shopper);
+  return [...letterheadOf(receipt, isPersonal), ...footerOf(receipt, isPersonal)];
+}
