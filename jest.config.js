@@ -45,6 +45,7 @@ module.exports = {
       },
       modulePathIgnorePatterns: ['<rootDir>/dist'],
       setupFiles: ['<rootDir>/tests/setup/app.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/setup/patience.ts'],
       testMatch: ['<rootDir>/{components,contexts,hooks,locales,navigation,repositories,screens,services,utils}/**/*.test.{ts,tsx}'],
     },
     { ...inNode, displayName: 'system', testMatch: ['<rootDir>/tests/{system,released}/**/*.test.ts'] },
