@@ -106,6 +106,14 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     expect((await as('Staff A').get(`/staff/receipts/${id}`)).body).toMatchObject({ status: 'in_review', reviewReasons: ['repeat'] });
   });
 
+  test('two accounts on one mailbox are now one person', async () => {
+    const { id } = (await as('Member C').get('/me')).body;
+    const isSuspended = async (name: string) => (await as(name).get('/me')).body.suspension !== null;
+    await as('Staff A').post(`/staff/members/${id}/suspend`, { reason: 'Forgery' });
+    expect(await Promise.all(['Member D', 'Member A'].map(isSuspended))).toEqual([true, false]);
+    await as('Staff A').post(`/staff/members/${id}/reinstate`);
+  });
+
   test('points expire on their day, and the ledger stays in order', async () => {
     server.now = new Date(frozen.afterExpiry.now);
     await server.runNightly();
