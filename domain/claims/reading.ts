@@ -1,7 +1,25 @@
 import type { KnownTill, TillHint, Transcript } from './till';
 
 /** The paper is not the original receipt of a paid sale. */
-const NO_SALE_REASONS = ['unpaid', 'void', 'copy', 'card_slip'] as const;
+const NO_SALE_REASONS = [
+  'unpaid',
+  'void',
+  'copy',
+  'card_slip',
+  'return',
+  'quotation',
+  'order',
+  'kitchen_print',
+  'test_print',
+  'till_report',
+  'payment_failed',
+  'part_payment',
+  'top_up',
+  'bill_payment',
+  'gift_card',
+] as const;
+export type Mark = (typeof NO_SALE_REASONS)[number];
+
 /** Nothing is wrong with the claim itself. To the member, each of these is a routine check. */
 const ROUTINE_REASONS = ['over_allowance', 'after_cheating', 'suspended'] as const;
 
@@ -71,6 +89,8 @@ export interface ClaimToCheck {
   tenantNames: string[];
   /** Text that a chain store's receipt must also show, such as the mall's name. */
   outletText?: string | null;
+  /** Whether a top-up counts as a sale at this tenant. */
+  earnsOnTopUps?: boolean;
   /** The tenant's known tills. With none, it is checked by name alone. */
   tills?: KnownTill[];
   /** The names and aliases of the mall's other tenants. */
@@ -84,6 +104,8 @@ export interface ClaimToCheck {
 /** What the server read on a photo, whatever was typed: shown to staff, and used to recognise the same receipt again. */
 export interface Reading {
   totalIdr: number | null;
+  /** What was paid, where the paper is for only part of a price. */
+  paidIdr?: number;
   /** Every receipt number printed, best first. */
   receiptNos: string[];
   purchaseDate: string | null;

@@ -28,6 +28,7 @@ export const claimCaseSchema = staffReceiptSchema.extend({
   reading: z
     .object({
       totalIdr: z.number().nullable(),
+      paidIdr: z.number().optional(),
       receiptNos: z.array(z.string()),
       purchaseDate: z.string().nullable(),
       purchaseTime: z.string().nullable(),

@@ -20,6 +20,7 @@ export const EARNS_ON = ['sales', 'sales_and_top_ups', 'nothing'] as const;
 export type EarnsOn = (typeof EARNS_ON)[number];
 
 export const isEarning = ({ earnsOn }: { earnsOn: EarnsOn }) => earnsOn !== 'nothing';
+export const earnsOnTopUps = ({ earnsOn }: { earnsOn: EarnsOn }) => earnsOn === 'sales_and_top_ups';
 
 export const tenantSchema = z.object({
   id: z.string(),

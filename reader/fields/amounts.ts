@@ -20,7 +20,9 @@ const FIGURE_WITH_LETTERS = everywhere(anyOf(regex`${NO_LETTER_BEFORE}${MISREAD_
 
 const CLOSING_PUNCTUATION = /[ .,:;)\]=*|!'"_-]/;
 const TAX_FLAG = /[A-Z]/;
-const LAST_WORD = regex`(?<= )${anyOf(TAX_FLAG, CURRENCY)}$`;
+/** Accountants mark money that goes back as a credit. */
+const CREDIT_SIGN = /(?<=\d ?)CR$/;
+const LAST_WORD = anyOf(regex`(?<= )${anyOf(TAX_FLAG, CURRENCY)}$`, CREDIT_SIGN);
 /** Closing brackets, `,-` and the tax flag or currency that some tills print after a figure. */
 const TAIL = regex`${anyOf(CLOSING_PUNCTUATION, LAST_WORD)}+$`;
 
@@ -43,9 +45,9 @@ const FORMS = [
 ];
 
 const ENDS_IN_CURRENCY = regex`${CURRENCY}[ .:]*$`;
-/** A minus or an opening bracket, and not the end of a row of dashes. */
-const NEGATIVE_SIGN = /(?:^|[^-])[-(]/;
-const ENDS_IN_NEGATIVE_SIGN = regex`${NEGATIVE_SIGN} ?${CURRENCY}?[ .]*$`;
+/** Not the end of a row of dashes. */
+const ENDS_IN_MINUS = regex`(?<!- ?)- ?${CURRENCY}?[ .]*$`;
+const ENDS_IN_BRACKET = regex`\( ?${CURRENCY}?[ .]*$`;
 
 /** Puts back the digits that were read as letters, keeping every character in its place. */
 const withDigits = (text: string) =>
@@ -64,8 +66,10 @@ export function amountEnding(rowText: string): PrintedAmount | null {
     const hasCurrency = ENDS_IN_CURRENCY.test(before);
     // A leading zero marks a code or a phone number.
     if (value > LARGEST_IDR || (/^0\d/.test(match[1]) && value > 0)) return null;
+    const isBracketed = ENDS_IN_BRACKET.test(before) && rowText.includes(')', match.index);
     // After a currency, a closing dash is `,-` with its comma lost.
-    const isNegative = ENDS_IN_NEGATIVE_SIGN.test(before) || (!hasCurrency && /\d-$/.test(rowText));
+    const isSignedAfter = CREDIT_SIGN.test(rowText) || (!hasCurrency && /\d-$/.test(rowText));
+    const isNegative = ENDS_IN_MINUS.test(before) || isBracketed || isSignedAfter;
     return { value, isNegative, isFormatted: hasCurrency || /[.,]/.test(match[1]), start: match.index };
   }
   return null;

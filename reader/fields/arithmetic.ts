@@ -1,5 +1,5 @@
 import { sum } from '../statistics';
-import { ADJUSTMENT_KINDS, type Figure, PAYMENT_KINDS, TOTAL_KINDS } from './figures';
+import { ADJUSTMENT_KINDS, type Figure, isBase, PAYMENT_KINDS } from './figures';
 
 /** An amount that the receipt's own sums say was payable, and the figures that it follows from. */
 export interface Derived {
@@ -7,8 +7,10 @@ export interface Derived {
   from: Figure[];
 }
 
+/** Tills round the change to the coins in the drawer. */
+export const COIN_ROUNDING = 500;
+
 const valuesOf = (figures: Figure[]) => figures.map(({ value }) => value);
-const isBase = ({ kind }: Figure) => kind === 'subtotal' || TOTAL_KINDS.includes(kind);
 
 /** The money handed over, in one payment or several, less the change. */
 export function paidLessChange(figures: Figure[]): Derived[] {

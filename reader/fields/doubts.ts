@@ -2,7 +2,7 @@ import { SURE_CONFIDENCE } from '../../domain/claims/reading';
 import type { TextLine } from '../lines';
 import { mentionsPurchaseDate } from './date';
 import { kindOfLabel } from './figures';
-import { resemblesMark } from './marks';
+import { resemblesMark } from './markWords';
 import { mightHoldNumber } from './numberForms';
 import type { Receipt } from './receipt';
 import { anyOf } from './regex';

@@ -19,6 +19,9 @@ export const TOTAL_KINDS: Figure['kind'][] = ['grandTotal', 'total', 'sum', 'tot
 export const PAYMENT_KINDS: Figure['kind'][] = ['cash', 'cashless'];
 export const ADJUSTMENT_KINDS: Figure['kind'][] = ['charge', 'discount', 'rounding'];
 
+/** A subtotal or a total, which charges and discounts may follow. */
+export const isBase = ({ kind }: Figure) => kind === 'subtotal' || TOTAL_KINDS.includes(kind);
+
 /** A label with more letters than this is a sentence or an item's name. */
 const LONGEST_LABEL = 30;
 const LABELS = FIGURE_LABELS.map(([kind, labels]) => ({ kind, isMentioned: mentionOf(labels) }));

@@ -1,5 +1,5 @@
 import { datesIn, timeIn } from './dateForms';
-import { PAYMENT_KINDS, TOTAL_KINDS, type Figure } from './figures';
+import { type Figure, isBase, PAYMENT_KINDS, TOTAL_KINDS } from './figures';
 import type { Row } from './rows';
 
 /** A receipt has a head (shop, date, number), a body (items, sums, payment) and a foot. */
@@ -18,7 +18,7 @@ const hasNoName = (label: string) => label.replace(/PCS|RP|IDR|[^A-Z]/g, '').len
 export function sectionsOf(rows: Row[], figures: Figure[]): Sections {
   const textAt = (index: number) => rows[index]?.text ?? '';
   const isStamped = (index: number) => timeIn(textAt(index)) !== null || datesIn(textAt(index)).length > 0;
-  const summary = figures.find(({ kind }) => kind === 'subtotal' || TOTAL_KINDS.includes(kind));
+  const summary = figures.find(isBase);
   // A till that prints its total without separators prints its prices so too, and those are round where a postcode is not.
   const isPrice = ({ isFormatted, value, label }: Figure) =>
     !/\d[-.,]$|NPWP/.test(label) && (isFormatted || (value % 100 === 0 && summary?.isFormatted !== true));

@@ -71,6 +71,16 @@ function lacksAtMost(count: number, wanted: number, present: number): boolean {
   return missing === 0;
 }
 
+/** Picks out the phrases, made compact, that have about the length and the letters of a compact text. Only those are worth spelling. */
+export function nearSpellingsOf(phrases: readonly string[]): (text: string) => string[] {
+  const wanted = phrases.map(compact).map(phrase => ({ phrase, letters: lettersIn(phrase) }));
+  return text => {
+    const present = lettersIn(text);
+    const near = wanted.filter(({ phrase, letters }) => Math.abs(phrase.length - text.length) <= 2 && lacksAtMost(2, letters, present));
+    return near.map(({ phrase }) => phrase);
+  };
+}
+
 /** A test for any of these phrases in a row's text, allowing for misread letters and lost spaces. Short ones must be whole words. */
 export function mentionOf(phrases: readonly string[], mostMistakes = Infinity): (text: string) => boolean {
   const wanted = phrases.map(spaced => {

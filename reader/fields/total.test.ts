@@ -1,14 +1,8 @@
 import { typedPage } from '../../tests/receipts/typedPage';
+import { typedRows } from '../../tests/receipts/typedRows';
 import { parseReceipt } from './receipt';
 
-/** Rows are separated by `|`, and a label from its amount by `=`. */
-function totalOf(rows: string) {
-  const printed = rows.split('|').map(row => {
-    const [label = '', amount = ''] = row.split('=');
-    return label.padEnd(42 - amount.length) + amount;
-  });
-  return parseReceipt(typedPage(printed.join('\n'))).total;
-}
+const totalOf = (rows: string) => parseReceipt(typedPage(typedRows(rows))).total;
 
 test.each([
   '235.000',

@@ -1,6 +1,6 @@
 import { legibilityOf, type TextLine } from '../lines';
 import { best, sum } from '../statistics';
-import { type Derived, followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
+import { COIN_ROUNDING, type Derived, followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
 import { ADJUSTMENT_KINDS, type Figure, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS } from './figures';
 import type { ParsedField } from './parsedField';
 import { distance } from './spelling';
@@ -28,8 +28,6 @@ const SUPERSEDED = 0.3;
 const ENOUGH_TO_SHOW = 1;
 const ENOUGH_TO_PAY = 2.5;
 const CONFIRMED = 4;
-/** Tills round the change to the coins in the drawer. */
-const COIN_ROUNDING = 500;
 
 const isTotal = ({ kind }: Figure) => TOTAL_KINDS.includes(kind);
 const isPaymentOrChange = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';

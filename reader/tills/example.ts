@@ -48,7 +48,7 @@ export function exampleOf(transcript: Transcript, { receiptNo, purchaseDate, sho
   const receipt = parseTranscript(transcript);
   const rows = shopRowsOf(receipt, shopper).map(({ row: _, ...kept }) => kept);
   const captions = captionsOn(receipt);
-  const isBanksSlip = findMarks(receipt.layout, receipt.figures, receipt.sections).includes('card_slip');
+  const isBanksSlip = findMarks(receipt).includes('card_slip');
   if (isBanksSlip || (rows.length === 0 && captions.length < FEWEST_CAPTIONS)) return null;
   return {
     rows,

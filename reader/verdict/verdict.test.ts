@@ -78,7 +78,7 @@ test.each([
   ['Cetakan ke-2', 'copy'],
   ['== VOID ==', 'void'],
   ['Status: Dibatalkan', 'void'],
-  ['REFUND RECEIPT', 'void'],
+  ['REFUND RECEIPT', 'return'],
   ['BELUM LUNAS', 'unpaid'],
   ['--- Not Paid ---', 'unpaid'],
   ['PRE-BILL', 'unpaid'],

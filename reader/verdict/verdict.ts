@@ -2,6 +2,7 @@ import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { findMarks } from '../fields/marks';
 import { NUMBER_CONFIDENCE } from '../fields/numbers';
+import { partPaid } from '../fields/partPayment';
 import type { Receipt } from '../fields/receipt';
 import { itemRowsOf } from '../fields/rowsDigest';
 import { findHeading } from '../fields/shop';
@@ -19,7 +20,7 @@ export const UNREADABLE: Verdict = {
   reading: { totalIdr: null, receiptNos: [], purchaseDate: null, purchaseTime: null, heading: null },
 };
 
-export function readingOf({ total, numbers, date, layout, sections }: Receipt): Reading {
+export function readingOf({ total, numbers, date, layout, sections, figures }: Receipt): Reading {
   // A short number beside a better one is the day's running count, which other sales will share.
   const unique = numbers.filter(
     ({ value, confidence }, index) =>
@@ -27,6 +28,7 @@ export function readingOf({ total, numbers, date, layout, sections }: Receipt): 
   );
   return {
     totalIdr: total?.value ?? null,
+    paidIdr: partPaid(figures) || undefined,
     receiptNos: unique.map(({ value }) => value),
     purchaseDate: date?.value ?? null,
     purchaseTime: date?.time ?? null,
@@ -52,8 +54,8 @@ export function originOf(paper: Receipt, { tenantNames, otherTenantNames = [], t
 export function reasonsAgainst(paper: Receipt, claim: ClaimToCheck): ReviewReason[] {
   const { isNamed, till } = originOf(paper, claim);
   const receipt = till?.isFromTill ? till.receipt : paper;
-  const { total, numbers, date, layout, figures, sections } = receipt;
-  const marks = findMarks(layout, figures, sections);
+  const { total, numbers, date } = receipt;
+  const marks = findMarks(receipt, claim.tenantNames).filter(mark => !(mark === 'top_up' && claim.earnsOnTopUps));
   if (!total && !date && numbers.length === 0) return [...marks, 'unreadable'];
 
   const claimedKey = claim.receiptNo === null ? null : receiptNumberKey(claim.receiptNo);

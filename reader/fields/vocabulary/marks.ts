@@ -1,65 +1,223 @@
-import { phrases } from './phrases';
+import type { Mark } from '../../../domain/claims/reading';
+import { pairings, phrases } from './phrases';
 
-export type Mark = 'unpaid' | 'void' | 'copy' | 'card_slip';
-
-interface MarkWords {
+/** The words of one kind of paper, by where each must stand to count. */
+export interface MarkWords {
   mark: Mark;
-  /** These mark the paper wherever they appear. */
-  anywhere: string[];
-  /** These also occur in items and small print, so they count only on a line of their own, or with MARK_COMPANIONS. */
-  onOwnLine: string[];
+  /** Anywhere, even in a sentence, unless that is a condition. */
+  statements?: string[];
+  /** On a line of their own, anywhere. */
+  stamps?: string[];
+  /** On a line of their own above the sums, or set off by ornaments below them. */
+  titles?: string[];
+  /** Titles that a paid receipt has too, so they count only where no payment is shown. */
+  unpaidTitles?: string[];
+  /** In any short line of the head that is no policy or advert. */
+  keywords?: string[];
+  /** In the names of items that make up most of the total. */
+  goods?: string[];
   /** Words that resemble the mark or contain it, and mean no harm. */
-  innocent: string[];
+  innocent?: string[];
+  /** A paid receipt may refer to such a paper, as to the order that it fulfils. */
+  isCitedBySales?: boolean;
 }
+
+const TOP_UPS = [
+  ...phrases('TOP UP, TOPUP, RELOAD, RECHARGE, ISI PULSA, PULSA ELEKTRIK'),
+  ...pairings('ISI, ISI ULANG, PENGISIAN, PENGISIAN ULANG, TAMBAH, PENAMBAHAN, PEMBELIAN, BELI, DEPOSIT', 'SALDO, DEPOSIT, PULSA'),
+  ...pairings('ISI ULANG, PENGISIAN', 'KARTU, UANG ELEKTRONIK, E MONEY, E WALLET, E TOLL, DOMPET'),
+  ...pairings('ADD, LOAD', 'VALUE, BALANCE, CREDIT, FUNDS'),
+  ...pairings('CARD, WALLET, BALANCE', 'LOAD, REFILL'),
+];
+const WALLETS = 'GOPAY, OVO, DANA, SHOPEEPAY, LINKAJA, FLAZZ, BRIZZI, TAPCASH, E MONEY, E WALLET, E TOLL';
+
+const BILLS = [
+  ...phrases(`BILL PAYMENT, UTILITY PAYMENT, PPOB, PAYMENT POINT, TOKEN LISTRIK, LISTRIK PRABAYAR, PASCA BAYAR, POSTPAID, PREPAID ELECTRICITY,
+    ELECTRICITY TOKEN, TARIK TUNAI, SETOR TUNAI, KIRIM UANG, PENGIRIMAN UANG, CASH WITHDRAWAL, MONEY TRANSFER, REMITTANCE, PREMI ASURANSI,
+    INSURANCE PREMIUM, LOAN PAYMENT, LOAN REPAYMENT, PAJAK KENDARAAN`),
+  ...pairings('PEMBAYARAN, BAYAR', 'TAGIHAN, LISTRIK, PLN, PDAM, BPJS, TELEPON, INTERNET, IURAN, PINJAMAN'),
+  ...pairings('TAGIHAN', 'LISTRIK, PLN, AIR, PDAM, BPJS, GAS, TELEPON, TELKOM, INTERNET, TV, KARTU'),
+  ...pairings('ELECTRICITY, ELECTRIC, WATER, GAS, PHONE, MOBILE, INTERNET, TV, UTILITY, CREDIT CARD', 'BILL'),
+];
+
+const GIFT_CARDS = [
+  ...pairings('GIFT', 'CARD, VOUCHER, CERTIFICATE, CERT'),
+  ...pairings('VOUCHER, VOUCER, KUPON', 'BELANJA, HADIAH'),
+  ...phrases('KARTU HADIAH, SHOPPING VOUCHER, CASH VOUCHER, PREPAID CARD, KARTU PRABAYAR, STORED VALUE CARD'),
+];
 
 export const MARK_WORDS: MarkWords[] = [
   {
     mark: 'copy',
-    anywhere: phrases(
+    statements: phrases(
       'REPRINT, CETAK ULANG, CETAKAN ULANG, PRINT ULANG, DUPLICATE, COPY RECEIPT, RECEIPT COPY, COPY STRUK, STRUK COPY, COPY BILL, BILL COPY'
     ),
-    onOwnLine: phrases('COPY, COPIED, SALINAN, DUPLIKAT, TEMBUSAN'),
-    innocent: phrases('PREPRINT, NO REPRINT, FOTO COPY, PHOTO COPY'),
+    stamps: phrases('COPY, COPIED, SALINAN, DUPLIKAT, TEMBUSAN'),
+    // The shopper's own original, a request for a copy, and a copy shop's trade.
+    innocent:
+      phrases(`PRE PRINT, NO REPRINT, FOTO COPY, PHOTO COPY, BRING, BAWA, TUNJUKKAN, MENUNJUKKAN, SERTAKAN, LAMPIRKAN, ATTACH, REQUEST,
+      REQUIRED, MINTA, ASK FOR, SHOW A, PRESENT A, DIGITAL COPY, SOFT COPY, SALINAN DIGITAL, KTP, JILID, MELAYANI, COPY CENTER, COPY CENTRE,
+      DAPAT DICETAK, BISA DICETAK, BE REPRINTED`),
   },
   {
     mark: 'unpaid',
-    anywhere:
+    statements:
       phrases(`UNPAID, NOT PAID, NOT YET PAID, BELUM LUNAS, BELUM BAYAR, BELUM DIBAYAR, BELUM TERBAYAR, BLM LUNAS, BLM BAYAR, BILL SEMENTARA,
       TAGIHAN SEMENTARA, STRUK SEMENTARA, NOTA SEMENTARA, TEMPORARY BILL, PROFORMA, BUKAN BUKTI PEMBAYARAN, BUKAN BUKTI BAYAR, BUKAN STRUK, NOT A RECEIPT,
       NOT AN OFFICIAL RECEIPT, NOT A VALID RECEIPT, MENUNGGU PEMBAYARAN, PENDING PAYMENT, PAYMENT PENDING, AWAITING PAYMENT, BAYAR DI KASIR, PAY AT CASHIER,
-      PAY AT THE CASHIER, PRESETTLEMENT, TRAINING MODE`),
-    onOwnLine: phrases('PREBILL, PRECHECK, DRAFT, PENDING, QUOTATION, PENAWARAN'),
+      PAY AT THE CASHIER, PRESETTLEMENT, NOT A SALES RECEIPT, NOT A PROOF OF, NOT PROOF OF, BUKAN BUKTI PEMBELIAN, BUKAN BUKTI TRANSAKSI,
+      BUKAN MERUPAKAN BUKTI, PEMBAYARAN TERTUNDA, WAITING FOR PAYMENT`),
+    stamps: phrases('PREBILL, PRECHECK, DRAFT, PENDING, ON HOLD, SUSPENDED, DITUNDA, TERTUNDA'),
     innocent: phrases('SEBELUM, SUDAH BAYAR, TELAH BAYAR'),
   },
   {
     mark: 'void',
-    anywhere: phrases('TRANSAKSI BATAL, TRANSAKSI DIBATALKAN, VOID TRANSACTION, TRANSACTION VOID, VOID TRANSAKSI, TRANSACTION CANCELLED'),
-    onOwnLine: phrases('VOID, VOIDED, BATAL, DIBATALKAN, PEMBATALAN, CANCEL, CANCELED, CANCELLED, REFUND, REFUNDED, RETUR'),
-    innocent: phrases('NO REFUND, NO RETUR, NO CANCEL'),
+    statements: phrases('TRANSAKSI BATAL, TRANSAKSI DIBATALKAN, VOID TRANSACTION, TRANSACTION VOID, VOID TRANSAKSI, TRANSACTION CANCELLED'),
+    stamps: phrases('VOID, VOIDED, BATAL, DIBATALKAN, PEMBATALAN, CANCEL, CANCELED, CANCELLED, CANCELLATION, REVERSAL, REVERSED'),
+    innocent: phrases('NO CANCEL'),
+  },
+  {
+    mark: 'return',
+    statements: [
+      ...pairings('DANA, UANG', 'TELAH DIKEMBALIKAN, SUDAH DIKEMBALIKAN, DIKEMBALIKAN KE'),
+      ...phrases('REFUNDED TO, HAS BEEN REFUNDED, REFUND BERHASIL, REFUND SUCCESSFUL, REFUND APPROVED, ALASAN RETUR, RETURN REASON'),
+    ],
+    stamps: phrases('REFUND, REFUNDED, RETUR, RETURNED, CREDIT NOTE, NOTA KREDIT'),
+    titles: phrases('TUKAR BARANG, PENUKARAN BARANG, EXCHANGE, RETURN EXCHANGE, STORE CREDIT, BARANG KEMBALI'),
+    keywords: phrases('RETUR, RETURN, REFUND, PENGEMBALIAN, CREDIT NOTE, CREDIT MEMO, NOTA KREDIT, KREDIT NOTA, MEMO KREDIT'),
+    innocent: phrases('RETURNABLE, REFUNDABLE, RETURNING, TAX REFUND, VAT REFUND'),
+  },
+  {
+    mark: 'quotation',
+    stamps: phrases('QUOTATION, PENAWARAN HARGA'),
+    titles: phrases(
+      `PENAWARAN, QUOTE, ESTIMATE, ESTIMATION, ESTIMASI, PRICE LIST, DAFTAR HARGA, PRICE CHECK, CEK HARGA, RENCANA ANGGARAN BIAYA`
+    ),
+    keywords: [
+      ...phrases('QUOTATION, PENAWARAN, KUOTASI, PRICE OFFER'),
+      ...pairings('ESTIMASI, PERKIRAAN, TAKSIRAN, SIMULASI', 'HARGA, BIAYA, KREDIT, CICILAN'),
+      ...pairings('PRICE, COST, SALES, REPAIR, SERVICE', 'QUOTE, ESTIMATE'),
+    ],
+    innocent: phrases('SPESIAL, KHUSUS, MENARIK, TERBAIK, TERBATAS, EKSKLUSIF'),
+    isCitedBySales: true,
+  },
+  {
+    mark: 'order',
+    titles: [
+      ...pairings('SALES, PURCHASE, DELIVERY, WORK, JOB, SERVICE, PRE, BACK, SPECIAL', 'ORDER'),
+      ...pairings('SURAT, NOTA, BUKTI, SLIP, FORM, FORMULIR, KONFIRMASI', 'PESANAN, PEMESANAN, ORDER, PENGIRIMAN, PENGAMBILAN, RESERVASI'),
+      ...pairings('ORDER, BOOKING, RESERVATION', 'FORM, SLIP, CONFIRMATION'),
+      ...phrases('PESANAN PENJUALAN, PESANAN PEMBELIAN, ORDER PENJUALAN, ORDER PEMBELIAN, PEMESANAN, INDEN, INDENT, WAYBILL'),
+    ],
+    unpaidTitles: phrases('ORDER, PESANAN, DAFTAR PESANAN, ORDER LIST, BOOKING, RESERVASI, RESERVATION'),
+    keywords: [
+      ...phrases(`SURAT JALAN, SURAT PESANAN, SURAT PEMESANAN, SURAT PENGANTAR, SURAT PERINTAH, TANDA TERIMA BARANG, TANDA TERIMA SERVIS,
+        SERAH TERIMA, PENGIRIMAN BARANG, PURCHASE ORDER, SALES ORDER, ORDER CONFIRMATION, ORDER ACKNOWLEDG`),
+      ...pairings('DELIVERY, PACKING, PICKING, PICK, PICK UP, DISPATCH, SHIPPING, CONSIGNMENT', 'NOTE, SLIP, LIST, DOCKET'),
+    ],
+    isCitedBySales: true,
+  },
+  {
+    mark: 'kitchen_print',
+    stamps: phrases('KITCHEN COPY, BAR COPY, COPY DAPUR, SALINAN DAPUR, UNTUK DAPUR, FOR KITCHEN, FOR KITCHEN USE'),
+    titles: phrases('KITCHEN, DAPUR, CHECKER, KOT, ORDER TICKET, ORDER TAMBAHAN, PESANAN TAMBAHAN, TAMBAHAN PESANAN, ADDITIONAL ORDER'),
+    unpaidTitles: phrases('BAR, PANTRY, NEW ORDER, PESANAN BARU'),
+    keywords: [
+      ...pairings('KITCHEN, BAR, CAPTAIN, CAPTAINS', 'ORDER, TICKET, PRINT, SLIP, DOCKET'),
+      ...pairings('ORDER, PESANAN, TIKET, STRUK, NOTA, BON, SLIP, CETAK, CETAKAN, PRINTER', 'DAPUR'),
+      ...pairings('TABLE, ORDER, KITCHEN, FOOD', 'CHECKER'),
+    ],
+    isCitedBySales: true,
+  },
+  {
+    mark: 'test_print',
+    statements: [
+      ...phrases('TRAINING MODE, THIS IS A TEST, TEST TRANSACTION, TRANSAKSI UJI COBA, TRANSAKSI PERCOBAAN, HANYA CONTOH'),
+      ...pairings('MODE', 'LATIHAN, PELATIHAN, TRAINING, UJI COBA'),
+    ],
+    stamps: phrases('TEST, TESTING, TEST PRINT, TES PRINT, TES CETAK, UJI CETAK, UJI COBA, TRAINING, LATIHAN, SPECIMEN'),
+    titles: phrases('TES, PERCOBAAN, PELATIHAN, SIMULASI, SIMULATION, PRACTICE, DEMO, SAMPLE, SAMPEL, CONTOH, DUMMY, PREVIEW, PRATINJAU'),
+    keywords: [
+      ...pairings('TEST, TES, UJI, COBA', 'PRINT, CETAK, STRUK, RECEIPT, PAGE'),
+      ...pairings('PRINT, PRINTER, CETAK, CETAKAN, HALAMAN, SELF', 'TEST, TES, UJI, PERCOBAAN'),
+    ],
+    innocent: phrases('LATEST, FASTEST, GREATEST'),
+  },
+  {
+    mark: 'till_report',
+    stamps: phrases('END OF REPORT, AKHIR LAPORAN'),
+    titles:
+      phrases(`SETTLEMENT, CLOSING, EOD, X READ, Z READ, SETORAN, KAS MASUK, KAS KELUAR, PETTY CASH, CASH IN, CASH OUT, CASH UP, CASH DROP,
+      CASH COUNT, CASH PICKUP, PAID OUT, BUKA KASIR, OPEN DRAWER, BUKA LACI`),
+    keywords: [
+      ...phrases('LAPORAN, REPORT, REKAP, X READING, Z READING, DAY END, DAILY SALES, PENJUALAN HARIAN, REKONSILIASI, RECONCILIATION'),
+      ...pairings('TUTUP, PENUTUPAN, CLOSING, SETORAN, RINGKASAN, AKHIR, GANTI, PERGANTIAN', 'KASIR, KAS, SHIFT, HARIAN'),
+      ...pairings('SHIFT, DAILY, DAY, CASHIER, REGISTER, BATCH', 'SUMMARY, CLOSING, CLOSE, SETTLEMENT'),
+      ...pairings('END OF, END, CLOSE', 'DAY, SHIFT, REGISTER'),
+      ...phrases('SALES SUMMARY, RINGKASAN PENJUALAN'),
+    ],
+    innocent: phrases('WEEKEND'),
+  },
+  {
+    mark: 'payment_failed',
+    statements: [
+      ...pairings('TRANSAKSI, PEMBAYARAN, OTORISASI, KARTU, DEBIT, QRIS', 'GAGAL, DITOLAK, TIDAK BERHASIL, TIDAK DISETUJUI'),
+      ...pairings('TRANSACTION, PAYMENT, AUTHORIZATION, AUTHORISATION', 'FAILED, FAILURE, REJECTED, DENIED, ERROR, TIMED OUT'),
+      ...pairings('TRANSAKSI, PEMBAYARAN, TRANSACTION, PAYMENT, QRIS', 'TIMEOUT, EXPIRED, KEDALUWARSA, KADALUARSA'),
+      ...pairings('SALDO, SALDO ANDA, DANA', 'TIDAK CUKUP, TIDAK MENCUKUPI'),
+      ...phrases(`DECLINED, UNSUCCESSFUL, NOT SUCCESSFUL, NOT APPROVED, NOT AUTHORIZED, NOT AUTHORISED, NOT COMPLETED, INSUFFICIENT, DO NOT HONO,
+        GAGAL BAYAR, TIDAK DAPAT DIPROSES, PEMBAYARAN DIBATALKAN, PAYMENT CANCEL, PIN SALAH, INCORRECT PIN, INVALID PIN, WRONG PIN`),
+    ],
+    stamps: phrases('GAGAL, DITOLAK, TIDAK BERHASIL, FAILED, DECLINE, REJECTED, DENIED'),
+  },
+  {
+    mark: 'part_payment',
+    statements: phrases('DIBAYAR SEBAGIAN, LUNAS SEBAGIAN, PARTIALLY PAID, PARTLY PAID'),
+    titles: phrases('DP, DEPOSIT, PELUNASAN, ANGSURAN, CICILAN, INSTALLMENT, INSTALMENT'),
+    keywords: phrases('UANG MUKA, DOWN PAYMENT, TANDA JADI, PEMBAYARAN SEBAGIAN, PARTIAL PAYMENT, PART PAYMENT, ADVANCE PAYMENT, LAYAWAY'),
+    goods: phrases('UANG MUKA, DOWN PAYMENT, DP, TANDA JADI, PANJAR'),
+    isCitedBySales: true,
+  },
+  {
+    mark: 'top_up',
+    titles: phrases('ISI ULANG'),
+    keywords: TOP_UPS,
+    goods: [
+      ...TOP_UPS,
+      ...pairings('ISI, ISI ULANG, SALDO, CASH IN', WALLETS),
+      ...phrases('PULSA, PAKET DATA, KUOTA, AIRTIME, PHONE CREDIT, MOBILE CREDIT, PREPAID CREDIT, GAME CREDIT, DEPOSIT KARTU, SALDO KARTU'),
+    ],
+    innocent: phrases('RECHARGEABLE, RELOADED, PULSAR, PULSAT, LAPTOP, DESKTOP, CROP TOP, TANK TOP'),
+  },
+  {
+    mark: 'bill_payment',
+    titles: phrases('BUKTI TRANSFER'),
+    keywords: [...BILLS, ...phrases('IDPEL, STROOM, STAND METER, NO METER, TARIF DAYA')],
+    goods: [...BILLS, ...phrases('PLN, PDAM, BPJS, PBB, INDIHOME, ANGSURAN, CICILAN, INSTALLMENT, INSTALMENT')],
+    innocent: phrases('ID PELANGGAN'),
+  },
+  {
+    mark: 'gift_card',
+    titles: phrases('VOUCHER, E VOUCHER'),
+    keywords: GIFT_CARDS,
+    goods: [...GIFT_CARDS, ...phrases('VOUCHER, VOUCER')],
+    isCitedBySales: true,
   },
 ];
 
-export const MARK_COMPANIONS =
+/** A stamp may share its line with these. */
+export const STAMP_COMPANIONS =
   phrases(`STRUK, NOTA, BON, FAKTUR, RECEIPT, INVOICE, BILL, CHECK, ORDER, PESANAN, TRANSAKSI, TRANSACTION, SALE, SALES, PENJUALAN,
   STATUS, THISISA, INI, KE, NO, OF, ONLY, ALL, MODE, PRINT, CETAK`);
+
+/** A title may share its line with these, and with other titles of its kind. */
+export const TITLE_COMPANIONS = [
+  ...STAMP_COMPANIONS,
+  ...phrases(`BUKTI, SURAT, SLIP, FORM, FORMULIR, LEMBAR, KWITANSI, KUITANSI, TANDA TERIMA, DOKUMEN, DOCUMENT, NOTE, NOMOR, NUMBER, BARANG, GOODS,
+    PEMBELIAN, PURCHASE, PEMBAYARAN, PAYMENT, AKTIVASI, ACTIVATION, CUSTOMER, PELANGGAN, MEJA, TABLE, HANYA, SAJA`),
+];
 
 /** Beside COPY, these show that the paper is the shopper's own original. */
 export const OWN_COPY_WORDS = phrases(
   'CUSTOMER, CUST, GUEST, CARDHOLDER, PELANGGAN, KONSUMEN, PEMBELI, YOUR COPY, KEEP, RETAIN, SIMPAN, FOTO, PHOTO'
 );
-
-/** Each group is one sign of a card or QRIS terminal's slip. */
-export const TERMINAL_SIGNS = [
-  'TID, TERMINAL ID, TERM',
-  'MID, NMID, MERCHANT ID, MERC, MERCHANT PAN, MPAN',
-  'BATCH',
-  'TRACE, STAN',
-  'APPR, APPROVAL, APPR CODE, AUTH CODE, KODE OTORISASI',
-  'RRN, REF NO, REFF, NO REFERENSI, REFERENCE',
-  'PIN VERIFIED, SIGNATURE, TANDA TANGAN, AGREE TO PAY',
-  'CARD TYPE, CARD NO, AID, TVR, CONTACTLESS, CHIP, CUSTOMER PAN, CPAN',
-  'ACQUIRER, ISSUER, PENGAKUISISI, SUMBER DANA',
-  'MERCHANT COPY, BANK COPY, CARDHOLDER COPY, CUSTOMER COPY',
-  'PEMBAYARAN BERHASIL, TRANSAKSI BERHASIL, PAYMENT SUCCESS, APPROVED',
-  'QRIS, QR PAYMENT',
-].map(phrases);

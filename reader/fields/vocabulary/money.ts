@@ -1,4 +1,4 @@
-import { phrases } from './phrases';
+import { pairings, phrases } from './phrases';
 
 export type FigureKind =
   /** Says outright that it is the final amount. */
@@ -51,8 +51,31 @@ export const FIGURE_LABELS: [FigureKind, string[]][] = [
     phrases(`NON TUNAI, CASHLESS, DEBIT, DEBET, KREDIT, CREDIT, KARTU, CARD, EDC, QRIS, QR, VISA, MASTER, TRANSFER, BCA, BNI, BRI, MANDIRI, CIMB,
       GOPAY, OVO, DANA, SHOPEE, LINKAJA, FLAZZ, EMONEY, EWALLET, GOFOOD, GORESTO, GOBIZ, GRABFOOD, GRABPAY`),
   ],
-  ['cash', phrases('TUNAI, CASH, CAS, TOTAL CASH, BAYAR, JUMLAH UANG, UANG, TENDER, PAYMENT, PAID, PAY, DITERIMA, RECEIVED')],
+  ['cash', phrases('TUNAI, CASH, CAS, TOTAL CASH, BAYAR, JUMLAH UANG, UANG, TENDER, PAYMENT, PAID, PAY, DITERIMA, RECEIVED, PELUNASAN')],
   ['sum', phrases('TOTAL ITEM, HARGA JUAL, TOTAL HARGA, TOTAL BARANG, TOTAL PRODUK')],
   ['total', phrases('TOTAL, TOTAL SALES, TOTAL BELANJA, TOTA, OTAL, TOTL, TTL, TL, TOT, TAGIHAN, DUE, NETTO')],
   ['sum', phrases('JUMLAH, JML, NOMINAL, AMOUNT, BASE, BILL, ITEMS, NET, NETT')],
 ];
+
+/** Money that goes back to the shopper. */
+export const REFUND_LABELS = phrases('REFUND, RETUR, PENGEMBALIAN, DIKEMBALIKAN, CREDITED, DIKREDITKAN');
+
+/** Money paid toward a larger price. */
+export const DEPOSIT_LABELS =
+  phrases(`UANG MUKA, DI MUKA, D P, DOWN PAYMENT, DEPOSIT, PANJAR, PANJER, PERSEKOT, TANDA JADI, BOOKING FEE, ADVANCE,
+  TITIPAN, SEBAGIAN, PARTIAL, PART PAYMENT, PEMBAYARAN AWAL, PEMBAYARAN PERTAMA, FIRST PAYMENT, INITIAL PAYMENT, ANGSURAN, CICILAN, INSTALLMENT,
+  INSTALMENT`);
+
+/** Money that the shopper still owes. */
+export const OWED_LABELS = [
+  ...pairings('SISA', 'BAYAR, PEMBAYARAN, TAGIHAN, PELUNASAN, ANGSURAN, CICILAN, YANG HARUS, YG HARUS'),
+  ...phrases('KURANG BAYAR, KEKURANGAN, UTANG, KASBON, BELUM DIBAYAR, BELUM LUNAS, OUTSTANDING, UNPAID, OWED, AMOUNT OWING, BALANCE OWING'),
+];
+
+/** What is left of the price on some papers, and on others the change or what a card still holds. */
+export const BALANCE_LABELS = phrases(
+  'SISA, SALDO, KURANG, TEMPO, COD, BALANCE, BAL, REMAINING, REMAINDER, DUE, TO PAY, PAYABLE, HARUS DIBAYAR'
+);
+
+/** With these, a balance is a card's or a member's. */
+export const STORED_VALUE_LABELS = phrases('SALDO, KARTU, CARD, VOUCHER, DEPOSIT, POIN, POINT, WALLET');

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
+import { earnsOnTopUps } from '../../../domain/malls/tenant';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
@@ -23,7 +24,7 @@ interface Finding {
 const READER_FAILED: Finding = { reasons: ['reader_failed'], reading: null };
 
 function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null): ReviewReason[] {
-  const totalIdr = reading?.totalIdr ?? receipt.amountIdr;
+  const totalIdr = reading?.paidIdr ?? reading?.totalIdr ?? receipt.amountIdr;
   if (totalIdr < receipt.minTotalIdr) return ['below_minimum'];
   return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
 }
@@ -63,7 +64,14 @@ export async function readClaim(ctx: Context, receiptId: string, mayRead = true)
   const photo = imageKey ? await ctx.media.get(imageKey) : null;
   let finding = READER_FAILED;
   if (photo && mayRead) {
-    const claim = { tenantNames: [tenant.name, ...tenant.aliases], outletText: tenant.outletText, receiptNo, purchaseDate, amountIdr };
+    const claim = {
+      tenantNames: [tenant.name, ...tenant.aliases],
+      outletText: tenant.outletText,
+      earnsOnTopUps: earnsOnTopUps(tenant),
+      receiptNo,
+      purchaseDate,
+      amountIdr,
+    };
     try {
       finding = await ctx.reader.check(photo, claim);
     } catch (err) {

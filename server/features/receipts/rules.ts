@@ -1,4 +1,4 @@
-import { dateProblem, type RefusalCode, totalProblem } from '../../../domain/claims/claim';
+import { dateProblem, type RefusalCode, tenantProblem, totalProblem } from '../../../domain/claims/claim';
 import { inLanguages } from '../../../domain/common/language';
 import { dateIn } from '../../../domain/common/time';
 import type { ClaimTerms } from '../../../domain/programme/limits';
@@ -16,7 +16,9 @@ export function brokenRule(
 ): RefusalCode | null {
   const hadLeft = tenant.archivedAt !== null && claim.purchaseDate > dateIn(tenant.archivedAt, mall.timeZone);
   if (mall.id !== mallId || hadLeft) return 'tenant_not_in_mall';
-  return dateProblem(claim.purchaseDate, submittedAt, mall.timeZone, claim) ?? totalProblem(claim.amountIdr, claim);
+  return (
+    tenantProblem(tenant) ?? dateProblem(claim.purchaseDate, submittedAt, mall.timeZone, claim) ?? totalProblem(claim.amountIdr, claim)
+  );
 }
 
 export function claimRefusal(code: RefusalCode, terms: ClaimTerms): Refusal {

@@ -1,0 +1,45 @@
+import type { Mark } from '../../domain/claims/reading';
+import { sum } from '../statistics';
+import { itemsSum } from './arithmetic';
+import { type Figure, isBase } from './figures';
+import type { PlacedRow } from './places';
+import type { Receipt } from './receipt';
+import { MARK_WORDS } from './vocabulary/marks';
+import { wordingOf } from './wording';
+
+const KINDS = MARK_WORDS.flatMap(({ mark, goods, innocent = [] }) => {
+  if (!goods) return [];
+  const [isNamed, isInnocent] = [wordingOf(goods), wordingOf(innocent)];
+  return [{ mark, isOfKind: (name: string) => isNamed(name) && !isInnocent(name) }];
+});
+
+/** An item's name may stand this far above its price, with a card or meter number between them. */
+const MOST_NAME_ROWS = 3;
+const isOnlyPriceLabel = wordingOf(['HARGA', 'PRICE', 'NILAI', 'VALUE']);
+
+/** What was bought, each with the rows that name it. A name such as `Tagihan Air` reads like a total's label, and is still an item. */
+function purchasesOf({ figures, sections }: Receipt, rows: PlacedRow[]): { price: Figure; names: string[] }[] {
+  const prices = figures.filter(({ row, isFormatted, value }) => row >= sections.start && (isFormatted || value % 100 === 0));
+  const firstSum = prices.findIndex(price => isBase(price) && !KINDS.some(({ isOfKind }) => isOfKind(price.label)));
+  return (firstSum < 0 ? sections.items : prices.slice(0, Math.max(1, firstSum))).map((price, index, all) => {
+    const headRows = isBase(price) || isOnlyPriceLabel(price.label) ? 0 : sections.start;
+    const firstRow = Math.max(headRows, (all[index - 1]?.row ?? -1) + 1, price.row - MOST_NAME_ROWS);
+    const naming = rows.slice(firstRow, price.row + 1).filter(({ index: row, isSmallPrint }) => row === price.row || !isSmallPrint);
+    return { price, names: naming.map(({ text }) => text) };
+  });
+}
+
+/** The marks of what was bought, such as a top-up, where that makes up half of the total or more. */
+export function marksInGoods(receipt: Receipt, rows: PlacedRow[]): Mark[] {
+  const { figures, total } = receipt;
+  if (!total) return [];
+  // A voucher that pays for the goods may be printed among them, without a sign.
+  const areVouchersDeducted = itemsSum(figures) === figures.find(isBase)?.value;
+  const purchases = purchasesOf(receipt, rows).filter(
+    ({ price }) => !price.isNegative && !(price.kind === 'discount' && areVouchersDeducted)
+  );
+  return KINDS.filter(({ isOfKind }) => {
+    const marked = purchases.filter(({ names }) => names.some(isOfKind));
+    return 2 * sum(marked.map(({ price }) => price.value)) >= total.value;
+  }).map(({ mark }) => mark);
+}
