@@ -26,6 +26,7 @@ const ROUTINE_REASONS = ['over_allowance', 'after_cheating', 'suspended'] as con
 /** Why a claim goes to staff instead of being approved automatically. */
 export const REVIEW_REASONS = [
   'total_mismatch',
+  'sums_differ',
   'number_mismatch',
   'tenant_mismatch',
   'outlet_missing',

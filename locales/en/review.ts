@@ -30,6 +30,7 @@ export const review = {
   ownNote: 'This is your own claim, so a colleague decides it.',
   reason: {
     total_mismatch: 'Total differs',
+    sums_differ: 'Sums don’t add up',
     number_mismatch: 'Number differs',
     tenant_mismatch: 'Name not found',
     outlet_missing: 'Outlet not shown',
@@ -63,6 +64,7 @@ export const review = {
   },
   advice: {
     total_mismatch: 'Check the amount payable, not the cash given or a subtotal.',
+    sums_differ: 'The items, subtotal or payment come to less than the printed total. It may have been altered.',
     number_mismatch: 'The claimed number was not found on the photo.',
     tenant_mismatch: 'The photo does not show the tenant’s name or an alias.',
     outlet_missing: 'It may be from another outlet of this chain.',

@@ -32,6 +32,7 @@ export const review: typeof en = {
   ownNote: 'Ini klaim Anda sendiri, jadi rekan Anda yang memutuskan.',
   reason: {
     total_mismatch: 'Total berbeda',
+    sums_differ: 'Hitungan tidak cocok',
     number_mismatch: 'Nomor berbeda',
     tenant_mismatch: 'Nama tidak ditemukan',
     outlet_missing: 'Gerai tidak tercantum',
@@ -65,6 +66,7 @@ export const review: typeof en = {
   },
   advice: {
     total_mismatch: 'Periksa jumlah yang dibayar, bukan uang tunai atau subtotal.',
+    sums_differ: 'Jumlah barang, subtotal, atau pembayaran lebih kecil dari total yang tercetak. Totalnya mungkin diubah.',
     number_mismatch: 'Nomor yang diklaim tidak ditemukan di foto.',
     tenant_mismatch: 'Foto tidak memuat nama tenant atau nama lainnya.',
     outlet_missing: 'Struk mungkin berasal dari gerai lain.',
