@@ -5,7 +5,7 @@ import { historyEntrySchema, historyFilterSchema, monthTotalSchema, pointTxnSche
 import { MAX_ADJUSTMENT } from '../points/points';
 import { TIERS } from '../points/tiers';
 import { endpoint } from './endpoint';
-import { listOf, MAX_REASON_LENGTH, pageQuery, text, uuidParams } from './schemas';
+import { listOf, mallQuery, MAX_REASON_LENGTH, pageQuery, text, uuidParams } from './schemas';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_RESULTS = 30;
@@ -119,9 +119,9 @@ export const pointsApi = {
     path: '/staff/members/:id/adjustments',
     access: 'staff',
     needs: 'points.adjust',
-    summary: 'Add points, or take them off with a negative number. Neither moves the tier',
+    summary: 'Add points, or take them off with a negative number. Neither moves the tier. `mallId` is by default the caller’s first mall',
     params: uuidParams,
-    body: adjustmentSchema,
+    body: adjustmentSchema.extend(mallQuery.shape),
     response: pointTxnSchema,
   }),
 };

@@ -37,16 +37,15 @@ export function pointsDesk(ctx: Context, memberId: string) {
       ctx.db.transaction(async tx => {
         const receipt = receiptOf({ amountIdr: points * rupiahPerPoint, status: 'approved', points, ...fields });
         const { id } = single(await tx.insert(receipts).values(receipt).returning());
-        await postEarning(tx, ctx, { memberId, receiptId: id, ...earningOf(receipt) });
+        await postEarning(tx, ctx, { memberId, mallId: receipt.mallId, receiptId: id, ...earningOf(receipt) });
         return id;
       }),
 
-    spend: (points: number, refType: 'voucher' | 'draw_entry' = 'voucher') =>
-      ctx.db.transaction(tx =>
-        postSpending(tx, ctx, { memberId, points, refId: randomUUID(), refType, title: 'Tote bag', mallId: WIB_MALL })
-      ),
+    spend: (points: number, refType: 'voucher' | 'draw_entry' = 'voucher', mallId = WIB_MALL) =>
+      ctx.db.transaction(tx => postSpending(tx, ctx, { memberId, points, refId: randomUUID(), refType, title: 'Tote bag', mallId })),
 
-    adjust: (points: number) => ctx.db.transaction(tx => postAdjustment(tx, ctx, { memberId, points, reason: 'Goodwill' })),
+    adjust: (points: number, mallId = WIB_MALL) =>
+      ctx.db.transaction(tx => postAdjustment(tx, ctx, { memberId, mallId, points, reason: 'Goodwill' })),
 
     refund: (receiptId: string, points: number) =>
       ctx.db.transaction(async tx => refund(tx, ctx, (await namedReceipt(tx, receiptId)).receipt, points * rupiahPerPoint, null)),

@@ -4,6 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { postAdjustment } from '../../server/features/points/ledger';
 import { exportDraw } from '../../server/features/rewards/exportDraw';
 import type { Client } from './client';
+import { WIB_MALL } from './fixtures';
 import { PROMO } from './promoFixtures';
 import type { TestServer } from './testServer';
 
@@ -21,7 +22,8 @@ export const redeem = (member: Client, reward: { id: string }, key?: string) =>
 
 export async function memberWith(server: TestServer, points: number, fields?: Parameters<TestServer['addMember']>[0]) {
   const member = await server.addMember(fields);
-  await server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, { memberId: member.id, points, reason: 'Welcome' }));
+  const welcome = { memberId: member.id, mallId: WIB_MALL, points, reason: 'Welcome' };
+  await server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, welcome));
   return member;
 }
 

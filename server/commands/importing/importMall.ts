@@ -64,7 +64,7 @@ export async function importMall({ db, media, now }: Context, path: string): Pro
     await tx.insert(floorPlans).values({ mallId: mall.id, plan }).onConflictDoUpdate({ target: floorPlans.mallId, set: { plan } });
     const unplaced = await placeTenants(tx, mall.id, plan);
     await Promise.all(drawings.map(({ key, svg }) => media.put(key, svg)));
-    await audit(tx, { action: 'mall.import', targetId: mall.id, at: now() });
+    await audit(tx, { action: 'mall.import', targetId: mall.id, mallIds: [mall.id], at: now() });
     const unitCount = plan.nodes.filter(({ kind }) => kind === 'unit').length;
     return [
       `${isKnown ? 'Updated' : 'Added'} ${mall.name} (${mall.id}). Floors: ${mall.floors.join(', ')}. Units: ${unitCount}.`,

@@ -100,7 +100,8 @@ export async function importTenants(
       if (added.length > 0) await tx.insert(tenants).values(added.map(({ fields }) => ({ ...fields, id: randomUUID(), mallId })));
       for (const { id, fields } of updated) await tx.update(tenants).set(fields).where(eq(tenants.id, id));
       for (const { logo } of lines) if (logo) await media.put(logo.key, logo.image);
-      await audit(tx, { action: 'tenants.import', targetId: mallId, details: { added: added.length, updated: updated.length }, at: now() });
+      const details = { added: added.length, updated: updated.length };
+      await audit(tx, { action: 'tenants.import', targetId: mallId, mallIds: [mallId], details, at: now() });
     }
     const counts = `${added.length} added, ${updated.length} updated, ${changes.length - added.length - updated.length} unchanged`;
     return [

@@ -34,7 +34,7 @@ const audienceOf = ({ mallId, tags, major }: EventRow) => [mallId, major, ...[..
 export async function createEvent(tx: Database, ctx: Context, staff: Staff, input: EventInput): Promise<EventRow> {
   const event = await checkedRow(tx, { ...input, id: randomUUID() });
   await tx.insert(events).values(event);
-  await audit(tx, { staffId: staff.id, action: 'event.create', targetId: event.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.create', targetId: event.id, mallIds: [event.mallId], at: ctx.now() });
   await ctx.jobs.enqueue(tx, announceEventJob, { eventId: event.id });
   return event;
 }
@@ -43,15 +43,15 @@ export async function updateEvent(tx: Database, ctx: Context, staff: Staff, id: 
   const before = await lockEvent(tx, staff, id);
   const event = await checkedRow(tx, { ...before, ...changes }, before);
   await tx.update(events).set(event).where(eq(events.id, id));
-  await audit(tx, { staffId: staff.id, action: 'event.update', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.update', targetId: id, mallIds: [before.mallId, event.mallId], at: ctx.now() });
   // One that had ended may have been saved with a wrong date, and never announced.
   if (audienceOf(event) !== audienceOf(before) || before.endsAt < ctx.now()) await ctx.jobs.enqueue(tx, announceEventJob, { eventId: id });
   return event;
 }
 
 export async function archiveEvent(tx: Database, ctx: Context, staff: Staff, id: string) {
-  await lockEvent(tx, staff, id);
+  const { mallId } = await lockEvent(tx, staff, id);
   await tx.update(events).set({ archivedAt: ctx.now() }).where(eq(events.id, id));
-  await audit(tx, { staffId: staff.id, action: 'event.archive', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'event.archive', targetId: id, mallIds: [mallId], at: ctx.now() });
   return { ok: true as const };
 }

@@ -27,7 +27,6 @@ export interface HistoryOf {
 }
 
 export const isReceiptOfTxn = eq(receipts.id, sql`case when ${pointTxns.refType} = 'receipt' then ${pointTxns.refId}::uuid end`);
-const mallOfTxn = sql<string | null>`coalesce(${pointTxns.mallId}, ${receipts.mallId})`;
 
 export function monthOfTxn(ctx: Context): SQL<string> {
   const offset = sql.raw(`interval '${TIME_ZONES[ctx.programme.timeZone].offsetMinutes} minutes'`);
@@ -47,7 +46,7 @@ function txnsMatching(ctx: Context, memberId: string, { type, status, mallId, ..
     eq(pointTxns.memberId, memberId),
     type && eq(pointTxns.type, type),
     status && and(eq(pointTxns.type, 'earn'), inArray(receipts.status, STATUSES_FOR[status])),
-    mallId ? eq(mallOfTxn, mallId) : undefined,
+    mallId ? eq(pointTxns.mallId, mallId) : undefined,
     withinDays(ctx, pointTxns.createdAt, period)
   );
 }
@@ -65,7 +64,6 @@ async function postedEntries(
       txn: pointTxns,
       receipt: { status: receipts.status, amountIdr: receipts.amountIdr, refundedIdr: receipts.refundedIdr },
       tenant: { name: tenants.name, category: tenants.category },
-      mallId: mallOfTxn,
       preset: pointNotes.preset,
       typed: pointNotes.reason,
     })
@@ -76,7 +74,7 @@ async function postedEntries(
     .where(and(txnsMatching(ctx, memberId, filter), isOlder))
     .orderBy(desc(pointTxns.seq))
     .limit(limit);
-  return rows.map(({ txn, receipt, tenant, mallId, ...note }): Placed => {
+  return rows.map(({ txn, receipt, tenant, ...note }): Placed => {
     const createdAt = txn.createdAt.toISOString();
     return {
       ...txn,
@@ -84,7 +82,6 @@ async function postedEntries(
       position: [createdAt, txn.seq],
       date: dateIn(createdAt, ctx.programme.timeZone),
       title: tenant?.name ?? txn.title,
-      mallId,
       reason: staffReasonIn(language, note) || null,
       receipt: receipt && tenant && { ...receipt, category: tenant.category },
     };

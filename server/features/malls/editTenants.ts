@@ -45,7 +45,7 @@ export async function createTenant(tx: Database, ctx: Context, staff: Staff, fie
     .onConflictDoNothing()
     .returning();
   if (!row) throw refusal(409, 'id_taken');
-  await audit(tx, { staffId: staff.id, action: 'tenant.create', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'tenant.create', targetId: id, mallIds: [mallId], at: ctx.now() });
   return forStaff(row);
 }
 
@@ -76,6 +76,6 @@ export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id:
       .returning()
   );
   const details = { fields: Object.keys(changes), isArchived };
-  await audit(tx, { staffId: staff.id, action: 'tenant.update', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'tenant.update', targetId: id, mallIds: [mallId], details, at: ctx.now() });
   return forStaff(row);
 }

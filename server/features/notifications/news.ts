@@ -23,6 +23,6 @@ export const newsJob: Job<News & { id: string }> = {
 export async function sendNews(tx: Database, ctx: Context, staff: Staff, news: News): Promise<{ id: string }> {
   const id = randomUUID();
   await ctx.jobs.enqueue(tx, newsJob, { ...news, id });
-  await audit(tx, { staffId: staff.id, action: 'news.send', targetId: id, details: { mallIds: news.mallIds }, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'news.send', targetId: id, mallIds: news.mallIds, at: ctx.now() });
   return { id };
 }

@@ -23,7 +23,7 @@ export async function suspend(tx: Database, ctx: Context, staff: Staff, id: stri
   const unlessErased = sql`(select ${reason}::text from ${members} where ${eq(members.id, memberId)} and ${members.erasedAt} is null)`;
   await tx.insert(suspensions).values({ memberId, reason: unlessErased, since: ctx.now() });
   await announce(tx, ctx, memberId, { code: 'account_suspended', values: { reason } });
-  await audit(tx, { staffId: staff.id, action: 'member.suspend', targetId: memberId, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'member.suspend', targetId: memberId, mallIds: staff.mallIds, memberId, at: ctx.now() });
 }
 
 export async function reinstate(tx: Database, ctx: Context, staff: Staff, id: string, reason?: string): Promise<void> {
@@ -31,5 +31,5 @@ export async function reinstate(tx: Database, ctx: Context, staff: Staff, id: st
   const ended = await tx.delete(suspensions).where(ofPerson(suspensions.memberId, memberId)).returning();
   if (ended.length === 0) throw refusal(409, 'not_suspended');
   await announce(tx, ctx, memberId, { code: 'account_reinstated', values: { reason } });
-  await audit(tx, { staffId: staff.id, action: 'member.reinstate', targetId: memberId, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'member.reinstate', targetId: memberId, mallIds: staff.mallIds, memberId, at: ctx.now() });
 }

@@ -89,5 +89,5 @@ export async function recordLook(tx: Database, ctx: Context, staff: Staff, id: s
     select distinct member_id, mall_id, ${ctx.now().toISOString()}::timestamptz
     from unnest(${accountsOfPerson(memberId)}) member_id, unnest(${sql.param(staff.mallIds)}::text[]) mall_id
     on conflict (member_id, mall_id) do update set looked_at = excluded.looked_at`);
-  await audit(tx, { staffId: staff.id, action: 'member.look', targetId: memberId, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'member.look', targetId: memberId, mallIds: staff.mallIds, memberId, at: ctx.now() });
 }

@@ -21,7 +21,6 @@ const BLANK_ENTRY = {
   refId: null,
   refPart: '',
   title: null,
-  mallId: null,
   shortfall: 0,
   debtChange: 0,
   debtorId: null,
@@ -29,7 +28,7 @@ const BLANK_ENTRY = {
   expiresAt: null,
 };
 
-type Entry = Pick<TxnRow, 'type' | 'points'> & Partial<Pick<TxnRow, keyof typeof BLANK_ENTRY>>;
+type Entry = Pick<TxnRow, 'type' | 'points' | 'mallId'> & Partial<Pick<TxnRow, keyof typeof BLANK_ENTRY>>;
 
 export type Earned = Omit<Earning, 'awards'>;
 
@@ -55,18 +54,19 @@ export class Account {
     return { balance, pointsEarned12m, tier: tierFor(pointsEarned12m, this.programme.limits.tierThresholds) };
   }
 
-  /** Each day's lapsed points get one row, dated the midnight they lapsed at, so the ledger is the same however late this runs. */
+  /** Each day's lapsed points get a row per mall, dated the midnight they lapsed at, so the ledger is the same however late this runs. */
   expire(at: Date): void {
     const today = dateIn(at, this.programme.timeZone);
     for (const lot of this.state.lots) if (lot.qualifiesUntil !== null && lot.qualifiesUntil < today) this.stopQualifying(lot);
-    const lapsedByDate = new Map<string, number>();
+    const lapsed: { expiresAt: string; mallId: string; points: number }[] = [];
     for (const lot of this.state.lots.filter(({ isOpen, expiresAt }) => isOpen && expiresAt < today)) {
-      if (lot.remaining > 0) lapsedByDate.set(lot.expiresAt, (lapsedByDate.get(lot.expiresAt) ?? 0) + lot.remaining);
-      this.touchedLots.add(Object.assign(lot, { lapsed: lot.remaining, remaining: 0, isOpen: false }));
+      const { expiresAt, mallId, remaining } = lot;
+      const sameRow = lapsed.find(row => row.expiresAt === expiresAt && row.mallId === mallId);
+      if (sameRow) sameRow.points -= remaining;
+      else if (remaining > 0) lapsed.push({ expiresAt, mallId, points: -remaining });
+      this.touchedLots.add(Object.assign(lot, { lapsed: remaining, remaining: 0, isOpen: false }));
     }
-    for (const [expiresAt, points] of lapsedByDate) {
-      this.post({ type: 'expire', points: -points, expiresAt }, instantAt(addDays(expiresAt, 1), '00:00', this.programme.timeZone));
-    }
+    for (const row of lapsed) this.post({ ...row, type: 'expire' }, instantAt(addDays(row.expiresAt, 1), '00:00', this.programme.timeZone));
   }
 
   /** `qualifying` of the points count toward the tier. The new points pay off `debts` first, each in a row of its own. */
@@ -78,6 +78,7 @@ export class Account {
       txnId: row.id,
       memberId: row.memberId,
       seq: row.seq,
+      mallId: row.mallId,
       expiresAt,
       remaining: row.points,
       lapsed: 0,
@@ -92,7 +93,7 @@ export class Account {
       const points = Math.min(debt.points, lot.remaining);
       if (points === 0) break;
       this.take(points, [lot]);
-      this.post({ type: 'adjust', points: -points, debtChange: -points, debtorId: debt.memberId }, at);
+      this.post({ type: 'adjust', points: -points, mallId: row.mallId, debtChange: -points, debtorId: debt.memberId }, at);
       row.repaid += points;
     }
     return row;
@@ -110,7 +111,7 @@ export class Account {
    * Brings a receipt, whose rows so far are `rows`, down to what it still earns. Points that lapsed unspent are not taken again.
    * Its own lots give first, so that the member's other points keep their dates, and what the balance lacks becomes debt.
    */
-  reverse(rows: TxnRow[], left: Earned, reference: Pick<Entry, 'refType' | 'refId' | 'refPart'>, at: Date): TxnRow {
+  reverse(rows: TxnRow[], left: Earned, reference: Pick<Entry, 'refType' | 'refId' | 'refPart' | 'mallId'>, at: Date): TxnRow {
     const ownLots = this.state.lots.filter(({ txnId }) => rows.some(({ id }) => id === txnId));
     const gained = sum(rows.map(({ points, shortfall }) => points - shortfall)) - sum(ownLots.map(({ lapsed }) => lapsed));
     const owed = Math.max(0, gained - left.points);

@@ -30,7 +30,7 @@ const readStates = statement<{ memberIds: string[]; today: string; points: numbe
   select m.id as "memberId", m.points_balance as balance, m.points_earned_12m as "pointsEarned12m", m.tier,
     coalesce(last.seq, 0) as "lastSeq", to_json(last.created_at) as "lastPostedAt",
     (select coalesce(json_agg(lot order by "expiresAt", seq), '[]') from (
-      select txn_id as "txnId", member_id as "memberId", seq, expires_at as "expiresAt", remaining, lapsed, qualifying,
+      select txn_id as "txnId", member_id as "memberId", seq, mall_id as "mallId", expires_at as "expiresAt", remaining, lapsed, qualifying,
         qualifies_until as "qualifiesUntil", is_open as "isOpen"
       from (
         select * from point_lots where member_id = m.id and is_open and expires_at < ${value('today')}::date
@@ -60,9 +60,9 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
       "balanceAfter" int, "refType" text, "refId" text, "refPart" text, title text, "mallId" text,
       shortfall int, "debtChange" int, "debtorId" uuid, repaid int, "expiresAt" date, "createdAt" timestamptz)
   ), lots as (
-    insert into point_lots (txn_id, member_id, seq, expires_at, remaining, lapsed, qualifying, qualifies_until, is_open)
-    select * from json_to_recordset(${value('lots')}::text::json) as l("txnId" uuid, "memberId" uuid, seq int, "expiresAt" date,
-      remaining int, lapsed int, qualifying int, "qualifiesUntil" date, "isOpen" boolean)
+    insert into point_lots (txn_id, member_id, seq, mall_id, expires_at, remaining, lapsed, qualifying, qualifies_until, is_open)
+    select * from json_to_recordset(${value('lots')}::text::json) as l("txnId" uuid, "memberId" uuid, seq int, "mallId" text,
+      "expiresAt" date, remaining int, lapsed int, qualifying int, "qualifiesUntil" date, "isOpen" boolean)
     on conflict (txn_id) do update
     set remaining = excluded.remaining, lapsed = excluded.lapsed, qualifying = excluded.qualifying,
       qualifies_until = excluded.qualifies_until, is_open = excluded.is_open

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import { WIB_MALL } from '../../../tests/api/fixtures';
 import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
@@ -105,7 +106,8 @@ describe('expiry', () => {
     await server.travelTo('2024-05-01T05:00:00Z');
     await ctx.db.transaction(async tx => {
       await tx.insert(members).values(crowd);
-      for (const { id } of crowd) await postEarning(tx, ctx, { memberId: id, receiptId: randomUUID(), points: 7, tierPoints: 7 });
+      for (const { id } of crowd)
+        await postEarning(tx, ctx, { memberId: id, mallId: WIB_MALL, receiptId: randomUUID(), points: 7, tierPoints: 7 });
     });
     await server.travelTo('2025-04-15T05:00:00Z');
     await server.runNightly();
@@ -153,7 +155,7 @@ describe('tiers', () => {
 
   test('only the part of an earning that counts toward the tier does', async () => {
     const member = await newMember();
-    const earning = { memberId: member.id, receiptId: randomUUID(), points: 1_200, tierPoints: 600 };
+    const earning = { memberId: member.id, mallId: WIB_MALL, receiptId: randomUUID(), points: 1_200, tierPoints: 600 };
     const posted = await server.ctx.db.transaction(tx => postEarning(tx, server.ctx, earning));
     expect(posted).toMatchObject({ balance: 1_200, pointsEarned12m: 600, tier: 'silver' });
   });
@@ -204,7 +206,8 @@ test('the database refuses a negative balance, a second earn or reversal, and an
   const refusals: [() => Promise<unknown>, RegExp][] = [
     [() => ctx.db.update(members).set({ pointsBalance: -1 }).where(eq(members.id, member.id)), /members_balance_not_negative/],
     [
-      () => ctx.db.transaction(tx => postEarning(tx, ctx, { memberId: member.id, receiptId, points: 23, tierPoints: 23 })),
+      () =>
+        ctx.db.transaction(tx => postEarning(tx, ctx, { memberId: member.id, mallId: WIB_MALL, receiptId, points: 23, tierPoints: 23 })),
       /once_per_receipt/,
     ],
     [() => member.reverse(receiptId), /once_per_receipt/],
@@ -224,8 +227,8 @@ test.each([
   ['delete from point_lots where member_id', /and its lot disagree/],
   ["update receipts set status = 'rejected' where member_id", /it is rejected for 40 points, but the ledger has 40 earned/],
   [
-    `insert into point_txns (id, member_id, seq, type, points, balance_after, created_at)
-    select gen_random_uuid(), member_id, 2, 'adjust', 0, 9, created_at from point_txns where member_id`,
+    `insert into point_txns (id, member_id, seq, type, points, balance_after, mall_id, created_at)
+    select gen_random_uuid(), member_id, 2, 'adjust', 0, 9, mall_id, created_at from point_txns where member_id`,
     /row 2 .* does not follow/,
   ],
 ])('verify names the damage of: %s', async (damage, named) => {

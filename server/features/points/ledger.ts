@@ -5,7 +5,7 @@ import { MAX_BALANCE, type Standing, type TxnRefType } from '../../../domain/poi
 import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { firstOrNotFound, notFound, refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { lockMember } from '../members/members';
 import type { Account, Earned } from './Account';
 import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
@@ -46,10 +46,10 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
 export function postEarning(
   tx: Database,
   ctx: Context,
-  { memberId, receiptId, points, tierPoints }: { memberId: string; receiptId: string } & Earned
+  { memberId, mallId, receiptId, points, tierPoints }: { memberId: string; mallId: string; receiptId: string } & Earned
 ): Promise<Posted> {
   const at = ctx.now();
-  const entry = { type: 'earn', points, refType: 'receipt', refId: receiptId } as const;
+  const entry = { type: 'earn', points, mallId, refType: 'receipt', refId: receiptId } as const;
   return post(tx, ctx, { memberId, at }, async account => account.credit(entry, at, await lockDebts(tx, { memberId }), tierPoints));
 }
 
@@ -59,7 +59,7 @@ export interface Spending {
   refId: string;
   refType: Exclude<TxnRefType, 'receipt'>;
   title: string;
-  mallId?: string | null;
+  mallId: string;
 }
 
 /** Refuses with 409 `insufficient_points` and the `shortfall`. */
@@ -72,10 +72,10 @@ export function postSpending(tx: Database, ctx: Context, { memberId, points, ...
 export function postAdjustment(
   tx: Database,
   ctx: Context,
-  { memberId, points, reason }: { memberId: string; points: number; reason: string }
+  { memberId, mallId, points, reason }: { memberId: string; mallId: string; points: number; reason: string }
 ): Promise<Posted> {
   const at = ctx.now();
-  const entry = { type: 'adjust', points } as const;
+  const entry = { type: 'adjust', points, mallId } as const;
   return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs: { points: -points } }, async account => {
     if (points < 0) return account.debit(entry, at);
     if (account.standing.balance + points > MAX_BALANCE) throw refusal(409, 'balance_limit', MAX_BALANCE);
@@ -100,10 +100,10 @@ export async function postReversal(tx: Database, ctx: Context, { memberId, recei
     .select()
     .from(pointTxns)
     .where(and(eq(pointTxns.refType, 'receipt'), eq(pointTxns.refId, receiptId), eq(pointTxns.memberId, memberId)));
-  if (rows.length === 0) throw notFound();
+  const { mallId } = firstOrNotFound(rows);
   const at = ctx.now();
   const needs = { points: sum(rows.map(({ points }) => points)), txnIds: rows.map(({ id }) => id) };
-  const reference = { refType: 'receipt', refId: receiptId, refPart: refund ? `refund:${refund.refundedIdr}` : '' } as const;
+  const reference = { mallId, refType: 'receipt', refId: receiptId, refPart: refund ? `refund:${refund.refundedIdr}` : '' } as const;
   return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(rows, refund?.left ?? NOTHING, reference, at));
 }
 

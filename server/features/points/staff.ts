@@ -5,7 +5,7 @@ import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
-import type { Database } from '../../platform/database/Database';
+import { type Database, single } from '../../platform/database/Database';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { normalizePhone } from '../members/contact';
 import { members } from '../members/tables';
@@ -44,12 +44,18 @@ export async function findMembers(ctx: Context, typed: string) {
   return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));
 }
 
-export async function adjustAsStaff(tx: Database, ctx: Context, staff: Staff, id: string, adjustment: { points: number; reason: string }) {
+export async function adjustAsStaff(
+  tx: Database,
+  ctx: Context,
+  staff: Staff,
+  id: string,
+  { mallId = single(staff.mallIds), ...adjustment }: { points: number; reason: string; mallId?: string }
+) {
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
   if (isOwn(staff, { memberId })) throw refusal(403, 'own_points');
-  const { txn } = await postAdjustment(tx, ctx, { memberId, ...adjustment });
+  const { txn } = await postAdjustment(tx, ctx, { memberId, mallId, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
-  await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, mallIds: [mallId], memberId, details, at: ctx.now() });
   return { ...txn, createdAt: txn.createdAt.toISOString() };
 }

@@ -27,7 +27,8 @@ export const pointTxns = pgTable(
     refPart: text().notNull().default(''),
     /** The reward's title when it was redeemed. */
     title: text(),
-    mallId: text(),
+    /** The mall in whose books it stands. */
+    mallId: text().notNull(),
     /** What a reversal could not take back. */
     shortfall: integer().notNull().default(0),
     /** What a reversal adds to the debt of `debtorId`, or a repayment takes off it. That may be another account of the same person. */
@@ -41,6 +42,7 @@ export const pointTxns = pgTable(
   },
   table => [
     uniqueIndex().on(table.memberId, table.seq),
+    index().on(table.createdAt),
     uniqueIndex('point_txns_once_per_receipt')
       .on(table.refId, table.type, table.refPart)
       .where(sql`${table.refType} = 'receipt'`),
@@ -69,6 +71,7 @@ export const pointLots = pgTable(
     txnId: txnId(),
     memberId: memberId(),
     seq: integer().notNull(),
+    mallId: text().notNull(),
     expiresAt: date().notNull(),
     remaining: integer().notNull(),
     lapsed: integer().notNull().default(0),

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { endsAfterStart } from '../../../domain/common/period';
 import { addMs } from '../../../domain/common/time';
 import { type PromoChanges, type PromoInput, promoPhase } from '../../../domain/promos/promo';
+import type { AuditAction } from '../../../locales/server/auditActions';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
@@ -38,9 +39,16 @@ async function lockPromo(tx: Database, staff: Staff, id: string): Promise<PromoR
   return staff.requireFirst(await tx.select().from(promos).where(thisPromo).for('no key update'));
 }
 
-async function write(tx: Database, ctx: Context, staff: Staff, action: string, id: string, columns: Partial<PromoRow>): Promise<void> {
+async function write(
+  tx: Database,
+  ctx: Context,
+  staff: Staff,
+  action: AuditAction,
+  { id, mallIds }: PromoRow,
+  columns: Partial<PromoRow>
+): Promise<void> {
   await tx.update(promos).set(columns).where(eq(promos.id, id));
-  await audit(tx, { staffId: staff.id, action, targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action, targetId: id, mallIds: [...mallIds, ...(columns.mallIds ?? [])], at: ctx.now() });
 }
 
 const asColumns = ({ mallIds, startsAt, endsAt }: Pick<PromoInput | PromoRow, 'mallIds' | 'startsAt' | 'endsAt'>) => ({
@@ -53,7 +61,7 @@ export async function createPromo(tx: Database, ctx: Context, staff: Staff, inpu
   const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
   await checkPromo(tx, ctx, staff, promo);
   await tx.insert(promos).values(promo);
-  await audit(tx, { staffId: staff.id, action: 'promo.create', targetId: promo.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'promo.create', targetId: promo.id, mallIds: promo.mallIds, at: ctx.now() });
   return getStaffPromo(tx, staff, promo.id);
 }
 
@@ -64,8 +72,8 @@ export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: 
   await checkPromo(tx, ctx, staff, promo, before);
   // A promo that begins to run again is announced again, to those who have not heard of it.
   if (promoPhase(before, ctx.now()) !== 'live') promo.announcedAt = null;
-  const action = promo.status === before.status ? 'update' : { published: 'publish', draft: 'withdraw' }[promo.status];
-  await write(tx, ctx, staff, `promo.${action}`, id, promo);
+  const action = promo.status === before.status ? 'update' : ({ published: 'publish', draft: 'withdraw' } as const)[promo.status];
+  await write(tx, ctx, staff, `promo.${action}`, before, promo);
   return getStaffPromo(tx, staff, id);
 }
 
@@ -74,12 +82,12 @@ export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: str
   if (promoPhase(promo, ctx.now()) !== 'live') throw refusal(409, 'not_running');
   // `endsAt` is the last open instant, and must follow the start.
   const endsAt = addMs(ctx.now(), -1);
-  await write(tx, ctx, staff, 'promo.end', id, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });
+  await write(tx, ctx, staff, 'promo.end', promo, { endsAt, startsAt: promo.startsAt < endsAt ? promo.startsAt : addMs(endsAt, -1) });
   return getStaffPromo(tx, staff, id);
 }
 
 export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string) {
-  await lockPromo(tx, staff, id);
-  await write(tx, ctx, staff, 'promo.archive', id, { archivedAt: ctx.now() });
+  const promo = await lockPromo(tx, staff, id);
+  await write(tx, ctx, staff, 'promo.archive', promo, { archivedAt: ctx.now() });
   return { ok: true as const };
 }

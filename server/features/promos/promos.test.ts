@@ -28,7 +28,7 @@ const idsAt = async (client: Client, path: string): Promise<string[]> =>
 const upload = async () => (await staff.upload('/staff/media', { kind: 'promo' }, await anyPhoto())).body.key;
 const earn = (memberId: string, points: number, at = START) =>
   server.ctx.db.transaction(tx =>
-    postEarning(tx, { ...server.ctx, now: () => at }, { memberId, points, tierPoints: points, receiptId: randomUUID() })
+    postEarning(tx, { ...server.ctx, now: () => at }, { memberId, mallId: WIB_MALL, points, tierPoints: points, receiptId: randomUUID() })
   );
 const noticesOf = (promo: { id: string }) => notificationsSent(server, eq(notifications.targetId, promo.id));
 const heardBy = async (promo: { id: string }) => (await noticesOf(promo)).map(notice => notice.memberId);

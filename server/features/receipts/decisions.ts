@@ -42,9 +42,9 @@ async function decide(tx: Database, ctx: Context, id: string, decision: Partial<
 
 /** Posts a locked claim's points. Without `decidedBy` the approval is automatic. */
 export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>): Promise<NamedReceipt> {
-  const { id, memberId } = receipt;
+  const { id, memberId, mallId } = receipt;
   const earning = earningOf(receipt);
-  const { balance, tier, previousTier, txn } = await postEarning(tx, ctx, { memberId, receiptId: id, ...earning });
+  const { balance, tier, previousTier, txn } = await postEarning(tx, ctx, { memberId, mallId, receiptId: id, ...earning });
   const decision: Partial<ReceiptRow> = {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',

@@ -18,6 +18,8 @@ import { type ClaimedFields, type ReceiptRow, receipts } from '../receipts/table
 
 const UNIQUE_VIOLATION = '23505';
 
+const aboutClaim = ({ id, mallId, memberId }: ReceiptRow) => ({ targetId: id, mallIds: [mallId], memberId });
+
 async function takeClaim(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
   const receipt = staff.requireFirst(await tx.select().from(receipts).where(eq(receipts.id, id)));
   if (isOwn(staff, receipt)) throw refusal(403, 'own_claim');
@@ -58,7 +60,7 @@ export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id:
   if (alias) await keepAlias(tx, receipt.tenantId, alias);
   const named = await approve(tx, ctx, receipt, { decidedBy: staff.id });
   const details = { points: named.receipt.points, corrected, ...(alias && { aliasFor: receipt.tenantId }) };
-  await audit(tx, { staffId: staff.id, action: 'receipt.approve', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.approve', ...aboutClaim(receipt), details, at: ctx.now() });
   return named;
 }
 
@@ -66,7 +68,13 @@ const reasonOf = ({ preset, reason }: Rejection): StaffReason => ({ preset: pres
 
 export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
   const receipt = await takeClaimInReview(tx, staff, id);
-  await audit(tx, { staffId: staff.id, action: 'receipt.reject', targetId: id, details: { preset: rejection.preset }, at: ctx.now() });
+  await audit(tx, {
+    staffId: staff.id,
+    action: 'receipt.reject',
+    ...aboutClaim(receipt),
+    details: { preset: rejection.preset },
+    at: ctx.now(),
+  });
   return reject(tx, ctx, receipt, reasonOf(rejection), staff.id);
 }
 
@@ -74,7 +82,7 @@ export async function confirmClaim(tx: Database, ctx: Context, staff: Staff, id:
   const receipt = await takeClaim(tx, staff, id);
   if (!isUnseen(receipt)) throw refusal(409, 'not_unseen');
   await changeClaim(tx, receipt.id, { confirmedAt: ctx.now() });
-  await audit(tx, { staffId: staff.id, action: 'receipt.confirm', targetId: receipt.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.confirm', ...aboutClaim(receipt), at: ctx.now() });
   return namedReceipt(tx, receipt.id);
 }
 
@@ -93,6 +101,6 @@ export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id:
   if (!isApproved(receipt.status)) throw refusal(409, 'not_approved');
   const { txn, named } = await takeBack(tx, ctx, receipt, reversal);
   const details = { preset: reversal.preset, refundIdr: reversal.refundIdr, points: txn.points, shortfall: txn.shortfall };
-  await audit(tx, { staffId: staff.id, action: 'receipt.reverse', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'receipt.reverse', ...aboutClaim(receipt), details, at: ctx.now() });
   return named;
 }

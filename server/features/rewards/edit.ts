@@ -60,8 +60,10 @@ async function lockReward(tx: Database, staff: Staff, id: string): Promise<Rewar
 export async function createReward(tx: Database, ctx: Context, staff: Staff, input: RewardInput) {
   const id = randomUUID();
   const { stock, costPoints } = input;
-  await tx.insert(rewards).values({ ...(await checkedColumns(tx, ctx, staff, input)), id, stock, supplied: stock });
-  await audit(tx, { staffId: staff.id, action: 'reward.create', targetId: id, details: { stock, costPoints }, at: ctx.now() });
+  const columns = await checkedColumns(tx, ctx, staff, input);
+  await tx.insert(rewards).values({ ...columns, id, stock, supplied: stock });
+  const details = { stock, costPoints };
+  await audit(tx, { staffId: staff.id, action: 'reward.create', targetId: id, mallIds: columns.mallIds, details, at: ctx.now() });
   return presentReward(tx, id);
 }
 
@@ -76,13 +78,14 @@ export async function updateReward(tx: Database, ctx: Context, staff: Staff, id:
     .set({ ...columns, stock: before.stock + stockChange, supplied: before.supplied + stockChange })
     .where(eq(rewards.id, id));
   const details = { stockChange, costPoints: columns.costPoints };
-  await audit(tx, { staffId: staff.id, action: 'reward.update', targetId: id, details, at: ctx.now() });
+  const mallIds = [...before.mallIds, ...columns.mallIds];
+  await audit(tx, { staffId: staff.id, action: 'reward.update', targetId: id, mallIds, details, at: ctx.now() });
   return presentReward(tx, id);
 }
 
 export async function archiveReward(tx: Database, ctx: Context, staff: Staff, id: string) {
-  await lockReward(tx, staff, id);
+  const { mallIds } = await lockReward(tx, staff, id);
   await tx.update(rewards).set({ archivedAt: ctx.now() }).where(eq(rewards.id, id));
-  await audit(tx, { staffId: staff.id, action: 'reward.archive', targetId: id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'reward.archive', targetId: id, mallIds, at: ctx.now() });
   return { ok: true as const };
 }

@@ -11,7 +11,10 @@ import { issuePickUpVoucher, issueVoucher } from '../vouchers/issue';
 
 const value = sql.placeholder;
 
-type Offered = Omit<Reward, 'available' | 'template' | 'drawId'>;
+interface Offered extends Omit<Reward, 'available' | 'template' | 'drawId'> {
+  /** In whose books the redemption stands: the member's chosen mall if it offers the reward, or else the first that does. */
+  mallId: string;
+}
 
 const readReward = statement<{ id: string; memberId: string }, Offered & { isSuspended: boolean }>(
   'reward_read',
@@ -19,6 +22,7 @@ const readReward = statement<{ id: string; memberId: string }, Offered & { isSus
   select r.id, kind, r.mall_ids as "mallIds", title, description, cost_points as "costPoints", stock,
     to_json(starts_at) as "startsAt", to_json(ends_at) as "endsAt", voucher_template_id as "voucherTemplateId",
     (select json_build_object('id', d.id, 'name', name, 'closesAt', closes_at) from draws d where d.id = r.draw_id) as draw,
+    coalesce((select mall_id from members where id = ${value('memberId')} and mall_id = any(r.mall_ids)), r.mall_ids[1]) as "mallId",
     ${isPersonSuspended(value('memberId'))} as "isSuspended"
   from rewards r where r.id = ${value('id')} and archived_at is null`
 );
@@ -55,11 +59,7 @@ function requireOnOffer(reward: Offered, now: Date, agreedCost = reward.costPoin
   if (agreedCost !== costPoints) throw refusal(409, 'cost_changed', costPoints).with({ costPoints });
 }
 
-const priceOf = ({ costPoints, title, mallIds }: Offered) => ({
-  points: costPoints,
-  title,
-  mallId: mallIds.length === 1 ? mallIds[0] : null,
-});
+const priceOf = ({ costPoints, title, mallId }: Offered) => ({ points: costPoints, title, mallId });
 
 async function enterDraw(tx: Database, ctx: Context, memberId: string, reward: Offered, draw: Draw) {
   const entry = { id: randomUUID(), memberId, drawId: draw.id };

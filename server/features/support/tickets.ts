@@ -64,9 +64,15 @@ export async function replyAsMember(tx: Database, caller: Caller, id: string, te
   return addMessage(tx, await ownTicket(tx, caller, id), 'member', text, at);
 }
 
+const aboutTicket = ({ id, mallId, memberId }: TicketRow, staff: Staff) => ({
+  targetId: id,
+  mallIds: mallId ? [mallId] : staff.mallIds,
+  memberId,
+});
+
 export async function answerTicket(tx: Database, staff: Staff, id: string, text: string, at: Date) {
   const ticket = await addMessage(tx, await ticketForStaff(tx, staff, id), 'staff', text, at);
-  await audit(tx, { staffId: staff.id, action: 'ticket.answer', targetId: id, at });
+  await audit(tx, { staffId: staff.id, action: 'ticket.answer', ...aboutTicket(ticket, staff), at });
   await notify(tx, ticket.memberId, {
     kind: 'support',
     occasion: `ticket:${id}:${ticket.messages.length}`,
@@ -80,6 +86,6 @@ export async function answerTicket(tx: Database, staff: Staff, id: string, text:
 
 export async function closeTicket(tx: Database, staff: Staff, id: string, at: Date) {
   const ticket = await ticketForStaff(tx, staff, id);
-  await audit(tx, { staffId: staff.id, action: 'ticket.close', targetId: id, at });
+  await audit(tx, { staffId: staff.id, action: 'ticket.close', ...aboutTicket(ticket, staff), at });
   return change(tx, ticket, { status: 'closed', updatedAt: at });
 }

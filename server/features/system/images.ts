@@ -33,7 +33,7 @@ export function addImageRoutes(router: Router, ctx: Context, features: Feature[]
   router.handle(mediaApi.upload, async ({ caller, body: { kind }, image }) => {
     const key = newMediaKey(kind);
     await ctx.media.put(key, await reencodeImage(image, LONG_EDGES[kind]));
-    await audit(ctx.db, { staffId: caller.id, action: 'media.upload', targetId: key, at: ctx.now() });
+    await audit(ctx.db, { staffId: caller.id, action: 'media.upload', targetId: key, mallIds: caller.mallIds, at: ctx.now() });
     return { key };
   });
 }

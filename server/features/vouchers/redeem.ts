@@ -52,6 +52,7 @@ export async function redeemVoucher(tx: Database, ctx: Context, staff: Staff, { 
 
   const use = { usedAt: now, usedAtTenantId: tenant.id, remindAt: null };
   await tx.update(vouchers).set(use).where(thisVoucher);
-  await audit(tx, { staffId: staff.id, action: 'voucher.redeem', targetId: voucher.id, details: { tenantId }, at: now });
+  const about = { targetId: voucher.id, mallIds: [tenant.mallId], memberId: voucher.memberId };
+  await audit(tx, { staffId: staff.id, action: 'voucher.redeem', ...about, details: { tenantId }, at: now });
   return presentVoucher({ ...voucher, ...use, usedAtTenantName: tenant.name, usedAtMallId: tenant.mallId }, now);
 }

@@ -25,7 +25,7 @@ export async function requireTemplate(db: Database, staff: Staff, id: string): P
 export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput) {
   const mallIds = [...new Set(input.mallIds ?? staff.mallIds)];
   const template = { ...input, id: randomUUID(), mallIds, createdAt: ctx.now() };
-  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, mallIds, at: ctx.now() });
   return single(await tx.insert(voucherTemplates).values(template).returning());
 }
 
@@ -35,7 +35,7 @@ export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, i
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) throw refusal(409, 'below_issued', before.issued);
   const details = { fields: Object.keys(changes) };
-  await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, mallIds, details, at: ctx.now() });
   return single(
     await tx
       .update(voucherTemplates)

@@ -1,0 +1,94 @@
+const en = {
+  'receipt.approve': 'Approved a claim',
+  'receipt.reject': 'Rejected a claim',
+  'receipt.confirm': 'Confirmed an automatic approval',
+  'receipt.reverse': 'Reversed or refunded a claim',
+  'points.adjust': 'Adjusted points',
+
+  'member.look': 'Checked a member and found nothing wrong',
+  'member.suspend': 'Suspended a member',
+  'member.reinstate': 'Reinstated a member',
+
+  'staff.grant': 'Gave a staff role',
+  'staff.revoke': 'Revoked a staff role',
+
+  'ticket.answer': 'Answered a ticket',
+  'ticket.close': 'Closed a ticket',
+
+  'voucher.redeem': 'Used a voucher',
+  'voucher_template.create': 'Created a voucher template',
+  'voucher_template.update': 'Changed a voucher template',
+
+  'promo.create': 'Created a promo',
+  'promo.update': 'Changed a promo',
+  'promo.publish': 'Published a promo',
+  'promo.withdraw': 'Withdrew a promo',
+  'promo.end': 'Ended a promo',
+  'promo.archive': 'Archived a promo',
+
+  'reward.create': 'Created a reward',
+  'reward.update': 'Changed a reward',
+  'reward.archive': 'Archived a reward',
+
+  'event.create': 'Created an event',
+  'event.update': 'Changed an event',
+  'event.archive': 'Archived an event',
+
+  'tenant.create': 'Added a tenant',
+  'tenant.update': 'Changed a tenant',
+  'tenants.import': 'Imported tenants',
+  'mall.import': 'Imported a mall',
+
+  'news.send': 'Sent news',
+  'media.upload': 'Uploaded an image',
+};
+
+/** All that the audit log can record, so nothing is recorded that it couldn't put in words. */
+export type AuditAction = keyof typeof en;
+
+const id: Record<AuditAction, string> = {
+  'receipt.approve': 'Menyetujui klaim',
+  'receipt.reject': 'Menolak klaim',
+  'receipt.confirm': 'Mengonfirmasi persetujuan otomatis',
+  'receipt.reverse': 'Membatalkan klaim atau mencatat pengembalian dana',
+  'points.adjust': 'Menyesuaikan poin',
+
+  'member.look': 'Memeriksa member dan tidak menemukan masalah',
+  'member.suspend': 'Menangguhkan member',
+  'member.reinstate': 'Memulihkan member',
+
+  'staff.grant': 'Memberikan peran staf',
+  'staff.revoke': 'Mencabut peran staf',
+
+  'ticket.answer': 'Menjawab tiket',
+  'ticket.close': 'Menutup tiket',
+
+  'voucher.redeem': 'Memakai voucher',
+  'voucher_template.create': 'Membuat templat voucher',
+  'voucher_template.update': 'Mengubah templat voucher',
+
+  'promo.create': 'Membuat promo',
+  'promo.update': 'Mengubah promo',
+  'promo.publish': 'Menerbitkan promo',
+  'promo.withdraw': 'Menarik promo',
+  'promo.end': 'Mengakhiri promo',
+  'promo.archive': 'Mengarsipkan promo',
+
+  'reward.create': 'Membuat hadiah',
+  'reward.update': 'Mengubah hadiah',
+  'reward.archive': 'Mengarsipkan hadiah',
+
+  'event.create': 'Membuat acara',
+  'event.update': 'Mengubah acara',
+  'event.archive': 'Mengarsipkan acara',
+
+  'tenant.create': 'Menambahkan tenant',
+  'tenant.update': 'Mengubah tenant',
+  'tenants.import': 'Mengimpor tenant',
+  'mall.import': 'Mengimpor mal',
+
+  'news.send': 'Mengirim berita',
+  'media.upload': 'Mengunggah gambar',
+};
+
+export const AUDIT_ACTIONS = { en, id };
