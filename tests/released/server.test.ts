@@ -28,10 +28,11 @@ async function openRestored(place: Place, migrations = knownMigrations()): Promi
   return openPlace(place);
 }
 
-/** The English reason for a total below the minimum has been reworded since, so its code stands for it. */
+/** The English reason for a total below the minimum has been reworded since, so its code stands for it. And every ledger row has a mall now. */
 const comparable = (body: object): object =>
   JSON.parse(JSON.stringify(body), (_key, value) => {
     if (value?.rejectCode === 'below_minimum') delete value.rejectReason;
+    if (value?.balanceAfter !== undefined && value.mallId === null) delete value.mallId;
     return value;
   });
 
