@@ -9,8 +9,9 @@ export interface Derived {
 
 /** Tills round the change to the coins in the drawer. */
 export const COIN_ROUNDING = 500;
+export const isAbout = (one: number, other: number) => Math.abs(one - other) < COIN_ROUNDING;
 
-const valuesOf = (figures: Figure[]) => figures.map(({ value }) => value);
+export const valuesOf = (figures: Figure[]) => figures.map(({ value }) => value);
 
 /** The money handed over, in one payment or several, less the change. */
 export function paidLessChange(figures: Figure[]): Derived[] {
@@ -35,7 +36,7 @@ export function tenderTriples(figures: Figure[]): { total: Figure; tender: Figur
 }
 
 /** The results of applying each adjustment. Rounding and unlabelled amounts often lack their sign, so they go both ways. */
-function adjustedTotals(base: number, adjustments: Figure[]): number[] {
+export function adjustedTotals(base: number, adjustments: Figure[]): number[] {
   return adjustments.reduce(
     (totals, { kind, value, isNegative }) => {
       const signs = kind === 'charge' ? [1] : kind === 'discount' || isNegative ? [-1] : [1, -1];
@@ -45,7 +46,7 @@ function adjustedTotals(base: number, adjustments: Figure[]): number[] {
   );
 }
 
-const MOST_ADJUSTMENTS = 5;
+export const MOST_ADJUSTMENTS = 5;
 const TAX_RATES = [0.1, 0.11];
 
 /** Whether this figure equals a subtotal or total above it, with the charges and discounts between them. */

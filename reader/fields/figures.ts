@@ -19,6 +19,8 @@ export const TOTAL_KINDS: Figure['kind'][] = ['grandTotal', 'total', 'sum', 'tot
 export const PAYMENT_KINDS: Figure['kind'][] = ['cash', 'cashless'];
 export const ADJUSTMENT_KINDS: Figure['kind'][] = ['charge', 'discount', 'rounding'];
 
+export const isTotal = ({ kind }: Figure) => TOTAL_KINDS.includes(kind);
+export const isPaymentOrChange = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';
 /** A subtotal or a total, which charges and discounts may follow. */
 export const isBase = ({ kind }: Figure) => kind === 'subtotal' || TOTAL_KINDS.includes(kind);
 

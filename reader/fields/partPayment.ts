@@ -1,5 +1,5 @@
 import { sum } from '../statistics';
-import { COIN_ROUNDING } from './arithmetic';
+import { COIN_ROUNDING, isAbout } from './arithmetic';
 import { type Figure, isBase, PAYMENT_KINDS } from './figures';
 import { BALANCE_LABELS, DEPOSIT_LABELS, OWED_LABELS, STORED_VALUE_LABELS } from './vocabulary/money';
 import { ADVERT_WORDS } from './vocabulary/smallPrint';
@@ -16,7 +16,6 @@ const isBalance = (figure: Figure) => isOwed(figure) || (saysBalance(figure.labe
 const isDeposit = (figure: Figure) => saysDeposit(figure.label) && !isAdvert(figure.label) && !saysBalance(figure.label);
 const isPayment = (figure: Figure) =>
   PAYMENT_KINDS.includes(figure.kind) && !isDeposit(figure) && !saysBalance(figure.label) && !isOwed(figure);
-const isAbout = (one: number, other: number) => Math.abs(one - other) < COIN_ROUNDING;
 
 /** What was paid with this paper, where its amounts show that to be only part of the price. It may be nothing. */
 export function partPaid(figures: Figure[]): number | null {

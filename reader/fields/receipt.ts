@@ -5,6 +5,7 @@ import { findNumbers } from './numbers';
 import type { ParsedField } from './parsedField';
 import { layOut, type Layout } from './rows';
 import { type Sections, sectionsOf } from './sections';
+import { withSettledTotal } from './settledTotal';
 import { type ShopText, shopTextsOf } from './shop';
 import { findTotal, type ParsedTotal } from './total';
 
@@ -27,5 +28,13 @@ export function parseLayout(layout: Layout): Receipt {
   const sections = sectionsOf(layout.rows, figures);
   const date = findDate(layout.rows);
   const numbers = findNumbers(layout.rows, figures, sections, date?.value ?? null);
-  return { layout, sections, figures, shopTexts: shopTextsOf(layout, sections), total: findTotal(figures), date, numbers };
+  return {
+    layout,
+    sections,
+    figures,
+    shopTexts: shopTextsOf(layout, sections),
+    total: findTotal(withSettledTotal({ layout, sections, figures })),
+    date,
+    numbers,
+  };
 }

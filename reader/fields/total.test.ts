@@ -80,3 +80,22 @@ test.each([
 ])('does not vouch for %s when the total is cut off', (_, rows) => {
   expect(totalOf(rows)?.isPayable).not.toBe(true);
 });
+
+test.each([
+  ['lost its first digit, by the items', 'Roti=50.000|Susu=34.900|TOTAL=4.900', 84_900],
+  ['lost its first digit, by the tax', 'Subtotal=77.182|PB1=7.718|TOTAL=4.900|Tunai=100.000', 84_900],
+  ['lost its first digit, by the card', 'TOTAL=4.900|Debit=84.900', 84_900],
+  ['lost the digit before a zero', 'Roti=50.000|Susu=55.000|TOTAL=05.000', 105_000],
+  ['stands by the tax', 'Subtotal|PB1=77.182|TOTAL=7.718|Tunai=84.900|Kembali=100.000', 84_900],
+  ['stands by the cash', 'Roti=77.182|Subtotal=7.718|PB1=84.900|TOTAL=100.000|Tunai=15.100|Kembali', 84_900],
+  ['stands by the cash, with its own amount lost', 'Roti=50.000|Susu=34.900|TOTAL=100.000|Tunai=15.100|Kembali', 84_900],
+  ['stands by the included tax', 'Roti=50.000|Susu=34.900|TOTAL=8.414|QRIS=84.900', 84_900],
+  ['was not read', 'Roti=50.000|Susu=34.900|TOTAL|Tunai=100.000|Kembali=15.100', 84_900],
+])('the sums settle a total that %s', (_, rows, value) => expect(totalOf(rows)).toMatchObject({ value, isPayable: true }));
+
+test.each([
+  ['a voucher', 'Sepatu=184.900|Subtotal=184.900|Voucher=100.000|TOTAL=84.900'],
+  ['a saving', 'Subtotal=184.900|Anda Hemat=100.000|TOTAL=84.900'],
+  ['a discount that was not read', 'Sepatu=184.900|TOTAL=84.900|Tunai=100.000'],
+  ['a discount that was not read, and cash for the full price', 'Sepatu=100.000|TOTAL=84.900|Tunai=100.000'],
+])('the sums do not raise a total that follows %s', (_, rows) => expect(totalOf(rows)?.value).toBe(84_900));

@@ -1,7 +1,7 @@
 import { legibilityOf, type TextLine } from '../lines';
 import { best, sum } from '../statistics';
 import { COIN_ROUNDING, type Derived, followsFromAbove, itemsSum, paidLessChange, tenderTriples } from './arithmetic';
-import { ADJUSTMENT_KINDS, type Figure, PAYMENT_KINDS, SMALLEST_TOTAL, TOTAL_KINDS } from './figures';
+import { ADJUSTMENT_KINDS, type Figure, isPaymentOrChange, isTotal, SMALLEST_TOTAL } from './figures';
 import type { ParsedField } from './parsedField';
 import { distance } from './spelling';
 
@@ -28,9 +28,6 @@ const SUPERSEDED = 0.3;
 const ENOUGH_TO_SHOW = 1;
 const ENOUGH_TO_PAY = 2.5;
 const CONFIRMED = 4;
-
-const isTotal = ({ kind }: Figure) => TOTAL_KINDS.includes(kind);
-const isPaymentOrChange = ({ kind }: Figure) => PAYMENT_KINDS.includes(kind) || kind === 'change';
 
 /** The last total before the payment counts; one above it is a step on the way, and one after it is a summary of something else. */
 function labelWeight(figures: Figure[], figure: Figure): number {

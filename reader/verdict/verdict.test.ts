@@ -121,6 +121,23 @@ test.each(['Es Teh               Rp80.000-', 'Es Teh                  9.000-', '
   row => expect(reasonsFor({}, withRow(`                         VOID\n${row}`, 8))).toContain('void')
 );
 
+const withRowAs = (label: string, rows: string) => ROWS.map(row => (row.startsWith(label) ? rows : row));
+
+test('tells staff of a claimed total that the sums contradict', () => {
+  const rows = withRowAs('TOTAL', 'TOTAL               2.200.000');
+  expect(reasonsFor({ amountIdr: 2_200_000 }, rows)).toEqual(['total_mismatch', 'sums_differ']);
+});
+
+test.each([220_000, 70_000])('takes a claim of %d as a part payment, and reads what was paid', amountIdr => {
+  const rows = [...ROWS.slice(0, -3), 'UANG MUKA              70.000', 'SISA                  150.000'];
+  expect([reasonsFor({ amountIdr }, rows), readingOf(receiptOf(rows)).paidIdr]).toEqual([['part_payment'], 70_000]);
+});
+
+test('lets a top-up pass only where the tenant earns on it', () => {
+  const rows = withRowAs('Nasi Goreng', 'Top Up Kartu          120.000');
+  expect([reasonsFor({}, rows), reasonsFor({ earnsOnTopUps: true }, rows)]).toEqual([['top_up'], []]);
+});
+
 test('lets one voided item pass', () => {
   expect(reasonsFor({}, withRow('Es Teh                  9.000\nVOID\nEs Teh                 -9.000', 8))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
+import { inflatedTotals } from '../fields/inflatedTotal';
 import { findMarks } from '../fields/marks';
 import { NUMBER_CONFIDENCE } from '../fields/numbers';
 import { partPaid } from '../fields/partPayment';
@@ -59,8 +60,10 @@ export function reasonsAgainst(paper: Receipt, claim: ClaimToCheck): ReviewReaso
   if (!total && !date && numbers.length === 0) return [...marks, 'unreadable'];
 
   const claimedKey = claim.receiptNo === null ? null : receiptNumberKey(claim.receiptNo);
+  const isClaimed = (amountIdr: number) => Math.abs(amountIdr - claim.amountIdr) <= TOTAL_TOLERANCE_IDR;
   const failures: [ReviewReason, boolean][] = [
-    ['total_mismatch', !total?.isPayable || !(Math.abs(total.value - claim.amountIdr) <= TOTAL_TOLERANCE_IDR)],
+    ['total_mismatch', !total?.isPayable || !(isClaimed(total.value) || isClaimed(partPaid(receipt.figures) || total.value))],
+    ['sums_differ', inflatedTotals(receipt).some(isClaimed)],
     ['number_mismatch', claimedKey !== null && !numbers.some(({ value }) => receiptNumberKey(value) === claimedKey)],
     ['tenant_mismatch', !isNamed && !till?.isFromTill],
     ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
