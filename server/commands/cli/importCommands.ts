@@ -16,7 +16,7 @@ export function addImportCommands(program: Command): void {
 
   storedDataCommand(parent, 'tenants')
     .description("add and update a mall's tenants")
-    .argument('<file>', 'a CSV file')
+    .argument('<file>', 'an .xlsx or CSV file')
     .requiredOption('--mall <id>', 'the mall that they belong to')
     .option('--dry-run', 'check the file and report, but save nothing')
     .action(async (file: string, options: StoredDataOptions & { mall: string; dryRun?: boolean }) => {

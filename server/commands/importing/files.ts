@@ -16,8 +16,8 @@ async function readBounded(path: string, maxBytes: number): Promise<Buffer> {
   return readFile(path).catch(unreadable);
 }
 
-export const readImportFile = (path: string) =>
-  readBounded(path, MAX_FILE_BYTES).catch((error: Error) => refuse([`${path}: ${error.message}`]));
+export const readImportFile = (path: string, maxBytes = MAX_FILE_BYTES) =>
+  readBounded(path, maxBytes).catch((error: Error) => refuse([`${path}: ${error.message}`]));
 
 /** Reads a logo or a drawing that an import file names. What it holds becomes public, so it must lie in that file's folder or below. */
 export async function readAttachment(importFile: string, name: string, maxBytes: number): Promise<Buffer> {

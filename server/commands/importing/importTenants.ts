@@ -6,10 +6,11 @@ import { createNamesakeFinder } from '../../../domain/malls/aliases';
 import { MAX_ALIASES, MAX_TENANTS_PER_MALL, type TenantFields } from '../../../domain/malls/tenant';
 import type { MapNode } from '../../../domain/plan/floorPlan';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
-import { everyTenantOf, listMalls, lockMall, planOf } from '../../features/malls/queries';
+import { everyTenantOf, lockMall, planOf } from '../../features/malls/queries';
 import { type TenantRow, tenants } from '../../features/malls/tables';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
+import { mallNamed } from './mallNamed';
 import { matchTenants } from './matchTenants';
 import { Problems, quoted, refuse } from './problems';
 import { readTenantFile, type TenantLine } from './tenantFile';
@@ -79,17 +80,17 @@ function remarksOn({ line, before, fields }: Change): string[] {
   return remarks.filter(Boolean).map(remark => `Row ${line.row}, ${line.name}: ${remark}`);
 }
 
-/** Adds and updates a mall's tenants from a CSV file, all or none. Returns the lines of a report. */
+/** Adds and updates a mall's tenants from a sheet, all or none. Returns the lines of a report. */
 export async function importTenants(
   { db, media, now }: Context,
   path: string,
   { mallId, isDryRun = false }: { mallId: string; isDryRun?: boolean }
 ): Promise<string[]> {
+  const { floors } = await mallNamed(db, mallId);
+  const { lines, remarks } = await readTenantFile(path, floors);
   return db.transaction(async tx => {
     const mall = await lockMall(tx, mallId);
-    if (!mall)
-      refuse([`There is no mall ${quoted(mallId)}. Malls: ${(await listMalls(tx)).map(({ id }) => id).join(', ') || 'none yet'}.`]);
-    const { lines, ignored } = await readTenantFile(path, mall.floors);
+    if (!mall || !isDeepStrictEqual(mall.floors, floors)) refuse(["The mall's floors changed meanwhile. Run the import again."]);
     const changes = planChanges(lines, await everyTenantOf(tx, mallId), (await planOf(tx, mallId)).nodes);
     const added = changes.filter(({ before }) => !before);
     const updated = changes.flatMap(({ before, fields }) =>
@@ -106,7 +107,7 @@ export async function importTenants(
     const counts = `${added.length} added, ${updated.length} updated, ${changes.length - added.length - updated.length} unchanged`;
     return [
       isDryRun ? `Dry run, nothing was saved. ${mall.name} would have ${counts}.` : `${mall.name}: ${counts}.`,
-      ...(ignored.length > 0 ? [`Ignored columns: ${ignored.join(', ')}`] : []),
+      ...remarks,
       ...changes.flatMap(remarksOn),
     ];
   });

@@ -47,21 +47,21 @@ const noise = fc.oneof(
 const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), noise), { minLength: 1, maxLength: 4 });
 
 test.each<[string, (source: Buffer) => unknown]>([
-  ['tenants.csv', source => readTenantSheet(source).rows.map(row => readTenantCells(row, ['G', '1']))],
+  ['tenants.csv', async source => (await readTenantSheet(source)).rows.map(row => readTenantCells(row, ['G', '1']))],
   ['mall.json', parseMallFile],
   ['floor.svg', source => cleanDrawing(source, SIZE)],
 ])('a damaged %s is read or refused with a cause, and never yields text that cannot be stored', (name, read) => {
   const example = readFileSync(packagePath('docs/examples', name), 'utf8');
-  const property = fc.property(edits, changes => {
+  const property = fc.asyncProperty(edits, async changes => {
     const damaged = changes.reduce(
       (text, [at, cut, put]) => text.slice(0, at % text.length) + put + text.slice((at % text.length) + cut),
       example
     );
     try {
-      return !JSON.stringify(read(Buffer.from(damaged))).includes('\\u0000');
+      return !JSON.stringify(await read(Buffer.from(damaged))).includes('\\u0000');
     } catch (error) {
       return error instanceof OperatorError || error instanceof Problem;
     }
   });
-  fc.assert(property, { seed: 7, numRuns: 500 });
+  return fc.assert(property, { seed: 7, numRuns: 500 });
 });

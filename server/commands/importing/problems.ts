@@ -8,6 +8,8 @@ export class Problem extends Error {}
 
 export const quoted = (value: string) => JSON.stringify(value.length > 60 ? `${value.slice(0, 60)}…` : value);
 
+export const counted = (count: number, noun: string) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
 export function refuse(problems: string[]): never {
   const more = problems.length > MAX_LISTED ? [`…and ${problems.length - MAX_LISTED} more.`] : [];
   throw new OperatorError([...problems.slice(0, MAX_LISTED), ...more, 'Nothing was imported.'].join('\n'));
@@ -29,6 +31,33 @@ export class Problems {
 
   refuseIfAny(): void {
     if (this.lines.length > 0) refuse(this.lines);
+  }
+}
+
+/** Gathers the causes within one row, the first for each field. */
+export class Causes {
+  private readonly byField = new Map<unknown, string>();
+
+  add(field: unknown, cause: string): void {
+    if (!this.byField.has(field)) this.byField.set(field, cause);
+  }
+
+  /** The field's value, or nothing when reading it meets a Problem. Given the `cell`, the cause starts by naming it. */
+  attempt<Value>(field: string, read: () => Value, cell?: string): Value | undefined {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      return void this.add(field, cell ? `${field} ${quoted(cell)} ${error.message}` : error.message);
+    }
+  }
+
+  get isEmpty(): boolean {
+    return this.byField.size === 0;
+  }
+
+  asProblem(): Problem {
+    return new Problem([...this.byField.values()].join('; '));
   }
 }
 

@@ -2,8 +2,9 @@ import { CATEGORIES, type Category } from '../../../domain/common/category';
 import { foldText, spellingKey } from '../../../domain/common/search';
 import { parseClockTime } from '../../../domain/malls/openingHours';
 import { type DayHours, type Hours, tenantFieldsSchema } from '../../../domain/malls/tenant';
-import { causeOf, Problem, quoted } from './problems';
-import type { SheetRow } from './tenantSheet';
+import { causeOf, Causes, Problem, quoted } from './problems';
+import { cellsOf } from './sheet';
+import type { TenantSheetRow } from './tenantSheet';
 
 const DAY_COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 const CLOSED = ['closed', 'tutup', 'libur'];
@@ -54,7 +55,7 @@ function readDay(column: string, cell: string): DayHours {
 }
 
 /** `open` and `close` hold for every day whose own cell is empty. */
-function readHours(cells: SheetRow['cells']): Hours | undefined {
+function readHours(cells: TenantSheetRow['cells']): Hours | undefined {
   const { open = '', close = '' } = cells;
   if (!open && !close && !DAY_COLUMNS.some(day => cells[day])) return undefined;
   const usual: DayHours = open || close ? { open: readTime('open', open), close: readTime('close', close) } : 'closed';
@@ -62,33 +63,24 @@ function readHours(cells: SheetRow['cells']): Hours | undefined {
 }
 
 /** A tenant's fields from one row, without those whose cell is empty. It throws every cause that it finds as one Problem. */
-export function readTenantCells({ cells, isTooLong }: SheetRow, floors: string[]) {
-  if (isTooLong) throw new Problem('has more cells than the header; put quotes around text that holds the separator');
-  const causes = new Map<PropertyKey | undefined, string>();
-  const attempt = <Value>(field: string, read: () => Value) => {
-    try {
-      return read();
-    } catch (error) {
-      if (!(error instanceof Problem)) throw error;
-      return void causes.set(field, error.message);
-    }
-  };
+export function readTenantCells(row: TenantSheetRow, floors: string[]) {
+  const cells = cellsOf(row);
+  const causes = new Causes();
   const oneLine = (cell = '') => cell.replace(/\s+/g, ' ');
   const { data, error } = rowSchema.safeParse({
     name: oneLine(cells.name),
-    category: attempt('category', () => readCategory(cells.category ?? '')),
-    floor: attempt('floor', () => readFloor(cells.floor ?? '', floors)),
+    category: causes.attempt('category', () => readCategory(cells.category ?? '')),
+    floor: causes.attempt('floor', () => readFloor(cells.floor ?? '', floors)),
     unit: oneLine(cells.unit),
-    hours: attempt('hours', () => readHours(cells)),
+    hours: causes.attempt('hours', () => readHours(cells)),
     description: cells.description || undefined,
     aliases: cells.aliases?.split(/[|;\n]/).filter(alias => alias.trim()),
     outletText: oneLine(cells['outlet text']) || undefined,
   });
   for (const issue of error?.issues ?? []) {
     const [field] = issue.path;
-    if (!causes.has(field))
-      causes.set(field, `${String(field)} ${issue.code === 'too_small' ? 'is empty' : `is not valid (${causeOf(issue)})`}`);
+    causes.add(field, `${String(field)} ${issue.code === 'too_small' ? 'is empty' : `is not valid (${causeOf(issue)})`}`);
   }
-  if (!data || causes.size > 0) throw new Problem([...causes.values()].join('; '));
+  if (!data || !causes.isEmpty) throw causes.asProblem();
   return data;
 }

@@ -19,8 +19,8 @@ async function readLogo(path: string, name: string): Promise<TenantLine['logo']>
   }
 }
 
-export async function readTenantFile(path: string, floors: string[]): Promise<{ lines: TenantLine[]; ignored: string[] }> {
-  const { rows, ignored } = readTenantSheet(await readImportFile(path));
+export async function readTenantFile(path: string, floors: string[]): Promise<{ lines: TenantLine[]; remarks: string[] }> {
+  const { rows, remarks } = await readTenantSheet(await readImportFile(path));
   const problems = new Problems();
   const lines = new Map<string, TenantLine>();
   for (const row of rows) {
@@ -34,5 +34,5 @@ export async function readTenantFile(path: string, floors: string[]): Promise<{ 
     }
   }
   problems.refuseIfAny();
-  return { lines: [...lines.values()], ignored };
+  return { lines: [...lines.values()], remarks };
 }
