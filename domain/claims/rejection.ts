@@ -6,7 +6,15 @@ export const FREEING_PRESETS = ['not_genuine', 'someone_elses'] as const;
 export const CHEATING_PRESETS = ['claimed_before', ...FREEING_PRESETS] as const;
 
 /** The reasons that staff can give with one tap. The member reads them in their own language. */
-export const REJECT_PRESETS = ['photo_unclear', 'not_a_receipt', 'details_differ', 'other_shop', 'not_paid', ...CHEATING_PRESETS] as const;
+export const REJECT_PRESETS = [
+  'photo_unclear',
+  'not_a_receipt',
+  'details_differ',
+  'other_shop',
+  'not_paid',
+  'not_a_purchase',
+  ...CHEATING_PRESETS,
+] as const;
 export const REVERSE_PRESETS = ['refunded', ...CHEATING_PRESETS] as const;
 export const PRESETS = [...REJECT_PRESETS, 'refunded'] as const;
 export type Preset = (typeof PRESETS)[number];

@@ -47,6 +47,9 @@ export const claimCaseSchema = staffReceiptSchema.extend({
 });
 export type ClaimCase = z.infer<typeof claimCaseSchema>;
 
+/** What approving a claim as it stands earns on: no more than a part payment paid. */
+export const amountToApprove = ({ amountIdr, reading }: ClaimCase) => Math.min(amountIdr, reading?.paidIdr ?? amountIdr);
+
 /** An empty `receiptNo` means that no number is printed. */
 export const correctionsSchema = z.object({
   tenantId: idSchema,

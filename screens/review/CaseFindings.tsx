@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import type { ReviewReason } from '../../domain/claims/reading';
-import type { ClaimCase } from '../../domain/claims/review';
+import { amountToApprove, type ClaimCase } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
 
 interface CaseFindingsProps {
@@ -24,10 +24,12 @@ function Comparison({ claim }: { claim: ClaimCase }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { heading, receiptNos = [], purchaseDate, purchaseTime, totalIdr } = claim.reading ?? {};
+  const { heading, receiptNos = [], purchaseDate, purchaseTime, totalIdr, paidIdr } = claim.reading ?? {};
+  const readTotal = paidIdr ? t('review.paid', { amount: formatRupiah(paidIdr) }) : totalIdr == null ? null : formatRupiah(totalIdr);
+  const totalDoubt = amountToApprove(claim) < claim.amountIdr ? 'part_payment' : 'total_mismatch';
   const readMoment = purchaseDate && [format.date(purchaseDate), purchaseTime].filter(Boolean).join('\n');
   const rows: [label: string, claimed: string, read: string | null | undefined, mismatch: ReviewReason][] = [
-    [t('review.field.total'), formatRupiah(claim.amountIdr), totalIdr == null ? null : formatRupiah(totalIdr), 'total_mismatch'],
+    [t('review.field.total'), formatRupiah(claim.amountIdr), readTotal, totalDoubt],
     [t('review.field.tenant'), claim.tenantName, heading, 'tenant_mismatch'],
     [t('review.field.number'), claim.receiptNo ?? t('review.reason.no_number'), receiptNos.join('\n'), 'number_mismatch'],
     [t('review.field.date'), format.date(claim.purchaseDate), readMoment, 'date_mismatch'],

@@ -11,7 +11,7 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Row } from '../../components/Stack';
 import { useFormat } from '../../contexts/useFormat';
 import { claimableDates, duplicateKey } from '../../domain/claims/claim';
-import { type Approval, type ClaimCase, correctionsSchema } from '../../domain/claims/review';
+import { amountToApprove, type Approval, type ClaimCase, correctionsSchema } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
 import { earningOf } from '../../domain/points/earning';
 import { useTenants } from '../../hooks/directory/useTenants';
@@ -29,7 +29,8 @@ interface CorrectionSheetProps {
 export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tenantId, purchaseDate, amountIdr, reading } = claim;
+  const { tenantId, purchaseDate, reading } = claim;
+  const amountIdr = amountToApprove(claim);
   const form = useZodForm(correctionsSchema, { tenantId, purchaseDate, amountIdr, receiptNo: claim.receiptNo ?? '' });
   useOnEdit(form, onEdit);
   const { control } = form;
@@ -49,7 +50,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, on
       />
     </Row>
   );
-  const [readTotal, readDate, readNumbers] = [reading?.totalIdr, reading?.purchaseDate, reading?.receiptNos ?? []];
+  const [readTotal, readDate, readNumbers] = [reading?.paidIdr ?? reading?.totalIdr, reading?.purchaseDate, reading?.receiptNos ?? []];
   const isNumberRead = readNumbers.some(number => duplicateKey(number) === duplicateKey(values.receiptNo ?? null));
 
   return (

@@ -8,7 +8,8 @@ import { TapGuard, TapShield, useTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useScreenSize } from '../../contexts/useScreenSize';
 import { isApproved } from '../../domain/claims/claim';
-import type { Approval, ClaimCase, StaffReceipt } from '../../domain/claims/review';
+import { amountToApprove, type Approval, type ClaimCase, type StaffReceipt } from '../../domain/claims/review';
+import { formatRupiah } from '../../domain/common/money';
 import { earningOf } from '../../domain/points/earning';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
@@ -33,6 +34,9 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const guard = useTapGuard();
   const [sheet, setSheet] = useState<'correct' | 'reject' | null>(null);
   const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
+  const amountIdr = amountToApprove(claim);
+  const isPartPaid = amountIdr < claim.amountIdr;
+  const { points } = earningOf({ ...claim, ...claim.terms, amountIdr });
 
   function show(next: typeof sheet) {
     approval.reset();
@@ -46,7 +50,10 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   }
 
   async function approve(corrections?: Approval) {
-    const { ok, data } = await approval.run({ params: { id: claim.id }, body: { ...corrections, alias } });
+    const { ok, data } = await approval.run({
+      params: { id: claim.id },
+      body: { ...(isPartPaid && { amountIdr }), ...corrections, alias },
+    });
     if (ok) finish(data);
   }
 
@@ -68,7 +75,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!fitsTwoPanes && HALF} />
           <Button
             icon="check"
-            label={t('review.approve', { count: earningOf({ ...claim, ...claim.terms }).points })}
+            label={t(isPartPaid ? 'review.approvePaid' : 'review.approve', { count: points, amount: formatRupiah(amountIdr) })}
             isDisabled={guard.isGuarded}
             isLoading={approval.isPending}
             onPress={approve}
