@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
 import { formatRupiah } from '../../domain/common/money';
+import { plainPaperPhoto } from '../receipts/papers';
 import type { HttpMember } from '../support/httpClient';
+import { freshReceipt } from './claiming';
 import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
 
 const site = setUpSite();
@@ -65,6 +67,20 @@ test('staff correct and approve a claim, then find and reverse it', async () => 
   await tap(desk, 'Take the points back');
   await expectText(desk, 'This claim is closed.');
   expect((await member.get('/me')).body.pointsBalance).toBe(0);
+});
+
+test('one tap approves a part payment on what was paid', async () => {
+  const member = await site.newMember();
+  const { fields, tenantName } = await freshReceipt(9_500_000);
+  const rows = 'Sofa Rotan=9.500.000|TOTAL=9.500.000|Uang Muka=500.000|Sisa=9.000.000';
+  const { id } = (await member.upload('/receipts', fields, await plainPaperPhoto({ ...fields, tenantNames: [tenantName] }, rows))).body;
+  await member.get(`/me/receipts/${id}?wait=20`);
+
+  const desk = await site.open(`/app/staff/review?id=${id}`, { as: staff });
+  await expectText(desk, 'Rp500.000 paid');
+  await tap(desk, 'Approve Rp500.000, +50 points');
+  await expectText(desk, 'approved, +50 points');
+  expect((await member.get(`/me/receipts/${id}`)).body).toMatchObject({ status: 'approved', amountIdr: 500_000, points: 50 });
 });
 
 test('the queue is worked with the keyboard alone', async () => {

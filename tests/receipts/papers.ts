@@ -1,4 +1,5 @@
 // Draws the papers that a purchase can leave: its receipt, or a card terminal's slip.
+import type { ClaimToCheck } from '../../domain/claims/reading';
 import { addDays } from '../../domain/common/time';
 import { cashTendered, itemsCosting } from '../../server/demo/receipt/boughtItems';
 import { photograph } from '../../server/demo/receipt/photograph';
@@ -6,6 +7,7 @@ import { loadTypeface, printRows, type Row } from '../../server/demo/receipt/pri
 import { itemRows } from '../../server/demo/receipt/tillRows';
 import { AMOUNT_FORMS, DATE_FORMS } from './forms';
 import { adjustmentOf, type Mark, type Purchase, totalOf } from './purchases';
+import { splitRows } from './typedRows';
 
 /** Printed on every receipt, and never its number. */
 export const PHONE = '021-5550142';
@@ -82,6 +84,20 @@ export function receiptPhoto(purchase: Purchase, { mark, hasTwoNumbers = false }
   const rows = receiptRows(purchase, hasTwoNumbers);
   if (mark) rows.splice(Math.round(mark.depth * rows.length), 0, { [mark.side]: mark.text });
   return take(rows, purchase);
+}
+
+/** A paper with the usual head, and these rows as `splitRows` takes them. A row without an amount is centred. */
+export function plainPaperPhoto(claim: Pick<ClaimToCheck, 'tenantNames' | 'receiptNo' | 'purchaseDate'>, rows: string, heading = '') {
+  const printed: Row[] = [
+    { center: claim.tenantNames[0]?.toUpperCase(), scale: 1.4, isBold: true },
+    { center: `Telp ${PHONE}` },
+    { center: heading, isBold: true },
+    { left: `No. Struk: ${claim.receiptNo}` },
+    { left: `${claim.purchaseDate.split('-').reverse().join('/')} 14:22` },
+    'rule',
+    ...splitRows(rows).map(([left, right]) => (right ? { left, right } : { center: left })),
+  ];
+  return photograph(printRows(printed, loadTypeface('inconsolata')), { tiltDegrees: 3, fading: 0.2, quarterTurns: 0 });
 }
 
 /** The slip shows the same shop, date, number and total as the receipt, so only its kind gives it away. */
