@@ -20,6 +20,7 @@ const FOLDERS = {
     'malls',
     'members',
     'auth',
+    'team',
     'notifications',
     'events',
     'vouchers',

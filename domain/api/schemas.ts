@@ -5,6 +5,8 @@ import { z } from 'zod';
 export const MAX_PAGE_SIZE = 100;
 /** Sent with a claim, so that staff can be shown many accounts on one device. */
 export const DEVICE_HEADER = 'device-id';
+/** Sent with what the app asks on a timer, which does not keep a staff member signed in. */
+export const UNATTENDED_HEADER = 'unattended';
 /** Of a reason that staff type for a member to read. */
 export const MAX_REASON_LENGTH = 500;
 
@@ -45,6 +47,7 @@ export interface List<Item> {
 }
 
 export const doneSchema = z.object({ ok: z.literal(true) });
+export const done = () => ({ ok: true }) as const;
 
 /** Every answer with a 4xx or 5xx status. Some refusals add fields of their own. */
 export const refusalSchema = z.looseObject({ code: z.string(), reason: z.string() });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { redemptionSchema, VOUCHER_STATUSES, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../vouchers/voucher';
 import { endpoint } from './endpoint';
-import { idParams, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
+import { idParams, idSchema, instantSchema, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
 
 export const vouchersApi = {
   mine: endpoint({
@@ -28,6 +28,24 @@ export const vouchersApi = {
     summary: 'Use a voucher at a tenant, by its scanned or typed code',
     body: redemptionSchema,
     response: voucherSchema,
+  }),
+  check: endpoint({
+    method: 'POST',
+    path: '/staff/vouchers/check',
+    access: 'staff',
+    needs: 'vouchers.use',
+    summary: 'Answer as using the voucher would, and change nothing',
+    body: redemptionSchema,
+    response: voucherSchema,
+  }),
+  uses: endpoint({
+    method: 'GET',
+    path: '/staff/vouchers/uses',
+    access: 'staff',
+    needs: 'vouchers.use',
+    summary: 'The vouchers that were used at a tenant, newest first, with nothing of their holders',
+    query: pageQuery.extend({ tenantId: idSchema }),
+    response: listOf(voucherSchema.pick({ id: true, title: true, code: true }).extend({ usedAt: instantSchema })),
   }),
   templates: endpoint({
     method: 'GET',

@@ -21,7 +21,7 @@ const NO_SALE_REASONS = [
 export type Mark = (typeof NO_SALE_REASONS)[number];
 
 /** Nothing is wrong with the claim itself. To the member, each of these is a routine check. */
-const ROUTINE_REASONS = ['over_allowance', 'after_cheating', 'suspended'] as const;
+const ROUTINE_REASONS = ['over_allowance', 'after_cheating', 'suspended', 'own_tenant'] as const;
 
 /** Why a claim goes to staff instead of being approved automatically. */
 export const REVIEW_REASONS = [

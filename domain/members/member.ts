@@ -3,6 +3,7 @@ import { dateSchema, idSchema, instantSchema, text } from '../api/schemas';
 import { CATEGORIES, categorySchema } from '../common/category';
 import { LANGUAGES } from '../common/language';
 import { TIERS } from '../points/tiers';
+import { grantSchema } from './grant';
 
 /** For this long after a deletion, an account on the same mailbox or phone number still counts as that person's. */
 export const PERSON_LINK_MONTHS = 12;
@@ -20,6 +21,8 @@ export const memberSchema = z.object({
   interests: z.array(categorySchema),
   role: z.enum(['member', 'staff']),
   staffMallIds: z.array(z.string()),
+  /** The two fields above follow from these. */
+  grants: z.array(grantSchema).default([]),
   tier: z.enum(TIERS),
   pointsBalance: z.int(),
   pointsEarned12m: z.int(),

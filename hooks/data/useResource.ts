@@ -59,7 +59,7 @@ function useEntry<Data>(endpoint: Endpoint, input: object | null, { pollMs, fres
 
   useEffect(() => {
     if (!request || !isShown || !interval) return;
-    const timer = setInterval(() => isInForeground() && void load(request, interval / 2), interval);
+    const timer = setInterval(() => isInForeground() && void load({ ...request, isUnattended: true }, interval / 2), interval);
     return () => clearInterval(timer);
   }, [request, isShown, interval]);
 

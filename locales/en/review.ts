@@ -61,6 +61,7 @@ export const review = {
     over_allowance: 'Routine check',
     after_cheating: 'After a false claim',
     suspended: 'Member suspended',
+    own_tenant: 'Cashier’s own tenant',
   },
   advice: {
     total_mismatch: 'Check the amount payable, not the cash given or a subtotal.',
@@ -95,6 +96,7 @@ export const review = {
     over_allowance: 'The photo matches, but it would take this person past what is paid unseen. Check that the paper is genuine.',
     after_cheating: 'The photo matches, but this person’s last checked claim was false. Approving makes theirs automatic again.',
     suspended: 'The photo matches, but this person was suspended after sending it.',
+    own_tenant: 'This member is a cashier there. Check that it is their own purchase, and not a receipt that was left behind.',
   },
   backToList: 'Back to the list',
   sent: '{{mall}} · {{time}}',

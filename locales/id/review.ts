@@ -63,6 +63,7 @@ export const review: typeof en = {
     over_allowance: 'Pemeriksaan rutin',
     after_cheating: 'Setelah klaim tidak sah',
     suspended: 'Member ditangguhkan',
+    own_tenant: 'Kasir tenant ini',
   },
   advice: {
     total_mismatch: 'Periksa jumlah yang dibayar, bukan uang tunai atau subtotal.',
@@ -97,6 +98,7 @@ export const review: typeof en = {
     over_allowance: 'Foto sesuai, tetapi orang ini akan melewati batas persetujuan otomatis. Pastikan struknya asli.',
     after_cheating: 'Foto sesuai, tetapi klaim terakhirnya yang diperiksa tidak sah. Jika disetujui, klaimnya kembali otomatis.',
     suspended: 'Foto sesuai, tetapi orang ini ditangguhkan setelah mengirimnya.',
+    own_tenant: 'Member ini kasir di sana. Pastikan ini belanjanya sendiri, bukan struk yang tertinggal.',
   },
   backToList: 'Kembali ke daftar',
   sent: '{{mall}} · {{time}}',

@@ -7,7 +7,10 @@ import { pointsInEnglish, TIER_NAMES, writtenTime } from './phrases';
 const en = {
   sign_in_required: 'please sign in',
   staff_only: 'for mall staff only',
+  'staff_only.role': 'your role does not allow this',
   other_mall: 'you are not staff of this mall',
+  other_tenant: 'you are not a cashier of this tenant',
+  last_manager: "this is the mall's last manager, so make someone else a manager first",
   not_found: 'not found',
   bad_request: 'the request could not be read',
   body_too_large: (kilobytes: number) => `the request is over ${kilobytes} kB`,
@@ -84,7 +87,10 @@ const en = {
 const id: typeof en = {
   sign_in_required: 'silakan masuk terlebih dahulu',
   staff_only: 'khusus staf mal',
+  'staff_only.role': 'peran Anda tidak mengizinkan tindakan ini',
   other_mall: 'Anda bukan staf mal ini',
+  other_tenant: 'Anda bukan kasir tenant ini',
+  last_manager: 'ini manajer terakhir mal ini, jadikan orang lain manajer terlebih dahulu',
   not_found: 'tidak ditemukan',
   bad_request: 'permintaan tidak dapat dibaca',
   body_too_large: kilobytes => `permintaan melebihi ${kilobytes} kB`,

@@ -14,12 +14,14 @@ import { reviewFeature } from './review/feature';
 import { rewardsFeature } from './rewards/feature';
 import { supportFeature } from './support/feature';
 import { systemFeature } from './system/feature';
+import { teamFeature } from './team/feature';
 import { vouchersFeature } from './vouchers/feature';
 
 export const FEATURES: Feature[] = [
   mallsFeature,
   membersFeature,
   authFeature,
+  teamFeature,
   notificationsFeature,
   eventsFeature,
   vouchersFeature,

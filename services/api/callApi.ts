@@ -1,6 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
-import { DEVICE_HEADER, refusalSchema } from '../../domain/api/schemas';
+import { DEVICE_HEADER, refusalSchema, UNATTENDED_HEADER } from '../../domain/api/schemas';
 import { currentLanguage } from '../../locales/i18n';
 import { expireSession, session } from '../session/session';
 import { ApiError } from './ApiError';
@@ -12,6 +12,8 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 export interface CallOptions {
   idempotencyKey?: string;
   deviceId?: string;
+  /** It is made on a timer, whether or not anyone is there. */
+  isUnattended?: boolean;
   /** A file on the phone, or a Blob in a browser. */
   image?: { uri: string } | Blob;
   /** From 0 to 1. */
@@ -63,6 +65,7 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(options.idempotencyKey && { 'Idempotency-Key': options.idempotencyKey }),
         ...(options.deviceId && { [DEVICE_HEADER]: options.deviceId }),
+        ...(options.isUnattended && { [UNATTENDED_HEADER]: '1' }),
       },
       timeout: endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },

@@ -12,6 +12,7 @@ export interface Request {
   endpoint: Endpoint;
   input: object;
   isStored: boolean;
+  isUnattended?: boolean;
 }
 
 /** Past this many entries, one that no screen shows any more leaves memory. */
@@ -42,9 +43,9 @@ export function requestFor(endpoint: Endpoint, input: object, isStored = true): 
 
 const cursorAfter = (pages: unknown[]) => (pages[pages.length - 1] as Partial<List<unknown>> | undefined)?.nextCursor ?? null;
 
-function fetchPage({ endpoint, input }: Request, cursor: string | null): Promise<unknown> {
+function fetchPage({ endpoint, input, isUnattended }: Request, cursor: string | null): Promise<unknown> {
   const first = input as EndpointInput<Endpoint>;
-  return callApi(endpoint, cursor ? { ...first, query: { ...(first.query as object), cursor } } : first);
+  return callApi(endpoint, cursor ? { ...first, query: { ...(first.query as object), cursor } } : first, { isUnattended });
 }
 
 function accept({ key, endpoint, isStored }: Request, pages: unknown[]): void {

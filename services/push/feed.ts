@@ -18,7 +18,7 @@ onSignOut(
 async function raiseNew(): Promise<void> {
   const { memberId } = session.getState();
   if (!memberId) return;
-  const inbox = await callApi(notificationsApi.inbox, INBOX_INPUT);
+  const inbox = await callApi(notificationsApi.inbox, INBOX_INPUT, { isUnattended: true });
   const known = await jsonStorage.read<string[]>(RAISED_KEY);
   if (session.getState().memberId !== memberId) return;
   const arrived = inbox.items.filter(({ id }) => !known?.includes(id));

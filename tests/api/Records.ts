@@ -131,6 +131,7 @@ export class Records {
     [/receipts\/.*\/take-up/, () => this.refusedClaim()],
     [/receipts\//, async () => (await this.claim()).id],
     [/media\//, async () => (await this.claim()).imageKey],
+    [/grants\//, () => this.create(this.staff, '/staff/grants', { ...PLACE, email: anyAddress(), role: 'auditor' })],
     [/malls\//, async () => WIB_MALL],
     [/members\/.*\/unseen/, () => this.unseenClaim().then(() => this.owner.id)],
     [/members\/.*\/(suspend|looked-at)/, async () => (await this.server.addMember()).id],
@@ -179,7 +180,7 @@ export class Records {
       ...(await this.secretsFor(path, caller)),
       ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
       ...(path.includes('members') && { q: PRIVATE }),
-      ...(path.includes('vouchers/redeem') && { code: (await this.voucher()).code }),
+      ...(/vouchers\/(redeem|check)/.test(path) && { code: (await this.voucher()).code }),
     };
     return { id: await add(), query: exampleOf(query, known) as Fields, body: body && exampleOf(body, known) };
   }

@@ -1,5 +1,5 @@
 import type { Access } from '../../domain/api/endpoint';
-import type { Permission } from '../../domain/members/permissions';
+import type { Permission, StaffRole } from '../../domain/members/permissions';
 
 /** Each call names a record of the owner's, in one mall. */
 export const CALLERS = [
@@ -13,6 +13,24 @@ export const CALLERS = [
   "the mall's staff, who hold the permission nowhere",
 ] as const;
 export type CallerKind = (typeof CALLERS)[number];
+
+/** The rules' table of roles, written again apart from the code's. A manager holds everything. */
+export const HELD_BY: Record<Exclude<StaffRole, 'manager'>, Permission[]> = {
+  desk: [
+    'claims.review',
+    'claims.reverse',
+    'members.view',
+    'members.edit',
+    'members.suspend',
+    'points.adjust',
+    'changes.confirm',
+    'tickets.answer',
+    'vouchers.use',
+  ],
+  marketing: ['promos.edit', 'vouchers.edit', 'rewards.edit', 'events.edit', 'tenants.edit', 'news.send', 'images.upload'],
+  cashier: ['vouchers.use'],
+  auditor: ['reports.read', 'audit.read'],
+};
 
 export interface Rule {
   access: Access;
@@ -44,6 +62,11 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /auth/otp/verify': ANYONE,
   'POST /auth/token': ANYONE,
   'POST /auth/sign-out': ANY_MEMBER,
+
+  'GET /staff/grants': staffOfItsMall('team.manage'),
+  'POST /staff/grants': staffOfItsMall('team.manage'),
+  'PATCH /staff/grants/{id}': staffOfItsMall('team.manage'),
+  'DELETE /staff/grants/{id}': staffOfItsMall('team.manage'),
 
   'GET /malls': ANYONE,
   'GET /malls/{id}/plan': ANYONE,
@@ -83,6 +106,8 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /me/vouchers': ANY_MEMBER,
   'GET /me/vouchers/{id}': OWNER,
   'POST /staff/vouchers/redeem': staffOfItsMall('vouchers.use'),
+  'POST /staff/vouchers/check': staffOfItsMall('vouchers.use'),
+  'GET /staff/vouchers/uses': staffOfItsMall('vouchers.use'),
   'GET /staff/voucher-templates': staffOfAnyMall('vouchers.edit'),
   'POST /staff/voucher-templates': staffOfItsMall('vouchers.edit'),
   'PATCH /staff/voucher-templates/{id}': staffOfItsMall('vouchers.edit'),
@@ -93,7 +118,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /staff/members': staffOfAnyMall('members.view'),
   'GET /staff/members/{id}': staffOfAnyMall('members.view'),
   'GET /staff/members/{id}/history': staffOfAnyMall('members.view'),
-  'POST /staff/members/{id}/adjustments': staffOfAnyMall('points.adjust'),
+  'POST /staff/members/{id}/adjustments': staffOfItsMall('points.adjust'),
 
   'GET /promos': GUESTS_TOO,
   'GET /promos/{id}: a public promo': GUESTS_TOO,

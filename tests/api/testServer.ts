@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import type { ClaimToCheck, Verdict } from '../../domain/claims/reading';
 import { addMs, DAY_MS } from '../../domain/common/time';
+import type { RoleChoice } from '../../domain/members/grant';
 import { APPLICATION } from '../../server/commands/serving/application';
 import { seedDemo } from '../../server/demo/seedDemo';
 import { startSession } from '../../server/features/auth/sessions';
 import { sessions } from '../../server/features/auth/tables';
 import { findOrRegister } from '../../server/features/members/register';
-import { members } from '../../server/features/members/tables';
+import { grants, members } from '../../server/features/members/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { programmeFrom } from '../../server/platform/context/programme';
 import { single } from '../../server/platform/database/Database';
@@ -73,7 +74,7 @@ export class TestServer {
     };
     if (!storage) await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));
     await runStarts(this.ctx, features);
-    this.app = await buildApp(this.ctx, { features, identify: (ctx, token) => this.identify(ctx, token) });
+    this.app = await buildApp(this.ctx, { features, identify: (...asked) => this.identify(...asked) });
     this.guest = clientOf(this.app);
     this.stop = async () => {
       await this.app.close();
@@ -105,8 +106,15 @@ export class TestServer {
     return Promise.all(Array.from({ length: accounts }, async (_, tag) => this.clientFor((await register(tag)).id)));
   }
 
-  addStaff(...staffMallIds: string[]): Promise<MemberClient> {
-    return this.addMember({ name: 'Test Staff', staffMallIds });
+  /** A manager of these malls. */
+  addStaff(...mallIds: string[]): Promise<MemberClient> {
+    return this.addStaffWith(...mallIds.map(mallId => ({ mallId, role: 'manager' as const })));
+  }
+
+  async addStaffWith(...roles: (RoleChoice & { mallId: string })[]): Promise<MemberClient> {
+    const staff = await this.addMember({ name: 'Test Staff' });
+    for (const role of roles) await this.ctx.db.insert(grants).values({ ...role, memberId: staff.id });
+    return staff;
   }
 
   /** Moves the clock and keeps everybody signed in. Assign `now` to let tokens age. */

@@ -64,6 +64,12 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     }
   });
 
+  test('staff are managers of their malls', async () => {
+    const managers = ['mall-a', 'mall-b'].map(mallId => ({ mallId, role: 'manager' }));
+    expect((await as('Staff A').get('/me')).body.grants).toMatchObject(managers);
+    expect((await as('Staff B').get('/staff/grants')).body.items).toMatchObject([{ name: 'Staff A' }, { name: 'Staff B', ...managers[1] }]);
+  });
+
   test('the ledger is in order', async () => {
     expect(await ledgerProblems()).toEqual([]);
   });
@@ -91,7 +97,7 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
   }
 
   test('pending claims earn their points, and the member who asked for it is erased', async () => {
-    server.now = new Date(frozen.afterWork.now);
+    await server.travelTo(frozen.afterWork.now);
     await server.runJobs();
     await server.runNightly();
     await expectAnswers(frozen.afterWork.answers);
@@ -116,7 +122,7 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
   });
 
   test('points expire on their day, and the ledger stays in order', async () => {
-    server.now = new Date(frozen.afterExpiry.now);
+    await server.travelTo(frozen.afterExpiry.now);
     await server.runNightly();
     await expectAnswers(frozen.afterExpiry.answers);
     expect(await ledgerProblems()).toEqual([]);

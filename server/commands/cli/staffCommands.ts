@@ -1,4 +1,5 @@
-import type { Command } from 'commander';
+import { type Command, Option } from 'commander';
+import { STAFF_ROLES, type StaffRole } from '../../../domain/members/permissions';
 import { storedDataCommand, type StoredDataOptions, withContext } from './storedData';
 
 export function addStaffCommands(program: Command): void {
@@ -7,17 +8,26 @@ export function addStaffCommands(program: Command): void {
   storedDataCommand(staff, 'grant <address>')
     .description('make an e-mail address or a phone number staff of a mall, registering it if it is new')
     .requiredOption('--mall <id...>', 'the id of the mall, or of several')
-    .action(async (address: string, options: StoredDataOptions & { mall: string[] }) => {
-      const { grantStaff } = await import('../../features/members/staff');
-      const mallIds = await withContext(options, ctx => grantStaff(ctx, address, options.mall));
-      process.stdout.write(`${address} is staff of ${mallIds.join(', ')}.\n`);
+    .addOption(new Option('--role <role>', 'in place of any role that it has there').choices(STAFF_ROLES).default('manager'))
+    .option('--tenant <id>', "a cashier's tenant")
+    .action(async (address: string, options: StoredDataOptions & { mall: string[]; role: StaffRole; tenant?: string }) => {
+      const { grantStaff } = await import('../../features/team/asOperator');
+      const choice = { role: options.role, tenantId: options.tenant };
+      process.stdout.write(`${await withContext(options, ctx => grantStaff(ctx, address, options.mall, choice))}\n`);
     });
 
   storedDataCommand(staff, 'revoke <address>')
-    .description('take away all staff rights, leaving the membership')
-    .action(async (address: string, options: StoredDataOptions) => {
-      const { revokeStaff } = await import('../../features/members/staff');
-      await withContext(options, ctx => revokeStaff(ctx, address));
-      process.stdout.write(`${address} is no longer staff.\n`);
+    .description('take away staff rights, leaving the membership')
+    .option('--mall <id...>', 'only in this mall, or these')
+    .action(async (address: string, options: StoredDataOptions & { mall?: string[] }) => {
+      const { revokeStaff } = await import('../../features/team/asOperator');
+      process.stdout.write(`${await withContext(options, ctx => revokeStaff(ctx, address, options.mall))}\n`);
+    });
+
+  storedDataCommand(staff, 'list')
+    .description('print who holds which role in which mall')
+    .action(async (options: StoredDataOptions) => {
+      const { describeStaff } = await import('../../features/team/asOperator');
+      process.stdout.write(`${await withContext(options, describeStaff)}\n`);
     });
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import { DAY_MS } from '../../../domain/common/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/common/time';
+import { type Grant, isOnlyCashier, mallsWith } from '../../../domain/members/grant';
 import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
@@ -9,6 +10,8 @@ import { accountsOfPerson } from '../members/person';
 import { sessions } from './tables';
 
 export const SESSION_IDLE_MS = 90 * DAY_MS;
+const CASHIER_IDLE_MS = 30 * DAY_MS;
+const STAFF_IDLE_MS = 12 * HOUR_MS;
 
 export async function startSession(db: Database, memberId: string, now: Date): Promise<{ token: string; memberId: string }> {
   const token = newSecret();
@@ -16,8 +19,7 @@ export async function startSession(db: Database, memberId: string, now: Date): P
   return { token, memberId };
 }
 
-interface Session extends Pick<Caller, 'id' | 'language' | 'personAccountIds'> {
-  staffMallIds: string[];
+interface Session extends Pick<Caller, 'id' | 'language' | 'personAccountIds' | 'grants'> {
   lastUsedAt: string;
 }
 
@@ -25,23 +27,28 @@ interface Session extends Pick<Caller, 'id' | 'language' | 'personAccountIds'> {
 const sessionByToken = statement<{ tokenHash: string }, Session>(
   'session_by_token',
   sql`
-  select m.id, m.language, m.staff_mall_ids as "staffMallIds", to_json(s.last_used_at) as "lastUsedAt",
-    case when m.staff_mall_ids <> '{}' then ${accountsOfPerson(sql`m.id`)}::text[] else '{}' end as "personAccountIds"
-  from sessions s join members m on m.id = s.member_id
+  select m.id, m.language, coalesce(held.grants, '[]') as grants, to_json(s.last_used_at) as "lastUsedAt",
+    case when held.grants is not null then ${accountsOfPerson(sql`m.id`)}::text[] else '{}' end as "personAccountIds"
+  from sessions s join members m on m.id = s.member_id, lateral (
+    select json_agg(json_build_object('mallId', mall_id, 'role', role, 'tenantId', tenant_id) order by seq) as grants
+    from grants where member_id = m.id
+  ) held
   where s.token_hash = ${sql.placeholder('tokenHash')} and m.deletion_requested_at is null`
 );
 
-export async function callerOf(ctx: Context, token: string): Promise<Caller | null> {
+const idleLimitMs = (grants: Grant[]) => (grants.length === 0 ? SESSION_IDLE_MS : isOnlyCashier(grants) ? CASHIER_IDLE_MS : STAFF_IDLE_MS);
+
+export async function callerOf(ctx: Context, token: string, isUnattended = false): Promise<Caller | null> {
   const tokenHash = sha256(token);
   const [session] = await sessionByToken(ctx.db, { tokenHash });
   if (!session) return null;
-  const idleMs = ctx.now().getTime() - Date.parse(session.lastUsedAt);
-  if (idleMs > SESSION_IDLE_MS) return null;
-  // At most once a day, so that reads stay reads.
-  if (idleMs > DAY_MS) await ctx.db.update(sessions).set({ lastUsedAt: ctx.now() }).where(eq(sessions.tokenHash, tokenHash));
-  const { id, language, personAccountIds, staffMallIds } = session;
-  // Staff hold every permission in each of their malls.
-  return { id, tokenHash, language, personAccountIds, mallsWith: () => staffMallIds };
+  const { lastUsedAt, ...caller } = session;
+  const idleMs = ctx.now().getTime() - Date.parse(lastUsedAt);
+  if (idleMs > idleLimitMs(caller.grants)) return null;
+  // Seldom, so that reads stay reads.
+  const isRenewed = caller.grants.length === 0 ? idleMs > DAY_MS : idleMs > MINUTE_MS && !isUnattended;
+  if (isRenewed) await ctx.db.update(sessions).set({ lastUsedAt: ctx.now() }).where(eq(sessions.tokenHash, tokenHash));
+  return { ...caller, tokenHash, mallsWith: permission => mallsWith(caller.grants, permission) };
 }
 
 export async function endSession(db: Database, caller: Caller): Promise<void> {

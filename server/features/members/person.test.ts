@@ -5,10 +5,10 @@ import { WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { addOffer, addTemplate, collect, PROMO } from '../../../tests/api/promoFixtures';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
+import { grantStaff } from '../team/asOperator';
 import { contactFromAddress } from './contact';
 import { mailboxOf } from './mailbox';
 import { linkEarlierAccounts } from './personLinks';
-import { grantStaff } from './staff';
 import { personKey, personLinks } from './tables';
 
 const server = setUpServer();

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, serial, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
 import type { Language } from '../../../domain/common/language';
 import type { NotifPrefs } from '../../../domain/members/member';
+import type { StaffRole } from '../../../domain/members/permissions';
 import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
-import { malls } from '../malls/tables';
+import { malls, tenants } from '../malls/tables';
 
 export const members = pgTable(
   'members',
@@ -16,8 +17,6 @@ export const members = pgTable(
     email: text().unique(),
     birthDate: date(),
     interests: textList<Category>(),
-    /** Staff are the members for whom this is not empty. */
-    staffMallIds: textList(),
     // These three are written by the ledger alone, and lag behind lapsed points until the nightly run.
     tier: text().$type<Tier>().notNull().default('silver'),
     pointsBalance: integer().notNull().default(0),
@@ -34,6 +33,28 @@ export const members = pgTable(
 );
 
 export type MemberRow = typeof members.$inferSelect;
+
+/** Staff are the members who have a row here. */
+export const grants = pgTable(
+  'grants',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Their order, since a staff member's first mall is the default for some of what they do. */
+    seq: serial(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    mallId: text()
+      .notNull()
+      .references(() => malls.id),
+    role: text().$type<StaffRole>().notNull(),
+    tenantId: text().references(() => tenants.id),
+  },
+  table => [
+    uniqueIndex().on(table.memberId, table.mallId),
+    check('grants_cashier_has_tenant', sql`(${table.role} = 'cashier') = (${table.tenantId} is not null)`),
+  ]
+);
 
 /** Each mailbox and phone number that an account has proved, as a keyed hash. Accounts that share one are the same person's. */
 export const personLinks = pgTable(

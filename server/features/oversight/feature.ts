@@ -1,11 +1,10 @@
 import { oversightApi } from '../../../domain/api/oversight';
+import { done } from '../../../domain/api/schemas';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { reinstate, suspend } from './suspend';
 import { reverseUnseen, unseenClaims } from './unseen';
 import { recordLook, worthALook } from './worthALook';
-
-const done = () => ({ ok: true }) as const;
 
 /** What staff do about a person, where `review` deals with one claim. */
 export const oversightFeature: Feature = {

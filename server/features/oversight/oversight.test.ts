@@ -6,8 +6,8 @@ import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { addOffer, collect, PROMO } from '../../../tests/api/promoFixtures';
 import { addReward, exportedEntries, redeem } from '../../../tests/api/rewardFixtures';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
-import { grantStaff } from '../members/staff';
 import { readClaim } from '../receipts/readClaim';
+import { grantStaff } from '../team/asOperator';
 
 const server = setUpServer();
 const { submit, settled } = claimsOn(server);

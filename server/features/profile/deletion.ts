@@ -1,17 +1,17 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
 import type { Feature } from '../../platform/host/Feature';
 import { endAllSessions } from '../auth/sessions';
 import { lockMember } from '../members/members';
-import { members } from '../members/tables';
+import { grants, members } from '../members/tables';
 
 const NOBODY = { name: '', email: null, phone: null, birthDate: null, interests: [], mallId: null };
 
-export async function requestDeletion(ctx: Context, memberId: string): Promise<void> {
-  await ctx.db.transaction(async tx => {
-    await tx.update(members).set({ deletionRequestedAt: ctx.now(), pushTokens: [], staffMallIds: [] }).where(eq(members.id, memberId));
-    await endAllSessions(tx, memberId);
-  });
+export async function requestDeletion(tx: Database, ctx: Context, memberId: string): Promise<void> {
+  await tx.update(members).set({ deletionRequestedAt: ctx.now(), pushTokens: [] }).where(eq(members.id, memberId));
+  await tx.delete(grants).where(eq(grants.memberId, memberId));
+  await endAllSessions(tx, memberId);
 }
 
 /** Has every feature erase its part of each member who asked for it. */

@@ -12,17 +12,17 @@ import { changeMember, memberProfile } from './me';
 
 export const profileFeature: Feature = {
   routes(router, ctx) {
-    router.handle(membersApi.me, ({ caller }) => memberProfile(ctx, caller.id));
+    router.handle(membersApi.me, ({ caller }) => memberProfile(ctx, caller));
     router.handle(membersApi.update, async ({ caller, body }) => {
       await changeMember(ctx, caller.id, body);
-      return memberProfile(ctx, caller.id);
+      return memberProfile(ctx, caller);
     });
     router.handle(profileApi.requestContactCode, ({ caller, body, ip, language }) =>
       sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id })
     );
     router.handle(profileApi.confirmContact, async ({ caller, body }) => {
       await confirmContact(ctx, caller.id, body);
-      return memberProfile(ctx, caller.id);
+      return memberProfile(ctx, caller);
     });
     router.handle(profileApi.deletionLosses, async ({ caller }) => ({
       points: (await standingOf(ctx.db, ctx, caller.id)).balance,
@@ -30,8 +30,8 @@ export const profileFeature: Feature = {
       drawEntries: await countOpenEntries(ctx, caller.id),
     }));
     router.handle(profileApi.requestDeletion, async ({ caller }) => {
-      await requestDeletion(ctx, caller.id);
-      return memberProfile(ctx, caller.id);
+      await ctx.db.transaction(tx => requestDeletion(tx, ctx, caller.id));
+      return memberProfile(ctx, { id: caller.id, grants: [] });
     });
   },
   nightly: eraseRequested,

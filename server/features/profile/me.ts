@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { MemberChanges } from '../../../domain/members/member';
+import type { Caller } from '../../platform/access/Caller';
 import { type Context, todayOf } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import { invalidField } from '../../platform/refusals/Refusal';
@@ -8,11 +9,12 @@ import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
 import { standingOf } from '../points/standing';
 
-export async function memberProfile(ctx: Context, memberId: string) {
+export async function memberProfile(ctx: Context, { id: memberId, grants }: Pick<Caller, 'id' | 'grants'>) {
   const member = single(await ctx.db.select().from(members).where(eq(members.id, memberId)));
   const { balance: pointsBalance, ...standing } = await standingOf(ctx.db, ctx, memberId);
-  const role = member.staffMallIds.length > 0 ? ('staff' as const) : ('member' as const);
-  return { ...member, ...standing, pointsBalance, role, suspension: await suspensionOf(ctx.db, memberId) };
+  const role = grants.length > 0 ? ('staff' as const) : ('member' as const);
+  const staffMallIds = grants.map(({ mallId }) => mallId);
+  return { ...member, ...standing, pointsBalance, role, grants, staffMallIds, suspension: await suspensionOf(ctx.db, memberId) };
 }
 
 export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {

@@ -41,17 +41,20 @@ const lastApprovedAt = sql`max(${decidedAt}) filter (where ${status} = 'approved
 
 /** Why a claim that the photo bears out must still be seen by staff, if it must. The caller holds the person's lock. */
 export async function routineCheckFor(tx: Database, ctx: Context, receipt: ReceiptRow, mall: MallRow): Promise<ReviewReason | null> {
-  const { isSuspended, isCaught, ...record } = single(
+  const { isSuspended, isCaught, isItsCashier, ...record } = single(
     await tx
       .select({
         ...claimRecordColumns(ctx),
         isCaught: sql<boolean | null>`${lastCaughtAt} >= coalesce(${lastApprovedAt}, '-infinity')`,
         isSuspended: isPersonSuspended(receipt.memberId),
+        isItsCashier: sql<boolean>`exists (select from grants g where g.tenant_id = ${receipt.tenantId} and ${ofPerson(sql`g.member_id`, receipt.memberId)})`,
       })
       .from(receipts)
       .where(ofPerson(receipts.memberId, receipt.memberId))
   );
   if (isSuspended) return 'suspended';
   if (isCaught) return 'after_cheating';
+  // Shoppers leave genuine receipts behind.
+  if (isItsCashier) return 'own_tenant';
   return fitsAllowance(allowanceRuleAt(ctx, mall), record, receipt.amountIdr) ? null : 'over_allowance';
 }

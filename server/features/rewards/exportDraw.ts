@@ -32,7 +32,7 @@ const status = sql`case
   when ${members.id} is null then 'void'
   when ${isPersonSuspended(members.id)} then 'suspended'
   when ${debtOfPerson(members.id)} > 0 then 'in_debt'
-  when exists (select from members account where ${ofPerson(sql`account.id`, members.id)} and account.staff_mall_ids <> '{}') then 'staff'
+  when exists (select from grants where ${ofPerson(sql`grants.member_id`, members.id)}) then 'staff'
   else 'valid' end`;
 
 async function* entryRows(ctx: Context, draw: DrawRow) {

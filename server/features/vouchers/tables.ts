@@ -50,6 +50,9 @@ export const vouchers = pgTable(
     index()
       .on(table.remindAt)
       .where(sql`${table.remindAt} is not null`),
+    index('vouchers_used_at_tenant')
+      .on(table.usedAtTenantId, table.usedAt)
+      .where(sql`${table.usedAtTenantId} is not null`),
     check('vouchers_used_somewhere', sql`(${table.usedAt} is null) = (${table.usedAtTenantId} is null)`),
   ]
 );

@@ -1,4 +1,5 @@
 import type { Language } from '../../../domain/common/language';
+import type { Grant } from '../../../domain/members/grant';
 import type { Permission } from '../../../domain/members/permissions';
 
 /** Whom a request's token belongs to. */
@@ -9,6 +10,7 @@ export interface Caller {
   language: Language;
   /** For staff, all of this person's accounts. */
   personAccountIds: string[];
+  grants: Grant[];
   /** None for a member who is not staff. */
   mallsWith(permission: Permission): string[];
 }

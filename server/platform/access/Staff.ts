@@ -1,5 +1,6 @@
 import { arrayContained, type Column, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Language } from '../../../domain/common/language';
+import { mayStandAt } from '../../../domain/members/grant';
 import type { Permission } from '../../../domain/members/permissions';
 import { firstOrNotFound, refusal } from '../refusals/Refusal';
 import type { Caller } from './Caller';
@@ -45,6 +46,12 @@ export class Staff {
   /** The same for the first row of a look-up, with a 404 when there is none. */
   requireFirst<Row extends InMalls>(rows: Row[]): Row {
     return this.require(firstOrNotFound(rows));
+  }
+
+  /** The tenant, or a 403 when it is out of reach, or the caller is another tenant's cashier. */
+  requireCounter<Tenant extends { id: string; mallId: string }>(tenant: Tenant): Tenant {
+    if (!mayStandAt(this.caller.grants, this.require(tenant))) throw refusal(403, 'other_tenant');
+    return tenant;
   }
 
   /** `reaches`, as a condition on a column that holds a mall's id or a list of them. */

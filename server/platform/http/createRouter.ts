@@ -22,7 +22,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
 
   function callerOf(route: Route, request: FastifyRequest): Caller | Staff | null {
     const caller = callers.get(request) ?? null;
-    const isByMall = route.access === 'staff' && PERMISSIONS[route.needs] === 'mall';
+    const isByMall = route.access === 'staff' && PERMISSIONS[route.needs].reach === 'mall';
     if (!isByMall || !(caller instanceof Staff)) return caller;
     return caller.within({ query: route.query && (request.query as InMalls), body: route.body && (request.body as InMalls) });
   }

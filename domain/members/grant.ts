@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema } from '../api/schemas';
+import { type Permission, roleHolds, STAFF_ROLES } from './permissions';
+
+/** A member's one role in a mall. Only a cashier has a tenant. */
+export const grantSchema = z.object({ mallId: z.string(), role: z.enum(STAFF_ROLES), tenantId: z.string().nullable() });
+export type Grant = z.infer<typeof grantSchema>;
+
+export const roleChoiceSchema = z.object({ role: grantSchema.shape.role, tenantId: idSchema.nullish() });
+export type RoleChoice = z.infer<typeof roleChoiceSchema>;
+
+export const teamMemberSchema = grantSchema.extend({
+  id: z.string(),
+  memberId: z.string(),
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  tenantName: z.string().nullable(),
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const mallsWith = (grants: Grant[], permission: Permission) =>
+  grants.filter(({ role }) => roleHolds(role, permission)).map(({ mallId }) => mallId);
+
+export const isOnlyCashier = (grants: Grant[]) => grants.length > 0 && grants.every(({ role }) => role === 'cashier');
+
+/** False for a cashier of another tenant of that mall. */
+export const mayStandAt = (grants: Grant[], tenant: { id: string; mallId: string }) =>
+  !grants.some(({ mallId, tenantId }) => mallId === tenant.mallId && tenantId !== null && tenantId !== tenant.id);

@@ -1,0 +1,29 @@
+import { done } from '../../../domain/api/schemas';
+import { teamApi } from '../../../domain/api/team';
+import type { Feature } from '../../platform/host/Feature';
+import { wholeList } from '../../platform/http/cursor';
+import { contactFrom } from '../members/contact';
+import { findOrRegister } from '../members/register';
+import { grants } from '../members/tables';
+import { listTeam, removeGrant, setGrant, takeGrant } from './grants';
+
+export const teamFeature: Feature = {
+  routes(router, ctx) {
+    router.handle(teamApi.list, async ({ caller }) => wholeList(await listTeam(ctx.db, caller.reachedIn(grants.mallId))));
+    router.handle(teamApi.grant, ({ caller, body, transact }) =>
+      transact(async tx => {
+        const member = await findOrRegister({ ...ctx, db: tx }, contactFrom(body), caller.language);
+        return setGrant(tx, ctx, caller, { memberId: member.id, mallId: body.mallId }, body);
+      })
+    );
+    router.handle(teamApi.change, ({ caller, params, body, transact }) =>
+      transact(async tx => {
+        const grant = await takeGrant(tx, caller, params.id);
+        return setGrant(tx, ctx, caller, grant, { ...grant, ...body });
+      })
+    );
+    router.handle(teamApi.revoke, ({ caller, params, transact }) =>
+      transact(async tx => removeGrant(tx, ctx, caller, await takeGrant(tx, caller, params.id)).then(done))
+    );
+  },
+};
