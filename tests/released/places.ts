@@ -36,4 +36,4 @@ export function setUpPlaces() {
 
 /** Without `migrations`, as a start of the server opens it. */
 export const openPlace = (place: Place, migrations?: Migration[]): Promise<Storage> =>
-  openStorage(parseSettings(place), createLog('silent'), migrations);
+  openStorage(parseSettings(place), createLog('silent'), { migrations });

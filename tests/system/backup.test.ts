@@ -26,8 +26,8 @@ beforeAll(async () => {
   const server = await RunningProgram.start(['serve', '--demo', '--data', withDemoSnapshot(at('first'))]);
   expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
   before = await whatMembersSee(server);
-  await server.stop();
-  expect((await runProgram(['backup', at('backup.tar.gz'), '--data', at('first')])).status).toBe(0);
+  const backup = await runProgram(['backup', at('backup.tar.gz'), '--data', at('first')]).finally(() => server.stop());
+  expect(backup).toMatchObject({ status: 0, stdout: expect.stringMatching(/^Backed up/) });
 });
 afterAll(folder.remove);
 

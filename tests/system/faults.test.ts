@@ -91,6 +91,8 @@ test('on the embedded database, killing the server at random loses nothing and p
       await server.stop('SIGKILL');
       server = await start(['serve', '--demo'], env);
     }
+    // Past the dead servers' socket, and while the member goes on redeeming.
+    expect(await runProgram(['ledger', 'verify'], env)).toMatchObject({ status: 0, stderr: '' });
   });
   await server.stop();
   expect((await runProgram(['ledger', 'verify'], env)).status).toBe(0);

@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { relative } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { packagePath } from '../../server/platform/paths';
 import { httpClient } from '../support/httpClient';
 import { RunningProgram, runProgram, scratchFolder } from '../support/program';
 
@@ -75,11 +78,28 @@ test('holds no demo data', async () => {
   expect((await guest.get('/malls')).body.items).toEqual([]);
 });
 
-test('keeps a second process out of its data folder', async () => {
-  expect(await runProgram(['ledger', 'verify', '--data', folder.path])).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('is in use'),
+test('takes commands while it runs, also two at once, and shows their work at once', async () => {
+  const command = (...args: string[]) => runProgram([...args, '--data', folder.path]);
+  const example = (name: string) => relative(tmpdir(), packagePath('docs/examples', name));
+  expect(await command('import', 'mall', example('mall.json'))).toEqual({
+    status: 0,
+    stdout: expect.stringMatching(/^Added /),
+    stderr: '',
   });
+  const [{ id }] = (await guest.get('/malls')).body.items;
+  expect(
+    await Promise.all([command('import', 'tenants', example('tenants.csv'), '--mall', id), command('draw', 'export', 'none')])
+  ).toEqual([
+    { status: 0, stdout: expect.stringMatching(/ [1-9]\d* added/), stderr: '' },
+    { status: 1, stdout: '', stderr: 'There is no draw with the id none. There are no draws.\n' },
+  ]);
+});
+
+test.each([
+  ['restore', __filename],
+  ['serve', '--demo'],
+])('keeps %s out of its data folder', async (...args) => {
+  expect(await runProgram([...args, '--data', folder.path])).toMatchObject({ status: 1, stderr: expect.stringContaining('is in use') });
 });
 
 test('shuts down cleanly, having logged JSON with no code, token or address', async () => {
@@ -87,6 +107,11 @@ test('shuts down cleanly, having logged JSON with no code, token or address', as
   const logged = server.output.split('\n').filter(line => line && !line.startsWith('Mall Loyalty'));
   expect(logged.map(line => JSON.parse(line))).toContainEqual(expect.objectContaining({ route: '/auth/otp/verify', status: 200 }));
   expect(secrets.filter(secret => server.output.includes(secret))).toEqual([]);
+});
+
+test('two commands on its stopped folder take turns', async () => {
+  const both = await Promise.all([1, 2].map(() => runProgram(['ledger', 'verify', '--data', folder.path])));
+  expect(both.map(({ stdout }) => stdout)).toEqual(['The ledger is in order.\n', 'The ledger is in order.\n']);
 });
 
 test('the demo refuses its data', async () => {

@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { OperatorError } from '../../platform/OperatorError';
 import type { Storage } from '../../platform/storage/storage';
 import type { Copied } from '../backup/archive';
-import { storedDataCommand, type StoredDataOptions, withContext } from './storedData';
+import { sayWaiting, storedDataCommand, type StoredDataOptions, withContext } from './storedData';
 
 const PROGRESS_INTERVAL_MS = 2_000;
 
@@ -24,7 +24,7 @@ async function openWithoutMigrating(options: StoredDataOptions): Promise<Storage
   const { createLog } = await import('../../platform/log');
   const { openStorage } = await import('../../platform/storage/storage');
   const settings = loadSettings(options);
-  return openStorage(settings, createLog(settings.LOG_LEVEL ?? 'warn'), []);
+  return openStorage(settings, createLog(settings.LOG_LEVEL ?? 'warn'), { migrations: [], onWait: sayWaiting });
 }
 
 export function addBackupCommands(program: Command): void {
@@ -32,7 +32,7 @@ export function addBackupCommands(program: Command): void {
     .description('write the database and the photos to one file (.tar.gz)')
     .action(async (file: string, options: StoredDataOptions) => {
       const { writeBackup } = await import('../backup/backup');
-      const copied = await withContext(options, ctx => writeBackup(ctx, file, progressPrinter()));
+      const copied = await withContext({ ...options, readsEverything: true }, ctx => writeBackup(ctx, file, progressPrinter()));
       process.stdout.write(`Backed up ${describe(copied)} to ${file}.\n`);
     });
 

@@ -8,7 +8,7 @@ export function addLedgerCommands(program: Command): void {
     .description('check that balances, lots, stock and issued counts agree with their rows')
     .action(async (options: StoredDataOptions) => {
       const { FEATURES } = await import('../../features/features');
-      const lines = await withContext(options, ctx => verifyAll(ctx, FEATURES));
+      const lines = await withContext({ ...options, readsEverything: true }, ctx => verifyAll(ctx, FEATURES));
       process.stdout.write(`${lines.join('\n') || 'The ledger is in order.'}\n`);
       if (lines.length > 0) throw new OperatorError('The ledger does not agree with its rows.');
     });

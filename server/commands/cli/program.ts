@@ -25,7 +25,9 @@ export async function runProgram(argv: string[]): Promise<void> {
   addReceiptCommands(program);
   try {
     await program.parseAsync(argv);
-  } catch (error) {
+  } catch (thrown) {
+    // Drizzle wraps whatever a query throws.
+    const error = thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
     // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
     if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
     process.stderr.write(`${error.message}\n`);

@@ -14,15 +14,22 @@ export const storedDataCommand = (parent: Command, nameAndArguments: string) =>
 
 /** A mistyped folder must not pass for an installation with nothing in it. */
 async function requireExistingData({ DATABASE_URL, DATA_DIR }: Settings): Promise<void> {
-  const { isDataFolder } = await import('../../platform/storage/dataFolder');
+  const { isDataFolder } = await import('../../platform/storage/folder/dataFolder');
   if (!DATABASE_URL && !isDataFolder(DATA_DIR)) throw new OperatorError(`There is no data in ${DATA_DIR}. Name its folder with --data.`);
 }
 
-/** Opens the stored data for one command. Only a command that `mayCreate` it starts a new installation. */
-export async function withContext<Result>(
-  options: StoredDataOptions & { mayCreate?: boolean },
-  work: (ctx: Context) => Promise<Result>
-): Promise<Result> {
+export const sayWaiting = () =>
+  void process.stderr.write('Waiting for the data folder, which another command has open, or a server that is starting or stopping…\n');
+
+interface Needs {
+  /** Only such a command starts a new installation. */
+  mayCreate?: boolean;
+  /** It reads for long and writes nothing, so beside a running server it is given a copy of the embedded database. */
+  readsEverything?: boolean;
+}
+
+/** Opens the stored data for one command, whether or not a server is running on it. */
+export async function withContext<Result>(options: StoredDataOptions & Needs, work: (ctx: Context) => Promise<Result>): Promise<Result> {
   const [{ loadSettings }, { createLog }, { openStorage }, { openContext }, { Refusal }] = await Promise.all([
     import('../../platform/settings'),
     import('../../platform/log'),
@@ -33,7 +40,8 @@ export async function withContext<Result>(
   const settings = loadSettings(options);
   if (!options.mayCreate) await requireExistingData(settings);
   const log = createLog(settings.LOG_LEVEL ?? 'warn');
-  const { ctx, close } = await openContext({ settings, log, storage: await openStorage(settings, log), runsJobs: false });
+  const storage = await openStorage(settings, log, { besideServer: options.readsEverything ? 'onCopy' : 'throughIt', onWait: sayWaiting });
+  const { ctx, close } = await openContext({ settings, log, storage, runsJobs: false });
   try {
     return await work(ctx);
   } catch (error) {

@@ -47,7 +47,8 @@ export async function serve(mode: Mode, options: SettingOptions): Promise<void> 
   const codes = DELIVERIES[mode](settings);
   const isDemo = mode !== 'real';
   const log = createLog(settings.LOG_LEVEL ?? (isDemo ? 'warn' : 'info'));
-  const storage = await (mode === 'stand-in' ? openMemoryStorage() : openStorage(settings, log));
+  const onWait = () => log.warn('waiting for the data folder, which another process has open');
+  const storage = await (mode === 'stand-in' ? openMemoryStorage() : openStorage(settings, log, { onWait }));
   const { ctx, close } = await openContext({ settings, storage, log, codes, isDemo, runsJobs: settings.READERS > 0 });
 
   const app = await buildApp(ctx, APPLICATION, settings.TRUSTED_PROXIES);
@@ -57,7 +58,8 @@ export async function serve(mode: Mode, options: SettingOptions): Promise<void> 
     await close();
     throw new OperatorError(`Cannot listen on ${settings.HOST}:${settings.PORT} (${error.code}). Choose another with --port or --host.`);
   });
-  closeOnSignal(log, () => app.close().then(close));
+  const stopTakingCommands = await storage.takeCommands?.();
+  closeOnSignal(log, () => Promise.all([app.close(), stopTakingCommands?.()]).then(close));
   print(`Mall Loyalty is running at ${url}`);
   if (isDemo) print(demoWelcome(mode));
 }

@@ -45,7 +45,10 @@ export async function dropMigrated(tx: Database, migrations: Migration[]): Promi
 }
 
 /** Readies a connection that has just been made, and closes it if that fails. */
-export async function migrateOnOpening(connection: DatabaseConnection, migrations = knownMigrations()): Promise<DatabaseConnection> {
+export async function migrateOnOpening<Connection extends DatabaseConnection>(
+  connection: Connection,
+  migrations = knownMigrations()
+): Promise<Connection> {
   try {
     await connection.withSetUpLock(async () => {
       if ((await appliedMigrationCount(connection.db)) > knownMigrations().length) {

@@ -1,0 +1,12 @@
+import { OperatorError } from '../OperatorError';
+
+/** Says what could not be opened, where the error doesn't already. */
+export async function explaining<Value>(problem: string, open: () => Promise<Value>): Promise<Value> {
+  try {
+    return await open();
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`${problem}: ${message || code}`);
+  }
+}
