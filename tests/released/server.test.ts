@@ -52,6 +52,8 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
   beforeAll(async () => {
     server.now = new Date(frozen.now);
     await server.start({ storage: await open() });
+    // The upgrade renews staff's sessions by the database's own clock.
+    await server.travelTo(frozen.now);
   });
   afterAll(() => server.stop());
 

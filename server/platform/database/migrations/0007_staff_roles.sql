@@ -15,6 +15,6 @@ CREATE UNIQUE INDEX "grants_member_id_mall_id_index" ON "grants" USING btree ("m
 CREATE INDEX "vouchers_used_at_tenant" ON "vouchers" USING btree ("used_at_tenant_id","used_at") WHERE "vouchers"."used_at_tenant_id" is not null;--> statement-breakpoint
 INSERT INTO "grants" ("member_id", "mall_id", "role")
 SELECT "id", "held"."mall_id", 'manager' FROM "members", unnest("staff_mall_ids") WITH ORDINALITY AS "held"("mall_id", "place") ORDER BY "id", "place";--> statement-breakpoint
--- A session's use was noted once a day, and a staff member's now lapses in less.
-UPDATE "sessions" SET "last_used_at" = "last_used_at" + interval '24 hours' WHERE "member_id" IN (SELECT "member_id" FROM "grants");--> statement-breakpoint
+-- A staff member's twelve idle hours start with the upgrade.
+UPDATE "sessions" SET "last_used_at" = now() WHERE "member_id" IN (SELECT "member_id" FROM "grants");--> statement-breakpoint
 ALTER TABLE "members" DROP COLUMN "staff_mall_ids";
