@@ -26,6 +26,7 @@ const FOLDERS = {
     'vouchers',
     'points',
     'promos',
+    'tills',
     'receipts',
     'rewards',
     'history',

@@ -6,6 +6,10 @@ import { flagSchema, idSchema, listOf, mallQuery, optionalText, pageQuery, uuidP
 const staffQuery = pageQuery.extend({ mallId: idSchema.optional(), tenantId: idSchema.optional() });
 const reasonCounts = z.array(z.object({ reason: reviewReasonSchema, count: z.int() }));
 const decision = { method: 'POST', access: 'staff', needs: 'claims.review', params: uuidParams, response: staffReceiptSchema } as const;
+const vouchedSchema = staffReceiptSchema.extend({
+  /** How many examples the receipt's till has with this one. Null when it taught nothing, or its photo must be read again first. */
+  tillExamples: z.int().nullable().default(null),
+});
 
 export const reviewApi = {
   queue: endpoint({
@@ -57,6 +61,7 @@ export const reviewApi = {
     path: '/staff/receipts/:id/approve',
     summary: 'Approve a claim, with any corrections, and optionally keep an alias for its tenant',
     body: approvalSchema.nullish(),
+    response: vouchedSchema,
   }),
   reject: endpoint({ ...decision, path: '/staff/receipts/:id/reject', summary: 'Reject a claim in review', body: rejectionSchema }),
   reverse: endpoint({
@@ -71,5 +76,6 @@ export const reviewApi = {
     ...decision,
     path: '/staff/receipts/:id/confirm',
     summary: 'Vouch for an automatic approval, which then counts as one that staff approved',
+    response: vouchedSchema,
   }),
 };

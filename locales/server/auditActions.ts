@@ -36,6 +36,8 @@ const en = {
 
   'tenant.create': 'Added a tenant',
   'tenant.update': 'Changed a tenant',
+  'till.specimen': 'Added a specimen of a till',
+  'till.forget': 'Removed a learnt till',
   'tenants.import': 'Imported tenants',
   'mall.import': 'Imported a mall',
 
@@ -84,6 +86,8 @@ const id: Record<AuditAction, string> = {
 
   'tenant.create': 'Menambahkan tenant',
   'tenant.update': 'Mengubah tenant',
+  'till.specimen': 'Menambahkan struk sampel',
+  'till.forget': 'Menghapus mesin kasir yang dikenali',
   'tenants.import': 'Mengimpor tenant',
   'mall.import': 'Mengimpor mal',
 

@@ -37,6 +37,7 @@ const en = {
 
   too_many_tenants: (most: number) => `a mall may have up to ${FORMATS.en.count(most)} tenants`,
   id_taken: 'another tenant has this id',
+  already_an_example: 'this receipt is already an example, please use another one',
 
   daily_limit: (most: number) => `at most ${most} ${most === 1 ? 'receipt' : 'receipts'} can be submitted per day`,
   own_claim: 'staff cannot decide their own claim',
@@ -117,6 +118,7 @@ const id: typeof en = {
 
   too_many_tenants: most => `satu mal maksimal memiliki ${FORMATS.id.count(most)} tenant`,
   id_taken: 'id ini sudah dipakai tenant lain',
+  already_an_example: 'struk ini sudah menjadi contoh, silakan gunakan struk lain',
 
   daily_limit: most => `maksimal ${most} struk dapat dikirim per hari`,
   own_claim: 'staf tidak boleh memutuskan klaimnya sendiri',

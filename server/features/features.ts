@@ -15,6 +15,7 @@ import { rewardsFeature } from './rewards/feature';
 import { supportFeature } from './support/feature';
 import { systemFeature } from './system/feature';
 import { teamFeature } from './team/feature';
+import { tillsFeature } from './tills/feature';
 import { vouchersFeature } from './vouchers/feature';
 
 export const FEATURES: Feature[] = [
@@ -27,6 +28,7 @@ export const FEATURES: Feature[] = [
   vouchersFeature,
   pointsFeature,
   promosFeature,
+  tillsFeature,
   receiptsFeature,
   rewardsFeature,
   historyFeature,

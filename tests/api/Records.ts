@@ -5,6 +5,7 @@ import { addMs, DAY_MS } from '../../domain/common/time';
 import { issueAuthorizationCode } from '../../server/features/auth/authorization';
 import { receipts } from '../../server/features/receipts/tables';
 import { tickets } from '../../server/features/support/tables';
+import { learnSpecimen } from '../../server/features/tills/specimens';
 import { sha256 } from '../../server/platform/secrets';
 import { formWithImage } from '../support/httpClient';
 import { addressOf, asText, exampleOf, type Fields, type Operation } from '../support/openApi';
@@ -13,6 +14,7 @@ import { anyPhoto, WIB_CAFE, WIB_MALL } from './fixtures';
 import { pointsDesk } from './pointsDesk';
 import { addOffer, addPromo, addTemplate, collect, PROMO } from './promoFixtures';
 import type { MemberClient, TestServer } from './testServer';
+import { printedBy, TILLS } from './tillFixtures';
 
 /** In the text of whatever only the owner and the mall's staff may see. */
 export const PRIVATE = 'Confidential';
@@ -90,6 +92,16 @@ export class Records {
     return id;
   }
 
+  /** A till with one specimen. */
+  async till() {
+    const paper = { tenantId: await this.tenant(), receiptNo: 'KB-4821', purchaseDate: '2027-01-06', amountIdr: 235_000 };
+    return learnSpecimen(this.server.ctx, paper, this.photo, printedBy(TILLS.first, paper));
+  }
+
+  private tenant() {
+    return this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'G-9' });
+  }
+
   private async voucher() {
     return (await collect(this.owner, await addOffer(this.staff))).body;
   }
@@ -137,7 +149,8 @@ export class Records {
     [/members\/.*\/(suspend|looked-at)/, async () => (await this.server.addMember()).id],
     [/members\/.*\/reinstate/, () => this.suspendedMember()],
     [/members\//, async () => this.owner.id],
-    [/tenants\//, () => this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'G-9' })],
+    [/tenants\//, () => this.tenant()],
+    [/tills\//, async () => (await this.till()).id],
     [/staff\/promos\/\{id\}$/, async () => (await addPromo(this.staff, { title: PRIVATE, status: 'draft' })).id],
     [/promos\//, async () => (await addOffer(this.staff, { title: FOR_MEMBERS }, { title: FOR_MEMBERS, memberOnly: true })).id],
     [/voucher-templates\//, async () => (await addTemplate(this.staff, { title: PRIVATE })).id],

@@ -80,6 +80,7 @@ const NEW_RECORD: Record<string, (call: Call) => Promise<string>> = {
   "a draft's artwork": () => artworkOf(DRAFT),
   'artwork that no promo has yet': () => upload('promo'),
   'a receipt photo': async call => call.id,
+  'a specimen': async () => (await records.till()).imageKey,
   'a public promo': async () => (await addPromo(records.staff)).id,
   'a member-only promo': async () => (await addPromo(records.staff, MEMBER_ONLY)).id,
   'a draft': async () => (await addPromo(records.staff, DRAFT)).id,

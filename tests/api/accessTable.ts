@@ -76,12 +76,19 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /staff/tenants': staffOfItsMall('tenants.edit'),
   'PATCH /staff/tenants/{id}': staffOfItsMall('tenants.edit'),
 
+  'GET /malls/{id}/till-hints': ANY_MEMBER,
+  'GET /staff/tills': staffOfItsMall('tenants.edit'),
+  'GET /staff/tenants/{id}/tills': staffOfItsMall('claims.review'),
+  'POST /staff/tenants/{id}/specimens': staffOfItsMall('claims.review'),
+  'DELETE /staff/tills/{id}': staffOfItsMall('claims.review'),
+
   'GET /media/{key}: a logo': GUESTS_TOO,
   "GET /media/{key}: a public promo's artwork": GUESTS_TOO,
   "GET /media/{key}: a member-only promo's artwork": HIDDEN_FROM_GUESTS,
   "GET /media/{key}: a draft's artwork": rule('optional', [404, 401, 404, 404, 200, 404, 404, 404], 'promos.edit'),
   'GET /media/{key}: artwork that no promo has yet': rule('optional', [404, 401, 404, 404, 200, 200, 200, 404], 'promos.edit'),
   'GET /media/{key}: a receipt photo': rule('optional', [404, 401, 404, 200, 200, 404, 404, 404], 'claims.review'),
+  'GET /media/{key}: a specimen': rule('optional', [404, 401, 404, 404, 200, 404, 404, 404], 'claims.review'),
   'POST /staff/media': staffOfAnyMall('images.upload'),
 
   'GET /me': ANY_MEMBER,

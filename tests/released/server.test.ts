@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
+import type { TillStanding } from '../../domain/claims/tillTeaching';
 import { restoreBackup } from '../../server/commands/backup/restore';
 import { FEATURES } from '../../server/features/features';
 import { knownMigrations } from '../../server/platform/database/migrations';
 import type { Storage } from '../../server/platform/storage/storage';
 import { clientOf } from '../api/client';
 import { anyPhoto } from '../api/fixtures';
-import { TestServer } from '../api/testServer';
+import { honestVerdict, TestServer } from '../api/testServer';
+import { printedBy, TILLS } from '../api/tillFixtures';
 import { type Answer, frozenServer as frozen, RELEASED_BACKUP, RELEASED_MIGRATION_COUNT, unpackDataFolder } from './frozen';
 import { describeOnPostgres, openPlace, type Place, setUpPlaces } from './places';
 
@@ -51,6 +53,7 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
 
   beforeAll(async () => {
     server.now = new Date(frozen.now);
+    server.read = async (_photo, claim) => ({ ...honestVerdict(claim), transcript: printedBy(TILLS.first, claim) });
     await server.start({ storage: await open() });
     // The upgrade renews staff's sessions by the database's own clock.
     await server.travelTo(frozen.now);
@@ -121,6 +124,22 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     await as('Staff A').post(`/staff/members/${id}/suspend`, { reason: 'Forgery' });
     expect(await Promise.all(['Member D', 'Member A'].map(isSuspended))).toEqual([true, false]);
     await as('Staff A').post(`/staff/members/${id}/reinstate`);
+  });
+
+  test('tills are learnt from what staff had approved, a photo a sweep, and from claims that were still in review', async () => {
+    async function examplesAfterSweep() {
+      await server.runJobs();
+      const standings: TillStanding[] = (await as('Staff A').get('/staff/tills')).body.items;
+      return Object.fromEntries(standings.filter(({ examples }) => examples > 0).map(({ tenantId, examples }) => [tenantId, examples]));
+    }
+    expect(await examplesAfterSweep()).not.toMatchObject({ 'tenant-a': 2 });
+    for (let sweep = 0; sweep < 4; sweep++) await examplesAfterSweep();
+    expect(await examplesAfterSweep()).toEqual({ 'tenant-a': 2, 'tenant-c': 2 });
+
+    const [waiting] = (await as('Staff A').get('/staff/receipts?tenantId=tenant-c')).body.items;
+    await as('Staff A').post(`/staff/receipts/${waiting.id}/approve`);
+    expect(await examplesAfterSweep()).toEqual({ 'tenant-a': 2, 'tenant-c': 3 });
+    expect((await as('Staff A').get('/staff/tenants/tenant-c/tills')).body.tills).toMatchObject([{ isKnown: true }]);
   });
 
   test('points expire on their day, and the ledger stays in order', async () => {

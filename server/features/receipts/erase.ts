@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../platform/database/Database';
 import { lockMember } from '../members/members';
-import { receipts } from './tables';
+import { receipts, receiptTranscripts } from './tables';
 
 /** Duplicate keys and fingerprints stay, so registering again reclaims nothing. Undecided claims close, as their photos go. */
 export async function eraseReceipts(tx: Database, memberId: string): Promise<string[]> {
@@ -16,5 +16,8 @@ export async function eraseReceipts(tx: Database, memberId: string): Promise<str
     .update(receipts)
     .set({ imageKey: null, receiptNo: null, reading: null, correctedFrom: null, rejectReason: null, deviceHash: null })
     .where(isTheirs);
+  await tx
+    .delete(receiptTranscripts)
+    .where(inArray(receiptTranscripts.receiptId, tx.select({ id: receipts.id }).from(receipts).where(isTheirs)));
   return photos.flatMap(({ key }) => key ?? []);
 }

@@ -9,6 +9,7 @@ import { readClaimJob, rescueStuckClaims } from './readClaim';
 import { removeRefusedPhotos } from './refusedDuplicates';
 import { submitClaim, takeUpClaim } from './submit';
 import { receipts } from './tables';
+import { catchUpOnExamples } from './teachTills';
 import { verifyReceipts } from './verify';
 
 export const receiptsFeature: Feature = {
@@ -25,7 +26,10 @@ export const receiptsFeature: Feature = {
     router.handle(receiptsApi.dailyQuota, ({ caller }) => dailyQuota(ctx.db, ctx, caller.id));
   },
   jobs: [readClaimJob],
-  sweep: rescueStuckClaims,
+  async sweep(ctx) {
+    await rescueStuckClaims(ctx);
+    await catchUpOnExamples(ctx);
+  },
   async nightly(ctx) {
     await removeRefusedPhotos(ctx);
     await removeOrphanPhotos(ctx);

@@ -1,27 +1,19 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
-import { type Reading, REVIEW_REASONS, type ReviewReason } from '../../../domain/claims/reading';
+import { type Reading, REVIEW_REASONS, type ReviewReason, type Verdict } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
-import { earnsOnTopUps } from '../../../domain/malls/tenant';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { checkStoredPhoto } from '../tills/checkStoredPhoto';
 import { routineCheckFor } from './allowance';
 import { approve, changeClaim, lockClaim } from './decisions';
 import { lookAlikeIds, photoFingerprint, readingFingerprints, recordFingerprints } from './fingerprints';
 import { type ReceiptRow, receipts } from './tables';
+import { keepTranscript } from './teachTills';
 
-/** A photo whose job died this often is not given to the reader again. */
-const MAX_READ_ATTEMPTS = 3;
 const STUCK_AFTER_MS = 10 * MINUTE_MS;
-
-interface Finding {
-  reasons: ReviewReason[];
-  reading: Reading | null;
-}
-
-const READER_FAILED: Finding = { reasons: ['reader_failed'], reading: null };
 
 function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null): ReviewReason[] {
   const totalIdr = reading?.paidIdr ?? reading?.totalIdr ?? receipt.amountIdr;
@@ -29,13 +21,15 @@ function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null
   return Math.max(totalIdr, receipt.amountIdr) > ctx.programme.reviewCeilingIdr ? ['above_ceiling'] : [];
 }
 
-async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, { reasons, reading }: Finding): Promise<unknown> {
+async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, verdict: Verdict | null): Promise<unknown> {
+  const { reasons, reading } = verdict ?? { reasons: ['reader_failed' as const], reading: null };
   const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(claim.tenantId, reading) : [])];
   const mall = await requireMall(ctx.db, claim.mallId);
   return ctx.db.transaction(async tx => {
     const receipt = await lockClaim(tx, claim);
     if (receipt.status !== 'pending') return;
     await recordFingerprints(tx, receipt.id, fingerprints);
+    if (verdict) await keepTranscript(tx, receipt.id, verdict);
 
     const doubts = new Set([...receipt.reviewReasons, ...reasons, ...limitsBroken(ctx, receipt, reading)]);
     if (receipt.numberKey === null) doubts.add('no_number');
@@ -51,7 +45,7 @@ async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | nu
   });
 }
 
-export async function readClaim(ctx: Context, receiptId: string, mayRead = true): Promise<void> {
+export async function readClaim(ctx: Context, receiptId: string, attempt = 1): Promise<void> {
   const [pending] = await ctx.db
     .select({ receipt: receipts, tenant: tenants })
     .from(receipts)
@@ -59,33 +53,15 @@ export async function readClaim(ctx: Context, receiptId: string, mayRead = true)
     .where(and(eq(receipts.id, receiptId), eq(receipts.status, 'pending')));
   if (!pending) return;
 
-  const { receipt, tenant } = pending;
-  const { receiptNo, purchaseDate, amountIdr, imageKey } = receipt;
-  const photo = imageKey ? await ctx.media.get(imageKey) : null;
-  let finding = READER_FAILED;
-  if (photo && mayRead) {
-    const claim = {
-      tenantNames: [tenant.name, ...tenant.aliases],
-      outletText: tenant.outletText,
-      earnsOnTopUps: earnsOnTopUps(tenant),
-      receiptNo,
-      purchaseDate,
-      amountIdr,
-    };
-    try {
-      finding = await ctx.reader.check(photo, claim);
-    } catch (err) {
-      ctx.log.error({ err, receiptId }, 'reader failed');
-    }
-  }
-  await concludeCheck(ctx, receipt, photo, finding);
+  const { photo, verdict } = await checkStoredPhoto(ctx, pending.tenant, pending.receipt, attempt);
+  await concludeCheck(ctx, pending.receipt, photo, verdict);
 }
 
 export const readClaimJob: Job<{ receiptId: string }> = {
   name: 'read-claim',
   timeoutSeconds: 30,
   concurrency: ctx => ctx.reader.capacity,
-  run: (ctx, { receiptId }, attempt) => readClaim(ctx, receiptId, attempt <= MAX_READ_ATTEMPTS),
+  run: (ctx, { receiptId }, attempt) => readClaim(ctx, receiptId, attempt),
 };
 
 /** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
@@ -100,7 +76,7 @@ export async function rescueStuckClaims(ctx: Context): Promise<void> {
   for (const receipt of stuck) {
     if (receipt.requeuedAt) {
       const photo = receipt.imageKey ? await ctx.media.get(receipt.imageKey).catch(() => null) : null;
-      await concludeCheck(ctx, receipt, photo, READER_FAILED);
+      await concludeCheck(ctx, receipt, photo, null);
       continue;
     }
     await ctx.db.transaction(async tx => {

@@ -3,6 +3,7 @@ import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text,
 import type { ReceiptStatus } from '../../../domain/claims/claim';
 import type { Reading, ReviewReason } from '../../../domain/claims/reading';
 import { FREEING_PRESETS, type RejectCode } from '../../../domain/claims/rejection';
+import type { Transcript } from '../../../domain/claims/till';
 import type { Purchase } from '../../../domain/points/earning';
 import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
@@ -127,3 +128,12 @@ export const receiptFingerprints = pgTable(
   },
   table => [primaryKey({ columns: [table.hash, table.receiptId] }), index().on(table.receiptId)]
 );
+
+/** What a till is learnt from, should a person vouch for the claim. It may name the shopper, so it goes with the photo. */
+export const receiptTranscripts = pgTable('receipt_transcripts', {
+  receiptId: uuid()
+    .primaryKey()
+    .references(() => receipts.id),
+  /** Null when the photo is unreadable, or shows no sale. */
+  transcript: jsonb().$type<Transcript>(),
+});

@@ -15,6 +15,7 @@ import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints
 import { namedReceipt, tenantAndMall } from '../receipts/queries';
 import { brokenRule, claimRefusal } from '../receipts/rules';
 import { type ClaimedFields, type ReceiptRow, receipts } from '../receipts/tables';
+import { unlearn } from '../tills/examples';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -101,6 +102,7 @@ export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id:
   if (!isApproved(receipt.status)) throw refusal(409, 'not_approved');
   const { txn, named } = await takeBack(tx, ctx, receipt, reversal);
   const details = { preset: reversal.preset, refundIdr: reversal.refundIdr, points: txn.points, shortfall: txn.shortfall };
+  if (named.receipt.reversedAt) await unlearn(tx, ctx, receipt);
   await audit(tx, { staffId: staff.id, action: 'receipt.reverse', ...aboutClaim(receipt), details, at: ctx.now() });
   return named;
 }

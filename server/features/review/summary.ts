@@ -1,6 +1,7 @@
 import { and, count, desc, eq, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { reviewApi } from '../../../domain/api/review';
 import { addMs, DAY_MS } from '../../../domain/common/time';
+import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
@@ -12,15 +13,21 @@ const TENANTS_SHOWN = 10;
 
 const countOf = (condition: SQL) => count(sql`nullif(${condition}, false)`);
 
+const byStaff = isNotNull(receipts.decidedBy);
+
+export const AUTO_APPROVED_COUNT = countOf(sql`(${receipts.points} > 0 and not ${byStaff})`);
+
+/** The claims of the last days whose photo has been read. */
+export const checkedWithin = (ctx: Context, staff: Staff, days: number) =>
+  and(atTheirMalls(staff), gte(receipts.createdAt, addMs(ctx.now(), -days * DAY_MS)), sql`${receipts.status} <> 'pending'`);
+
 export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof reviewApi.summary>) {
-  const since = addMs(ctx.now(), -query.days * DAY_MS);
-  const inPeriod = and(atTheirMalls(caller), gte(receipts.createdAt, since), sql`${receipts.status} <> 'pending'`);
-  const byStaff = isNotNull(receipts.decidedBy);
+  const inPeriod = checkedWithin(ctx, caller, query.days);
   const minutes = sql`extract(epoch from ${receipts.decidedAt} - ${receipts.createdAt})::float8 / 60`;
   const totals = await ctx.db
     .select({
       claims: count(),
-      autoApproved: countOf(sql`(${receipts.points} > 0 and not ${byStaff})`),
+      autoApproved: AUTO_APPROVED_COUNT,
       decidedByStaff: count(receipts.decidedBy),
       decidedLate: countOf(sql`(${byStaff} and ${receipts.decidedAt} > ${ANSWER_DUE_AT})`),
       medianDecisionMinutes: sql<number | null>`percentile_cont(0.5) within group (order by ${minutes}) filter (where ${byStaff})`,
