@@ -11,6 +11,7 @@ import { promos } from './en/promos';
 import { review } from './en/review';
 import { rewards } from './en/rewards';
 import { support } from './en/support';
+import { tills } from './en/tills';
 import { vouchers } from './en/vouchers';
 
 export const en = {
@@ -21,6 +22,7 @@ export const en = {
   claims,
   review,
   oversight,
+  tills,
   points,
   promos,
   vouchers,

@@ -11,6 +11,7 @@ import { promos } from './id/promos';
 import { review } from './id/review';
 import { rewards } from './id/rewards';
 import { support } from './id/support';
+import { tills } from './id/tills';
 import { vouchers } from './id/vouchers';
 
 export const id = {
@@ -21,6 +22,7 @@ export const id = {
   claims,
   review,
   oversight,
+  tills,
   points,
   promos,
   vouchers,

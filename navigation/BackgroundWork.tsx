@@ -2,6 +2,7 @@ import { usePreferenceSync } from '../hooks/account/usePreferences';
 import { useClaimUploads } from '../hooks/claims/useClaimUploads';
 import { useOfflineMall } from '../hooks/malls/useOfflineMall';
 import { usePushes } from '../hooks/notifications/usePushes';
+import { useOfflineTillHints } from '../hooks/tills/useTillHints';
 import { useOfflineWallet } from '../hooks/vouchers/useVouchers';
 import { OFFLINE_CODE } from './offlineCode';
 
@@ -11,6 +12,7 @@ export function BackgroundWork() {
   useClaimUploads();
   useOfflineMall(OFFLINE_CODE);
   useOfflineWallet();
+  useOfflineTillHints();
   usePushes();
   return null;
 }

@@ -13,6 +13,7 @@ import { promosRoutes, promosTab } from './routes/promos';
 import { reviewRoutes } from './routes/review';
 import { rewardsRoutes } from './routes/rewards';
 import { supportRoutes } from './routes/support';
+import { tillsRoutes } from './routes/tills';
 import { vouchersRoutes } from './routes/vouchers';
 import type { StackParams, TabParams } from './types';
 
@@ -37,5 +38,6 @@ export const stackRoutes: Routes<StackParams> = {
   ...reviewRoutes,
   ...rewardsRoutes,
   ...supportRoutes,
+  ...tillsRoutes,
   ...vouchersRoutes,
 };

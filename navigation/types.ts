@@ -67,6 +67,12 @@ export type SupportParams = {
   StaffTickets: undefined;
 };
 
+/** Each id is a tenant's. */
+export type TillsParams = {
+  StaffTills: { id: string };
+  StaffSpecimen: { id: string };
+};
+
 export type VouchersParams = {
   Vouchers: undefined;
   VoucherDetail: { id: string };
@@ -85,6 +91,7 @@ export type StackParams = { MallPicker: undefined } & ClaimsParams &
   ReviewParams &
   RewardsParams &
   SupportParams &
+  TillsParams &
   VouchersParams;
 
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & StackParams;

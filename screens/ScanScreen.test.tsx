@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import type { Prefill } from '../domain/claims/reading';
+import { cacheRows } from '../repositories/cacheRows';
 import { dropEntries } from '../services/cache/entries';
 import { invalidateWatched } from '../services/cache/resources';
 import { draftFromPicture } from '../services/claims/draft';
@@ -9,6 +10,7 @@ import { forgetClaimsOf, startClaims } from '../services/claims/startClaims';
 import { stopWatching } from '../services/claims/submission';
 import { readReceipt } from '../services/reading/receiptReading';
 import { startSession } from '../services/session/session';
+import { hintFor, TILLS } from '../tests/api/tillFixtures';
 import { cachedPicture, receiptOf } from '../tests/app/claims';
 import { fakeApi, refusal, type Reply } from '../tests/app/fakeApi';
 import { ScanScreen } from './ScanScreen';
@@ -54,6 +56,7 @@ const CLEAN: Prefill = {
 
 let claimsLeft: number;
 let answer: Reply;
+let hints: Reply | Promise<Reply>;
 let claimsSent: { key: unknown; fields: Record<string, unknown> }[];
 let stop: () => void;
 
@@ -76,9 +79,11 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-06T05:00:00Z') });
   claimsLeft = 10;
   answer = { data: receiptOf({ tierGained: 'gold' }) };
+  hints = { data: { items: [], nextCursor: null } };
   claimsSent = [];
   fakeApi(({ url, data, headers }) => {
     if (url === '/me/claim-allowance') return { data: { claimsLeft, resetsAt: '2027-01-06T17:00:00.000Z' } };
+    if (url === '/malls/west/till-hints') return hints;
     if (url === '/receipts') claimsSent.push({ key: headers['Idempotency-Key'], fields: Object.fromEntries(data) });
     return answer;
   });
@@ -104,6 +109,27 @@ test('a clean reading is marked, previewed and submitted, and the result shows p
   expect(claimsSent[0]!.fields).toMatchObject({ tenantId: 'cafe', receiptNo: 'INV-7', purchaseDate: '2027-01-05', amountIdr: '235000' });
   for (const text of ['+23 points', '123 points', 'You’re now a Gold member', 'Scan another'])
     expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("the reader is given the mall's till hints, also offline, and does not wait long for ones that never came", async () => {
+  const hintsGiven = () => jest.mocked(readReceipt).mock.lastCall?.[1].map(({ tillHints }) => tillHints);
+  const tillHints = [hintFor(TILLS.first)];
+  let arrive!: (reply: Reply) => void;
+  hints = new Promise(resolve => (arrive = resolve));
+  await cacheRows.remove(() => true);
+  await openForm(CLEAN);
+  expect(screen.queryByText('+23 points')).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  expect(screen.getByText('+23 points')).toBeOnTheScreen();
+  expect(hintsGiven()).toEqual([undefined]);
+
+  arrive({ data: { items: [{ tenantId: 'cafe', tillHints }], nextCursor: null } });
+  await runPendingWork();
+  screen.unmount();
+  dropEntries(() => true);
+  hints = 'offline';
+  await openForm(CLEAN);
+  expect(hintsGiven()).toEqual([tillHints]);
 });
 
 test('what the member types while reading runs is never overwritten, even a field that they emptied', async () => {

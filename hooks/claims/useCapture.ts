@@ -8,8 +8,8 @@ import { useMall } from '../malls/useMall';
 
 type Source = 'camera' | 'gallery' | 'sample';
 
-/** The three ways to a claim's photo. */
-export function useCapture() {
+/** The three ways to a receipt's photo, which starts a claim unless `onPicture` takes it. */
+export function useCapture(onPicture = draftFromPicture) {
   const { mall } = useMall();
   const [busyWith, setBusyWith] = useState<Source | null>(null);
   const [error, setError] = useState<Error | null>(null);
@@ -22,7 +22,7 @@ export function useCapture() {
       const uri = await getPicture();
       if (!uri) return;
       setBusyWith(source);
-      await draftFromPicture(uri);
+      await onPicture(uri);
     } catch (failure) {
       setError(failure as Error);
     } finally {

@@ -89,6 +89,8 @@ export const nav = {
   tenant: 'Tenant',
   floorPlan: 'Floor plan',
   staffTenants: 'Tenants',
+  tills: 'Tills',
+  specimen: 'New specimen',
   events: 'Events',
   event: 'Event',
   staffEvents: 'Events',

@@ -90,6 +90,8 @@ export const nav: typeof en.nav = {
   tenant: 'Tenant',
   floorPlan: 'Denah',
   staffTenants: 'Tenant',
+  tills: 'Mesin kasir',
+  specimen: 'Struk sampel baru',
   events: 'Acara',
   event: 'Acara',
   staffEvents: 'Acara',

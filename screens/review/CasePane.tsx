@@ -12,6 +12,8 @@ import { useScreenSize } from '../../contexts/useScreenSize';
 import { aliasSchema, type ClaimCase, type StaffReceipt } from '../../domain/claims/review';
 import { useMall } from '../../hooks/malls/useMall';
 import { useClaimCase } from '../../hooks/review/useReviewDesk';
+import { useKnownExamples } from '../../hooks/tills/useTills';
+import { BesideExample } from './BesideExample';
 import { CaseFindings } from './CaseFindings';
 import { CasePhoto } from './CasePhoto';
 import { ClaimBadge } from './ClaimCard';
@@ -54,6 +56,7 @@ export function CasePane({ id, nextId, onOpen, onDecided }: CasePaneProps) {
   const resource = useClaimCase(id, nextId);
   const [keepsAlias, setKeepsAlias] = useState(false);
   const claim = resource.data;
+  const exampleKeys = useKnownExamples(claim);
   const mayKeepAlias = claim?.status === 'in_review' && !claim.isOwn && claim.reviewReasons.includes('tenant_mismatch');
   const alias = mayKeepAlias && !claim.headingTenantName ? aliasSchema.safeParse(claim.reading?.heading).data : undefined;
   const isSideBySide = width >= SIDE_BY_SIDE_WIDTH && claim !== undefined;
@@ -65,7 +68,14 @@ export function CasePane({ id, nextId, onOpen, onDecided }: CasePaneProps) {
     </Row>
   );
   const footer = claim && <DecisionBar claim={claim} alias={keepsAlias ? alias : undefined} onDecided={onDecided} />;
-  const photo = claim && <CasePhoto imageKey={claim.imageKey} style={isSideBySide ? styles.photo : { height: 0.42 * height }} />;
+  const frame = isSideBySide ? styles.photo : { height: 0.42 * height };
+  const photo =
+    claim &&
+    (exampleKeys.length > 0 ? (
+      <BesideExample imageKey={claim.imageKey} exampleKeys={exampleKeys} style={[frame, isSideBySide && styles.twoPhotos]} />
+    ) : (
+      <CasePhoto imageKey={claim.imageKey} style={frame} />
+    ));
   const findings = (
     <ResourceView resource={resource}>
       {shown => (
@@ -101,6 +111,7 @@ const FITS = { flexShrink: 1 };
 const useStyles = makeStyles(({ spacing }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   photo: { flex: 1, marginVertical: spacing.md, marginLeft: spacing.md },
+  twoPhotos: { flex: 2 },
   findings: { flex: 1.15 },
   findingsContent: { gap: spacing.md, padding: spacing.md },
 }));

@@ -22,13 +22,20 @@ function turnedBox(aspectRatio: number, quarterTurns: number): ViewStyle {
   };
 }
 
-export function CasePhoto({ imageKey, style }: { imageKey: string | null; style: StyleProp<ViewStyle> }) {
+interface CasePhotoProps {
+  imageKey: string | null;
+  /** Of two photos, the T key turns one. */
+  hasShortcut?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function CasePhoto({ imageKey, hasShortcut = true, style }: CasePhotoProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(3 / 4);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const turn = () => setQuarterTurns(turns => (turns + 1) % 4);
-  useShortcuts({ t: turn });
+  useShortcuts(hasShortcut ? { t: turn } : {});
 
   return (
     <View style={[styles.frame, style]}>

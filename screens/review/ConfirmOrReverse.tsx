@@ -7,6 +7,7 @@ import type { StaffReceipt } from '../../domain/claims/review';
 import { useDecision } from '../../hooks/review/useReviewDesk';
 import { ReverseSheet } from './ReverseSheet';
 import { useDecisionToast } from './useDecisionToast';
+import { withLesson } from './withLesson';
 
 interface ConfirmOrReverseProps {
   claim: StaffReceipt;
@@ -24,8 +25,9 @@ export function ConfirmOrReverse({ claim, isInList }: ConfirmOrReverseProps) {
   const size = isInList ? 'small' : 'medium';
 
   async function confirm() {
-    const { ok, error } = await confirmation.run({ params: { id: claim.id } });
-    toast(ok ? { message: t('review.done.confirmed', { tenant: claim.tenantName }) } : { message: error.message, tone: 'error' });
+    const { ok, data, error } = await confirmation.run({ params: { id: claim.id } });
+    if (ok) toast({ message: withLesson(t('review.done.confirmed', { tenant: claim.tenantName }), data.tillExamples) });
+    else toast({ message: error.message, tone: 'error' });
   }
 
   function finish(reversed: StaffReceipt) {

@@ -43,8 +43,8 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
     setSheet(next);
   }
 
-  function finish(decided: StaffReceipt) {
-    announce(decided);
+  function finish(decided: StaffReceipt, tillExamples?: number | null) {
+    announce(decided, tillExamples);
     setSheet(null);
     onDecided(decided);
   }
@@ -54,7 +54,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
       params: { id: claim.id },
       body: { ...(isPartPaid && { amountIdr }), ...corrections, alias },
     });
-    if (ok) finish(data);
+    if (ok) finish(data, data.tillExamples);
   }
 
   const approveByKey = guard.isGuarded ? guard.prolong : () => void approve();

@@ -4,7 +4,6 @@ import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import { MINUTE_MS } from '../../domain/common/time';
 import { useReviewSummary } from '../../hooks/review/useReviewDesk';
+import { AutomaticShare } from './AutomaticShare';
 import { useDuration } from './useDuration';
 
 const PERIODS = [7, 30, 90];
@@ -33,14 +33,7 @@ export function SummaryPane({ header, mallId }: { header: ReactNode; mallId?: st
             <EmptyState icon="insights" title={t('review.empty.summary.title')} message={t('review.empty.summary.message')} />
           ) : (
             <>
-              <Card>
-                <Text variant="label">{t('review.summary.automatic')}</Text>
-                <Text variant="display">{Math.round((100 * autoApproved) / claims)}%</Text>
-                <ProgressBar value={autoApproved / claims} label={t('review.summary.automatic')} />
-                <Text variant="small" color="textSecondary">
-                  {t('review.summary.share', { part: format.count(autoApproved), count: claims })}
-                </Text>
-              </Card>
+              <AutomaticShare title={t('review.summary.automatic')} claims={claims} autoApproved={autoApproved} />
               <Card>
                 <Text variant="label">{t('review.summary.time')}</Text>
                 <Text variant="display">{medianDecisionMinutes === null ? '–' : duration(medianDecisionMinutes * MINUTE_MS)}</Text>

@@ -11,6 +11,7 @@ import { receiptsApi } from '../../domain/api/receipts';
 import { reviewApi } from '../../domain/api/review';
 import { rewardsApi, staffRewardsApi } from '../../domain/api/rewards';
 import { supportApi } from '../../domain/api/support';
+import { tillsApi } from '../../domain/api/tills';
 import { vouchersApi } from '../../domain/api/vouchers';
 import { invalidate } from './resources';
 
@@ -40,6 +41,7 @@ const SHOWN_BY = {
   // Shared by members and staff.
   tickets: [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff],
   tenants: [mallsApi.tenants, staffTenantsApi.list, ...promoViews],
+  tills: [tillsApi.standings, tillsApi.ofTenant],
   events: [eventsApi.list, eventsApi.get],
   promos: [staffPromosApi.list, ...promoViews],
   rewards: [...rewardLists, rewardsApi.entries],

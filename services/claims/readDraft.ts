@@ -13,7 +13,7 @@ export async function readDraft(photo: KeptPhoto, mallId: string, tenants: Known
   if (job === latest) return;
   latest = job;
   const uri = await photoAddress(photo.id);
-  const known = tenants.map(({ id, name, aliases }) => ({ id, name, aliases }));
+  const known = tenants.map(({ id, name, aliases, tillHints }) => ({ id, name, aliases, tillHints }));
   const prefill = uri ? await readReceipt({ uri, width: photo.width, height: photo.height }, known) : null;
   if (job !== latest) return;
   latest = undefined;

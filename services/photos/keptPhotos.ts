@@ -23,6 +23,8 @@ export async function keepPhoto(source: string): Promise<KeptPhoto> {
 
 export const photoAddress = (id: string) => claimPhotos.address(id).catch(() => null);
 
+export const photoFile = (id: string) => claimPhotos.open(id);
+
 export const dropPhoto = ({ id }: KeptPhoto) => claimPhotos.remove(id).catch(error => log.warn('A photo could not be removed', error));
 
 /** Removes the photos that no claim needs. Recent ones are spared: another tab may be about to store their claim. */

@@ -1,5 +1,7 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
+import type { KnownTenant } from '../../domain/claims/reading';
 import type { Page, TextLine } from '../../reader/lines';
+import { hintFor, printedBy, TILLS } from '../../tests/api/tillFixtures';
 import { asMlKit, type Recast } from '../../tests/receipts/asMlKit';
 import { prepareReading, readReceipt } from './receiptReading';
 
@@ -41,10 +43,10 @@ const PAGE: Page = {
   lines: ROWS.flatMap((cells, row) => cells.map((text, column) => lineAt(text, 120 + 520 * column, 200 + 50 * row))),
 };
 
-function readAs(recast: Recast, page = PAGE) {
+function readAs(recast: Recast, page = PAGE, tenants: KnownTenant[] = TENANTS) {
   const { result, size } = asMlKit(page, recast);
   jest.spyOn(TextRecognition, 'recognize').mockResolvedValue(result);
-  return readReceipt({ uri: URI, ...size }, TENANTS);
+  return readReceipt({ uri: URI, ...size }, tenants);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -79,6 +81,14 @@ test('lines with no geometry still give the fields that stand on one line', asyn
     receiptNo: { value: 'INV-20481', box: null },
     purchaseDate: { value: '2027-01-05' },
   });
+});
+
+test('a receipt that never names its tenant is prefilled from the hint of its till', async () => {
+  const rows = printedBy(TILLS.first, { receiptNo: 'KS-64207', purchaseDate: '2027-01-05', amountIdr: 220_000 });
+  const page = { ...PAGE, lines: rows.map((text, row) => lineAt(text, 120, 40 * row)) };
+  const hinted = TENANTS.map(tenant => ({ ...tenant, tillHints: [hintFor(tenant.id === 'rempah' ? TILLS.first : TILLS.second)] }));
+  expect(await readAs({}, page)).toMatchObject({ tenantId: null });
+  expect(await readAs({}, page, hinted)).toMatchObject({ tenantId: { value: 'rempah' }, receiptNo: { value: 'KS-64207' } });
 });
 
 test('a photo with no text asks for a retake', async () => {

@@ -32,6 +32,8 @@ async function declaredRoutes(): Promise<[string, Route][]> {
 const LISTS: Record<string, string> = {
   'receipts/:id': '/me/receipts',
   'tenants/:id': `/tenants?mallId=${DEMO_MALL}`,
+  'staff/tenants/:id/tills': `/tenants?mallId=${DEMO_MALL}`,
+  'staff/tenants/:id/specimen': `/tenants?mallId=${DEMO_MALL}`,
   'events/:id': `/events?mallId=${DEMO_MALL}`,
   'promos/:id': `/promos?mallId=${DEMO_MALL}`,
   'vouchers/:id': '/me/vouchers?status=active',

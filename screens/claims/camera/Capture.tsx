@@ -20,16 +20,18 @@ interface CaptureProps {
   readerDownload: number | null;
   /** During a retake: goes back to the form. */
   onKeepPhoto?: () => void;
+  /** Takes a photo that is not for a claim. */
+  onPicture?: (uri: string) => Promise<void>;
 }
 
 const STARTING: CameraState = { status: 'starting' };
 
-export function Capture({ readerDownload, onKeepPhoto }: CaptureProps) {
+export function Capture({ readerDownload, onKeepPhoto, onPicture }: CaptureProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isDemo } = useProgramme();
   const isShown = useIsShown();
-  const { busyWith, error, fromCamera, fromGallery, fromSample } = useCapture();
+  const { busyWith, error, fromCamera, fromGallery, fromSample } = useCapture(onPicture);
   const shutter = useRef<Shutter>(null);
   const [camera, setCamera] = useState<CameraState>(STARTING);
   const [visit, setVisit] = useState(0);
@@ -47,7 +49,7 @@ export function Capture({ readerDownload, onKeepPhoto }: CaptureProps) {
       {onKeepPhoto && (
         <Button variant="secondary" icon="undo" label={t('claims.camera.keepPhoto')} onPress={onKeepPhoto} style={styles.pill} />
       )}
-      {isDemo && !onKeepPhoto && (
+      {isDemo && !onKeepPhoto && !onPicture && (
         <Button
           variant="accent"
           size="small"

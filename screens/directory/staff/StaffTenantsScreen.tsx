@@ -10,7 +10,9 @@ import { useStaffTenants } from '../../../hooks/directory/useTenants';
 import { useTenantSearch } from '../../../hooks/directory/useTenantSearch';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
 import { useWorkMall } from '../../../hooks/malls/useWorkMall';
+import { useTillStandings } from '../../../hooks/tills/useTills';
 import type { ScreenProps } from '../../../navigation/types';
+import { TillSummary } from '../../tills/TillSummary';
 import { TenantCard } from '../TenantCard';
 
 export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) {
@@ -20,6 +22,7 @@ export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) 
   const [wantedId, setWantedId] = useState<string>();
   const mallId = malls.find(({ id }) => id === (wantedId ?? workMall.id))?.id;
   const tenants = useStaffTenants(mallId);
+  const standingOf = useTillStandings(mallId);
   const { text, setText, matches } = useTenantSearch(tenants.items);
   const edit = (id?: string) => mallId && navigation.navigate('StaffTenant', { mallId, ...(id && { id }) });
   const mallOptions = malls.map(({ id, name }) => ({ value: id, label: name }));
@@ -42,6 +45,7 @@ export function StaffTenantsScreen({ navigation }: ScreenProps<'StaffTenants'>) 
         <TenantCard tenant={tenant} onPress={() => edit(tenant.id)}>
           {tenant.isArchived && <StatusBadge label={t('directory.editor.archived')} />}
           {!tenant.isArchived && !isEarning(tenant) && <StatusBadge label={t('directory.noPoints')} />}
+          {!tenant.isArchived && <TillSummary standing={standingOf(tenant.id)} />}
         </TenantCard>
       )}
       empty={

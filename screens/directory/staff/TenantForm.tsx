@@ -18,6 +18,7 @@ import { EARNS_ON, type StaffTenant } from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
 import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTenants';
+import { TillsLink } from '../../tills/TillsLink';
 import { useFloorOptions } from '../useFloorOptions';
 import { HoursField } from './HoursField';
 import { changesTo, formValuesOf, tenantFormSchema } from './tenantFormValues';
@@ -59,6 +60,7 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
       }
     >
       <SectionHeader title={mall.name} />
+      {opened && <TillsLink tenant={opened} />}
       <TextField control={control} name="name" label={t('directory.editor.name')} autoCapitalize="words" />
       <SelectField control={control} name="category" label={t('directory.category')} options={useCategoryOptions()} />
       <SelectField control={control} name="floor" label={t('directory.floor')} options={useFloorOptions(mall.floors)} />

@@ -1,0 +1,17 @@
+import type { Routes } from '../route';
+import type { TillsParams } from '../types';
+
+export const tillsRoutes: Routes<TillsParams> = {
+  StaffTills: {
+    load: async () => (await import('../../screens/tills/TillsScreen')).TillsScreen,
+    title: t => t('nav.tills'),
+    path: 'staff/tenants/:id/tills',
+    needs: 'staff',
+  },
+  StaffSpecimen: {
+    load: async () => (await import('../../screens/tills/SpecimenScreen')).SpecimenScreen,
+    title: t => t('nav.specimen'),
+    path: 'staff/tenants/:id/specimen',
+    needs: 'staff',
+  },
+};
