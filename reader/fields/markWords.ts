@@ -7,18 +7,20 @@ import { compact, distance, mentionOf, nearSpellingsOf, ONLY_LOOK_ALIKES } from 
 import { MARK_WORDS, OWN_COPY_WORDS, STAMP_COMPANIONS, TITLE_COMPANIONS } from './vocabulary/marks';
 import { wholeTextOf, wordingOf } from './wording';
 
-const KINDS = MARK_WORDS.map(
-  ({ mark, isCitedBySales, statements = [], stamps = [], titles = [], unpaidTitles = [], keywords = [], innocent = [] }) => ({
-    mark,
-    isCitedBySales,
-    isStatement: mentionOf(statements, ONLY_LOOK_ALIKES),
-    isStamp: wholeTextOf([...stamps, ...statements], STAMP_COMPANIONS),
-    isTitle: wholeTextOf([...titles, ...keywords], TITLE_COMPANIONS),
-    isUnpaidTitle: wholeTextOf(unpaidTitles, []),
-    hasKeyword: wordingOf(keywords),
-    isInnocent: wordingOf(innocent),
-  })
-);
+/** One wrong letter turns a shorter title into a common word: PREVIEW into REVIEW, TES CETAK into TERCETAK. */
+const SHORTEST_MISSPELT_TITLE = 10;
+
+const KINDS = MARK_WORDS.map(({ mark, isCitedBySales, statements = [], keywords = [], ...words }) => ({
+  mark,
+  isCitedBySales,
+  isStatement: mentionOf(statements, ONLY_LOOK_ALIKES),
+  hasRemark: wordingOf(words.remarks ?? []),
+  isStamp: wholeTextOf([...(words.stamps ?? []), ...statements], STAMP_COMPANIONS),
+  isTitle: wholeTextOf([...(words.titles ?? []), ...keywords], TITLE_COMPANIONS, SHORTEST_MISSPELT_TITLE),
+  isUnpaidTitle: wholeTextOf(words.unpaidTitles ?? [], [], SHORTEST_MISSPELT_TITLE),
+  hasKeyword: wordingOf(keywords),
+  isInnocent: wordingOf(words.innocent ?? []),
+}));
 type Kind = (typeof KINDS)[number];
 
 /** A line with more letters than this is a sentence. */
@@ -33,6 +35,9 @@ const PRICE = /\d[.,]\d{3}\W*$|\d[.,]\d\d$/;
 const COUNT_OF_ZERO = /^\W*[A-Z -]+\W+0(?:[.,]00)?$/;
 /** `No refund`, and not `No. Retur: 12`. */
 const DENIAL = /^\W*NO(?!TA|MOR) ?RE\D*$/;
+/** Without its spaces, `Nota / Receipt` is `Not a receipt`. */
+const BILINGUAL_TITLE = /\bNOTA ?\/ ?RECEIPT/;
+const HARMLESS_ROW = anyOf(COUNT_OF_ZERO, DENIAL, BILINGUAL_TITLE);
 const LIST = /[A-Z] ?[,&] ?[A-Z]/;
 const saysPaid = wordingOf(['LUNAS', 'PAID']);
 
@@ -62,8 +67,8 @@ function partsOf({ text, cells, place }: PlacedRow): string[] {
 }
 
 function speaksOfCopy({ text, place, isRunOn }: PlacedRow, { isInnocent }: Kind): boolean {
-  const isRemark = (place === 'head' || place === 'foot') && !isRunOn && !LIST.test(text);
-  return REPEAT_PRINTING.test(text) || (isRemark && CALLS_ITSELF_COPY.test(text) && !isOwnCopy(text) && !isInnocent(text));
+  const isOwnSentence = (place === 'head' || place === 'foot') && !isRunOn && !LIST.test(text);
+  return REPEAT_PRINTING.test(text) || (isOwnSentence && CALLS_ITSELF_COPY.test(text) && !isOwnCopy(text) && !isInnocent(text));
 }
 
 /** Among the items, VOID or RETUR with a negative amount takes back one item. A discount or a stray dash matches no price above it. */
@@ -82,34 +87,43 @@ const showsPayment = ({ text, place }: PlacedRow) =>
   saysPaid(text) || (place === 'foot' && [...PAYMENT_KINDS, 'change'].includes(kindOfLabel(text)));
 
 /** Whether the row is a detail, such as `Quotation: Q-17`, on a paper that has a number of its own. */
-function isReference({ layout, numbers }: Receipt, { text, index }: PlacedRow): boolean {
+function isReference({ layout, numbers }: Receipt, { text, index, isPolicy }: PlacedRow): boolean {
   const isElsewhere = ({ lines }: Receipt['numbers'][number]) => !lines.some(line => layout.rows[index]?.lines.includes(line));
-  return /\d\d|[:#] ?\w/.test(text) && numbers.some(isElsewhere);
+  return /\d\d|[:#] ?\w/.test(text) && !isPolicy && numbers.some(isElsewhere);
+}
+
+/** Among the items a title has no price. In the foot it is set off, and heads no advert. */
+function mayHoldTitle({ text, place, isAdvert }: PlacedRow, next: PlacedRow | undefined): boolean {
+  if (place === 'foot') return SET_OFF.test(text) && !isAdvert && !next?.isAdvert;
+  return !isAdvert && (place === 'head' || !PRICE.test(text));
 }
 
 function isHeading(part: string, row: PlacedRow, kind: Kind, isPaid: boolean): boolean {
-  if (row.place === 'foot' ? !SET_OFF.test(row.text) : row.place !== 'head' && PRICE.test(row.text)) return false;
-  if (kind.isTitle(part)) return !row.isSmallPrint;
+  if (kind.isTitle(part)) return true;
   if (row.place !== 'head') return false;
   if (!isPaid && !/\d/.test(row.text) && kind.isUnpaidTitle(row.text)) return true;
-  return compact(part).length <= LONGEST_TITLE && kind.hasKeyword(part) && !LIST.test(part) && !row.isSmallPrint;
+  return !row.isPolicy && kind.hasKeyword(part) && compact(part).length <= LONGEST_TITLE && !LIST.test(part);
 }
 
 /** The marks that the paper's words give it, each word by where it stands. */
 export function marksInWords(receipt: Receipt, rows: PlacedRow[]): Mark[] {
   const isPaid = rows.some(showsPayment);
-  const telling = rows.filter(({ text, isCondition }) => !isCondition && !COUNT_OF_ZERO.test(text) && !DENIAL.test(text));
+
+  function isMarked(row: PlacedRow, parts: string[], kind: Kind): boolean {
+    if (parts.some(part => kind.isStatement(part) || (kind.hasRemark(part) && !row.isPolicy && !row.isRunOn))) return true;
+    // `Retur: maksimal 7 hari` has a stamp's word alone before its colon.
+    if (row.isRunOn || (row.isPolicy && row.text.includes(':'))) return false;
+    const isTitled = mayHoldTitle(row, rows[row.index + 1]) && parts.some(part => isHeading(part, row, kind, isPaid));
+    if (!isTitled && !parts.some(kind.isStamp)) return false;
+    if (kind.isCitedBySales) return !(isPaid && isReference(receipt, row));
+    return !(['void', 'return'].includes(kind.mark) && isAboutAnItem(receipt, row.index));
+  }
+
+  const telling = rows.filter(({ text, isCondition }) => !isCondition && !HARMLESS_ROW.test(text));
   return telling.flatMap(row => {
     const parts = partsOf(row);
-    // `Retur: maksimal 7 hari`.
-    const isPolicy = row.isSmallPrint && row.text.includes(':');
-    return KINDS.filter(kind => {
-      if (kind.mark === 'copy' && speaksOfCopy(row, kind)) return true;
-      const suspects = parts.filter(part => !kind.isInnocent(part));
-      if (suspects.some(kind.isStatement)) return true;
-      if (row.isRunOn || isPolicy || !suspects.some(part => kind.isStamp(part) || isHeading(part, row, kind, isPaid))) return false;
-      if (kind.isCitedBySales) return !(isPaid && isReference(receipt, row));
-      return !(['void', 'return'].includes(kind.mark) && isAboutAnItem(receipt, row.index));
-    }).map(({ mark }) => mark);
+    const suspectsFor = (kind: Kind) => parts.filter(part => !kind.isInnocent(part));
+    const kinds = KINDS.filter(kind => (kind.mark === 'copy' && speaksOfCopy(row, kind)) || isMarked(row, suspectsFor(kind), kind));
+    return kinds.map(({ mark }) => mark);
   });
 }

@@ -7,10 +7,13 @@ import type { Receipt } from './receipt';
 import { MARK_WORDS } from './vocabulary/marks';
 import { wordingOf } from './wording';
 
-const KINDS = MARK_WORDS.flatMap(({ mark, goods, innocent = [] }) => {
-  if (!goods) return [];
-  const [isNamed, isInnocent] = [wordingOf(goods), wordingOf(innocent)];
-  return [{ mark, isOfKind: (name: string) => isNamed(name) && !isInnocent(name) }];
+/** A count or an article's code. */
+const BEFORE_NAME = /^[\d\W]*(?:X )?/;
+
+const KINDS = MARK_WORDS.flatMap(({ mark, goods, firstWords, innocent = [] }) => {
+  if (!goods || !firstWords) return [];
+  const [isNamed, isOpened, isInnocent] = [wordingOf(goods), wordingOf(firstWords, BEFORE_NAME), wordingOf(innocent)];
+  return [{ mark, isOfKind: (name: string) => (isNamed(name) || isOpened(name)) && !isInnocent(name) }];
 });
 
 /** An item's name may stand this far above its price, with a card or meter number between them. */
@@ -24,7 +27,7 @@ function purchasesOf({ figures, sections }: Receipt, rows: PlacedRow[]): { price
   return (firstSum < 0 ? sections.items : prices.slice(0, Math.max(1, firstSum))).map((price, index, all) => {
     const headRows = isBase(price) || isOnlyPriceLabel(price.label) ? 0 : sections.start;
     const firstRow = Math.max(headRows, (all[index - 1]?.row ?? -1) + 1, price.row - MOST_NAME_ROWS);
-    const naming = rows.slice(firstRow, price.row + 1).filter(({ index: row, isSmallPrint }) => row === price.row || !isSmallPrint);
+    const naming = rows.slice(firstRow, price.row + 1).filter(row => row.place !== 'head' || !(row.isPolicy || row.isAdvert));
     return { price, names: naming.map(({ text }) => text) };
   });
 }
@@ -38,8 +41,10 @@ export function marksInGoods(receipt: Receipt, rows: PlacedRow[]): Mark[] {
   const purchases = purchasesOf(receipt, rows).filter(
     ({ price }) => !price.isNegative && !(price.kind === 'discount' && areVouchersDeducted)
   );
+  const worthOf = (some: typeof purchases) => sum(some.map(({ price }) => price.value));
   return KINDS.filter(({ isOfKind }) => {
-    const marked = purchases.filter(({ names }) => names.some(isOfKind));
-    return 2 * sum(marked.map(({ price }) => price.value)) >= total.value;
+    const marked = worthOf(purchases.filter(({ names }) => names.some(isOfKind)));
+    // Where the other goods make up the total by themselves, this row is how they were paid for.
+    return 2 * marked >= total.value && worthOf(purchases) - marked !== total.value;
   }).map(({ mark }) => mark);
 }

@@ -34,13 +34,13 @@ describe('a heading', () => {
         *** REFUND ***; Merchandise Return Slip; No. Retur: RT-0012; Jenis Transaksi: Retur; TUKAR BARANG; RETURN / EXCHANGE; SALESRETURN;
         5ALES RETUBN; R E T U R`,
       quotation: `PENAWARAN HARGA; SURAT PENAWARAN; Sales Quotation; PRICE QUOTE; ESTIMATE; Estimasi Biaya Servis; Perkiraan Harga;
-        Simulasi Cicilan; PENAWARANHARGA; QU0TATI0N; CEK HARGA`,
+        Simulasi Cicilan; PENAWARANHARGA; QU0TATI0N; CEK HARGA; QUOTATION - VALID 14 DAYS`,
       order: `SALES ORDER; PURCHASE ORDER; DELIVERY ORDER; Delivery Note; SURAT JALAN; SURAT JALAN / DELIVERY ORDER; SURAT PESANAN; Nota Pesanan;
         BUKTI PEMESANAN; Order Confirmation; PRE-ORDER; PACKING LIST; Tanda Terima Barang; ORDER SLIP; WORK ORDER; SURATJALAN; Bukti Pengiriman`,
       kitchen_print: `KITCHEN ORDER; Kitchen Order Ticket; ** DAPUR **; KITCHEN; ORDER DAPUR; Pesanan Dapur; CAPTAIN ORDER; TABLE CHECKER; CHECKER;
         BAR ORDER; Struk Dapur; K1TCHEN0RDER`,
       test_print: `TEST PRINT; Printer Test; TES CETAK; Uji Coba Printer; CETAK PERCOBAAN; SELF-TEST; TEST PAGE; TRAINING MODE; ** TRAINING **;
-        MODE LATIHAN; CONTOH STRUK; SAMPLE RECEIPT; DEMO MODE; TESTPRINT; Transaksi Simulasi`,
+        MODE LATIHAN; CONTOH STRUK; SAMPLE RECEIPT; DEMO MODE; TESTPRINT; Transaksi Simulasi; SAMPLE - NOT VALID; Hanya untuk latihan`,
       till_report: `X REPORT; Z-REPORT #0412; X-READING; LAPORAN PENJUALAN HARIAN; Laporan Shift; TUTUP KASIR; REKAP PENJUALAN; END OF DAY;
         Shift Summary; SETTLEMENT; CLOSING; SETORAN KASIR; Ringkasan Penjualan; KAS KELUAR; LAP0RANKASIR`,
       payment_failed: 'TRANSAKSI GAGAL; PAYMENT FAILED',
@@ -66,7 +66,8 @@ describe('a heading', () => {
       Shift: 2=Kasir: Ani; Shift Pagi; Kasir: Training; Customer: Test; Closed Bill; STRUK PEMBAYARAN; TAGIHAN; SALES RECEIPT; Faktur Penjualan;
       Delivery Order: 021-5550142; Kitchen & Bar; Jl. Contoh Raya 5; Furniture Turi Indah; Top up e-money di sini; Pulsa & Aksesoris;
       Tersedia gift card; Retur maks. 7 hari; No Refund; Free returns within 30 days; Penawaran spesial akhir pekan; Estimasi selesai: 07/01;
-      Time Out: 21:00; ID Pelanggan: 88123; Sales: Dewi; Our latest prints; Jumlah Transaksi: 1`)
+      Time Out: 21:00; ID Pelanggan: 88123; Sales: Dewi; Our latest prints; Jumlah Transaksi: 1; Self Order; Pembayaran QRIS;
+      Notes: no sugar; Fuji Print; Tercetak: 18:21; Monday closed; Nota / Receipt; Nota Sales`)
   )('%j is no mark, paid or not', heading => {
     expect(marksWith({ heading })).toEqual([]);
     expect(marksWith({ heading, payment: '' })).toEqual([]);
@@ -96,7 +97,8 @@ describe('the foot', () => {
       Tunjukkan copy struk saat pengambilan; Print, Scan & Copy; Jika transaksi gagal hubungi kami; If your card is declined, call your bank;
       DELIVERY ORDER; Delivery Order 14099; Terima pesanan nasi kotak; Ask for a quotation; TOP UP; Bayar tagihan listrik di sini;
       Gift cards available; Top up Rp 500.000 bonus Rp 50.000; DP mulai Rp 100.000; Cicilan 0% mulai Rp 19.000; Laporan keluhan: 0800-100-200;
-      SUCCESSFUL; Transaksi berhasil; APPROVED; Sisa saldo=65.000; Sisa poin=1.250; Selesaikan survey untuk voucher 50.000`)
+      SUCCESSFUL; Transaksi berhasil; APPROVED; Sisa saldo=65.000; Sisa poin=1.250; Selesaikan survey untuk voucher 50.000;
+      Transaksi gagal? Hubungi kami; Retur tanpa struk akan ditolak; Refunded to the original card only; *** GIFT CARD ***|Now available`)
   )('%j is no mark', foot => {
     expect(marksWith({ foot })).toEqual([]);
     expect(marksWith({ foot, payment: '' })).toEqual([]);
@@ -104,7 +106,8 @@ describe('the foot', () => {
 
   test.each(
     each(`TRANSAKSI GAGAL; TRANSAKSIGAGAL; Pembayaran ditolak; DECLINED; Status: Gagal; ** FAILED **; Transaksi tidak berhasil; Saldo tidak cukup;
-      INSUFFICIENT FUNDS; 05 DO NOT HONOUR; Payment failed, please try again; QRIS kedaluwarsa; NOT APPROVED; Transaction timeout; DECL1NED`)
+      INSUFFICIENT FUNDS; 05 DO NOT HONOUR; Payment failed, please try again; QRIS kedaluwarsa; NOT APPROVED; Transaction timeout; DECL1NED;
+      Pembayaran Anda gagal; RC 51 DITOLAK`)
   )('%j under the card line is a failed payment', line =>
     expect(marksWith({ payment: `Kartu Debit=235.000|${line}` })).toEqual(['payment_failed'])
   );
@@ -121,7 +124,7 @@ describe('what was bought', () => {
   test.each(
     byMark({
       top_up: `TOP UP KARTU MAIN; Top-Up GoPay; TOPUPFLAZZ; Isi Ulang E-Money; Isi Saldo; Saldo OVO; Pulsa Seluler; Paket Data 25GB; Card Reload;
-        Wallet Recharge; Deposit Saldo; Tambah Saldo`,
+        Wallet Recharge; Deposit Saldo; Tambah Saldo; Deposit Member; E-Money`,
       bill_payment: `Token Listrik; PLN Prabayar; Tagihan PDAM; BPJS Kesehatan; Bayar Tagihan Internet; Electricity Bill; Angsuran Motor;
         Pascabayar; Tagihan Air`,
       gift_card: 'GIFT CARD; Gift Voucher; E-Gift Card; Voucher Belanja; Kartu Hadiah; Gift Certificate; G1FTCARD',
@@ -133,7 +136,8 @@ describe('what was bought', () => {
 
   test.each(
     each(`Crop Top Upik; Rechargeable Fan; Mesin Cuci Pulsator; Isi Ulang Parfum; Kompor Listrik; Test Pack; Celana Training; Kitchen Set;
-      Buku Laporan Kas; Return of the King; Duplicate Key; Cetak Ulang Foto; Copy; Gift Box; Sample Size Serum; Pre Order Kue Tart`)
+      Buku Laporan Kas; Return of the King; Duplicate Key; Cetak Ulang Foto; Copy; Gift Box; Sample Size Serum; Pre Order Kue Tart;
+      Kabel DP to HDMI`)
   )('%j as the only item is a sale', item => {
     for (const items of only(item)) expect(marksWith({ items })).toEqual([]);
   });
@@ -142,6 +146,7 @@ describe('what was bought', () => {
     ['Beras=210.000|Pulsa Seluler=25.000', []],
     ['Permen=5.000|Top Up Dompet=230.000', ['top_up']],
     ['Top Up Dompet|No. Kartu 6032-98XX|Nominal=235.000', ['top_up']],
+    ['Sepatu=235.000|E-Money=235.000', []],
     ['Sepatu=535.000|Gift Voucher=-300.000', []],
     ['Sepatu=535.000|Gift Voucher=300.000', []],
     ['Sepatu=235.000|Kaos=90.000|RETUR|Kaos=-90.000', []],

@@ -12,7 +12,7 @@ import { wordingOf } from './wording';
 const FEWEST_SIGNS = 2;
 
 const TERMINAL = TERMINAL_SIGNS.map(sign => mentionOf(sign));
-const REPORT = REPORT_SIGNS.map(wordingOf);
+const REPORT = REPORT_SIGNS.map(sign => wordingOf(sign));
 
 const showsSigns = ({ layout }: Receipt, signs: ((text: string) => boolean)[]) =>
   signs.filter(isShown => layout.rows.some(({ text }) => isShown(text))).length >= FEWEST_SIGNS;

@@ -19,10 +19,10 @@ export interface PlacedRow {
   cells: string[];
   /** It carries on a sentence from the row above. */
   isRunOn: boolean;
-  /** It says what would happen, and not what did. */
+  /** It asks or supposes, and does not say what happened. */
   isCondition: boolean;
-  /** It is worded like a policy or an advert. */
-  isSmallPrint: boolean;
+  isPolicy: boolean;
+  isAdvert: boolean;
 }
 
 const NAME_ROWS = 2;
@@ -31,14 +31,16 @@ const SOMEONES_NAME = regex`${patternOf(NAME_LABELS)} ?:[^:*]*$`;
 const isColumnHeading = wordingOf(['TOTAL', 'QTY', 'AMOUNT']);
 const setsCondition = wordingOf(CONDITION_WORDS);
 const UNFINISHED = regex`[A-Z] ?${anyOf(regex`${NO_LETTER_BEFORE}${patternOf(UNFINISHED_WORDS)}`, /[/&]/)}$`;
+const QUESTION = /[A-Z]\? ?[A-Z]/;
 const OPEN_SENTENCE = /[A-Z] [A-Z]+ [A-Z]+$/;
 /** `2 x 4.500`, under the name of its item. */
 const ONLY_QUANTITY = /^[\d\W]*(?:PCS)? ?[X@](?:RP|[\d\W])*$/;
 const PHONE_NUMBER = /(?<![\w/-])\(?0[1-9]\d{1,2}[ )-]+\d{3}/;
 const NUMBER_OF_DAYS = /\d ?HARI\b/;
-const SMALL_PRINT_FIGURE = anyOf(PHONE_NUMBER, NUMBER_OF_DAYS, /%/);
-const hasSmallPrintWord = wordingOf([...POLICY_WORDS, ...ADVERT_WORDS]);
-const isSmallPrint = (text: string) => hasSmallPrintWord(text) || SMALL_PRINT_FIGURE.test(text);
+const hasPolicyWord = wordingOf(POLICY_WORDS);
+const hasAdvertWord = wordingOf(ADVERT_WORDS);
+const isPolicy = (text: string) => hasPolicyWord(text) || NUMBER_OF_DAYS.test(text);
+const isAdvert = (text: string) => hasAdvertWord(text) || PHONE_NUMBER.test(text) || text.includes('%');
 
 export function placeRows({ layout: { rows, asides }, sections, figures }: Receipt, ownNames: string[]): PlacedRow[] {
   const texts = [...rows, ...asides].map(({ text }) => text);
@@ -64,7 +66,16 @@ export function placeRows({ layout: { rows, asides }, sections, figures }: Recei
     const above = index < rows.length ? (texts[index - 1] ?? '') : '';
     const isLowerCase = row.lines.every(({ text }) => !/[A-Z]/.test(text));
     const isRunOn = UNFINISHED.test(above) || (isLowerCase && OPEN_SENTENCE.test(above));
-    const isCondition = setsCondition(row.text) || (isRunOn && setsCondition(above));
-    return { index, place: placeOf(index), text: cells.join(' '), cells, isRunOn, isCondition, isSmallPrint: isSmallPrint(row.text) };
+    const isCondition = setsCondition(row.text) || QUESTION.test(row.text) || (isRunOn && setsCondition(above));
+    return {
+      index,
+      place: placeOf(index),
+      text: cells.join(' '),
+      cells,
+      isRunOn,
+      isCondition,
+      isPolicy: isPolicy(row.text),
+      isAdvert: isAdvert(row.text),
+    };
   });
 }

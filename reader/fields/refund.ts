@@ -24,11 +24,11 @@ function isBelowZero({ isNegative, isFormatted, label, row }: Figure, rows: Row[
 /** Whether the amounts show money going back to the shopper: a total that is negative, or that is labelled as a refund. */
 export function showsRefund({ figures, total, sections: { items }, layout: { rows } }: Receipt): boolean {
   const printings = figures.filter(figure => figure.value === total?.value && !items.includes(figure));
-  if (printings.some(({ label }) => isRefundLabel(label))) return true;
   // Nobody hands over cash and gets change for a refund.
   const isTendered = paidLessChange(figures).some(
     ({ value, from }) => value === total?.value && from.every(figure => figure.value > 0 && !figure.isNegative)
   );
   const takenBack = sum(items.map(item => (isBelowZero(item, rows) ? item.value : -item.value)));
-  return !isTendered && (takenBack === total?.value || printings.some(figure => isBase(figure) && isBelowZero(figure, rows)));
+  const isGivenBack = (figure: Figure) => isRefundLabel(figure.label) || (isBase(figure) && isBelowZero(figure, rows));
+  return !isTendered && (takenBack === total?.value || printings.some(isGivenBack));
 }
