@@ -10,7 +10,7 @@ const inNode = {
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
   ...['allowance', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal', 'review', 'rewards'],
-  ...['schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
+  ...['importMembers', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'importing', 'ledger', 'profile'],
 ];

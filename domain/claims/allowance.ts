@@ -27,10 +27,12 @@ export const DEFAULT_SPOT_CHECK_PERCENT = 1;
 export interface ClaimRecord {
   unseenIdr: number[];
   vouchedIdr: number[];
+  /** The spending behind their imported tier points. It stands for many receipts, so the limit per receipt leaves it whole. */
+  importedIdr: number;
 }
 
-export const allowanceOf = (rule: AllowanceRule, vouchedIdr: number[]) =>
-  Math.min(rule.maxIdr, rule.firstIdr + sum(vouchedIdr.map(amountIdr => Math.min(amountIdr, rule.perReceiptIdr))));
+export const allowanceOf = (rule: AllowanceRule, { vouchedIdr, importedIdr }: ClaimRecord) =>
+  Math.min(rule.maxIdr, rule.firstIdr + importedIdr + sum(vouchedIdr.map(amountIdr => Math.min(amountIdr, rule.perReceiptIdr))));
 
-export const fitsAllowance = (rule: AllowanceRule, { unseenIdr, vouchedIdr }: ClaimRecord, amountIdr: number) =>
-  sum(unseenIdr) + amountIdr <= allowanceOf(rule, vouchedIdr);
+export const fitsAllowance = (rule: AllowanceRule, record: ClaimRecord, amountIdr: number) =>
+  sum(record.unseenIdr) + amountIdr <= allowanceOf(rule, record);

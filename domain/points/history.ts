@@ -37,6 +37,8 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   mallId: z.string().nullable(),
   /** Why staff made an adjustment. */
   reason: z.string().nullable(),
+  /** Set on a balance that was imported from an earlier programme. */
+  opening: z.object({ tierPoints: z.int() }).nullable().default(null),
   receipt: z
     .object({ status: z.enum(RECEIPT_STATUSES), amountIdr: z.int(), refundedIdr: z.int().default(0), category: categorySchema })
     .nullable(),

@@ -43,6 +43,7 @@ export const points = {
     adjust: 'Adjustment by staff',
     reversal: 'Points taken back',
     repayment: 'Paid off points owed',
+    opening: 'Opening balance',
   },
   filter: {
     type: 'Type',
@@ -73,6 +74,8 @@ export const points = {
     tenant: 'Tenant',
     total: 'Receipt total',
     balanceAfter: 'Balance after',
+    tierPoints: 'Toward the tier',
+    countThrough: 'Counted through',
     usableThrough: 'Usable through',
     reason: 'Reason',
     shortfall: 'Already spent, not taken back',
@@ -83,6 +86,7 @@ export const points = {
       adjust: 'An adjustment changes the balance, not the tier.',
       reversal: 'Staff reversed this receipt or a part of it. What was reversed no longer counts toward the tier.',
       repayment: 'An earlier reversal took back points that were already spent. New points pay those off first.',
+      opening: 'What was earned before this app carries on here.',
     },
   },
   expiry: {

@@ -45,6 +45,7 @@ export const points: typeof en = {
     adjust: 'Penyesuaian oleh staf',
     reversal: 'Poin ditarik kembali',
     repayment: 'Pembayaran utang poin',
+    opening: 'Saldo awal',
   },
   filter: {
     type: 'Jenis',
@@ -75,6 +76,8 @@ export const points: typeof en = {
     tenant: 'Tenant',
     total: 'Total struk',
     balanceAfter: 'Saldo setelahnya',
+    tierPoints: 'Poin untuk level',
+    countThrough: 'Dihitung hingga',
     usableThrough: 'Berlaku hingga',
     reason: 'Alasan',
     shortfall: 'Sudah terpakai, tidak ditarik',
@@ -85,6 +88,7 @@ export const points: typeof en = {
       adjust: 'Penyesuaian mengubah saldo, bukan level.',
       reversal: 'Staf membatalkan seluruh atau sebagian struk ini. Bagian yang dibatalkan tidak lagi dihitung untuk level.',
       repayment: 'Pembatalan sebelumnya menarik poin yang sudah terpakai. Poin baru lebih dulu dipakai untuk melunasinya.',
+      opening: 'Poin yang terkumpul sebelum ada aplikasi ini tetap berlaku di sini.',
     },
   },
   expiry: {

@@ -40,6 +40,7 @@ const en = {
   'till.forget': 'Removed a learnt till',
   'tenants.import': 'Imported tenants',
   'mall.import': 'Imported a mall',
+  'members.import': 'Imported members',
 
   'news.send': 'Sent news',
   'media.upload': 'Uploaded an image',
@@ -90,6 +91,7 @@ const id: Record<AuditAction, string> = {
   'till.forget': 'Menghapus mesin kasir yang dikenali',
   'tenants.import': 'Mengimpor tenant',
   'mall.import': 'Mengimpor mal',
+  'members.import': 'Mengimpor member',
 
   'news.send': 'Mengirim berita',
   'media.upload': 'Mengunggah gambar',

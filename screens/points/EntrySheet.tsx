@@ -7,7 +7,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import { formatRupiah } from '../../domain/common/money';
+import { addMonths } from '../../domain/common/time';
 import type { HistoryEntry } from '../../domain/points/history';
+import { TIER_MONTHS } from '../../domain/points/tiers';
 import { useMall } from '../../hooks/malls/useMall';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 import { kindOf } from './entryKind';
@@ -22,7 +24,7 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useProgramme();
-  const { points, title, receipt, balanceAfter, expiresAt, shortfall, debtChange, repaid, reason } = entry;
+  const { points, title, receipt, balanceAfter, expiresAt, shortfall, debtChange, repaid, reason, opening } = entry;
   const kind = kindOf(entry);
   const mall = useMall().malls.find(({ id }) => id === entry.mallId);
   const facts = [
@@ -32,7 +34,9 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
     [t('points.entry.total'), receipt && formatRupiah(receipt.amountIdr)],
     [t('claims.detail.refunded'), receipt && receipt.refundedIdr > 0 && formatRupiah(receipt.refundedIdr)],
     [t('points.filter.status'), kind === 'earn' && receipt && t(`claims.status.${receipt.status}`)],
-    [t('points.entry.usableThrough'), expiresAt && format.date(expiresAt)],
+    [t('points.entry.usableThrough'), points !== 0 && expiresAt && format.date(expiresAt)],
+    [t('points.entry.tierPoints'), opening?.tierPoints && t('common.points', { count: opening.tierPoints })],
+    [t('points.entry.countThrough'), opening?.tierPoints && format.date(addMonths(entry.date, TIER_MONTHS))],
     [t(debtChange > 0 ? 'points.entry.owed' : 'points.entry.shortfall'), shortfall > 0 && t('common.points', { count: shortfall })],
     [t('points.kind.repayment'), repaid > 0 && t('common.points', { count: repaid })],
     [t('points.entry.balanceAfter'), balanceAfter !== null && t('common.points', { count: balanceAfter })],

@@ -20,6 +20,7 @@ const LOOKS = {
   expire: { icon: 'timer-off', tone: 'neutral' },
   adjust: { icon: 'tune', tone: 'neutral' },
   reversal: { icon: 'undo', tone: 'error' },
+  opening: { icon: 'move-to-inbox', tone: 'info' },
   repayment: { icon: 'done-all', tone: 'neutral' },
 } satisfies Record<ReturnType<typeof kindOf>, { icon: IconName; tone: Tone }>;
 

@@ -1,7 +1,8 @@
 import type { HistoryEntry } from '../../domain/points/history';
 
-/** A reversal and a repayment are `adjust` rows, but read differently to a member. */
-export function kindOf({ type, refType, debtChange }: HistoryEntry) {
+/** A reversal, a repayment and an opening balance are `adjust` rows, but read differently to a member. */
+export function kindOf({ type, refType, debtChange, opening }: HistoryEntry) {
+  if (opening) return 'opening';
   if (debtChange < 0) return 'repayment';
   return type === 'adjust' && refType === 'receipt' ? 'reversal' : type;
 }

@@ -3,20 +3,10 @@ import type { Command } from 'commander';
 import { OperatorError } from '../../platform/OperatorError';
 import type { Storage } from '../../platform/storage/storage';
 import type { Copied } from '../backup/archive';
+import { progressPrinter } from './progress';
 import { sayWaiting, storedDataCommand, type StoredDataOptions, withContext } from './storedData';
 
-const PROGRESS_INTERVAL_MS = 2_000;
-
 const describe = ({ rows, photos }: Copied) => `${rows} rows and ${photos} images`;
-
-function progressPrinter(): (copied: Copied) => void {
-  let printedAt = Date.now();
-  return copied => {
-    if (Date.now() - printedAt < PROGRESS_INTERVAL_MS) return;
-    printedAt = Date.now();
-    process.stderr.write(`${describe(copied)} so far…\n`);
-  };
-}
 
 /** A target that turns out to hold data must stay as it is, in its own schema. */
 async function openWithoutMigrating(options: StoredDataOptions): Promise<Storage> {
@@ -32,7 +22,7 @@ export function addBackupCommands(program: Command): void {
     .description('write the database and the photos to one file (.tar.gz)')
     .action(async (file: string, options: StoredDataOptions) => {
       const { writeBackup } = await import('../backup/backup');
-      const copied = await withContext({ ...options, readsEverything: true }, ctx => writeBackup(ctx, file, progressPrinter()));
+      const copied = await withContext({ ...options, readsEverything: true }, ctx => writeBackup(ctx, file, progressPrinter(describe)));
       process.stdout.write(`Backed up ${describe(copied)} to ${file}.\n`);
     });
 
@@ -42,7 +32,9 @@ export function addBackupCommands(program: Command): void {
       if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
       const { restoreBackup } = await import('../backup/restore');
       const storage = await openWithoutMigrating(options);
-      const copied = await restoreBackup(storage, file, { onProgress: progressPrinter() }).finally(() => storage.connection.close());
+      const copied = await restoreBackup(storage, file, { onProgress: progressPrinter(describe) }).finally(() =>
+        storage.connection.close()
+      );
       process.stdout.write(`Restored ${describe(copied)}.\n`);
     });
 }

@@ -10,9 +10,11 @@ export const quoted = (value: string) => JSON.stringify(value.length > 60 ? `${v
 
 export const counted = (count: number, noun: string) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
+export const firstListed = (items: string[]) =>
+  items.length > MAX_LISTED ? [...items.slice(0, MAX_LISTED), `…and ${items.length - MAX_LISTED} more.`] : items;
+
 export function refuse(problems: string[]): never {
-  const more = problems.length > MAX_LISTED ? [`…and ${problems.length - MAX_LISTED} more.`] : [];
-  throw new OperatorError([...problems.slice(0, MAX_LISTED), ...more, 'Nothing was imported.'].join('\n'));
+  throw new OperatorError([...firstListed(problems), 'Nothing was imported.'].join('\n'));
 }
 
 /** Gathers every problem of a file, so that one run names them all. */

@@ -5,6 +5,8 @@ import { counted, Problem, quoted, refuse } from './problems';
 import { workbookGrids } from './workbookGrids';
 
 const MAX_TITLE_ROWS = 20;
+/** As in `Tgl Lahir (dd/mm/yyyy)`. Other words in brackets can change what a heading means. */
+const FORMAT_HINT = /\(([dmyhbt]+[-/.:][-/.:dmyhbt]+|wajib|opsional|required|optional)\)/i;
 
 /** What one kind of list looks like. */
 export interface SheetForm<Column extends string> {
@@ -68,7 +70,7 @@ const listing = (label: string, names: string[]) => (names.length > 0 ? [`${labe
 export async function readSheet<Column extends string>(source: Buffer, form: SheetForm<Column>): Promise<Sheet<Column>> {
   const allColumns = Object.keys(form.headings) as Column[];
   const byHeading = new Map(allColumns.flatMap(column => [column, ...form.headings[column]].map(name => [spellingKey(name), column])));
-  const columnOf = (heading = '') => byHeading.get(spellingKey(heading));
+  const columnOf = (heading = '') => byHeading.get(spellingKey(heading)) ?? byHeading.get(spellingKey(heading.replace(FORMAT_HINT, '')));
 
   const grids = await gridsOf(source);
   const { grid, index: headerIndex, headings, columns } = findHeader(grids, columnOf, form.required);

@@ -11,7 +11,7 @@ import { staffReasonIn } from '../../../locales/server/rejections';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
-import { pointNotes, pointTxns } from '../points/tables';
+import { OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
 import { PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
@@ -64,17 +64,19 @@ async function postedEntries(
       txn: pointTxns,
       receipt: { status: receipts.status, amountIdr: receipts.amountIdr, refundedIdr: receipts.refundedIdr },
       tenant: { name: tenants.name, category: tenants.category },
+      opening: { tierPoints: pointLots.qualifying },
       preset: pointNotes.preset,
       typed: pointNotes.reason,
     })
     .from(pointTxns)
     .leftJoin(receipts, isReceiptOfTxn)
     .leftJoin(tenants, eq(tenants.id, receipts.tenantId))
+    .leftJoin(pointLots, and(eq(pointTxns.refPart, OPENING), eq(pointLots.txnId, pointTxns.id)))
     .leftJoin(pointNotes, eq(pointNotes.txnId, pointTxns.id))
     .where(and(txnsMatching(ctx, memberId, filter), isOlder))
     .orderBy(desc(pointTxns.seq))
     .limit(limit);
-  return rows.map(({ txn, receipt, tenant, ...note }): Placed => {
+  return rows.map(({ txn, receipt, tenant, opening, ...note }): Placed => {
     const createdAt = txn.createdAt.toISOString();
     return {
       ...txn,
@@ -83,6 +85,7 @@ async function postedEntries(
       date: dateIn(createdAt, ctx.programme.timeZone),
       title: tenant?.name ?? txn.title,
       reason: staffReasonIn(language, note) || null,
+      opening,
       receipt: receipt && tenant && { ...receipt, category: tenant.category },
     };
   });
@@ -97,6 +100,7 @@ const NOT_POSTED = {
   repaid: 0,
   expiresAt: null,
   reason: null,
+  opening: null,
 } as const;
 
 async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {

@@ -9,16 +9,22 @@ export interface Contact {
   address: string;
 }
 
+const emailSchema = z.email().max(254);
+
 /** `0812…`, `+62 812-…` and `62812…` all become `+62812…`. Null for what is no phone number. */
 export function normalizePhone(typed: string): string | null {
   const phone = parsePhoneNumberFromString(typed, { defaultCountry: 'ID', extract: false });
   return phone?.isValid() ? phone.number : null;
 }
 
+export function normalizeEmail(typed: string): string | null {
+  return emailSchema.safeParse(typed.trim().toLowerCase()).data ?? null;
+}
+
 export function contactFrom({ email, phone }: { email?: string; phone?: string }): Contact {
   if (email !== undefined && phone === undefined) {
-    const address = email.trim().toLowerCase();
-    if (z.email().max(254).safeParse(address).success) return { channel: 'email', address };
+    const address = normalizeEmail(email);
+    if (address) return { channel: 'email', address };
     throw refusal(422, 'invalid_contact.email');
   }
   if (phone !== undefined && email === undefined) {

@@ -4,9 +4,9 @@ import { claimsOn } from '../../../tests/api/claims';
 import { WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { addOffer, addTemplate, collect, PROMO } from '../../../tests/api/promoFixtures';
+import { prove } from '../../../tests/api/proveAddress';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { grantStaff } from '../team/asOperator';
-import { contactFromAddress } from './contact';
 import { mailboxOf } from './mailbox';
 import { linkEarlierAccounts } from './personLinks';
 import { personKey, personLinks } from './tables';
@@ -22,12 +22,6 @@ beforeEach(async () => {
 });
 
 const alias = (tag: string | number) => `${name}+${tag}@example.org`;
-
-async function prove(client: Pick<MemberClient, 'post'>, route: string, typed: string) {
-  const { channel, address } = contactFromAddress(typed);
-  const { requestId } = (await client.post(`${route}/request`, { [channel]: address })).body;
-  return (await client.post(`${route}/verify`, { requestId, code: '000000' })).body;
-}
 
 const signIn = async (address: string) => server.clientFor((await prove(server.guest, '/auth/otp', address)).memberId);
 const aliases = (count: number) => Promise.all(Array.from({ length: count }, (_, tag) => signIn(alias(tag))));

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { and, inArray, isNotNull, lt, or } from 'drizzle-orm';
+import { and, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { addMonths, instantAt } from '../../../domain/common/time';
 import { PERSON_LINK_MONTHS } from '../../../domain/members/member';
 import { type Context, todayOf } from '../../platform/context/Context';
@@ -16,15 +16,28 @@ async function storedKey(db: Database) {
   return single(await db.select().from(personKey));
 }
 
+export type KeyedHash = (text: string) => string;
+
+export async function keyedHash(db: Database): Promise<KeyedHash> {
+  const { key } = await storedKey(db);
+  return text => createHmac('sha256', key).update(text).digest('base64url');
+}
+
+export const linksOf = (hash: KeyedHash, { email, phone }: Pick<MemberRow, 'email' | 'phone'>) =>
+  [email && mailboxOf(email), phone].flatMap(address => (address ? [hash(address)] : []));
+
+export async function addLinks(db: Database, accounts: { id: string; links: string[] }[]): Promise<void> {
+  const rows = accounts.flatMap(({ id, links }) => links.map(hash => ({ id, hash })));
+  await db.execute(sql`
+    insert into ${personLinks} (member_id, hash)
+    select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as link(id uuid, hash text) on conflict do nothing`);
+}
+
 /** Records the accounts' present addresses. Those that they had before stay recorded. */
 export async function linkAccounts(db: Database, accounts: Pick<MemberRow, 'id' | 'email' | 'phone'>[]): Promise<void> {
-  const { key } = await storedKey(db);
-  const links = accounts.flatMap(({ id, email, phone }) =>
-    [email && mailboxOf(email), phone].flatMap(address =>
-      address ? [{ memberId: id, hash: createHmac('sha256', key).update(address).digest('base64url') }] : []
-    )
-  );
-  if (links.length > 0) await db.insert(personLinks).values(links).onConflictDoNothing();
+  const hash = await keyedHash(db);
+  const linked = accounts.map(account => ({ id: account.id, links: linksOf(hash, account) }));
+  await addLinks(db, linked);
 }
 
 /** Makes the key, and links the accounts that are older than it. A start that is cut short is made good by the next. */

@@ -56,7 +56,7 @@ export const grants = pgTable(
   ]
 );
 
-/** Each mailbox and phone number that an account has proved, as a keyed hash. Accounts that share one are the same person's. */
+/** Each mailbox and phone number that an account has proved or was imported with, as a keyed hash. Accounts that share one are one person's. */
 export const personLinks = pgTable(
   'person_links',
   {
@@ -75,6 +75,9 @@ export const personKey = pgTable('person_key', {
   /** The accounts that are older than the key have all been linked. */
   hasLinkedAll: boolean().notNull().default(false),
 });
+
+/** Each list that was imported, as one keyed hash of all its rows. It is known again after its deleted members' links have gone. */
+export const memberImports = pgTable('member_imports', { digest: text().primaryKey(), importedAt: instant().notNull() });
 
 /** A row suspends every account of its member's person. It outlives a deletion, without its reason. */
 export const suspensions = pgTable('suspensions', {

@@ -25,7 +25,7 @@ interface Flagged {
 
 /** The people with a sign, those who claimed last coming first. The least of a person's account ids stands for them. */
 function flaggedPeople(ctx: Context, staff: Staff): Promise<(Flagged & ClaimRecord)[]> {
-  const { unseenIdr, vouchedIdr } = claimRecordColumns(ctx);
+  const { unseenIdr, vouchedIdr, importedIdr } = claimRecordColumns(ctx, sql`people.id`);
   return rowsOf(
     ctx.db,
     sql`
@@ -55,14 +55,16 @@ function flaggedPeople(ctx: Context, staff: Staff): Promise<(Flagged & ClaimReco
     )
     select people.id, name, signs, first_idr as "firstIdr", record.*
     from people, lateral (
-      select ${unseenIdr} as "unseenIdr", ${vouchedIdr} as "vouchedIdr" from ${receipts} where ${ofPerson(receipts.memberId, sql`people.id`)}
+      select ${unseenIdr} as "unseenIdr", ${vouchedIdr} as "vouchedIdr", ${importedIdr} as "importedIdr"
+      from ${receipts} where ${ofPerson(receipts.memberId, sql`people.id`)}
     ) record
     where not ${isPersonSuspended(sql`people.id`)} order by last_at desc, people.id`
   );
 }
 
-function signsOf(ctx: Context, { signs, firstIdr, unseenIdr, vouchedIdr }: Flagged & ClaimRecord): Sign[] {
-  const figures = { amountIdr: sum(unseenIdr), allowanceIdr: allowanceOf({ ...ctx.programme.allowance, firstIdr }, vouchedIdr) };
+function signsOf(ctx: Context, person: Flagged & ClaimRecord): Sign[] {
+  const { signs, firstIdr, unseenIdr } = person;
+  const figures = { amountIdr: sum(unseenIdr), allowanceIdr: allowanceOf({ ...ctx.programme.allowance, firstIdr }, person) };
   const isNear = figures.amountIdr >= WORTH_A_LOOK.nearAllowance.share * figures.allowanceIdr;
   return signs.flatMap(sign => {
     if (sign.kind !== 'near_allowance') return { ...sign, ...figures };

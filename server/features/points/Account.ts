@@ -49,6 +49,11 @@ export class Account {
     this.storedTier = state.tier;
   }
 
+  /** Of a member who is not stored yet. */
+  static empty(memberId: string, programme: Programme): Account {
+    return new Account({ memberId, balance: 0, pointsEarned12m: 0, tier: 'silver', lastSeq: 0, lastPostedAt: null, lots: [] }, programme);
+  }
+
   get standing(): Standing {
     const { balance, pointsEarned12m } = this.state;
     return { balance, pointsEarned12m, tier: tierFor(pointsEarned12m, this.programme.limits.tierThresholds) };
@@ -72,7 +77,7 @@ export class Account {
   /** `qualifying` of the points count toward the tier. The new points pay off `debts` first, each in a row of its own. */
   credit(entry: Entry, at: Date, debts: Debt[], qualifying = 0): TxnRow {
     const today = dateIn(at, this.programme.timeZone);
-    const expiresAt = addMonths(today, this.programme.limits.pointLifeMonths);
+    const expiresAt = entry.expiresAt ?? addMonths(today, this.programme.limits.pointLifeMonths);
     const row = this.post({ ...entry, expiresAt }, at);
     const lot = {
       txnId: row.id,

@@ -69,7 +69,8 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
   )
   update members set points_balance = s.balance, points_earned_12m = s."pointsEarned12m", tier = s.tier
   from json_to_recordset(${value('standings')}::text::json) as s(id uuid, balance int, "pointsEarned12m" int, tier text)
-  where members.id = s.id and members.id = any(${value('memberIds')}::uuid[])`
+  where members.id = s.id and members.id = any(${value('memberIds')}::uuid[])
+    and (points_balance, points_earned_12m, members.tier) <> (s.balance, s."pointsEarned12m", s.tier)`
 );
 
 /** Locks the members until the transaction ends, and gives their accounts with what lapsed before `at` already taken off. */
@@ -99,7 +100,8 @@ async function moveDebt(tx: Database, memberId: string, change: number): Promise
     .onConflictDoUpdate({ target: pointDebts.memberId, set: { points: sql`${pointDebts.points} + ${change}` } });
 }
 
-export async function saveAccounts(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
+/** `saveAccounts`, without telling anyone of a new tier. */
+export async function writeAccounts(tx: Database, accounts: Account[]): Promise<void> {
   const rows = accounts.flatMap(account => account.newRows);
   await writeChanges(tx, {
     rows: JSON.stringify(rows),
@@ -108,6 +110,10 @@ export async function saveAccounts(tx: Database, ctx: Context, accounts: Account
     memberIds: accounts.map(account => account.memberId),
   });
   for (const { debtorId, debtChange } of rows) if (debtorId) await moveDebt(tx, debtorId, debtChange);
+}
+
+export async function saveAccounts(tx: Database, ctx: Context, accounts: Account[]): Promise<void> {
+  await writeAccounts(tx, accounts);
   await announceTiers(tx, ctx, accounts);
 }
 

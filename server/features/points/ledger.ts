@@ -6,11 +6,13 @@ import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
+import { addMembers, type MemberDetails } from '../members/imported';
 import { lockMember } from '../members/members';
-import type { Account, Earned } from './Account';
-import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts } from './accountStore';
+import { Account, type Earned } from './Account';
+import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts, writeAccounts } from './accountStore';
 import { announceExpiry } from './notices';
-import { pointNotes, pointTxns, type TxnRow } from './tables';
+import { debtorsAmong } from './standing';
+import { type Debt, OPENING, pointNotes, pointTxns, type TxnRow } from './tables';
 
 // The only writer of points. Each posting locks the member itself, and first posts whatever has lapsed.
 
@@ -29,17 +31,19 @@ interface Posting {
 type Change = (account: Account) => TxnRow | Promise<TxnRow>;
 
 /** Nothing more is written about a member whose data has been erased. */
-const addNote = (tx: Database, txn: TxnRow, { preset, typed }: StaffReason<NoteCode>) =>
+const addNotes = (tx: Database, txns: TxnRow[], { preset, typed }: StaffReason<NoteCode>) =>
   tx.execute(sql`
     insert into ${pointNotes} (txn_id, member_id, preset, reason)
-    select ${txn.id}::uuid, id, ${preset}, ${typed} from members where id = ${txn.memberId} and erased_at is null`);
+    select txn_id, id, ${preset}, ${typed}
+    from unnest(${sql.param(txns.map(txn => txn.id))}::uuid[], ${sql.param(txns.map(txn => txn.memberId))}::uuid[]) as noted(txn_id, id)
+    where (select erased_at is null from members where members.id = noted.id)`);
 
 async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: Change) {
   const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
   const txn = await change(account);
   await saveAccounts(tx, ctx, [account]);
-  if (reason) await addNote(tx, txn, reason);
+  if (reason) await addNotes(tx, [txn], reason);
   return { ...account.standing, previousTier, txn };
 }
 
@@ -105,6 +109,58 @@ export async function postReversal(tx: Database, ctx: Context, { memberId, recei
   const needs = { points: sum(rows.map(({ points }) => points)), txnIds: rows.map(({ id }) => id) };
   const reference = { mallId, refType: 'receipt', refId: receiptId, refPart: refund ? `refund:${refund.refundedIdr}` : '' } as const;
   return post(tx, ctx, { memberId, at, reason, needs }, account => account.reverse(rows, refund?.left ?? NOTHING, reference, at));
+}
+
+/** What a member brings from an earlier programme. */
+export interface OpeningBalance {
+  points: number;
+  /** Their last usable day. Null gives them a whole point life. */
+  expiresAt: string | null;
+  tierPoints: number;
+}
+
+export const bringsAnything = ({ points, tierPoints }: OpeningBalance) => points > 0 || tierPoints > 0;
+
+function creditOpening(account: Account, opening: OpeningBalance, mallId: string, at: Date, debts: Debt[] = []): void {
+  const { points, expiresAt, tierPoints } = opening;
+  if (bringsAnything(opening)) account.credit({ type: 'adjust', refPart: OPENING, points, expiresAt, mallId }, at, debts, tierPoints);
+}
+
+async function saveOpenings(tx: Database, accounts: Account[]): Promise<void> {
+  await writeAccounts(tx, accounts);
+  const openings = accounts.flatMap(({ newRows }) => newRows.filter(({ refPart }) => refPart === OPENING));
+  await addNotes(tx, openings, { preset: 'brought_over', typed: null });
+}
+
+/** Registers members, each with their opening balance. Nobody is told. */
+export async function registerWithOpenings(tx: Database, ctx: Context, mallId: string, newcomers: (MemberDetails & OpeningBalance)[]) {
+  const at = ctx.now();
+  const accounts: Account[] = [];
+  const rows = newcomers.map(({ id, name, email, phone, birthDate, ...opening }) => {
+    const account = Account.empty(id, ctx.programme);
+    creditOpening(account, opening, mallId, at);
+    accounts.push(account);
+    return { id, name, email, phone, birthDate, ...account.standing };
+  });
+  await addMembers(tx, rows, at);
+  await saveOpenings(tx, accounts);
+}
+
+/** Adds opening balances to accounts that exist. Nobody is told, and the database refuses an account's second. */
+export async function postOpenings(tx: Database, ctx: Context, mallId: string, openings: (OpeningBalance & { id: string })[]) {
+  const at = ctx.now();
+  const byMember = new Map(openings.map(opening => [opening.id, opening]));
+  const accounts = await openAccounts(tx, ctx, [...byMember.keys()], at);
+  const debtors = await debtorsAmong(tx, [...byMember.keys()]);
+  for (const account of accounts) {
+    const { memberId } = account;
+    const opening = byMember.get(memberId);
+    if (opening) creditOpening(account, opening, mallId, at, debtors.has(memberId) ? await lockDebts(tx, { memberId }) : []);
+    // At once, since the next account may share the debt.
+    if (debtors.has(memberId)) await saveOpenings(tx, [account]);
+  }
+  const others = accounts.filter(({ memberId }) => !debtors.has(memberId));
+  await saveOpenings(tx, others);
 }
 
 /** Posts what has lapsed for these members, and moves their tiers. */

@@ -2,7 +2,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Standing } from '../../../domain/points/points';
 import { thresholdOf, type Tier, tierFor } from '../../../domain/points/tiers';
 import { type Context, todayOf } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { type Database, rowsOf } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { ofPerson } from '../members/person';
@@ -36,3 +36,13 @@ export function hasReached(ctx: Context, tier: Tier): SQL {
 /** The points that a person owes, over all their accounts. */
 export const debtOfPerson = (memberId: SQLWrapper): SQL<number> =>
   sql`(select coalesce(sum(owed.points), 0)::int from point_debts owed where ${ofPerson(sql`owed.member_id`, memberId)})`;
+
+export async function debtorsAmong(db: Database, memberIds: string[]): Promise<Set<string>> {
+  const query = sql`select id from unnest(${sql.param(memberIds)}::uuid[]) as given(id) where ${debtOfPerson(sql`given.id`)} > 0`;
+  return new Set((await rowsOf<{ id: string }>(db, query)).map(({ id }) => id));
+}
+
+/** The tier points that were imported for a person since then, over all their accounts. */
+export const importedTierPoints = (memberId: SQLWrapper | string, since: Date): SQL<number> => sql`(
+  select coalesce(sum(lot.qualifying), 0) from point_txns opening join point_lots lot on lot.txn_id = opening.id
+  where opening.ref_part = 'opening' and ${ofPerson(sql`opening.member_id`, memberId)} and opening.created_at >= ${since.toISOString()})`;

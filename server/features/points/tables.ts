@@ -10,6 +10,9 @@ const memberId = () =>
     .notNull()
     .references(() => members.id);
 
+/** The `refPart` of an imported balance: the one `adjust` row that can count toward the tier, and have a lot of no points. */
+export const OPENING = 'opening';
+
 /** The ledger. A trigger refuses any change to a row. */
 export const pointTxns = pgTable(
   'point_txns',
@@ -46,6 +49,9 @@ export const pointTxns = pgTable(
     uniqueIndex('point_txns_once_per_receipt')
       .on(table.refId, table.type, table.refPart)
       .where(sql`${table.refType} = 'receipt'`),
+    uniqueIndex('point_txns_one_opening')
+      .on(table.memberId)
+      .where(sql`${table.refPart} = 'opening'`),
     check('point_txns_balance_not_negative', sql`${table.balanceAfter} >= 0 and ${table.shortfall} >= 0`),
     check(
       'point_txns_sign_fits_type',

@@ -7,6 +7,7 @@ import { type Context, todayOf } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { MallRow } from '../malls/tables';
 import { isPersonSuspended, ofPerson } from '../members/person';
+import { importedTierPoints } from '../points/standing';
 import { NET_AMOUNT, type ReceiptRow, receipts } from './tables';
 
 const { status, decidedAt, confirmedAt, reversedAt } = receipts;
@@ -26,13 +27,14 @@ export const allowanceRuleAt = ({ programme: { allowance } }: Context, mall: Pic
 const amountsWhere = (condition: SQL | undefined) => sql<number[]>`coalesce(array_agg(${NET_AMOUNT}) filter (where ${condition}), '{}')`;
 
 /** What to select, over one person's receipts, for their `ClaimRecord`. */
-export function claimRecordColumns(ctx: Context): Record<keyof ClaimRecord, SQL<number[]>> {
-  const { allowance, timeZone } = ctx.programme;
+export function claimRecordColumns(ctx: Context, memberId: SQL | string): { [Key in keyof ClaimRecord]: SQL<ClaimRecord[Key]> } {
+  const { allowance, limits, timeZone } = ctx.programme;
   const vouchedSince = instantAt(addMonths(todayOf(ctx), -allowance.vouchedMonths), '00:00', timeZone);
   const vouchedAt = sql`case ${status} when 'approved' then ${decidedAt} when 'auto_approved' then ${confirmedAt} end`;
   return {
     unseenIdr: amountsWhere(and(IS_UNSEEN, gt(decidedAt, allowanceSince(ctx)))),
     vouchedIdr: amountsWhere(sql`${vouchedAt} >= ${vouchedSince.toISOString()}`),
+    importedIdr: sql`${importedTierPoints(memberId, vouchedSince)}::float8 * ${limits.rupiahPerPoint}`,
   };
 }
 
@@ -44,7 +46,7 @@ export async function routineCheckFor(tx: Database, ctx: Context, receipt: Recei
   const { isSuspended, isCaught, isItsCashier, ...record } = single(
     await tx
       .select({
-        ...claimRecordColumns(ctx),
+        ...claimRecordColumns(ctx, receipt.memberId),
         isCaught: sql<boolean | null>`${lastCaughtAt} >= coalesce(${lastApprovedAt}, '-infinity')`,
         isSuspended: isPersonSuspended(receipt.memberId),
         isItsCashier: sql<boolean>`exists (select from grants g where g.tenant_id = ${receipt.tenantId} and ${ofPerson(sql`g.member_id`, receipt.memberId)})`,
