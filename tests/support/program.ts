@@ -29,11 +29,12 @@ export async function until<Value>(look: () => Value | Promise<Value>, what: str
 }
 
 /** Runs a command of the built program to its end. */
-export function runProgram(args: string[], env: Record<string, string> = {}) {
+export function runProgram(args: string[], env: Record<string, string> = {}, onStart?: (child: ChildProcess) => void) {
   return new Promise<{ status: number | null; stdout: string; stderr: string }>(resolve => {
     const child = execFile(process.execPath, [...WASM_FLAGS, PROGRAM, ...args], isolated(env), (_error, stdout, stderr) =>
       resolve({ status: child.exitCode, stdout, stderr })
     );
+    onStart?.(child);
   });
 }
 

@@ -95,6 +95,11 @@ test('takes commands while it runs, also two at once, and shows their work at on
   ]);
 });
 
+test('a command whose reader has left ends without a word', async () => {
+  const ended = await runProgram(['draw', 'export', '--data', folder.path], {}, child => child.stdout?.destroy());
+  expect(ended).toMatchObject({ status: 141, stderr: '' });
+});
+
 test.each([
   ['restore', __filename],
   ['serve', '--demo'],

@@ -9,6 +9,19 @@ import { addReceiptCommands } from './receiptCommands';
 import { addServeCommands } from './serveCommands';
 import { addStaffCommands } from './staffCommands';
 
+/** What a shell reports for a program whose reader, such as `head`, has left. */
+const CLOSED_PIPE_STATUS = 141;
+
+function endWith(thrown: unknown): never {
+  // Drizzle wraps whatever a query throws.
+  const error = thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
+  // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
+  if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
+  if ('code' in error && error.code === 'EPIPE') process.exit(CLOSED_PIPE_STATUS);
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}
+
 /** Each command imports what it needs inside its action, so that the others start without it. */
 export async function runProgram(argv: string[]): Promise<void> {
   const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').version(version).showHelpAfterError();
@@ -23,14 +36,6 @@ export async function runProgram(argv: string[]): Promise<void> {
   addBackupCommands(program);
   addLedgerCommands(program);
   addReceiptCommands(program);
-  try {
-    await program.parseAsync(argv);
-  } catch (thrown) {
-    // Drizzle wraps whatever a query throws.
-    const error = thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
-    // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
-    if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
-    process.stderr.write(`${error.message}\n`);
-    process.exit(1);
-  }
+  process.stdout.on('error', endWith);
+  await program.parseAsync(argv).catch(endWith);
 }
