@@ -7,7 +7,7 @@ import { compact, distance, mentionOf, nearSpellingsOf, ONLY_LOOK_ALIKES } from 
 import { MARK_WORDS, OWN_COPY_WORDS, STAMP_COMPANIONS, TITLE_COMPANIONS } from './vocabulary/marks';
 import { wholeTextOf, wordingOf } from './wording';
 
-/** One wrong letter turns a shorter title into a common word: PREVIEW into REVIEW, TES CETAK into TERCETAK. */
+/** One wrong letter turns a shorter title into a common word: PREVIEW into REVIEW, CHECKER into CHECKED. */
 const SHORTEST_MISSPELT_TITLE = 10;
 
 const KINDS = MARK_WORDS.map(({ mark, isCitedBySales, statements = [], keywords = [], ...words }) => ({

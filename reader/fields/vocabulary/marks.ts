@@ -155,7 +155,7 @@ export const MARK_WORDS: MarkWords[] = [
       ...pairings('TEST, TES, UJI, COBA', 'PRINT, CETAK, STRUK, RECEIPT, PAGE'),
       ...pairings('PRINT, PRINTER, CETAK, CETAKAN, HALAMAN, SELF', 'TEST, TES, UJI, PERCOBAAN'),
     ],
-    innocent: phrases('NOTES, LATEST, FASTEST, GREATEST'),
+    innocent: phrases('NOTES, TERCETAK, LATEST, FASTEST, GREATEST'),
   },
   {
     mark: 'till_report',
