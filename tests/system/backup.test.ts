@@ -22,6 +22,13 @@ async function whatMembersSee(server: RunningProgram) {
   return { balance: points.balance, transactions: points.items, receipts, vouchers, photo: [photo.status, photo.body.length] };
 }
 
+async function expectKnownTill(server: RunningProgram): Promise<void> {
+  const staff = await signInOverHttp(server, 'staff@example.com');
+  const { tills } = (await staff.get('/staff/tenants/perkakas-cekatan/tills')).body;
+  expect(tills).toMatchObject([{ isKnown: true, specimens: 3 }]);
+  expect((await staff.get(`/media/${tills[0].imageKey}`)).status).toBe(200);
+}
+
 beforeAll(async () => {
   const server = await RunningProgram.start(['serve', '--demo', '--data', withDemoSnapshot(at('first'))]);
   expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
@@ -38,6 +45,7 @@ testOnPostgres('a backup moves an installation from the embedded database to Pos
     expect((await runProgram(['restore', at('backup.tar.gz')], env)).status).toBe(0);
     const server = await RunningProgram.start(['serve', '--demo'], env);
     expect(await whatMembersSee(server)).toEqual(before);
+    await expectKnownTill(server);
     expect((await claimSample(await signInOverHttp(server, 'member@example.com'))).status).toBe('auto_approved');
     expect((await runProgram(['staff', 'grant', '0812 3456 7890', '--mall', 'griya-nusa'], env)).stdout).toContain(
       'is staff of griya-nusa'
