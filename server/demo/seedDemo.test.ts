@@ -1,9 +1,3 @@
-<<<<<<< Updated upstream
-import type { HistoryEntry } from '../../domain/points/history';
-import { TXN_TYPES } from '../../domain/points/points';
-import { setUpServer } from '../../tests/api/testServer';
-import { DEMO_MEMBER } from './accounts';
-=======
 import type { Tenant } from '../../domain/malls/tenant';
 import type { HistoryEntry } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
@@ -14,7 +8,6 @@ import { DEMO_MEMBER } from './accounts';
 import { drawSampleReceipt, printedText } from './drawReceipt';
 import { DEMO_MALLS } from './malls';
 import { PLAIN_TILL, type TillPrint } from './receipt/demoTill';
->>>>>>> Stashed changes
 
 const server = setUpServer({ isDemo: true });
 
@@ -28,8 +21,6 @@ test('the demo member has a Gold year with every kind of row, and the ledger is 
   expect((await Promise.all(vouchers)).map(({ body }) => body.status)).toEqual(['active', 'used', 'used', 'used']);
   expect(await server.verify()).toEqual([]);
 });
-<<<<<<< Updated upstream
-=======
 
 test('one till is known, far down the directory, and its sample receipts are approved where a plain one is not', async () => {
   const member = await server.addMember();
@@ -45,4 +36,3 @@ test('one till is known, far down the directory, and its sample receipts are app
   }
   expect([await statusOfSample(), await statusOfSample(PLAIN_TILL)]).toEqual(['auto_approved', 'in_review']);
 });
->>>>>>> Stashed changes
