@@ -10,8 +10,8 @@ import { wordingOf } from './wording';
 /** A count or an article's code. */
 const BEFORE_NAME = /^[\d\W]*(?:X )?/;
 
-const KINDS = MARK_WORDS.flatMap(({ mark, goods, firstWords, innocent = [] }) => {
-  if (!goods || !firstWords) return [];
+const KINDS = MARK_WORDS.flatMap(({ mark, goods, firstWords = [], innocent = [] }) => {
+  if (!goods) return [];
   const [isNamed, isOpened, isInnocent] = [wordingOf(goods), wordingOf(firstWords, BEFORE_NAME), wordingOf(innocent)];
   return [{ mark, isOfKind: (name: string) => (isNamed(name) || isOpened(name)) && !isInnocent(name) }];
 });

@@ -183,7 +183,8 @@ describe('the amounts', () => {
     each(`Cash=-250.000|Change=15.000; Tunai=250.000|Pengembalian=15.000; Cash=250.000|Balance=15.000; Debit=235.000|Balance Due=0;
       Balance Due=235.000|Cash=250.000|Change=15.000; Gift Card=235.000|Remaining Balance=65.000; Gift Card=100.000|Tunai=135.000;
       Flazz=235.000|Saldo Awal=300.000|Sisa Saldo=65.000; Voucher=100.000|Sisa Bayar=135.000|Debit=135.000; Deposit=235.000|Sisa Deposit=65.000;
-      Tunai=235.000|Sisa Pembayaran=0; Kartu Kredit=235.000|Cicilan 3 bulan=78.334; Cicilan BCA 0%=235.000; Tunai=235.000|DPP=211.712|PPN=23.288;
+      Tunai=235.000|Sisa Pembayaran=0; Kartu Kredit=235.000|Cicilan 3 bulan=78.334; Cicilan BCA 0%=235.000;
+      Dompetku=100.000|Sisa=135.000|Tunai=135.000; Tunai=235.000|DPP=211.712|PPN=23.288;
       GIFT CARD|No. 6032-98XX=235.000; Voucher Belanja=235.000; Tunai=235.000|DP=211.712|PPN=23.288; Tunai=235.000|Retur=0|Uang Muka=0`)
   )('%j pays in full', payment => expect(marksWith({ payment })).toEqual([]));
 
@@ -199,6 +200,8 @@ describe('the amounts', () => {
     ['Tanda Jadi=450.000|Tunai=500.000|Kembali=50.000|Sisa Tagihan=9.050.000', 450_000],
     ['Panjar=4.750.000|Sisa=4.750.000|Transfer=4.750.000', 4_750_000],
     ['Bayar=500.000|Kembali=-9.000.000', 500_000],
+    ['Titip=500.000|Sisa=9.000.000', 500_000],
+    ['Total Bayar=500.000|Sisa=9.000.000', 500_000],
     ['Piutang=9.000.000', 500_000],
     ['Angsuran ke-1=950.000|Sisa Angsuran=8.550.000', 950_000],
     ['Uang Muka=500.000|Pelunasan=9.000.000|Sisa=0', 9_000_000],
