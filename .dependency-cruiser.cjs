@@ -34,6 +34,7 @@ const FOLDERS = {
     'oversight',
     'support',
     'profile',
+    'confirmations',
     'system',
   ],
   demo: ['receipt', 'malls', 'promos'],

@@ -9,8 +9,8 @@ const inNode = {
 // The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
-  ...['allowance', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal', 'review', 'rewards'],
-  ...['importMembers', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
+  ...['allowance', 'confirmations', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal'],
+  ...['importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'importing', 'ledger', 'profile'],
 ];

@@ -4,6 +4,7 @@ import { common, nav, validation } from './en/common';
 import { directory } from './en/directory';
 import { events } from './en/events';
 import { notifications } from './en/notifications';
+import { office } from './en/office';
 import { oversight } from './en/oversight';
 import { points } from './en/points';
 import { profile } from './en/profile';
@@ -23,6 +24,7 @@ export const en = {
   review,
   oversight,
   tills,
+  office,
   points,
   promos,
   vouchers,

@@ -4,6 +4,7 @@ import { common, nav, validation } from './id/common';
 import { directory } from './id/directory';
 import { events } from './id/events';
 import { notifications } from './id/notifications';
+import { office } from './id/office';
 import { oversight } from './id/oversight';
 import { points } from './id/points';
 import { profile } from './id/profile';
@@ -23,6 +24,7 @@ export const id = {
   review,
   oversight,
   tills,
+  office,
   points,
   promos,
   vouchers,

@@ -5,6 +5,7 @@ import { usePushes } from '../hooks/notifications/usePushes';
 import { useOfflineTillHints } from '../hooks/tills/useTillHints';
 import { useOfflineWallet } from '../hooks/vouchers/useVouchers';
 import { OFFLINE_CODE } from './offlineCode';
+import { useCashierStart } from './useCashierStart';
 
 /** What runs whichever screen is shown. Each feature adds one hook. */
 export function BackgroundWork() {
@@ -14,5 +15,6 @@ export function BackgroundWork() {
   useOfflineWallet();
   useOfflineTillHints();
   usePushes();
+  useCashierStart();
   return null;
 }

@@ -7,6 +7,7 @@ import { claimsRoutes, scanTab } from './routes/claims';
 import { directoryRoutes } from './routes/directory';
 import { eventsRoutes } from './routes/events';
 import { notificationsRoutes } from './routes/notifications';
+import { officeRoutes } from './routes/office';
 import { pointsRoutes, pointsTab } from './routes/points';
 import { profileRoutes } from './routes/profile';
 import { promosRoutes, promosTab } from './routes/promos';
@@ -32,6 +33,7 @@ export const stackRoutes: Routes<StackParams> = {
   ...directoryRoutes,
   ...eventsRoutes,
   ...notificationsRoutes,
+  ...officeRoutes,
   ...pointsRoutes,
   ...profileRoutes,
   ...promosRoutes,

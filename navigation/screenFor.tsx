@@ -1,12 +1,13 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { type ComponentType, useEffect, useState } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/Skeleton';
 import { AccountGate } from '../screens/account/AccountGate';
+import { PERMISSION_FOR } from '../screens/menu/staffScreens';
 import type { Route } from './route';
 
 /** A route's screen, loaded on first use, behind its sign-in gate and its own error boundary. */
-function screenFor(route: Route): ComponentType {
+function screenFor(name: string, route: Route): ComponentType {
   let loaded: ComponentType | undefined;
 
   // Not Suspense, which keeps its fallback up for 300 ms however soon the code arrives.
@@ -32,10 +33,20 @@ function screenFor(route: Route): ComponentType {
 
   return function RouteScreen(props: object) {
     const content = <Loaded {...props} />;
-    return <ErrorBoundary>{route.needs ? <AccountGate needs={route.needs}>{content}</AccountGate> : content}</ErrorBoundary>;
+    return (
+      <ErrorBoundary>
+        {route.needs ? (
+          <AccountGate needs={route.needs} permission={PERMISSION_FOR[name]}>
+            {content}
+          </AccountGate>
+        ) : (
+          content
+        )}
+      </ErrorBoundary>
+    );
   };
 }
 
 export function screensFor<Name extends string>(routes: Record<Name, Route>) {
-  return (Object.entries(routes) as [Name, Route][]).map(([name, route]) => ({ name, route, component: screenFor(route) }));
+  return (Object.entries(routes) as [Name, Route][]).map(([name, route]) => ({ name, route, component: screenFor(name, route) }));
 }

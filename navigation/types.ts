@@ -27,6 +27,12 @@ export type NotificationsParams = {
   StaffNews: undefined;
 };
 
+export type OfficeParams = {
+  StaffTeam: undefined;
+  StaffConfirmations: undefined;
+  StaffMemberAccount: { id: string };
+};
+
 export type PointsParams = {
   Dashboard: undefined;
   PointsExpiry: undefined;
@@ -77,6 +83,7 @@ export type VouchersParams = {
   Vouchers: undefined;
   VoucherDetail: { id: string };
   StaffRedeem: undefined;
+  StaffVoucherUses: undefined;
 };
 
 export type TabParams = Record<'Home' | 'Points' | 'Scan' | 'Promos' | 'More' | 'Staff', undefined>;
@@ -85,6 +92,7 @@ export type StackParams = { MallPicker: undefined } & ClaimsParams &
   DirectoryParams &
   EventsParams &
   NotificationsParams &
+  OfficeParams &
   PointsParams &
   ProfileParams &
   PromosParams &

@@ -2,27 +2,35 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { Row } from '../components/Stack';
 import { StatusBadge } from '../components/StatusBadge';
-import { useStaffMalls } from '../hooks/malls/useMall';
+import { useSession } from '../hooks/account/useSession';
+import { useMall } from '../hooks/malls/useMall';
 import { MenuGroup } from './menu/MenuGroup';
 
 export function StaffScreen() {
   const { t } = useTranslation();
-  const malls = useStaffMalls();
+  const { malls } = useMall();
+  const grants = useSession().member?.grants ?? [];
   return (
     <Screen>
       <Row wrap>
-        {malls.map(mall => (
-          <StatusBadge key={mall.id} tone="info" icon="place" label={mall.name} />
+        {grants.map(({ mallId, role }) => (
+          <StatusBadge
+            key={mallId}
+            tone="info"
+            icon="place"
+            label={`${malls.find(({ id }) => id === mallId)?.name} · ${t(`common.staffRole.${role}`)}`}
+          />
         ))}
       </Row>
       <MenuGroup
         title={t('account.menu.desk')}
-        destinations={['ReviewDesk', 'StaffRedeem', 'StaffMembers', 'WorthALook', 'StaffTickets']}
+        destinations={['ReviewDesk', 'StaffConfirmations', 'StaffRedeem', 'StaffVoucherUses', 'StaffMembers', 'WorthALook', 'StaffTickets']}
       />
       <MenuGroup
         title={t('account.menu.content')}
         destinations={['StaffPromos', 'StaffVoucherTemplates', 'StaffRewards', 'StaffEvents', 'StaffTenants', 'StaffNews']}
       />
+      <MenuGroup title={t('account.menu.office')} destinations={['StaffTeam']} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { Button } from '../Button';
@@ -16,7 +16,7 @@ interface EditorSheetProps<Values extends FieldValues, Output> {
   /** In place of "Saved". */
   savedMessage?: string;
   /** For a record that exists: what archiving it will do, and the call that does it. */
-  archive?: { message: string; run: () => Write };
+  archive?: { message: string; run: () => Write; words?: Record<'label' | 'question' | 'done', string> };
   onClose: () => void;
   children: ReactNode;
 }
@@ -44,7 +44,12 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
   }
 
   const save = form.handleSubmit(values => finish(onSave(values), savedMessage ?? t('common.saved')));
-  const archiving = { label: t('common.editor.archive'), variant: 'danger', icon: 'archive' } as const;
+  const words = archive?.words ?? {
+    label: t('common.editor.archive'),
+    question: t('common.editor.archiveQuestion'),
+    done: t('common.editor.archived'),
+  };
+  const archiving = { label: words.label, variant: 'danger', icon: archive?.words ? undefined : 'archive' } as const;
   return (
     <FormSheet
       title={title}
@@ -59,9 +64,9 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
           <Button {...archiving} onPress={() => setIsAskingToArchive(true)} />
           <ConfirmDialog
             isOpen={isAskingToArchive}
-            title={t('common.editor.archiveQuestion')}
+            title={words.question}
             message={archive.message}
-            confirm={{ ...archiving, isLoading: isWriting, onPress: () => finish(archive.run(), t('common.editor.archived')) }}
+            confirm={{ ...archiving, isLoading: isWriting, onPress: () => finish(archive.run(), words.done) }}
             onClose={() => setIsAskingToArchive(false)}
           />
         </>

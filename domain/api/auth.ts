@@ -9,6 +9,8 @@ export const AUTHORIZE_PATH = '/auth/authorize';
 export const CODE_LIFE_MINUTES = 10;
 
 export const contactSchema = z.object({ email: text(254).optional(), phone: text(32).optional() });
+/** For a single field that takes either kind. */
+export const contactOf = (typed: string) => (typed.includes('@') ? { email: typed } : { phone: typed });
 export const codeSchema = z.object({ requestId: z.guid(), code: text(16) });
 export const codeRequestSchema = z.object({ requestId: z.string() });
 const sessionSchema = z.object({ token: z.string(), memberId: z.string() });

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Permission } from '../members/permissions';
+import type { Waiting } from './schemas';
 
 /** Who may call. `public` ignores the token; `optional` serves guests too, but a bad token is still a 401. */
 type Guard = { access: 'public' | 'optional' | 'member' } | { access: 'staff'; needs: Permission };
@@ -21,7 +22,13 @@ export type Route = Guard & {
 };
 
 /** A route that answers with JSON, which the app can call. */
-export type Endpoint = Route & { response: z.ZodType };
+export type Endpoint = Route & {
+  response: z.ZodType;
+  /** It answers `Waiting` instead, with status 202, when a colleague must confirm. */
+  mayWait?: true;
+};
+
+export type WaitingOf<E extends Endpoint> = E['mayWait'] extends true ? Waiting : never;
 
 /** A route that answers with a page or an image. */
 export type DocumentEndpoint = Route & { produces: 'text/html' | 'image/*' };
@@ -34,4 +41,4 @@ type Part = 'params' | 'query' | 'body';
 export type EndpointInput<E extends Route> = { [P in Extract<Part, keyof E>]: z.input<E[P]> };
 /** What a handler receives, after validation. */
 export type ParsedInput<E extends Route> = { [P in Extract<Part, keyof E>]: z.output<E[P]> };
-export type EndpointResponse<E extends Endpoint> = z.output<E['response']>;
+export type EndpointResponse<E extends Endpoint> = z.output<E['response']> | WaitingOf<E>;

@@ -49,7 +49,10 @@ const memberCardSchema = memberSchema
   .extend(standingSchema.shape);
 export type MemberCard = z.infer<typeof memberCardSchema>;
 
-const staffMemberSchema = memberCardSchema.extend({ ...summarySchema.shape, suspension: memberSchema.shape.suspension });
+const staffMemberSchema = memberCardSchema.extend({
+  ...summarySchema.shape,
+  ...memberSchema.pick({ birthDate: true, suspension: true }).shape,
+});
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 
 export const adjustmentSchema = z.object({
@@ -109,7 +112,7 @@ export const pointsApi = {
     path: '/staff/members/:id/history',
     access: 'staff',
     needs: 'members.view',
-    summary: "A member's timeline, as they see it",
+    summary: "A member's timeline. Of another mall's rows it shows only the date and the points",
     params: uuidParams,
     query: historyQuery,
     response: historySchema,
@@ -123,5 +126,6 @@ export const pointsApi = {
     params: uuidParams,
     body: adjustmentSchema.extend(mallQuery.shape),
     response: pointTxnSchema,
+    mayWait: true,
   }),
 };

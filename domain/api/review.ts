@@ -62,6 +62,7 @@ export const reviewApi = {
     summary: 'Approve a claim, with any corrections, and optionally keep an alias for its tenant',
     body: approvalSchema.nullish(),
     response: vouchedSchema,
+    mayWait: true,
   }),
   reject: endpoint({ ...decision, path: '/staff/receipts/:id/reject', summary: 'Reject a claim in review', body: rejectionSchema }),
   reverse: endpoint({

@@ -51,3 +51,8 @@ export const done = () => ({ ok: true }) as const;
 
 /** Every answer with a 4xx or 5xx status. Some refusals add fields of their own. */
 export const refusalSchema = z.looseObject({ code: z.string(), reason: z.string() });
+
+/** The 202 answer to a change that waits for a colleague. `id` is the confirmation's. */
+export const waitingSchema = z.object({ code: z.literal('awaits_confirmation'), id: z.string(), memberId: z.string() });
+export type Waiting = z.infer<typeof waitingSchema>;
+export const isWaiting = (answer: unknown): answer is Waiting => waitingSchema.safeParse(answer).success;

@@ -48,3 +48,7 @@ export const memberChangesSchema = profileSchema
   .extend({ notifPrefs: notifPrefsSchema.partial(), language: z.enum(LANGUAGES), mallId: idSchema.nullable() })
   .partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
+
+/** What staff call someone: their name, or until they have given one, their address. */
+export const nameOf = ({ name, email, phone }: { name: string; email: string | null; phone: string | null }) =>
+  name || (email ?? phone ?? '');

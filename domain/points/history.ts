@@ -35,6 +35,8 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   /** The tenant or the reward. */
   title: z.string().nullable(),
   mallId: z.string().nullable(),
+  /** For staff: it is another mall's, so only its date and points are true. */
+  isElsewhere: z.boolean().default(false),
   /** Why staff made an adjustment. */
   reason: z.string().nullable(),
   /** Set on a balance that was imported from an earlier programme. */

@@ -1,4 +1,6 @@
 import { useStore } from 'zustand';
+import { mallsWith } from '../../domain/members/grant';
+import type { Permission } from '../../domain/members/permissions';
 import { session } from '../../services/session/session';
 import { signIn, signInProgress } from '../../services/session/signIn';
 import { signOut } from '../../services/session/signOut';
@@ -14,6 +16,8 @@ export function useSession() {
     member,
     isSignedIn: memberId !== null,
     isStaff: member?.role === 'staff',
+    /** In at least one mall. */
+    may: (permission: Permission) => mallsWith(member?.grants ?? [], permission).length > 0,
     isSuspended: Boolean(member?.suspension),
     /** The server stopped accepting the token, and the member is a guest until they sign in again. */
     isExpired: expiredMemberId !== null,

@@ -1,6 +1,9 @@
+import { use } from 'react';
 import { useStore } from 'zustand';
+import { ScreenPermission } from '../../contexts/ScreenPermission';
 import { mallsApi } from '../../domain/api/malls';
 import { MINUTE_MS } from '../../domain/common/time';
+import { mallsWith } from '../../domain/members/grant';
 import { preferences, setPreferences } from '../../services/preferences';
 import { useMemberResource } from '../account/useMember';
 import { usePagedResource } from '../data/useResource';
@@ -25,8 +28,10 @@ export function useMall() {
 
 export const useChooseMall = () => chooseMall;
 
-/** The malls that the signed-in staff member works for. */
+/** The malls in which the signed-in staff member may use the open screen. */
 export function useStaffMalls() {
-  const staffMallIds = useMemberResource().data?.staffMallIds ?? [];
-  return useMalls().items.filter(mall => staffMallIds.includes(mall.id));
+  const permission = use(ScreenPermission);
+  const { grants = [], staffMallIds = [] } = useMemberResource().data ?? {};
+  const mallIds = permission ? mallsWith(grants, permission) : staffMallIds;
+  return useMalls().items.filter(mall => mallIds.includes(mall.id));
 }

@@ -1,3 +1,4 @@
+import { memberDeskApi } from '../../domain/api/memberDesk';
 import { MIN_SEARCH_LENGTH, pointsApi } from '../../domain/api/points';
 import type { HistoryFilter } from '../../domain/points/history';
 import { staleAfter } from '../../services/cache/changes';
@@ -18,3 +19,6 @@ export const useMemberHistory = (id: string, filter: HistoryFilter) =>
   usePagedResource(pointsApi.memberHistory, { params: { id }, query: { ...filter, limit: HISTORY_PAGE } });
 
 export const useAdjustPoints = () => useAction(pointsApi.adjust, { isIdempotent: true, invalidates: staleAfter('memberLedgers') });
+
+export const useMemberChange = <Kind extends keyof typeof memberDeskApi>(kind: Kind) =>
+  useAction(memberDeskApi[kind], { invalidates: staleAfter('memberLedgers') });

@@ -4,6 +4,8 @@ export const account = {
     message: 'Membership is free. All you need is your e-mail address or phone number.',
     staffTitle: 'For mall staff',
     staffMessage: 'This account has no staff rights. Ask your mall’s administrator for them.',
+    roleTitle: 'Not part of your role',
+    roleMessage: 'Ask your manager if you need this screen.',
   },
   signIn: {
     action: 'Sign in or register',
@@ -47,6 +49,7 @@ export const account = {
     appearance: 'Appearance',
     desk: 'Service desk',
     content: 'Content',
+    office: 'Office',
   },
   suspended: {
     title: 'Your account is suspended',

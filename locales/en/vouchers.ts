@@ -49,4 +49,9 @@ export const vouchers = {
     refused: { title: 'Not accepted', message: 'The voucher was not used.' },
     unanswered: { title: 'Not confirmed', message: 'Retry before you accept it. It cannot be used twice.' },
   },
+  uses: {
+    emptyTitle: 'No voucher has been used here',
+    emptyMessage: 'Each one that is scanned at this tenant is listed here.',
+    more: 'Show earlier ones',
+  },
 };

@@ -6,6 +6,8 @@ export const account: typeof en = {
     message: 'Jadi member itu gratis. Cukup dengan email atau nomor ponsel Anda.',
     staffTitle: 'Khusus staf mal',
     staffMessage: 'Akun ini tidak punya akses staf. Mintalah akses kepada admin mal Anda.',
+    roleTitle: 'Bukan bagian dari peran Anda',
+    roleMessage: 'Hubungi manajer Anda jika memerlukan layar ini.',
   },
   signIn: {
     action: 'Masuk atau daftar',
@@ -49,6 +51,7 @@ export const account: typeof en = {
     appearance: 'Tampilan',
     desk: 'Layanan pelanggan',
     content: 'Konten',
+    office: 'Kantor',
   },
   suspended: {
     title: 'Akun Anda ditangguhkan',

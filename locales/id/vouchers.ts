@@ -51,4 +51,9 @@ export const vouchers: typeof english = {
     refused: { title: 'Tidak diterima', message: 'Voucher tidak terpakai.' },
     unanswered: { title: 'Belum terkonfirmasi', message: 'Coba lagi sebelum menerimanya. Voucher tidak akan terpakai dua kali.' },
   },
+  uses: {
+    emptyTitle: 'Belum ada voucher terpakai',
+    emptyMessage: 'Setiap voucher yang dipindai di tenant ini tercatat di sini.',
+    more: 'Tampilkan yang lebih lama',
+  },
 };

@@ -5,6 +5,15 @@ const en = {
   'receipt.reverse': 'Reversed or refunded a claim',
   'points.adjust': 'Adjusted points',
 
+  'change.ask': 'Asked a colleague to confirm a change',
+  'change.confirm': 'Confirmed a colleague’s change',
+  'change.decline': 'Declined a change',
+
+  'member.search': 'Searched for members',
+  'member.view': 'Looked up a member',
+  'member.correct': 'Corrected a member’s details',
+  'member.move': 'Moved an account to a new number or address',
+  'member.delete': 'Recorded a deletion request',
   'member.look': 'Checked a member and found nothing wrong',
   'member.suspend': 'Suspended a member',
   'member.reinstate': 'Reinstated a member',
@@ -56,6 +65,15 @@ const id: Record<AuditAction, string> = {
   'receipt.reverse': 'Membatalkan klaim atau mencatat pengembalian dana',
   'points.adjust': 'Menyesuaikan poin',
 
+  'change.ask': 'Meminta konfirmasi rekan atas perubahan',
+  'change.confirm': 'Mengonfirmasi perubahan rekan',
+  'change.decline': 'Menolak perubahan',
+
+  'member.search': 'Mencari member',
+  'member.view': 'Melihat data member',
+  'member.correct': 'Memperbaiki data member',
+  'member.move': 'Memindahkan akun ke nomor atau email baru',
+  'member.delete': 'Mencatat permintaan penghapusan',
   'member.look': 'Memeriksa member dan tidak menemukan masalah',
   'member.suspend': 'Menangguhkan member',
   'member.reinstate': 'Memulihkan member',

@@ -50,6 +50,7 @@ const STORED: { [Code in keyof NoticeValues]: [values: NoticeValues[Code], en: s
   receipt_freed: [receipt, 'from Kedai is no longer held by another claim', 'dari Kedai tidak lagi dipakai klaim lain'],
   account_suspended: [{ reason: 'Palsu' }, 'Your account is suspended / Palsu', 'Akun Anda ditangguhkan / Palsu'],
   account_reinstated: [{}, 'Your account is active again', 'Akun Anda aktif kembali'],
+  change_declined: [{ kind: 'adjustment', points: 5_000 }, 'The adjustment of +5,000 points was not', 'Penyesuaian +5.000 poin tidak'],
   ticket_answered: [{ text: 'Sudah' }, 'Support replied to your ticket / Sudah', 'Tiket Anda sudah dibalas / Sudah'],
 };
 

@@ -2,6 +2,7 @@ import type { StaffReason } from '../../domain/claims/rejection';
 import type { InLanguages, Language } from '../../domain/common/language';
 import { formatRupiah } from '../../domain/common/money';
 import type { TimeZone } from '../../domain/common/time';
+import type { Confirmation } from '../../domain/members/confirmation';
 import { type Tier, TIER_MONTHS } from '../../domain/points/tiers';
 import { FORMATS } from '../format';
 import { pointsInEnglish, TIER_NAMES, writtenTime } from './phrases';
@@ -48,6 +49,7 @@ export interface NoticeValues {
   receipt_freed: AboutReceipt;
   account_suspended: { reason: string };
   account_reinstated: { reason?: string };
+  change_declined: Pick<Confirmation, 'kind' | 'points'>;
   ticket_answered: { text: string };
 }
 
@@ -106,6 +108,10 @@ const en: Wordings = {
   ],
   account_suspended: ({ reason }) => ['Your account is suspended', reason],
   account_reinstated: ({ reason }) => ['Your account is active again', reason || 'You can claim receipts, redeem points and use vouchers.'],
+  change_declined: ({ kind, points }) => [
+    'A change that you asked for was declined',
+    kind === 'move' ? 'The member’s account was not moved.' : `The ${kind} of ${FORMATS.en.signed(points)} points was not posted.`,
+  ],
   ticket_answered: ({ text }) => ['Support replied to your ticket', text],
 };
 
@@ -160,6 +166,12 @@ const id: Wordings = {
   account_reinstated: ({ reason }) => [
     'Akun Anda aktif kembali',
     reason || 'Anda dapat mengklaim struk, menukar poin, dan memakai voucher lagi.',
+  ],
+  change_declined: ({ kind, points }) => [
+    'Perubahan yang Anda minta ditolak',
+    kind === 'move'
+      ? 'Akun member tidak dipindahkan.'
+      : `${kind === 'approval' ? 'Persetujuan' : 'Penyesuaian'} ${FORMATS.id.signed(points)} poin tidak dibukukan.`,
   ],
   ticket_answered: ({ text }) => ['Tiket Anda sudah dibalas', text],
 };

@@ -58,6 +58,12 @@ const en = {
   insufficient_points: 'insufficient points',
   balance_limit: (most: number) => `an adjustment cannot lift a balance above ${FORMATS.en.count(most)} points`,
   own_points: 'you cannot adjust your own points',
+  earned_elsewhere: (most: number) => `you can take off at most ${pointsInEnglish(most)}, since the rest was earned at another mall`,
+
+  own_request: 'a colleague must confirm what you asked for',
+  'already_decided.change': 'this change is no longer waiting',
+  too_many_waiting: (most: number) => `${most} of your changes already wait for a colleague`,
+  is_staff: 'this member is staff, so a manager must first revoke their role',
 
   'ended.promo': 'this promo has ended',
   not_running: 'this promo is not running',
@@ -138,6 +144,12 @@ const id: typeof en = {
   insufficient_points: 'poin tidak cukup',
   balance_limit: most => `penyesuaian tidak dapat membuat saldo melebihi ${FORMATS.id.count(most)} poin`,
   own_points: 'Anda tidak dapat menyesuaikan poin sendiri',
+  earned_elsewhere: most => `Anda hanya dapat mengurangi ${FORMATS.id.count(most)} poin, karena sisanya didapat di mal lain`,
+
+  own_request: 'permintaan Anda harus dikonfirmasi oleh rekan lain',
+  'already_decided.change': 'perubahan ini tidak lagi menunggu konfirmasi',
+  too_many_waiting: most => `${most} perubahan Anda masih menunggu konfirmasi rekan`,
+  is_staff: 'member ini adalah staf, jadi manajer harus mencabut perannya terlebih dahulu',
 
   'ended.promo': 'promo ini sudah berakhir',
   not_running: 'promo ini tidak sedang berjalan',

@@ -20,4 +20,10 @@ export const vouchersRoutes: Routes<VouchersParams> = {
     path: 'staff/redeem',
     needs: 'staff',
   },
+  StaffVoucherUses: {
+    load: async () => (await import('../../screens/vouchers/staff/VoucherUsesScreen')).VoucherUsesScreen,
+    title: t => t('nav.staffVoucherUses'),
+    path: 'staff/voucher-uses',
+    needs: 'staff',
+  },
 };

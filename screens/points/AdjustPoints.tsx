@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { NumberField } from '../../components/form/NumberField';
+import { SelectField } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useOnEdit } from '../../components/form/useOnEdit';
@@ -14,18 +15,22 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../contexts/ToastContext';
 import { adjustmentSchema, type MemberCard } from '../../domain/api/points';
+import { isWaiting } from '../../domain/api/schemas';
 import { MAX_ADJUSTMENT } from '../../domain/points/points';
+import { useStaffMalls } from '../../hooks/malls/useMall';
+import { useWorkMall } from '../../hooks/malls/useWorkMall';
 import { useAdjustPoints } from '../../hooks/points/useStaffMembers';
 
 /** The sign is chosen apart, since a number pad has no minus. */
-const formSchema = adjustmentSchema.extend({ points: z.int().min(1).max(MAX_ADJUSTMENT) });
+const formSchema = adjustmentSchema.extend({ points: z.int().min(1).max(MAX_ADJUSTMENT), mallId: z.string() });
 
 /** Closing the sheet keeps what was typed, with its sign. With no figure typed, it opens on Add. */
 export function AdjustPoints({ member }: { member: MemberCard }) {
   const { t } = useTranslation();
   const toast = useToast();
   const adjust = useAdjustPoints();
-  const form = useZodForm(formSchema, { reason: '' });
+  const malls = useStaffMalls().map(({ id, name }) => ({ value: id, label: name }));
+  const form = useZodForm(formSchema, { reason: '', mallId: useWorkMall().id });
   const [isOpen, setIsOpen] = useState(false);
   const [sign, setSign] = useState(1);
   const count = useWatch({ control: form.control, name: 'points' }) || 0;
@@ -45,12 +50,12 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
     adjust.reset();
   }
 
-  const submit = form.handleSubmit(async ({ points, reason }) => {
-    const { ok } = await adjust.run({ params: { id: member.id }, body: { points: sign * points, reason } });
+  const submit = form.handleSubmit(async typed => {
+    const { ok, data } = await adjust.run({ params: { id: member.id }, body: { ...typed, points: sign * typed.points } });
     if (!ok) return;
     form.reset();
     setIsOpen(false);
-    toast({ message: t('points.staff.posted'), tone: 'success' });
+    toast(isWaiting(data) ? { message: t('office.confirmations.waits') } : { message: t('points.staff.posted'), tone: 'success' });
   });
 
   return (
@@ -82,6 +87,7 @@ export function AdjustPoints({ member }: { member: MemberCard }) {
         />
         <NumberField control={form.control} name="points" label={t('points.staff.points')} />
         <TextField control={form.control} name="reason" label={t('points.entry.reason')} hint={t('points.staff.reasonHint')} multiline />
+        {malls.length > 1 && <SelectField control={form.control} name="mallId" label={t('points.filter.mall')} options={malls} />}
         {newBalance >= 0 && <DetailRow label={t('points.staff.newBalance')}>{t('common.points', { count: newBalance })}</DetailRow>}
       </Sheet>
       <UnsavedGuard control={form.control} />

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import type { HistoryEntry, HistoryFilter } from '../../domain/points/history';
 import { useSession } from '../../hooks/account/useSession';
 import { useMemberHistory, useStaffMember } from '../../hooks/points/useStaffMembers';
+import { WaitingNotice } from '../office/WaitingNotice';
 import { Suspension } from '../oversight/Suspension';
 import { AdjustPoints } from './AdjustPoints';
 import { HistoryList } from './HistoryList';
@@ -27,13 +29,18 @@ export function MemberLedger({ id }: { id: string }) {
       <MemberHeading member={member} />
       {member.suspension && <Suspension member={member} />}
       <PointsCard summary={member} />
+      <WaitingNotice memberId={member.id} />
       {member.id === memberId ? <Banner message={t('points.staff.own')} /> : <AdjustPoints member={member} />}
-      <Button
-        variant="secondary"
-        icon="person-search"
-        label={t('oversight.check')}
-        onPress={() => navigation.navigate('StaffPerson', { id })}
-      />
+      <Card isFlush>
+        <ListRow icon="person-search" title={t('oversight.check')} onPress={() => navigation.navigate('StaffPerson', { id })} />
+        {id !== memberId && (
+          <ListRow
+            icon="manage-accounts"
+            title={t('office.account.open')}
+            onPress={() => navigation.navigate('StaffMemberAccount', { id })}
+          />
+        )}
+      </Card>
     </>
   );
 

@@ -1,7 +1,8 @@
 import type { HistoryEntry } from '../../domain/points/history';
 
 /** A reversal, a repayment and an opening balance are `adjust` rows, but read differently to a member. */
-export function kindOf({ type, refType, debtChange, opening }: HistoryEntry) {
+export function kindOf({ type, refType, debtChange, opening, isElsewhere }: HistoryEntry) {
+  if (isElsewhere) return 'elsewhere';
   if (opening) return 'opening';
   if (debtChange < 0) return 'repayment';
   return type === 'adjust' && refType === 'receipt' ? 'reversal' : type;

@@ -11,6 +11,7 @@ import { useFormat } from '../../contexts/useFormat';
 import type { ReviewReason } from '../../domain/claims/reading';
 import { amountToApprove, type ClaimCase } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
+import { WaitingNotice } from '../office/WaitingNotice';
 
 interface CaseFindingsProps {
   claim: ClaimCase;
@@ -73,6 +74,7 @@ export function CaseFindings({ claim, alias, keepsAlias, onKeepAlias }: CaseFind
   return (
     <>
       {claim.rejectReason && <Banner tone="neutral" title={t('review.reasonGiven')} message={claim.rejectReason} />}
+      <WaitingNotice memberId={claim.memberId} receiptId={claim.id} />
       {claim.member.isSuspended && <Banner tone="error" icon="block" message={t('oversight.isSuspended')} />}
       {claim.refundedIdr > 0 && (
         <Banner tone="neutral" icon="undo" message={t('review.refunded', { amount: formatRupiah(claim.refundedIdr) })} />

@@ -6,7 +6,9 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { TapGuard, TapShield, useTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
+import { useToast } from '../../contexts/ToastContext';
 import { useScreenSize } from '../../contexts/useScreenSize';
+import { isWaiting } from '../../domain/api/schemas';
 import { isApproved } from '../../domain/claims/claim';
 import { amountToApprove, type Approval, type ClaimCase, type StaffReceipt } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
@@ -27,6 +29,7 @@ interface DecisionBarProps {
 
 export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const { t } = useTranslation();
+  const toast = useToast();
   const announce = useDecisionToast();
   const { fitsTwoPanes } = useScreenSize();
   const approval = useDecision('approve');
@@ -54,7 +57,11 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
       params: { id: claim.id },
       body: { ...(isPartPaid && { amountIdr }), ...corrections, alias },
     });
-    if (ok) finish(data, data.tillExamples);
+    if (!ok) return;
+    if (!isWaiting(data)) return finish(data, data.tillExamples);
+    toast({ message: t('office.confirmations.waits') });
+    setSheet(null);
+    onDecided(claim);
   }
 
   const approveByKey = guard.isGuarded ? guard.prolong : () => void approve();

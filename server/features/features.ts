@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/host/Feature';
 import { authFeature } from './auth/feature';
+import { confirmationsFeature } from './confirmations/feature';
 import { eventsFeature } from './events/feature';
 import { historyFeature } from './history/feature';
 import { mallsFeature } from './malls/feature';
@@ -36,5 +37,6 @@ export const FEATURES: Feature[] = [
   oversightFeature,
   supportFeature,
   profileFeature,
+  confirmationsFeature,
   systemFeature,
 ];

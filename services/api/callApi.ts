@@ -1,6 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
-import { DEVICE_HEADER, refusalSchema, UNATTENDED_HEADER } from '../../domain/api/schemas';
+import { DEVICE_HEADER, refusalSchema, UNATTENDED_HEADER, waitingSchema } from '../../domain/api/schemas';
 import { currentLanguage } from '../../locales/i18n';
 import { expireSession, session } from '../session/session';
 import { ApiError } from './ApiError';
@@ -93,7 +93,7 @@ export async function callApi<E extends Endpoint>(
     if (refusal && status === 401 && token) expireSession(token);
     throw new ApiError(refusal ?? 'unexpected', status);
   }
-  const answer = endpoint.response.safeParse(data);
+  const answer = (status === 202 ? waitingSchema : endpoint.response).safeParse(data);
   if (!answer.success) throw new ApiError('unexpected', status);
   return answer.data as EndpointResponse<E>;
 }

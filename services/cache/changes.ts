@@ -1,3 +1,4 @@
+import { confirmationsApi } from '../../domain/api/confirmations';
 import type { Endpoint } from '../../domain/api/endpoint';
 import { eventsApi } from '../../domain/api/events';
 import { mallsApi, staffTenantsApi } from '../../domain/api/malls';
@@ -11,6 +12,7 @@ import { receiptsApi } from '../../domain/api/receipts';
 import { reviewApi } from '../../domain/api/review';
 import { rewardsApi, staffRewardsApi } from '../../domain/api/rewards';
 import { supportApi } from '../../domain/api/support';
+import { teamApi } from '../../domain/api/team';
 import { tillsApi } from '../../domain/api/tills';
 import { vouchersApi } from '../../domain/api/vouchers';
 import { invalidate } from './resources';
@@ -20,8 +22,8 @@ const promoViews = [promosApi.list, promosApi.get];
 const rewardLists = [rewardsApi.list, staffRewardsApi.list];
 /** The dashboard and what deleting the account would lose: both count points and vouchers. */
 const holdings = [pointsApi.dashboard, profileApi.deletionLosses];
-const memberLedgers = [pointsApi.findMembers, pointsApi.member, pointsApi.memberHistory, reviewApi.get];
-const voucherCounts = [vouchersApi.templates, staffPromosApi.list, staffPromosApi.get, staffPromosApi.results];
+const memberLedgers = [pointsApi.findMembers, pointsApi.member, pointsApi.memberHistory, reviewApi.get, confirmationsApi.list];
+const voucherCounts = [vouchersApi.uses, vouchersApi.templates, staffPromosApi.list, staffPromosApi.get, staffPromosApi.results];
 
 /** For each thing that can change, every read that shows it. */
 const SHOWN_BY = {
@@ -37,6 +39,7 @@ const SHOWN_BY = {
   memberLedgers,
   reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.worthALook, oversightApi.unseen],
   voucherCounts,
+  team: [teamApi.list, membersApi.me],
 
   // Shared by members and staff.
   tickets: [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff],

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { type Permission, STAFF_ROLES, type StaffRole } from '../../domain/members/permissions';
+import { type Permission, PERMISSIONS, STAFF_ROLES, type StaffRole } from '../../domain/members/permissions';
 import { containing } from '../../server/platform/database/containing';
 import { rowsOf } from '../../server/platform/database/Database';
 import { type Operation, operationsOf } from '../support/openApi';
@@ -180,7 +180,9 @@ test("staff lists that name no mall hold nothing of another mall's", async () =>
 
 test("a record can't be pulled into the caller's mall by naming that mall in the change", async () => {
   const elsewhere = await server.addStaff(WITA_MALL);
-  const changes = operations.filter(({ method, access }) => method === 'PATCH' && access === 'staff');
+  const changes = operations.filter(
+    ({ method, permission }) => method === 'PATCH' && permission && PERMISSIONS[permission].reach === 'mall'
+  );
   expect(changes.length).toBeGreaterThan(4);
   for (const operation of changes) {
     const call = { ...(await records.validCall(operation)), body: { mallId: WITA_MALL, mallIds: [WITA_MALL] } };

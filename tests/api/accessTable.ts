@@ -126,6 +126,13 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /staff/members/{id}': staffOfAnyMall('members.view'),
   'GET /staff/members/{id}/history': staffOfAnyMall('members.view'),
   'POST /staff/members/{id}/adjustments': staffOfItsMall('points.adjust'),
+  'PATCH /staff/members/{id}': staffOfAnyMall('members.edit'),
+  'POST /staff/members/{id}/deletion': staffOfAnyMall('members.edit'),
+  'POST /staff/members/{id}/move': rule('staff', [401, 401, 403, 403, 202, 202, 202, 403], 'members.edit'),
+
+  'GET /staff/confirmations': staffOfItsMall('changes.confirm'),
+  'POST /staff/confirmations/{id}/confirm': staffOfItsMall('changes.confirm'),
+  'POST /staff/confirmations/{id}/decline': staffOfItsMall('changes.confirm'),
 
   'GET /promos': GUESTS_TOO,
   'GET /promos/{id}: a public promo': GUESTS_TOO,

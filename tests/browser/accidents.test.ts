@@ -87,7 +87,7 @@ test.each([
 });
 
 test('taps after Confirm confirm one unseen claim, though the next takes its place', async () => {
-  const [{ id }] = (await staff.get('/staff/members?q=newcomer@example.com')).body.items;
+  const [{ id }] = (await staff.get('/staff/members?q=demo.newcomer@example.com')).body.items;
   const desk = await site.open(`/app/staff/people/${id}`, { as: staff });
   await keepTapping(desk.getByRole('button', { name: 'Confirm' }).first());
   expect((await staff.get(`/staff/members/${id}/unseen`)).body.totals.claims).toBe(2);

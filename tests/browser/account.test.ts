@@ -8,7 +8,7 @@ test('acceptance check 1, new account: register, complete the profile and land o
   await tap(page, 'Continue');
   await expectText(page, 'Sign in to earn points');
   await tap(page, 'Sign in or register');
-  await site.passSignInPage(page, 'newcomer@example.org');
+  await site.passSignInPage(page, 'demo.newcomer@example.org');
 
   await tap(page, 'Save and continue');
   await expectText(page, 'Fill this in.');
@@ -20,7 +20,7 @@ test('acceptance check 1, new account: register, complete the profile and land o
   await expectText(page, 'Hi, Test Newcomer');
   await expectText(page, /^0( points)?$/);
   await expectText(page, /^Silver/);
-  const member = await site.signIn('newcomer@example.org');
+  const member = await site.signIn('demo.newcomer@example.org');
   expect((await member.get('/me')).body).toMatchObject({ birthDate: '1990-08-17', interests: ['culinary'], mallId: 'lontara-square' });
 
   await page.reload();

@@ -13,7 +13,7 @@ beforeAll(async () => {
 const loseNextAnswer = (page: Page, url: RegExp) => page.route(url, route => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('at a routine check, staff confirm one unseen claim, reverse the rest and suspend the person, who can write to support', async () => {
-  const member = await site.signIn('newcomer@example.com');
+  const member = await site.signIn('demo.newcomer@example.com');
   const [waiting] = (await member.get('/me/receipts')).body.items;
   const phone = await site.open(`/app/receipts/${waiting.id}`, { as: member });
   await expectText(phone, 'Routine check');
@@ -47,7 +47,7 @@ test('at a routine check, staff confirm one unseen claim, reverse the rest and s
 });
 
 test('a partial refund whose answer is lost is entered once, and both sides see the debt', async () => {
-  const member = await site.signIn('debtor@example.com');
+  const member = await site.signIn('demo.debtor@example.com');
   const desk = await site.open(`/app/staff/members/${member.id}`, { as: staff });
   await expectText(desk, '50 points owed');
   await tap(desk, /Sate Bara Kenari/);

@@ -2,6 +2,7 @@ import { runInNewContext } from 'node:vm';
 import { build } from 'esbuild';
 import type { Page, Request } from 'playwright-core';
 import type { Route } from '../../navigation/route';
+import { PERMISSION_FOR } from '../../screens/menu/staffScreens';
 import { DEMO_MEMBER, DEMO_STAFF } from '../../server/demo/accounts';
 import { packagePath } from '../../server/platform/paths';
 import type { HttpMember } from '../support/httpClient';
@@ -39,6 +40,7 @@ const LISTS: Record<string, string> = {
   'vouchers/:id': '/me/vouchers?status=active',
   'tickets/:id': '/me/tickets',
   'staff/people/:id': '/staff/worth-a-look',
+  'staff/members/:id/account': `/staff/members?q=${DEMO_MEMBER.email}`,
   'staff/members/:id': `/staff/members?q=${DEMO_MEMBER.email}`,
 };
 
@@ -49,7 +51,8 @@ const ALSO_AS_MEMBER = ['Home', 'Promos', 'PromoDetail', 'Rewards', 'More'];
 /** A guest sees the same invitation in place of every member's screen, so one stands for all. */
 const ALSO_AS_GUEST = ['Points'];
 
-async function stopAt([name, { path }]: [string, Route], client: Site['guest']): Promise<Stop> {
+async function stopAt([name, { path, needs }]: [string, Route], client: Site['guest']): Promise<Stop> {
+  if (needs === 'staff' && name !== 'Staff' && !PERMISSION_FOR[name]) throw new Error(`Name the permission of ${name} in staffScreens.ts.`);
   const url = path && `app/${path}${QUERIES[name] ?? ''}`;
   if (!path.includes(':')) return { name, url: `/${url}` };
   const id = LISTS[path] && (await client.get(LISTS[path])).body.items?.[0]?.id;

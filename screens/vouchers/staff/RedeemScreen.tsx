@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Select } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { useZodForm } from '../../../components/form/useZodForm';
-import { ResourceView } from '../../../components/ResourceView';
-import { Screen } from '../../../components/Screen';
 import { redemptionSchema } from '../../../domain/vouchers/voucher';
 import { useIsShown } from '../../../hooks/device/useIsShown';
-import { useMall } from '../../../hooks/malls/useMall';
-import { useCounter } from '../../../hooks/vouchers/useCounter';
 import { useRedemption } from '../../../hooks/vouchers/useRedemption';
+import { AtCounter } from './AtCounter';
 import { QrScanner } from './QrScanner';
 import { RedemptionResult } from './RedemptionResult';
 
@@ -49,33 +44,4 @@ function Counter({ tenantId }: { tenantId: string }) {
   );
 }
 
-export function RedeemScreen() {
-  const { t } = useTranslation();
-  const { malls } = useMall();
-  const { resource, tenants, tenant, choose } = useCounter();
-  const options = tenants.map(({ id, name, mallId, unit }) => ({
-    value: id,
-    label: name,
-    detail: `${malls.find(mall => mall.id === mallId)?.name} · ${unit}`,
-  }));
-  return (
-    <Screen>
-      <ResourceView resource={resource}>
-        {() => (
-          <>
-            <Select label={t('nav.tenant')} options={options} value={tenant?.id} onChange={choose} />
-            {tenant ? (
-              <Counter tenantId={tenant.id} />
-            ) : (
-              <EmptyState
-                icon="qr-code-scanner"
-                title={t('vouchers.redeem.chooseTenant')}
-                message={t('vouchers.redeem.chooseTenantMessage')}
-              />
-            )}
-          </>
-        )}
-      </ResourceView>
-    </Screen>
-  );
-}
+export const RedeemScreen = () => <AtCounter>{tenantId => <Counter tenantId={tenantId} />}</AtCounter>;

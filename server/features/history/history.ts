@@ -24,6 +24,8 @@ type Placed = HistoryEntry & { position: Position };
 export interface HistoryOf {
   memberId: string;
   language: Language;
+  /** For staff, the malls whose rows they may read. */
+  mallIds?: string[];
 }
 
 export const isReceiptOfTxn = eq(receipts.id, sql`case when ${pointTxns.refType} = 'receipt' then ${pointTxns.refId}::uuid end`);
@@ -41,23 +43,32 @@ export function withinDays(ctx: Context, instant: PgColumn, { from, to }: Pick<H
   return and(from ? gte(instant, startOf(from)) : undefined, to ? lt(instant, startOf(addDays(to, 1))) : undefined);
 }
 
-function txnsMatching(ctx: Context, memberId: string, { type, status, mallId, ...period }: HistoryFilter) {
+function txnsMatching(ctx: Context, { memberId, mallIds }: HistoryOf, { type, status, mallId, ...period }: HistoryFilter) {
   return and(
     eq(pointTxns.memberId, memberId),
     type && eq(pointTxns.type, type),
     status && and(eq(pointTxns.type, 'earn'), inArray(receipts.status, STATUSES_FOR[status])),
     mallId ? eq(pointTxns.mallId, mallId) : undefined,
+    // Whether a filter leaves another mall's row would tell what it is.
+    mallIds && (type ?? status ?? mallId) ? inArray(pointTxns.mallId, mallIds) : undefined,
     withinDays(ctx, pointTxns.createdAt, period)
   );
 }
 
-async function postedEntries(
-  ctx: Context,
-  { memberId, language }: HistoryOf,
-  filter: HistoryFilter,
-  after: Position | undefined,
-  limit: number
-) {
+const NO_DETAILS = { shortfall: 0, debtChange: 0, repaid: 0, expiresAt: null, reason: null, opening: null };
+const NOT_POSTED = { ...NO_DETAILS, isElsewhere: false, type: 'earn', refType: 'receipt', balanceAfter: null } as const;
+const ELSEWHERE = {
+  ...NO_DETAILS,
+  isElsewhere: true,
+  type: 'adjust',
+  refType: null,
+  refId: null,
+  title: null,
+  mallId: null,
+  receipt: null,
+} as const;
+
+async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter, after: Position | undefined, limit: number) {
   const isOlder = after && (typeof after[1] === 'number' ? lt(pointTxns.seq, after[1]) : lt(pointTxns.createdAt, new Date(after[0])));
   const rows = await ctx.db
     .select({
@@ -73,37 +84,37 @@ async function postedEntries(
     .leftJoin(tenants, eq(tenants.id, receipts.tenantId))
     .leftJoin(pointLots, and(eq(pointTxns.refPart, OPENING), eq(pointLots.txnId, pointTxns.id)))
     .leftJoin(pointNotes, eq(pointNotes.txnId, pointTxns.id))
-    .where(and(txnsMatching(ctx, memberId, filter), isOlder))
+    .where(and(txnsMatching(ctx, of, filter), isOlder))
     .orderBy(desc(pointTxns.seq))
     .limit(limit);
   return rows.map(({ txn, receipt, tenant, opening, ...note }): Placed => {
     const createdAt = txn.createdAt.toISOString();
+    const { id, points, balanceAfter } = txn;
+    const date = dateIn(createdAt, ctx.programme.timeZone);
+    const placed = { id, points, balanceAfter, date, position: [createdAt, txn.seq] satisfies Position };
+    if (of.mallIds?.includes(txn.mallId) === false) {
+      return { ...ELSEWHERE, ...placed, createdAt: instantAt(date, '00:00', ctx.programme.timeZone).toISOString() };
+    }
     return {
       ...txn,
+      ...placed,
       createdAt,
-      position: [createdAt, txn.seq],
-      date: dateIn(createdAt, ctx.programme.timeZone),
+      isElsewhere: false,
       title: tenant?.name ?? txn.title,
-      reason: staffReasonIn(language, note) || null,
+      reason: staffReasonIn(of.language, note) || null,
       opening,
       receipt: receipt && tenant && { ...receipt, category: tenant.category },
     };
   });
 }
 
-const NOT_POSTED = {
-  type: 'earn',
-  refType: 'receipt',
-  balanceAfter: null,
-  shortfall: 0,
-  debtChange: 0,
-  repaid: 0,
-  expiresAt: null,
-  reason: null,
-  opening: null,
-} as const;
-
-async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFilter, after: Position | undefined, limit: number) {
+async function unpostedEntries(
+  ctx: Context,
+  { memberId, mallIds }: HistoryOf,
+  filter: HistoryFilter,
+  after: Position | undefined,
+  limit: number
+) {
   const { type = 'earn', status, mallId } = filter;
   if (type !== 'earn' || status === 'approved') return [];
   const isOlder =
@@ -129,6 +140,7 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
         eq(receipts.memberId, memberId),
         inArray(receipts.status, status ? STATUSES_FOR[status] : [...STATUSES_FOR.waiting, ...STATUSES_FOR.rejected]),
         isNull(receipts.reversedAt),
+        mallIds && inArray(receipts.mallId, mallIds),
         mallId ? eq(receipts.mallId, mallId) : undefined,
         withinDays(ctx, receipts.createdAt, filter),
         isOlder
@@ -144,21 +156,21 @@ async function unpostedEntries(ctx: Context, memberId: string, filter: HistoryFi
   });
 }
 
-function monthTotals(ctx: Context, memberId: string, filter: HistoryFilter): Promise<MonthTotal[]> {
+function monthTotals(ctx: Context, of: HistoryOf, filter: HistoryFilter): Promise<MonthTotal[]> {
   const month = monthOfTxn(ctx);
   const { points } = pointTxns;
   return ctx.db
     .select({ month, credited: sumWhere(points, sql`${points} > 0`), debited: sumWhere(sql`-${points}`, lt(points, 0)) })
     .from(pointTxns)
     .leftJoin(receipts, isReceiptOfTxn)
-    .where(txnsMatching(ctx, memberId, filter))
+    .where(txnsMatching(ctx, of, filter))
     .groupBy(month)
     .orderBy(desc(month));
 }
 
 export async function historyPage(ctx: Context, of: HistoryOf, filter: HistoryFilter, after: Position | undefined, limit: number) {
   // Receipts first: one that is approved in between is then read twice, not missed, and its posted entry wins.
-  const unposted = await unpostedEntries(ctx, of.memberId, filter, after, limit + 1);
+  const unposted = await unpostedEntries(ctx, of, filter, after, limit + 1);
   const posted = await postedEntries(ctx, of, filter, after, limit + 1);
   const entries = [...posted, ...unposted.filter(({ id }) => !posted.some(({ refId }) => refId === id))];
   // The sort is stable, so it keeps the order within each instant.
@@ -174,5 +186,5 @@ export async function history(
   const after = readCursor(cursor, positionSchema);
   if (!after) await bringUpToDate(ctx, of.memberId);
   const page = await historyPage(ctx, of, filter, after, limit);
-  return { ...page, months: after ? [] : await monthTotals(ctx, of.memberId, filter) };
+  return { ...page, months: after ? [] : await monthTotals(ctx, of, filter) };
 }

@@ -39,7 +39,7 @@ interface Figures {
   pointsEarned12m: number;
   debt: number;
   days: LotDay[];
-  undecided: [ReceiptStatus, Purchase][];
+  undecided: [status: ReceiptStatus, purchase: Purchase, mallId: string][];
   txns: TxnTuple[];
 }
 
@@ -57,7 +57,7 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
         select qualifies_until, 0, qualifying from point_lots where member_id = m.id and qualifies_until is not null
       ) ending group by last_day
     ) day) as days,
-    (select coalesce(json_agg(json_build_array(status, json_build_object(${sql.join(purchaseFields, sql`, `)}))), '[]')
+    (select coalesce(json_agg(json_build_array(status, json_build_object(${sql.join(purchaseFields, sql`, `)}), mall_id)), '[]')
       from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
     (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall, debt_change, repaid,
       to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
@@ -74,7 +74,13 @@ export async function bringUpToDate(ctx: Context, memberId: string): Promise<voi
   if ((await ctx.db.$count(pointLots, and(eq(pointLots.memberId, memberId), hasEnded))) > 0) await postLapsed(ctx, memberId);
 }
 
-export async function pointsSummary(ctx: Context, memberId: string, { cursor, limit }: { cursor?: string; limit: number }) {
+/** Given malls, it counts only the claims that wait there. */
+export async function pointsSummary(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+  mallIds?: string[]
+) {
   const today = todayOf(ctx);
   const { tierThresholds } = ctx.programme.limits;
   const beforeSeq = readCursor(cursor, seqSchema) ?? BEFORE_ALL;
@@ -84,7 +90,8 @@ export async function pointsSummary(ctx: Context, memberId: string, { cursor, li
     await postLapsed(ctx, memberId);
     figures = await read();
   }
-  const { balance, pointsEarned12m, debt, days, undecided, txns } = figures;
+  const { balance, pointsEarned12m, debt, days, txns } = figures;
+  const undecided = figures.undecided.filter(([, , mallId]) => mallIds?.includes(mallId) ?? true);
   const { items, nextCursor } = pageOf(txns, limit, ([seq]) => seq);
   return {
     balance,

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
+import { contactOf } from '../../../domain/api/auth';
 import type { Channel } from '../../platform/delivery/codeDelivery';
 import { refusal } from '../../platform/refusals/Refusal';
 
@@ -35,5 +36,4 @@ export function contactFrom({ email, phone }: { email?: string; phone?: string }
   throw refusal(422, 'invalid_contact.either');
 }
 
-/** For a single field that takes either kind. */
-export const contactFromAddress = (typed: string) => contactFrom(typed.includes('@') ? { email: typed } : { phone: typed });
+export const contactFromAddress = (typed: string) => contactFrom(contactOf(typed));

@@ -25,7 +25,7 @@ interface Flagged {
 
 /** The people with a sign, those who claimed last coming first. The least of a person's account ids stands for them. */
 function flaggedPeople(ctx: Context, staff: Staff): Promise<(Flagged & ClaimRecord)[]> {
-  const { unseenIdr, vouchedIdr, importedIdr } = claimRecordColumns(ctx, sql`people.id`);
+  const { unseenIdr, vouchedIdr, importedIdr } = claimRecordColumns(ctx, sql`people.id`, staff.reachedIn(receipts.mallId));
   return rowsOf(
     ctx.db,
     sql`

@@ -104,11 +104,14 @@ export class Account {
     return row;
   }
 
-  /** `entry.points` is negative. */
-  debit(entry: Entry, at: Date): TxnRow {
+  /** `entry.points` is negative. Given malls, it takes only points that were earned there. */
+  debit(entry: Entry, at: Date, fromMallIds?: string[]): TxnRow {
     const shortfall = -entry.points - this.state.balance;
     if (shortfall > 0) throw tooFewPoints(shortfall);
-    this.take(-entry.points, this.state.lots);
+    const lots = this.state.lots.filter(({ mallId }) => fromMallIds?.includes(mallId) ?? true);
+    const held = sum(lots.map(({ remaining }) => remaining));
+    if (fromMallIds && held < -entry.points) throw refusal(409, 'earned_elsewhere', held);
+    this.take(-entry.points, lots);
     return this.post(entry, at);
   }
 

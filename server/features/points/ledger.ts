@@ -72,16 +72,27 @@ export function postSpending(tx: Database, ctx: Context, { memberId, points, ...
   return post(tx, ctx, { memberId, at, needs: { points } }, account => account.debit({ ...reward, type: 'redeem', points: -points }, at));
 }
 
+interface Adjustment {
+  memberId: string;
+  mallId: string;
+  points: number;
+  reason: string;
+  /** The malls whose points may be taken off. By default, its own. */
+  fromMallIds?: string[];
+}
+
 /** Goodwill, or a correction. Points taken off must be there to take. */
 export function postAdjustment(
   tx: Database,
   ctx: Context,
-  { memberId, mallId, points, reason }: { memberId: string; mallId: string; points: number; reason: string }
+  { memberId, mallId, points, reason, fromMallIds = [mallId] }: Adjustment
 ): Promise<Posted> {
   const at = ctx.now();
   const entry = { type: 'adjust', points, mallId } as const;
-  return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs: { points: -points } }, async account => {
-    if (points < 0) return account.debit(entry, at);
+  // Every lot, since the first ones may be other malls'.
+  const needs = { points: points < 0 ? MAX_BALANCE : 0 };
+  return post(tx, ctx, { memberId, at, reason: { preset: null, typed: reason }, needs }, async account => {
+    if (points < 0) return account.debit(entry, at, fromMallIds);
     if (account.standing.balance + points > MAX_BALANCE) throw refusal(409, 'balance_limit', MAX_BALANCE);
     return account.credit(entry, at, await lockDebts(tx, { memberId }));
   });

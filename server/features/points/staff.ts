@@ -1,5 +1,6 @@
 import { and, desc, eq, ilike, isNull, or, sql } from 'drizzle-orm';
-import { MAX_SEARCH_RESULTS } from '../../../domain/api/points';
+import type { ParsedInput } from '../../../domain/api/endpoint';
+import { MAX_SEARCH_RESULTS, type pointsApi } from '../../../domain/api/points';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
@@ -44,17 +45,19 @@ export async function findMembers(ctx: Context, typed: string) {
   return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));
 }
 
+export type Adjustment = ParsedInput<typeof pointsApi.adjust>['body'];
+
 export async function adjustAsStaff(
   tx: Database,
   ctx: Context,
   staff: Staff,
   id: string,
-  { mallId = single(staff.mallIds), ...adjustment }: { points: number; reason: string; mallId?: string }
+  { mallId = single(staff.mallIds), ...adjustment }: Adjustment
 ) {
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
   if (isOwn(staff, { memberId })) throw refusal(403, 'own_points');
-  const { txn } = await postAdjustment(tx, ctx, { memberId, mallId, ...adjustment });
+  const { txn } = await postAdjustment(tx, ctx, { memberId, mallId, fromMallIds: staff.mallIds, ...adjustment });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, mallIds: [mallId], memberId, details, at: ctx.now() });
   return { ...txn, createdAt: txn.createdAt.toISOString() };

@@ -1,11 +1,14 @@
+import { memberDeskApi } from '../../../domain/api/memberDesk';
 import { membersApi } from '../../../domain/api/members';
 import { profileApi } from '../../../domain/api/profile';
+import { done } from '../../../domain/api/schemas';
 import type { Feature } from '../../platform/host/Feature';
 import { sendCode } from '../auth/codes';
 import { contactFrom } from '../members/contact';
 import { standingOf } from '../points/standing';
 import { countOpenEntries } from '../rewards/entries';
 import { countActiveVouchers } from '../vouchers/wallet';
+import { correctMember, recordDeletion } from './atTheDesk';
 import { confirmContact } from './contact';
 import { eraseRequested, requestDeletion } from './deletion';
 import { changeMember, memberProfile } from './me';
@@ -24,6 +27,12 @@ export const profileFeature: Feature = {
       await confirmContact(ctx, caller.id, body);
       return memberProfile(ctx, caller);
     });
+    router.handle(memberDeskApi.correct, ({ caller, params, body, transact }) =>
+      transact(tx => correctMember(tx, ctx, caller, params.id, body).then(done))
+    );
+    router.handle(memberDeskApi.recordDeletion, ({ caller, params, transact }) =>
+      transact(tx => recordDeletion(tx, ctx, caller, params.id).then(done))
+    );
     router.handle(profileApi.deletionLosses, async ({ caller }) => ({
       points: (await standingOf(ctx.db, ctx, caller.id)).balance,
       vouchers: await countActiveVouchers(ctx.db, ctx, caller.id),

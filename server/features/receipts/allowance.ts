@@ -26,13 +26,17 @@ export const allowanceRuleAt = ({ programme: { allowance } }: Context, mall: Pic
 
 const amountsWhere = (condition: SQL | undefined) => sql<number[]>`coalesce(array_agg(${NET_AMOUNT}) filter (where ${condition}), '{}')`;
 
-/** What to select, over one person's receipts, for their `ClaimRecord`. */
-export function claimRecordColumns(ctx: Context, memberId: SQL | string): { [Key in keyof ClaimRecord]: SQL<ClaimRecord[Key]> } {
+/** What to select, over one person's receipts, for their `ClaimRecord`. Staff are shown only the unseen claims `within` their malls. */
+export function claimRecordColumns(
+  ctx: Context,
+  memberId: SQL | string,
+  within?: SQL
+): { [Key in keyof ClaimRecord]: SQL<ClaimRecord[Key]> } {
   const { allowance, limits, timeZone } = ctx.programme;
   const vouchedSince = instantAt(addMonths(todayOf(ctx), -allowance.vouchedMonths), '00:00', timeZone);
   const vouchedAt = sql`case ${status} when 'approved' then ${decidedAt} when 'auto_approved' then ${confirmedAt} end`;
   return {
-    unseenIdr: amountsWhere(and(IS_UNSEEN, gt(decidedAt, allowanceSince(ctx)))),
+    unseenIdr: amountsWhere(and(IS_UNSEEN, within, gt(decidedAt, allowanceSince(ctx)))),
     vouchedIdr: amountsWhere(sql`${vouchedAt} >= ${vouchedSince.toISOString()}`),
     importedIdr: sql`${importedTierPoints(memberId, vouchedSince)}::float8 * ${limits.rupiahPerPoint}`,
   };

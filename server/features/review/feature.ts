@@ -1,19 +1,11 @@
 import { reviewApi } from '../../../domain/api/review';
 import { tillsApi } from '../../../domain/api/tills';
-import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import type { NamedReceipt } from '../receipts/queries';
-import { learnFromClaim } from '../receipts/teachTills';
-import { approveClaim, confirmClaim, rejectClaim, reverseClaim } from './decide';
-import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
+import { confirmClaim, rejectClaim, reverseClaim } from './decide';
+import { claimCase, decidedClaims, learnAndPresent, presentToStaff, reviewQueue } from './lists';
 import { reviewSummary } from './summary';
 import { tillStandings } from './tillStandings';
-
-async function learnAndPresent(tx: Database, ctx: Context, call: Parameters<typeof presentToStaff>[1], vouchedFor: NamedReceipt) {
-  return { ...presentToStaff(ctx, call, vouchedFor), tillExamples: await learnFromClaim(tx, ctx, vouchedFor.receipt) };
-}
 
 export const reviewFeature: Feature = {
   routes(router, ctx) {
@@ -22,9 +14,6 @@ export const reviewFeature: Feature = {
     router.handle(reviewApi.summary, call => reviewSummary(ctx, call));
     router.handle(tillsApi.standings, async ({ caller }) => wholeList(await tillStandings(ctx, caller)));
     router.handle(reviewApi.get, call => claimCase(ctx, call));
-    router.handle(reviewApi.approve, call =>
-      call.transact(async tx => learnAndPresent(tx, ctx, call, await approveClaim(tx, ctx, call.caller, call.params.id, call.body ?? {})))
-    );
     router.handle(reviewApi.reject, call =>
       call.transact(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
     );

@@ -10,7 +10,7 @@ import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { containing } from '../../platform/database/containing';
-import { single } from '../../platform/database/Database';
+import { type Database, single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
 import { namesakeOf } from '../malls/aliases';
 import { tenants } from '../malls/tables';
@@ -22,6 +22,7 @@ import { lookAlikeIds } from '../receipts/fingerprints';
 import { presentReceipt } from '../receipts/present';
 import { namedReceipt, type NamedReceipt, receiptPage, REFUSED_WITH_PHOTO, withSameNumber } from '../receipts/queries';
 import { holdsItsNumber, receipts } from '../receipts/tables';
+import { learnFromClaim } from '../receipts/teachTills';
 
 const RELATED = { limit: 5 };
 const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
@@ -38,6 +39,10 @@ export const presentToStaff = (ctx: Context, { caller, language }: { caller: Sta
   isOwn: isOwn(caller, named.receipt),
   isUnseen: isUnseen(named.receipt),
 });
+
+export async function learnAndPresent(tx: Database, ctx: Context, call: Parameters<typeof presentToStaff>[1], vouchedFor: NamedReceipt) {
+  return { ...presentToStaff(ctx, call, vouchedFor), tillExamples: await learnFromClaim(tx, ctx, vouchedFor.receipt) };
+}
 
 /** The claims in the desk's lists, which leave out those that were refused at once. */
 export const atTheirMalls = (staff: Staff) => and(staff.reachedIn(receipts.mallId), eq(receipts.isRefused, false));

@@ -18,7 +18,7 @@ export class Staff {
   readonly ownAccountIds: string[];
 
   private constructor(
-    private readonly caller: Caller,
+    private readonly caller: Omit<Caller, 'tokenHash' | 'mallsWith'>,
     readonly mallIds: string[]
   ) {
     this.id = caller.id;
@@ -30,6 +30,11 @@ export class Staff {
   static holding(permission: Permission, caller: Caller): Staff | null {
     const mallIds = caller.mallsWith(permission);
     return mallIds.length > 0 ? new Staff(caller, mallIds) : null;
+  }
+
+  /** Whoever asked for a change, as it is carried out later in their name. */
+  static whoAsked(id: string, mallIds: string[]): Staff {
+    return new Staff({ id, language: 'en', personAccountIds: [], grants: [] }, mallIds);
   }
 
   /** A record of several malls needs all of them. */

@@ -1,5 +1,6 @@
 import type { AllowanceRule } from '../../../domain/claims/allowance';
 import type { TimeZone } from '../../../domain/common/time';
+import type { SoloLimits } from '../../../domain/members/confirmation';
 import type { Limits } from '../../../domain/programme/limits';
 import type { Settings } from '../settings';
 
@@ -13,6 +14,7 @@ export interface Programme {
   /** The share of automatic approvals that staff are asked to confirm. */
   spotCheckPercent: number;
   refusedPhotoDays: number;
+  soloLimits: SoloLimits;
   isDemo: boolean;
 }
 
@@ -37,5 +39,6 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
   },
   spotCheckPercent: settings.SPOT_CHECK_PERCENT,
   refusedPhotoDays: settings.REFUSED_PHOTO_DAYS,
+  soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
   isDemo,
 });

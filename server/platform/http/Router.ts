@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { DocumentEndpoint, Endpoint, ParsedInput, Route } from '../../../domain/api/endpoint';
+import type { DocumentEndpoint, Endpoint, ParsedInput, Route, WaitingOf } from '../../../domain/api/endpoint';
 import type { Language } from '../../../domain/common/language';
 import type { Caller } from '../access/Caller';
 import type { Staff } from '../access/Staff';
@@ -7,7 +7,7 @@ import type { Database } from '../database/Database';
 import type { Refusal } from '../refusals/Refusal';
 
 /** An answer before it is written: fields that the response's schema lacks are dropped, and Dates become text. */
-export type Answer<E extends Endpoint> = z.input<E['response']>;
+export type Answer<E extends Endpoint> = z.input<E['response']> | WaitingOf<E>;
 
 interface Callers {
   public: null;

@@ -1,7 +1,7 @@
 import formbody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { DocumentEndpoint, Endpoint, Route } from '../../../domain/api/endpoint';
-import { DEVICE_HEADER } from '../../../domain/api/schemas';
+import { DEVICE_HEADER, isWaiting } from '../../../domain/api/schemas';
 import { PERMISSIONS } from '../../../domain/members/permissions';
 import type { Caller } from '../access/Caller';
 import { type InMalls, Staff } from '../access/Staff';
@@ -57,14 +57,16 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
   return {
     handle(endpoint, handler) {
       add(endpoint, {
-        handler: request => {
+        handler: async (request, reply) => {
           const { params, query, body, headers } = request;
           const keyed = {
             memberId: callers.get(request)?.id,
             key: headers['idempotency-key'],
             request: [endpoint.path, params, query, body],
           };
-          return handler({ ...callOf(endpoint, request), transact: work => runIdempotently(ctx, keyed, work) });
+          const answer = await handler({ ...callOf(endpoint, request), transact: work => runIdempotently(ctx, keyed, work) });
+          if (endpoint.mayWait && isWaiting(answer)) reply.status(202);
+          return answer;
         },
       });
     },

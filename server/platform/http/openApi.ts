@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { DocumentEndpoint, Endpoint } from '../../../domain/api/endpoint';
-import { refusalSchema } from '../../../domain/api/schemas';
+import { refusalSchema, waitingSchema } from '../../../domain/api/schemas';
 import { version } from '../../../package.json';
 
 const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
@@ -22,7 +22,9 @@ export function schemaOf(route: Endpoint | DocumentEndpoint): FastifySchema {
     ...(body && { body }),
     ...(isForm && { consumes: ['application/x-www-form-urlencoded'] }),
     ...(hasImage && { consumes: ['multipart/form-data'], body: (body as z.ZodObject).safeExtend({ image: imageSchema }) }),
-    ...('response' in route ? { response: { 200: route.response, default: refusalSchema } } : { 'x-produces': route.produces }),
+    ...('response' in route
+      ? { response: { 200: route.response, ...(route.mayWait && { 202: waitingSchema }), default: refusalSchema } }
+      : { 'x-produces': route.produces }),
   };
 }
 

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../contexts/useFormat';
+import { formatRupiah } from '../../domain/common/money';
+import type { Confirmation } from '../../domain/members/confirmation';
+
+export function useChangeTitle() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ kind, points, amountIdr, address }: Confirmation) =>
+    t(`office.confirmations.kind.${kind}`, { points: format.signed(points), amount: formatRupiah(amountIdr ?? 0), address });
+}

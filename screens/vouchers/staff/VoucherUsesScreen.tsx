@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { ResourceView } from '../../../components/ResourceView';
+import { useFormat } from '../../../contexts/useFormat';
+import { formatCode } from '../../../domain/vouchers/voucher';
+import { useTenants } from '../../../hooks/directory/useTenants';
+import { useMall } from '../../../hooks/malls/useMall';
+import { useVoucherUses } from '../../../hooks/vouchers/useCounter';
+import { AtCounter } from './AtCounter';
+
+function Uses({ tenantId }: { tenantId: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const uses = useVoucherUses(tenantId);
+  const zone = useMall().zoneOf(useTenants().items.find(({ id }) => id === tenantId)?.mallId);
+  return (
+    <ResourceView resource={uses}>
+      {() =>
+        uses.items.length === 0 ? (
+          <EmptyState icon="history" title={t('vouchers.uses.emptyTitle')} message={t('vouchers.uses.emptyMessage')} />
+        ) : (
+          <>
+            <Card isFlush>
+              {uses.items.map(({ id, title, code, usedAt }) => (
+                <ListRow key={id} title={title} subtitle={`${format.dateTime(usedAt, zone)} · ${formatCode(code)}`} />
+              ))}
+            </Card>
+            {uses.hasMore && <Button variant="text" label={t('vouchers.uses.more')} onPress={uses.loadMore} />}
+          </>
+        )
+      }
+    </ResourceView>
+  );
+}
+
+export const VoucherUsesScreen = () => <AtCounter>{tenantId => <Uses tenantId={tenantId} />}</AtCounter>;
