@@ -4,5 +4,6 @@ export interface Grid {
   name?: string;
   /** A quick look, which never fails. */
   top(count: number): string[][];
-  rows(count: number): string[][];
+  /** The rows that follow the first `skipped`, of which there is at least one. */
+  below(skipped: number, count: number): string[][];
 }

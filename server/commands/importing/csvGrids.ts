@@ -14,12 +14,16 @@ function encodingOf(source: Buffer) {
   return isUtf8(source) || source.toString('hex', 0, 3) === 'efbbbf' ? 'utf8' : 'windows-1252';
 }
 
-function parseRows(text: string, delimiter: string, to: number): string[][] {
+function parseBelow(text: string, delimiter: string, skipped: number, count: number): string[][] {
+  const [bytes, options] = [Buffer.from(text), { ...AS_SPREADSHEETS_SAVE, delimiter }];
+  let start = { bytes: 0, records: 0 };
   try {
-    return parse(text, { ...AS_SPREADSHEETS_SAVE, delimiter, to });
+    // In two parts, since the parser is slow on every row that is not as wide as its first, which may be a title.
+    parse(bytes, { ...options, to: skipped, on_record: (_record, read) => void (start = read) });
+    return parse(bytes.subarray(start.bytes), { ...options, to: count });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return refuse([`Row ${Number(error.records) + 1}: ${error.message}`]);
+    return refuse([`Row ${start.records + Number(error.records) + 1}: ${error.message.split(':')[0]}`]);
   }
 }
 
@@ -35,6 +39,6 @@ export function csvGrids(source: Buffer): Grid[] {
   const text = iconv.decode(source, encodingOf(source));
   return SEPARATORS.map(delimiter => ({
     top: to => parse(text.slice(0, TOP_CHARACTERS), { ...AS_SPREADSHEETS_SAVE, delimiter, to, skip_records_with_error: true }),
-    rows: to => parseRows(withoutEmptyEnd(text, delimiter), delimiter, to),
+    below: (skipped, count) => parseBelow(withoutEmptyEnd(text, delimiter), delimiter, skipped, count),
   }));
 }

@@ -4,6 +4,8 @@ import { OperatorError } from '../../platform/OperatorError';
 import { packagePath } from '../../platform/paths';
 import { cleanDrawing } from './cleanDrawing';
 import { parseMallFile } from './mallFile';
+import { readMemberCells } from './memberCells';
+import { readMemberSheet } from './memberSheet';
 import { Problem } from './problems';
 import { readTenantCells } from './tenantCells';
 import { readTenantSheet } from './tenantSheet';
@@ -40,6 +42,9 @@ test('a drawing with entities is refused', () => {
   expect(() => clean('<text>&a;</text>', '<!DOCTYPE svg [<!ENTITY a "b">]>')).toThrow('entities');
 });
 
+const DATES = { lastYear: 2027, timeZone: 'Asia/Jakarta' } as const;
+const MEMBER_RULES = { today: '2027-01-06', birthDates: DATES, expiryDates: DATES };
+
 const noise = fc.oneof(
   fc.constantFrom('"', ',', ';', '\n', '\r', '\0', '<', '/>', '-1', '1e99', 'null', '[]', '__proto__'),
   fc.string({ unit: 'binary' })
@@ -48,6 +53,7 @@ const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), noise), { minLength: 1, ma
 
 test.each<[string, (source: Buffer) => unknown]>([
   ['tenants.csv', async source => (await readTenantSheet(source)).rows.map(row => readTenantCells(row, ['G', '1']))],
+  ['members.csv', async source => (await readMemberSheet(source)).rows.map(row => readMemberCells(row, MEMBER_RULES))],
   ['mall.json', parseMallFile],
   ['floor.svg', source => cleanDrawing(source, SIZE)],
 ])('a damaged %s is read or refused with a cause, and never yields text that cannot be stored', (name, read) => {

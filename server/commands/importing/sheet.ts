@@ -75,7 +75,7 @@ export async function readSheet<Column extends string>(source: Buffer, form: She
   const grids = await gridsOf(source);
   const { grid, index: headerIndex, headings, columns } = findHeader(grids, columnOf, form.required);
   const firstRow = headerIndex + 2;
-  const records = grid.rows(firstRow + form.maxRows).slice(headerIndex + 1);
+  const records = grid.below(headerIndex + 1, form.maxRows + 1);
   if (records.length > form.maxRows) refuse([`The file has more than ${counted(form.maxRows, 'row')} under its header.`]);
 
   const positions = columns.flatMap((column, position) => (column ? [{ column, position }] : []));

@@ -69,7 +69,7 @@ function textOf(cell: unknown): string {
 /** The sheets of an .xlsx file. */
 export async function workbookGrids(source: Buffer): Promise<Grid[]> {
   return (await readSheets(source)).map(({ sheet, data }) => {
-    const rows = (count: number) => data.slice(0, count).map(row => row.map(textOf));
-    return { name: sheet, top: rows, rows };
+    const below: Grid['below'] = (skipped, count) => data.slice(skipped, skipped + count).map(row => row.map(textOf));
+    return { name: sheet, top: count => below(0, count), below };
   });
 }
