@@ -28,6 +28,7 @@ UPDATE audit_log entry SET mall_ids = coalesce(
   (SELECT staff_mall_ids FROM members WHERE id = entry.staff_id),
   '{}')
 WHERE mall_ids = '{}';--> statement-breakpoint
+UPDATE audit_log SET mall_ids = mall_ids[1:1] WHERE action = 'points.adjust';--> statement-breakpoint
 
 -- The trigger is lifted only to fill in missing malls. No row's points, date or order changes.
 ALTER TABLE point_txns DISABLE TRIGGER point_txns_append_only;--> statement-breakpoint
