@@ -35,6 +35,7 @@ const FOLDERS = {
     'support',
     'profile',
     'confirmations',
+    'reports',
     'system',
   ],
   demo: ['receipt', 'malls', 'promos'],

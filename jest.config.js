@@ -13,6 +13,7 @@ const ALSO_ON_POSTGRES = [
   ...['importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'importing', 'ledger', 'profile'],
+  ...['audit', 'pointsReport', 'reports', 'search'],
 ];
 
 const apiTests = name => [`<rootDir>/server/**/${name}.test.ts`, `<rootDir>/tests/api/**/${name}.test.ts`];

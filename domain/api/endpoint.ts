@@ -19,6 +19,8 @@ export type Route = Guard & {
   hasImage?: true;
   /** The body comes from an HTML form. */
   isForm?: true;
+  /** It answers `Accept: text/csv` with the whole of its table. */
+  hasCsv?: true;
 };
 
 /** A route that answers with JSON, which the app can call. */

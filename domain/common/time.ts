@@ -37,6 +37,8 @@ export const addDays = (date: string, days: number) => dayjs.utc(date).add(days,
 /** A day that the later month lacks becomes its last. */
 export const addMonths = (date: string, months: number) => dayjs.utc(date).add(months, 'month').format(DATE_FORMAT);
 
+export const lastDayOfMonth = (date: string) => dayjs.utc(date).endOf('month').format(DATE_FORMAT);
+
 export const daysBetween = (from: string, to: string) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
 
 export const addMs = (instant: Date, ms: number) => new Date(instant.getTime() + ms);

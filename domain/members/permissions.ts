@@ -25,6 +25,7 @@ export const PERMISSIONS = {
   'tenants.edit': inTheirMalls('marketing'),
   'news.send': inTheirMalls('marketing'),
   'images.upload': inTheGroup('marketing'),
+  'today.view': inTheirMalls('desk', 'auditor'),
   'reports.read': inTheirMalls('auditor'),
   'audit.read': inTheirMalls('auditor'),
   'team.manage': inTheirMalls(),

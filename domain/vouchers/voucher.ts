@@ -34,6 +34,10 @@ export function voucherStatus({ usedAt, validUntil }: { usedAt: Instant | null; 
   return new Date(now) > new Date(validUntil) ? 'expired' : 'active';
 }
 
+const MAX_VALUE_IDR = 100_000_000;
+/** What the tenant that takes the voucher is owed for it. */
+const valueIdr = z.int().nullable().default(null);
+
 export const voucherSchema = z.object({
   id: z.string(),
   memberId: z.string(),
@@ -44,6 +48,7 @@ export const voucherSchema = z.object({
   title: z.string(),
   terms: z.string(),
   mallIds: z.array(z.string()),
+  valueIdr,
   source: z.enum(VOUCHER_SOURCES),
   status: z.enum(VOUCHER_STATUSES),
   issuedAt: instantSchema,
@@ -58,6 +63,7 @@ export type Voucher = z.infer<typeof voucherSchema>;
 export const voucherTemplateInputSchema = z.object({
   title: text(120),
   terms: optionalText(2_000),
+  valueIdr: z.int().min(1).max(MAX_VALUE_IDR).nullish(),
   perMemberLimit: z.int().min(1).max(10_000),
   totalLimit: z.int().min(1).max(10_000_000),
   validDays: z.int().min(1).max(3_650),
@@ -71,6 +77,7 @@ export const voucherTemplateSchema = z.object({
   mallIds: z.array(z.string()),
   title: z.string(),
   terms: z.string(),
+  valueIdr,
   perMemberLimit: z.int(),
   totalLimit: z.int(),
   issued: z.int(),

@@ -49,6 +49,7 @@ const LABELS = new Map<string, InLanguages>(
     minTier: { en: 'lowest tier', id: 'level minimum' },
     voucherTemplateId: { en: 'voucher template', id: 'templat voucher' },
     terms: { en: 'terms', id: 'syarat dan ketentuan' },
+    valueIdr: { en: 'value', id: 'nilai' },
     perMemberLimit: { en: 'limit per member', id: 'batas per member' },
     totalLimit: { en: 'total limit', id: 'batas total' },
     validDays: { en: 'days of validity', id: 'masa berlaku' },
@@ -66,3 +67,5 @@ const ANY_OTHER: InLanguages = { en: 'details of this request', id: 'data permin
 
 /** `field` may be a path, such as `hours.0.open`. */
 export const labelOf = (language: Language, field: string) => (LABELS.get(field.split('.')[0] ?? '') ?? ANY_OTHER)[language];
+
+export const knownLabelsOf = (language: Language, fields: string[]) => fields.flatMap(field => LABELS.get(field)?.[language] ?? []);

@@ -11,6 +11,7 @@ import { pointsFeature } from './points/feature';
 import { profileFeature } from './profile/feature';
 import { promosFeature } from './promos/feature';
 import { receiptsFeature } from './receipts/feature';
+import { reportsFeature } from './reports/feature';
 import { reviewFeature } from './review/feature';
 import { rewardsFeature } from './rewards/feature';
 import { supportFeature } from './support/feature';
@@ -38,5 +39,6 @@ export const FEATURES: Feature[] = [
   supportFeature,
   profileFeature,
   confirmationsFeature,
+  reportsFeature,
   systemFeature,
 ];

@@ -6,6 +6,7 @@ import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/tim
 import { DEFAULT_SOLO_LIMITS } from '../../domain/members/confirmation';
 import { MAX_BALANCE } from '../../domain/points/points';
 import { DEFAULT_LIMITS } from '../../domain/programme/limits';
+import { DEFAULT_POINT_VALUE_IDR } from '../../domain/reports/reports';
 import { OperatorError } from './OperatorError';
 
 const wholeNumber = (min: number, max: number) => {
@@ -61,6 +62,7 @@ const settingsSchema = z
     SOLO_POINTS_PER_DAY: wholeNumber(0, MAX_BALANCE).default(DEFAULT_SOLO_LIMITS.pointsPerDay),
     // Longer than the notice that is given of their expiry.
     POINT_LIFE_MONTHS: wholeNumber(2, 120).default(DEFAULT_LIMITS.pointLifeMonths),
+    POINT_VALUE_IDR: wholeNumber(0, 1_000_000).default(DEFAULT_POINT_VALUE_IDR),
     GOLD_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.gold),
     PLATINUM_POINTS: wholeNumber(1, MAX_BALANCE).default(DEFAULT_LIMITS.tierThresholds.platinum),
     READERS: wholeNumber(0, 64).default(1),

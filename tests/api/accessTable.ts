@@ -26,10 +26,11 @@ export const HELD_BY: Record<Exclude<StaffRole, 'manager'>, Permission[]> = {
     'changes.confirm',
     'tickets.answer',
     'vouchers.use',
+    'today.view',
   ],
   marketing: ['promos.edit', 'vouchers.edit', 'rewards.edit', 'events.edit', 'tenants.edit', 'news.send', 'images.upload'],
   cashier: ['vouchers.use'],
-  auditor: ['reports.read', 'audit.read'],
+  auditor: ['today.view', 'reports.read', 'audit.read'],
 };
 
 export interface Rule {
@@ -169,6 +170,12 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /staff/members/{id}/looked-at': staffOfAnyMall('claims.review'),
   'POST /staff/members/{id}/suspend': staffOfAnyMall('members.suspend'),
   'POST /staff/members/{id}/reinstate': staffOfAnyMall('members.suspend'),
+
+  'GET /staff/today': staffOfItsMall('today.view'),
+  'GET /staff/reports/points': staffOfItsMall('reports.read'),
+  'GET /staff/reports/tenants': staffOfItsMall('reports.read'),
+  'GET /staff/reports/vouchers': staffOfItsMall('reports.read'),
+  'GET /staff/reports/audit': staffOfItsMall('audit.read'),
 
   'GET /rewards': ANYONE,
   'POST /rewards/{id}/redeem': ANY_MEMBER,

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { TillStanding } from '../../domain/claims/tillTeaching';
+import { sum } from '../../domain/common/sum';
 import { restoreBackup } from '../../server/commands/backup/restore';
 import { FEATURES } from '../../server/features/features';
+import { members } from '../../server/features/members/tables';
 import { knownMigrations } from '../../server/platform/database/migrations';
 import type { Storage } from '../../server/platform/storage/storage';
 import { clientOf } from '../api/client';
@@ -77,6 +79,22 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
 
   test('the ledger is in order', async () => {
     expect(await ledgerProblems()).toEqual([]);
+  });
+
+  test("every row and audit entry has its mall, and the malls' books add up to the members' points", async () => {
+    const report = async (name: string, query: string) => (await as('Staff A').get(`/staff/reports/${name}?from=2025-01-01&${query}`)).body;
+    const balances = await server.ctx.db.select({ points: members.pointsBalance }).from(members);
+    expect(await report('points', '')).toMatchObject({
+      closing: sum(balances.map(({ points }) => points)),
+      malls: [
+        { mallId: 'mall-a', earned: 2_567, redeemed: -200, expired: -1_130, adjusted: -60 },
+        { mallId: 'mall-b', earned: 453, adjusted: -7 },
+      ],
+    });
+    const { items } = (await as('Member A').get('/me/history?mallId=mall-a&type=adjust')).body;
+    expect(items).toMatchObject([{ points: 25 }, { points: -41 }]);
+    expect((await report('audit', 'mallId=mall-b&q=reversed')).items).toMatchObject([{ memberName: 'Member D', facts: ['Points: −7'] }]);
+    expect((await report('audit', 'mallId=mall-b&q=adjusted')).items).toEqual([]);
   });
 
   test('a repeated write gets its stored answer, and changes nothing', async () => {

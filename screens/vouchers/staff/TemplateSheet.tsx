@@ -45,6 +45,14 @@ export function TemplateSheet({ template, mallIds, onSaved, onClose }: TemplateS
       {Boolean(template?.issued) && <Banner message={t('vouchers.templates.issuedKeep')} />}
       <TextField control={control} name="title" label={t('vouchers.templates.title')} />
       <TextField control={control} name="terms" label={t('vouchers.terms')} hint={t('vouchers.templates.termsHint')} multiline isOptional />
+      <NumberField
+        control={control}
+        name="valueIdr"
+        label={t('vouchers.templates.value')}
+        hint={t('vouchers.templates.valueHint')}
+        isMoney
+        isOptional
+      />
       <NumberField control={control} name="totalLimit" label={t('vouchers.templates.totalLimit')} />
       <NumberField control={control} name="perMemberLimit" label={t('vouchers.templates.perMemberLimit')} />
       <NumberField control={control} name="validDays" label={t('vouchers.templates.validDays')} />

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { MAX_TENANTS_PER_MALL, type NewTenant, type StaffTenant, type TenantChanges } from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import type { Staff } from '../../platform/access/Staff';
-import { audit } from '../../platform/audit/audit';
+import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
@@ -75,7 +75,7 @@ export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id:
       .where(isTheTenant)
       .returning()
   );
-  const details = { fields: Object.keys(changes), isArchived };
+  const details = { fields: changedFields(before, changes), isArchived };
   await audit(tx, { staffId: staff.id, action: 'tenant.update', targetId: id, mallIds: [mallId], details, at: ctx.now() });
   return forStaff(row);
 }

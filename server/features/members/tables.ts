@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, serial, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
 import type { Language } from '../../../domain/common/language';
@@ -7,6 +7,9 @@ import type { StaffRole } from '../../../domain/members/permissions';
 import type { Tier } from '../../../domain/points/tiers';
 import { instant, textList } from '../../platform/database/columns';
 import { malls, tenants } from '../malls/tables';
+
+/** What a search by name looks in. */
+export const searchedText = ({ name, email }: Record<'name' | 'email', SQLWrapper>): SQL => sql`(${name} || ' ' || coalesce(${email}, ''))`;
 
 export const members = pgTable(
   'members',
@@ -29,7 +32,11 @@ export const members = pgTable(
     erasedAt: instant(),
     createdAt: instant().notNull(),
   },
-  table => [check('members_balance_not_negative', sql`${table.pointsBalance} >= 0`)]
+  table => [
+    index('members_by_name').on(sql`lower(${table.name})`),
+    index('members_by_trigram').using('gin', sql`${searchedText(table)} gin_trgm_ops`),
+    check('members_balance_not_negative', sql`${table.pointsBalance} >= 0`),
+  ]
 );
 
 export type MemberRow = typeof members.$inferSelect;

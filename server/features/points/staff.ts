@@ -1,20 +1,16 @@
-import { and, desc, eq, ilike, isNull, or, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ParsedInput } from '../../../domain/api/endpoint';
 import { MAX_SEARCH_RESULTS, type pointsApi } from '../../../domain/api/points';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
-import { containing } from '../../platform/database/containing';
 import { type Database, single } from '../../platform/database/Database';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
-import { normalizePhone } from '../members/contact';
+import { isPresent, searchMembers } from '../members/search';
 import { members } from '../members/tables';
 import { postAdjustment } from './ledger';
 import { standingOf } from './standing';
-
-/** A member who has asked to be deleted is gone, as far as staff can tell. */
-const isPresent = isNull(members.deletionRequestedAt);
 
 export const requireMember = async (db: Database, memberId: string) =>
   firstOrNotFound(
@@ -24,24 +20,8 @@ export const requireMember = async (db: Database, memberId: string) =>
       .where(and(eq(members.id, memberId), isPresent))
   );
 
-async function matching(db: Database, typed: string) {
-  const phone = normalizePhone(typed);
-  if (phone) return eq(members.phone, phone);
-  // A whole address is found through its index. Only parts of names and addresses need a scan.
-  const isAddress = eq(members.email, typed.toLowerCase());
-  if ((await db.$count(members, and(isAddress, isPresent))) > 0) return isAddress;
-  const patterns = typed.split(/\s+/).map(containing);
-  return and(...patterns.map(pattern => or(ilike(members.name, pattern), ilike(members.email, pattern))));
-}
-
 export async function findMembers(ctx: Context, typed: string) {
-  const isExact = sql`lower(${typed}) = lower(${members.name})`;
-  const rows = await ctx.db
-    .select()
-    .from(members)
-    .where(and(await matching(ctx.db, typed), isPresent))
-    .orderBy(desc(isExact), members.name, members.id)
-    .limit(MAX_SEARCH_RESULTS);
+  const rows = await searchMembers(ctx.db, typed, MAX_SEARCH_RESULTS);
   return Promise.all(rows.map(async member => ({ ...member, ...(await standingOf(ctx.db, ctx, member.id)) })));
 }
 

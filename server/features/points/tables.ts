@@ -97,6 +97,9 @@ export const pointLots = pgTable(
     index('point_lots_open_by_date')
       .on(table.expiresAt, table.memberId)
       .where(sql`${table.isOpen}`),
+    index('point_lots_unspent')
+      .on(table.expiresAt, table.mallId, table.remaining)
+      .where(sql`${table.remaining} > 0`),
     index('point_lots_to_announce')
       .on(table.expiresAt, table.memberId)
       .where(sql`${table.isOpen} and not ${table.isAnnounced}`),

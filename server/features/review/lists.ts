@@ -1,4 +1,4 @@
-import { and, count, desc, eq, exists, ilike, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, ilike, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { reviewApi } from '../../../domain/api/review';
 import { answerDueAt, duplicateKey, MAX_TOTAL_IDR } from '../../../domain/claims/claim';
@@ -15,6 +15,7 @@ import type { Call } from '../../platform/http/Router';
 import { namesakeOf } from '../malls/aliases';
 import { tenants } from '../malls/tables';
 import { normalizePhone } from '../members/contact';
+import { amongMembers, hasText } from '../members/search';
 import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
 import { isUnseen } from '../receipts/allowance';
@@ -49,22 +50,28 @@ export const atTheirMalls = (staff: Staff) => and(staff.reachedIn(receipts.mallI
 
 const atTenant = (tenantId?: string) => (tenantId ? eq(receipts.tenantId, tenantId) : undefined);
 
+const overdueBy = (now: Date) => sql`${ANSWER_DUE_AT} < ${now.toISOString()}`;
+
+export const countWaiting = async (ctx: Context, staff: Staff) =>
+  single(
+    await ctx.db
+      .select({ waiting: count(), overdue: count(sql`nullif(${overdueBy(ctx.now())}, false)`) })
+      .from(receipts)
+      .where(and(IN_REVIEW, atTheirMalls(staff)))
+  );
+
 export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queue>) {
   const { tenantId, reason, isOverdue } = call.query;
   const waiting = and(IN_REVIEW, atTheirMalls(call.caller));
-  const overdue = sql`${ANSWER_DUE_AT} < ${ctx.now().toISOString()}`;
   const filter = and(
     waiting,
     atTenant(tenantId),
     reason && sql`${reason} = any(${receipts.reviewReasons})`,
-    isOverdue ? overdue : undefined
+    isOverdue ? overdueBy(ctx.now()) : undefined
   );
   const [page, totals, reasons] = await Promise.all([
     receiptPage(ctx.db, filter, call.query, 'oldest'),
-    ctx.db
-      .select({ waiting: count(), overdue: count(sql`nullif(${overdue}, false)`) })
-      .from(receipts)
-      .where(waiting),
+    countWaiting(ctx, call.caller),
     ctx.db
       .select({ reason: eachReason, count: count() })
       .from(receipts)
@@ -72,27 +79,20 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
       .groupBy(sql`1`)
       .orderBy(desc(count()), sql`1`),
   ]);
-  return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)), counts: { ...single(totals), reasons } };
+  return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)), counts: { ...totals, reasons } };
 }
 
-function matching(ctx: Context, q: string): SQL | undefined {
+async function matching({ db }: Context, q: string): Promise<SQL | undefined> {
+  const ofMembers = async (who: SQL | undefined) => (await amongMembers(db, who))(receipts.memberId);
+  if (z.email().safeParse(q).success) return ofMembers(eq(members.email, q.toLowerCase()));
   const part = containing(q);
   const [numberKey, amountIdr, phone] = [duplicateKey(q), parseRupiah(q), normalizePhone(q)];
-  // With IN, a common name makes a list too large to hash, which is then searched once for each receipt.
-  const ofMembers = (who: SQL) =>
-    exists(
-      ctx.db
-        .select({ id: members.id })
-        .from(members)
-        .where(and(eq(members.id, receipts.memberId), who))
-    );
-  // Alone, an address is answered from indexes.
-  if (z.email().safeParse(q).success) return ofMembers(eq(members.email, q.toLowerCase()));
+  const tenantIds = (await db.select({ id: tenants.id }).from(tenants).where(ilike(tenants.name, part))).map(({ id }) => id);
   return or(
-    ilike(tenants.name, part),
-    ofMembers(ilike(members.name, part)),
+    inArray(receipts.tenantId, tenantIds),
+    await ofMembers(and(hasText(q), ilike(members.name, part))),
     // A long receipt number can look like a phone number, so both are tried.
-    phone ? ofMembers(eq(members.phone, phone)) : undefined,
+    phone ? await ofMembers(eq(members.phone, phone)) : undefined,
     numberKey ? eq(receipts.numberKey, numberKey) : undefined,
     amountIdr && amountIdr <= MAX_TOTAL_IDR ? eq(receipts.amountIdr, amountIdr) : undefined
   );
@@ -102,7 +102,7 @@ export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.de
   const { tenantId, q, outcome } = call.query;
   const statuses = { approved: ['auto_approved', 'approved'], rejected: ['rejected'] } as const;
   const isDecided = inArray(receipts.status, outcome ? [...statuses[outcome]] : Object.values(statuses).flat());
-  const filter = and(atTheirMalls(call.caller), isDecided, atTenant(tenantId), q ? matching(ctx, q) : undefined);
+  const filter = and(atTheirMalls(call.caller), isDecided, atTenant(tenantId), q ? await matching(ctx, q) : undefined);
   const page = await receiptPage(ctx.db, filter, call.query);
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)) };
 }

@@ -17,6 +17,7 @@ interface Wording {
   title: string;
   terms: string;
   mallIds: string[];
+  valueIdr?: number | null;
   validDays: number;
 }
 
@@ -34,10 +35,11 @@ const atMemberLimit = (source: VoucherSource) => refusal(409, source === 'collec
 
 const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
 
-/** A voucher's own copy of its wording, with a fresh code and its dates. */
-export function draftVoucher({ memberId, title, terms, mallIds, validDays }: Wording, issuedAt: Date) {
+/** A voucher's own copy of its wording and value, with a fresh code and its dates. */
+export function draftVoucher({ memberId, title, terms, mallIds, valueIdr = null, validDays }: Wording, issuedAt: Date) {
   const validUntil = addMs(issuedAt, validDays * DAY_MS);
-  return { memberId, title, terms, mallIds, code: newCode(), issuedAt, validUntil, remindAt: addMs(validUntil, -REMINDER_LEAD_MS) };
+  const remindAt = addMs(validUntil, -REMINDER_LEAD_MS);
+  return { memberId, title, terms, mallIds, valueIdr, code: newCode(), issuedAt, validUntil, remindAt };
 }
 
 function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<Origin, 'source'>): VoucherRow {
@@ -46,9 +48,10 @@ function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<
 }
 
 const INSERT = sql`
-  insert into vouchers (id, member_id, template_id, promo_id, code, title, terms, mall_ids, source, issued_at, valid_until, remind_at)
+  insert into vouchers (id, member_id, template_id, promo_id, code, title, terms, mall_ids, value_idr, source,
+    issued_at, valid_until, remind_at)
   select ${value('id')}::uuid, ${value('memberId')}::uuid, ${value('templateId')}::text, ${value('promoId')}::text, ${value('code')}::text,
-    ${value('title')}::text, ${value('terms')}::text, ${value('mallIds')}::text[], ${value('source')}::text,
+    ${value('title')}::text, ${value('terms')}::text, ${value('mallIds')}::text[], ${value('valueIdr')}::int, ${value('source')}::text,
     ${value('issuedAt')}::timestamptz, ${value('validUntil')}::timestamptz, ${value('remindAt')}::timestamptz`;
 
 const insertVoucher = statement<VoucherRow>('voucher_insert', INSERT);
@@ -69,7 +72,7 @@ const readTemplate = statement<
 >(
   'voucher_template_for_member',
   sql`
-  select title, terms, mall_ids as "mallIds", valid_days as "validDays", issued >= total_limit as "isGone",
+  select title, terms, mall_ids as "mallIds", value_idr as "valueIdr", valid_days as "validDays", issued >= total_limit as "isGone",
     (select count(*) from vouchers where ${ofPerson(sql`member_id`, value('memberId'))} and template_id = t.id)
       >= per_member_limit as "isAtLimit"
   from voucher_templates t where id = ${value('templateId')}`

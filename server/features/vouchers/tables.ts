@@ -12,6 +12,7 @@ export const voucherTemplates = pgTable(
     mallIds: textList(),
     title: text().notNull(),
     terms: text().notNull(),
+    valueIdr: integer(),
     perMemberLimit: integer().notNull(),
     totalLimit: integer().notNull(),
     issued: integer().notNull().default(0),
@@ -35,6 +36,7 @@ export const vouchers = pgTable(
     title: text().notNull(),
     terms: text().notNull(),
     mallIds: textList(),
+    valueIdr: integer(),
     source: text().$type<VoucherSource>().notNull(),
     issuedAt: instant().notNull(),
     validUntil: instant().notNull(),
@@ -47,6 +49,13 @@ export const vouchers = pgTable(
     index().on(table.memberId, table.templateId),
     index().on(table.templateId),
     index().on(table.promoId),
+    index().on(table.issuedAt),
+    index()
+      .on(table.usedAt)
+      .where(sql`${table.usedAt} is not null`),
+    index()
+      .on(table.validUntil)
+      .where(sql`${table.usedAt} is null`),
     index()
       .on(table.remindAt)
       .where(sql`${table.remindAt} is not null`),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { desc, eq, ne } from 'drizzle-orm';
 import type { VoucherTemplateInput } from '../../../domain/vouchers/voucher';
 import type { Staff } from '../../platform/access/Staff';
-import { audit } from '../../platform/audit/audit';
+import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
@@ -25,7 +25,8 @@ export async function requireTemplate(db: Database, staff: Staff, id: string): P
 export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput) {
   const mallIds = [...new Set(input.mallIds ?? staff.mallIds)];
   const template = { ...input, id: randomUUID(), mallIds, createdAt: ctx.now() };
-  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, mallIds, at: ctx.now() });
+  const details = { valueIdr: input.valueIdr };
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, mallIds, details, at: ctx.now() });
   return single(await tx.insert(voucherTemplates).values(template).returning());
 }
 
@@ -34,7 +35,7 @@ export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, i
   const before = staff.requireFirst(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) throw refusal(409, 'below_issued', before.issued);
-  const details = { fields: Object.keys(changes) };
+  const details = { fields: changedFields(before, changes), valueIdr: changes.valueIdr };
   await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, mallIds, details, at: ctx.now() });
   return single(
     await tx

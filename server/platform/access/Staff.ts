@@ -1,6 +1,6 @@
 import { arrayContained, type Column, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Language } from '../../../domain/common/language';
-import { mayStandAt } from '../../../domain/members/grant';
+import { mallsWith, mayStandAt } from '../../../domain/members/grant';
 import type { Permission } from '../../../domain/members/permissions';
 import { firstOrNotFound, refusal } from '../refusals/Refusal';
 import type { Caller } from './Caller';
@@ -35,6 +35,12 @@ export class Staff {
   /** Whoever asked for a change, as it is carried out later in their name. */
   static whoAsked(id: string, mallIds: string[]): Staff {
     return new Staff({ id, language: 'en', personAccountIds: [], grants: [] }, mallIds);
+  }
+
+  /** Narrowed to the malls where they hold this permission too, or null when there are none. */
+  alsoHolding(permission: Permission): Staff | null {
+    const mallIds = mallsWith(this.caller.grants, permission).filter(mallId => this.reaches({ mallId }));
+    return mallIds.length > 0 ? new Staff(this.caller, mallIds) : null;
   }
 
   /** A record of several malls needs all of them. */

@@ -15,6 +15,8 @@ export interface Programme {
   spotCheckPercent: number;
   refusedPhotoDays: number;
   soloLimits: SoloLimits;
+  /** What the books count a point as worth. */
+  pointValueIdr: number;
   isDemo: boolean;
 }
 
@@ -40,5 +42,6 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
   spotCheckPercent: settings.SPOT_CHECK_PERCENT,
   refusedPhotoDays: settings.REFUSED_PHOTO_DAYS,
   soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
+  pointValueIdr: settings.POINT_VALUE_IDR,
   isDemo,
 });

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { DocumentEndpoint, Endpoint, ParsedInput, Route, WaitingOf } from '../../../domain/api/endpoint';
 import type { Language } from '../../../domain/common/language';
@@ -5,6 +6,7 @@ import type { Caller } from '../access/Caller';
 import type { Staff } from '../access/Staff';
 import type { Database } from '../database/Database';
 import type { Refusal } from '../refusals/Refusal';
+import type { Sheet } from './csv';
 
 /** An answer before it is written: fields that the response's schema lacks are dropped, and Dates become text. */
 export type Answer<E extends Endpoint> = z.input<E['response']> | WaitingOf<E>;
@@ -37,15 +39,19 @@ export type JsonCall<E extends Endpoint> = Call<E> & {
   transact(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
 };
 
-/** A page, an image or a redirect. */
+/** A page, an image, a download or a redirect. */
 export interface Document {
   status?: number;
   headers: Record<string, string>;
-  content?: string | Buffer;
+  content?: string | Buffer | Readable;
 }
 
 export interface Router {
   handle<E extends Endpoint>(endpoint: E, handler: (call: JsonCall<E>) => Promise<Answer<E>>): void;
+  handleWithCsv<E extends Endpoint & { hasCsv: true }>(
+    endpoint: E,
+    handlers: { json(call: Call<E>): Promise<Answer<E>>; csv(call: Call<E>): Promise<Sheet> }
+  ): void;
   /** `whenInvalid` answers a request that fails the endpoint's schemas, in place of a refusal. */
   serve<E extends DocumentEndpoint>(
     endpoint: E,

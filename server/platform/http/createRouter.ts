@@ -9,6 +9,7 @@ import type { Context } from '../context/Context';
 import { runIdempotently } from '../idempotency/runIdempotently';
 import { authorize, type Identify } from './authorize';
 import { limitUnderWay, MAX_UPLOADS_UNDER_WAY } from './capacity';
+import { csvOf, wantsCsv } from './csv';
 import { acceptImageForms } from './forms';
 import { languageOf } from './language';
 import { schemaOf } from './openApi';
@@ -67,6 +68,14 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
           const answer = await handler({ ...callOf(endpoint, request), transact: work => runIdempotently(ctx, keyed, work) });
           if (endpoint.mayWait && isWaiting(answer)) reply.status(202);
           return answer;
+        },
+      });
+    },
+    handleWithCsv(endpoint, { json, csv }) {
+      add(endpoint, {
+        handler: async (request, reply) => {
+          const call = callOf(endpoint, request);
+          return wantsCsv(request.headers.accept) ? send(reply, csvOf(await csv(call))) : json(call);
         },
       });
     },

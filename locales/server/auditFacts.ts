@@ -1,0 +1,62 @@
+import type { NoteCode } from '../../domain/claims/rejection';
+import type { InLanguages, Language } from '../../domain/common/language';
+import { formatRupiah } from '../../domain/common/money';
+import type { StaffRole } from '../../domain/members/permissions';
+import { FORMATS } from '../format';
+import { knownLabelsOf } from './fieldLabels';
+import { ROLE_NAMES } from './phrases';
+import { PRESET_WORDS } from './rejections';
+
+/** The details of an audit entry that are put in words. */
+export interface AuditFacts {
+  role: StaffRole;
+  tenantName: string | null;
+  points: number;
+  shortfall: number;
+  refundIdr: number;
+  valueIdr: number | null;
+  preset: NoteCode | null;
+  /** The names of fields. */
+  corrected: string[];
+  fields: string[];
+  memberIds: string[];
+  costPoints: number;
+  stock: number;
+  stockChange: number;
+  added: number;
+  updated: number;
+}
+
+const count = (value: number, language: Language) => FORMATS[language].count(value);
+const signed = (value: number, language: Language) => FORMATS[language].signed(value);
+const labels = (fields: string[], language: Language) => knownLabelsOf(language, fields).join(', ');
+
+type Wordings = { [Name in keyof AuditFacts]: InLanguages & { write(value: NonNullable<AuditFacts[Name]>, language: Language): string } };
+
+const WORDINGS: Wordings = {
+  role: { en: 'Role', id: 'Peran', write: (role, language) => ROLE_NAMES[language][role] },
+  tenantName: { en: 'Tenant', id: 'Tenant', write: name => name },
+  points: { en: 'Points', id: 'Poin', write: signed },
+  shortfall: { en: 'Points owed', id: 'Utang poin', write: count },
+  refundIdr: { en: 'Refund', id: 'Refund', write: formatRupiah },
+  valueIdr: { en: 'Value', id: 'Nilai', write: formatRupiah },
+  preset: { en: 'Reason', id: 'Alasan', write: (preset, language) => PRESET_WORDS[language][preset] },
+  corrected: { en: 'Corrected', id: 'Dikoreksi', write: labels },
+  fields: { en: 'Changed', id: 'Diubah', write: labels },
+  memberIds: { en: 'Members shown', id: 'Member yang ditampilkan', write: (ids, language) => count(ids.length, language) },
+  costPoints: { en: 'Cost in points', id: 'Harga poin', write: count },
+  stock: { en: 'Stock', id: 'Stok', write: count },
+  stockChange: { en: 'Stock', id: 'Stok', write: signed },
+  added: { en: 'Added', id: 'Ditambahkan', write: count },
+  updated: { en: 'Updated', id: 'Diperbarui', write: count },
+};
+
+/** Phrases such as `Points: +23`. What is zero or empty goes unsaid. */
+export function auditFacts(language: Language, details: Partial<AuditFacts>): string[] {
+  function phraseOf<Name extends keyof AuditFacts>(name: Name): string[] {
+    const value = details[name];
+    const written = value && WORDINGS[name].write(value, language);
+    return written ? [`${WORDINGS[name][language]}: ${written}`] : [];
+  }
+  return (Object.keys(WORDINGS) as (keyof AuditFacts)[]).flatMap(phraseOf);
+}

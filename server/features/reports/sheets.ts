@@ -1,0 +1,79 @@
+import type { ReportName } from '../../../domain/api/reports';
+import { lastDayOfMonth, TIME_ZONES, wallClock } from '../../../domain/common/time';
+import { reportFileName, STATEMENT_FIGURES } from '../../../domain/reports/reports';
+import { type Column, REPORT_WORDS } from '../../../locales/server/reports';
+import { type Context, todayOf } from '../../platform/context/Context';
+import type { Cell, Sheet } from '../../platform/http/csv';
+import { listMalls } from '../malls/queries';
+import { type AuditCall, auditEntries } from './audit';
+import { pointsReport } from './points';
+import { laterOf, type ReportCall, scopeOf } from './scope';
+import { tenantsReport } from './tenants';
+import { vouchersReport } from './vouchers';
+
+// Each report as one table. Where it has several kinds of row, the first column tells them apart.
+
+type Row = Partial<Record<Column, Cell>>;
+
+const DATES: Column[] = ['from', 'to', 'at'];
+const AUDIT_ENTRIES_PER_READ = 1_000;
+
+function sheetOf(ctx: Context, call: ReportCall, report: ReportName, columns: Column[], rows: Iterable<Row> | AsyncIterable<Row>): Sheet {
+  const words = REPORT_WORDS[call.caller.language];
+  const fileName = reportFileName(words.names[report], { ...call.query, ...scopeOf(ctx, call) });
+  return { fileName, columns: columns.map(key => ({ key, header: words.columns[key], isDate: DATES.includes(key) })), rows };
+}
+
+export async function pointsSheet(ctx: Context, call: ReportCall): Promise<Sheet> {
+  const { sections } = REPORT_WORDS[call.caller.language];
+  const { months, malls, expiring, ...total } = await pointsReport(ctx, scopeOf(ctx, call));
+  const daysLeftOf = (month: string) => ({ from: laterOf(`${month}-01`, todayOf(ctx)), to: lastDayOfMonth(`${month}-01`) });
+  const rows = [
+    { section: sections.total, ...total },
+    ...malls.map(mall => ({ section: sections.malls, ...mall })),
+    ...months.map(month => ({ section: sections.months, ...month })),
+    ...expiring.map(({ month, points, valueIdr }) => ({ section: sections.expiring, ...daysLeftOf(month), expiring: points, valueIdr })),
+  ];
+  return sheetOf(ctx, call, 'points', ['section', 'mallName', 'from', 'to', ...STATEMENT_FIGURES, 'expiring', 'valueIdr'], rows);
+}
+
+export async function tenantsSheet(ctx: Context, call: ReportCall): Promise<Sheet> {
+  const tenants = await tenantsReport(ctx, scopeOf(ctx, call));
+  const rows = tenants.map(({ autoApprovedShare: share, ...row }) => ({ ...row, autoApprovedPercent: share && Math.round(share * 100) }));
+  const figures: Column[] = ['claims', 'spendIdr', 'members', 'points', 'autoApproved', 'autoApprovedPercent'];
+  return sheetOf(ctx, call, 'tenants', ['tenantName', 'mallName', ...figures, 'tenantId'], rows);
+}
+
+export async function vouchersSheet(ctx: Context, call: ReportCall): Promise<Sheet> {
+  const { sections } = REPORT_WORDS[call.caller.language];
+  const { items, tenants } = await vouchersReport(ctx, scopeOf(ctx, call));
+  const rows = [
+    ...tenants.map(tenant => ({ section: sections.tenants, ...tenant })),
+    ...tenants.flatMap(tenant =>
+      tenant.vouchers.map(({ title, valueIdr, used, usedValueIdr }) => ({
+        section: sections.uses,
+        ...tenant,
+        title,
+        valueIdr,
+        used,
+        usedValueIdr,
+      }))
+    ),
+    ...items.map(voucher => ({ section: sections.vouchers, ...voucher, expiredUnused: voucher.expired })),
+  ];
+  const figures: Column[] = ['valueIdr', 'issued', 'used', 'expiredUnused', 'usedValueIdr'];
+  return sheetOf(ctx, call, 'vouchers', ['section', 'tenantName', 'mallName', 'title', ...figures, 'tenantId'], rows);
+}
+
+export async function auditSheet(ctx: Context, call: AuditCall): Promise<Sheet> {
+  const { timeZone } = ctx.programme;
+  const mallNames = new Map((await listMalls(ctx.db)).map(({ id, name }) => [id, name]));
+  async function* rows(): AsyncGenerator<Row> {
+    for await (const { at, mallIds, facts, ...entry } of auditEntries(ctx, call, AUDIT_ENTRIES_PER_READ)) {
+      const when = { at: wallClock(at, timeZone).format('YYYY-MM-DD HH:mm:ss'), timeZone: TIME_ZONES[timeZone].label };
+      yield { ...entry, ...when, facts: facts.join(' · '), mallName: mallIds.map(id => mallNames.get(id)).join(' · ') };
+    }
+  }
+  const story: Column[] = ['staffName', 'staffAddress', 'text', 'subject', 'memberName', 'facts', 'mallName'];
+  return sheetOf(ctx, call, 'audit', ['at', 'timeZone', ...story, 'action', 'staffId', 'memberId', 'targetId'], rows());
+}
