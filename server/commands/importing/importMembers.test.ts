@@ -105,10 +105,14 @@ describe('a list', () => {
 
   test('on a dry run is reported as it would be imported', async () => {
     await signIn(email(2));
-    const csv = `email,poin\n${email(1)},10\n${email(2)},5`;
+    const csv = `email,poin\n${email(1)},\n${email(2)},15`;
     const [first, ...rest] = await expectNothingStored(() => load(csv, { isDryRun: true }));
     expect(first).toBe('Dry run, nothing was saved. Members would be: 1 added, 1 updated, 0 unchanged.');
-    expect(rest).toEqual([expect.stringContaining('15 points'), 'Columns not found: name, phone, birth date, expires, tier points']);
+    expect(rest).toEqual([
+      expect.stringContaining('15 points'),
+      'Columns not found: name, phone, birth date, expires, tier points',
+      'No points, since the cell is empty: row 2',
+    ]);
     expect(await load(csv)).toEqual(['Members: 1 added, 1 updated, 0 unchanged.', ...rest]);
   });
 

@@ -49,7 +49,7 @@ function readPhone(cell: string): string {
 }
 
 function readPoints(cell: string): number {
-  const digits = digitsOf(cell.normalize('NFKC').replace(/ ?(poin|points?|pts)$/i, ''));
+  const digits = digitsOf(cell.replace(/ ?(poin|points?|pts)$/i, ''));
   if (digits === null) throw new Problem('is not a whole number from 0 up, such as 8250 or 8.250');
   if (Number(digits) > MAX_BALANCE) throw new Problem(`is more than ${counted(MAX_BALANCE, 'point')}`);
   return Number(digits);
@@ -68,7 +68,7 @@ export function readMemberCells(row: MemberSheetRow, rules: MemberRules) {
   const cells = cellsOf(row);
   const causes = new Causes();
   function read<Value>(column: MemberColumn, readCell: (cell: string) => Value): Value | undefined {
-    const cell = column === 'name' ? plain(cells.name) : plain(cells[column]).replace(KEPT_AS_TEXT, '$1');
+    const cell = column === 'name' ? plain(cells.name) : plain(cells[column]).normalize('NFKC').replace(KEPT_AS_TEXT, '$1');
     if (NOTHING.test(cell) || (!column.endsWith('points') && NOT_KNOWN.test(cell))) return undefined;
     return causes.attempt(column, () => readCell(cell), cell);
   }

@@ -1,10 +1,10 @@
-import { type Context, todayOf } from '../../platform/context/Context';
 import { mailboxOf } from '../../features/members/mailbox';
+import { type Context, todayOf } from '../../platform/context/Context';
 import { type DateOrder, ordersIn } from './dateCells';
 import { readImportFile } from './files';
 import { type MemberRules, readMemberCells } from './memberCells';
 import { type MemberColumn, type MemberSheetRow, readMemberSheet } from './memberSheet';
-import { Problem, Problems, refuse } from './problems';
+import { Problem, Problems, refuse, remarkOnRows } from './problems';
 import { inSteps, type OnProgress } from './steps';
 
 const MAX_FILE_BYTES = 32 * 1024 * 1024;
@@ -35,6 +35,7 @@ export async function readMemberFile(
   const rules = rulesFor(ctx, rows, dateOrder);
   const problems = new Problems();
   const lines: MemberLine[] = [];
+  const withoutPoints: number[] = [];
   const rowWith = new Map<string, number>();
   const takeAddress = (kind: string, address: string, row: number) => {
     if (rowWith.has(address)) throw new Problem(`has the same ${kind} as row ${rowWith.get(address)}; a person has one row`);
@@ -44,9 +45,11 @@ export async function readMemberFile(
     for (const row of step) {
       try {
         const fields = readMemberCells(row, rules);
-        if (fields?.email) takeAddress('mailbox', mailboxOf(fields.email), row.number);
-        if (fields?.phone) takeAddress('phone number', fields.phone, row.number);
-        if (fields) lines.push({ ...fields, row: row.number });
+        if (!fields) continue;
+        if (fields.email) takeAddress('mailbox', mailboxOf(fields.email), row.number);
+        if (fields.phone) takeAddress('phone number', fields.phone, row.number);
+        if (row.cells.points === '') withoutPoints.push(row.number);
+        lines.push({ ...fields, row: row.number });
       } catch (error) {
         problems.note(`Row ${row.number}`, error);
       }
@@ -54,5 +57,6 @@ export async function readMemberFile(
   }
   problems.refuseIfAny();
   if (lines.length === 0) refuse(['The file has no members under its header.']);
-  return { lines, remarks: absent.length > 0 ? [...remarks, `Columns not found: ${absent.join(', ')}`] : remarks };
+  if (absent.length > 0) remarks.push(`Columns not found: ${absent.join(', ')}`);
+  return { lines, remarks: [...remarks, ...remarkOnRows('No points, since the cell is empty', withoutPoints)] };
 }

@@ -1,6 +1,6 @@
 import { sum } from '../../../domain/common/sum';
 import type { MemberPlan } from './planMembers';
-import { counted, firstListed } from './problems';
+import { counted, remarkOnRows } from './problems';
 
 export function totalsOf({ added, updated }: MemberPlan) {
   const lines = [...added, ...updated.values()];
@@ -24,11 +24,9 @@ export function summaryOf(plan: MemberPlan, { rows, mallName, isDryRun }: { rows
 }
 
 export function remarksOn({ noted }: MemberPlan): string[] {
-  const remark = (what: string, rows: number[]) =>
-    rows.length > 0 ? [`${what}: ${rows.length > 1 ? 'rows' : 'row'} ${firstListed(rows.map(String)).join(', ')}`] : [];
   return [
-    ...remark('Points left out, since they have expired', noted.lapsed),
-    ...remark('Members left out, since they asked for deletion', noted.deleted),
-    ...remark('Imported before with other points, and left as they are', noted.changed),
+    ...remarkOnRows('Points left out, since they have expired', noted.lapsed),
+    ...remarkOnRows('Members left out, since they asked for deletion', noted.deleted),
+    ...remarkOnRows('Imported before with other points, and left as they are', noted.changed),
   ];
 }

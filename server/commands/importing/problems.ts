@@ -10,8 +10,12 @@ export const quoted = (value: string) => JSON.stringify(value.length > 60 ? `${v
 
 export const counted = (count: number, noun: string) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
-export const firstListed = (items: string[]) =>
+const firstListed = (items: string[]) =>
   items.length > MAX_LISTED ? [...items.slice(0, MAX_LISTED), `…and ${items.length - MAX_LISTED} more.`] : items;
+
+/** A line for the report, or none without rows. */
+export const remarkOnRows = (what: string, rows: number[]) =>
+  rows.length > 0 ? [`${what}: ${rows.length > 1 ? 'rows' : 'row'} ${firstListed(rows.map(String)).join(', ')}`] : [];
 
 export function refuse(problems: string[]): never {
   throw new OperatorError([...firstListed(problems), 'Nothing was imported.'].join('\n'));

@@ -36,7 +36,8 @@ describe('CSV', () => {
     expect(await shifted('A,8250,x,\nB,120,,')).toEqual([false, false]);
   });
 
-  test('empty rows at the end do not count toward the limit', async () => {
+  test('empty rows do not count toward the limit', async () => {
+    expect(await cellsIn(`name${'\r\r\nA'.repeat(10)}`)).toHaveLength(10);
     expect(await cellsIn(`name;points\nA;1${'\r\n;'.repeat(1_000_000)}`)).toEqual([{ name: 'A', points: '1' }]);
   });
 });

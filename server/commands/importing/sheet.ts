@@ -14,7 +14,7 @@ export interface SheetForm<Column extends string> {
   headings: Record<Column, string[]>;
   /** The file needs one column of each group. */
   required: NoInfer<Column>[][];
-  /** Under the header, with the empty ones in between. */
+  /** Under the header. As many empty ones may lie in between. */
   maxRows: number;
 }
 
@@ -75,8 +75,7 @@ export async function readSheet<Column extends string>(source: Buffer, form: She
   const grids = await gridsOf(source);
   const { grid, index: headerIndex, headings, columns } = findHeader(grids, columnOf, form.required);
   const firstRow = headerIndex + 2;
-  const records = grid.below(headerIndex + 1, form.maxRows + 1);
-  if (records.length > form.maxRows) refuse([`The file has more than ${counted(form.maxRows, 'row')} under its header.`]);
+  const records = grid.below(headerIndex + 1, 2 * form.maxRows + 1);
 
   const positions = columns.flatMap((column, position) => (column ? [{ column, position }] : []));
   const isHeaderAgain = (texts: string[]) => positions.every(({ column, position }) => columnOf(texts[position]) === column);
@@ -84,6 +83,8 @@ export async function readSheet<Column extends string>(source: Buffer, form: She
     .map((record, index) => ({ number: firstRow + index, texts: record.map(tidy) }))
     .filter(({ texts }) => texts.some(Boolean) && !isHeaderAgain(texts));
   if (filled.length === 0) refuse(['The file has no rows under its header.']);
+  if (filled.length > form.maxRows || records.length > 2 * form.maxRows)
+    refuse([`The file has more than ${counted(form.maxRows, 'row')} under its header.`]);
 
   // Some programs end every row with a separator, so an extra empty cell tells only where other rows lack it.
   const isEveryRowLonger = filled.every(({ texts }) => texts.length > columns.length);
