@@ -37,7 +37,11 @@ function identify(paper: Receipt, tenants: KnownTenant[]): { tenant: ParsedField
     paper,
     named && named.confidence > HEADING_CONFIDENCE ? tenants.filter(({ id }) => id === named.value) : tenants
   );
-  if (!till) return { tenant: named, receipt: paper };
+  if (!till) {
+    // The shapes of the tenant's numbers do no harm to a paper that is from none of its tills.
+    const hints = tenants.find(({ id }) => id === named?.value)?.tillHints ?? [];
+    return { tenant: named, receipt: readAtTill(paper, { numbers: hints.flatMap(({ numbers }) => numbers), date: null }) };
+  }
   const isNamed = named?.value === till.tenantId;
   const tenant = { value: till.tenantId, confidence: isNamed ? 1 : (1 + till.share) / 2, lines: isNamed ? named.lines : [] };
   return { tenant, receipt: readAtTill(paper, till.hint) };

@@ -1,5 +1,5 @@
 import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '../domain/claims/reading';
-import { dateLines, headingLines, markLines, numberLines, totalLines } from './fields/doubts';
+import { dateLines, headingLines, linesLike, markLines, numberLines, totalLines } from './fields/doubts';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';
 import type { Engine } from './pixels/engine';
@@ -7,8 +7,10 @@ import { Photo, type Pixels } from './pixels/photo';
 import { isClearAtAGlance, reread, supportFor } from './pixels/reread';
 import { scanLines, type ScannedLine } from './pixels/scan';
 import { prefillFromPage } from './prefill';
+import { best } from './statistics';
+import type { TillMatch } from './tills/recognise';
 import { transcriptOf } from './tills/transcript';
-import { lineAsClaimed } from './verdict/misreadNumber';
+import { type ClaimedLine, linesAsClaimed } from './verdict/misreadNumber';
 import { originOf, readingOf, reasonsAgainst } from './verdict/verdict';
 
 interface ScannedPage extends Page {
@@ -24,21 +26,17 @@ export interface Scan {
 
 const SMALLEST_SIDE = 32;
 /** A claimed character is believed when it is at least this likely, beside the one that was read. */
-const PLAUSIBLE = { lookAlike: Math.log(1 / 1000), other: Math.log(1 / 30) };
+const PLAUSIBLE = { likely: Math.log(1 / 1000), other: Math.log(1 / 30) };
 
 /** Where to look again when a claim fails for each reason. The total is left out: a claim never sways it. */
-const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt, claim: ClaimToCheck) => TextLine[]>> = {
-  number_mismatch: (receipt, claim) => numberLines(originOf(receipt, claim).till?.receipt ?? receipt),
+const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt, claim: ClaimToCheck, till?: TillMatch) => TextLine[]>> = {
+  number_mismatch: (receipt, { receiptNo }) => [...numberLines(receipt), ...linesLike(receipt, receiptNo ?? '')],
   date_mismatch: dateLines,
-  tenant_mismatch: (receipt, claim) => [...headingLines(receipt), ...strangeLines(receipt, claim)],
+  tenant_mismatch: (receipt, _, till) => [...headingLines(receipt), ...(till?.strangeLines ?? [])],
   outlet_missing: headingLines,
-  unknown_till: strangeLines,
+  unknown_till: (receipt, _, till) => till?.strangeLines ?? headingLines(receipt),
   till_rows_missing: dateLines,
 };
-
-function strangeLines(receipt: Receipt, claim: ClaimToCheck): TextLine[] {
-  return originOf(receipt, claim).till?.strangeLines ?? [];
-}
 
 async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thorough'): Promise<Scan> {
   const lines = [];
@@ -57,30 +55,31 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt), ...markLines(receipt)], 'quick');
 }
 
-/** The page with the claimed number in place of one that differs by a look-alike letter, where the print bears that out. */
-function withClaimedLetters({ engine, page }: Scan, claimedNumber: string): Page {
-  const { numbers } = parseReceipt(page);
+/** The page with the claimed number in place of one that was misread, where the print bears that out. */
+function withClaimedNumber({ engine, page }: Scan, claimedNumber: string, tillShapes?: string[]): Page {
   const lines = page.lines.map(line => {
-    const claimed = numbers.flatMap(
-      ({ value, lines }) => (lines.includes(line) && lineAsClaimed(line.text, value, claimedNumber)) || []
-    )[0];
-    if (!claimed) return line;
-    const odds = supportFor(engine, line, claimed.text) - supportFor(engine, line, line.text);
-    return odds > (claimed.isLookAlike ? PLAUSIBLE.lookAlike : PLAUSIBLE.other) ? { ...line, text: claimed.text } : line;
+    const margin = ({ text, isLikely }: ClaimedLine) =>
+      supportFor(engine, line, text) - supportFor(engine, line, line.text) - (isLikely ? PLAUSIBLE.likely : PLAUSIBLE.other);
+    const claimed = line.reads.length > 1 && best(linesAsClaimed(line.text, claimedNumber, tillShapes), margin);
+    return claimed && margin(claimed) > 0 ? { ...line, text: claimed.text } : line;
   });
   return { ...page, lines };
+}
+
+async function reasonsOnCloserLook(scan: Scan, receipt: Receipt, claim: ClaimToCheck, reasons: ReviewReason[]): Promise<ReviewReason[]> {
+  const { till } = originOf(receipt, claim);
+  const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(till?.receipt ?? receipt, claim, till) ?? []);
+  const closer = await lookAgain(scan, doubted, 'thorough');
+  const page = reasons.includes('number_mismatch') ? withClaimedNumber(closer, claim.receiptNo ?? '', till?.shapes) : closer.page;
+  const remaining = reasonsAgainst(parseReceipt(page), claim);
+  return [...new Set([...remaining, ...reasons.filter(reason => !(reason in LINES_TO_DOUBT))])];
 }
 
 /** Compares a claim with the scan. A mismatch earns the lines concerned a closer look, which changes nothing in the reading. */
 export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdict> {
   const receipt = parseReceipt(scan.page);
-  let reasons = reasonsAgainst(receipt, claim);
-  const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(receipt, claim) ?? []);
-  if (doubted.length > 0) {
-    const closer = await lookAgain(scan, doubted, 'thorough');
-    const settled = reasons.filter(reason => !(reason in LINES_TO_DOUBT));
-    reasons = [...new Set([...settled, ...reasonsAgainst(parseReceipt(withClaimedLetters(closer, claim.receiptNo ?? '')), claim)])];
-  }
+  const atFirst = reasonsAgainst(receipt, claim);
+  const reasons = atFirst.some(reason => reason in LINES_TO_DOUBT) ? await reasonsOnCloserLook(scan, receipt, claim, atFirst) : atFirst;
   return { match: reasons.length === 0, reasons, reading: readingOf(receipt), transcript: transcriptOf(receipt) };
 }
 

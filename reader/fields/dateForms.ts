@@ -129,7 +129,9 @@ const HOUR = /[01]\d|2[0-3]/;
 const MINUTE = /[0-5]\d/;
 const SECOND = MINUTE;
 const HALF_OF_DAY = /[AP]M/;
-const COLON_TIME = regex`(${HOUR}|\d) ?: ?(${MINUTE})(?::(${SECOND}))? ?(${HALF_OF_DAY})?`;
+/** Not the misread O of `NO:12345`. */
+const ONE_DIGIT_HOUR = /[1-9]|(?<![A-Z])0/;
+const COLON_TIME = regex`(${HOUR}|${ONE_DIGIT_HOUR}) ?: ?(${MINUTE})(?::(${SECOND}))? ?(${HALF_OF_DAY})?`;
 
 const TIME_WORD = /JAM|PUKUL|WAKTU|TIME/;
 const AT_START_OR_AFTER_TIME_WORD = regex`(?<=(?:^|${TIME_WORD})[ ,:|(-]{0,4})`;
@@ -145,7 +147,7 @@ export function timeIn(text: string): string | null {
   return [String(hour).padStart(2, '0'), minutes, seconds].filter(Boolean).join(':');
 }
 
-const WHOLE_TIMES = everywhere(regex`${NO_DIGIT_BEFORE}${COLON_TIME}`);
+const WHOLE_TIMES = everywhere(regex`${NO_DIGIT_BEFORE}${COLON_TIME}(?!\d)`);
 
 /** The text with a bar for each character of a date or a time, so that the rest keeps its place. */
 export function withoutDatesAndTimes(text: string): string {

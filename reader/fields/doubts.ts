@@ -4,12 +4,15 @@ import { mentionsPurchaseDate } from './date';
 import { kindOfLabel } from './figures';
 import { resemblesMark } from './markWords';
 import { mightHoldNumber } from './numberForms';
+import { likelyNumbers } from './numbers';
 import type { Receipt } from './receipt';
 import { anyOf } from './regex';
 import type { Row } from './rows';
+import { compact, distanceWithin } from './spelling';
 
 const MOST_SUSPECT_ROWS = 3;
 const MOST_SUMMARY_ROWS = 7;
+const MISREAD_SHARE = 0.3;
 
 const LIKE_TIME = /\d ?:\d/;
 const LIKE_DATE = /\d[-/]\d+[-/]\d/;
@@ -28,10 +31,17 @@ export function dateLines(receipt: Receipt): TextLine[] {
 
 /** The lines that hold a receipt number, or else those that look as if they should. */
 export function numberLines(receipt: Receipt): TextLine[] {
-  const withNumber = receipt.numbers.flatMap(({ lines }) => lines);
+  const withNumber = likelyNumbers(receipt.numbers).flatMap(({ lines }) => lines);
   if (receipt.numbers.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) return withNumber;
   const suspects = headAndFoot(receipt).filter(({ text }) => mightHoldNumber(text));
   return [...withNumber, ...digitLines(suspects.slice(0, MOST_SUSPECT_ROWS))];
+}
+
+/** The lines that hold something close to a number. */
+export function linesLike({ layout }: Receipt, number: string): TextLine[] {
+  const wanted = compact(number);
+  const isClose = ({ text }: TextLine) => distanceWithin(compact(text), wanted) < MISREAD_SHARE * wanted.length;
+  return layout.rows.flatMap(({ lines }) => lines.filter(isClose)).slice(0, MOST_SUSPECT_ROWS);
 }
 
 /** The lines of the sums and the payment, unless they already add up. */

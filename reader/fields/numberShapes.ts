@@ -26,8 +26,8 @@ const STAMP_START = /(?<![\d:./])/;
 const CASHIER_AND_TILL = / ?\/[A-Z .]+\/ ?\w\w?$/;
 /** Minimarkets end the date's row with number/cashier/till, some after the software's version and the store's code. A slash may read as 7. */
 export const STAMPS = [
-  regex`${END_OF_TIME}\/${SOFTWARE_VERSION}\/${STORE_CODE}(\d{3,8}?)(?=${CASHIER_AND_TILL_AFTER_MISREAD_SLASH}|\D|$)`,
-  regex`${STAMP_START}(\d{3,8})(?=${CASHIER_AND_TILL})`,
+  regex`${END_OF_TIME}\/${SOFTWARE_VERSION}\/${STORE_CODE}(\d[\dILO]{2,7}(?=\/[A-Z])|\d{3,8}?)(?=${CASHIER_AND_TILL_AFTER_MISREAD_SLASH}|\D|$)`,
+  regex`${STAMP_START}(\d[\dILO]{2,7})(?=${CASHIER_AND_TILL})`,
 ];
 
 // These three are for a text whose dates and times are barred out.

@@ -1,11 +1,10 @@
 import { typedPage } from '../../tests/receipts/typedPage';
-import { NUMBER_CONFIDENCE } from './numbers';
+import { likelyNumbers } from './numbers';
 import { parseReceipt } from './receipt';
 
 const codesOn = (head: string, foot = '') =>
   parseReceipt(typedPage(`TOKO MELATI\n${head}\nKemeja Biru         90.000\nTOTAL               90.000\n${foot}`)).numbers;
-const numbersOn = (head: string, foot = '') =>
-  codesOn(head, foot).flatMap(({ value, confidence }, rank) => (rank === 0 || confidence > NUMBER_CONFIDENCE.possible ? [value] : []));
+const numbersOn = (head: string, foot = '') => likelyNumbers(codesOn(head, foot)).map(({ value }) => value);
 
 test.each([
   ['Bon K123-456-0501AB7C Kasir : Ani', 'K123-456-0501AB7C'],
@@ -63,6 +62,10 @@ test.each([
   ['TAXINVOICE NO.3521/06', '3521/06'],
   ['BILL N O HP01-1883', 'HP01-1883'],
   ['CB#: 41876', '41876'],
+  ['Check# 4872L', '48721'],
+  ['05.01.27-18:20/3.0.12/AB1C 4872L/ANI/02', '48721'],
+  ['05.01.27-18:20  3.0.12  48L72/ANI/02', '48172'],
+  ['Invoice #: 0R2701050042', 'OR2701050042'],
 ])('reads the number in %j', (head, number) => expect(numbersOn(head)).toEqual([number]));
 
 test.each([
@@ -75,6 +78,8 @@ test.each([
 ])('reads the number in the footer %j', (foot, number) => expect(numbersOn('', `Terima kasih\n${foot}`)).toEqual([number]));
 
 test.each([
+  ['Nota: 4872L', ['48721', '4872L']],
+  ['Doc No. 15  SO00022185', ['15', 'SO00022185', '15SO00022185']],
   ['TRX 004471', ['004471', 'TRX004471']],
   ['No. Struk: 1010 008 4471  05/01/2027', ['1010', '10100084471']],
 ])('allows for each way in which %j may be typed', (head, numbers) => expect(codesOn(head).map(({ value }) => value)).toEqual(numbers));

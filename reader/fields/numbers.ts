@@ -10,22 +10,30 @@ const EVIDENCE_SCORE: Record<NumberSpan['evidence'], number> = { saleLabel: 6, s
 const BONUS = { dated: 2, long: 1, short: -1 };
 const [SURE_SCORE, LIKELY_SCORE] = [5, 2];
 /** A code that is no more than possible bears out a claim of it, but may be one that other sales share. */
-export const NUMBER_CONFIDENCE = { sure: 0.9, likely: 0.6, possible: 0.4 };
+const CONFIDENCE = { sure: 0.9, likely: 0.6, possible: 0.4 };
 const LONGEST_NUMBER = 48;
 const SHORTEST_WRAPPED = 12;
 const MOST_NUMBERS = 6;
 
-/** Without stray spaces, and with the letter O where a zero was read in a part that has no other digit. */
+/** A zero in a part that has no other digit, or before the letters that open a number. */
+const PART_WITH_LETTER_O = /^(?:0?[A-Z]){2,}$|^0(?=[A-Z]+\d{4})/;
+/** A lone L among digits. */
+const MISREAD_ONE = /(?<=^\d+)L(?=\d*$)/;
+
+/** Without stray spaces, and with the letter O where a zero is unlikely. */
 const cleanNumber = (code: string) =>
   code
     .replace(/ /g, '')
     .replace(/,/g, '.')
-    .replace(/[A-Z0-9]+/g, part => (/^(?:0?[A-Z]){2,}$/.test(part) ? part.replace(/0/g, 'O') : part));
+    .replace(/[A-Z0-9]+/g, part => part.replace(PART_WITH_LETTER_O, letters => letters.replace(/0/g, 'O')));
+
+/** Whether a row is one where the number tends to stand: with the date, or with its label or just below it. */
+const isLikelyRow = (text: string, above: string) =>
+  datesIn(text).length > 0 || hasSaleLabel(text) || (hasSaleLabel(above) && !/\d/.test(above) && !text.includes(' '));
 
 function spansOn(text: string, above: string, date: string | null): NumberSpan[] {
-  const isExpected = datesIn(text).length > 0 || hasSaleLabel(text) || (hasSaleLabel(above) && !/\d/.test(above) && !text.includes(' '));
   const spans = [...labelledSpans(text, above), ...stampSpans(text)];
-  for (const span of [...unlabelledSpans(text, above, date), ...(isExpected ? looseSpans(text) : [])]) {
+  for (const span of [...unlabelledSpans(text, above, date), ...(isLikelyRow(text, above) ? looseSpans(text) : [])]) {
     if (spans.every(({ start, end, evidence }) => evidence === 'place' || end <= span.start || start >= span.end)) spans.push(span);
   }
   return spans;
@@ -37,7 +45,7 @@ function wrappedPart(row: Row, { start, end }: NumberSpan, next: Row | undefined
   return next && end - start >= SHORTEST_WRAPPED && /^[./-][\w./-]*\d$/.test(joined) && datesIn(next.text).length === 0 ? joined : '';
 }
 
-const confidenceOf = (score: number) => NUMBER_CONFIDENCE[score >= SURE_SCORE ? 'sure' : score >= LIKELY_SCORE ? 'likely' : 'possible'];
+const confidenceOf = (score: number) => CONFIDENCE[score >= SURE_SCORE ? 'sure' : score >= LIKELY_SCORE ? 'likely' : 'possible'];
 
 /** Every number that identifies this sale, best first. */
 export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, date: string | null): ParsedField<string>[] {
@@ -50,23 +58,41 @@ export function findNumbers(rows: Row[], figures: Figure[], sections: Sections, 
   const candidates = rows.flatMap((row, index) =>
     spansOn(row.text, rows[index - 1]?.text ?? '', date)
       .filter(span => isBelievable(span, row, index))
-      .map(span => {
+      .flatMap(span => {
         const { start, end, evidence } = span;
         const value = cleanNumber(row.text.slice(start, end) + wrappedPart(row, span, rows[index + 1]));
         const isDated = date !== null && embedsDate(value, date);
         const score =
           EVIDENCE_SCORE[evidence] + (isDated ? BONUS.dated : 0) + (value.length >= 8 ? BONUS.long : value.length <= 3 ? BONUS.short : 0);
         const isStray = evidence === 'shape' && !isDated && (end - start < row.text.length || index < sections.start);
-        return { value, key: receiptNumberKey(value), score, isStray, lines: linesAt(row, start, end) };
+        const candidate = {
+          value,
+          score,
+          isStray,
+          isPlaced: isLikelyRow(row.text, rows[index - 1]?.text ?? ''),
+          lines: linesAt(row, start, end),
+        };
+        return value.length > 3 && MISREAD_ONE.test(value)
+          ? [
+              { ...candidate, value: value.replace(MISREAD_ONE, '1') },
+              { ...candidate, score: 0 },
+            ]
+          : [candidate];
       })
   );
+  const whole = candidates
+    .map(candidate => ({ ...candidate, key: receiptNumberKey(candidate.value) }))
+    .filter(({ value, key }) => value.length <= LONGEST_NUMBER && key !== '0');
   // Beside a sure number, a code in the head or in the middle of a row may be anything.
-  const whole = candidates.filter(({ value, key }) => value.length <= LONGEST_NUMBER && key !== '0');
   const hasSureNumber = whole.some(({ score }) => score >= SURE_SCORE);
   return whole
-    .filter(({ isStray }) => !(isStray && hasSureNumber))
+    .flatMap(candidate => (!(candidate.isStray && hasSureNumber) ? [candidate] : candidate.isPlaced ? [{ ...candidate, score: 0 }] : []))
     .sort((a, b) => b.score - a.score)
     .filter(({ key }, index, ranked) => ranked.findIndex(other => other.key === key) === index)
     .slice(0, MOST_NUMBERS)
     .map(({ value, score, lines }) => ({ value, lines, confidence: confidenceOf(score) }));
 }
+
+/** Without the codes that are no more than possible, unless there is nothing else. */
+export const likelyNumbers = (numbers: ParsedField<string>[]) =>
+  numbers.filter(({ confidence }, rank) => rank === 0 || confidence > CONFIDENCE.possible);

@@ -6,14 +6,15 @@ import type { Receipt } from '../fields/receipt';
 import { compact, distance } from '../fields/spelling';
 import { best } from '../statistics';
 import { labelEnding } from './labels';
+import { isTelling } from './neighbours';
 import { captionsOn, habitsOf } from './saleRows';
 import { shapeOf } from './shapes';
+import { shopperRows } from './shopper';
 import { shopRowsOf } from './shopRows';
 import { rowOf, stretchesOf } from './tillFields';
 import { parseTranscript } from './transcript';
 
 const MISREAD_SHARE = 0.25;
-const FEWEST_CAPTIONS = 3;
 
 function numberFormsOf({ layout: { rows }, numbers, date }: Receipt, receiptNo: string): NumberForm[] {
   const read = numbers.find(({ value }) => receiptNumberKey(value) === receiptNumberKey(receiptNo));
@@ -44,15 +45,13 @@ function dateFormOf({ layout: { rows }, date }: Receipt, purchaseDate: string): 
 }
 
 /** What is kept of a receipt that a person vouched for, or null when it shows too little of the tenant's till. */
-export function exampleOf(transcript: Transcript, { receiptNo, purchaseDate, shopper }: Vouched): TillExample | null {
+export function exampleOf(transcript: Transcript, { receiptNo, purchaseDate, shopper = [] }: Vouched): TillExample | null {
   const receipt = parseTranscript(transcript);
-  const rows = shopRowsOf(receipt, shopper).map(({ row: _, ...kept }) => kept);
-  const captions = captionsOn(receipt);
-  const isBanksSlip = findMarks(receipt).includes('card_slip');
-  if (isBanksSlip || (rows.length === 0 && captions.length < FEWEST_CAPTIONS)) return null;
+  const rows = shopRowsOf(receipt, shopperRows(shopper)).map(({ row: _, ...kept }) => kept);
+  if (findMarks(receipt).includes('card_slip') || !rows.some(isTelling)) return null;
   return {
     rows,
-    captions,
+    captions: captionsOn(receipt, shopRowsOf(receipt)),
     habits: habitsOf(receipt),
     numbers: numberFormsOf(receipt, receiptNo ?? ''),
     date: dateFormOf(receipt, purchaseDate),

@@ -1,7 +1,8 @@
 import { EXAMPLES_TO_KNOW, type LearntTill, type TillExample, type TillProfile } from '../../domain/claims/till';
 import { best } from '../statistics';
+import { isTelling } from './neighbours';
 import { profileOf } from './profile';
-import { isFromElsewhere, replacedRows } from './replacedRows';
+import { replacedRows } from './replacedRows';
 import { overlapOf, runsOfRows } from './runs';
 
 interface Group {
@@ -9,22 +10,38 @@ interface Group {
   profile: TillProfile | null;
 }
 
-const LEAST_AGREEMENT = 0.45;
+const LEAST_AGREEMENT = 0.35;
+const TRACE_OF_AGREEMENT = 0.05;
 
 /** `INV####` and `INV#####` are one way of numbering. */
-const numberings = ({ numbers }: TillExample) => new Set(numbers.flatMap(({ shape }) => [shape.length, shape.replace(/#+/g, '#')]));
+const numberings = ({ numbers }: TillExample) => new Set(numbers.flatMap(({ shape }) => [shape.length, shape.replace(/[\d#]+/g, '#')]));
 
-/** From 0 to 1. The same letterhead alone is not enough, since a shop keeps it when it changes its till. */
-function agreementOf(one: TillExample, other: TillExample): number {
-  const print = overlapOf(runsOfRows(one.rows), runsOfRows(other.rows));
-  const wording = overlapOf(new Set([...one.captions, ...one.habits]), new Set([...other.captions, ...other.habits]));
-  return 0.4 * print + 0.4 * wording + 0.2 * overlapOf(numberings(one), numberings(other));
+const tellingRuns = ({ rows }: TillExample) => runsOfRows(rows.filter(isTelling));
+
+function softwareAgreement(one: TillExample, other: TillExample): number {
+  const wording = one.captions.length + other.captions.length === 0 ? 1 : overlapOf(new Set(one.captions), new Set(other.captions));
+  return (wording * (1 + overlapOf(numberings(one), numberings(other)))) / 2;
 }
 
-/** How well an example sits in a group, or 0 when it does not. */
+/** A shop keeps its letterhead when it changes its software, and its software when it moves. */
+function isAnotherTill(example: TillExample, profile: TillProfile): boolean {
+  // Faded photos are the ones that reach staff, so one changed row is not enough.
+  const changed = new Set(replacedRows(profile.rows, example.rows).map(({ printed }) => printed));
+  return (
+    changed.size > 1 ||
+    (softwareAgreement(example, profile) < LEAST_AGREEMENT / 2 && overlapOf(numberings(example), numberings(profile)) === 0)
+  );
+}
+
+/** Above 0 when two examples print much the same about the shop, or a little of it on the same software. */
+function agreementOf(one: TillExample, other: TillExample): number {
+  const [print, software] = [overlapOf(tellingRuns(one), tellingRuns(other)), softwareAgreement(one, other)];
+  return print >= (software < LEAST_AGREEMENT ? LEAST_AGREEMENT : TRACE_OF_AGREEMENT) ? print + software : 0;
+}
+
 function fitOf(example: TillExample, { members, profile }: Group): number {
   const agreement = Math.max(...members.slice(-EXAMPLES_TO_KNOW).map(member => agreementOf(example, member.example)));
-  return agreement < LEAST_AGREEMENT || (profile && isFromElsewhere(replacedRows(profile.rows, example.rows), true)) ? 0 : agreement;
+  return agreement > 0 && profile && isAnotherTill(example, profile) ? 0 : agreement;
 }
 
 /** Sorts one tenant's examples, oldest first, into its tills. */

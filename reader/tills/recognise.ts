@@ -16,6 +16,8 @@ export interface TillMatch {
   isComplete: boolean;
   /** The paper, with its number and date read where the till prints them. */
   receipt: Receipt;
+  /** The shapes of the till's numbers. */
+  shapes: string[];
   /** The lines that say something else than the till does. */
   strangeLines: TextLine[];
 }
@@ -23,11 +25,11 @@ export interface TillMatch {
 /** The share of the till's print that a faded or cut-off receipt still shows. */
 const LEAST_FIT = 0.3;
 const RUNS_PER_CAPTION = 5;
-const LEAST_CAPTIONS = 0.5;
+const LEAST_CAPTIONS = 0.4;
 const ENOUGH_CAPTIONS = 4;
 /** With no name to go by, the paper must show this share of what the till alone prints. */
 const LEAST_OWN = { ofAllRows: 0.4, ofOneRow: 0.6 };
-const ENOUGH_RUNS = 3;
+const ENOUGH_RUNS = 2;
 /** Text that was read with less confidence may differ by misreading alone. */
 const LEGIBLE = 0.9;
 
@@ -47,7 +49,7 @@ function showsOwnPrint(till: KnownTill, printed: Set<number>, isNumberedAlike: b
   // A neighbour whose till is not known yet prints the mall's address too, so that alone is not enough.
   const particular = till.rows.filter(({ kind }) => kind === 'name' || kind === 'contact');
   const telling = particular.some(({ kind }) => kind === 'contact') ? particular : till.rows;
-  if (isNumberedAlike && telling.some(row => shows([row], LEAST_OWN.ofOneRow, ENOUGH_RUNS))) return true;
+  if (isNumberedAlike && telling.some(row => shows([row], LEAST_OWN.ofOneRow, Math.min(ENOUGH_RUNS, runsOf(row.text).length)))) return true;
   return shows(till.rows, LEAST_OWN.ofAllRows) && shows(telling, LEAST_OWN.ofAllRows);
 }
 
@@ -56,7 +58,7 @@ export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: strin
   if (tills.length === 0) return undefined;
   const [printed, rows, habits] = [unpricedRuns(paper), shopRowsOf(paper), habitsOf(paper)];
   const matches = tills.flatMap(till => {
-    const captionCount = captionsOn(paper, till.captions).length;
+    const captionCount = captionsOn(paper, rows, till.captions).length;
     const fit = fitOf(till, printed, captionCount, tenantNames);
     if (fit < LEAST_FIT) return [];
     const receipt = readAtTill(paper, till);
@@ -64,7 +66,16 @@ export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: strin
     const isFromTill = !isFromElsewhere(replacements, isNamed) && (isNamed || showsOwnPrint(till, printed, hasTillsNumber(receipt, till)));
     const hasCaptions = till.captions.length < ENOUGH_CAPTIONS || captionCount >= LEAST_CAPTIONS * till.captions.length;
     const isComplete = hasCaptions && till.habits.every(habit => habits.includes(habit));
-    return [{ fit, isFromTill, isComplete, receipt, strangeLines: replacements.flatMap(({ printed }) => printed.row.lines) }];
+    return [
+      {
+        fit,
+        isFromTill,
+        isComplete,
+        receipt,
+        shapes: till.numbers.map(({ shape }) => shape),
+        strangeLines: replacements.flatMap(({ printed }) => printed.row.lines),
+      },
+    ];
   });
   return best(matches, ({ fit, isFromTill, isComplete }) => 4 * Number(isFromTill) + 2 * Number(isComplete) + fit);
 }

@@ -44,7 +44,14 @@ export function replacedRows<Printed extends ShopRow>(tillRows: TillRow[], paper
   });
 }
 
-/** Under the tenant's own name, one changed row that is neither an address nor a contact may be a new slogan. */
-export const isFromElsewhere = (replacements: Replacement<ShopRow>[], isNamed: boolean) =>
-  new Set(replacements.map(({ printed }) => printed)).size > (isNamed ? 1 : 0) ||
-  replacements.some(({ known, printed }) => known.kind !== 'name' || printed.kind !== 'name');
+/**
+ * Whether the changes make it another shop's paper, or another outlet's. One changed row need not: it may be a new
+ * help line in the footer or, under the tenant's own name, a new slogan.
+ */
+export function isFromElsewhere(replacements: Replacement<ShopRow>[], isNamed: boolean): boolean {
+  const isDecisive = ({ kind, isLetterhead }: ShopRow) => (isLetterhead ? kind !== 'name' || !isNamed : kind === 'address');
+  return (
+    new Set(replacements.map(({ printed }) => printed)).size > 1 ||
+    replacements.some(({ known, printed }) => [known, printed].some(isDecisive))
+  );
+}

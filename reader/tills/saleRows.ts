@@ -3,6 +3,7 @@ import type { Habit } from '../../domain/claims/till';
 import { datesIn, timeIn } from '../fields/dateForms';
 import { type Figure, kindOfLabel, PAYMENT_KINDS, TOTAL_KINDS } from '../fields/figures';
 import type { Receipt } from '../fields/receipt';
+import { anyOf } from '../fields/regex';
 import type { Row } from '../fields/rows';
 import { mentionOf } from '../fields/spelling';
 import { CAPTIONS } from '../fields/vocabulary/tills';
@@ -12,6 +13,8 @@ const SETTLING_KINDS: Figure['kind'][] = [...PAYMENT_KINDS, 'totalPaid', 'vouche
 
 /** Thousands or cents, and then at most a tax flag. */
 const ENDS_IN_PRICE = /(?<![\d.-])\d{0,6}(?:[.,] ?\d{2,3})+\W{0,2}[A-Z]{0,2}$/;
+const ENDS_IN_FIGURE = anyOf(ENDS_IN_PRICE, /(?:^| )[1-9]\d{1,5}00$/);
+const PAYMENT_ROWS = 3;
 const OPENING_HOURS = /\d[:.]\d\d\D{1,8}\d\d?[:.]\d\d/;
 /** Four digits after a date are its time, with the colon misread. */
 const OPENS_LIKE_TIME = /^[ ,-]{0,3}[0-2]?\d\W?[0-5]\d/;
@@ -33,12 +36,18 @@ function showsTime({ text }: Row): boolean {
   return timeIn(text) !== null && (dates.length > 0 || !OPENING_HOURS.test(text));
 }
 
-function showsPayment({ layout, figures, total }: Receipt): boolean {
-  // A sentence such as "Silakan datang kembali" has a payment's word, and no figure.
-  const isPayment = ({ text }: Row) => /[\d:]|^\S+$/.test(text) && SETTLING_KINDS.includes(kindOfLabel(text));
-  const totalRow = figures.find(({ kind }) => TOTAL_KINDS.includes(kind))?.row ?? Infinity;
-  const isUnknownMeans = ({ kind, row, value }: Figure) => kind === 'other' && row > totalRow && value >= (total?.value ?? 0);
-  return layout.rows.some(isPayment) || figures.some(figure => SETTLING_KINDS.includes(figure.kind) || isUnknownMeans(figure));
+function showsPayment({ layout: { rows }, total }: Receipt): boolean {
+  const kinds = rows.map(({ text }) => kindOfLabel(text));
+  const isTotal = ({ lines }: Row, index: number) =>
+    TOTAL_KINDS.includes(kinds[index] ?? 'other') || lines.some(line => total?.lines.includes(line));
+  const totalRow = rows.map(isTotal).lastIndexOf(true);
+  return rows.some(({ text }, index) => {
+    const kind = kinds[index] ?? 'other';
+    // A sentence such as "Silakan datang kembali" has a payment's word, and no figure.
+    if (SETTLING_KINDS.includes(kind)) return /[\d:]|^\S+$/.test(text);
+    // An amount just below the total is paid by some means that has no word here, or whose word has faded.
+    return kind === 'other' && index > totalRow && index <= totalRow + PAYMENT_ROWS && ENDS_IN_FIGURE.test(text);
+  });
 }
 
 const SHOWS: [Habit, (receipt: Receipt) => boolean][] = [
@@ -50,6 +59,8 @@ export const habitsOf = (receipt: Receipt): Habit[] => SHOWS.filter(([, shows]) 
 
 const CAPTION_TESTS = new Map(CAPTIONS.map(caption => [caption, mentionOf([caption])]));
 
-/** Those of the captions that the paper prints. */
-export const captionsOn = ({ layout }: Receipt, captions = CAPTIONS) =>
-  captions.filter(caption => layout.rows.some(({ text }) => CAPTION_TESTS.get(caption)?.(text)));
+/** Those of the captions that the paper prints, apart from the rows about the shop. */
+export function captionsOn({ layout }: Receipt, shopRows: { row: Row }[], captions = CAPTIONS): string[] {
+  const rows = layout.rows.filter(row => shopRows.every(shopRow => shopRow.row !== row));
+  return captions.filter(caption => rows.some(({ text }) => CAPTION_TESTS.get(caption)?.(text)));
+}

@@ -1,4 +1,3 @@
-// The shape of a receipt number. It holds no digit, so that nothing here can turn one digit into another.
 import { compact, looksAlike } from '../fields/spelling';
 import { DIGIT_FOR, LETTER_FOR } from '../fields/vocabulary/lookAlikes';
 
@@ -6,8 +5,16 @@ import { DIGIT_FOR, LETTER_FOR } from '../fields/vocabulary/lookAlikes';
 const CHARACTERS_A_MISREAD = 4;
 /** In a random code, a few examples agree by chance on which places hold digits. */
 const AROUND_RANDOM = /[#@]{0,3}\?[#@]{0,3}/g;
+/** A counter's higher digits change too, though a few examples need not show it. */
+const BEFORE_VARYING_DIGIT = /\d{1,3}(?=[#?])/g;
+const LAST_DIGITS = /\d(?=(?:\D*\d){0,3}\D*$)/g;
 
-export const shapeOf = (number: string) => compact(number).replace(/\d/g, '#');
+const asVarying = (digits: string) => '#'.repeat(digits.length);
+
+/** The last digits are taken to vary, and so the shape does not say which sale it was. */
+export const shapeOf = (number: string) => compact(number).replace(LAST_DIGITS, asVarying);
+
+export const withoutDigits = (shape: string) => shape.replace(/\d+/g, asVarying);
 
 /** The shape that these, of one length, all have. */
 export function commonShape([first = '', ...others]: string[]): string {
@@ -15,15 +22,19 @@ export function commonShape([first = '', ...others]: string[]): string {
     const seen = [character, ...others.map(shape => shape.charAt(at))].join('');
     if ([...seen].every(other => other === character)) return character;
     // People type O for 0 and I for 1, and the other way round.
-    return /^[#OI]+$/.test(seen) ? '#' : seen.includes('#') ? '?' : '@';
+    return /^[\d#OI]+$/.test(seen) ? '#' : /[\d#]/.test(seen) ? '?' : '@';
   });
-  return places.join('').replace(AROUND_RANDOM, stretch => '?'.repeat(stretch.length));
+  return places
+    .join('')
+    .replace(BEFORE_VARYING_DIGIT, asVarying)
+    .replace(AROUND_RANDOM, stretch => '?'.repeat(stretch.length));
 }
 
+/** Any digit fits where the shape has one, so that none is turned into another. */
 function characterFor(seen: string, place: string): string | undefined {
   const isDigit = /\d/.test(seen);
   if (place === '?' || place === seen) return seen;
-  if (place === '#') return isDigit ? seen : DIGIT_FOR[seen];
+  if (/[\d#]/.test(place)) return isDigit ? seen : DIGIT_FOR[seen];
   if (place === '@') return isDigit ? LETTER_FOR[seen] : seen;
   return looksAlike(seen, place) ? place : undefined;
 }

@@ -12,7 +12,7 @@ import { NO_LETTER_AFTER, NO_LETTER_BEFORE, WEB_ADDRESS } from '../fields/vocabu
 import { SOCIAL_NETWORKS } from '../fields/vocabulary/shops';
 import * as WORDS from '../fields/vocabulary/tills';
 import { isPriced, lastSumRow } from './saleRows';
-import { namesShopper } from './shopper';
+import type { IsPersonal } from './shopper';
 
 export interface PrintedShopRow extends ShopRow {
   row: Row;
@@ -22,24 +22,28 @@ const MOST_LETTERHEAD_ROWS = 12;
 const MOST_FOOTER_ROWS = 8;
 const [FEWEST_CHARACTERS, MOST_CHARACTERS] = [4, 60];
 /** An address or a phone number this close below a shopper's row is theirs. */
-const SHOPPER_BLOCK_ROWS = 3;
+const SHOPPER_BLOCK_ROWS = 6;
+/** With a look-alike allowed, SARAN would be found in Sarah. */
+const AS_SPELT = 0.2;
 
-const mentionsBuilding = mentionOf(WORDS.BUILDING_WORDS);
+const mentionsBuilding = mentionOf(WORDS.BUILDING_WORDS, AS_SPELT);
 const mentionsContact = mentionOf([...WORDS.CONTACT_LABELS, ...SOCIAL_NETWORKS]);
 const mentionsMaker = mentionOf(WORDS.MAKER_WORDS);
-const mentionsNotice = mentionOf(WORDS.NOTICE_WORDS);
+const mentionsNotice = mentionOf(WORDS.NOTICE_WORDS, AS_SPELT);
 const mentionsSalutation = mentionOf(WORDS.SALUTATIONS);
 const mentionsTitle = mentionOf(WORDS.TITLES);
 
 const SALE_DETAIL = regex`${NO_LETTER_BEFORE}${patternOf(WORDS.SALE_DETAIL_LABELS)}${NO_LETTER_AFTER}`;
+/** `Jl.`, misread or run into the street's name. */
+const OPENS_WITH_STREET = /^(?:JL|J[1I]?\.)/;
 const PHONE_ALONE = /^\(?(?:0|\+\d)[\d ()./-]{8,}$/;
 const UNLABELLED_CONTACT = anyOf(PHONE_ALONE, NPWP, WEB_ADDRESS);
 /** The part of an e-mail address that may be a person's name. */
 const MAILBOX = /[\w.+-]+(?=@[\w-]+\.)/g;
 
 function kindOf(text: string): 'address' | 'contact' | null {
-  if (mentionsContact(text) || UNLABELLED_CONTACT.test(text)) return 'contact';
-  return mentionsAddress(text) || mentionsBuilding(text) ? 'address' : null;
+  if ((mentionsContact(text) && /[\d:@]/.test(text)) || UNLABELLED_CONTACT.test(text)) return 'contact';
+  return OPENS_WITH_STREET.test(text) || mentionsAddress(text) || mentionsBuilding(text) ? 'address' : null;
 }
 
 function shopRow(row: Row, kind: ShopRow['kind'], isLetterhead: boolean): PrintedShopRow {
@@ -49,14 +53,14 @@ function shopRow(row: Row, kind: ShopRow['kind'], isLetterhead: boolean): Printe
 }
 
 /** The opening rows, down to the last that says where the shop is or how to reach it. Without one, the first alone. */
-function letterheadOf({ layout, numbers }: Receipt, isPersonal: (row: Row) => boolean): PrintedShopRow[] {
+function letterheadOf({ layout, numbers }: Receipt, isPersonal: IsPersonal): PrintedShopRow[] {
   const numbered = numbers.slice(0, 1).flatMap(({ lines }) => lines);
   const opening: PrintedShopRow[] = [];
   for (const row of layout.rows.slice(0, MOST_LETTERHEAD_ROWS)) {
     const { text, lines } = row;
     const kind = kindOf(text);
     if (!kind && isPriced(text)) break;
-    if (isPersonal(row)) {
+    if (isPersonal(row, opening.length > 0 ? 'letterhead' : 'heading')) {
       if (opening.length > 0) break;
       continue;
     }
@@ -69,14 +73,14 @@ function letterheadOf({ layout, numbers }: Receipt, isPersonal: (row: Row) => bo
   return opening.slice(0, Math.max(1, ...opening.map(({ kind }, index) => (kind === 'name' ? 0 : index + 1))));
 }
 
-function footerOf({ layout: { rows } }: Receipt, isPersonal: (row: Row) => boolean): PrintedShopRow[] {
+function footerOf({ layout: { rows } }: Receipt, isPersonal: IsPersonal): PrintedShopRow[] {
   const start = lastSumRow(rows) + 1;
   if (start === 0) return [];
   const footer = rows.flatMap((row, index) => {
     const { text } = row;
-    if (index < start || isPersonal(row) || mentionsSalutation(text) || datesIn(text).length > 0) return [];
+    if (index < start || isPersonal(row, 'footer') || mentionsSalutation(text) || datesIn(text).length > 0) return [];
     const above = rows.slice(Math.max(start, index - SHOPPER_BLOCK_ROWS), index);
-    const kind = above.some(isPersonal) ? null : kindOf(text);
+    const kind = above.some(other => isPersonal(other, 'footer')) ? null : kindOf(text);
     const isMakers = mentionsMaker(text) || (kind !== null && mentionsMaker(above.at(-1)?.text ?? ''));
     if (kind && !isMakers) return [shopRow(row, kind, false)];
     return (isMakers || mentionsNotice(text)) && !isPriced(text) && !SALE_DETAIL.test(text) ? [shopRow(row, 'notice', false)] : [];
@@ -84,8 +88,8 @@ function footerOf({ layout: { rows } }: Receipt, isPersonal: (row: Row) => boole
   return footer.filter(({ text }) => text.length > FEWEST_CHARACTERS).slice(0, MOST_FOOTER_ROWS);
 }
 
-/** The letterhead and the footer, from the top down. `shopper` is whatever is known of who bought. */
-export function shopRowsOf(receipt: Receipt, shopper: string[] = []): PrintedShopRow[] {
-  const isPersonal = namesShopper(receipt.layout.rows, shopper);
-  return [...letterheadOf(receipt, isPersonal), ...footerOf(receipt, isPersonal)];
-}
+/** The letterhead and the footer, from the top down. Rows that are only compared, and not kept, need no `isPersonal`. */
+export const shopRowsOf = (receipt: Receipt, isPersonal: IsPersonal = () => false) => [
+  ...letterheadOf(receipt, isPersonal),
+  ...footerOf(receipt, isPersonal),
+];

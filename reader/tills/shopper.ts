@@ -1,29 +1,37 @@
 import { anyOf, regex } from '../fields/regex';
 import type { Row } from '../fields/rows';
 import { compact, mentionOf, patternOf } from '../fields/spelling';
+import { NUMBER_WORDS } from '../fields/vocabulary/numbers';
 import { NO_LETTER_AFTER, NO_LETTER_BEFORE } from '../fields/vocabulary/patterns';
 import { HONORIFICS, SHOPPER_LABELS } from '../fields/vocabulary/tills';
+
+/** Whether a row is about the shopper. */
+export type IsPersonal = (row: Row, place: keyof typeof ABOUT_SHOPPER) => boolean;
 
 const SHORTEST_DETAIL = 3;
 
 /** `Layanan Pelanggan` and `Customer Care` are the shop's own desk. */
 const NOT_AFTER_DESK = /(?<!(?:LAYANAN|SUARA|PENGADUAN) ?)/;
 const NO_DESK_AFTER = /(?! ?(?:CARE|SERVICE))/;
-const LABEL = regex`${NO_LETTER_BEFORE}${NOT_AFTER_DESK}${patternOf(SHOPPER_LABELS)}${NO_DESK_AFTER}${NO_LETTER_AFTER}`;
+const LABEL = regex`${NOT_AFTER_DESK}${patternOf(SHOPPER_LABELS)}${NO_DESK_AFTER}${NO_LETTER_AFTER}`;
 const HONORIFIC = regex`(?:^|, ?)${patternOf(HONORIFICS)}[. ]`;
 /** `a/n` or `a.n.`, Indonesian for "in the name of". */
 const IN_THE_NAME_OF = /\bA[./]N\b/;
 const MASKED_NUMBER = /[*X]{4}[ -]?\d{3}|\d[ -]?[*X]{4}/;
-const ABOUT_SHOPPER = anyOf(LABEL, HONORIFIC, IN_THE_NAME_OF, MASKED_NUMBER);
-/** A shop's own name may hold any of those words, but no colon after it. */
-const ABOUT_SHOPPER_IN_HEADING = anyOf(regex`${LABEL}.*[:#]`, IN_THE_NAME_OF, MASKED_NUMBER);
+const BEYOND_DOUBT = anyOf(regex`${LABEL}[A-Z .]{0,10}[:#]`, IN_THE_NAME_OF, MASKED_NUMBER);
 
-/** A test for the rows that are about the shopper: by a label, or by one of the details that are known of them. */
-export function namesShopper(rows: Row[], details: string[]): (row: Row) => boolean {
-  const heading = rows.find(({ text }) => /[A-Z]{3}/.test(text));
+/** The higher a row, the likelier that such a word is the shop's own, as in `Pak Kumis` or `Centre Point`. */
+const ABOUT_SHOPPER = {
+  heading: BEYOND_DOUBT,
+  letterhead: anyOf(BEYOND_DOUBT, HONORIFIC, regex`^\W*${patternOf(NUMBER_WORDS)}?\W*${LABEL}`),
+  footer: anyOf(BEYOND_DOUBT, HONORIFIC, regex`${anyOf(NO_LETTER_BEFORE, patternOf(NUMBER_WORDS))}${LABEL}`),
+};
+
+/** Tells the shopper's rows by their labels, and by the details that are known of them. */
+export function shopperRows(details: string[]): IsPersonal {
   // A phone number is printed with a zero as often as with its country's code.
-  const mentionsDetail = mentionOf(
-    details.map(detail => detail.replace(/^\+62/, '')).filter(detail => compact(detail).length >= SHORTEST_DETAIL)
-  );
-  return row => (row === heading ? ABOUT_SHOPPER_IN_HEADING : ABOUT_SHOPPER).test(row.text) || mentionsDetail(row.text);
+  const known = details.map(detail => detail.replace(/^\+62/, '')).filter(detail => compact(detail).length >= SHORTEST_DETAIL);
+  const mentionsDetail = mentionOf(known);
+  const givenNames = known.flatMap(detail => detail.split(' ')).map(compact);
+  return ({ text }, place) => ABOUT_SHOPPER[place].test(text) || mentionsDetail(text) || givenNames.includes(compact(text));
 }

@@ -8,7 +8,7 @@ import type { Receipt } from '../fields/receipt';
 import { linesAt, type Row } from '../fields/rows';
 import { compact } from '../fields/spelling';
 import { isSameLabel, labelEnding } from './labels';
-import { prefixOf, settle, shapeOf } from './shapes';
+import { prefixOf, settle, withoutDigits } from './shapes';
 
 type Forms = Pick<TillExample, 'numbers' | 'date'>;
 
@@ -50,7 +50,7 @@ function inShape(number: string, { shape }: NumberForm): string | null {
 export const hasTillsNumber = ({ numbers }: Receipt, till: Forms) =>
   numbers.some(({ value }) => till.numbers.some(form => inShape(value, form)));
 
-const digitPlaces = (number: string) => shapeOf(number).replace(/[A-Z]/g, '@');
+const digitPlaces = (number: string) => withoutDigits(compact(number)).replace(/[A-Z]/g, '@');
 
 function numbersAt(receipt: Receipt, forms: NumberForm[]): ParsedField<string>[] {
   const read = receipt.numbers.map(number => ({ number, settled: forms.flatMap(form => inShape(number.value, form) ?? []) }));

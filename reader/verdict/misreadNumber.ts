@@ -1,38 +1,73 @@
+// What a line would say if the claimed number were the printed one. Whether it does is for the recogniser to judge.
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
-import { compact, looksAlike } from '../fields/spelling';
+import { capitals, compact, looksAlike } from '../fields/spelling';
+import { best, sum } from '../statistics';
 
-/** The line as it would read if the claimed number were the printed one. */
 export interface ClaimedLine {
   text: string;
-  /** Whether it takes no more than swapping characters that are known to look alike. */
-  isLookAlike: boolean;
+  /** Whether each change undoes a mistake that the recogniser is known to make, or one in what the till never varies. */
+  isLikely: boolean;
 }
 
-const MOST_MISREAD = 2;
-const CHARACTERS_A_MISREAD = 3;
+/** Puts `text` in the place of `length` of the line's letters and digits. */
+interface Change {
+  at: number;
+  length: 0 | 1;
+  text: string;
+  isLikely: boolean;
+}
+
+const MOST_CHANGES = 2;
+const CHARACTERS_A_CHANGE = 4;
+const SHORTEST_NUMBER = 3;
+const LIKE_SLASH = /[71IL]/;
 
 const isDigit = (character: string) => /\d/.test(receiptNumberKey(character));
+const isSame = (one: string, other: string) => receiptNumberKey(one) === receiptNumberKey(other);
 
-/**
- * Null when that takes more than a misread letter or two, or the letters that the number's start has lost.
- * One digit never stands in for another: the next sale's number differs by just that.
- */
-export function lineAsClaimed(lineText: string, readNumber: string, claimedNumber: string): ClaimedLine | null {
-  const [read, whole] = [compact(readNumber), compact(claimedNumber)];
-  const [lost, claimed] = [whole.slice(0, -read.length), whole.slice(-read.length)];
-  const start = compact(lineText).replace(/O/g, '0').indexOf(read.replace(/O/g, '0'));
-  if (start < 0 || claimed.length !== read.length || [...lost].some(isDigit)) return null;
+/** Every way in which a few changes make the line's letters and digits, from `start`, open with the number. */
+function waysToRead(seen: string, start: number, number: string, tillShape: string): Change[][] {
+  const claimed = compact(number);
+  const parts = capitals(number).split('/');
+  const slashes = parts.slice(1).map((_, index) => sum(parts.slice(0, index + 1).map(part => compact(part).length)));
+  const allowed = Math.min(MOST_CHANGES, Math.ceil(claimed.length / CHARACTERS_A_CHANGE));
 
-  const differences = [...read]
-    .map((seen, at) => [seen, claimed.charAt(at)] as const)
-    .filter(([a, b]) => receiptNumberKey(a) !== receiptNumberKey(b));
-  const isTooFar = differences.length + lost.length > Math.min(MOST_MISREAD, whole.length / CHARACTERS_A_MISREAD);
-  if (isTooFar || differences.some(([a, b]) => isDigit(a) && isDigit(b))) return null;
+  function from(at: number, place: number, changes: Change[]): Change[][] {
+    if (changes.length > allowed) return [];
+    if (place === claimed.length) return [changes];
+    const [read, wanted] = [seen.charAt(at), claimed.charAt(place)];
+    if (isSame(read, wanted)) return from(at + 1, place + 1, changes);
 
-  let at = -start - 1;
-  const text = lineText.replace(/[A-Z0-9]/gi, seen => {
-    const wanted = claimed.charAt(++at);
-    return (at === 0 ? lost : '') + (wanted === '' || receiptNumberKey(wanted) === receiptNumberKey(seen) ? seen : wanted);
-  });
-  return { text, isLookAlike: differences.every(([a, b]) => looksAlike(a, b)) };
+    // Where the number varies, one digit never stands in for another: the next sale's number differs by just that.
+    const isFixed = tillShape.charAt(place) === wanted;
+    const isSwap = read !== '' && (isFixed || !isDigit(read) || !isDigit(wanted));
+    const isLost = isFixed || !isDigit(wanted) || wanted === claimed.charAt(place - 1);
+    const change = (length: 0 | 1, text: string, isLikely: boolean) => [...changes, { at, length, text, isLikely }];
+    return [
+      ...(isSwap ? from(at + 1, place + 1, change(1, wanted, isFixed || looksAlike(read, wanted))) : []),
+      ...(isLost ? from(at, place + 1, change(0, wanted, isFixed || place === 0)) : []),
+      ...(slashes.includes(place) && LIKE_SLASH.test(read) ? from(at + 1, place, change(1, '/', true)) : []),
+    ];
+  }
+  return from(start, 0, []);
+}
+
+function withChanges(lineText: string, changes: Change[]): ClaimedLine {
+  const places = [...lineText.matchAll(/[A-Z0-9]/gi)].map(({ index }) => index);
+  const text = changes.reduceRight((rest, { at, length, text }) => {
+    const index = places[at] ?? (places.at(-1) ?? 0) + 1;
+    return rest.slice(0, index) + text + rest.slice(index + length);
+  }, lineText);
+  return { text, isLikely: changes.every(({ isLikely }) => isLikely) };
+}
+
+/** The nearest readings of the line that hold the claimed number. `tillShapes` say what a known till never varies in it. */
+export function linesAsClaimed(lineText: string, claimedNumber: string, tillShapes: string[] = []): ClaimedLine[] {
+  const { length } = compact(claimedNumber);
+  if (length < SHORTEST_NUMBER) return [];
+  const seen = lineText.replace(/[^A-Z0-9]/gi, '').toUpperCase();
+  const tillShape = tillShapes.find(shape => shape.length === length) ?? '';
+  const ways = [...seen].flatMap((_, start) => waysToRead(seen, start, claimedNumber, tillShape));
+  const fewest = best(ways, changes => -changes.length)?.length;
+  return ways.filter(changes => changes.length === fewest).map(changes => withChanges(lineText, changes));
 }

@@ -1,8 +1,9 @@
 import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
 import { receiptNumberKey } from '../../domain/claims/receiptNumber';
+import { embedsDate } from '../fields/dateForms';
 import { inflatedTotals } from '../fields/inflatedTotal';
 import { findMarks } from '../fields/marks';
-import { NUMBER_CONFIDENCE } from '../fields/numbers';
+import { likelyNumbers } from '../fields/numbers';
 import { partPaid } from '../fields/partPayment';
 import type { Receipt } from '../fields/receipt';
 import { itemRowsOf } from '../fields/rowsDigest';
@@ -23,10 +24,7 @@ export const UNREADABLE: Verdict = {
 
 export function readingOf({ total, numbers, date, layout, sections, figures }: Receipt): Reading {
   // A short number beside a better one is the day's running count, which other sales will share.
-  const unique = numbers.filter(
-    ({ value, confidence }, index) =>
-      index === 0 || (confidence > NUMBER_CONFIDENCE.possible && receiptNumberKey(value).length > LONGEST_DAILY_COUNT)
-  );
+  const unique = likelyNumbers(numbers).filter(({ value }, index) => index === 0 || receiptNumberKey(value).length > LONGEST_DAILY_COUNT);
   return {
     totalIdr: total?.value ?? null,
     paidIdr: partPaid(figures) || undefined,
@@ -44,6 +42,10 @@ function showsOutlet({ layout, sections }: Receipt, outletText: string): boolean
   const paper = compact(layout.rows.map(({ text }, index) => (sections.isBody(index) ? '' : text)).join(''));
   return distanceWithin(paper, outlet) <= OUTLET_MISTAKES_PER_LETTER * outlet.length;
 }
+
+/** Where the date itself is illegible, a number that has it packed in still bears it out. */
+const showsDate = ({ date, numbers }: Receipt, purchaseDate: string) =>
+  date ? [date.value, date.alternative].includes(purchaseDate) : numbers.some(({ value }) => embedsDate(value, purchaseDate));
 
 /** Whether the paper names the tenant, and how it compares with the tenant's tills. */
 export function originOf(paper: Receipt, { tenantNames, otherTenantNames = [], tills = [] }: ClaimToCheck) {
@@ -69,7 +71,7 @@ export function reasonsAgainst(paper: Receipt, claim: ClaimToCheck): ReviewReaso
     ['outlet_missing', !!claim.outletText && !showsOutlet(receipt, claim.outletText)],
     ['unknown_till', isNamed && !till?.isFromTill && !!claim.tills?.length],
     ['till_rows_missing', !!till?.isFromTill && !till.isComplete],
-    ['date_mismatch', ![date?.value, date?.alternative].includes(claim.purchaseDate)],
+    ['date_mismatch', !showsDate(receipt, claim.purchaseDate)],
     ['no_number', claimedKey === null],
   ];
   return [...failures.filter(([, hasFailed]) => hasFailed).map(([reason]) => reason), ...marks];
