@@ -1,8 +1,9 @@
-import { EXAMPLES_TO_KNOW, type LearntTill, type TillExample, type TillProfile } from '../../domain/claims/till';
+import { EXAMPLES_TO_KNOW, type LearntTill, type ShopRow, type TillExample, type TillProfile } from '../../domain/claims/till';
 import { best } from '../statistics';
 import { isTelling } from './neighbours';
 import { profileOf } from './profile';
 import { replacedRows } from './replacedRows';
+import { ALIKE, likenessOf } from './rowLikeness';
 import { overlapOf, runsOfRows } from './runs';
 
 interface Group {
@@ -11,12 +12,10 @@ interface Group {
 }
 
 const LEAST_AGREEMENT = 0.35;
-const TRACE_OF_AGREEMENT = 0.05;
+const FULL_LETTERHEAD: ShopRow['kind'][] = ['name', 'address', 'contact'];
 
 /** `INV####` and `INV#####` are one way of numbering. */
 const numberings = ({ numbers }: TillExample) => new Set(numbers.flatMap(({ shape }) => [shape.length, shape.replace(/[\d#]+/g, '#')]));
-
-const tellingRuns = ({ rows }: TillExample) => runsOfRows(rows.filter(isTelling));
 
 function softwareAgreement(one: TillExample, other: TillExample): number {
   const wording = one.captions.length + other.captions.length === 0 ? 1 : overlapOf(new Set(one.captions), new Set(other.captions));
@@ -33,10 +32,17 @@ function isAnotherTill(example: TillExample, profile: TillProfile): boolean {
   );
 }
 
-/** Above 0 when two examples print much the same about the shop, or a little of it on the same software. */
+/** Both letterheads were read in full, and no row of one is like a row of the other. */
+function areOtherShops(...examples: [TillExample, TillExample]): boolean {
+  const [one = [], other = []] = examples.map(({ rows }) => rows.filter(isTelling));
+  const isFull = (rows: ShopRow[]) => FULL_LETTERHEAD.every(kind => rows.some(row => row.kind === kind));
+  return isFull(one) && isFull(other) && one.every(({ text }) => other.every(row => likenessOf(row.text, text) < ALIKE));
+}
+
+/** Above 0 when two examples agree. Faded photos of one till may share little but its wording and its numbering. */
 function agreementOf(one: TillExample, other: TillExample): number {
-  const [print, software] = [overlapOf(tellingRuns(one), tellingRuns(other)), softwareAgreement(one, other)];
-  return print >= (software < LEAST_AGREEMENT ? LEAST_AGREEMENT : TRACE_OF_AGREEMENT) ? print + software : 0;
+  const [print, software] = [overlapOf(runsOfRows(one.rows), runsOfRows(other.rows)), softwareAgreement(one, other)];
+  return Math.max(print, software) < LEAST_AGREEMENT || areOtherShops(one, other) ? 0 : print + software;
 }
 
 function fitOf(example: TillExample, { members, profile }: Group): number {

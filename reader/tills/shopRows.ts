@@ -12,7 +12,7 @@ import { NO_LETTER_AFTER, NO_LETTER_BEFORE, WEB_ADDRESS } from '../fields/vocabu
 import { SOCIAL_NETWORKS } from '../fields/vocabulary/shops';
 import * as WORDS from '../fields/vocabulary/tills';
 import { isPriced, lastSumRow } from './saleRows';
-import type { IsPersonal } from './shopper';
+import { type IsPersonal, mentionsHelpLine } from './shopper';
 
 export interface PrintedShopRow extends ShopRow {
   row: Row;
@@ -42,7 +42,7 @@ const UNLABELLED_CONTACT = anyOf(PHONE_ALONE, NPWP, WEB_ADDRESS);
 const MAILBOX = /[\w.+-]+(?=@[\w-]+\.)/g;
 
 function kindOf(text: string): 'address' | 'contact' | null {
-  if ((mentionsContact(text) && /[\d:@]/.test(text)) || UNLABELLED_CONTACT.test(text)) return 'contact';
+  if (((mentionsContact(text) || mentionsHelpLine(text)) && /[\d:@]/.test(text)) || UNLABELLED_CONTACT.test(text)) return 'contact';
   return OPENS_WITH_STREET.test(text) || mentionsAddress(text) || mentionsBuilding(text) ? 'address' : null;
 }
 
@@ -80,7 +80,7 @@ function footerOf({ layout: { rows } }: Receipt, isPersonal: IsPersonal): Printe
     const { text } = row;
     if (index < start || isPersonal(row, 'footer') || mentionsSalutation(text) || datesIn(text).length > 0) return [];
     const above = rows.slice(Math.max(start, index - SHOPPER_BLOCK_ROWS), index);
-    const kind = above.some(other => isPersonal(other, 'footer')) ? null : kindOf(text);
+    const kind = above.some(other => isPersonal(other, 'details')) && !mentionsHelpLine(text) ? null : kindOf(text);
     const isMakers = mentionsMaker(text) || (kind !== null && mentionsMaker(above.at(-1)?.text ?? ''));
     if (kind && !isMakers) return [shopRow(row, kind, false)];
     return (isMakers || mentionsNotice(text)) && !isPriced(text) && !SALE_DETAIL.test(text) ? [shopRow(row, 'notice', false)] : [];

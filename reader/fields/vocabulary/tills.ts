@@ -1,10 +1,16 @@
 import { phrases } from './phrases';
 
-/** Labels of a shopper's name, number or card. */
+/** Labels of a shopper's name, which their address and phone number may follow. */
 export const SHOPPER_LABELS =
-  phrases(`MEMBER, MEMBERSHIP, ANGGOTA, PELANGGAN, PLG, CUSTOMER, CUST, KONSUMEN, PEMBELI, PEMESAN, PENERIMA, PASIEN, PATIENT, CLIENT, KLIEN, TAMU, GUEST,
-  NAMA, NAME, KEPADA, YTH, ATTN, BILL TO, SOLD TO, SHIP TO, DELIVER TO, KIRIM KE, DIKIRIM, PENGIRIMAN, KARTU, CARD, CARDHOLDER, NIK, KTP, POIN, POINT,
-  POINTS, SALDO, BALANCE, LOYALTY`);
+  phrases(`MEMBER, ANGGOTA, PELANGGAN, PLG, CUSTOMER, CUST, KONSUMEN, PEMBELI, PEMESAN, PENERIMA, PASIEN, PATIENT, CLIENT, KLIEN, TAMU, GUEST,
+  NAMA, NAME, KEPADA, YTH, ATTN, BILL TO, SOLD TO, SHIP TO, DELIVER TO, KIRIM KE, DIKIRIM, PENGIRIMAN`);
+
+/** Labels of a shopper's card or account. */
+export const ACCOUNT_LABELS = phrases('KARTU, CARD, CARDHOLDER, MEMBERSHIP, NIK, KTP, POIN, POINT, POINTS, SALDO, BALANCE, LOYALTY');
+
+/** The shop's own desk, which no shopper's name or number follows. */
+export const HELP_LINES = phrases(`LAYANAN KONSUMEN, LAYANAN PELANGGAN, SUARA KONSUMEN, SUARA PELANGGAN, PENGADUAN, KRITIK, CUSTOMER CARE,
+  CUSTOMER SERVICE, CALL CENTER, CARELINE, HOTLINE`);
 
 /** Words that may be followed by the shopper's name. */
 export const SALUTATIONS = phrases(
