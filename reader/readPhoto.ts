@@ -56,11 +56,11 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
 }
 
 /** The page with the claimed number in place of one that was misread, where the print bears that out. */
-function withClaimedNumber({ engine, page }: Scan, claimedNumber: string, tillShapes?: string[]): Page {
+function withClaimedNumber({ engine, page }: Scan, claimedNumber: string): Page {
   const lines = page.lines.map(line => {
     const margin = ({ text, isLikely }: ClaimedLine) =>
       supportFor(engine, line, text) - supportFor(engine, line, line.text) - (isLikely ? PLAUSIBLE.likely : PLAUSIBLE.other);
-    const claimed = line.reads.length > 1 && best(linesAsClaimed(line.text, claimedNumber, tillShapes), margin);
+    const claimed = line.reads.length > 1 && best(linesAsClaimed(line.text, claimedNumber), margin);
     return claimed && margin(claimed) > 0 ? { ...line, text: claimed.text } : line;
   });
   return { ...page, lines };
@@ -70,7 +70,7 @@ async function reasonsOnCloserLook(scan: Scan, receipt: Receipt, claim: ClaimToC
   const { till } = originOf(receipt, claim);
   const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(till?.receipt ?? receipt, claim, till) ?? []);
   const closer = await lookAgain(scan, doubted, 'thorough');
-  const page = reasons.includes('number_mismatch') ? withClaimedNumber(closer, claim.receiptNo ?? '', till?.shapes) : closer.page;
+  const page = reasons.includes('number_mismatch') ? withClaimedNumber(closer, claim.receiptNo ?? '') : closer.page;
   const remaining = reasonsAgainst(parseReceipt(page), claim);
   return [...new Set([...remaining, ...reasons.filter(reason => !(reason in LINES_TO_DOUBT))])];
 }

@@ -32,7 +32,7 @@ const labelSchema = z.array(z.int());
 const numberFormSchema = z.object({
   label: labelSchema,
   rowsBelowDate: z.int().nullable(),
-  /** Its letters and digits, with `#` for a digit that varies, `@` for a letter that does and `?` for either. */
+  /** Its letters and digits, with `#` for a digit, `@` for a letter that varies and `?` for either. */
   shape: z.string(),
 });
 /** Where a till prints the receipt's number, and what it looks like. */

@@ -3,10 +3,9 @@ import type { KnownTenant } from '../../domain/claims/reading';
 import type { KnownTill, TillHint } from '../../domain/claims/till';
 import type { Receipt } from '../fields/receipt';
 import { best } from '../statistics';
-import { ownRuns } from './neighbours';
+import { ownRuns, surestRows } from './neighbours';
 import { countIn } from './runs';
 import { unpricedRuns } from './saleRows';
-import { withoutDigits } from './shapes';
 
 /** The largest prime of 16 bits. Hundreds of runs share each hash. */
 const HASHES = 65_521;
@@ -18,10 +17,9 @@ const [LEAST_SHARE, FEWEST_RUNS] = [0.4, 3];
 const hashOf = (run: number) => run % HASHES;
 
 export function hintOf(till: KnownTill): TillHint {
-  const hashes = ownRuns(till, till.rows).map(hashOf);
+  const hashes = ownRuns(till, surestRows(till)).map(hashOf);
   const count = Math.min(MOST_RUNS, Math.max(FEWEST_RUNS, hashes.length / SPARSENESS));
-  const numbers = till.numbers.map(form => ({ ...form, shape: withoutDigits(form.shape) }));
-  return { runs: hashes.sort((a, b) => a - b).slice(0, count), numbers, date: till.date };
+  return { runs: hashes.sort((a, b) => a - b).slice(0, count), numbers: till.numbers, date: till.date };
 }
 
 /** The till of which the paper shows the most, with the share that it shows, unless two tenants' tie. */

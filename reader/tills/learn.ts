@@ -3,8 +3,8 @@ import { best } from '../statistics';
 import { isTelling } from './neighbours';
 import { profileOf } from './profile';
 import { replacedRows } from './replacedRows';
-import { ALIKE, likenessOf } from './rowLikeness';
-import { overlapOf, runsOfRows } from './runs';
+import { countIn, overlapOf, runsOfRows } from './runs';
+import { outlineOf } from './shapes';
 
 interface Group {
   members: { example: TillExample; index: number }[];
@@ -12,10 +12,10 @@ interface Group {
 }
 
 const LEAST_AGREEMENT = 0.35;
+const RUNS_OF_A_NAME = 4;
 const FULL_LETTERHEAD: ShopRow['kind'][] = ['name', 'address', 'contact'];
 
-/** `INV####` and `INV#####` are one way of numbering. */
-const numberings = ({ numbers }: TillExample) => new Set(numbers.flatMap(({ shape }) => [shape.length, shape.replace(/[\d#]+/g, '#')]));
+const numberings = ({ numbers }: TillExample) => new Set(numbers.flatMap(({ shape }) => [shape.length, outlineOf(shape)]));
 
 function softwareAgreement(one: TillExample, other: TillExample): number {
   const wording = one.captions.length + other.captions.length === 0 ? 1 : overlapOf(new Set(one.captions), new Set(other.captions));
@@ -32,11 +32,11 @@ function isAnotherTill(example: TillExample, profile: TillProfile): boolean {
   );
 }
 
-/** Both letterheads were read in full, and no row of one is like a row of the other. */
+/** Both letterheads were read in full, and the two have next to nothing in common. */
 function areOtherShops(...examples: [TillExample, TillExample]): boolean {
   const [one = [], other = []] = examples.map(({ rows }) => rows.filter(isTelling));
   const isFull = (rows: ShopRow[]) => FULL_LETTERHEAD.every(kind => rows.some(row => row.kind === kind));
-  return isFull(one) && isFull(other) && one.every(({ text }) => other.every(row => likenessOf(row.text, text) < ALIKE));
+  return isFull(one) && isFull(other) && countIn(runsOfRows(one), runsOfRows(other)) < RUNS_OF_A_NAME;
 }
 
 /** Above 0 when two examples agree. Faded photos of one till may share little but its wording and its numbering. */

@@ -1,5 +1,7 @@
-import type { KnownTill, ShopRow, TillProfile } from '../../domain/claims/till';
+import type { KnownTill, ShopRow, TillProfile, TillRow } from '../../domain/claims/till';
 import { runsOfRows } from './runs';
+
+const PLENTY_OF_RUNS = 20;
 
 export const isTelling = ({ kind }: ShopRow) => kind !== 'notice';
 
@@ -25,3 +27,14 @@ export function tellApart(tills: { tenantId: string; profile: TillProfile }[]): 
 /** The runs of these rows that say whose till it is. */
 export const ownRuns = ({ shared }: KnownTill, rows: ShopRow[]) =>
   [...runsOfRows(rows.filter(isTelling))].filter(run => !shared.includes(run));
+
+/** The rows that a receipt is likeliest to show: the constant ones, where they say enough. */
+export function surestRows(till: KnownTill): TillRow[] {
+  const constant = till.rows.filter(({ isConstant }) => isConstant);
+  return ownRuns(
+    till,
+    constant.filter(({ kind }) => kind !== 'name')
+  ).length >= PLENTY_OF_RUNS
+    ? constant
+    : till.rows;
+}

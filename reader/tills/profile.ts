@@ -18,6 +18,8 @@ const MOST_EXAMPLES = 8;
 const MOST_NUMBER_FORMS = 3;
 /** Among many examples, a few will have been cut off. */
 const NEARLY_ALL = 0.75;
+/** A row whose readings differ by more than this share does vary, or is too faint to go by. */
+const MOST_NOISE = 0.3;
 
 /** One example's reading of a row. */
 interface RowReading extends ShopRow {
@@ -54,10 +56,9 @@ function commonRows(examples: TillExample[]): TillRow[] {
       const typical = mostTypical(readings, (one, other) => overlapOf(one.pairs, other.pairs));
       if (!typical) return [];
       const { kind, isLetterhead, text } = typical;
-      const isConstant = readings.length >= Math.max(EXAMPLES_TO_KNOW, NEARLY_ALL * examples.length);
-      return [
-        { kind, isLetterhead, text, isConstant, noise: Math.round(Math.max(...readings.map(other => alterationOf(other.text, text)))) },
-      ];
+      const noise = Math.round(Math.max(...readings.map(other => alterationOf(other.text, text))));
+      const isOnEach = readings.length >= Math.max(EXAMPLES_TO_KNOW, NEARLY_ALL * examples.length);
+      return [{ kind, isLetterhead, text, noise, isConstant: isOnEach && noise <= MOST_NOISE * text.length }];
     });
 }
 

@@ -2,7 +2,7 @@ import type { KnownTill, TillRow } from '../../domain/claims/till';
 import type { Receipt } from '../fields/receipt';
 import { legibilityOf, type TextLine } from '../lines';
 import { best } from '../statistics';
-import { ownRuns } from './neighbours';
+import { ownRuns, surestRows } from './neighbours';
 import { isFromElsewhere, replacedRows } from './replacedRows';
 import { countIn, runsOf, runsOfRows } from './runs';
 import { captionsOn, habitsOf, unpricedRuns } from './saleRows';
@@ -16,8 +16,6 @@ export interface TillMatch {
   isComplete: boolean;
   /** The paper, with its number and date read where the till prints them. */
   receipt: Receipt;
-  /** The shapes of the till's numbers. */
-  shapes: string[];
   /** The lines that say something else than the till does. */
   strangeLines: TextLine[];
 }
@@ -36,9 +34,12 @@ const LEGIBLE = 0.9;
 /** The share of the till's print that the paper shows, apart from the tenant's name, which anyone can type. */
 function fitOf(till: KnownTill, printed: Set<number>, captionCount: number, tenantNames: string[]): number {
   const name = new Set(tenantNames.flatMap(text => runsOf(text)));
-  const runs = [...runsOfRows(till.rows)].filter(run => !name.has(run));
-  const whole = runs.length + RUNS_PER_CAPTION * till.captions.length;
-  return whole === 0 ? 1 : (countIn(runs, printed) + RUNS_PER_CAPTION * captionCount) / whole;
+  const shareOf = (rows: TillRow[]) => {
+    const runs = [...runsOfRows(rows)].filter(run => !name.has(run));
+    const whole = runs.length + RUNS_PER_CAPTION * till.captions.length;
+    return whole === 0 ? 1 : (countIn(runs, printed) + RUNS_PER_CAPTION * captionCount) / whole;
+  };
+  return Math.max(shareOf(till.rows), shareOf(surestRows(till)));
 }
 
 function showsOwnPrint(till: KnownTill, printed: Set<number>, isNumberedAlike: boolean): boolean {
@@ -72,7 +73,7 @@ export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: strin
         isFromTill,
         isComplete,
         receipt,
-        shapes: till.numbers.map(({ shape }) => shape),
+
         strangeLines: replacements.flatMap(({ printed }) => printed.row.lines),
       },
     ];

@@ -1,3 +1,4 @@
+// The shape of a receipt number. It holds no digit, so that nothing here can turn one digit into another.
 import { compact, looksAlike } from '../fields/spelling';
 import { DIGIT_FOR, LETTER_FOR } from '../fields/vocabulary/lookAlikes';
 
@@ -5,16 +6,11 @@ import { DIGIT_FOR, LETTER_FOR } from '../fields/vocabulary/lookAlikes';
 const CHARACTERS_A_MISREAD = 4;
 /** In a random code, a few examples agree by chance on which places hold digits. */
 const AROUND_RANDOM = /[#@]{0,3}\?[#@]{0,3}/g;
-/** A counter's higher digits change too, though a few examples need not show it. */
-const BEFORE_VARYING_DIGIT = /\d{1,3}(?=[#?])/g;
-const LAST_DIGITS = /\d(?=(?:\D*\d){0,3}\D*$)/g;
 
-const asVarying = (digits: string) => '#'.repeat(digits.length);
+export const shapeOf = (number: string) => compact(number).replace(/\d/g, '#');
 
-/** The last digits are taken to vary, and so the shape does not say which sale it was. */
-export const shapeOf = (number: string) => compact(number).replace(LAST_DIGITS, asVarying);
-
-export const withoutDigits = (shape: string) => shape.replace(/\d+/g, asVarying);
+/** `INV####` and `INV#####` are one way of numbering. */
+export const outlineOf = (shape: string) => shape.replace(/#+/g, '#');
 
 /** The shape that these, of one length, all have. */
 export function commonShape([first = '', ...others]: string[]): string {
@@ -22,19 +18,15 @@ export function commonShape([first = '', ...others]: string[]): string {
     const seen = [character, ...others.map(shape => shape.charAt(at))].join('');
     if ([...seen].every(other => other === character)) return character;
     // People type O for 0 and I for 1, and the other way round.
-    return /^[\d#OI]+$/.test(seen) ? '#' : /[\d#]/.test(seen) ? '?' : '@';
+    return /^[#OI]+$/.test(seen) ? '#' : seen.includes('#') ? '?' : '@';
   });
-  return places
-    .join('')
-    .replace(BEFORE_VARYING_DIGIT, asVarying)
-    .replace(AROUND_RANDOM, stretch => '?'.repeat(stretch.length));
+  return places.join('').replace(AROUND_RANDOM, stretch => '?'.repeat(stretch.length));
 }
 
-/** Any digit fits where the shape has one, so that none is turned into another. */
 function characterFor(seen: string, place: string): string | undefined {
   const isDigit = /\d/.test(seen);
   if (place === '?' || place === seen) return seen;
-  if (/[\d#]/.test(place)) return isDigit ? seen : DIGIT_FOR[seen];
+  if (place === '#') return isDigit ? seen : DIGIT_FOR[seen];
   if (place === '@') return isDigit ? LETTER_FOR[seen] : seen;
   return looksAlike(seen, place) ? place : undefined;
 }

@@ -8,7 +8,7 @@ import type { Receipt } from '../fields/receipt';
 import { linesAt, type Row } from '../fields/rows';
 import { compact } from '../fields/spelling';
 import { isSameLabel, labelEnding } from './labels';
-import { prefixOf, settle, withoutDigits } from './shapes';
+import { outlineOf, prefixOf, settle, shapeOf } from './shapes';
 
 type Forms = Pick<TillExample, 'numbers' | 'date'>;
 
@@ -48,9 +48,10 @@ function inShape(number: string, { shape }: NumberForm): string | null {
 }
 
 export const hasTillsNumber = ({ numbers }: Receipt, till: Forms) =>
-  numbers.some(({ value }) => till.numbers.some(form => inShape(value, form)));
+  till.numbers.length === 0 ||
+  numbers.some(({ value }) => till.numbers.some(form => inShape(value, form) || outlineOf(shapeOf(value)) === outlineOf(form.shape)));
 
-const digitPlaces = (number: string) => withoutDigits(compact(number)).replace(/[A-Z]/g, '@');
+const digitPlaces = (number: string) => shapeOf(number).replace(/[A-Z]/g, '@');
 
 function numbersAt(receipt: Receipt, forms: NumberForm[]): ParsedField<string>[] {
   const read = receipt.numbers.map(number => ({ number, settled: forms.flatMap(form => inShape(number.value, form) ?? []) }));

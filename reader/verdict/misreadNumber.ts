@@ -5,7 +5,7 @@ import { best, sum } from '../statistics';
 
 export interface ClaimedLine {
   text: string;
-  /** Whether each change undoes a mistake that the recogniser is known to make, or one in what the till never varies. */
+  /** Whether each change undoes a mistake that the recogniser is known to make. */
   isLikely: boolean;
 }
 
@@ -26,7 +26,7 @@ const isDigit = (character: string) => /\d/.test(receiptNumberKey(character));
 const isSame = (one: string, other: string) => receiptNumberKey(one) === receiptNumberKey(other);
 
 /** Every way in which a few changes make the line's letters and digits, from `start`, open with the number. */
-function waysToRead(seen: string, start: number, number: string, tillShape: string): Change[][] {
+function waysToRead(seen: string, start: number, number: string): Change[][] {
   const claimed = compact(number);
   const parts = capitals(number).split('/');
   const slashes = parts.slice(1).map((_, index) => sum(parts.slice(0, index + 1).map(part => compact(part).length)));
@@ -38,14 +38,13 @@ function waysToRead(seen: string, start: number, number: string, tillShape: stri
     const [read, wanted] = [seen.charAt(at), claimed.charAt(place)];
     if (isSame(read, wanted)) return from(at + 1, place + 1, changes);
 
-    // Where the number varies, one digit never stands in for another: the next sale's number differs by just that.
-    const isFixed = tillShape.charAt(place) === wanted;
-    const isSwap = read !== '' && (isFixed || !isDigit(read) || !isDigit(wanted));
-    const isLost = isFixed || !isDigit(wanted) || wanted === claimed.charAt(place - 1);
+    // One digit never stands in for another: the next sale's number differs by just that. A doubled one is often read once.
+    const isSwap = read !== '' && !(isDigit(read) && isDigit(wanted));
+    const isLost = !isDigit(wanted) || wanted === claimed.charAt(place - 1);
     const change = (length: 0 | 1, text: string, isLikely: boolean) => [...changes, { at, length, text, isLikely }];
     return [
-      ...(isSwap ? from(at + 1, place + 1, change(1, wanted, isFixed || looksAlike(read, wanted))) : []),
-      ...(isLost ? from(at, place + 1, change(0, wanted, isFixed || place === 0)) : []),
+      ...(isSwap ? from(at + 1, place + 1, change(1, wanted, looksAlike(read, wanted))) : []),
+      ...(isLost ? from(at, place + 1, change(0, wanted, place === 0)) : []),
       ...(slashes.includes(place) && LIKE_SLASH.test(read) ? from(at + 1, place, change(1, '/', true)) : []),
     ];
   }
@@ -61,13 +60,11 @@ function withChanges(lineText: string, changes: Change[]): ClaimedLine {
   return { text, isLikely: changes.every(({ isLikely }) => isLikely) };
 }
 
-/** The nearest readings of the line that hold the claimed number. `tillShapes` say what a known till never varies in it. */
-export function linesAsClaimed(lineText: string, claimedNumber: string, tillShapes: string[] = []): ClaimedLine[] {
-  const { length } = compact(claimedNumber);
-  if (length < SHORTEST_NUMBER) return [];
+/** The nearest readings of the line that hold the claimed number. */
+export function linesAsClaimed(lineText: string, claimedNumber: string): ClaimedLine[] {
+  if (compact(claimedNumber).length < SHORTEST_NUMBER) return [];
   const seen = lineText.replace(/[^A-Z0-9]/gi, '').toUpperCase();
-  const tillShape = tillShapes.find(shape => shape.length === length) ?? '';
-  const ways = [...seen].flatMap((_, start) => waysToRead(seen, start, claimedNumber, tillShape));
+  const ways = [...seen].flatMap((_, start) => waysToRead(seen, start, claimedNumber));
   const fewest = best(ways, changes => -changes.length)?.length;
   return ways.filter(changes => changes.length === fewest).map(changes => withChanges(lineText, changes));
 }
