@@ -18,7 +18,7 @@ export const PRESET_WORDS: InLanguages<Record<NoteCode, string>> = {
     partly_refunded: 'part of the purchase was refunded',
     not_genuine: 'the shop could not confirm this purchase',
     someone_elses: 'this receipt belongs to another shopper',
-    brought_over: 'brought over from the earlier member program',
+    brought_over: 'Brought over from the earlier member program',
   },
   id: {
     photo_unclear: 'foto struk kurang jelas sehingga tidak terbaca',
@@ -32,7 +32,7 @@ export const PRESET_WORDS: InLanguages<Record<NoteCode, string>> = {
     partly_refunded: 'sebagian pembelian telah dikembalikan (refund)',
     not_genuine: 'toko tidak dapat mengonfirmasi transaksi ini',
     someone_elses: 'struk ini milik pembeli lain',
-    brought_over: 'dipindahkan dari program member sebelumnya',
+    brought_over: 'Dipindahkan dari program member sebelumnya',
   },
 };
 

@@ -1,4 +1,6 @@
 import type { Page } from 'playwright-core';
+import { packagePath } from '../../server/platform/paths';
+import { runProgram } from '../support/program';
 import { DESKTOP, expectText, screenshot, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
@@ -13,6 +15,24 @@ test('a new member starts at Silver and is told how to earn', async () => {
   await tap(page, 'How it works');
   await expectText(page, 'Rp235.000 earns 23');
   await screenshot(page, 'points-how');
+});
+
+test('members who were imported while the server ran find their points and their tier', async () => {
+  const { spawnargs } = site.server.child;
+  const command = ['import', 'members', packagePath('docs/examples/members.csv'), ...spawnargs.slice(spawnargs.indexOf('--data'))];
+  expect(await runProgram(command)).toMatchObject({ status: 0, stdout: expect.stringContaining('4 added') });
+
+  const page = await site.open('/app/points', { as: await site.signIn('dewi@example.com') });
+  await expectText(page, 'You are at our highest tier');
+  await expectText(page, 'Brought over from the earlier member program');
+  await screenshot(page, 'points-imported');
+  await tap(page, /Opening balance/);
+  await expectText(page, '5,400 points');
+
+  const tierOnly = await site.open('/app/points', { as: await site.signIn('renee@example.com'), language: 'id', themeMode: 'dark' });
+  await tap(tierOnly, /Saldo awal/);
+  await expectText(tierOnly, 'Poin untuk level');
+  await screenshot(tierOnly, 'points-imported-tier');
 });
 
 test('a Gold member filters the history and opens its rows, the schedule and the dashboard', async () => {

@@ -73,8 +73,8 @@ describe('a list', () => {
     const standing = { pointsBalance: 8_250, pointsEarned12m: 5_400, tier: 'platinum' };
     expect(await profileOf(email(1))).toMatchObject({ id: member.id, name: 'Dewi Lestari', birthDate: '1990-03-05', ...standing });
     const entry = { type: 'adjust', points: 8_250, expiresAt: '2027-06-30', mallId: WIB_MALL, opening: { tierPoints: 5_400 } };
-    expect(await historyOf(member)).toMatchObject([{ ...entry, reason: 'brought over from the earlier member program' }]);
-    expect(await historyOf(member, 'id')).toMatchObject([{ reason: 'dipindahkan dari program member sebelumnya' }]);
+    expect(await historyOf(member)).toMatchObject([{ ...entry, reason: 'Brought over from the earlier member program' }]);
+    expect(await historyOf(member, 'id')).toMatchObject([{ reason: 'Dipindahkan dari program member sebelumnya' }]);
   });
 
   test('in a workbook is read from real numbers and dates', async () => {
