@@ -4,6 +4,6 @@ export interface Grid {
   name?: string;
   /** A quick look, which never fails. */
   top(count: number): string[][];
-  /** The rows that follow the first `skipped`, of which there is at least one. */
+  /** The rows that follow the first `skipped`. */
   below(skipped: number, count: number): string[][];
 }

@@ -19,7 +19,7 @@ function parseBelow(text: string, delimiter: string, skipped: number, count: num
   let start = { bytes: 0, records: 0 };
   try {
     // In two parts, since the parser is slow on every row that is not as wide as its first, which may be a title.
-    parse(bytes, { ...options, to: skipped, on_record: (_record, read) => void (start = read) });
+    if (skipped > 0) parse(bytes, { ...options, to: skipped, on_record: (_record, read) => void (start = read) });
     return parse(bytes.subarray(start.bytes), { ...options, to: count });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -16,21 +16,23 @@ function explainTakenAddress(error: Error): never {
   return refuse(['Someone in the file registered while it was being imported. Run the import again.']);
 }
 
-const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
+/** In the order of their ids, which is that of their locks. */
+async function* stepsToSave<Line extends { id: string }>(tx: Database, lines: Iterable<Line>, verb: string, onProgress?: OnProgress) {
+  const sorted = [...lines].sort((a, b) => (a.id < b.id ? -1 : 1));
+  for await (const step of inSteps(sorted, verb, onProgress)) {
+    // A server's connection may keep plans from when the tables were nearly empty, which read all of a table to check each new row.
+    if (step[0] === sorted[ROWS_PER_STEP]) await tx.execute(sql`analyze members (id), person_links, point_txns (id), point_lots (txn_id)`);
+    yield step;
+  }
+}
 
-/** Plans that were made for nearly empty tables would read all of a table to check each new row. */
-const refreshPlans = (tx: Database) => tx.execute(sql`analyze members (id), person_links, point_txns (id), point_lots (txn_id)`);
-
-/** Accounts that exist come last and in the order of their locks, since they stay locked to the end. */
+/** Accounts that exist come last, since they stay locked to the end. */
 export async function saveMembers(tx: Database, ctx: Context, mallId: string, plan: MemberPlan, onProgress?: OnProgress): Promise<void> {
-  let saved = 0;
-  for await (const step of inSteps([...plan.added].sort(byId), 'Added', onProgress)) {
+  for await (const step of stepsToSave(tx, plan.added, 'Added', onProgress)) {
     await registerWithOpenings(tx, ctx, mallId, step).catch(explainTakenAddress);
     await addLinks(tx, step);
-    saved += step.length;
-    if (saved === ROWS_PER_STEP) await refreshPlans(tx);
   }
-  for await (const step of inSteps([...plan.updated.values()].sort(byId), 'Updated', onProgress)) {
+  for await (const step of stepsToSave(tx, plan.updated.values(), 'Updated', onProgress)) {
     await postOpenings(tx, ctx, mallId, step);
     await fillInProfiles(tx, step);
     await addLinks(tx, step);

@@ -90,6 +90,7 @@ test.each([
   ['', 'No header row was found'],
   ['points\n1', 'Row 1: the column "name" is missing'],
   ['name,Nama\nA,B', '"name" and "Nama" name the same column'],
+  ['Dáftar\n\nname\nA\n"B', 'Row 5: Quote Not Closed'],
   ['name,points\n,', 'no rows under its header'],
   [`name${'\nA'.repeat(11)}`, 'more than 10 rows'],
   [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old .xls workbook, or has a password'],

@@ -75,7 +75,7 @@ export async function readSheet<Column extends string>(source: Buffer, form: She
   const grids = await gridsOf(source);
   const { grid, index: headerIndex, headings, columns } = findHeader(grids, columnOf, form.required);
   const firstRow = headerIndex + 2;
-  const records = grid.below(headerIndex + 1, 2 * form.maxRows + 1);
+  const records = grid.below(headerIndex, 2 * form.maxRows + 2).slice(1);
 
   const positions = columns.flatMap((column, position) => (column ? [{ column, position }] : []));
   const isHeaderAgain = (texts: string[]) => positions.every(({ column, position }) => columnOf(texts[position]) === column);
