@@ -22,12 +22,15 @@ const END_OF_TIME = /:\d\d/;
 const SOFTWARE_VERSION = /[^/]{4,8}/;
 const STORE_CODE = /\w{3,5}[ -]|\w{4}/;
 const CASHIER_AND_TILL_AFTER_MISREAD_SLASH = /7[A-Z ]+\/\w\w$/;
-const STAMP_START = /(?<![\d:./])/;
-const CASHIER_AND_TILL = / ?\/[A-Z .]+\/ ?\w\w?$/;
+const STAMP_START = /(?<![\w:./])/;
+/** Either may be faded or blank. */
+const CASHIER_AND_TILL = / ?\/(?:[A-Z .]+\/ ?\w\w?|(?:[A-Z .]+\/? ?\d{0,3}|\/ ?\d\d)?)$/;
+/** `3.0.12` with the space after it lost. */
+const AFTER_GLUED_VERSION = /(?<=\d\.\d\.\d\d)/;
 /** Minimarkets end the date's row with number/cashier/till, some after the software's version and the store's code. A slash may read as 7. */
 export const STAMPS = [
   regex`${END_OF_TIME}\/${SOFTWARE_VERSION}\/${STORE_CODE}(\d[\dILO]{2,7}(?=\/[A-Z])|\d{3,8}?)(?=${CASHIER_AND_TILL_AFTER_MISREAD_SLASH}|\D|$)`,
-  regex`${STAMP_START}(\d[\dILO]{2,7})(?=${CASHIER_AND_TILL})`,
+  regex`${anyOf(STAMP_START, AFTER_GLUED_VERSION)}(\d[\dILO]{2,7})(?=${CASHIER_AND_TILL})`,
 ];
 
 // These three are for a text whose dates and times are barred out.

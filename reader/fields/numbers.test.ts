@@ -62,6 +62,10 @@ test.each([
   ['TAXINVOICE NO.3521/06', '3521/06'],
   ['BILL N O HP01-1883', 'HP01-1883'],
   ['CB#: 41876', '41876'],
+  ['05.01.27-18:20  3.0.1244712/ANI/02', '44712'],
+  ['05.01.27-18:20  3.0.12  44712/  02', '44712'],
+  ['05.01.27-18:20  3.0.12  44712/ANI702', '44712'],
+  ['05/01/2027 18:20  Nota: 5521/KSR/01', '5521/KSR/01'],
   ['Check# 4872L', '48721'],
   ['05.01.27-18:20/3.0.12/AB1C 4872L/ANI/02', '48721'],
   ['05.01.27-18:20  3.0.12  48L72/ANI/02', '48172'],
@@ -122,6 +126,10 @@ test.each([
 
 test('gives both printed numbers, the receipt’s own first', () => {
   expect(numbersOn('Order ID: 5512', 'No. Struk: A-778812')).toEqual(['A-778812', '5512']);
+});
+
+test('puts the date row’s number before a payment’s', () => {
+  expect(numbersOn('05.01.27-18:20  3.0.12  44712/ANI/02', 'QR TrxID: 1234567890')).toEqual(['44712', '1234567890']);
 });
 
 test('takes no barcode of an item for the number', () => {

@@ -6,7 +6,14 @@ import type { ParsedField } from './parsedField';
 import { linesAt, type Row } from './rows';
 import type { Sections } from './sections';
 
-const EVIDENCE_SCORE: Record<NumberSpan['evidence'], number> = { saleLabel: 6, stamp: 6, orderLabel: 4, bareLabel: 4, shape: 3, place: -2 };
+const EVIDENCE_SCORE: Record<NumberSpan['evidence'], number> = {
+  saleLabel: 6,
+  stamp: 7.5,
+  orderLabel: 4,
+  bareLabel: 4,
+  shape: 3,
+  place: -2,
+};
 const BONUS = { dated: 2, long: 1, short: -1 };
 const [SURE_SCORE, LIKELY_SCORE] = [5, 2];
 /** A code that is no more than possible bears out a claim of it, but may be one that other sales share. */
@@ -32,8 +39,8 @@ const isLikelyRow = (text: string, above: string) =>
   datesIn(text).length > 0 || hasSaleLabel(text) || (hasSaleLabel(above) && !/\d/.test(above) && !text.includes(' '));
 
 function spansOn(text: string, above: string, date: string | null): NumberSpan[] {
-  const spans = [...labelledSpans(text, above), ...stampSpans(text)];
-  for (const span of [...unlabelledSpans(text, above, date), ...(isLikelyRow(text, above) ? looseSpans(text) : [])]) {
+  const spans = labelledSpans(text, above);
+  for (const span of [...stampSpans(text), ...unlabelledSpans(text, above, date), ...(isLikelyRow(text, above) ? looseSpans(text) : [])]) {
     if (spans.every(({ start, end, evidence }) => evidence === 'place' || end <= span.start || start >= span.end)) spans.push(span);
   }
   return spans;

@@ -39,10 +39,13 @@ function areOtherShops(...examples: [TillExample, TillExample]): boolean {
   return isFull(one) && isFull(other) && countIn(runsOfRows(one), runsOfRows(other)) < RUNS_OF_A_NAME;
 }
 
+const contactRuns = ({ rows }: TillExample) => runsOfRows(rows.filter(({ kind }) => kind === 'contact'));
+
 /** Above 0 when two examples agree. Faded photos of one till may share little but its wording and its numbering. */
 function agreementOf(one: TillExample, other: TillExample): number {
   const [print, software] = [overlapOf(runsOfRows(one.rows), runsOfRows(other.rows)), softwareAgreement(one, other)];
-  return Math.max(print, software) < LEAST_AGREEMENT || areOtherShops(one, other) ? 0 : print + software;
+  const contacts = overlapOf(contactRuns(one), contactRuns(other));
+  return Math.max(print, software, contacts) < LEAST_AGREEMENT || areOtherShops(one, other) ? 0 : print + software;
 }
 
 function fitOf(example: TillExample, { members, profile }: Group): number {

@@ -67,6 +67,13 @@ describe('a known till', () => {
     expect(reasonsAt(below(SENJA), below(SENJA_ELSEWHERE))).toEqual(['unknown_till']);
   });
 
+  test('is recognised in print too faint for a whole word, unless a neighbour’s is much the same', () => {
+    const page = typedSale({ ...SENJA, letterhead: ['PT Rusa Petarg Abudi', 'Plaza Kenanga Lt. 2 Unit 14'] }, NEXT_SALE);
+    const faint = { ...page, lines: page.lines.map(line => ({ ...line, confidence: 0.7 })) };
+    expect(reasonsAt(SENJA, faint)).toEqual([]);
+    expect(reasonsAt(SENJA, faint, {}, withRow(MENTARI, 1, 'PT Rasa Petang Dua'))).toEqual(['tenant_mismatch']);
+  });
+
   test('puts a row that was hard to read down to misreading', () => {
     const page = typedSale(withRow(SENJA, 3, 'Telp 021-5538142'), NEXT_SALE);
     const lines = page.lines.map(line => ({ ...line, confidence: line.text.startsWith('Telp') ? 0.7 : 1 }));

@@ -17,10 +17,12 @@ interface Change {
   isLikely: boolean;
 }
 
-const MOST_CHANGES = 2;
+const MOST_CHANGES = 3;
 const CHARACTERS_A_CHANGE = 4;
 const SHORTEST_NUMBER = 3;
 const LIKE_SLASH = /[71IL]/;
+/** The `/ANI` of `44712/ANI`, misread. */
+const SLASH_THEN_NAME = /^[71][A-Z]{3}/;
 
 const isDigit = (character: string) => /\d/.test(receiptNumberKey(character));
 const isSame = (one: string, other: string) => receiptNumberKey(one) === receiptNumberKey(other);
@@ -34,14 +36,14 @@ function waysToRead(seen: string, start: number, number: string): Change[][] {
 
   function from(at: number, place: number, changes: Change[]): Change[][] {
     if (changes.length > allowed) return [];
-    if (place === claimed.length) return [changes];
     const [read, wanted] = [seen.charAt(at), claimed.charAt(place)];
+    const change = (length: 0 | 1, text: string, isLikely: boolean) => [...changes, { at, length, text, isLikely }];
+    if (wanted === '') return [SLASH_THEN_NAME.test(seen.slice(at)) ? change(1, '/', false) : changes];
     if (isSame(read, wanted)) return from(at + 1, place + 1, changes);
 
     // One digit never stands in for another: the next sale's number differs by just that. A doubled one is often read once.
     const isSwap = read !== '' && !(isDigit(read) && isDigit(wanted));
     const isLost = !isDigit(wanted) || wanted === claimed.charAt(place - 1);
-    const change = (length: 0 | 1, text: string, isLikely: boolean) => [...changes, { at, length, text, isLikely }];
     return [
       ...(isSwap ? from(at + 1, place + 1, change(1, wanted, looksAlike(read, wanted))) : []),
       ...(isLost ? from(at, place + 1, change(0, wanted, place === 0)) : []),
