@@ -34,8 +34,8 @@ export const oversightApi = {
     ...onMember,
     path: '/staff/members/:id/unseen/reverse',
     needs: 'claims.reverse',
-    summary: 'Reverse all of those at once',
-    body: rejectionSchema,
+    summary: 'Reverse all of those at once. Given `knownClaims`, it refuses unless there are just that many',
+    body: rejectionSchema.safeExtend({ knownClaims: z.int().optional() }),
     response: z.object({ claims: z.int(), points: z.int() }),
   }),
   dismiss: endpoint({

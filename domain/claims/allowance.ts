@@ -31,8 +31,9 @@ export interface ClaimRecord {
   importedIdr: number;
 }
 
-export const allowanceOf = (rule: AllowanceRule, { vouchedIdr, importedIdr }: ClaimRecord) =>
+const allowanceOf = (rule: AllowanceRule, { vouchedIdr, importedIdr }: ClaimRecord) =>
   Math.min(rule.maxIdr, rule.firstIdr + importedIdr + sum(vouchedIdr.map(amountIdr => Math.min(amountIdr, rule.perReceiptIdr))));
 
-export const fitsAllowance = (rule: AllowanceRule, record: ClaimRecord, amountIdr: number) =>
-  sum(record.unseenIdr) + amountIdr <= allowanceOf(rule, record);
+/** How much of the allowance would be used with this claim. Up to 1, it is paid unseen. */
+export const shareOfAllowance = (rule: AllowanceRule, record: ClaimRecord, amountIdr: number) =>
+  (sum(record.unseenIdr) + amountIdr) / allowanceOf(rule, record);

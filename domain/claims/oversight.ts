@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** When a person's claims of the allowance's days put them on the list. */
 export const WORTH_A_LOOK = {
-  nearAllowance: { claims: 3, share: 0.8 },
+  nearAllowance: { claims: 3, share: 0.9, months: 2 },
   atOneTenant: { inAll: 10, onOneDay: 4 },
   consecutiveNumbers: 3,
   duplicates: 3,
@@ -11,6 +11,7 @@ export const WORTH_A_LOOK = {
 
 const SIGN_KINDS = [
   'near_allowance',
+  'often_near_allowance',
   'one_tenant',
   'one_tenant_one_day',
   'consecutive_numbers',
@@ -26,7 +27,6 @@ export interface Sign {
   count: number;
   tenantName: string;
   amountIdr: number;
-  allowanceIdr: number;
 }
 
 export const personToCheckSchema = z.object({

@@ -12,3 +12,8 @@ export function receiptNumberKey(receiptNo: string): string {
     .replace(/^0+(?=.)/, '')
     .replace(/([A-Z])0+(?=\d)/g, '$1');
 }
+
+const LONGEST_DAILY_COUNT = 4;
+
+/** Whether a key is short enough to be the day's running count, which other sales will share. */
+export const isDailyCount = (key: string) => key.length <= LONGEST_DAILY_COUNT;

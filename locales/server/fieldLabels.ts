@@ -26,6 +26,7 @@ const LABELS = new Map<string, InLanguages>(
     purchaseDate: { en: 'purchase date', id: 'tanggal belanja' },
     amountIdr: { en: 'total', id: 'total belanja' },
     refundIdr: { en: 'refund', id: 'jumlah refund' },
+    knownClaims: { en: 'number of claims', id: 'jumlah klaim' },
     knownRefundedIdr: { en: 'sum of earlier refunds', id: 'jumlah refund sebelumnya' },
     image: { en: 'photo', id: 'foto' },
     points: { en: 'points', id: 'poin' },

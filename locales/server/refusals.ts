@@ -54,6 +54,8 @@ const en = {
   own_account: 'staff cannot do this for their own account',
   already_suspended: 'this member is already suspended',
   not_suspended: 'this member is not suspended',
+  'other_mall.suspension': 'only staff of the mall that suspended this member can reinstate them',
+  unseen_changed: "this person's unseen claims have just changed, please look at them again",
 
   insufficient_points: 'insufficient points',
   balance_limit: (most: number) => `an adjustment cannot lift a balance above ${FORMATS.en.count(most)} points`,
@@ -140,6 +142,8 @@ const id: typeof en = {
   own_account: 'staf tidak boleh melakukan ini pada akunnya sendiri',
   already_suspended: 'member ini sudah ditangguhkan',
   not_suspended: 'member ini tidak sedang ditangguhkan',
+  'other_mall.suspension': 'hanya staf mal yang menangguhkan member ini yang dapat mengaktifkannya kembali',
+  unseen_changed: 'daftar klaim orang ini baru saja berubah, silakan periksa lagi',
 
   insufficient_points: 'poin tidak cukup',
   balance_limit: most => `penyesuaian tidak dapat membuat saldo melebihi ${FORMATS.id.count(most)} poin`,

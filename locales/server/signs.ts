@@ -5,8 +5,8 @@ import { formatRupiah } from '../../domain/common/money';
 /** Why a person is worth a look. */
 export const SIGN_WORDS: InLanguages<Record<Sign['kind'], (sign: Sign) => string>> = {
   en: {
-    near_allowance: ({ count, amountIdr, allowanceIdr }) =>
-      `${count} unseen claims add up to ${formatRupiah(amountIdr)}, of an allowance of ${formatRupiah(allowanceIdr)}.`,
+    near_allowance: ({ count, amountIdr }) => `${count} unseen claims add up to ${formatRupiah(amountIdr)}, just under the allowance.`,
+    often_near_allowance: ({ count }) => `Unseen claims stopped just under the allowance in ${count} different months.`,
     one_tenant: ({ count, tenantName }) => `${count} claims are from ${tenantName}.`,
     one_tenant_one_day: ({ count, tenantName }) => `${count} claims are from ${tenantName} on one day.`,
     consecutive_numbers: ({ count, tenantName }) => `${count} receipts from ${tenantName} have consecutive numbers.`,
@@ -16,8 +16,9 @@ export const SIGN_WORDS: InLanguages<Record<Sign['kind'], (sign: Sign) => string
     spot_check: ({ count }) => `${count === 1 ? 'One automatic approval was' : `${count} automatic approvals were`} picked at random.`,
   },
   id: {
-    near_allowance: ({ count, amountIdr, allowanceIdr }) =>
-      `${count} klaim yang belum dilihat berjumlah ${formatRupiah(amountIdr)}, dari batas ${formatRupiah(allowanceIdr)}.`,
+    near_allowance: ({ count, amountIdr }) =>
+      `${count} klaim yang belum dilihat berjumlah ${formatRupiah(amountIdr)}, sedikit di bawah batasnya.`,
+    often_near_allowance: ({ count }) => `Klaim yang belum dilihat berhenti sedikit di bawah batas pada ${count} bulan yang berbeda.`,
     one_tenant: ({ count, tenantName }) => `${count} klaim berasal dari ${tenantName}.`,
     one_tenant_one_day: ({ count, tenantName }) => `${count} klaim berasal dari ${tenantName} dalam satu hari.`,
     consecutive_numbers: ({ count, tenantName }) => `${count} struk dari ${tenantName} nomornya berurutan.`,

@@ -1,5 +1,5 @@
 import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
-import { receiptNumberKey } from '../../domain/claims/receiptNumber';
+import { isDailyCount, receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { embedsDate } from '../fields/dateForms';
 import { inflatedTotals } from '../fields/inflatedTotal';
 import { findMarks } from '../fields/marks';
@@ -13,7 +13,6 @@ import { namesTenant } from '../fields/tenantNames';
 import { matchTill } from '../tills/recognise';
 
 const TOTAL_TOLERANCE_IDR = 1000;
-const LONGEST_DAILY_COUNT = 4;
 const OUTLET_MISTAKES_PER_LETTER = 0.12;
 
 export const UNREADABLE: Verdict = {
@@ -23,8 +22,7 @@ export const UNREADABLE: Verdict = {
 };
 
 export function readingOf({ total, numbers, date, layout, sections, figures }: Receipt): Reading {
-  // A short number beside a better one is the day's running count, which other sales will share.
-  const unique = likelyNumbers(numbers).filter(({ value }, index) => index === 0 || receiptNumberKey(value).length > LONGEST_DAILY_COUNT);
+  const unique = likelyNumbers(numbers).filter(({ value }, index) => index === 0 || !isDailyCount(receiptNumberKey(value)));
   return {
     totalIdr: total?.value ?? null,
     paidIdr: partPaid(figures) || undefined,

@@ -10,7 +10,7 @@ import { useDismissal, usePeopleToCheck } from '../../hooks/oversight/useOversig
 import { useStaffMember } from '../../hooks/points/useStaffMembers';
 import { MemberHeading } from '../points/MemberHeading';
 import { UnseenClaims } from '../review/UnseenClaims';
-import { Suspension } from './Suspension';
+import { Suspend, Suspension } from './Suspension';
 
 interface PersonPaneProps {
   id: string;
@@ -25,6 +25,7 @@ export function PersonPane({ id, onDismissed }: PersonPaneProps) {
   const { memberId } = useSession();
   const member = useStaffMember(id);
   const signs = usePeopleToCheck().items.find(person => person.id === id)?.signs ?? [];
+  const isDeleted = member.error?.status === 404;
   const dismissal = useDismissal();
 
   async function dismiss() {
@@ -42,12 +43,13 @@ export function PersonPane({ id, onDismissed }: PersonPaneProps) {
   return (
     <Screen resource={member} footer={footer}>
       {member.data && <MemberHeading member={member.data} />}
+      {isDeleted && <Banner tone="neutral" message={t('oversight.deleted')} />}
       {member.data?.suspension && <Suspension member={member.data} />}
       {signs.map(({ sentence }) => (
         <Banner key={sentence} tone="warning" icon="visibility" message={sentence} />
       ))}
       <UnseenClaims memberId={id} onOpen={claimId => navigation.dispatch(StackActions.push('ReviewDesk', { id: claimId }))} />
-      {member.data && !member.data.suspension && id !== memberId && <Suspension member={member.data} />}
+      {(isDeleted || member.data?.suspension === null) && id !== memberId && <Suspend id={id} />}
       {member.data && (
         <Button variant="text" label={t('oversight.viewPoints')} onPress={() => navigation.navigate('StaffMember', { id })} />
       )}

@@ -7,6 +7,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Text } from '../../components/Text';
+import { useToast } from '../../contexts/ToastContext';
 import { useFormat } from '../../contexts/useFormat';
 import { suspensionSchema } from '../../domain/api/oversight';
 import type { StaffMember } from '../../domain/api/points';
@@ -15,9 +16,14 @@ import { useProgramme } from '../../hooks/programme/useProgramme';
 
 function SuspendSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const { t } = useTranslation();
+  const toast = useToast();
   const suspension = useSuspension('suspend');
   const form = useZodForm(suspensionSchema, { reason: '' });
-  const submit = form.handleSubmit(async body => (await suspension.run({ params: { id }, body })).ok && onClose());
+  const submit = form.handleSubmit(async body => {
+    if (!(await suspension.run({ params: { id }, body })).ok) return;
+    toast({ message: t('oversight.suspended') });
+    onClose();
+  });
   return (
     <FormSheet
       title={t('oversight.suspendTitle')}
@@ -32,7 +38,7 @@ function SuspendSheet({ id, onClose }: { id: string; onClose: () => void }) {
   );
 }
 
-function Suspend({ id }: { id: string }) {
+export function Suspend({ id }: { id: string }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   return (

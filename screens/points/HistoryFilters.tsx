@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipScroller, type Option } from '../../components/Chip';
 import { OptionSheet } from '../../components/form/Select';
+import { ScreenPermission } from '../../contexts/ScreenPermission';
 import { addDays, addMonths, dateIn } from '../../domain/common/time';
 import { type HistoryFilter, STATUS_FILTERS } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
 import { monthOf } from '../../domain/points/pointsOutlook';
-import { useMall } from '../../hooks/malls/useMall';
+import { useMall, useStaffMalls } from '../../hooks/malls/useMall';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
 function FilterChip<Value extends string>(props: {
@@ -57,7 +58,8 @@ function periodsOn(today: string): Record<(typeof PERIODS)[number], Pick<History
 
 export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; onChange: (filter: HistoryFilter) => void }) {
   const { t } = useTranslation();
-  const { malls } = useMall();
+  const [allMalls, staffMalls] = [useMall().malls, useStaffMalls()];
+  const malls = use(ScreenPermission) ? staffMalls : allMalls;
   const periods = periodsOn(dateIn(Date.now(), useProgramme().timeZone));
   // Only receipts have a status, so the two filters give way to each other.
   return (

@@ -29,7 +29,7 @@ export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt
   return <StatusBadge tone={tone} label={t(`review.status.${outcome}`)} />;
 }
 
-export function ClaimFacts({ claim }: { claim: StaffReceipt }) {
+function ClaimFacts({ claim }: { claim: StaffReceipt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const reasons = claim.status === 'in_review' ? claim.reviewReasons.map(reason => t(`review.reason.${reason}`)) : [];

@@ -21,8 +21,8 @@ export function ReverseAll({ memberId, totals }: ReverseAllProps) {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('oversight.reverseAll', { count: totals.claims });
 
-  async function reverse(body: Rejection) {
-    const { ok, data } = await reversal.run({ params: { id: memberId }, body });
+  async function reverse(reason: Rejection) {
+    const { ok, data } = await reversal.run({ params: { id: memberId }, body: { ...reason, knownClaims: totals.claims } });
     if (!ok) return;
     toast({ message: t('oversight.reversedAll', { count: data.claims }) });
     setIsOpen(false);

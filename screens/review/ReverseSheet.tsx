@@ -25,8 +25,9 @@ export function ReverseSheet({ claim: latest, preset: suggested, labels, onDone,
   const { t } = useTranslation();
   const { fitsTwoPanes } = useScreenSize();
   // As it was on opening: after a lost reply the latest already holds this refund, and a retry would enter it again.
-  const [claim] = useState(latest);
+  const [claim, setClaim] = useState(latest);
   const reversal = useDecision('reverse');
+  if (reversal.error?.code === 'refunded_meanwhile' && claim !== latest) setClaim(latest);
   const form = useReasonForm(suggested);
   const [chosen, typedRefund] = useWatch({ control: form.control, name: ['preset', 'refundIdr'] });
   const preset = REVERSE_PRESETS.find(known => known === chosen);

@@ -37,8 +37,9 @@ const SHOWN_BY = {
 
   // Other members', as staff see them.
   memberLedgers,
-  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.worthALook, oversightApi.unseen],
+  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.unseen],
   voucherCounts,
+  peopleToCheck: [oversightApi.worthALook],
   team: [teamApi.list, membersApi.me],
 
   // Shared by members and staff.

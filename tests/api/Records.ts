@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { duplicateKey } from '../../domain/claims/claim';
 import { addMs, DAY_MS } from '../../domain/common/time';
 import { issueAuthorizationCode } from '../../server/features/auth/authorization';
 import { receipts } from '../../server/features/receipts/tables';
@@ -83,7 +84,8 @@ export class Records {
       .set({ createdAt: addMs(now, -DAY_MS) })
       .where(eq(receipts.memberId, this.owner.id));
     const refused = { status: 'rejected', isRefused: true, rejectCode: 'already_submitted' } as const;
-    return pointsDesk(ctx, this.owner.id).claim({ ...(await this.receiptFields()), ...refused });
+    const fields = await this.receiptFields();
+    return pointsDesk(ctx, this.owner.id).claim({ ...fields, ...refused, numberKey: duplicateKey(fields.receiptNo) });
   }
 
   private async suspendedMember() {

@@ -169,7 +169,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /staff/members/{id}/unseen/reverse': staffOfAnyMall('claims.reverse'),
   'POST /staff/members/{id}/looked-at': staffOfAnyMall('claims.review'),
   'POST /staff/members/{id}/suspend': staffOfAnyMall('members.suspend'),
-  'POST /staff/members/{id}/reinstate': staffOfAnyMall('members.suspend'),
+  'POST /staff/members/{id}/reinstate': staffOfItsMall('members.suspend'),
 
   'GET /staff/today': staffOfItsMall('today.view'),
   'GET /staff/reports/points': staffOfItsMall('reports.read'),

@@ -37,7 +37,8 @@ export function pointsDesk(ctx: Context, memberId: string) {
       ctx.db.transaction(async tx => {
         const receipt = receiptOf({ amountIdr: points * rupiahPerPoint, status: 'approved', points, ...fields });
         const { id } = single(await tx.insert(receipts).values(receipt).returning());
-        await postEarning(tx, ctx, { memberId, mallId: receipt.mallId, receiptId: id, ...earningOf(receipt) });
+        const { txn } = await postEarning(tx, ctx, { memberId, mallId: receipt.mallId, receiptId: id, ...earningOf(receipt) });
+        await tx.update(receipts).set({ repaid: txn.repaid }).where(eq(receipts.id, id));
         return id;
       }),
 

@@ -20,7 +20,7 @@ test('at a routine check, staff confirm one unseen claim, reverse the rest and s
   await expectText(phone, /Expect an answer by/);
 
   const desk = await site.open('/app/staff/worth-a-look', { as: staff });
-  await expectText(desk, '3 unseen claims add up to Rp2.946.000, of an allowance of Rp3.000.000.');
+  await expectText(desk, '3 unseen claims add up to Rp2.946.000, just under the allowance.');
   await desk.goto(`/app/staff/review?id=${waiting.id}`);
   await tap(desk, 'Confirm');
   await tap(desk, 'Reverse all 2 unseen claims');

@@ -3,7 +3,7 @@ import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import type { Feature } from '../../platform/host/Feature';
 import { auditLookUp } from '../members/lookUps';
-import { suspensionOf } from '../members/suspension';
+import { suspensionShownTo } from '../members/suspension';
 import { requireMember } from '../points/staff';
 import { dashboard } from './dashboard';
 import { history } from './history';
@@ -24,7 +24,7 @@ export const historyFeature: Feature = {
     router.handle(pointsApi.member, async ({ caller, params }) => {
       const member = await lookUp(ctx, caller, params.id);
       const summary = await pointsSummary(ctx, member.id, { limit: 0 }, caller.mallIds);
-      return { ...member, ...summary, suspension: await suspensionOf(ctx.db, member.id) };
+      return { ...member, ...summary, suspension: await suspensionShownTo(ctx.db, caller, member.id) };
     });
     router.handle(pointsApi.memberHistory, async ({ caller, params, query }) => {
       const { id: memberId } = await lookUp(ctx, caller, params.id);

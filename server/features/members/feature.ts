@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/host/Feature';
-import { forgetDeletedAccounts, linkEarlierAccounts } from './personLinks';
+import { forgetOldLinks, linkEarlierAccounts } from './personLinks';
 import { eraseSuspensionReason } from './suspension';
 
-export const membersFeature: Feature = { start: linkEarlierAccounts, nightly: forgetDeletedAccounts, erase: eraseSuspensionReason };
+export const membersFeature: Feature = { start: linkEarlierAccounts, nightly: forgetOldLinks, erase: eraseSuspensionReason };

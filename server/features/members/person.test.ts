@@ -130,3 +130,14 @@ test('accounts from before there was a key are linked at the next start, and kee
     expect((await account.get('/me/vouchers')).body.items).toMatchObject([{ status: 'active' }]);
   }
 });
+
+test("a phone number's next holder is a stranger once it has been given up for twelve months", async () => {
+  const first = await signIn('0812 7770 0001');
+  await prove(first, '/me/contact', '0812 7770 0002');
+  await staff.post(`/staff/members/${first.id}/suspend`, { reason: 'Forgery' });
+  const next = await signIn('0812 7770 0001');
+  expect((await next.get('/me')).body.suspension).not.toBeNull();
+  await server.travelDays(367);
+  await server.runNightly();
+  expect((await next.get('/me')).body.suspension).toBeNull();
+});

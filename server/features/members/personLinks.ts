@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { and, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { addMonths, instantAt } from '../../../domain/common/time';
 import { PERSON_LINK_MONTHS } from '../../../domain/members/member';
 import { type Context, todayOf } from '../../platform/context/Context';
@@ -40,6 +40,23 @@ export async function linkAccounts(db: Database, accounts: Pick<MemberRow, 'id' 
   await addLinks(db, linked);
 }
 
+/** Numbers are given to strangers after a time, so the link to a former one ends. */
+export async function notePhoneChange(
+  tx: Database,
+  memberId: string,
+  change: { from: string | null; to: string },
+  at: Date
+): Promise<void> {
+  const hash = await keyedHash(tx);
+  const mark = (phone: string, leftAt: Date | null) =>
+    tx
+      .update(personLinks)
+      .set({ leftAt })
+      .where(and(eq(personLinks.memberId, memberId), eq(personLinks.hash, hash(phone))));
+  if (change.from) await mark(change.from, at);
+  await mark(change.to, null);
+}
+
 /** Makes the key, and links the accounts that are older than it. A start that is cut short is made good by the next. */
 export async function linkEarlierAccounts({ db }: Context): Promise<void> {
   if ((await storedKey(db)).hasLinkedAll) return;
@@ -57,8 +74,9 @@ export async function linkEarlierAccounts({ db }: Context): Promise<void> {
   await db.update(personKey).set({ hasLinkedAll: true });
 }
 
-export async function forgetDeletedAccounts(ctx: Context): Promise<void> {
+export async function forgetOldLinks(ctx: Context): Promise<void> {
   const before = instantAt(addMonths(todayOf(ctx), -PERSON_LINK_MONTHS), '00:00', ctx.programme.timeZone);
   const longGone = ctx.db.select({ id: members.id }).from(members).where(lt(members.deletionRequestedAt, before));
   await ctx.db.delete(personLinks).where(inArray(personLinks.memberId, longGone));
+  await ctx.db.delete(personLinks).where(lt(personLinks.leftAt, before));
 }

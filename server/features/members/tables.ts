@@ -71,6 +71,8 @@ export const personLinks = pgTable(
       .notNull()
       .references(() => members.id),
     hash: text().notNull(),
+    /** When the account gave this phone number up. */
+    leftAt: instant(),
   },
   table => [primaryKey({ columns: [table.memberId, table.hash] }), index().on(table.hash, table.memberId)]
 );
@@ -93,4 +95,6 @@ export const suspensions = pgTable('suspensions', {
     .references(() => members.id),
   reason: text(),
   since: instant().notNull(),
+  /** Whose staff read the reason and may end it. */
+  mallIds: textList(),
 });

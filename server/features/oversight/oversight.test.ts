@@ -39,6 +39,13 @@ describe("a person's unseen claims", () => {
     expect(await server.verify()).toEqual([]);
   });
 
+  test('are left alone when there are more than the caller saw, and give no allowance back for a typed reason', async () => {
+    for (const account of [member, alias]) await settled(account, { amountIdr: 1_500_000 });
+    expect((await act('unseen/reverse', { reason: 'Forged', knownClaims: 1 })).body.code).toBe('unseen_changed');
+    expect((await act('unseen/reverse', { reason: 'Forged', knownClaims: 2 })).body.claims).toBe(2);
+    expect((await settled(member)).status).toBe('in_review');
+  });
+
   test('leave none paid when more are being decided at that moment', async () => {
     await settled(member);
     const ids: string[] = [];
@@ -71,6 +78,13 @@ describe('a suspended person', () => {
 
     expect([(await act('reinstate', {}, alias)).status, (await act('reinstate')).body.code]).toEqual([200, 'not_suspended']);
     expect((await tryAll()).map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+  });
+
+  test("is not reinstated by another mall's staff, who don't read the reason", async () => {
+    await act('suspend', { reason: 'Forged receipts' });
+    const elsewhere = await server.addStaff(WITA_MALL);
+    expect((await elsewhere.get(`/staff/members/${member.id}`)).body.suspension).toMatchObject({ reason: null });
+    expect((await elsewhere.post(`/staff/members/${member.id}/reinstate`)).status).toBe(403);
   });
 
   test('stays suspended past a deletion, which erases the reason', async () => {
@@ -122,10 +136,17 @@ describe('the people worth a look', () => {
 
   test("include one just under the allowance, for that mall's staff and for 30 days", async () => {
     await nearlyAll();
-    expect(await signsOf()).toEqual(['3 unseen claims add up to Rp2.970.000, of an allowance of Rp3.000.000.']);
+    expect(await signsOf()).toEqual(['3 unseen claims add up to Rp2.970.000, just under the allowance.']);
     expect(await signsOf(undefined, await server.addStaff(WITA_MALL))).toEqual([]);
     await server.travelDays(31);
     expect(await signsOf()).toEqual([]);
+  });
+
+  test('include one who takes the whole allowance in one receipt each month', async () => {
+    await settled(member, { amountIdr: 2_999_000 });
+    await server.travelDays(31);
+    await settled(alias, { amountIdr: 2_999_000 });
+    expect(await signsOf()).toEqual(['Unseen claims stopped just under the allowance in 2 different months.']);
   });
 
   test('include one with many claims at one tenant', async () => {

@@ -1,14 +1,23 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { WORTH_A_LOOK } from '../../../domain/claims/oversight';
+import { ofPerson } from '../members/person';
+import { IS_UNSEEN } from '../receipts/allowance';
 
 // Each query reads `recent`, the claims that count, and gives rows of (person, kind, count, tenant_id).
 
 const { nearAllowance, atOneTenant, consecutiveNumbers, duplicates, accounts } = WORTH_A_LOOK;
 
-/** Only a first sieve, by a newcomer's allowance. The caller holds what is left against each person's own. */
 const NEAR_ALLOWANCE = sql`
   select person, 'near_allowance' as kind, count(*) as count, null::text as tenant_id from recent where is_unseen group by person
-  having count(*) >= ${nearAllowance.claims} and sum(amount_idr) >= ${nearAllowance.share}::numeric * min(first_idr)`;
+  having count(*) >= ${nearAllowance.claims} and bool_or(is_near_allowance)`;
+
+// The one sign that looks further back: a single receipt a month shows nothing within that month.
+const OFTEN_NEAR_ALLOWANCE = sql`
+  select person, 'often_near_allowance', months, null
+  from (select person, array_agg(mall_id) as mall_ids from recent where is_unseen and is_near_allowance group by person) lately, lateral (
+    select count(distinct date_trunc('month', created_at)) as months from receipts
+    where ${ofPerson(sql`member_id`, sql`person`)} and is_near_allowance and ${IS_UNSEEN} and mall_id = any(mall_ids)
+  ) ever where months >= ${nearAllowance.months}`;
 
 const ONE_TENANT = sql`
   select person, case when sum(claims) >= ${atOneTenant.inAll} then 'one_tenant' else 'one_tenant_one_day' end,
@@ -34,7 +43,9 @@ const CONSECUTIVE_NUMBERS = sql`
 const DUPLICATES = sql`
   select person, 'duplicates', count(*), null from recent where is_duplicate group by person having count(*) >= ${duplicates}`;
 
-const ONE_MAILBOX = sql`select person, 'one_mailbox', count(*), null from claimants group by person having count(*) >= ${accounts}`;
+const ONE_MAILBOX = sql`
+  select person, 'one_mailbox', count(distinct member_id), null from recent where has_alias
+  group by person having count(distinct member_id) >= ${accounts}`;
 
 const ONE_DEVICE = sql`
   select person, 'one_device', max(accounts), null from (
@@ -45,6 +56,6 @@ const ONE_DEVICE = sql`
 const SPOT_CHECK = sql`select person, 'spot_check', count(*), null from recent where is_unseen and is_spot_check group by person`;
 
 export const SIGNS: SQL = sql.join(
-  [NEAR_ALLOWANCE, ONE_TENANT, CONSECUTIVE_NUMBERS, DUPLICATES, ONE_MAILBOX, ONE_DEVICE, SPOT_CHECK],
+  [NEAR_ALLOWANCE, OFTEN_NEAR_ALLOWANCE, ONE_TENANT, CONSECUTIVE_NUMBERS, DUPLICATES, ONE_MAILBOX, ONE_DEVICE, SPOT_CHECK],
   sql` union all `
 );

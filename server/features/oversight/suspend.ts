@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { ofPerson } from '../members/person';
-import { suspensionOf } from '../members/suspension';
+import { isTheirSuspension, suspensionOf } from '../members/suspension';
 import { members, suspensions } from '../members/tables';
 import { notifyAll } from '../notifications/notify';
 import { takePerson } from './person';
@@ -21,7 +21,7 @@ export async function suspend(tx: Database, ctx: Context, staff: Staff, id: stri
   const memberId = await takePerson(tx, staff, id);
   if (await suspensionOf(tx, memberId)) throw refusal(409, 'already_suspended');
   const unlessErased = sql`(select ${reason}::text from ${members} where ${eq(members.id, memberId)} and ${members.erasedAt} is null)`;
-  await tx.insert(suspensions).values({ memberId, reason: unlessErased, since: ctx.now() });
+  await tx.insert(suspensions).values({ memberId, reason: unlessErased, since: ctx.now(), mallIds: staff.mallIds });
   await announce(tx, ctx, memberId, { code: 'account_suspended', values: { reason } });
   await audit(tx, { staffId: staff.id, action: 'member.suspend', targetId: memberId, mallIds: staff.mallIds, memberId, at: ctx.now() });
 }
@@ -30,6 +30,7 @@ export async function reinstate(tx: Database, ctx: Context, staff: Staff, id: st
   const memberId = await takePerson(tx, staff, id);
   const ended = await tx.delete(suspensions).where(ofPerson(suspensions.memberId, memberId)).returning();
   if (ended.length === 0) throw refusal(409, 'not_suspended');
+  if (!ended.every(suspension => isTheirSuspension(staff, suspension))) throw refusal(403, 'other_mall.suspension');
   await announce(tx, ctx, memberId, { code: 'account_reinstated', values: { reason } });
   await audit(tx, { staffId: staff.id, action: 'member.reinstate', targetId: memberId, mallIds: staff.mallIds, memberId, at: ctx.now() });
 }

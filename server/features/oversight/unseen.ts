@@ -6,6 +6,7 @@ import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
+import { refusal } from '../../platform/refusals/Refusal';
 import { ofPerson } from '../members/person';
 import { IS_UNSEEN } from '../receipts/allowance';
 import { receiptPage } from '../receipts/queries';
@@ -32,9 +33,16 @@ export async function unseenClaims(ctx: Context, call: Call<typeof oversightApi.
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)), totals: single(totals) };
 }
 
-export async function reverseUnseen(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
+export async function reverseUnseen(
+  tx: Database,
+  ctx: Context,
+  staff: Staff,
+  id: string,
+  { knownClaims, ...rejection }: Rejection & { knownClaims?: number }
+) {
   const filter = unseenOf(staff, await takePerson(tx, staff, id));
   const unseen = await tx.select({ id: receipts.id, points: NET_POINTS }).from(receipts).where(filter).orderBy(receipts.createdAt);
+  if ((knownClaims ?? unseen.length) !== unseen.length) throw refusal(409, 'unseen_changed');
   for (const claim of unseen) await reverseClaim(tx, ctx, staff, claim.id, rejection);
   return { claims: unseen.length, points: sum(unseen.map(({ points }) => points)) };
 }

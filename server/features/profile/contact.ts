@@ -4,12 +4,14 @@ import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { useCode } from '../auth/codes';
 import type { Contact } from '../members/contact';
-import { linkAccounts } from '../members/personLinks';
+import { lockMember } from '../members/members';
+import { linkAccounts, notePhoneChange } from '../members/personLinks';
 import { freeAddress } from '../members/register';
 import { members } from '../members/tables';
 
-export async function setContact(tx: Database, memberId: string, contact: Contact): Promise<void> {
+export async function setContact(tx: Database, ctx: Context, memberId: string, contact: Contact): Promise<void> {
   const { channel, address } = contact;
+  const { phone } = await lockMember(tx, memberId);
   await freeAddress(tx, contact);
   if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw refusal(409, 'address_taken');
   const changed = await tx
@@ -18,10 +20,11 @@ export async function setContact(tx: Database, memberId: string, contact: Contac
     .where(eq(members.id, memberId))
     .returning();
   await linkAccounts(tx, changed);
+  if (channel === 'phone') await notePhoneChange(tx, memberId, { from: phone, to: address }, ctx.now());
 }
 
 /** Whether an address is taken is told only to someone who has proved that it is theirs. */
 export async function confirmContact(ctx: Context, memberId: string, code: { requestId: string; code: string }): Promise<void> {
   const contact = await useCode(ctx, code, memberId);
-  await ctx.db.transaction(tx => setContact(tx, memberId, contact));
+  await ctx.db.transaction(tx => setContact(tx, ctx, memberId, contact));
 }

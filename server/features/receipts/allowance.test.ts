@@ -11,7 +11,7 @@ let member: MemberClient;
 let staff: MemberClient;
 
 beforeEach(async () => {
-  await server.changeSettings({});
+  await server.changeSettings({ SOLO_POINTS_PER_PERSON: '10000' });
   [member, staff] = [await server.addMember(), await server.addStaff(WIB_MALL, WITA_MALL)];
 });
 

@@ -2,6 +2,7 @@ import { and, eq, ne, not, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { duplicateKey } from '../../../domain/claims/claim';
 import type { Reading } from '../../../domain/claims/reading';
+import { isDailyCount } from '../../../domain/claims/receiptNumber';
 import type { Database } from '../../platform/database/Database';
 import { sha256 } from '../../platform/secrets';
 import { ofPerson } from '../members/person';
@@ -15,14 +16,24 @@ export interface Fingerprint {
 
 export const photoFingerprint = (photo: Buffer): Fingerprint => ({ hash: sha256(photo) });
 
-export function numberFingerprints(totalIdr: number, receiptNos: (string | null)[]): Fingerprint[] {
-  return receiptNos.flatMap(receiptNo => duplicateKey(receiptNo) ?? []).map(key => ({ hash: sha256(`number:${totalIdr}:${key}`) }));
+const fingerprintOf = (parts: (string | number | null | undefined)[], more?: Omit<Fingerprint, 'hash'>): Fingerprint[] =>
+  parts.some(part => part == null) ? [] : [{ hash: sha256(parts.join(':')), ...more }];
+
+/** A short number may start again each day, so strangers share it, with a usual total, on other dates. */
+export function numberFingerprints(totalIdr: number | null, purchaseDate: string | null, receiptNos: (string | null)[]): Fingerprint[] {
+  return receiptNos
+    .flatMap(receiptNo => duplicateKey(receiptNo) ?? [])
+    .flatMap(key =>
+      isDailyCount(key)
+        ? [...fingerprintOf(['number', totalIdr, key], { isPersonal: true }), ...fingerprintOf(['number', totalIdr, key, purchaseDate])]
+        : fingerprintOf(['number', totalIdr, key])
+    );
 }
 
 /** With fewer rows than this, the same order is a habit and no repeat. */
 const TELLING_ROWS = 3;
 
-/** Whichever two of the number, date, time and total are painted over, what is left still makes one of these. */
+/** What is left to know a paper by when two of its number, date, time and total are painted over. */
 export function readingFingerprints(tenantId: string, reading: Reading): Fingerprint[] {
   const { totalIdr, receiptNos, purchaseDate, purchaseTime, itemRows = [] } = reading;
   const [hours, minutes, seconds] = purchaseTime?.split(':').map(Number) ?? [];
@@ -31,18 +42,18 @@ export function readingFingerprints(tenantId: string, reading: Reading): Fingerp
   const rows = itemRows.length > 0 ? itemRows.join() : null;
   const manyRows = itemRows.length >= TELLING_ROWS ? rows : null;
 
-  const of = (parts: (string | number | null)[], more?: Omit<Fingerprint, 'hash'>): Fingerprint[] =>
-    parts.includes(null) ? [] : [{ hash: sha256(parts.join(':')), ...more }];
+  const isPersonal = true;
+  const byNumber = { isPersonal: isDailyCount(number ?? '') };
   return [
-    ...(totalIdr === null ? [] : numberFingerprints(totalIdr, receiptNos)),
-    ...of(['moment', totalIdr, purchaseDate, minute], { seconds }),
-    ...of(['number and time', tenantId, number, minute], { seconds }),
-    ...of(['number and rows', tenantId, number, rows]),
-    ...of(['moment and rows', tenantId, purchaseDate, minute, rows], { seconds }),
-    ...of(['time and rows', tenantId, minute, manyRows], { seconds }),
-    ...of(['time and total', tenantId, minute, totalIdr], { seconds, isPersonal: true }),
+    ...numberFingerprints(totalIdr, purchaseDate, receiptNos),
+    ...fingerprintOf(['moment', totalIdr, purchaseDate, minute], { seconds }),
+    ...fingerprintOf(['number and time', tenantId, number, minute], { seconds, ...byNumber }),
+    ...fingerprintOf(['number and rows', tenantId, number, rows], byNumber),
+    ...fingerprintOf(['moment and rows', tenantId, purchaseDate, minute, rows], { seconds }),
+    ...fingerprintOf(['second and rows', tenantId, minute, seconds, manyRows]),
+    ...fingerprintOf(['time and total', tenantId, minute, totalIdr], { seconds, isPersonal }),
     // Where no time is printed, the date may be painted too.
-    ...of(['rows', tenantId, minute ? purchaseDate : '', manyRows], { isPersonal: true }),
+    ...fingerprintOf(['rows', tenantId, minute ? purchaseDate : '', manyRows], { isPersonal }),
   ];
 }
 

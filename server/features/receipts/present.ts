@@ -27,6 +27,7 @@ export function presentReceipt({ receipt, ...names }: NamedReceipt, language: La
     ...names,
     rejectReason: withTyped(receipt.rejectCode && REJECT_WORDS[language](receipt)[receipt.rejectCode], receipt.rejectReason) || null,
     points: hasEarned ? receipt.points - receipt.refundedPoints : 0,
+    refundedIdr: hasEarned ? receipt.refundedIdr : 0,
     isRoutineCheck: receipt.status === 'in_review' && receipt.reviewReasons.some(isRoutine),
     newBalance: hasEarned ? receipt.newBalance : null,
     tierGained: hasEarned ? receipt.tierGained : null,

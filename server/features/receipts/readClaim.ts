@@ -36,7 +36,8 @@ async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | nu
     if ((await lookAlikeIds(tx, receipt).limit(1)).length > 0) doubts.add('repeat');
     if (doubts.size === 0) {
       const routineCheck = await routineCheckFor(tx, ctx, receipt, mall);
-      if (!routineCheck) return approve(tx, ctx, receipt, { reading, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
+      if (typeof routineCheck !== 'string')
+        return approve(tx, ctx, receipt, { ...routineCheck, reading, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
       doubts.add(routineCheck);
     }
 

@@ -23,12 +23,12 @@ export async function mayKeepPhoto(tx: Database, ctx: Context, claim: Numbered &
   );
 }
 
-/** The first time that this member's claim for this receipt was refused as already submitted. */
+/** This member's refused claim for this receipt, while it keeps its photo. */
 export async function firstRefusalOf(tx: Database, claim: Numbered & { memberId: string }) {
   const [first] = await tx
     .select()
     .from(receipts)
-    .where(and(withSameNumber(claim), eq(receipts.memberId, claim.memberId), eq(receipts.rejectCode, 'already_submitted')))
+    .where(and(withSameNumber(claim), eq(receipts.memberId, claim.memberId), REFUSED_WITH_PHOTO))
     .orderBy(receipts.createdAt)
     .limit(1);
   return first;

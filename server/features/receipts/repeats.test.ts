@@ -19,7 +19,7 @@ describe('a paper that was claimed before', () => {
   function newPaper(rows = 3): Partial<Reading> {
     const totalIdr = 100_000 + ++papers * 1_000;
     const itemRows = Array.from({ length: rows }, (_, row) => `K${totalIdr + row}`);
-    return { totalIdr, receiptNos: [freshNumber()], purchaseDate: '2027-01-06', purchaseTime: '11:20', itemRows };
+    return { totalIdr, receiptNos: [freshNumber()], purchaseDate: '2027-01-06', purchaseTime: '11:20:31', itemRows };
   }
 
   const PAINT = {
@@ -62,6 +62,12 @@ describe('a paper that was claimed before', () => {
   ])('is known by %s', async (_, lacking) => {
     const paper = { ...newPaper(), ...lacking };
     expect([await statusOf(member, paper), await statusOf(member, paper, ['number', 'date'])]).toEqual(['auto_approved', 'in_review']);
+  });
+
+  test("is not taken for a stranger's on another day, where the numbers start again each day", async () => {
+    const paper = { ...newPaper(), receiptNos: ['A-0058'], purchaseTime: '12:14' };
+    expect([await statusOf(member, paper), await statusOf(other, paper, ['date'])]).toEqual(['auto_approved', 'auto_approved']);
+    expect(await statusOf(member, { ...paper, purchaseDate: '2027-01-04' })).toBe('in_review');
   });
 
   test("is not mistaken for a member's habit, a stranger's same order or another tenant's sale", async () => {
@@ -122,6 +128,14 @@ describe('a claim that is refused as already submitted', () => {
     await staff.post(`/staff/receipts/${theftId}/reverse`, { preset: 'not_genuine' });
     expect((await submit(await server.addMember(), fields)).body.code).toBe('too_old');
     expect((await submit(member, fields)).body.status).toBe('pending');
+  });
+
+  test('keeps its first date no longer than its photo', async () => {
+    const { fields, theftId } = await stolen();
+    await server.travelDays(31);
+    await server.runNightly();
+    await staff.post(`/staff/receipts/${theftId}/reverse`, { preset: 'not_genuine' });
+    expect((await submit(member, fields)).body.code).toBe('too_old');
   });
 
   test.each([{ preset: 'refunded' }, { preset: 'claimed_before' }, { reason: 'Other' }])(

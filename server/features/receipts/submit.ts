@@ -43,6 +43,7 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   const numberKey = duplicateKey(typedNumber);
   const claimed = { memberId, tenantId, receiptNo: numberKey && typedNumber, numberKey, purchaseDate, amountIdr };
   const first = await firstRefusalOf(tx, claimed);
+  if (first?.imageKey === imageKey) await changeClaim(tx, first.id, { imageKey: null });
   const origin = { createdAt, firstSubmittedAt: first?.createdAt, deviceHash: sender.deviceId ? sha256(sender.deviceId) : null };
   const row = { mallId: mall.id, ...claimed, ...termsOf(first ?? terms), ...origin };
 
@@ -98,7 +99,6 @@ export async function takeUpClaim(ctx: Context, call: JsonCall<typeof receiptsAp
     const isThatClaim = and(eq(receipts.id, params.id), eq(receipts.memberId, caller.id));
     const { imageKey, receiptNo, ...refused } = firstOrNotFound(await tx.select().from(receipts).where(isThatClaim).for('update'));
     if (!refused.isRefused || !imageKey) throw refusal(409, 'nothing_to_take_up');
-    await changeClaim(tx, refused.id, { imageKey: null });
     const stored = await storeClaim(tx, ctx, call, { ...refused, receiptNo: receiptNo ?? '' }, imageKey);
     if (stored instanceof Refusal) throw stored.with({ receiptId: refused.id });
     return presentReceipt(stored, language);

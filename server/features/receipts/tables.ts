@@ -82,6 +82,7 @@ export const receipts = pgTable(
 
     // Of an automatic approval.
     isSpotCheck: boolean().notNull().default(false),
+    isNearAllowance: boolean().notNull().default(false),
     confirmedAt: instant(),
   },
   table => [
@@ -95,6 +96,9 @@ export const receipts = pgTable(
     index('receipts_in_review')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'in_review'`),
+    index('receipts_near_allowance')
+      .on(table.memberId)
+      .where(sql`${table.isNearAllowance}`),
     index('receipts_refused_with_photo')
       .on(table.createdAt)
       .where(sql`${table.isRefused} and ${table.imageKey} is not null`),

@@ -11,12 +11,14 @@ const AGAINST_THE_LEDGER = sql`
     select t.ref_id, t.member_id, coalesce(sum(t.points) filter (where t.type = 'earn'), 0) as earned,
       count(*) filter (where t.type = 'adjust') as reversals, bool_or(t.type = 'adjust' and t.ref_part = '') as is_reversed,
       coalesce(sum(t.shortfall - t.points) filter (where t.type = 'adjust'), 0) as charged,
+      coalesce(max(substring(t.ref_part from '^refund:(.*)')::int), 0) as refunded_idr, sum(t.repaid) as repaid,
       coalesce(sum(lot.lapsed), 0) as lapsed, coalesce(sum(lot.qualifying), 0) as qualifying
     from point_txns t left join point_lots lot on lot.txn_id = t.id where t.ref_type = 'receipt' group by 1, 2
   ) l on l.ref_id = r.id::text,
   lateral (select case when r.reversed_at is null then r.refunded_points else r.points end as lost) since
   where (r.status in ('auto_approved', 'approved') or r.reversed_at is not null) <> (l.ref_id is not null)
     or (l.earned, l.member_id, l.is_reversed) <> (r.points, r.member_id, r.reversed_at is not null)
+    or (l.refunded_idr, l.repaid) <> (r.refunded_idr, r.repaid)
     or l.charged not between lost - l.lapsed and least(lost, r.points - l.lapsed)
     or l.qualifying > r.points - lost`;
 

@@ -9,6 +9,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { keepAlias } from '../malls/aliases';
+import { lockPerson } from '../members/person';
 import { isUnseen } from '../receipts/allowance';
 import { approve, changeClaim, lockClaim, refund, reject, reverse } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
@@ -57,7 +58,7 @@ export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id:
   const { receipt, corrected } = await correct(tx, await takeClaimInReview(tx, staff, id), approval);
   const { alias } = approval;
   // What staff vouch for counts as read, so that a clear photo of an unreadable receipt is not paid again.
-  await recordFingerprints(tx, id, numberFingerprints(receipt.amountIdr, [receipt.receiptNo]));
+  await recordFingerprints(tx, id, numberFingerprints(receipt.amountIdr, receipt.purchaseDate, [receipt.receiptNo]));
   if (alias) await keepAlias(tx, receipt.tenantId, alias);
   const named = await approve(tx, ctx, receipt, { decidedBy: staff.id });
   const details = { points: named.receipt.points, corrected, ...(alias && { aliasFor: receipt.tenantId }) };
@@ -100,7 +101,9 @@ function takeBack(tx: Database, ctx: Context, receipt: ReceiptRow, { refundIdr, 
 export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id: string, reversal: Reversal) {
   const receipt = await takeClaim(tx, staff, id);
   if (!isApproved(receipt.status)) throw refusal(409, 'not_approved');
-  const { txn, named } = await takeBack(tx, ctx, receipt, reversal);
+  // What staff type about a member who has left might never be erased.
+  const { isDeleted } = await lockPerson(tx, receipt.memberId);
+  const { txn, named } = await takeBack(tx, ctx, receipt, { ...reversal, ...(isDeleted && { reason: '' }) });
   const details = { preset: reversal.preset, refundIdr: reversal.refundIdr, points: txn.points, shortfall: txn.shortfall };
   if (named.receipt.reversedAt) await unlearn(tx, ctx, receipt);
   await audit(tx, { staffId: staff.id, action: 'receipt.reverse', ...aboutClaim(receipt), details, at: ctx.now() });

@@ -67,6 +67,13 @@ describe('a partial refund', () => {
   });
 });
 
+test("reversing an erased member's receipt stores nothing that staff typed", async () => {
+  const { id } = await settled(member);
+  await member.post('/me/deletion');
+  await server.runNightly();
+  expect((await reverse(id, { reason: 'Her name was…' })).body).toMatchObject({ status: 'rejected', rejectReason: null });
+});
+
 describe('what a reversal cannot take back', () => {
   /** Leaves a debt of 30 points. */
   async function runIntoDebt(debtor = member) {
