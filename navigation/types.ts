@@ -75,6 +75,7 @@ export type SupportParams = {
 
 /** Each id is a tenant's. */
 export type TillsParams = {
+  StaffAllTills: undefined;
   StaffTills: { id: string };
   StaffSpecimen: { id: string };
 };

@@ -24,7 +24,16 @@ export function StaffScreen() {
       </Row>
       <MenuGroup
         title={t('account.menu.desk')}
-        destinations={['ReviewDesk', 'StaffConfirmations', 'StaffRedeem', 'StaffVoucherUses', 'StaffMembers', 'WorthALook', 'StaffTickets']}
+        destinations={[
+          'ReviewDesk',
+          'StaffConfirmations',
+          'StaffRedeem',
+          'StaffVoucherUses',
+          'StaffMembers',
+          'WorthALook',
+          'StaffAllTills',
+          'StaffTickets',
+        ]}
       />
       <MenuGroup
         title={t('account.menu.content')}

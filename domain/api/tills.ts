@@ -17,7 +17,7 @@ export const tillsApi = {
     method: 'GET',
     path: '/staff/tills',
     access: 'staff',
-    needs: 'tenants.edit',
+    needs: 'claims.review',
     summary: `For each tenant, how well its tills are known and how its claims of the last ${STANDING_DAYS} days fared, in one page`,
     query: mallQuery,
     response: listOf(tillStandingSchema),

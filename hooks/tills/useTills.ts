@@ -1,7 +1,9 @@
 import { tillsApi } from '../../domain/api/tills';
 import type { ReviewReason } from '../../domain/claims/reading';
 import type { ClaimCase } from '../../domain/claims/review';
+import { mallsWith } from '../../domain/members/grant';
 import { staleAfter } from '../../services/cache/changes';
+import { useMemberResource } from '../account/useMember';
 import { useAction } from '../data/useAction';
 import { usePagedResource, useResource } from '../data/useResource';
 
@@ -10,8 +12,10 @@ const MISFITS: ReviewReason[] = ['tenant_mismatch', 'unknown_till', 'till_rows_m
 
 const write = { isIdempotent: true, invalidates: staleAfter('tills') };
 
+/** There are none for staff who don't review that mall's claims. */
 export function useTillStandings(mallId: string | undefined) {
-  const { items } = usePagedResource(tillsApi.standings, mallId ? { query: { mallId } } : null);
+  const maySee = mallsWith(useMemberResource().data?.grants ?? [], 'claims.review').some(id => id === mallId);
+  const { items } = usePagedResource(tillsApi.standings, maySee ? { query: { mallId } } : null);
   return (tenantId: string) => items.find(standing => standing.tenantId === tenantId);
 }
 

@@ -17,6 +17,7 @@ export const DESTINATIONS = {
   Tickets: { icon: 'support-agent', title: 'tickets' },
   ReviewDesk: { icon: 'fact-check', title: 'reviewDesk' },
   WorthALook: { icon: 'person-search', title: 'worthALook' },
+  StaffAllTills: { icon: 'point-of-sale', title: 'tills' },
   StaffRedeem: { icon: 'qr-code-scanner', title: 'staffRedeem' },
   StaffVoucherUses: { icon: 'history', title: 'staffVoucherUses' },
   StaffConfirmations: { icon: 'how-to-reg', title: 'staffConfirmations' },

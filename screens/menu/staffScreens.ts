@@ -20,6 +20,7 @@ export const PERMISSION_FOR: Partial<Record<string, Permission>> = {
   StaffEvents: 'events.edit',
   StaffTenants: 'tenants.edit',
   StaffTenant: 'tenants.edit',
+  StaffAllTills: 'claims.review',
   StaffTills: 'claims.review',
   StaffSpecimen: 'claims.review',
   StaffNews: 'news.send',

@@ -44,7 +44,7 @@ const SHOWN_BY = {
 
   // Shared by members and staff.
   tickets: [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff],
-  tenants: [mallsApi.tenants, staffTenantsApi.list, ...promoViews],
+  tenants: [mallsApi.tenants, staffTenantsApi.list, tillsApi.standings, ...promoViews],
   tills: [tillsApi.standings, tillsApi.ofTenant],
   events: [eventsApi.list, eventsApi.get],
   promos: [staffPromosApi.list, ...promoViews],

@@ -78,7 +78,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'PATCH /staff/tenants/{id}': staffOfItsMall('tenants.edit'),
 
   'GET /malls/{id}/till-hints': ANY_MEMBER,
-  'GET /staff/tills': staffOfItsMall('tenants.edit'),
+  'GET /staff/tills': staffOfItsMall('claims.review'),
   'GET /staff/tenants/{id}/tills': staffOfItsMall('claims.review'),
   'POST /staff/tenants/{id}/specimens': staffOfItsMall('claims.review'),
   'DELETE /staff/tills/{id}': staffOfItsMall('claims.review'),

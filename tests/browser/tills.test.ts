@@ -67,9 +67,9 @@ test('after three approvals at the desk, a receipt that never names its tenant i
 });
 
 test('staff photograph a specimen, though its answer is lost, and then forget its till', async () => {
-  const page = await site.open('/app/staff/tenants', { as: staff });
-  await tap(page, /^Batik Larasvati/);
-  await tap(page, /Tills Till not known/);
+  const page = await site.open('/app/staff', { as: staff });
+  await tap(page, 'Tills');
+  await tap(page, /^Batik Larasvati.*Till not known/);
   await tap(page, 'Photograph a specimen');
   await expectPrefilled(page, await receiptFrom(TILLS.second));
 
