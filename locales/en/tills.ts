@@ -47,6 +47,7 @@ export const tills = {
   taught: {
     learning: 'Learning its till: {{examples, number}} of {{needed, number}}',
     known: 'Its till is now known: {{examples, number}} of {{needed, number}}',
+    refined: 'Kept as an example of its known till',
   },
   compare: { claimed: 'This claim', known: 'Known till', knownOf: 'Known till {{number}} of {{tills}}', next: 'Next known till' },
 };

@@ -50,6 +50,7 @@ export const tills: typeof en = {
   taught: {
     learning: 'Mesin kasirnya dipelajari: {{examples, number}} dari {{needed, number}}',
     known: 'Mesin kasirnya kini dikenali: {{examples, number}} dari {{needed, number}}',
+    refined: 'Disimpan sebagai contoh dari mesin kasirnya',
   },
   compare: { claimed: 'Klaim ini', known: 'Contoh yang dikenali', knownOf: 'Contoh {{number}} dari {{tills}}', next: 'Contoh berikutnya' },
 };

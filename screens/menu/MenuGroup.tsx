@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -28,7 +28,7 @@ export function MenuGroup({ title, destinations }: { title: string; destinations
             <ListRow
               icon={DESTINATIONS[name].icon}
               title={t(`nav.${DESTINATIONS[name].title}`)}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.dispatch(CommonActions.navigate(name))}
             />
           </Fragment>
         ))}

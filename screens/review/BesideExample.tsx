@@ -5,7 +5,9 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { useScreenSize } from '../../contexts/useScreenSize';
 import { CasePhoto } from './CasePhoto';
+import { PhotoPreview } from './PhotoPreview';
 
 interface BesideExampleProps {
   imageKey: string | null;
@@ -14,9 +16,23 @@ interface BesideExampleProps {
   style: StyleProp<ViewStyle>;
 }
 
-function Captioned({ caption, children }: { caption: string; children: ReactNode }) {
+interface HalfProps {
+  imageKey: string | null;
+  caption: string;
+  hasShortcut: boolean;
+  children?: ReactNode;
+}
+
+function Half({ imageKey, caption, hasShortcut, children }: HalfProps) {
+  const styles = useStyles();
+  const { isRoomy } = useScreenSize();
   return (
     <Stack grow gap="xs" role="group" aria-label={caption}>
+      {isRoomy ? (
+        <CasePhoto key={imageKey} imageKey={imageKey} hasShortcut={hasShortcut} style={styles.photo} />
+      ) : (
+        <PhotoPreview imageKey={imageKey} title={caption} style={styles.preview} />
+      )}
       {children}
       <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
         {caption}
@@ -29,16 +45,18 @@ function Captioned({ caption, children }: { caption: string; children: ReactNode
 export function BesideExample({ imageKey, exampleKeys, style }: BesideExampleProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isRoomy } = useScreenSize();
   const [turns, setTurns] = useState(0);
   const tills = exampleKeys.length;
   const index = turns % tills;
   return (
-    <Row align="stretch" style={style}>
-      <Captioned caption={t('tills.compare.claimed')}>
-        <CasePhoto imageKey={imageKey} style={styles.photo} />
-      </Captioned>
-      <Captioned caption={tills > 1 ? t('tills.compare.knownOf', { number: index + 1, tills }) : t('tills.compare.known')}>
-        <CasePhoto key={index} imageKey={exampleKeys[index] ?? null} hasShortcut={false} style={styles.photo} />
+    <Row align="stretch" style={isRoomy && style}>
+      <Half imageKey={imageKey} caption={t('tills.compare.claimed')} hasShortcut />
+      <Half
+        imageKey={exampleKeys[index] ?? null}
+        hasShortcut={false}
+        caption={tills > 1 ? t('tills.compare.knownOf', { number: index + 1, tills }) : t('tills.compare.known')}
+      >
         {tills > 1 && (
           <IconButton
             isRaised
@@ -48,12 +66,13 @@ export function BesideExample({ imageKey, exampleKeys, style }: BesideExamplePro
             style={styles.next}
           />
         )}
-      </Captioned>
+      </Half>
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
   photo: { flex: 1 },
+  preview: { aspectRatio: 3 / 4 },
   next: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 }));

@@ -68,7 +68,7 @@ export function SpecimenForm({ tenantId, photo, readerDownload, onRetake, onDone
         autoCorrect={false}
         onFocus={() => setIsOnNumber(true)}
       />
-      <DateField control={control} name="purchaseDate" label={t('claims.field.purchaseDate')} />
+      <DateField isSpelledOut control={control} name="purchaseDate" label={t('claims.field.purchaseDate')} />
       <Text variant="small" color="textSecondary">
         {t('tills.specimen.hint')}
       </Text>

@@ -1,26 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { MediaImage } from '../../components/MediaImage';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import { useScreenSize } from '../../contexts/useScreenSize';
 import { EXAMPLES_TO_KNOW } from '../../domain/claims/till';
 import type { Till } from '../../domain/claims/tillTeaching';
 import type { TimeZone } from '../../domain/common/time';
+import { PhotoPreview } from '../review/PhotoPreview';
 import { TillBadge } from './TillBadge';
 
 interface TillCardProps {
   till: Till;
   zone: TimeZone;
-  onEnlarge: () => void;
   onForget: () => void;
 }
 
-export function TillCard({ till: { isKnown, examples, specimens, imageKey, lastTaughtAt }, zone, onEnlarge, onForget }: TillCardProps) {
+export function TillCard({ till: { isKnown, examples, specimens, imageKey, lastTaughtAt }, zone, onForget }: TillCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,9 +30,7 @@ export function TillCard({ till: { isKnown, examples, specimens, imageKey, lastT
   return (
     <Card>
       <Pair gap="md" align="stretch">
-        <Touchable aria-label={t('tills.till.photo')} disabled={!imageKey} onPress={onEnlarge}>
-          <MediaImage isPrivate mediaKey={imageKey} fallbackIcon="hide-image" style={styles.thumbnail} />
-        </Touchable>
+        <PhotoPreview imageKey={imageKey} title={t('tills.till.photo')} style={styles.thumbnail} />
         <Stack gap="xs" align="flex-start" style={styles.facts}>
           <TillBadge knownTills={Number(isKnown)} examples={examples} />
           <Text variant="strong">{sources.filter(Boolean).join(', ')}</Text>
@@ -56,8 +52,8 @@ export function TillCard({ till: { isKnown, examples, specimens, imageKey, lastT
   );
 }
 
-const useStyles = makeStyles(({ radius, spacing }) => ({
-  thumbnail: { width: 96, height: 128, borderRadius: radius.control },
+const useStyles = makeStyles(({ spacing }) => ({
+  thumbnail: { width: 96, height: 128 },
   facts: { flexShrink: 1 },
   forget: { marginLeft: -spacing.sm, marginBottom: -spacing.sm, marginTop: 'auto' },
 }));

@@ -6,26 +6,21 @@ import { EmptyState } from '../../components/EmptyState';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useScreenSize } from '../../contexts/useScreenSize';
 import { EXAMPLES_TO_KNOW } from '../../domain/claims/till';
 import { STANDING_DAYS } from '../../domain/claims/tillTeaching';
 import { useMall } from '../../hooks/malls/useMall';
 import { useTenantTills, useTillStandings } from '../../hooks/tills/useTills';
 import type { ScreenProps } from '../../navigation/types';
 import { AutomaticShare } from '../review/AutomaticShare';
-import { CasePhoto } from '../review/CasePhoto';
 import { ForgetDialog } from './ForgetDialog';
 import { TillCard } from './TillCard';
 
 export function TillsScreen({ navigation, route: { params } }: ScreenProps<'StaffTills'>) {
   const { t } = useTranslation();
   const { zoneOf } = useMall();
-  const { height } = useScreenSize();
   const resource = useTenantTills(params.id);
   const standing = useTillStandings(resource.data?.mallId)(params.id);
-  const [enlargedKey, setEnlargedKey] = useState<string | null>(null);
   const [forgettingId, setForgettingId] = useState<string | null>(null);
 
   const footer = resource.data && (
@@ -50,13 +45,7 @@ export function TillsScreen({ navigation, route: { params } }: ScreenProps<'Staf
               )
             )}
             {tills.map(till => (
-              <TillCard
-                key={till.id}
-                till={till}
-                zone={zoneOf(mallId)}
-                onEnlarge={() => setEnlargedKey(till.imageKey)}
-                onForget={() => setForgettingId(till.id)}
-              />
+              <TillCard key={till.id} till={till} zone={zoneOf(mallId)} onForget={() => setForgettingId(till.id)} />
             ))}
             {tills.length === 0 && (
               <EmptyState
@@ -74,9 +63,6 @@ export function TillsScreen({ navigation, route: { params } }: ScreenProps<'Staf
           </>
         )}
       </ResourceView>
-      <Sheet isOpen={enlargedKey !== null} title={t('tills.till.photo')} onClose={() => setEnlargedKey(null)}>
-        <CasePhoto imageKey={enlargedKey} style={{ height: 0.7 * height }} />
-      </Sheet>
       {forgettingId && <ForgetDialog tillId={forgettingId} onClose={() => setForgettingId(null)} />}
     </Screen>
   );

@@ -55,7 +55,8 @@ test('after three approvals at the desk, a receipt that never names its tenant i
     await expectText(desk, lesson);
   }
   // The desk has moved on to the receipt from another till.
-  await desk.getByRole('group', { name: 'Known till' }).getByRole('img').first().waitFor();
+  await tap(desk, 'Known till');
+  await desk.getByRole('img', { name: 'Photo of the receipt' }).waitFor();
 
   const newcomer = await site.newMember();
   const phone = await site.open('/app/scan', { as: newcomer });

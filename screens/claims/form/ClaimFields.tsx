@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { DateField } from '../../../components/form/DateField';
 import { NumberField } from '../../../components/form/NumberField';
 import { SelectField } from '../../../components/form/Select';
@@ -10,7 +9,6 @@ import { ToggleField } from '../../../components/form/Toggle';
 import { CATEGORY_ICONS } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
-import { useFormat } from '../../../contexts/useFormat';
 import { useScreenSize } from '../../../contexts/useScreenSize';
 import { MAX_RECEIPT_NO_LENGTH } from '../../../domain/claims/claim';
 import { type CheckedValues, type ClaimValues, doubtAbout, type ReadFieldName } from '../../../domain/claims/claimForm';
@@ -35,10 +33,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
   const { reviewDays } = useLimits();
   const { isCramped } = useScreenSize();
   const { errors } = useFormState({ control });
-  const format = useFormat();
-  const { hasNoNumber, purchaseDate } = draft.values;
-  // A browser orders day and month by its own language, which may not be the receipt's order.
-  const dateInWords = Platform.OS === 'web' && purchaseDate ? format.date(purchaseDate, 'ddd, D MMM YYYY') : undefined;
+  const { hasNoNumber } = draft.values;
   const options = useMemo(
     () => tenants.map(({ id, name, unit, category }) => ({ value: id, label: name, detail: unit, icon: CATEGORY_ICONS[category] })),
     [tenants]
@@ -70,11 +65,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
           <NumberField {...named('amountIdr')} isMoney maxLength={24} onFocus={() => onFocus('amountIdr')} />,
           !isCramped
         )}
-        {flagged(
-          'purchaseDate',
-          <DateField {...named('purchaseDate')} hint={dateInWords} min={dates.earliest} max={dates.latest} />,
-          !isCramped
-        )}
+        {flagged('purchaseDate', <DateField {...named('purchaseDate')} isSpelledOut min={dates.earliest} max={dates.latest} />, !isCramped)}
       </Pair>
       <Stack gap="none">
         {!hasNoNumber &&
