@@ -64,6 +64,8 @@ export interface TillRow extends ShopRow {
 /** What a till's examples have in common. */
 export interface TillProfile extends TillExample {
   rows: TillRow[];
+  /** How many further rows its letterhead tends to have, which differ from receipt to receipt. */
+  varyingRows: number;
 }
 
 /** Examples that agree with one another. */

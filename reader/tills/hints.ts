@@ -5,7 +5,7 @@ import type { Receipt } from '../fields/receipt';
 import { best } from '../statistics';
 import { ownRuns, surestRows } from './neighbours';
 import { countIn } from './runs';
-import { unpricedRuns } from './saleRows';
+import { printedRuns, shopRowsOf } from './shopRows';
 
 /** The largest prime of 16 bits. Hundreds of runs share each hash. */
 const HASHES = 65_521;
@@ -24,7 +24,8 @@ export function hintOf(till: KnownTill): TillHint {
 
 /** The till of which the paper shows the most, with the share that it shows, unless two tenants' tie. */
 export function findHintedTill(receipt: Receipt, tenants: KnownTenant[]): { tenantId: string; hint: TillHint; share: number } | null {
-  const printed = new Set([...unpricedRuns(receipt)].map(hashOf));
+  if (!tenants.some(({ tillHints }) => tillHints?.length)) return null;
+  const printed = new Set([...printedRuns(receipt, shopRowsOf(receipt))].map(hashOf));
   const matches = tenants.flatMap(({ id, tillHints = [] }) =>
     tillHints.flatMap(hint => {
       const found = countIn(hint.runs, printed);

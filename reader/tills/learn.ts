@@ -12,6 +12,7 @@ interface Group {
 }
 
 const LEAST_AGREEMENT = 0.35;
+const SHORT_RUN = 3;
 const RUNS_OF_A_NAME = 4;
 const FULL_LETTERHEAD: ShopRow['kind'][] = ['name', 'address', 'contact'];
 
@@ -25,7 +26,7 @@ function softwareAgreement(one: TillExample, other: TillExample): number {
 /** A shop keeps its letterhead when it changes its software, and its software when it moves. */
 function isAnotherTill(example: TillExample, profile: TillProfile): boolean {
   // Faded photos are the ones that reach staff, so one changed row is not enough.
-  const changed = new Set(replacedRows(profile.rows, example.rows).map(({ printed }) => printed));
+  const changed = new Set(replacedRows(profile, example.rows).map(({ printed }) => printed));
   return (
     changed.size > 1 ||
     (softwareAgreement(example, profile) < LEAST_AGREEMENT / 2 && overlapOf(numberings(example), numberings(profile)) === 0)
@@ -39,13 +40,14 @@ function areOtherShops(...examples: [TillExample, TillExample]): boolean {
   return isFull(one) && isFull(other) && countIn(runsOfRows(one), runsOfRows(other)) < RUNS_OF_A_NAME;
 }
 
-const contactRuns = ({ rows }: TillExample) => runsOfRows(rows.filter(({ kind }) => kind === 'contact'));
+const printAgreement = (one: ShopRow[], other: ShopRow[]) => overlapOf(runsOfRows(one, SHORT_RUN), runsOfRows(other, SHORT_RUN));
+const contactsOf = ({ rows }: TillExample) => rows.filter(({ kind }) => kind === 'contact');
 
-/** Above 0 when two examples agree. Faded photos of one till may share little but its wording and its numbering. */
+/** Above 0 when two examples agree. Faded or cut-off photos of one till may share little but its wording, or its phone number. */
 function agreementOf(one: TillExample, other: TillExample): number {
-  const [print, software] = [overlapOf(runsOfRows(one.rows), runsOfRows(other.rows)), softwareAgreement(one, other)];
-  const contacts = overlapOf(contactRuns(one), contactRuns(other));
-  return Math.max(print, software, contacts) < LEAST_AGREEMENT || areOtherShops(one, other) ? 0 : print + software;
+  const [print, software] = [printAgreement(one.rows, other.rows), softwareAgreement(one, other)];
+  const strongest = Math.max(print + software / 2, software, printAgreement(contactsOf(one), contactsOf(other)));
+  return strongest < LEAST_AGREEMENT || areOtherShops(one, other) ? 0 : print + software;
 }
 
 function fitOf(example: TillExample, { members, profile }: Group): number {

@@ -47,17 +47,16 @@ function readingsByRow(examples: TillExample[]): RowReading[][] {
   return rows;
 }
 
-function commonRows(examples: TillExample[]): TillRow[] {
+function commonRows(rows: RowReading[][], exampleCount: number): TillRow[] {
   const placeOf = (readings: RowReading[]) => sum(readings.map(({ place }) => place)) / readings.length;
-  return readingsByRow(examples)
-    .filter(readings => readings.length > examples.length / 2)
+  return rows
     .sort((a, b) => placeOf(a) - placeOf(b))
     .flatMap(readings => {
       const typical = mostTypical(readings, (one, other) => overlapOf(one.pairs, other.pairs));
       if (!typical) return [];
       const { kind, isLetterhead, text } = typical;
       const noise = Math.round(Math.max(...readings.map(other => alterationOf(other.text, text))));
-      const isOnEach = readings.length >= Math.max(EXAMPLES_TO_KNOW, NEARLY_ALL * examples.length);
+      const isOnEach = readings.length >= Math.max(EXAMPLES_TO_KNOW, NEARLY_ALL * exampleCount);
       return [{ kind, isLetterhead, text, noise, isConstant: isOnEach && noise <= MOST_NOISE * text.length }];
     });
 }
@@ -89,8 +88,12 @@ const inEach = <Item>([first = [], ...others]: Item[][]) => first.filter(item =>
 /** What the newest of a till's examples have in common. */
 export function profileOf(oldestFirst: TillExample[]): TillProfile {
   const examples = oldestFirst.slice(-MOST_EXAMPLES);
+  const readings = readingsByRow(examples);
+  const isCommon = ({ length }: RowReading[]) => length > examples.length / 2;
+  const varying = readings.flatMap(row => (isCommon(row) ? [] : row.filter(({ isLetterhead }) => isLetterhead)));
   return {
-    rows: commonRows(examples),
+    rows: commonRows(readings.filter(isCommon), examples.length),
+    varyingRows: Math.round(varying.length / examples.length),
     captions: inEach(examples.map(({ captions }) => captions)),
     habits: inEach(examples.map(({ habits }) => habits)),
     numbers: commonNumbers(examples.flatMap(({ numbers }) => numbers)),

@@ -43,6 +43,11 @@ describe('a known till', () => {
     ['a means of payment that has no word', edited(SENJA, 'Tunai', 'Sakuku')],
   ])('is recognised with %s', (_, paper) => expect(reasonsAt(SENJA, paper)).toEqual([]));
 
+  test('is recognised by rows that end like prices', () => {
+    const till = { ...SENJA, letterhead: ['Jl. Pelabuhan No.12', 'Call 1500.733'], footer: [] };
+    expect(reasonsAt(till, till)).toEqual([]);
+  });
+
   test('is recognised by its footer, where that is its own', () => {
     const signed = { ...SENJA, footer: ['IG: @petangabadi', ...SENJA.footer] };
     expect(reasonsAt(signed, cutOff(signed, 4))).toEqual([]);

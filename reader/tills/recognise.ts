@@ -7,8 +7,8 @@ import { ownRuns, surestRows } from './neighbours';
 import { isFromElsewhere, type Replacement, replacedRows } from './replacedRows';
 import { ALIKE, likenessOf } from './rowLikeness';
 import { countIn, runsOf, runsOfRows } from './runs';
-import { captionsOn, habitsOf, isPriced, unpricedRuns } from './saleRows';
-import { type PrintedShopRow, shopRowsOf } from './shopRows';
+import { captionsOn, habitsOf, isPriced } from './saleRows';
+import { printedRuns, type PrintedShopRow, shopRowsOf } from './shopRows';
 import { hasTillsNumber, readAtTill } from './tillFields';
 
 /** How a paper compares with one of the tenant's tills. */
@@ -32,19 +32,24 @@ const LEAST_OWN = { ofAllRows: 0.4, ofOneRow: 0.6 };
 const ENOUGH_RUNS = 2;
 /** Text that was read with less confidence may differ by misreading alone: in a few characters, or altogether. */
 const LEGIBLE = { alike: 0.9, unlike: 0.8 };
-const FAINT_MISTAKES_PER_CHARACTER = 0.25;
+const FAINT_MISTAKES_PER_CHARACTER = 0.3;
 
 const isLegible = ({ known, printed }: Replacement<PrintedShopRow>) =>
   legibilityOf(printed.row.lines) >= (likenessOf(known.text, printed.text) >= ALIKE ? LEGIBLE.alike : LEGIBLE.unlike);
 
-/** The till's rows that faint print shows too poorly for whole runs. One that is much like a neighbour's has to be read clearly. */
+/**
+ * The till's rows that the paper shows, though it or the examples are too faint for whole runs to agree.
+ * A row that is much like a neighbour's has to be read clearly.
+ */
 function faintRows(till: KnownTill, { layout }: Receipt): TillRow[] {
-  const faint = layout.rows
-    .filter(({ lines, text }) => legibilityOf(lines) < LEGIBLE.alike && !isPriced(text))
-    .map(({ text }) => compact(text));
-  return till.rows
-    .filter(({ text }) => countIn(runsOf(text), new Set(till.shared)) < runsOf(text).length / 3)
-    .filter(({ text }) => faint.some(row => distance(row, text) <= FAINT_MISTAKES_PER_CHARACTER * text.length));
+  const shared = new Set(till.shared);
+  const rows = layout.rows.filter(({ text }) => !isPriced(text));
+  const isShown = ({ text, noise }: TillRow) =>
+    rows.some(row => {
+      const isFaint = noise > 1 || legibilityOf(row.lines) < LEGIBLE.alike;
+      return isFaint && distance(compact(row.text), text) <= FAINT_MISTAKES_PER_CHARACTER * text.length;
+    });
+  return till.rows.filter(row => countIn(runsOf(row.text), shared) < runsOf(row.text).length / 3 && isShown(row));
 }
 
 /** The share of the till's print that the paper shows, apart from the tenant's name, which anyone can type. */
@@ -73,15 +78,17 @@ function showsOwnPrint(till: KnownTill, printed: Set<number>, isNumberedAlike: b
 /** Compares the paper with the till that it is most like. `isNamed` says whether it shows the tenant's name. */
 export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: string[], isNamed: boolean): TillMatch | undefined {
   if (tills.length === 0) return undefined;
-  const [runs, rows, habits] = [unpricedRuns(paper), shopRowsOf(paper), habitsOf(paper)];
+  const [rows, habits] = [shopRowsOf(paper), habitsOf(paper)];
+  const runs = printedRuns(paper, rows);
   const matches = tills.flatMap(till => {
     const printed = new Set([...runs, ...runsOfRows(faintRows(till, paper))]);
     const captionCount = captionsOn(paper, rows, till.captions).length;
     const fit = fitOf(till, printed, captionCount, tenantNames);
     if (fit < LEAST_FIT) return [];
     const receipt = readAtTill(paper, till);
-    const replacements = replacedRows(till.rows, rows).filter(isLegible);
-    const isFromTill = !isFromElsewhere(replacements, isNamed) && (isNamed || showsOwnPrint(till, printed, hasTillsNumber(receipt, till)));
+    const replacements = replacedRows(till, rows).filter(isLegible);
+    const isFromTill =
+      !isFromElsewhere(till, replacements, isNamed) && (isNamed || showsOwnPrint(till, printed, hasTillsNumber(receipt, till)));
     const hasCaptions = till.captions.length < ENOUGH_CAPTIONS || captionCount >= LEAST_CAPTIONS * till.captions.length;
     const isComplete = hasCaptions && till.habits.every(habit => habits.includes(habit));
     return [

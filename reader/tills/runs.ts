@@ -12,7 +12,7 @@ export function runsOf(text: string, length = RUN_LENGTH): number[] {
   return Array.from({ length: count }, (_, start) => parseInt(letters.slice(start, start + length), 36));
 }
 
-export const runsOfRows = (rows: { text: string }[]) => new Set(rows.flatMap(({ text }) => runsOf(text)));
+export const runsOfRows = (rows: { text: string }[], length?: number) => new Set(rows.flatMap(({ text }) => runsOf(text, length)));
 
 export const countIn = <Item>(items: Iterable<Item>, others: ReadonlySet<Item>) => [...items].filter(item => others.has(item)).length;
 

@@ -7,22 +7,20 @@ import { anyOf } from '../fields/regex';
 import type { Row } from '../fields/rows';
 import { mentionOf } from '../fields/spelling';
 import { CAPTIONS } from '../fields/vocabulary/tills';
-import { runsOfRows } from './runs';
+import { legibilityOf } from '../lines';
 
 const SETTLING_KINDS: Figure['kind'][] = [...PAYMENT_KINDS, 'totalPaid', 'voucher', 'change'];
 
 /** Thousands or cents, and then at most a tax flag. */
-const ENDS_IN_PRICE = /(?<![\d.-])\d{0,6}(?:[.,] ?\d{2,3})+\W{0,2}[A-Z]{0,2}$/;
+const ENDS_IN_PRICE = /(?:(?<![\d.-])\d{1,6}| )(?:[.,] ?\d{2,3})+\W{0,2}[A-Z]{0,2}$/;
 const ENDS_IN_FIGURE = anyOf(ENDS_IN_PRICE, /(?:^| )[1-9]\d{1,5}00$/);
 const PAYMENT_ROWS = 3;
+const FAINT = 0.85;
 const OPENING_HOURS = /\d[:.]\d\d\D{1,8}\d\d?[:.]\d\d/;
 /** Four digits after a date are its time, with the colon misread. */
 const OPENS_LIKE_TIME = /^[ ,-]{0,3}[0-2]?\d\W?[0-5]\d/;
 
 export const isPriced = (text: string) => ENDS_IN_PRICE.test(text);
-
-/** Leaves out the items, so that one named like a tenant does not pass for its print. */
-export const unpricedRuns = ({ layout }: Receipt) => runsOfRows(layout.rows.filter(({ text }) => !isPriced(text)));
 
 /** The index of the row that ends the sums and the payment, or -1. */
 export function lastSumRow(rows: Row[]): number {
@@ -30,9 +28,13 @@ export function lastSumRow(rows: Row[]): number {
   return rows.map(isSum).lastIndexOf(true);
 }
 
-function showsTime({ text }: Row): boolean {
+/** Faint print gets the benefit of the doubt. */
+const isFaint = ({ lines }: Row) => legibilityOf(lines) < FAINT;
+
+function showsTime(row: Row): boolean {
+  const { text } = row;
   const dates = datesIn(text);
-  if (dates.some(({ end }) => OPENS_LIKE_TIME.test(text.slice(end)))) return true;
+  if (dates.some(({ end }) => isFaint(row) || OPENS_LIKE_TIME.test(text.slice(end)))) return true;
   return timeIn(text) !== null && (dates.length > 0 || !OPENING_HOURS.test(text));
 }
 
@@ -41,12 +43,13 @@ function showsPayment({ layout: { rows }, total }: Receipt): boolean {
   const isTotal = ({ lines }: Row, index: number) =>
     TOTAL_KINDS.includes(kinds[index] ?? 'other') || lines.some(line => total?.lines.includes(line));
   const totalRow = rows.map(isTotal).lastIndexOf(true);
-  return rows.some(({ text }, index) => {
+  return rows.some((row, index) => {
+    const { text } = row;
     const kind = kinds[index] ?? 'other';
     // A sentence such as "Silakan datang kembali" has a payment's word, and no figure.
     if (SETTLING_KINDS.includes(kind)) return /[\d:]|^\S+$/.test(text);
     // An amount just below the total is paid by some means that has no word here, or whose word has faded.
-    return kind === 'other' && index > totalRow && index <= totalRow + PAYMENT_ROWS && ENDS_IN_FIGURE.test(text);
+    return kind === 'other' && index > totalRow && index <= totalRow + PAYMENT_ROWS && (isFaint(row) ? /\d/ : ENDS_IN_FIGURE).test(text);
   });
 }
 

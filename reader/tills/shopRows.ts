@@ -8,9 +8,10 @@ import type { Receipt } from '../fields/receipt';
 import { anyOf, regex } from '../fields/regex';
 import type { Row } from '../fields/rows';
 import { compact, mentionOf, patternOf } from '../fields/spelling';
-import { NO_LETTER_AFTER, NO_LETTER_BEFORE, WEB_ADDRESS } from '../fields/vocabulary/patterns';
+import { GROUPED_THOUSANDS, NO_LETTER_AFTER, NO_LETTER_BEFORE, WEB_ADDRESS } from '../fields/vocabulary/patterns';
 import { SOCIAL_NETWORKS } from '../fields/vocabulary/shops';
 import * as WORDS from '../fields/vocabulary/tills';
+import { runsOfRows } from './runs';
 import { isPriced, lastSumRow } from './saleRows';
 import { type IsPersonal, mentionsHelpLine } from './shopper';
 
@@ -19,7 +20,7 @@ export interface PrintedShopRow extends ShopRow {
 }
 
 const MOST_LETTERHEAD_ROWS = 12;
-const MOST_FOOTER_ROWS = 8;
+const MOST_FOOTER_ROWS = 10;
 const [FEWEST_CHARACTERS, MOST_CHARACTERS] = [4, 60];
 /** An address or a phone number this close below a shopper's row is theirs. */
 const SHOPPER_BLOCK_ROWS = 6;
@@ -36,10 +37,13 @@ const mentionsTitle = mentionOf(WORDS.TITLES);
 const SALE_DETAIL = regex`${NO_LETTER_BEFORE}${patternOf(WORDS.SALE_DETAIL_LABELS)}${NO_LETTER_AFTER}`;
 /** `Jl.`, misread or run into the street's name. */
 const OPENS_WITH_STREET = /^(?:JL|J[1I]?\.)/;
+/** An item's `2 LT` is no floor. */
+const ENDS_IN_THOUSANDS = regex` ${GROUPED_THOUSANDS}$`;
 const PHONE_ALONE = /^\(?(?:0|\+\d)[\d ()./-]{8,}$/;
 const UNLABELLED_CONTACT = anyOf(PHONE_ALONE, NPWP, WEB_ADDRESS);
+const LONG_NUMBERS = /\d(?:[ ().-]{0,2}\d){5,}/g;
 /** The part of an e-mail address that may be a person's name. */
-const MAILBOX = /[\w.+-]+(?=@[\w-]+\.)/g;
+const MAILBOX = /[A-Z][\w.+]*(?=@[\w-]+\.)/g;
 
 function kindOf(text: string): 'address' | 'contact' | null {
   if (((mentionsContact(text) || mentionsHelpLine(text)) && /[\d:@]/.test(text)) || UNLABELLED_CONTACT.test(text)) return 'contact';
@@ -59,7 +63,7 @@ function letterheadOf({ layout, numbers }: Receipt, isPersonal: IsPersonal): Pri
   for (const row of layout.rows.slice(0, MOST_LETTERHEAD_ROWS)) {
     const { text, lines } = row;
     const kind = kindOf(text);
-    if (!kind && isPriced(text)) break;
+    if (isPriced(text) && (!kind || (kind === 'address' && ENDS_IN_THOUSANDS.test(text)))) break;
     if (isPersonal(row, opening.length > 0 ? 'letterhead' : 'heading')) {
       if (opening.length > 0) break;
       continue;
@@ -73,6 +77,13 @@ function letterheadOf({ layout, numbers }: Receipt, isPersonal: IsPersonal): Pri
   return opening.slice(0, Math.max(1, ...opening.map(({ kind }, index) => (kind === 'name' ? 0 : index + 1))));
 }
 
+/** A help line's wording is any shop's, and changes. Its numbers and addresses are this one's, and each counts as a row. */
+function contactsIn(row: Row): PrintedShopRow[] {
+  const text = row.text.replace(MAILBOX, '');
+  const contacts = [...(text.match(LONG_NUMBERS) ?? []), ...text.split(' ').filter(word => WEB_ADDRESS.test(word))];
+  return (contacts.length > 0 ? contacts : [text]).map(contact => ({ ...shopRow({ ...row, text: contact }, 'contact', false), row }));
+}
+
 function footerOf({ layout: { rows } }: Receipt, isPersonal: IsPersonal): PrintedShopRow[] {
   const start = lastSumRow(rows) + 1;
   if (start === 0) return [];
@@ -82,7 +93,7 @@ function footerOf({ layout: { rows } }: Receipt, isPersonal: IsPersonal): Printe
     const above = rows.slice(Math.max(start, index - SHOPPER_BLOCK_ROWS), index);
     const kind = above.some(other => isPersonal(other, 'details')) && !mentionsHelpLine(text) ? null : kindOf(text);
     const isMakers = mentionsMaker(text) || (kind !== null && mentionsMaker(above.at(-1)?.text ?? ''));
-    if (kind && !isMakers) return [shopRow(row, kind, false)];
+    if (kind && !isMakers) return kind === 'contact' ? contactsIn(row) : [shopRow(row, kind, false)];
     return (isMakers || mentionsNotice(text)) && !isPriced(text) && !SALE_DETAIL.test(text) ? [shopRow(row, 'notice', false)] : [];
   });
   return footer.filter(({ text }) => text.length > FEWEST_CHARACTERS).slice(0, MOST_FOOTER_ROWS);
@@ -93,3 +104,7 @@ export const shopRowsOf = (receipt: Receipt, isPersonal: IsPersonal = () => fals
   ...letterheadOf(receipt, isPersonal),
   ...footerOf(receipt, isPersonal),
 ];
+
+/** The runs among which a till's are looked for. Items are left out, so that one named like a tenant does not pass for its print. */
+export const printedRuns = ({ layout }: Receipt, shopRows: ShopRow[]) =>
+  runsOfRows([...shopRows, ...layout.rows.filter(({ text }) => !isPriced(text))]);
