@@ -24,7 +24,7 @@ export function addReceiptCommands(program: Command): void {
 
   readerCommand('check')
     .description('compare claims with their photos, as the server does')
-    .argument('<claims>', 'a file with one {"file", "tenantName", "receiptNo", "purchaseDate", "amountIdr"} a line')
+    .argument('<claims>', 'a file with one {"file", "tenantName", "receiptNo", "purchaseDate", "amountIdr"} a line, and any "examples"')
     .action(async (claims: string, options) => (await import('./receiptReports')).reportVerdicts(claims, options));
 
   addSampleCommand(receipts);
