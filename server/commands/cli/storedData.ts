@@ -41,7 +41,7 @@ export async function withContext<Result>(options: StoredDataOptions & Needs, wo
   if (!options.mayCreate) await requireExistingData(settings);
   const log = createLog(settings.LOG_LEVEL ?? 'warn');
   const storage = await openStorage(settings, log, { besideServer: options.readsEverything ? 'onCopy' : 'throughIt', onWait: sayWaiting });
-  const { ctx, close } = await openContext({ settings, log, storage, runsJobs: false });
+  const { ctx, close } = await openContext({ settings, log, storage, runsJobs: false, tendsQueue: false });
   try {
     return await work(ctx);
   } catch (error) {

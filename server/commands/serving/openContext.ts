@@ -19,6 +19,8 @@ export interface ContextOptions {
   /** Left out, the database is taken as it is. */
   isDemo?: boolean;
   runsJobs: boolean;
+  /** False for a command, which could end in the middle of the job queue's upkeep. */
+  tendsQueue?: boolean;
 }
 
 /** Brings a process's parts to life on open storage. `close` finishes the jobs under way and closes the storage. */
@@ -27,7 +29,7 @@ export async function openContext(options: ContextOptions): Promise<{ ctx: Conte
   const { connection, media } = storage;
   const { features } = APPLICATION;
   const reader = startReaderPool({ processes: runsJobs ? settings.READERS : 0, threads: 1 });
-  const jobs = await BossQueue.open(connection, jobsOf(features), log);
+  const jobs = await BossQueue.open(connection, jobsOf(features), log, options.tendsQueue);
   const isDemo = options.isDemo ?? (await holdsDemo(connection.db));
   const programme = programmeFrom(settings, isDemo);
   const extraRedirectUris = settings.EXTRA_REDIRECT_URIS;

@@ -33,10 +33,11 @@ export class BossQueue implements JobQueue {
     private readonly jobs: Job<never>[]
   ) {}
 
-  static async open(connection: DatabaseConnection, jobs: Job<never>[], log: Logger): Promise<BossQueue> {
+  static async open(connection: DatabaseConnection, jobs: Job<never>[], log: Logger, supervise = true): Promise<BossQueue> {
     const boss = new PgBoss({
       db: { executeSql: connection.executeSql },
       schedule: false,
+      supervise,
       maintenanceIntervalSeconds: MAINTENANCE_SECONDS,
       archiveCompletedAfterSeconds: 600,
       deleteAfterDays: 1,
