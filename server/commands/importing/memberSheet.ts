@@ -9,21 +9,7 @@ const joined = (...lists: string[][]) =>
 const MEMBER = ['', 'member', 'anggota', 'pelanggan', 'customer'];
 const DATE = ['', 'tanggal', 'tgl'];
 const POINTS = ['poin', 'point', 'points'];
-const PHONE = [
-  'hp',
-  'handphone',
-  'ponsel',
-  'seluler',
-  'telepon',
-  'telpon',
-  'telp',
-  'tlp',
-  'wa',
-  'whatsapp',
-  'phone',
-  'telephone',
-  'mobile',
-];
+const PHONE = 'hp handphone ponsel seluler telepon telpon telp tlp wa whatsapp phone telephone mobile'.split(' ');
 const EXPIRY = ['kedaluwarsa', 'kadaluwarsa', 'kadaluarsa', 'kedaluarsa', 'hangus', 'expired', 'expire', 'expiry', 'expiration', 'exp'];
 
 const HEADINGS = {

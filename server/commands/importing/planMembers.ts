@@ -43,7 +43,8 @@ export class MemberPlan {
 
   private addToAccount(line: LinkedLine, owners: KnownAccount[]): void {
     const [owner, rival] = owners;
-    if (!owner || !(bringsAnything(line) || (!rival && !owner.hasName && line.name))) return;
+    const givesName = !rival && !owner?.hasName && line.name !== '';
+    if (!owner || !(bringsAnything(line) || givesName)) return;
     if (rival) throw new Problem(`fits several accounts (${owners.map(addressOf).sort().join(', ')}); keep the address of only one`);
     const earlier = this.updated.get(owner.id);
     if (earlier) throw new Problem(`is for the same account as row ${earlier.row} (${addressOf(owner)}); a person has one row`);
