@@ -88,6 +88,10 @@ describe('three receipts of one shopper', () => {
     for (const place of PLACES) expect(kept(place(rows))).not.toMatch(OF_SHOPPER);
   });
 
+  test.each(['Nama: Sarah', 'Nama Pemesan:\nSarah'])('leave nothing of %j above the letterhead', rows => {
+    expect(kept({ ...SENJA, letterhead: [rows, ...SENJA.letterhead] })).not.toMatch(OF_SHOPPER);
+  });
+
   test('leave nothing that is known to be theirs, even where it passes for the letterhead', () => {
     const till = { ...SENJA, letterhead: ['SARAH', ...SENJA.letterhead, '0812-9034-1100'] };
     expect(kept(till, ['Sarah Wijaya', '+6281290341100'])).not.toMatch(OF_SHOPPER);

@@ -3,6 +3,8 @@ import { overlapOf, runsOf } from './runs';
 
 /** Two texts this much alike are taken for one row of the till's template. */
 export const ALIKE = 0.5;
+/** Text that was read with less confidence may differ by misreading alone: in a few characters, or altogether. */
+export const LEGIBLE = { alike: 0.9, unlike: 0.8 };
 /** A wrong digit says more than a wrong letter: two outlets' phone numbers may differ in no more than two. */
 const EXTRA_PER_DIGIT = 1;
 

@@ -42,8 +42,8 @@ const ENDS_IN_THOUSANDS = regex` ${GROUPED_THOUSANDS}$`;
 const PHONE_ALONE = /^\(?(?:0|\+\d)[\d ()./-]{8,}$/;
 const UNLABELLED_CONTACT = anyOf(PHONE_ALONE, NPWP, WEB_ADDRESS);
 const LONG_NUMBERS = /\d(?:[ ().-]{0,2}\d){5,}/g;
-/** The part of an e-mail address that may be a person's name. */
-const MAILBOX = /[A-Z][\w.+]*(?=@[\w-]+\.)/g;
+/** The part of an e-mail address that may be a person's name, and a provider that anyone may use. */
+const MAILBOX = /[A-Z][\w.+]*(?=@[\w-]+\.)(?:@(?:GMAIL|HOTMAIL|YAHOO|OUTLOOK|ICLOUD)\S*)?/g;
 
 function kindOf(text: string): 'address' | 'contact' | null {
   if (((mentionsContact(text) || mentionsHelpLine(text)) && /[\d:@]/.test(text)) || UNLABELLED_CONTACT.test(text)) return 'contact';
@@ -60,7 +60,9 @@ function shopRow(row: Row, kind: ShopRow['kind'], isLetterhead: boolean): Printe
 function letterheadOf({ layout, numbers }: Receipt, isPersonal: IsPersonal): PrintedShopRow[] {
   const numbered = numbers.slice(0, 1).flatMap(({ lines }) => lines);
   const opening: PrintedShopRow[] = [];
-  for (const row of layout.rows.slice(0, MOST_LETTERHEAD_ROWS)) {
+  for (const [index, row] of layout.rows.slice(0, MOST_LETTERHEAD_ROWS).entries()) {
+    const above = layout.rows[index - 1];
+    if (above?.text.endsWith(':') && isPersonal(above, 'heading')) continue;
     const { text, lines } = row;
     const kind = kindOf(text);
     if (isPriced(text) && (!kind || (kind === 'address' && ENDS_IN_THOUSANDS.test(text)))) break;
@@ -71,8 +73,9 @@ function letterheadOf({ layout, numbers }: Receipt, isPersonal: IsPersonal): Pri
     const isDetail = datesIn(text).length > 0 || timeIn(text) || SALE_DETAIL.test(text) || lines.some(line => numbered.includes(line));
     const isAboutSale = !kind && (isDetail || mentionsTitle(text));
     if (isAboutSale && opening.some(above => above.kind !== 'name')) break;
-    const isWorded = kind ? compact(text).length >= FEWEST_CHARACTERS : /[A-Z]{3}/.test(compact(text));
-    if (isWorded && !isAboutSale && !mentionsSalutation(text)) opening.push(shopRow(row, kind ?? 'name', true));
+    const kept = shopRow(row, kind ?? 'name', true);
+    const isWorded = kind ? kept.text.length >= FEWEST_CHARACTERS : /[A-Z]{3}/.test(kept.text);
+    if (isWorded && !isAboutSale && !mentionsSalutation(text)) opening.push(kept);
   }
   return opening.slice(0, Math.max(1, ...opening.map(({ kind }, index) => (kind === 'name' ? 0 : index + 1))));
 }
