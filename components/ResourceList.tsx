@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { makeStyles } from '../contexts/ThemeContext';
 import type { PagedResource, Resource } from '../hooks/data/useResource';
 import { Button } from './Button';
@@ -21,6 +21,8 @@ interface ResourceListProps<Item> extends FrameProps, Pick<FlashListProps<Item>,
   intro?: ReactNode;
   /** No space between rows. */
   isDense?: boolean;
+  /** No row can take the focus, so the list does, and a keyboard can scroll it. */
+  isReadOnly?: boolean;
 }
 
 /** A whole screen that is a list, in place of Screen: skeleton, error, empty, paging and pull to refresh. */
@@ -33,6 +35,7 @@ export function ResourceList<Item>({
   empty,
   intro,
   isDense,
+  isReadOnly,
   ...frame
 }: ResourceListProps<Item>) {
   const styles = useStyles();
@@ -51,6 +54,7 @@ export function ResourceList<Item>({
   return (
     <ScreenFrame {...frame}>
       <FlashList
+        tabIndex={isReadOnly && Platform.OS === 'web' ? 0 : undefined}
         data={items}
         keyExtractor={keyOf}
         getItemType={getItemType}

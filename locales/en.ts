@@ -9,6 +9,7 @@ import { oversight } from './en/oversight';
 import { points } from './en/points';
 import { profile } from './en/profile';
 import { promos } from './en/promos';
+import { reports } from './en/reports';
 import { review } from './en/review';
 import { rewards } from './en/rewards';
 import { support } from './en/support';
@@ -34,4 +35,5 @@ export const en = {
   events,
   support,
   profile,
+  reports,
 };

@@ -28,6 +28,8 @@ function formatsFor(language: Language) {
     signed: (value: number) => `${value < 0 ? '−' : value > 0 ? '+' : ''}${count(Math.abs(value))}`,
     /** A YYYY-MM-DD date as `5 Jan 2027`, or in another dayjs pattern. */
     date: (date: string, pattern = DAY) => write(dayjs.utc(date), pattern),
+    /** `5 Jan 2027 – 9 Feb 2027`, or one date when they are the same. */
+    dates: ({ from, to }: { from: string; to: string }) => [...new Set([from, to])].map(date => write(dayjs.utc(date), DAY)).join(' – '),
     /** YYYY-MM or YYYY-MM-DD as `January 2027`. */
     month: (date: string) => write(dayjs.utc(`${date.slice(0, 7)}-01`), 'MMMM YYYY'),
     /** Day 0 is Sunday. */

@@ -9,6 +9,7 @@ import { oversight } from './id/oversight';
 import { points } from './id/points';
 import { profile } from './id/profile';
 import { promos } from './id/promos';
+import { reports } from './id/reports';
 import { review } from './id/review';
 import { rewards } from './id/rewards';
 import { support } from './id/support';
@@ -34,4 +35,5 @@ export const id = {
   events,
   support,
   profile,
+  reports,
 };

@@ -29,6 +29,8 @@ export type NotificationsParams = {
 
 export type OfficeParams = {
   StaffTeam: undefined;
+  StaffReports: undefined;
+  StaffAudit: undefined;
   StaffConfirmations: undefined;
   StaffMemberAccount: { id: string };
 };

@@ -5,6 +5,7 @@ import { StatusBadge } from '../components/StatusBadge';
 import { useSession } from '../hooks/account/useSession';
 import { useMall } from '../hooks/malls/useMall';
 import { MenuGroup } from './menu/MenuGroup';
+import { TodayPanel } from './reports/TodayPanel';
 
 export function StaffScreen() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function StaffScreen() {
           />
         ))}
       </Row>
+      <TodayPanel />
       <MenuGroup
         title={t('account.menu.desk')}
         destinations={[
@@ -39,7 +41,7 @@ export function StaffScreen() {
         title={t('account.menu.content')}
         destinations={['StaffPromos', 'StaffVoucherTemplates', 'StaffRewards', 'StaffEvents', 'StaffTenants', 'StaffNews']}
       />
-      <MenuGroup title={t('account.menu.office')} destinations={['StaffTeam']} />
+      <MenuGroup title={t('account.menu.office')} destinations={['StaffReports', 'StaffAudit', 'StaffTeam']} />
     </Screen>
   );
 }

@@ -75,6 +75,8 @@ export const nav = {
   worthALook: 'Worth a look',
   staffConfirmations: 'To confirm',
   staffVoucherUses: 'Vouchers used',
+  staffReports: 'Reports',
+  staffAudit: 'Audit log',
   staffTeam: 'Team',
   dashboard: 'Dashboard',
   staffMembers: 'Members',

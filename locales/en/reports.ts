@@ -1,7 +1,6 @@
 export const reports = {
-  menu: 'Books',
   names: { points: 'Points', tenants: 'Tenants', vouchers: 'Vouchers', audit: 'Audit' },
-  period: { label: 'Period', custom: 'Other dates', from: 'First day', to: 'Last day', apply: 'Show' },
+  period: { from: 'First day', to: 'Last day', apply: 'Show' },
   download: 'Download CSV',
   saved: 'Saved as {{name}}',
   notSaved: 'The file could not be saved. Try another folder.',
@@ -35,6 +34,9 @@ export const reports = {
   },
   vouchers: {
     valueUsed: 'Value used at tenants',
+    note_one: '{{count, number}} voucher used',
+    note_other: '{{count, number}} vouchers used',
+    each: 'Value of each',
     noValue: 'No value',
     withoutValue_one: '{{count, number}} used voucher was issued without a value, so it adds nothing to this sum.',
     withoutValue_other: '{{count, number}} used vouchers were issued without a value, so they add nothing to this sum.',
@@ -42,8 +44,8 @@ export const reports = {
   },
   audit: {
     search: 'Person, action or record',
-    by: 'By',
-    member: 'Member',
+    by: 'By: {{name}}',
+    member: 'Member: {{name}}',
     empty: 'Nothing was recorded',
     noMatch: 'Nothing matches',
     noMatchMessage: 'Try other words or a longer period.',

@@ -76,6 +76,8 @@ export const nav: typeof en.nav = {
   worthALook: 'Perlu dicek',
   staffConfirmations: 'Perlu konfirmasi',
   staffVoucherUses: 'Voucher terpakai',
+  staffReports: 'Laporan',
+  staffAudit: 'Log audit',
   staffTeam: 'Tim',
   dashboard: 'Ringkasan',
   staffMembers: 'Member',

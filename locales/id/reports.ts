@@ -1,9 +1,8 @@
 import type { reports as en } from '../en/reports';
 
 export const reports: typeof en = {
-  menu: 'Pembukuan',
   names: { points: 'Poin', tenants: 'Tenant', vouchers: 'Voucher', audit: 'Audit' },
-  period: { label: 'Periode', custom: 'Tanggal lain', from: 'Tanggal awal', to: 'Tanggal akhir', apply: 'Tampilkan' },
+  period: { from: 'Tanggal awal', to: 'Tanggal akhir', apply: 'Tampilkan' },
   download: 'Unduh CSV',
   saved: 'Disimpan sebagai {{name}}',
   notSaved: 'File tidak dapat disimpan. Coba folder lain.',
@@ -37,6 +36,9 @@ export const reports: typeof en = {
   },
   vouchers: {
     valueUsed: 'Nilai terpakai di tenant',
+    note_one: '{{count, number}} voucher terpakai',
+    note_other: '{{count, number}} voucher terpakai',
+    each: 'Nilai per voucher',
     noValue: 'Tanpa nilai',
     withoutValue_one: '{{count, number}} voucher terpakai diterbitkan tanpa nilai, sehingga tidak masuk dalam jumlah ini.',
     withoutValue_other: '{{count, number}} voucher terpakai diterbitkan tanpa nilai, sehingga tidak masuk dalam jumlah ini.',
@@ -44,8 +46,8 @@ export const reports: typeof en = {
   },
   audit: {
     search: 'Orang, tindakan, atau data',
-    by: 'Oleh',
-    member: 'Member',
+    by: 'Oleh: {{name}}',
+    member: 'Member: {{name}}',
     empty: 'Tidak ada catatan',
     noMatch: 'Tidak ada yang cocok',
     noMatchMessage: 'Coba kata lain atau periode yang lebih panjang.',

@@ -8,6 +8,18 @@ export const officeRoutes: Routes<OfficeParams> = {
     path: 'staff/team',
     needs: 'staff',
   },
+  StaffReports: {
+    load: async () => (await import('../../screens/reports/ReportsScreen')).ReportsScreen,
+    title: t => t('nav.staffReports'),
+    path: 'staff/reports',
+    needs: 'staff',
+  },
+  StaffAudit: {
+    load: async () => (await import('../../screens/reports/AuditScreen')).AuditScreen,
+    title: t => t('nav.staffAudit'),
+    path: 'staff/audit',
+    needs: 'staff',
+  },
   StaffConfirmations: {
     load: async () => (await import('../../screens/office/ConfirmationsScreen')).ConfirmationsScreen,
     title: t => t('nav.staffConfirmations'),

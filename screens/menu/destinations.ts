@@ -21,6 +21,8 @@ export const DESTINATIONS = {
   StaffRedeem: { icon: 'qr-code-scanner', title: 'staffRedeem' },
   StaffVoucherUses: { icon: 'history', title: 'staffVoucherUses' },
   StaffConfirmations: { icon: 'how-to-reg', title: 'staffConfirmations' },
+  StaffReports: { icon: 'bar-chart', title: 'staffReports' },
+  StaffAudit: { icon: 'manage-search', title: 'staffAudit' },
   StaffTeam: { icon: 'badge', title: 'staffTeam' },
   StaffMembers: { icon: 'people-outline', title: 'staffMembers' },
   StaffTickets: { icon: 'support-agent', title: 'staffTickets' },

@@ -24,5 +24,7 @@ export const PERMISSION_FOR: Partial<Record<string, Permission>> = {
   StaffTills: 'claims.review',
   StaffSpecimen: 'claims.review',
   StaffNews: 'news.send',
+  StaffReports: 'reports.read',
+  StaffAudit: 'audit.read',
   StaffTeam: 'team.manage',
 } satisfies Partial<Record<keyof StackParams, Permission>>;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipScroller, type Option } from '../../components/Chip';
 import { OptionSheet } from '../../components/form/Select';
 import { ScreenPermission } from '../../contexts/ScreenPermission';
-import { addDays, addMonths, dateIn } from '../../domain/common/time';
+import { nameOfPeriod, PERIOD_NAMES, periodsOn } from '../../domain/common/namedPeriods';
+import { dateIn } from '../../domain/common/time';
 import { type HistoryFilter, STATUS_FILTERS } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
-import { monthOf } from '../../domain/points/pointsOutlook';
 import { useMall, useStaffMalls } from '../../hooks/malls/useMall';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
@@ -40,27 +40,12 @@ function FilterChip<Value extends string>(props: {
   );
 }
 
-const PERIODS = ['thisMonth', 'lastMonth', 'threeMonths', 'thisYear', 'lastYear'] as const;
-
-function periodsOn(today: string): Record<(typeof PERIODS)[number], Pick<HistoryFilter, 'from' | 'to'>> {
-  const month = `${monthOf(today)}-01`;
-  const year = `${today.slice(0, 4)}-01-01`;
-  // Each ends on its own last day, which tells this month from this year in January.
-  const span = (from: string, months: number) => ({ from, to: addDays(addMonths(from, months), -1) });
-  return {
-    thisMonth: span(month, 1),
-    lastMonth: span(addMonths(month, -1), 1),
-    threeMonths: span(addMonths(month, -2), 3),
-    thisYear: span(year, 12),
-    lastYear: span(addMonths(year, -12), 12),
-  };
-}
-
 export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; onChange: (filter: HistoryFilter) => void }) {
   const { t } = useTranslation();
   const [allMalls, staffMalls] = [useMall().malls, useStaffMalls()];
   const malls = use(ScreenPermission) ? staffMalls : allMalls;
-  const periods = periodsOn(dateIn(Date.now(), useProgramme().timeZone));
+  const today = dateIn(Date.now(), useProgramme().timeZone);
+  const periods = periodsOn(today);
   // Only receipts have a status, so the two filters give way to each other.
   return (
     <ChipScroller>
@@ -84,8 +69,8 @@ export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; on
       />
       <FilterChip
         label={t('points.filter.period')}
-        options={PERIODS.map(value => ({ value, label: t(`points.filter.periods.${value}`) }))}
-        value={PERIODS.find(name => periods[name].from === filter.from && periods[name].to === filter.to)}
+        options={PERIOD_NAMES.map(value => ({ value, label: t(`points.filter.periods.${value}`) }))}
+        value={nameOfPeriod(today, filter)}
         onChange={name => onChange({ ...filter, from: name && periods[name].from, to: name && periods[name].to })}
       />
     </ChipScroller>

@@ -8,6 +8,7 @@ import { baseUrl } from './baseUrl';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 600_000;
 
 export interface CallOptions {
   idempotencyKey?: string;
@@ -22,6 +23,8 @@ export interface CallOptions {
   token?: string;
   signal?: AbortSignal;
 }
+
+type SendOptions = CallOptions & { asCsv?: boolean };
 
 type Fields = Record<string, unknown>;
 interface Parts {
@@ -49,7 +52,7 @@ function multipart(fields: Fields | undefined, image: CallOptions['image']): For
   return form;
 }
 
-async function send(endpoint: Endpoint, input: unknown, token: string | null, options: CallOptions): Promise<AxiosResponse<unknown>> {
+async function send(endpoint: Endpoint, input: unknown, token: string | null, options: SendOptions): Promise<AxiosResponse<unknown>> {
   const { body } = input as Parts;
   const { onUploadProgress } = options;
   const baseURL = baseUrl();
@@ -62,6 +65,7 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
       headers: {
         'Accept-Language': currentLanguage(),
         ...(endpoint.hasImage && { 'Content-Type': 'multipart/form-data' }),
+        ...(options.asCsv && { Accept: 'text/csv' }),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(options.idempotencyKey && { 'Idempotency-Key': options.idempotencyKey }),
         ...(options.deviceId && { [DEVICE_HEADER]: options.deviceId }),
@@ -72,11 +76,24 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
       signal: options.signal,
       onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
       validateStatus: null,
+      ...(options.asCsv && { responseType: 'blob', timeout: DOWNLOAD_TIMEOUT_MS }),
     });
   } catch (error) {
     if (axios.isCancel(error)) throw new ApiError('cancelled');
     throw new ApiError(axios.isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   }
+}
+
+async function sendOrRefuse(endpoint: Endpoint, input: unknown, options: SendOptions): Promise<AxiosResponse<unknown>> {
+  const token = endpoint.access === 'public' ? null : (options.token ?? session.getState().token);
+  const response = await send(endpoint, input, token, options);
+  const { status, data } = response;
+  if (status < 400) return response;
+  if (status >= 500) throw new ApiError('server', status);
+  const body: unknown = options.asCsv ? await new Response(data as Blob).json().catch(() => null) : data;
+  const refusal = refusalSchema.safeParse(body).data;
+  if (refusal && status === 401 && token) expireSession(token);
+  throw new ApiError(refusal ?? 'unexpected', status);
 }
 
 /** Calls the API and checks its answer against the endpoint's schema. It rejects with an ApiError. */
@@ -85,15 +102,15 @@ export async function callApi<E extends Endpoint>(
   input: EndpointInput<E>,
   options: CallOptions = {}
 ): Promise<EndpointResponse<E>> {
-  const token = endpoint.access === 'public' ? null : (options.token ?? session.getState().token);
-  const { status, data } = await send(endpoint, input, token, options);
-  if (status >= 500) throw new ApiError('server', status);
-  if (status >= 400) {
-    const refusal = refusalSchema.safeParse(data).data;
-    if (refusal && status === 401 && token) expireSession(token);
-    throw new ApiError(refusal ?? 'unexpected', status);
-  }
+  const { status, data } = await sendOrRefuse(endpoint, input, options);
   const answer = (status === 202 ? waitingSchema : endpoint.response).safeParse(data);
   if (!answer.success) throw new ApiError('unexpected', status);
   return answer.data as EndpointResponse<E>;
+}
+
+/** For a browser, which keeps a large Blob on disk. It rejects with an ApiError. */
+export async function fetchCsv(endpoint: Endpoint, input: object): Promise<Blob> {
+  const { status, data } = await sendOrRefuse(endpoint, input, { asCsv: true });
+  if (!(data instanceof Blob && data.type.startsWith('text/csv'))) throw new ApiError('unexpected', status);
+  return data;
 }

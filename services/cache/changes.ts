@@ -9,6 +9,7 @@ import { pointsApi } from '../../domain/api/points';
 import { profileApi } from '../../domain/api/profile';
 import { promosApi, staffPromosApi } from '../../domain/api/promos';
 import { receiptsApi } from '../../domain/api/receipts';
+import { todayApi } from '../../domain/api/reports';
 import { reviewApi } from '../../domain/api/review';
 import { rewardsApi, staffRewardsApi } from '../../domain/api/rewards';
 import { supportApi } from '../../domain/api/support';
@@ -37,13 +38,13 @@ const SHOWN_BY = {
 
   // Other members', as staff see them.
   memberLedgers,
-  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.unseen],
+  reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.unseen, todayApi.get],
   voucherCounts,
   peopleToCheck: [oversightApi.worthALook],
   team: [teamApi.list, membersApi.me],
 
   // Shared by members and staff.
-  tickets: [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff],
+  tickets: [supportApi.mine, supportApi.get, supportApi.queue, supportApi.getAsStaff, todayApi.get],
   tenants: [mallsApi.tenants, staffTenantsApi.list, tillsApi.standings, ...promoViews],
   tills: [tillsApi.standings, tillsApi.ofTenant],
   events: [eventsApi.list, eventsApi.get],

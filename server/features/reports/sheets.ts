@@ -15,13 +15,13 @@ import { vouchersReport } from './vouchers';
 
 type Row = Partial<Record<Column, Cell>>;
 
-const DATES: Column[] = ['from', 'to', 'at'];
+const VERBATIM: Column[] = ['from', 'to', 'at', 'staffId', 'memberId'];
 const AUDIT_ENTRIES_PER_READ = 1_000;
 
 function sheetOf(ctx: Context, call: ReportCall, report: ReportName, columns: Column[], rows: Iterable<Row> | AsyncIterable<Row>): Sheet {
   const words = REPORT_WORDS[call.caller.language];
   const fileName = reportFileName(words.names[report], { ...call.query, ...scopeOf(ctx, call) });
-  return { fileName, columns: columns.map(key => ({ key, header: words.columns[key], isDate: DATES.includes(key) })), rows };
+  return { fileName, columns: columns.map(key => ({ key, header: words.columns[key], isVerbatim: VERBATIM.includes(key) })), rows };
 }
 
 export async function pointsSheet(ctx: Context, call: ReportCall): Promise<Sheet> {

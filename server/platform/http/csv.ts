@@ -6,8 +6,8 @@ export type Cell = string | number | null;
 /** A table to download. Its rows are read only as fast as the caller takes them. */
 export interface Sheet {
   fileName: string;
-  /** Text stays text, except in a column of ISO dates. */
-  columns: { key: string; header: string; isDate?: boolean }[];
+  /** Text is kept as text, except in a column that nobody typed, such as one of ISO dates. */
+  columns: { key: string; header: string; isVerbatim?: boolean }[];
   rows: Iterable<object> | AsyncIterable<object>;
 }
 
@@ -33,8 +33,12 @@ export const wantsCsv = (accept = '') => /\btext\/csv\b/i.test(accept);
 const FOR_EXCEL: Options = { header: true, bom: true, delimiter: ';', record_delimiter: 'windows', quoted_match: /[\r\n]/ };
 
 export function csvOf({ fileName, columns, rows }: Sheet) {
-  const dates = new Set<unknown>(columns.filter(({ isDate }) => isDate).map(({ key }) => key));
-  const csv = stringify({ ...FOR_EXCEL, columns, cast: { string: (text, { column }) => (dates.has(column) ? text : keptAsText(text)) } });
+  const verbatim = new Set<unknown>(columns.filter(({ isVerbatim }) => isVerbatim).map(({ key }) => key));
+  const csv = stringify({
+    ...FOR_EXCEL,
+    columns,
+    cast: { string: (text, { column }) => (verbatim.has(column) ? text : keptAsText(text)) },
+  });
   return {
     headers: { 'content-type': 'text/csv; charset=utf-8', 'content-disposition': `attachment; filename="${fileName}"` },
     // A failure reaches Fastify through the stream, and it breaks off the download.
