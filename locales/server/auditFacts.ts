@@ -51,6 +51,8 @@ const WORDINGS: Wordings = {
   updated: { en: 'Updated', id: 'Diperbarui', write: count },
 };
 
+const NAMES = Object.keys(WORDINGS) as (keyof AuditFacts)[];
+
 /** Phrases such as `Points: +23`. What is zero or empty goes unsaid. */
 export function auditFacts(language: Language, details: Partial<AuditFacts>): string[] {
   function phraseOf<Name extends keyof AuditFacts>(name: Name): string[] {
@@ -58,5 +60,5 @@ export function auditFacts(language: Language, details: Partial<AuditFacts>): st
     const written = value && WORDINGS[name].write(value, language);
     return written ? [`${WORDINGS[name][language]}: ${written}`] : [];
   }
-  return (Object.keys(WORDINGS) as (keyof AuditFacts)[]).flatMap(phraseOf);
+  return NAMES.filter(name => name in details).flatMap(phraseOf);
 }

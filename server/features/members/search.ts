@@ -39,5 +39,6 @@ export async function searchMembers(db: Database, typed: string, limit: number):
 export async function amongMembers(db: Database, condition: SQL | undefined): Promise<(memberId: Column) => SQL> {
   const ids = (await firstMatches(db, condition)).map(({ id }) => id);
   if (ids.length < MATCHES_READ) return memberId => inArray(memberId, ids);
-  return memberId => sql`(select ${and(condition, isPresent)} from ${members} where ${members.id} = ${memberId})`;
+  // With IN, a common name makes a list too large to hash, which is then searched once for each row.
+  return memberId => sql`exists (select from ${members} where ${and(eq(members.id, memberId), condition, isPresent)})`;
 }

@@ -35,7 +35,7 @@ const selectEntries = (db: Database) =>
       staff: { name: actor.name, email: actor.email, phone: actor.phone },
       member: { name: concerned.name, email: concerned.email, phone: concerned.phone },
       subject: SUBJECT,
-      tenantName: tenants.name,
+      details: sql`${auditLog.details} || jsonb_build_object('tenantName', ${tenants.name})`.mapWith(auditLog.details),
     })
     .from(auditLog)
     .leftJoin(actor, and(eq(actor.id, auditLog.staffId), isNull(actor.deletionRequestedAt)))
@@ -45,45 +45,61 @@ const selectEntries = (db: Database) =>
 
 type Row = Awaited<ReturnType<typeof selectEntries>>[number];
 
-function present({ language, mallIds }: Staff, { staff, member, details, tenantName, ...entry }: Row) {
+function present({ language, mallIds }: Staff, row: Row) {
+  const { id, at, action, staffId, staff, memberId, member, targetId, subject } = row;
   const words = REPORT_WORDS[language];
   const nameOf = (person: Row['staff']) => person?.name || person?.email || person?.phone || words.deletedAccount;
   return {
-    ...entry,
-    text: words.actions[entry.action],
-    staffName: entry.staffId ? nameOf(staff) : words.operator,
+    id,
+    at,
+    action,
+    text: words.actions[action],
+    staffId,
+    staffName: staffId ? nameOf(staff) : words.operator,
     staffAddress: staff?.name ? (staff.email ?? staff.phone) : null,
-    memberName: entry.memberId && nameOf(member),
-    facts: auditFacts(language, { ...details, tenantName }),
-    mallIds: entry.mallIds.filter(id => mallIds.includes(id)),
+    memberId,
+    memberName: memberId && nameOf(member),
+    targetId,
+    subject,
+    facts: auditFacts(language, row.details),
+    mallIds: row.mallIds.filter(mallId => mallIds.includes(mallId)),
   };
 }
 
-/** The entries that a call asks for, newest first. No query looks at more than a step of them, however few match. */
-export async function* auditEntries(ctx: Context, call: AuditCall, batchSize: number) {
-  const { db } = ctx;
-  const scope = scopeOf(ctx, call);
-  const { q, cursor } = call.query;
-  const isTheirs = or(arrayOverlaps(auditLog.mallIds, scope.mallIds), sql`${auditLog.mallIds} = '{}'`);
-  const isWanted = and(isTheirs, q ? await entriesMatching(db, q) : undefined);
+/** A run of the log, by the conditions that end it on either side. */
+interface Span {
+  newest: SQL | undefined;
+  oldest: SQL | undefined;
+}
 
-  let unread: SQL | undefined = pastCursor(cursor, auditLog.at, auditLog.id) ?? withinDays(ctx, auditLog.at, { to: scope.to });
-  while (unread) {
-    const isAhead = and(unread, withinDays(ctx, auditLog.at, { from: scope.from }));
-    const position = { at: auditLog.at, id: auditLog.id };
-    const [edge] = await db
-      .select(position)
-      .from(auditLog)
-      .where(isAhead)
-      .orderBy(...NEWEST_FIRST)
-      .offset(STEP.rows)
-      .limit(1);
-    const inStep: SQL | undefined = edge ? and(unread, gte(auditLog.at, edge.at)) : isAhead;
-    const rows: Row[] = await selectEntries(db).where(and(inStep, isWanted)).limit(batchSize);
-    yield* rows.map(row => present(call.caller, row));
-    const last: Pick<Row, 'at' | 'id'> | undefined = rows[batchSize - 1];
-    unread = last ? olderThan(last) : edge && lt(auditLog.at, edge.at);
-    await nextTurn();
+/** Newest first, so that no query looks at more than a step of entries, however few of them match. */
+async function* stepsOf(db: Database, { newest, oldest }: Span): AsyncGenerator<Span> {
+  for (let unread = newest; ;) {
+    const ahead = db.select({ at: auditLog.at }).from(auditLog).where(and(unread, oldest));
+    const [edge] = await ahead.orderBy(desc(auditLog.at)).offset(STEP.rows).limit(1);
+    yield { newest: unread, oldest: edge ? gte(auditLog.at, edge.at) : oldest };
+    if (!edge) return;
+    unread = lt(auditLog.at, edge.at);
+  }
+}
+
+/** The entries that a call asks for, newest first. */
+export async function* auditEntries(ctx: Context, call: AuditCall, batchSize: number) {
+  const { from, to, mallIds } = scopeOf(ctx, call);
+  const { q, cursor } = call.query;
+  const isTheirs = or(arrayOverlaps(auditLog.mallIds, mallIds), sql`${auditLog.mallIds} = '{}'`);
+  const isWanted = and(isTheirs, q ? await entriesMatching(ctx.db, q) : undefined);
+  const newest = pastCursor(cursor, auditLog.at, auditLog.id) ?? withinDays(ctx, auditLog.at, { to });
+
+  for await (const step of stepsOf(ctx.db, { newest, oldest: withinDays(ctx, auditLog.at, { from }) })) {
+    let last: Row | undefined;
+    do {
+      const isUnread = and(last ? olderThan(last) : step.newest, step.oldest);
+      const rows: Row[] = await selectEntries(ctx.db).where(and(isUnread, isWanted)).limit(batchSize);
+      for (const row of rows) yield present(call.caller, row);
+      last = rows[batchSize - 1];
+      await nextTurn();
+    } while (last);
   }
 }
 

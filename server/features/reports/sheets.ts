@@ -16,7 +16,7 @@ import { vouchersReport } from './vouchers';
 type Row = Partial<Record<Column, Cell>>;
 
 const VERBATIM: Column[] = ['from', 'to', 'at', 'staffId', 'memberId'];
-const AUDIT_ENTRIES_PER_READ = 1_000;
+const AUDIT_ENTRIES_PER_READ = 500;
 
 function sheetOf(ctx: Context, call: ReportCall, report: ReportName, columns: Column[], rows: Iterable<Row> | AsyncIterable<Row>): Sheet {
   const words = REPORT_WORDS[call.caller.language];
@@ -69,9 +69,14 @@ export async function auditSheet(ctx: Context, call: AuditCall): Promise<Sheet> 
   const { timeZone } = ctx.programme;
   const mallNames = new Map((await listMalls(ctx.db)).map(({ id, name }) => [id, name]));
   async function* rows(): AsyncGenerator<Row> {
-    for await (const { at, mallIds, facts, ...entry } of auditEntries(ctx, call, AUDIT_ENTRIES_PER_READ)) {
-      const when = { at: wallClock(at, timeZone).format('YYYY-MM-DD HH:mm:ss'), timeZone: TIME_ZONES[timeZone].label };
-      yield { ...entry, ...when, facts: facts.join(' · '), mallName: mallIds.map(id => mallNames.get(id)).join(' · ') };
+    for await (const entry of auditEntries(ctx, call, AUDIT_ENTRIES_PER_READ)) {
+      // Changed in place, since a copy of each of a million entries is slow.
+      yield Object.assign(entry, {
+        at: wallClock(entry.at, timeZone).format('YYYY-MM-DD HH:mm:ss'),
+        timeZone: TIME_ZONES[timeZone].label,
+        facts: entry.facts.join(' · '),
+        mallName: entry.mallIds.map(id => mallNames.get(id)).join(' · '),
+      });
     }
   }
   const story: Column[] = ['staffName', 'staffAddress', 'text', 'subject', 'memberName', 'facts', 'mallName'];

@@ -17,11 +17,12 @@ const FORMULA = String.raw`[\s"]*[=+\-@＝＋－＠]`;
 const BEFORE_FORMULA = new RegExp(`(${CELL_START})(?=${FORMULA})`, 'g');
 
 const MONTH = '(jan|feb|mar|apr|may|mei|jun|jul|aug|agu|sep|oct|okt|nov|dec|des)(r?uar[iy]|ch|et|il|[eiy]|ust|stus|t?ember|ober)?';
-const WORD_OF_A_FIGURE = new RegExp(`^(${MONTH}|e|am|pm|rp)$`, 'i');
+const WORD_OF_A_FIGURE = `(${MONTH}|e|am|pm|rp)`;
+const ANY_OTHER_WORD = new RegExp(String.raw`(?<!\p{L})(?!${WORD_OF_A_FIGURE}(?!\p{L}))\p{L}`, 'iu');
 const TRUTH_VALUE = /^(true|false|benar|salah)$/i;
 
 /** Excel would turn it into a number, a date or a time: `007`, `081234567890`, `1-2`, `1E5`, `17 Agustus`. */
-const looksLikeFigure = (text: string) => /\d/.test(text) && (text.match(/\p{L}+/gu) ?? []).every(word => WORD_OF_A_FIGURE.test(word));
+const looksLikeFigure = (text: string) => /\d/.test(text) && !ANY_OTHER_WORD.test(text);
 
 /** An apostrophe keeps Excel from running or rewriting what someone typed. */
 export const keptAsText = (text: string) =>
