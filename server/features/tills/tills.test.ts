@@ -143,12 +143,13 @@ describe('decisions at the desk', () => {
     expect(await claim(TILLS.first)).toMatchObject({ reviewReasons: ['tenant_mismatch'] });
   });
 
-  test('decisions that are made at once all count', async () => {
-    const claims = [...(await thrice(() => claim(TILLS.first))), ...(await thrice(() => claim(TILLS.first)))];
-    const approvals = await Promise.all(claims.slice(0, 4).map(waiting => decide('approve', waiting)));
-    expect(approvals.map(({ tillExamples }) => tillExamples).sort()).toEqual([1, 2, 3, 4]);
-
-    await Promise.all([decide('reverse', claims[0], { reason: 'Forged' }), ...claims.slice(4).map(waiting => decide('approve', waiting))]);
+  test("colleagues' decisions that are made at once all count", async () => {
+    const [first] = await teach(TILLS.first);
+    const unseen = await thrice(() => claim(TILLS.first));
+    const decisions = [...unseen.map(({ id }) => `${id}/confirm`), `${first.id}/reverse`];
+    const colleagues = await Promise.all(decisions.map(() => server.addStaff(WIB_MALL)));
+    await Promise.all(colleagues.map((colleague, index) => colleague.post(`/staff/receipts/${decisions[index]}`, { reason: 'Forged' })));
+    expect(await rowIn('/staff/tills')).toMatchObject({ knownTills: 1, examples: 5 });
     expect(await exampleCounts()).toEqual([5]);
   });
 
