@@ -57,6 +57,8 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     server.now = new Date(frozen.now);
     server.read = async (_photo, claim) => ({ ...honestVerdict(claim), transcript: printedBy(TILLS.first, claim) });
     await server.start({ storage: await open() });
+    // The release paid Member A more unseen than the default allows, which would send their pending claim to staff.
+    await server.changeSettings({ ALLOWANCE_FIRST_IDR: '30000000' });
     // The upgrade renews staff's sessions by the database's own clock.
     await server.travelTo(frozen.now);
   });
