@@ -90,8 +90,8 @@ module.exports = typescript.config(
     rules: { 'no-restricted-syntax': ['error', INLINE_WORDS, ...WRITES_POINTS] },
   },
   {
-    // A missing element fails a test anyway, and pixel loops index within bounds by construction.
-    files: ['**/*.test.*', 'tests/**', 'bench/**', 'reader/pixels/**'],
+    // A missing element fails a test anyway, and loops over pixels and weights index within bounds by construction.
+    files: ['**/*.test.*', 'tests/**', 'bench/**', 'reader/pixels/**', 'scripts/models/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   { files: ['**/*.test.*', 'tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

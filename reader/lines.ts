@@ -20,5 +20,8 @@ export interface Page {
   lines: TextLine[];
 }
 
+/** Bounds the work on one photo. It is enough for 120 rows of five columns. */
+export const MOST_LINES = 600;
+
 /** The confidence of the least certain of these lines. */
 export const legibilityOf = (lines: TextLine[]) => Math.min(1, ...lines.map(({ confidence = 1 }) => confidence));

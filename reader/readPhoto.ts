@@ -44,14 +44,14 @@ async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thor
   return { ...scan, page: { ...scan.page, lines } };
 }
 
-/** Glances at every line, then looks closer at the few that hold the date, the number, a total that does not add up or a possible mark. */
+/** Glances at every line, then looks closer at the few that hold an unclear field, sums that do not add up or a possible mark. */
 export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const { width, height } = pixels;
   const photo = new Photo(pixels);
   const page = { width, height, lines: Math.min(width, height) < SMALLEST_SIDE ? [] : await scanLines(engine, photo) };
   const receipt = parseReceipt(page);
-  const identifying = [...dateLines(receipt), ...numberLines(receipt)];
-  const unclear = page.lines.filter(line => identifying.includes(line) && !isClearAtAGlance(line));
+  const withFields = [...dateLines(receipt), ...numberLines(receipt), ...(receipt.total?.lines ?? [])];
+  const unclear = page.lines.filter(line => withFields.includes(line) && !isClearAtAGlance(line));
   return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt), ...markLines(receipt)], 'quick');
 }
 
@@ -79,7 +79,9 @@ async function reasonsOnCloserLook(scan: Scan, receipt: Receipt, claim: ClaimToC
 export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdict> {
   const receipt = parseReceipt(scan.page);
   const atFirst = reasonsAgainst(receipt, claim);
-  const reasons = atFirst.some(reason => reason in LINES_TO_DOUBT) ? await reasonsOnCloserLook(scan, receipt, claim, atFirst) : atFirst;
+  // A claim with no number goes to review whatever a closer look shows.
+  const isWorthLooking = claim.receiptNo !== null && atFirst.some(reason => reason in LINES_TO_DOUBT);
+  const reasons = isWorthLooking ? await reasonsOnCloserLook(scan, receipt, claim, atFirst) : atFirst;
   return { match: reasons.length === 0, reasons, reading: readingOf(receipt), transcript: transcriptOf(receipt) };
 }
 

@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 const root = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 const APP_FOLDERS = ['assets', 'components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
+const MODEL_SOURCES = ['scripts/models', 'reader/pixels/photo.ts', 'server/demo/receipt/printRows.ts'];
 
 const runNode = (args, env = {}) =>
   execFileSync(process.execPath, args, { cwd: root, env: { ...process.env, ...env }, stdio: ['ignore', 'ignore', 2] });
@@ -41,8 +42,8 @@ function exportWebApp() {
 
 const TARGETS = {
   server: { sources: ['server', 'domain', 'reader', 'locales'], build: bundleServer },
-  models: { sources: ['scripts/models'], build: runScript('scripts/models/build.ts') },
-  reading: { sources: ['services/reading', 'reader', 'domain', 'scripts/models', 'scripts/buildReading.ts'], build: bundleReadingWorker },
+  models: { sources: MODEL_SOURCES, build: runScript('scripts/models/build.ts') },
+  reading: { sources: ['services/reading', 'reader', 'domain', ...MODEL_SOURCES, 'scripts/buildReading.ts'], build: bundleReadingWorker },
   web: {
     sources: [...APP_FOLDERS, 'domain', 'reader', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'],
     build: exportWebApp,

@@ -4,7 +4,7 @@ import { buildSync } from 'esbuild';
 import { writeServed } from './writeServed';
 
 const RUNTIME = 'ort-wasm-simd-threaded';
-const MODELS = ['detect.onnx', 'recognize.onnx', 'alphabet.json'];
+const MODELS = ['detect.onnx', 'glance.onnx', 'recognize.onnx', 'alphabet.json'];
 
 for (const file of [`${RUNTIME}.mjs`, `${RUNTIME}.wasm`])
   writeServed(`dist/reading/${file}`, readFileSync(`node_modules/onnxruntime-web/dist/${file}`));

@@ -1,4 +1,4 @@
-import type { Corners, Page, TextLine } from '../lines';
+import { type Corners, MOST_LINES, type Page, type TextLine } from '../lines';
 import { median, sum } from '../statistics';
 
 /** The lines that share one printed row, left to right. */
@@ -27,7 +27,6 @@ interface Placed {
   tilt: number;
 }
 
-const MOST_LINES = 500;
 const MOST_CHARACTERS = 160;
 const MOST_TILT = 0.4;
 /** Two lines share a row when they are less than this many letter heights apart. */

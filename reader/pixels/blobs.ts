@@ -13,6 +13,8 @@ export interface Blob {
   angle: number;
   length: number;
   thickness: number;
+  /** The mean probability of its pixels. */
+  score: number;
 }
 
 /** Takes the patch around one pixel out of the map, a horizontal run at a time. */
@@ -49,7 +51,7 @@ function takeBlob(map: Float32Array, width: number, seed: number): Blob | null {
   const longVariance = (varianceX + varianceY + Math.hypot(varianceX - varianceY, 2 * covariance)) / 2;
   // A bar of length L has a variance of L² / 12 along it.
   const length = Math.sqrt(12 * longVariance + 1);
-  return { outline, angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2, length, thickness: count / length };
+  return { outline, angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2, length, thickness: count / length, score: score / count };
 }
 
 /** Splits the detector's map into blobs, and uses the map up. */

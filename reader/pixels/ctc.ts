@@ -13,7 +13,7 @@ export interface Recognition {
   steps: Tensor;
 }
 
-const FEWEST_GAPS = 5;
+const FEWEST_GAPS = 4;
 /** The recogniser was trained mostly on Chinese and under-reads spaces, so a faint one counts where a wide gap bears it out. */
 const LOST_SPACE = { gaps: 1.45, probability: 0.04 };
 

@@ -11,6 +11,8 @@ interface Detection {
   angle: number;
   /** How many long lines run in that direction. */
   support: number;
+  /** Whether the detector saw those lines level, and told them apart. */
+  isSound: boolean;
 }
 
 const SURVEY_PIXELS = 200_000;
@@ -24,13 +26,24 @@ const UNCLIP = 1.6;
 const LONG_BLOB = 4;
 const MARGIN_LINES = 2.5;
 const WORTH_RESCALING = 1.5;
-const AMPLE_SUPPORT = 10;
+/** Rows that the detector tells apart score above this. */
+const CRISP = 0.95;
+/** No till prints a row this many times longer than its core is thick. */
+const LONGEST_ROW = 60;
 const LEAST_SUPPORT = 5;
 
 const isLong = (blob: Blob) => blob.length > LONG_BLOB * blob.thickness;
 const isParallel = (a: number, b: number) => Math.abs(Math.sin(a - b)) < 0.3;
+const isLevel = (angle: number) => Math.abs(Math.sin(angle)) < Math.SQRT1_2;
 const sideFor = (pixels: number) => Math.min(LONGEST_SIDE, Math.max(32, Math.round(pixels / 32) * 32));
 const scaleFor = (view: Region, pixels: number) => Math.sqrt(pixels / (view.width * view.height));
+
+/**
+ * Rows a few pixels apart run together, and the detector then takes the columns of a fixed-pitch font for lines.
+ * Those give themselves away by being faint, or as long as the paper.
+ */
+const areRows = (blobs: Blob[]) =>
+  median(blobs.map(({ score }) => score)) > CRISP && median(blobs.map(({ length, thickness }) => length / thickness)) < LONGEST_ROW;
 
 /** The direction that most long blobs share. Counting them, and not their length, keeps a banner down the margin from winning. */
 function commonDirection(blobs: Blob[]) {
@@ -38,7 +51,7 @@ function commonDirection(blobs: Blob[]) {
   const groups = long.map(({ angle }) => long.filter(other => isParallel(other.angle, angle)));
   const group = best(groups, ({ length }) => length) ?? [];
   const weighted = (part: (angle: number) => number) => sum(group.map(blob => blob.length * part(2 * blob.angle)));
-  return { common: Math.atan2(weighted(Math.sin), weighted(Math.cos)) / 2, support: group.length };
+  return { common: Math.atan2(weighted(Math.sin), weighted(Math.cos)) / 2, group };
 }
 
 async function detectIn(engine: Engine, photo: Photo, view: Region, scale: number): Promise<Detection> {
@@ -49,7 +62,7 @@ async function detectIn(engine: Engine, photo: Photo, view: Region, scale: numbe
   const blobs = blobsOf(await engine.detect(toTensor(grey, width, inkAndPaper(grey))));
   const [stepX, stepY] = [view.width / width, view.height / height];
   const onPhoto = (angle: number) => view.angle + Math.atan2(Math.sin(angle) * stepY, Math.cos(angle) * stepX);
-  const { common, support } = commonDirection(blobs);
+  const { common, group } = commonDirection(blobs);
   const regions = blobs.map(blob => {
     // A line's angle is known up to a half turn, so take the one nearer to its neighbours'.
     const angle = isLong(blob) ? blob.angle + Math.PI * Math.round((common - blob.angle) / Math.PI) : common;
@@ -59,40 +72,49 @@ async function detectIn(engine: Engine, photo: Photo, view: Region, scale: numbe
     const growth = (UNCLIP * core.width * coreHeight) / (core.width + coreHeight);
     return { ...core, width: core.width + growth, height: coreHeight + growth };
   });
-  return { regions, angle: onPhoto(common), support };
+  return { regions, angle: onPhoto(common), support: group.length, isSound: isLevel(common) && areRows(group) };
 }
 
-/** The detector sees sideways print poorly, so a doubtful survey is repeated at a quarter turn, and then in more detail. */
-async function survey(engine: Engine, photo: Photo): Promise<Detection> {
-  const look = (angle: number, pixels: number) => {
+/** Finds where the print lies, at what angle and how large. The detector sees sideways print poorly, so it may try a quarter turn too. */
+async function survey(engine: Engine, photo: Photo, pixels: number, enoughSupport: number): Promise<Detection> {
+  const look = (angle: number) => {
     const view = regionAround(photo.corners, angle);
     return detectIn(engine, photo, view, scaleFor(view, pixels));
   };
   const portrait = photo.width > photo.height ? Math.PI / 2 : 0;
-  const first = await look(portrait, SURVEY_PIXELS);
-  if (first.support >= AMPLE_SUPPORT && Math.abs(Math.sin(first.angle - portrait)) < Math.SQRT1_2) return first;
-  const second = await look(portrait + Math.PI / 2, SURVEY_PIXELS);
-  const better = second.support > first.support ? second : first;
-  return better.support >= LEAST_SUPPORT ? better : look(portrait, MOST_PIXELS);
+  const first = await look(portrait);
+  if (first.isSound && first.support >= enoughSupport) return first;
+  const second = await look(portrait + Math.PI / 2);
+  return second.support > first.support ? second : first;
 }
 
-/**
- * Finds the lines of text, all facing one way, which may be upside down. A coarse survey finds where the print lies,
- * at what angle and how large. The real pass then sees only that band, straightened, at the scale that suits it.
- */
-export async function detectLines(engine: Engine, photo: Photo): Promise<Region[]> {
-  const { regions, angle } = await survey(engine, photo);
-  if (regions.length === 0) return [];
-
+/** Sees only the band where a survey found print, straightened, at the scale that suits it. */
+async function detectInBand(engine: Engine, photo: Photo, { regions, angle }: Detection): Promise<Detection> {
   const lineHeight = median(regions.map(({ height }) => height));
   const print = regionAround(regions.flatMap(cornersOf), angle);
   // The band runs the photo's whole length: a small mark far from the rest of the print may have escaped the survey.
   const whole = regionAround(photo.corners, angle);
   const offset = (print.centre.x - whole.centre.x) * Math.cos(angle) + (print.centre.y - whole.centre.y) * Math.sin(angle);
-  const band = { ...whole, centre: pointIn(whole, offset, 0), width: print.width + 2 * MARGIN_LINES * lineHeight };
+  const reach = print.width / 2 + MARGIN_LINES * lineHeight;
+  const edge = (whole.width + lineHeight) / 2;
+  const [left, right] = [Math.max(-edge, offset - reach), Math.min(edge, offset + reach)];
+  const band = { ...whole, centre: pointIn(whole, (left + right) / 2, 0), width: right - left };
   const scaleToSuit = (height: number) => Math.min(LINE_PIXELS / height, scaleFor(band, MOST_PIXELS));
   const detection = await detectIn(engine, photo, band, scaleToSuit(lineHeight));
   // The survey runs small print together, and so takes it for larger than it is.
   const betterScale = scaleToSuit(median(detection.regions.map(({ height }) => height)));
-  return (betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? await detectIn(engine, photo, band, betterScale) : detection).regions;
+  return betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? detectIn(engine, photo, band, betterScale) : detection;
+}
+
+/**
+ * Finds the lines of text, all facing one way, which may be upside down. The first attempt rests on a coarse survey, which
+ * cannot tell a long receipt's rows apart and may then be a quarter turn out. So it is offered only if the band bears it out,
+ * and a second attempt, from a detailed survey, follows for whoever asks.
+ */
+export async function* attemptsAtLines(engine: Engine, photo: Photo): AsyncGenerator<Region[]> {
+  const coarse = await survey(engine, photo, SURVEY_PIXELS, LEAST_SUPPORT);
+  const guess = coarse.support >= LEAST_SUPPORT ? await detectInBand(engine, photo, coarse) : null;
+  if (guess?.isSound) yield guess.regions;
+  const detailed = await survey(engine, photo, MOST_PIXELS, 1);
+  if (detailed.regions.length > 0) yield (await detectInBand(engine, photo, detailed)).regions;
 }

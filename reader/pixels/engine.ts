@@ -4,12 +4,14 @@ export interface Tensor {
   dims: readonly number[];
 }
 
-/** The two OCR networks. Both take grey [count, 1, height, width], scaled to [-1, 1]. */
+/** The OCR networks. All take grey [count, 1, height, width], scaled to [-1, 1]. */
 export interface Engine {
   /** Gives each pixel's probability of lying at the core of a text line: [1, 1, height, width]. */
   detect(input: Tensor): Promise<Tensor>;
   /** Gives the probability of each character at each step along each strip of text: [count, steps, classes]. */
   recognize(input: Tensor): Promise<Tensor>;
+  /** The same from a slimmer network, which is made for low, squeezed strips. */
+  glance(input: Tensor): Promise<Tensor>;
   /** The character of each class. Class 0 is the CTC blank. */
   alphabet: readonly string[];
 }
@@ -23,15 +25,15 @@ interface OnnxRuntime<Value> {
   Tensor: new (type: 'float32', data: Float32Array, dims: readonly number[]) => Value;
 }
 
-/** Makes an engine of two sessions of onnxruntime-node or onnxruntime-web. */
+/** Makes an engine of sessions of onnxruntime-node or onnxruntime-web. */
 export function onnxEngine<Value extends { data: unknown; dims: readonly number[] }>(
   runtime: OnnxRuntime<NoInfer<Value>>,
-  models: { detect: OnnxSession<Value>; recognize: OnnxSession<Value>; alphabet: readonly string[] }
+  models: Record<'detect' | 'recognize' | 'glance', OnnxSession<Value>> & Pick<Engine, 'alphabet'>
 ): Engine {
   const runner = (session: OnnxSession<Value>) => async (input: Tensor) => {
     const outputs = await session.run({ [session.inputNames[0]!]: new runtime.Tensor('float32', input.data, input.dims) });
     const { data, dims } = Object.values(outputs)[0]!;
     return { data: data as Float32Array, dims };
   };
-  return { detect: runner(models.detect), recognize: runner(models.recognize), alphabet: models.alphabet };
+  return { ...models, detect: runner(models.detect), recognize: runner(models.recognize), glance: runner(models.glance) };
 }

@@ -12,7 +12,7 @@ export interface Pixels {
 /** Takes the green channel, in which faded purple ribbon and red stamps are darkest. */
 function toGrey({ width, height, data }: Pixels): Pixels {
   const channels = data.length / (width * height);
-  if (channels === 1) return { width, height, data };
+  if (channels === 1) return { width, height, data: new Uint8Array(data.buffer, data.byteOffset, data.length) };
   const grey = new Uint8Array(width * height);
   for (let i = 0; i < grey.length; i++) grey[i] = data[i * channels + 1]!;
   return { width, height, data: grey };
@@ -30,25 +30,25 @@ function halve({ width: stride, height: rows, data }: Pixels): Pixels {
   return { width, height, data: half };
 }
 
+/** A coordinate with 16 bits of fraction. Whole numbers sample twice as fast as floats. */
+const fixed = (value: number) => Math.round(value * 0x10000) | 0;
+
 /** Fills `out` with the brightness at even steps along a straight line, blending the four pixels around each. */
-function sampleAlong({ data, width, height }: Pixels, startX: number, startY: number, stepX: number, stepY: number, out: Float32Array) {
-  const lastX = width - 1.001;
-  const lastY = height - 1.001;
-  for (let i = 0; i < out.length; i++) {
-    let x = startX + i * stepX;
-    let y = startY + i * stepY;
-    if (x < 0) x = 0;
-    else if (x > lastX) x = lastX;
-    if (y < 0) y = 0;
-    else if (y > lastY) y = lastY;
-    const left = x | 0;
-    const top = y | 0;
-    const at = top * width + left;
+function sampleAlong({ data, width, height }: Pixels, start: Point, step: Point, out: Uint8Array) {
+  const [lastX, lastY] = [fixed(width - 1) - 1, fixed(height - 1) - 1];
+  const [stepX, stepY] = [fixed(step.x), fixed(step.y)];
+  for (let i = 0, alongX = fixed(start.x), alongY = fixed(start.y); i < out.length; i++) {
+    const x = alongX < 0 ? 0 : alongX > lastX ? lastX : alongX;
+    const y = alongY < 0 ? 0 : alongY > lastY ? lastY : alongY;
+    const at = (Math.imul(y >> 16, width) + (x >> 16)) | 0;
+    const across = (x >> 8) & 0xff;
     const upperLeft = data[at]!;
     const lowerLeft = data[at + width]!;
-    const upper = upperLeft + (data[at + 1]! - upperLeft) * (x - left);
-    const lower = lowerLeft + (data[at + width + 1]! - lowerLeft) * (x - left);
-    out[i] = upper + (lower - upper) * (y - top);
+    const upper = (upperLeft << 8) + Math.imul(data[at + 1]! - upperLeft, across);
+    const lower = (lowerLeft << 8) + Math.imul(data[at + width + 1]! - lowerLeft, across);
+    out[i] = ((upper << 8) + Math.imul(lower - upper, (y >> 8) & 0xff) + 0x8000) >> 16;
+    alongX = (alongX + stepX) | 0;
+    alongY = (alongY + stepY) | 0;
   }
 }
 
@@ -72,15 +72,15 @@ export class Photo {
   }
 
   /** The region's brightness (0 to 255) at this size. Beyond the photo's edge, the edge continues. */
-  cut(region: Region, width: number, height: number): Float32Array {
+  cut(region: Region, width: number, height: number): Uint8Array {
     const source = this.levelFor(Math.min(region.width / width, region.height / height));
     const scale = source.width / this.width;
-    const stepX = (Math.cos(region.angle) * region.width * scale) / width;
-    const stepY = (Math.sin(region.angle) * region.width * scale) / width;
-    const out = new Float32Array(width * height);
+    const stride = (region.width * scale) / width;
+    const step = { x: Math.cos(region.angle) * stride, y: Math.sin(region.angle) * stride };
+    const out = new Uint8Array(width * height);
     for (let row = 0; row < height; row++) {
       const { x, y } = pointIn(region, (0.5 / width - 0.5) * region.width, ((row + 0.5) / height - 0.5) * region.height);
-      sampleAlong(source, x * scale - 0.5, y * scale - 0.5, stepX, stepY, out.subarray(row * width, (row + 1) * width));
+      sampleAlong(source, { x: x * scale - 0.5, y: y * scale - 0.5 }, step, out.subarray(row * width, (row + 1) * width));
     }
     return out;
   }
@@ -95,22 +95,20 @@ export class Photo {
   }
 }
 
-/** Maps brightness from `dark` to `light` onto [-1, 1], in place. */
-export function toTensor(grey: Float32Array, width: number, [dark, light]: readonly [number, number]): Tensor {
-  const gain = 2 / (light - dark);
-  for (let i = 0; i < grey.length; i++) {
-    const value = (grey[i]! - dark) * gain - 1;
-    grey[i] = value < -1 ? -1 : value > 1 ? 1 : value;
-  }
-  return { data: grey, dims: [1, 1, grey.length / width, width] };
+/** Maps brightness from `dark` to `light` onto [-1, 1]. */
+export function toTensor(grey: Uint8Array, width: number, [dark, light]: readonly [number, number]): Tensor {
+  const levels = new Float32Array(256).map((_, level) => Math.max(-1, Math.min(1, (2 * (level - dark)) / (light - dark) - 1)));
+  const data = new Float32Array(grey.length);
+  for (let i = 0; i < grey.length; i++) data[i] = levels[grey[i]!]!;
+  return { data, dims: [1, 1, grey.length / width, width] };
 }
 
 const FAINTEST_INK = 40;
 
 /** The brightness of ink and of paper, for stretching faded print to full contrast. */
-export function inkAndPaper(grey: Float32Array): [number, number] {
+export function inkAndPaper(grey: Uint8Array): [number, number] {
   const counts = new Uint32Array(256);
-  for (let i = 0; i < grey.length; i++) counts[grey[i]! | 0]!++;
+  for (let i = 0; i < grey.length; i++) counts[grey[i]!]!++;
   const percentile = (share: number) => {
     let level = 0;
     for (let seen = counts[0]!; seen < share * grey.length; seen += counts[level]!) level++;

@@ -6,14 +6,14 @@ import { type Look, recognize } from './recognize';
 import type { ScannedLine } from './scan';
 
 const CLOSER_LOOKS: Look[] = [
-  { height: 32, band: 0.9, drawnPitch: 18, leastStretch: 1 },
-  { height: 32, band: 1.1, drawnPitch: 21, leastStretch: 1.6 },
-  { height: 48, band: 1.1, drawnPitch: 23, leastStretch: 1.15 },
+  { network: 'recognize', height: 32, band: 0.9, drawnPitch: 18, leastStretch: 1 },
+  { network: 'recognize', height: 32, band: 1.1, drawnPitch: 21, leastStretch: 1.6 },
+  { network: 'recognize', height: 48, band: 1.1, drawnPitch: 23, leastStretch: 1.15 },
 ];
 const MOST_QUICK_LOOKS = 2;
 /** A look is believed once even its least certain digit has this probability. */
-const SURE = 0.7;
-const SURE_AT_A_GLANCE = 0.95;
+const SURE = 0.9;
+const SURE_AT_A_GLANCE = 0.98;
 
 export const isClearAtAGlance = ({ reads }: ScannedLine) => reads[0]!.weakest >= SURE_AT_A_GLANCE;
 

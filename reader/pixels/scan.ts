@@ -1,7 +1,7 @@
-import type { TextLine } from '../lines';
-import { sum } from '../statistics';
+import { MOST_LINES, type TextLine } from '../lines';
+import { best, sum } from '../statistics';
 import type { Recognition } from './ctc';
-import { detectLines } from './detect';
+import { attemptsAtLines } from './detect';
 import type { Engine } from './engine';
 import { fitToInk } from './inkFit';
 import { mergeOverlapping } from './merge';
@@ -17,8 +17,9 @@ export interface ScannedLine extends TextLine {
   reads: Recognition[];
 }
 
-const MOST_LINES = 400;
-const MOST_TRIAL_LINES = 6;
+/** Print gives more than one sure character for each height of its length. Under this many, the lines were not the paper's rows. */
+const LEAST_YIELD = 0.2;
+const MOST_TRIAL_LINES = 20;
 /** Which way is up is settled once one way has read this many more sure characters than the other. */
 const CLEAR_LEAD = 6;
 /** Strips are read together up to this width in all. Beyond it their maps outgrow the processor's cache. */
@@ -30,16 +31,17 @@ const CUT_SHORT_AMOUNT = /[1-9]\d*[.,]0?$|^[1-9]\d+[.,]\d?0$/;
 const legibility = ({ text, confidence }: Recognition) => text.replace(/\W/g, '').length * confidence ** 6;
 
 /** Crowded characters vanish in runs, while those that are left read well. `room` is how many the line could hold. */
-const hasCollapsed = ({ text, confidence }: Recognition, room: number) =>
-  confidence > BARELY_LEGIBLE && (CUT_SHORT_AMOUNT.test(text) || text.length < 0.55 * (room - 1));
+function hasCollapsed({ text, confidence, spacing }: Recognition, room: number): boolean {
+  const expected = Math.min(room, spacing ? 1 / spacing : Infinity);
+  return confidence > BARELY_LEGIBLE && (CUT_SHORT_AMOUNT.test(text) || text.length < 0.55 * (expected - 1));
+}
 
 /** Lines about this many times longer than high are cheap to read, and long enough to tell up from down. */
 const trialCost = (region: Region) => Math.abs(region.width / region.height - 6);
 
-/** Finds and reads every line on the photo. */
-export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLine[]> {
-  const detected = (await detectLines(engine, photo)).sort((a, b) => b.height - a.height).slice(0, MOST_LINES);
-  const regions = mergeOverlapping(detected)
+/** Reads each region once, the right way up. */
+async function glanceAtAll(engine: Engine, photo: Photo, detected: Region[]): Promise<ScannedLine[]> {
+  const regions = mergeOverlapping(detected.sort((a, b) => b.height - a.height).slice(0, MOST_LINES))
     .map(region => fitToInk(photo, region))
     .sort((a, b) => trialCost(a) - trialCost(b));
   const gauge = new PitchGauge(regions);
@@ -50,28 +52,27 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
     return stripFor(region, glanceFor(region));
   };
 
-  /** Gives a glance more room if it lost characters, and learns the pitch from it. */
-  async function finishGlance(region: PitchedRegion, glance: Recognition): Promise<Recognition> {
-    const isCrowded = hasCollapsed(glance, gauge.isLarge(region) ? 0 : region.width / region.pitch);
-    const read = isCrowded ? await recognize(engine, photo, region, ROOMY) : glance;
-    if (read.spacing && read.confidence > LEGIBLE) gauge.record(region, read.spacing * region.width);
-    return read;
+  /** Gives a glance more room if it lost characters. */
+  const withRoom = async (region: PitchedRegion, glance: Recognition) =>
+    hasCollapsed(glance, gauge.isLarge(region) ? 0 : region.width / region.pitch) ? recognize(engine, photo, region, ROOMY) : glance;
+
+  function learnPitch(region: Region, { spacing, confidence }: Recognition): void {
+    if (spacing && confidence > LEGIBLE) gauge.record(region, spacing * region.width);
   }
 
   const unturned: Recognition[] = [];
   const turned: Recognition[] = [];
   const lead = () => sum(turned.map(legibility)) - sum(unturned.map(legibility));
   for (let index = 0; index < Math.min(MOST_TRIAL_LINES, regions.length) && Math.abs(lead()) < CLEAR_LEAD; index++) {
-    const ways = [regionAt(index, false), regionAt(index, true)];
-    const glances = await recognizeAll(engine, photo, [stripAt(index, false), stripAt(index, true)]);
-    for (const [way, reads] of [unturned, turned].entries()) {
-      const isBeaten = legibility(glances[1 - way]!) - legibility(glances[way]!) >= CLEAR_LEAD;
-      reads.push(isBeaten ? glances[way]! : await finishGlance(ways[way]!, glances[way]!));
-    }
+    const [asFound, otherWay] = await recognizeAll(engine, photo, [stripAt(index, false), stripAt(index, true)]);
+    unturned.push(asFound!);
+    turned.push(otherWay!);
+    learnPitch(regions[index]!, best([asFound!, otherWay!], legibility)!);
   }
 
   const isTurned = lead() > 0;
-  const reads = isTurned ? turned : unturned;
+  const reads: Recognition[] = [];
+  for (const [index, glance] of (isTurned ? turned : unturned).entries()) reads.push(await withRoom(regionAt(index, isTurned), glance));
   for (let next = reads.length; next < regions.length; next++) {
     if (reads[next]) continue;
     const { width, height } = stripAt(next, isTurned);
@@ -81,10 +82,27 @@ export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLi
       .filter(strip => strip.width === width && strip.height === height)
       .slice(0, Math.ceil(WIDEST_BATCH / width));
     const glances = await recognizeAll(engine, photo, batch);
-    for (const [place, { index, region }] of batch.entries()) reads[index] = await finishGlance(region, glances[place]!);
+    for (const [place, { index, region }] of batch.entries()) {
+      reads[index] = await withRoom(region, glances[place]!);
+      learnPitch(region, reads[index]);
+    }
   }
-  return reads.flatMap((read, index) => {
+  return reads.map((read, index) => {
     const region = regionAt(index, isTurned);
-    return read.text === '' ? [] : [{ text: read.text, confidence: read.confidence, corners: cornersOf(region), region, reads: [read] }];
+    return { text: read.text, confidence: read.confidence, corners: cornersOf(region), region, reads: [read] };
   });
+}
+
+const sureCharacters = (lines: ScannedLine[]) => sum(lines.map(({ reads }) => legibility(reads[0]!)));
+const lengthInHeights = (lines: ScannedLine[]) => sum(lines.map(({ region }) => region.width / region.height));
+
+/** Finds and reads every line on the photo. */
+export async function scanLines(engine: Engine, photo: Photo): Promise<ScannedLine[]> {
+  const attempts: ScannedLine[][] = [];
+  for await (const regions of attemptsAtLines(engine, photo)) {
+    const lines = await glanceAtAll(engine, photo, regions);
+    attempts.push(lines);
+    if (sureCharacters(lines) >= LEAST_YIELD * lengthInHeights(lines)) break;
+  }
+  return best(attempts, sureCharacters)?.filter(({ text }) => text !== '') ?? [];
 }

@@ -23,6 +23,8 @@ export const intsOf = (node: Node, name: string) => {
 
 export const dimensionsOf = (values: onnx.IGraphProto['input']) => required(values?.[0]?.type?.tensorType?.shape?.dim, 'a declared shape');
 
+export const floatValue = (name: string) => ({ name, type: { tensorType: { elemType: onnx.TensorProto.DataType.FLOAT } } });
+
 function encodeAttribute([name, value]: [string, Attributes[string]]): onnx.IAttributeProto {
   if (Array.isArray(value)) return { name, type: INTS, ints: value };
   return typeof value === 'number' ? { name, type: INT, i: value } : { name, type: FLOAT, f: value.float };
@@ -42,6 +44,7 @@ export class Graph {
     const nodes = this.proto.node as Node[];
     for (const node of nodes.filter(({ opType }) => opType === 'Constant'))
       this.constants.set(outputOf(node), required(node.attribute[0]?.t, 'a tensor in each Constant'));
+    for (const tensor of this.proto.initializer ?? []) this.constants.set(required(tensor.name, 'named weights'), tensor);
     this.nodes = nodes.filter(({ opType }) => opType !== 'Constant');
   }
 
@@ -99,19 +102,36 @@ export class Graph {
     this.dropUnused();
   }
 
+  /** A model of only the nodes that compute the value `output` from the value `input`. */
+  excerpt(input: string, output: string): Uint8Array {
+    return this.encode({ input: [floatValue(input)], output: [floatValue(output)] }, this.nodesFor([output], input));
+  }
+
   save(): Uint8Array {
-    const used = this.dropUnused();
-    this.proto.node = this.nodes;
-    this.proto.initializer = [...this.constants].filter(([name]) => used.has(name)).map(([name, tensor]) => ({ ...tensor, name }));
-    return onnx.ModelProto.encode(this.model).finish();
+    this.dropUnused();
+    return this.encode(this.proto, this.nodes);
   }
 
-  private dropUnused(): Set<string> {
-    const used = new Set(this.proto.output?.map(({ name }) => name ?? ''));
-    for (const node of this.nodes.toReversed()) if (used.has(outputOf(node))) node.input.forEach(name => used.add(name));
-    this.nodes = this.nodes.filter(node => used.has(outputOf(node)));
-    return used;
+  private encode(graph: onnx.IGraphProto, node: Node[]): Uint8Array {
+    const used = new Set(node.flatMap(({ input }) => input));
+    const initializer = [...this.constants].filter(([name]) => used.has(name)).map(([name, tensor]) => ({ ...tensor, name }));
+    return onnx.ModelProto.encode({ ...this.model, graph: { ...graph, node, initializer } }).finish();
   }
 
-  private freshName = () => `folded_${this.nameCount++}`;
+  /** The nodes that compute these values, from the graph's input or from a value that is given. */
+  nodesFor(outputs: string[], given?: string): Node[] {
+    const used = new Set(outputs);
+    const isNeeded = (node: Node) => used.has(outputOf(node)) && outputOf(node) !== given;
+    for (const node of this.nodes.toReversed()) if (isNeeded(node)) node.input.forEach(name => used.add(name));
+    return this.nodes.filter(isNeeded);
+  }
+
+  private dropUnused(): void {
+    this.nodes = this.nodesFor(this.proto.output?.map(({ name }) => name ?? '') ?? []);
+  }
+
+  private freshName(): string {
+    const name = `folded_${this.nameCount++}`;
+    return this.constants.has(name) || this.producer(name) ? this.freshName() : name;
+  }
 }

@@ -3,7 +3,7 @@ import { type Graph, intsOf, type Node, outputOf, type Weights } from './Graph';
 /** A tensor of four dimensions, filled from each element's indices. */
 export function tensor(dims: [number, number, number, number], valueAt: (a: number, b: number, y: number, x: number) => number): Weights {
   const [count, depth, height, width] = dims;
-  const data = Float32Array.from({ length: count * depth * height * width }, (_, index) =>
+  const data = new Float32Array(count * depth * height * width).map((_, index) =>
     valueAt(
       Math.floor(index / (depth * height * width)),
       Math.floor(index / (height * width)) % depth,
@@ -22,8 +22,17 @@ export const vector = (length: number, valueAt: (index: number) => number): Weig
 export const at = ({ dims, data }: Weights, ...indices: number[]) =>
   data[indices.reduce((offset, index, axis) => offset * (dims[axis] ?? 1) + index, 0)] ?? 0;
 
-export const sumOver = (count: number, term: (index: number) => number) =>
-  Array.from({ length: count }, (_, index) => term(index)).reduce((sum, value) => sum + value, 0);
+export function sumOver(count: number, term: (index: number) => number): number {
+  let sum = 0;
+  for (let index = 0; index < count; index++) sum += term(index);
+  return sum;
+}
+
+/** Unused channels have decayed to subnormal weights, which many processors multiply a hundred times slower than zeros. */
+export const withoutVanished = ({ dims, data }: Weights): Weights => ({
+  dims,
+  data: data.map(weight => (Math.abs(weight) < 1e-20 ? 0 : weight)),
+});
 
 export function readConv(graph: Graph, conv: Node) {
   const kernel = graph.weights(conv, 1);

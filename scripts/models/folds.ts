@@ -1,5 +1,5 @@
 // Lossless rewrites that serve both models. Each removes passes over a feature map, or keeps it in the runtime's blocked layout.
-import { at, isUnpaddedConv, newConv, readConv, sumOver, tensor, vector, writeConv } from './convolution';
+import { at, isUnpaddedConv, newConv, readConv, sumOver, tensor, vector, withoutVanished, writeConv } from './convolution';
 import { dimensionsOf, type Graph, inputOf, type Node, outputOf, required } from './Graph';
 
 /** x·Clip(x + 3, 0, 6) / 6 becomes x·HardSigmoid(x). */
@@ -69,14 +69,6 @@ function foldAffines(graph: Graph): void {
   }
 }
 
-/** Unused channels have decayed to subnormal weights, which many processors multiply a hundred times slower than zeros. */
-function flushVanishedWeights(graph: Graph): void {
-  for (const conv of graph.ofType('Conv')) {
-    const { kernel, bias } = readConv(graph, conv);
-    writeConv(graph, conv, { ...kernel, data: kernel.data.map(weight => (Math.abs(weight) < 1e-20 ? 0 : weight)) }, bias);
-  }
-}
-
 /** The reader sees grey, so the first Conv's three equal channels become one. */
 function acceptGrey(graph: Graph): void {
   const first = required(graph.ofType('Conv')[0], 'a Conv');
@@ -90,5 +82,8 @@ export function foldBackbone(graph: Graph): void {
   acceptGrey(graph);
   shortenHardSwish(graph);
   foldAffines(graph);
-  flushVanishedWeights(graph);
+  for (const conv of graph.ofType('Conv')) {
+    const { kernel, bias } = readConv(graph, conv);
+    writeConv(graph, conv, withoutVanished(kernel), bias);
+  }
 }

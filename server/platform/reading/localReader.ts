@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { type Engine, onnxEngine } from '../../../reader/pixels/engine';
 import type { Pixels } from '../../../reader/pixels/photo';
 import { packagePath } from '../paths';
+import { loadRuntime } from './runtime';
 
 const MOST_PIXELS = 50_000_000;
 /** Finer detail than this reads no better, even on a long receipt. */
@@ -10,9 +11,7 @@ const LONGEST_SIDE = 2600;
 
 /** Loads the models into this process. */
 export async function loadEngine(threads: number): Promise<Engine> {
-  // The runtime's telemetry is on by default, and it reads this switch as it loads.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-  const runtime = await import('onnxruntime-node');
+  const runtime = await loadRuntime();
   sharp.concurrency(threads);
   sharp.cache(false);
   const model = (name: string) => packagePath('dist/models', name);
@@ -22,6 +21,7 @@ export async function loadEngine(threads: number): Promise<Engine> {
   return onnxEngine(runtime, {
     detect: await open('detect.onnx'),
     recognize: await open('recognize.onnx'),
+    glance: await open('glance.onnx'),
     alphabet: JSON.parse(await readFile(model('alphabet.json'), 'utf8')) as string[],
   });
 }

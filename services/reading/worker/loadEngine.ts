@@ -27,10 +27,11 @@ export async function loadEngine(onProgress: (fraction: number) => void): Promis
     const reached = Math.floor(100 * DOWNLOAD_SHARE * Math.min(1, received / DOWNLOAD_BYTES));
     if (reached > percent) onProgress((percent = reached) / 100);
   };
-  const [runtime, detector, recognizer, alphabet] = await Promise.all([
+  const [runtime, detector, recognizer, slimRecognizer, alphabet] = await Promise.all([
     download('/reading/ort-wasm-simd-threaded.wasm', count),
     download('/models/detect.onnx', count),
     download('/models/recognize.onnx', count),
+    download('/models/glance.onnx', count),
     download('/models/alphabet.json', count),
   ]);
 
@@ -39,6 +40,7 @@ export async function loadEngine(onProgress: (fraction: number) => void): Promis
   // On a cross-origin isolated page the runtime takes half the cores, up to four. Elsewhere it uses one thread.
   const detect = await InferenceSession.create(detector);
   const recognize = await InferenceSession.create(recognizer);
+  const glance = await InferenceSession.create(slimRecognizer);
   onProgress(1);
-  return onnxEngine({ Tensor }, { detect, recognize, alphabet: (await new Response(alphabet).json()) as string[] });
+  return onnxEngine({ Tensor }, { detect, recognize, glance, alphabet: (await new Response(alphabet).json()) as string[] });
 }
