@@ -47,17 +47,21 @@ async function firstOpenDay(ctx: Context): Promise<string> {
   return day ? earlierOf(addDays(day, 1), addDays(todayOf(ctx), 1 - OPEN_DAYS)) : FIRST_DAY;
 }
 
-/** The stored sums of the finished days, and the rest from the ledger. */
-export async function daySums(ctx: Context, { from, to, mallIds }: Scope): Promise<DaySum[]> {
+function storedSums(ctx: Context, { from, mallIds }: Scope, days: Days): Promise<DaySum[]> {
+  const { day, mallId, type, points } = reportDays;
+  return ctx.db
+    .select({ day: sql<string>`greatest(${day}, ${addDays(from, -1)})::text`, mallId, type, points: sql`sum(${points})`.mapWith(Number) })
+    .from(reportDays)
+    .where(and(inZone(ctx), between(day, days.from, days.to), inArray(mallId, mallIds)))
+    .groupBy(sql`1, 2, 3`);
+}
+
+/** The stored sums of the finished days, and the rest from the ledger. Days between `since` and the scope's first may come as one. */
+export async function daySums(ctx: Context, scope: Scope, since = scope.from): Promise<DaySum[]> {
+  const { to, mallIds } = scope;
   const firstOpen = await firstOpenDay(ctx);
-  const isFinished = between(reportDays.day, from, earlierOf(to, addDays(firstOpen, -1)));
-  const sums: DaySum[][] = [
-    await ctx.db
-      .select()
-      .from(reportDays)
-      .where(and(inZone(ctx), isFinished, inArray(reportDays.mallId, mallIds))),
-  ];
-  for await (const step of daySteps(ctx, LEDGER, { from: laterOf(from, firstOpen), to })) {
+  const sums = [await storedSums(ctx, scope, { from: since, to: earlierOf(to, addDays(firstOpen, -1)) })];
+  for await (const step of daySteps(ctx, LEDGER, { from: laterOf(since, firstOpen), to })) {
     const ofMalls = sql`
       select day::text, mall_id as "mallId", type, points::float8 from (${sumsOf(ctx, step)}) sums where mall_id in ${mallIds}`;
     sums.push(await rowsOf<DaySum>(ctx.db, ofMalls));

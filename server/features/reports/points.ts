@@ -51,7 +51,7 @@ async function expiringByMonth(ctx: Context, mallIds: string[]): Promise<PointsR
 
 export async function pointsReport(ctx: Context, scope: Scope): Promise<PointsReport> {
   const [sums, expiring, malls] = await Promise.all([
-    daySums(ctx, { ...scope, from: FIRST_DAY }),
+    daySums(ctx, scope, FIRST_DAY),
     expiringByMonth(ctx, scope.mallIds),
     listMalls(ctx.db),
   ]);
