@@ -89,6 +89,7 @@ export const receipts = pgTable(
     uniqueIndex('receipts_number_held').on(table.tenantId, table.purchaseDate, table.numberKey).where(holdsItsNumber(table)),
     index('receipts_of_member').on(table.memberId, table.createdAt, table.id),
     index('receipts_of_mall').on(table.mallId, table.createdAt, table.id),
+    index('receipts_by_time').on(table.createdAt, table.id),
     index('receipts_by_number').on(table.numberKey),
     index('receipts_pending')
       .on(table.createdAt)
