@@ -105,12 +105,17 @@ function isHeading(part: string, row: PlacedRow, kind: Kind, isPaid: boolean): b
   return !row.isPolicy && kind.hasKeyword(part) && compact(part).length <= LONGEST_TITLE && !LIST.test(part);
 }
 
+/** A mark that is printed between an item's name and its price stands where the name should. */
+const isStampOverItem = ({ place, text, isInCapitals }: PlacedRow, { isStamp, isInnocent }: Kind) =>
+  place === 'item' && isInCapitals && !/\d/.test(text) && isStamp(text) && !isInnocent(text);
+
 /** The marks that the paper's words give it, each word by where it stands. */
 export function marksInWords(receipt: Receipt, rows: PlacedRow[]): Mark[] {
   const isPaid = rows.some(showsPayment);
 
   function isMarked(row: PlacedRow, parts: string[], kind: Kind): boolean {
     if (parts.some(part => kind.isStatement(part) || (kind.hasRemark(part) && !row.isPolicy && !row.isRunOn))) return true;
+    if (isStampOverItem(row, kind)) return true;
     // `Retur: maksimal 7 hari` has a stamp's word alone before its colon.
     if (row.isRunOn || (row.isPolicy && row.text.includes(':'))) return false;
     const isTitled = mayHoldTitle(row, rows[row.index + 1]) && parts.some(part => isHeading(part, row, kind, isPaid));

@@ -230,3 +230,8 @@ describe('the tenant’s own name', () => {
     expect(marksWith({ name }, 'Copy Center')).toEqual(['copy'])
   );
 });
+
+test.each(byMark({ unpaid: 'NOT PAID; BELUM LUNAS', void: 'VOID; DIBATALKAN', copy: 'REPRINT; *** COPY ***' }))(
+  "%s between an item's name and its price is the mark %s",
+  (wording, mark) => expect(marksWith({ items: `Kemeja Batik|${wording}|1 x 235.000=235.000` })).toEqual([mark])
+);

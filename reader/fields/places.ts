@@ -21,6 +21,7 @@ export interface PlacedRow {
   isRunOn: boolean;
   /** It asks or supposes, and does not say what happened. */
   isCondition: boolean;
+  isInCapitals: boolean;
   isPolicy: boolean;
   isAdvert: boolean;
 }
@@ -74,6 +75,7 @@ export function placeRows({ layout: { rows, asides }, sections, figures }: Recei
       cells,
       isRunOn,
       isCondition,
+      isInCapitals: row.lines.every(({ text }) => !/[a-z]/.test(text)),
       isPolicy: isPolicy(row.text),
       isAdvert: isAdvert(row.text),
     };
