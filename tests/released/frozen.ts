@@ -64,3 +64,6 @@ export function unpackDataFolder(folder: string): void {
   mkdirSync(folder);
   execFileSync('tar', ['-x', '-C', folder], { input: brotliDecompressSync(readFileSync(pathOf('data.tar.br'))) });
 }
+
+/** The release paid Member A more unseen than the default allows, which would send their next claims to staff. */
+export const ROOMY_ALLOWANCE = { ALLOWANCE_FIRST_IDR: '30000000' };

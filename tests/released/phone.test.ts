@@ -23,7 +23,7 @@ import { readCounterTenant } from '../../services/vouchers/counter';
 import { clientOf } from '../api/client';
 import { TestServer } from '../api/testServer';
 import { fakeApi } from '../app/fakeApi';
-import { frozenPhone, frozenServer, RELEASED_BACKUP } from './frozen';
+import { frozenPhone, frozenServer, RELEASED_BACKUP, ROOMY_ALLOWANCE } from './frozen';
 import { files } from './phoneInNode';
 
 const { queued } = frozenPhone;
@@ -65,6 +65,7 @@ beforeAll(async () => {
   await restoreBackup(storage, RELEASED_BACKUP);
   server.now = new Date(frozenServer.now);
   await server.start({ storage });
+  await server.changeSettings(ROOMY_ALLOWANCE);
   await AsyncStorage.multiSet(Object.entries(frozenPhone.asyncStorage));
   await restore();
   uploads.on('settled', ({ id }, outcome) => outcomes.set(id, outcome));

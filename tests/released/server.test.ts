@@ -10,7 +10,14 @@ import { clientOf } from '../api/client';
 import { anyPhoto } from '../api/fixtures';
 import { honestVerdict, TestServer } from '../api/testServer';
 import { printedBy, TILLS } from '../api/tillFixtures';
-import { type Answer, frozenServer as frozen, RELEASED_BACKUP, RELEASED_MIGRATION_COUNT, unpackDataFolder } from './frozen';
+import {
+  type Answer,
+  frozenServer as frozen,
+  RELEASED_BACKUP,
+  RELEASED_MIGRATION_COUNT,
+  ROOMY_ALLOWANCE,
+  unpackDataFolder,
+} from './frozen';
 import { describeOnPostgres, openPlace, type Place, setUpPlaces } from './places';
 
 const places = setUpPlaces();
@@ -57,8 +64,7 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     server.now = new Date(frozen.now);
     server.read = async (_photo, claim) => ({ ...honestVerdict(claim), transcript: printedBy(TILLS.first, claim) });
     await server.start({ storage: await open() });
-    // The release paid Member A more unseen than the default allows, which would send their pending claim to staff.
-    await server.changeSettings({ ALLOWANCE_FIRST_IDR: '30000000' });
+    await server.changeSettings(ROOMY_ALLOWANCE);
     // The upgrade renews staff's sessions by the database's own clock.
     await server.travelTo(frozen.now);
   });
@@ -146,6 +152,13 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     await as('Staff A').post(`/staff/members/${id}/reinstate`);
   });
 
+  test('points expire on their day, and the ledger stays in order', async () => {
+    await server.travelTo(frozen.afterExpiry.now);
+    await server.runNightly();
+    await expectAnswers(frozen.afterExpiry.answers);
+    expect(await ledgerProblems()).toEqual([]);
+  });
+
   test('tills are learnt from what staff had approved, a photo a sweep, and from claims that were still in review', async () => {
     async function examplesAfterSweep() {
       await server.runJobs();
@@ -160,13 +173,6 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     await as('Staff A').post(`/staff/receipts/${waiting.id}/approve`);
     expect(await examplesAfterSweep()).toEqual({ 'tenant-a': 2, 'tenant-c': 3 });
     expect((await as('Staff A').get('/staff/tenants/tenant-c/tills')).body.tills).toMatchObject([{ isKnown: true }]);
-  });
-
-  test('points expire on their day, and the ledger stays in order', async () => {
-    await server.travelTo(frozen.afterExpiry.now);
-    await server.runNightly();
-    await expectAnswers(frozen.afterExpiry.answers);
-    expect(await ledgerProblems()).toEqual([]);
   });
 }
 
