@@ -17,7 +17,7 @@ export const reportFileName = (title: string, { mallId, from, to }: ReportQuery)
 /** Signed as in the ledger. */
 const movementsSchema = z.object({ earned: z.int(), redeemed: z.int(), expired: z.int(), adjusted: z.int() });
 export type Movements = z.infer<typeof movementsSchema>;
-export const MOVEMENTS = movementsSchema.keyof().options;
+const MOVEMENTS = movementsSchema.keyof().options;
 
 const statementSchema = z.object({
   ...daysSchema.shape,

@@ -79,3 +79,12 @@ test('the Staff tab opens on what waits, and follows what is done', async () => 
   await expectText(page, /claims to review/);
   await page.getByText(/to answer/).waitFor({ state: 'detached' });
 });
+
+test("a template's value is typed as rupiah are written", async () => {
+  const page = await site.open('/app/staff/voucher-templates', { as: manager });
+  await tap(page, 'New template');
+  await page.getByLabel('Voucher name').fill('Lunch voucher');
+  await page.getByLabel('Value in rupiah').fill('Rp 37.500');
+  await tap(page, 'Save');
+  await expectText(page, 'Rp37.500 · 0 of 100 issued');
+});

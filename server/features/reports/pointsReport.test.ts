@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { sum } from '../../../domain/common/sum';
 import { addDays, addMs, dateIn, HOUR_MS } from '../../../domain/common/time';
@@ -11,7 +11,7 @@ import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { expireLapsedPoints } from '../points/nightly';
 import { standingOf } from '../points/standing';
-import { pointTxns, type TxnRow } from '../points/tables';
+import { pointLots, pointTxns, type TxnRow } from '../points/tables';
 import { STEP } from './steps';
 import { reportDays } from './tables';
 
@@ -61,7 +61,7 @@ const question = fc
 test('for any period and mall the report equals the ledger, whichever nights were missed', async () => {
   const year = fc.array(happening, { minLength: 60, maxLength: 70 });
   const kindsSeen = new Set<string>();
-  const property = fc.asyncProperty(year, fc.array(question, { minLength: 8, maxLength: 8 }), async (happenings, questions) => {
+  const property = fc.asyncProperty(year, fc.array(question, { minLength: 8, maxLength: 8 }), async (happenings, anyPeriods) => {
     await server.ctx.db.execute(sql`truncate members, report_days cascade`);
     server.now = new Date(FIRST_MIDNIGHT);
     const members = [await server.addMember(), await server.addMember(), await server.addMember()];
@@ -83,6 +83,9 @@ test('for any period and mall the report equals the ledger, whichever nights wer
 
     await server.travelDays(9);
     staff = await server.addStaff(...MALLS);
+    // A random period seldom ends on the very day of a lot whose expiry is not posted yet.
+    const lastDays = await server.ctx.db.selectDistinct({ day: pointLots.expiresAt }).from(pointLots).where(gt(pointLots.remaining, 0));
+    const questions = [...anyPeriods, ...lastDays.map(({ day }) => ({ from: day, to: day }))];
     const answers = await Promise.all(questions.map(report));
     const { closing, expiring } = await report();
     const balances = await Promise.all(members.map(async ({ id }) => (await standingOf(server.ctx.db, server.ctx, id)).balance));

@@ -35,8 +35,9 @@ export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, i
   const before = staff.requireFirst(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
   const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) throw refusal(409, 'below_issued', before.issued);
+  const about = { targetId: id, mallIds: [...before.mallIds, ...mallIds] };
   const details = { fields: changedFields(before, changes), valueIdr: changes.valueIdr };
-  await audit(tx, { staffId: staff.id, action: 'voucher_template.update', targetId: id, mallIds, details, at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.update', ...about, details, at: ctx.now() });
   return single(
     await tx
       .update(voucherTemplates)

@@ -25,8 +25,7 @@ const TRUTH_VALUE = /^(true|false|benar|salah)$/i;
 const looksLikeFigure = (text: string) => /\d/.test(text) && !ANY_OTHER_WORD.test(text);
 
 /** An apostrophe keeps Excel from running or rewriting what someone typed. */
-export const keptAsText = (text: string) =>
-  (looksLikeFigure(text) || TRUTH_VALUE.test(text) ? `'${text}` : text).replace(BEFORE_FORMULA, "$1'");
+const keptAsText = (text: string) => (looksLikeFigure(text) || TRUTH_VALUE.test(text) ? `'${text}` : text).replace(BEFORE_FORMULA, "$1'");
 
 export const wantsCsv = (accept = '') => /\btext\/csv\b/i.test(accept);
 
