@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { profileSchema } from '../members/member';
 import { contactSchema } from './auth';
 import { endpoint } from './endpoint';
@@ -6,8 +7,10 @@ import { doneSchema, MAX_REASON_LENGTH, text, uuidParams, waitingSchema } from '
 const onMember = { access: 'staff', needs: 'members.edit', params: uuidParams, response: doneSchema } as const;
 
 export const memberDetailsSchema = profileSchema.pick({ name: true, birthDate: true });
-/** The reason is for the colleague who confirms. */
-export const moveSchema = contactSchema.extend({ reason: text(MAX_REASON_LENGTH) });
+/** For the colleague who confirms. */
+export const requestReasonSchema = z.object({ reason: text(MAX_REASON_LENGTH) });
+
+const request = { ...onMember, method: 'POST', response: waitingSchema, mayWait: true } as const;
 
 export const memberDeskApi = {
   correct: endpoint({
@@ -18,18 +21,15 @@ export const memberDeskApi = {
     body: memberDetailsSchema.partial(),
   }),
   move: endpoint({
-    ...onMember,
-    method: 'POST',
+    ...request,
     path: '/staff/members/:id/move',
     summary: 'Ask to move an account to a new phone number or e-mail address. It always waits for a colleague',
-    body: moveSchema,
-    response: waitingSchema,
-    mayWait: true,
+    body: requestReasonSchema.extend(contactSchema.shape),
   }),
   recordDeletion: endpoint({
-    ...onMember,
-    method: 'POST',
+    ...request,
     path: '/staff/members/:id/deletion',
-    summary: "Record a member's deletion request that came outside the app",
+    summary: "Record a member's deletion request that came outside the app. It always waits for a colleague",
+    body: requestReasonSchema,
   }),
 };

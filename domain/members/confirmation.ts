@@ -16,7 +16,7 @@ export const DEFAULT_SOLO_LIMITS: SoloLimits = { pointsPerPerson: 2_000, days: 3
 /** A change that waits for a colleague. */
 export const confirmationSchema = z.object({
   id: z.string(),
-  kind: z.enum(['adjustment', 'approval', 'move']),
+  kind: z.enum(['adjustment', 'approval', 'move', 'deletion']),
   mallId: z.string(),
   memberId: z.string(),
   /** Their name, or else their address. */
@@ -27,9 +27,11 @@ export const confirmationSchema = z.object({
   /** What it would add or take off. */
   points: z.int(),
   reason: z.string().nullable(),
-  /** Of an approval, with its total as it was approved. */
   receiptId: z.string().nullable(),
-  amountIdr: z.int().nullable(),
+  /** The claim as it would be approved, with any corrections. */
+  approval: z
+    .object({ tenantName: z.string(), receiptNo: z.string(), purchaseDate: z.string(), amountIdr: z.int(), alias: z.string().optional() })
+    .nullable(),
   /** Where a move takes the account. */
   address: z.string().nullable(),
   /** False when the caller asked for it, or it is for an account of theirs. */

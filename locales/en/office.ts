@@ -22,6 +22,7 @@ export const office = {
       adjustment: 'Adjust by {{points}} points',
       approval: 'Approve {{amount}}, {{points}} points',
       move: 'Move the account to {{address}}',
+      deletion: 'Delete the account',
     },
     for: 'For {{name}}',
     asked: 'Asked by {{name}} · {{time}}',
@@ -32,20 +33,17 @@ export const office = {
     waits: 'Sent to a colleague to confirm. Nothing changes until then.',
     notice: '{{name}} asked for this. It waits for a colleague to confirm.',
     emptyTitle: 'Nothing waits',
-    emptyMessage: 'Large changes to points, and moves of an account, wait here for a second pair of eyes.',
+    emptyMessage: 'Large changes to points, and moving or deleting an account, wait here for a second pair of eyes.',
   },
   account: {
     title: 'Member’s account',
     open: 'Change or delete the account',
     correct: 'Correct name or birth date',
     move: 'Move to a new number or address',
-    moveNote:
-      'A new number replaces the old number, and a new address the old address. Once a colleague confirms, every device is signed out.',
-    moveReasonHint: 'Say how you checked that it is their account.',
+    moveNote: 'Once a colleague confirms, every device is signed out, and only the new number or address opens the account.',
+    reasonHint: 'Say how you checked that it is their account.',
     delete: 'Record a deletion request',
-    deleteQuestion: 'Delete the account of {{name}}?',
-    deleteNote: 'Their {{points}} and their vouchers are lost at once, and their data is erased tonight. This can’t be undone.',
-    deleteConfirm: 'Delete the account',
-    deleted: 'Deletion recorded',
+    deleteNote:
+      'Once a colleague confirms, their {{points}} and their vouchers are lost, and their data is erased that night. It can’t be undone.',
   },
 };

@@ -110,7 +110,7 @@ const en: Wordings = {
   account_reinstated: ({ reason }) => ['Your account is active again', reason || 'You can claim receipts, redeem points and use vouchers.'],
   change_declined: ({ kind, points }) => [
     'A change that you asked for was declined',
-    kind === 'move' ? 'The member’s account was not moved.' : `The ${kind} of ${FORMATS.en.signed(points)} points was not posted.`,
+    points === 0 ? 'The member’s account stays as it was.' : `The ${kind} of ${FORMATS.en.signed(points)} points was not posted.`,
   ],
   ticket_answered: ({ text }) => ['Support replied to your ticket', text],
 };
@@ -169,8 +169,8 @@ const id: Wordings = {
   ],
   change_declined: ({ kind, points }) => [
     'Perubahan yang Anda minta ditolak',
-    kind === 'move'
-      ? 'Akun member tidak dipindahkan.'
+    points === 0
+      ? 'Akun member tetap seperti semula.'
       : `${kind === 'approval' ? 'Persetujuan' : 'Penyesuaian'} ${FORMATS.id.signed(points)} poin tidak dibukukan.`,
   ],
   ticket_answered: ({ text }) => ['Tiket Anda sudah dibalas', text],

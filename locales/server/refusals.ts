@@ -62,6 +62,7 @@ const en = {
   own_points: 'you cannot adjust your own points',
   earned_elsewhere: (most: number) => `you can take off at most ${pointsInEnglish(most)}, since the rest was earned at another mall`,
 
+  needs_colleague: "you have vouched for enough of this person's points, so a colleague must confirm this claim",
   own_request: 'a colleague must confirm what you asked for',
   'already_decided.change': 'this change is no longer waiting',
   too_many_waiting: (most: number) => `${most} of your changes already wait for a colleague`,
@@ -150,6 +151,7 @@ const id: typeof en = {
   own_points: 'Anda tidak dapat menyesuaikan poin sendiri',
   earned_elsewhere: most => `Anda hanya dapat mengurangi ${FORMATS.id.count(most)} poin, karena sisanya didapat di mal lain`,
 
+  needs_colleague: 'batas poin yang Anda setujui untuk orang ini tercapai, jadi klaim ini harus dikonfirmasi rekan lain',
   own_request: 'permintaan Anda harus dikonfirmasi oleh rekan lain',
   'already_decided.change': 'perubahan ini tidak lagi menunggu konfirmasi',
   too_many_waiting: most => `${most} perubahan Anda masih menunggu konfirmasi rekan`,

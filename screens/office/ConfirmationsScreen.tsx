@@ -34,7 +34,7 @@ function ConfirmationCard({ change, listKey }: { change: Confirmation; listKey: 
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, memberId, receiptId, reason, mayConfirm, mayDecline } = change;
+  const { id, memberId, receiptId, approval, reason, mayConfirm, mayDecline } = change;
   const time = format.dateTime(change.askedAt, useMall().zoneOf(change.mallId));
   const title = useChangeTitle()(change);
   const open = () =>
@@ -43,6 +43,12 @@ function ConfirmationCard({ change, listKey }: { change: Confirmation; listKey: 
     <Card isFlush>
       <ListRow title={title} subtitle={t('office.confirmations.for', { name: change.memberName })} onPress={open} />
       <Stack gap="sm" style={styles.body}>
+        {approval && (
+          <Text variant="small">
+            {[approval.tenantName, approval.receiptNo || t('review.reason.no_number'), format.date(approval.purchaseDate)].join(' · ')}
+          </Text>
+        )}
+        {approval?.alias ? <Text variant="small">{t('review.keepAlias', { alias: approval.alias })}</Text> : null}
         {reason ? <Text variant="small">{reason}</Text> : null}
         <Text variant="caption" color="textSecondary">
           {t('office.confirmations.asked', { name: change.askedByName, time })}

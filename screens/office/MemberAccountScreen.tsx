@@ -9,12 +9,12 @@ import { useFormat } from '../../contexts/useFormat';
 import { useStaffMember } from '../../hooks/points/useStaffMembers';
 import type { ScreenProps } from '../../navigation/types';
 import { MemberHeading } from '../points/MemberHeading';
-import { CorrectSheet, MoveSheet, RecordDeletionDialog } from './MemberSheets';
+import { CorrectSheet, DeletionSheet, MoveSheet } from './MemberSheets';
 
 const ACTIONS = [
   { name: 'correct', icon: 'edit', Sheet: CorrectSheet },
   { name: 'move', icon: 'swap-horiz', Sheet: MoveSheet },
-  { name: 'delete', icon: 'delete-outline', Sheet: RecordDeletionDialog },
+  { name: 'delete', icon: 'delete-outline', Sheet: DeletionSheet },
 ] as const;
 
 export function MemberAccountScreen({ route }: ScreenProps<'StaffMemberAccount'>) {

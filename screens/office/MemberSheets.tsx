@@ -1,18 +1,15 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Banner } from '../../components/Banner';
 import { DateField } from '../../components/form/DateField';
 import { EditorSheet } from '../../components/form/EditorSheet';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Text } from '../../components/Text';
-import { useToast } from '../../contexts/ToastContext';
 import { contactOf } from '../../domain/api/auth';
-import { memberDetailsSchema, moveSchema } from '../../domain/api/memberDesk';
+import { memberDetailsSchema, requestReasonSchema } from '../../domain/api/memberDesk';
 import type { StaffMember } from '../../domain/api/points';
 import { text } from '../../domain/api/schemas';
 import { dateIn } from '../../domain/common/time';
-import { nameOf } from '../../domain/members/member';
 import { useMemberChange } from '../../hooks/points/useStaffMembers';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
@@ -46,7 +43,7 @@ export function CorrectSheet({ member: { id, name, birthDate }, onClose }: Membe
   );
 }
 
-const moveFormSchema = moveSchema.pick({ reason: true }).extend({ address: text(254) });
+const moveFormSchema = requestReasonSchema.extend({ address: text(254) });
 
 export function MoveSheet({ member: { id }, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
@@ -62,39 +59,25 @@ export function MoveSheet({ member: { id }, onClose }: MemberSheetProps) {
     >
       <Text color="textSecondary">{t('office.account.moveNote')}</Text>
       <TextField control={form.control} name="address" label={t('office.address')} autoCapitalize="none" keyboardType="email-address" />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('points.entry.reason')}
-        hint={t('office.account.moveReasonHint')}
-        multiline
-      />
+      <TextField control={form.control} name="reason" label={t('points.entry.reason')} hint={t('office.account.reasonHint')} multiline />
     </EditorSheet>
   );
 }
 
-export function RecordDeletionDialog({ member, onClose }: MemberSheetProps) {
+export function DeletionSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const navigation = useNavigation();
   const deletion = useMemberChange('recordDeletion');
-
-  async function record() {
-    const { ok, error } = await deletion.run({ params: { id: member.id } });
-    // After a lost reply, or a colleague's request, the member is already gone.
-    if (!ok && error.status !== 404) return;
-    toast({ message: t('office.account.deleted') });
-    navigation.dispatch(StackActions.popToTop());
-  }
-
+  const form = useZodForm(requestReasonSchema, { reason: '' });
   return (
-    <ConfirmDialog
-      isOpen
-      title={t('office.account.deleteQuestion', { name: nameOf(member) })}
-      message={t('office.account.deleteNote', { points: t('common.points', { count: member.balance }) })}
-      confirm={{ variant: 'danger', label: t('office.account.deleteConfirm'), isLoading: deletion.isPending, onPress: record }}
-      error={deletion.error}
+    <EditorSheet
+      title={t('office.account.delete')}
+      form={form}
+      onSave={body => deletion.run({ params: { id: member.id }, body })}
+      savedMessage={t('office.confirmations.waits')}
       onClose={onClose}
-    />
+    >
+      <Banner tone="warning" message={t('office.account.deleteNote', { points: t('common.points', { count: member.balance }) })} />
+      <TextField control={form.control} name="reason" label={t('points.entry.reason')} hint={t('office.account.reasonHint')} multiline />
+    </EditorSheet>
   );
 }

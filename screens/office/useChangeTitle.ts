@@ -6,6 +6,6 @@ import type { Confirmation } from '../../domain/members/confirmation';
 export function useChangeTitle() {
   const { t } = useTranslation();
   const format = useFormat();
-  return ({ kind, points, amountIdr, address }: Confirmation) =>
-    t(`office.confirmations.kind.${kind}`, { points: format.signed(points), amount: formatRupiah(amountIdr ?? 0), address });
+  return ({ kind, points, approval, address }: Confirmation) =>
+    t(`office.confirmations.kind.${kind}`, { points: format.signed(points), amount: formatRupiah(approval?.amountIdr ?? 0), address });
 }

@@ -51,6 +51,7 @@ const OWNER = rule('member', [401, 401, 404, 200, 404, 404, 404, 404]);
 const staffOfItsMall = (permission: Permission) => rule('staff', [401, 401, 403, 403, 200, 403, 403, 403], permission);
 /** For what belongs to the whole group, and for lists that name no mall, which hold only the caller's malls' records. */
 const staffOfAnyMall = (permission: Permission) => rule('staff', [401, 401, 403, 403, 200, 200, 200, 403], permission);
+const ASKED_BY_ANY_DESK = rule('staff', [401, 401, 403, 403, 202, 202, 202, 403], 'members.edit');
 
 /** Every route. One whose answer depends on the kind of record has a row for each kind, named after a colon. */
 export const ACCESS_TABLE: Record<string, Rule> = {
@@ -128,8 +129,8 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /staff/members/{id}/history': staffOfAnyMall('members.view'),
   'POST /staff/members/{id}/adjustments': staffOfItsMall('points.adjust'),
   'PATCH /staff/members/{id}': staffOfAnyMall('members.edit'),
-  'POST /staff/members/{id}/deletion': staffOfAnyMall('members.edit'),
-  'POST /staff/members/{id}/move': rule('staff', [401, 401, 403, 403, 202, 202, 202, 403], 'members.edit'),
+  'POST /staff/members/{id}/deletion': ASKED_BY_ANY_DESK,
+  'POST /staff/members/{id}/move': ASKED_BY_ANY_DESK,
 
   'GET /staff/confirmations': staffOfItsMall('changes.confirm'),
   'POST /staff/confirmations/{id}/confirm': staffOfItsMall('changes.confirm'),

@@ -1,5 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/common/time';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/common/time';
 import { type Grant, isOnlyCashier, mallsWith } from '../../../domain/members/grant';
 import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
@@ -7,6 +7,7 @@ import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { newSecret, sha256 } from '../../platform/secrets';
 import { accountsOfPerson } from '../members/person';
+import { grants } from '../members/tables';
 import { sessions } from './tables';
 
 export const SESSION_IDLE_MS = 90 * DAY_MS;
@@ -36,7 +37,7 @@ const sessionByToken = statement<{ tokenHash: string }, Session>(
   where s.token_hash = ${sql.placeholder('tokenHash')} and m.deletion_requested_at is null`
 );
 
-const idleLimitMs = (grants: Grant[]) => (grants.length === 0 ? SESSION_IDLE_MS : isOnlyCashier(grants) ? CASHIER_IDLE_MS : STAFF_IDLE_MS);
+const idleLimitMs = (held: Grant[]) => (held.length === 0 ? SESSION_IDLE_MS : isOnlyCashier(held) ? CASHIER_IDLE_MS : STAFF_IDLE_MS);
 
 export async function callerOf(ctx: Context, token: string, isUnattended = false): Promise<Caller | null> {
   const tokenHash = sha256(token);
@@ -57,4 +58,10 @@ export async function endSession(db: Database, caller: Caller): Promise<void> {
 
 export async function endAllSessions(db: Database, memberId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.memberId, memberId));
+}
+
+/** A staff member's lapsed session must not come back to life under a role that may idle for longer. */
+export async function endLapsedSessions(tx: Database, memberId: string, now: Date): Promise<void> {
+  const limitMs = idleLimitMs(await tx.select().from(grants).where(eq(grants.memberId, memberId)));
+  await tx.delete(sessions).where(and(eq(sessions.memberId, memberId), lt(sessions.lastUsedAt, addMs(now, -limitMs))));
 }

@@ -16,6 +16,7 @@ function describe({ kind, askedByName, memberName, points, address, reason }: Wa
     adjustment: points > 0 ? `add ${points} points to ${memberName}` : `take ${-points} points off ${memberName}`,
     approval: `approve a claim of ${memberName} for ${points} points`,
     move: `move the account of ${memberName} to ${address}`,
+    deletion: `delete the account of ${memberName}`,
   }[kind];
   return oneLine(`${askedByName} asked to ${change}${reason ? `: ${reason}` : ''}`);
 }

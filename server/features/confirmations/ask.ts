@@ -1,4 +1,4 @@
-import { and, eq, isNull, TransactionRollbackError } from 'drizzle-orm';
+import { and, eq, isNull, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Waiting } from '../../../domain/api/schemas';
 import type { Approval } from '../../../domain/claims/review';
 import { isOwn } from '../../platform/access/Caller';
@@ -10,9 +10,9 @@ import { refusal } from '../../platform/refusals/Refusal';
 import type { Contact } from '../members/contact';
 import { lockPerson } from '../members/person';
 import { adjustAsStaff, type Adjustment } from '../points/staff';
-import { moveMember } from '../profile/atTheDesk';
+import { moveMember, recordDeletion } from '../profile/atTheDesk';
 import type { ReceiptRow } from '../receipts/tables';
-import { approveClaim } from '../review/decide';
+import { approveClaim, confirmClaim } from '../review/decide';
 import { closeAs, refuseIfOwn } from './decide';
 import { countAsSolo } from './soloLimits';
 import { confirmations } from './tables';
@@ -77,14 +77,22 @@ export async function adjustOrAsk(db: Database, ctx: Context, staff: Staff, id: 
   return isKept ? txn : ask(db, ctx, staff, { memberId, mallId, points, change: { kind: 'adjustment', points, reason } });
 }
 
-/** Approving what a colleague has asked to approve, for the same points, confirms it. */
-async function confirmByApproving(tx: Database, ctx: Context, staff: Staff, { id, memberId, points }: ReceiptRow): Promise<boolean> {
-  const isAboutIt = and(eq(confirmations.memberId, memberId), eq(confirmations.receiptId, id));
+const fieldsOf = ({ tenantId, receiptNo, purchaseDate, amountIdr }: ReceiptRow) => ({
+  tenantId,
+  receiptNo: receiptNo ?? '',
+  purchaseDate,
+  amountIdr,
+});
+
+/** Approving just what a colleague has asked to approve confirms it. */
+async function confirmByApproving(tx: Database, ctx: Context, staff: Staff, receipt: ReceiptRow): Promise<boolean> {
+  const isAboutIt = and(eq(confirmations.memberId, receipt.memberId), eq(confirmations.receiptId, receipt.id));
+  const isTheSame = sql`${confirmations.change} -> 'approval' @> ${JSON.stringify(fieldsOf(receipt))}::text::jsonb`;
   const [asked] = await tx
     .select()
     .from(confirmations)
-    .where(and(isAboutIt, isNull(confirmations.closedAt)));
-  if (asked?.points !== points || isOwn(staff, { memberId: asked.askedBy })) return false;
+    .where(and(isAboutIt, isTheSame, isNull(confirmations.closedAt)));
+  if (!asked || isOwn(staff, { memberId: asked.askedBy })) return false;
   await closeAs(tx, ctx, staff, asked, 'change.confirm');
   return true;
 }
@@ -97,8 +105,8 @@ export async function approveOrAsk(db: Database, ctx: Context, staff: Staff, id:
     return { approved, isKept: isConfirmed || (await countAsSolo(tx, ctx, staff, { memberId, points, isAdjustment: false })) };
   });
   if (isKept) return approved;
-  const { id: receiptId, memberId, mallId, points, tenantId, receiptNo, purchaseDate, amountIdr } = approved.receipt;
-  const asApproved = { ...approval, tenantId, receiptNo: receiptNo ?? '', purchaseDate, amountIdr };
+  const { id: receiptId, memberId, mallId, points } = approved.receipt;
+  const asApproved = { ...approval, ...fieldsOf(approved.receipt) };
   return ask(db, ctx, staff, { memberId, mallId, receiptId, points, change: { kind: 'approval', approval: asApproved } });
 }
 
@@ -109,4 +117,17 @@ export async function askToMove(db: Database, ctx: Context, staff: Staff, id: st
     return { memberId, isKept: false };
   });
   return ask(db, ctx, staff, { memberId, mallId: single(staff.mallIds), points: 0, change: { kind: 'move', contact, reason } });
+}
+
+export async function askToDelete(db: Database, ctx: Context, staff: Staff, id: string, reason: string) {
+  const { memberId } = await tryOut(db, async tx => ({ memberId: await recordDeletion(tx, ctx, staff, id), isKept: false }));
+  return ask(db, ctx, staff, { memberId, mallId: single(staff.mallIds), points: 0, change: { kind: 'deletion', reason } });
+}
+
+/** Vouching for an unseen claim raises the allowance as an approval does. Past the limit, a colleague simply does it instead. */
+export async function vouchWithinLimits(tx: Database, ctx: Context, staff: Staff, id: string) {
+  const confirmed = await confirmClaim(tx, ctx, staff, id);
+  const { memberId, points } = confirmed.receipt;
+  if (!(await countAsSolo(tx, ctx, staff, { memberId, points, isAdjustment: false }))) throw refusal(409, 'needs_colleague');
+  return confirmed;
 }

@@ -9,7 +9,7 @@ import { decideAsOperator, describeWaiting } from './asOperator';
 import { confirmations } from './tables';
 
 const server = setUpServer();
-const { inReview } = claimsOn(server);
+const { inReview, settled } = claimsOn(server);
 let member: MemberClient;
 let memberAlias: MemberClient;
 let staff: MemberClient;
@@ -46,6 +46,12 @@ describe('one staff member alone', () => {
     expect((await approve((await inReview(memberAlias)).id)).status).toBe(202);
     await server.travelDays(1);
     expect(await statusOf(2_000)).toBe(200);
+  });
+
+  test("can't raise a person's allowance without end by confirming their unseen claims", async () => {
+    await adjust(1_990);
+    const confirm = `/staff/receipts/${(await settled(member)).id}/confirm`;
+    expect([(await staff.post(confirm)).body.code, (await colleague.post(confirm)).status]).toEqual(['needs_colleague', 200]);
   });
 
   test('takes off as many, which makes no room to add more', async () => {
@@ -130,7 +136,9 @@ describe('a large approval', () => {
 
   test('leaves the claim as it was, and posts with its last corrections once confirmed', async () => {
     const { receiptId, id } = await askToApprove();
-    expect(await waiting()).toMatchObject([{ id, receiptId, amountIdr: 24_000_000, points: 2_400 }]);
+    expect(await waiting()).toMatchObject([
+      { id, receiptId, approval: { tenantName: 'Kedai Barat', amountIdr: 24_000_000 }, points: 2_400 },
+    ]);
     expect((await member.get(`/me/receipts/${receiptId}`)).body).toMatchObject({ status: 'in_review', amountIdr: 25_000_000 });
     expect((await member.get('/me/notifications')).body.items).toEqual([]);
     await decide(id);

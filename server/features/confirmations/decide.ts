@@ -9,7 +9,7 @@ import { lockPerson, ofPerson } from '../members/person';
 import { members } from '../members/tables';
 import { notify } from '../notifications/notify';
 import { adjustAsStaff } from '../points/staff';
-import { moveMember } from '../profile/atTheDesk';
+import { moveMember, recordDeletion } from '../profile/atTheDesk';
 import { learnFromClaim } from '../receipts/teachTills';
 import { approveClaim } from '../review/decide';
 import { type ConfirmationRow, confirmations } from './tables';
@@ -58,6 +58,7 @@ async function carryOut(
 ): Promise<unknown> {
   const asker = Staff.whoAsked(askedBy, askerMallIds);
   if (change.kind === 'move') return moveMember(tx, ctx, asker, memberId, change.contact);
+  if (change.kind === 'deletion') return recordDeletion(tx, ctx, asker, memberId);
   if (change.kind === 'approval') {
     const { receipt } = await approveClaim(tx, ctx, asker, String(receiptId), change.approval);
     return learnFromClaim(tx, ctx, receipt);

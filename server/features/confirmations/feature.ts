@@ -7,7 +7,7 @@ import { done, isWaiting } from '../../../domain/api/schemas';
 import type { Feature } from '../../platform/host/Feature';
 import { contactFrom } from '../members/contact';
 import { learnAndPresent } from '../review/lists';
-import { adjustOrAsk, approveOrAsk, askToMove } from './ask';
+import { adjustOrAsk, approveOrAsk, askToDelete, askToMove, vouchWithinLimits } from './ask';
 import { confirmChange, declineChange } from './decide';
 import { soloSince } from './soloLimits';
 import { confirmations, soloChanges } from './tables';
@@ -22,6 +22,12 @@ export const confirmationsFeature: Feature = {
         const outcome = await approveOrAsk(tx, ctx, call.caller, call.params.id, call.body ?? {});
         return isWaiting(outcome) ? outcome : learnAndPresent(tx, ctx, call, outcome);
       })
+    );
+    router.handle(reviewApi.confirm, call =>
+      call.transact(async tx => learnAndPresent(tx, ctx, call, await vouchWithinLimits(tx, ctx, call.caller, call.params.id)))
+    );
+    router.handle(memberDeskApi.recordDeletion, ({ caller, params, body, transact }) =>
+      transact(tx => askToDelete(tx, ctx, caller, params.id, body.reason))
     );
     router.handle(memberDeskApi.move, ({ caller, params, body, transact }) =>
       transact(tx => askToMove(tx, ctx, caller, params.id, contactFrom(body), body.reason))

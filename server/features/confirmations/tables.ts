@@ -9,8 +9,9 @@ import { receipts } from '../receipts/tables';
 /** All that is needed to carry a change out later. Rows hold these, so their shapes stay readable. */
 export type Change =
   | { kind: 'adjustment'; points: number; reason: string }
-  | { kind: 'approval'; approval: Approval }
-  | { kind: 'move'; contact: Contact; reason: string };
+  | { kind: 'approval'; approval: Approval & Required<Omit<Approval, 'alias'>> }
+  | { kind: 'move'; contact: Contact; reason: string }
+  | { kind: 'deletion'; reason: string };
 
 const memberId = () =>
   uuid()

@@ -5,12 +5,14 @@ import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
+import { tenants } from '../malls/tables';
 import { members } from '../members/tables';
 import { confirmations } from './tables';
 
-/** One whose claim has been decided meanwhile, or whose member has left, no longer waits. */
+/** One whose claim has been decided meanwhile, whose member has left or whose asker is no longer staff no longer waits. */
 export const IS_WAITING = and(
   isNull(confirmations.closedAt),
+  sql`exists (select from grants g where g.member_id = ${confirmations.askedBy})`,
   sql`not exists (select from receipts r where r.id = ${confirmations.receiptId} and r.status <> 'in_review')`,
   sql`not exists (select from members m where m.id = ${confirmations.memberId} and m.deletion_requested_at is not null)`
 );
@@ -20,20 +22,21 @@ const asker = alias(members, 'asker');
 /** Oldest first. */
 export async function waitingChanges(db: Database, filter: SQL | undefined, limit: number) {
   const rows = await db
-    .select({ row: confirmations, member: members, asker })
+    .select({ row: confirmations, member: members, asker, tenantName: tenants.name })
     .from(confirmations)
     .innerJoin(members, eq(members.id, confirmations.memberId))
     .innerJoin(asker, eq(asker.id, confirmations.askedBy))
+    .leftJoin(tenants, eq(tenants.id, sql`${confirmations.change} #>> '{approval,tenantId}'`))
     .where(and(IS_WAITING, filter))
     .orderBy(confirmations.askedAt, confirmations.id)
     .limit(limit);
-  return rows.map(({ row: { change, ...row }, ...people }) => ({
+  return rows.map(({ row: { change, ...row }, tenantName, ...people }) => ({
     ...row,
     memberName: nameOf(people.member),
     askedByName: nameOf(people.asker),
     kind: change.kind,
     reason: 'reason' in change ? change.reason : null,
-    amountIdr: change.kind === 'approval' ? (change.approval.amountIdr ?? null) : null,
+    approval: change.kind === 'approval' && tenantName ? { ...change.approval, tenantName } : null,
     address: change.kind === 'move' ? change.contact.address : null,
   }));
 }

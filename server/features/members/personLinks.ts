@@ -44,7 +44,7 @@ export async function linkAccounts(db: Database, accounts: Pick<MemberRow, 'id' 
 export async function notePhoneChange(
   tx: Database,
   memberId: string,
-  change: { from: string | null; to: string },
+  change: Record<'from' | 'to', string | null>,
   at: Date
 ): Promise<void> {
   const hash = await keyedHash(tx);
@@ -54,7 +54,7 @@ export async function notePhoneChange(
       .set({ leftAt })
       .where(and(eq(personLinks.memberId, memberId), eq(personLinks.hash, hash(phone))));
   if (change.from) await mark(change.from, at);
-  await mark(change.to, null);
+  if (change.to) await mark(change.to, null);
 }
 
 /** Makes the key, and links the accounts that are older than it. A start that is cut short is made good by the next. */

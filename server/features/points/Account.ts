@@ -104,11 +104,11 @@ export class Account {
     return row;
   }
 
-  /** `entry.points` is negative. Given malls, it takes only points that were earned there. */
+  /** `entry.points` is negative. Given malls, it takes only points that were earned there, in their order. */
   debit(entry: Entry, at: Date, fromMallIds?: string[]): TxnRow {
     const shortfall = -entry.points - this.state.balance;
     if (shortfall > 0) throw tooFewPoints(shortfall);
-    const lots = this.state.lots.filter(({ mallId }) => fromMallIds?.includes(mallId) ?? true);
+    const lots = fromMallIds?.flatMap(from => this.state.lots.filter(({ mallId }) => mallId === from)) ?? this.state.lots;
     const held = sum(lots.map(({ remaining }) => remaining));
     if (fromMallIds && held < -entry.points) throw refusal(409, 'earned_elsewhere', held);
     this.take(-entry.points, lots);

@@ -27,17 +27,13 @@ export async function findMembers(ctx: Context, typed: string) {
 
 export type Adjustment = ParsedInput<typeof pointsApi.adjust>['body'];
 
-export async function adjustAsStaff(
-  tx: Database,
-  ctx: Context,
-  staff: Staff,
-  id: string,
-  { mallId = single(staff.mallIds), ...adjustment }: Adjustment
-) {
+export async function adjustAsStaff(tx: Database, ctx: Context, staff: Staff, id: string, adjustment: Adjustment) {
   // The stored id, since a UUID in a path may come in capitals.
   const { id: memberId } = await requireMember(tx, id);
   if (isOwn(staff, { memberId })) throw refusal(403, 'own_points');
-  const { txn } = await postAdjustment(tx, ctx, { memberId, mallId, fromMallIds: staff.mallIds, ...adjustment });
+  const fromMallIds = adjustment.mallId ? [adjustment.mallId] : staff.mallIds;
+  const mallId = single(fromMallIds);
+  const { txn } = await postAdjustment(tx, ctx, { ...adjustment, memberId, mallId, fromMallIds });
   const details = { txnId: txn.id, points: txn.points };
   await audit(tx, { staffId: staff.id, action: 'points.adjust', targetId: memberId, mallIds: [mallId], memberId, details, at: ctx.now() });
   return { ...txn, createdAt: txn.createdAt.toISOString() };

@@ -26,10 +26,13 @@ test("the desk corrects a member's name or birth date, leaving the other alone",
   expect(await auditedActions()).toEqual(['member.correct', 'member.correct']);
 });
 
-test('the desk records a deletion request, but not for staff', async () => {
-  expect([(await staff.post(`${path}/deletion`)).status, (await member.get('/me')).status]).toEqual([200, 401]);
-  expect(await auditedActions()).toEqual(['member.delete']);
-  expect((await staff.post(`/staff/members/${(await server.addStaff(WITA_MALL)).id}/deletion`)).body.code).toBe('is_staff');
+test('the desk records a deletion request, which a colleague confirms, but not for staff', async () => {
+  const record = async (id: string) => (await staff.post(`/staff/members/${id}/deletion`, { reason: 'By letter' })).body;
+  const { id } = await record(member.id);
+  expect((await member.get('/me')).status).toBe(200);
+  await (await server.addStaff(WIB_MALL)).post(`/staff/confirmations/${id}/confirm`);
+  expect([(await member.get('/me')).status, await auditedActions()]).toEqual([401, ['change.ask', 'change.confirm', 'member.delete']]);
+  expect((await record((await server.addStaff(WITA_MALL)).id)).code).toBe('is_staff');
 });
 
 test('looking up a member is audited, once for each visit', async () => {
@@ -72,7 +75,11 @@ describe("of another mall's part in a member's points", () => {
     const takeOff = (points: number, by = staff) => by.post(`${path}/adjustments`, { points: -points, reason: 'Mistake' });
     expect((await takeOff(24)).body.reason).toBe('you can take off at most 23 points, since the rest was earned at another mall');
     expect([(await takeOff(23)).status, (await takeOff(1)).status]).toEqual([200, 409]);
-    await takeOff(50, await server.addStaff(WIB_MALL, WITA_MALL));
+    const ofBoth = await server.addStaff(WIB_MALL, WITA_MALL);
+    expect((await ofBoth.post(`${path}/adjustments`, { points: -1, reason: 'Mistake', mallId: WIB_MALL })).body.code).toBe(
+      'earned_elsewhere'
+    );
+    await takeOff(50, ofBoth);
     expect([await balanceOf(member), await server.verify()]).toEqual([7, []]);
   });
 });

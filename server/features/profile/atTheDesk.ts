@@ -46,14 +46,15 @@ export async function correctMember(tx: Database, ctx: Context, staff: Staff, id
 /** Whoever holds the old number or mailbox, or a phone that was signed in with it, loses the account. */
 export async function moveMember(tx: Database, ctx: Context, staff: Staff, id: string, contact: Contact): Promise<string> {
   const memberId = await takePlainMember(tx, staff, id);
-  await setContact(tx, ctx, memberId, contact);
+  await setContact(tx, ctx, memberId, contact, { email: null, phone: null, pushTokens: [] });
   await endAllSessions(tx, memberId);
   await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.move', details: { fields: [contact.channel] } });
   return memberId;
 }
 
-export async function recordDeletion(tx: Database, ctx: Context, staff: Staff, id: string): Promise<void> {
+export async function recordDeletion(tx: Database, ctx: Context, staff: Staff, id: string): Promise<string> {
   const memberId = await takePlainMember(tx, staff, id);
   await requestDeletion(tx, ctx, memberId);
   await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.delete' });
+  return memberId;
 }

@@ -1,26 +1,32 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { type Database, single } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { useCode } from '../auth/codes';
 import type { Contact } from '../members/contact';
 import { lockMember } from '../members/members';
 import { linkAccounts, notePhoneChange } from '../members/personLinks';
 import { freeAddress } from '../members/register';
-import { members } from '../members/tables';
+import { type MemberRow, members } from '../members/tables';
 
-export async function setContact(tx: Database, ctx: Context, memberId: string, contact: Contact): Promise<void> {
+export async function setContact(
+  tx: Database,
+  ctx: Context,
+  memberId: string,
+  contact: Contact,
+  cleared?: Partial<MemberRow>
+): Promise<void> {
   const { channel, address } = contact;
   const { phone } = await lockMember(tx, memberId);
   await freeAddress(tx, contact);
   if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw refusal(409, 'address_taken');
   const changed = await tx
     .update(members)
-    .set({ [channel]: address })
+    .set({ ...cleared, [channel]: address })
     .where(eq(members.id, memberId))
     .returning();
   await linkAccounts(tx, changed);
-  if (channel === 'phone') await notePhoneChange(tx, memberId, { from: phone, to: address }, ctx.now());
+  await notePhoneChange(tx, memberId, { from: phone, to: single(changed).phone }, ctx.now());
 }
 
 /** Whether an address is taken is told only to someone who has proved that it is theirs. */

@@ -8,7 +8,7 @@ import { contactFrom } from '../members/contact';
 import { standingOf } from '../points/standing';
 import { countOpenEntries } from '../rewards/entries';
 import { countActiveVouchers } from '../vouchers/wallet';
-import { correctMember, recordDeletion } from './atTheDesk';
+import { correctMember } from './atTheDesk';
 import { confirmContact } from './contact';
 import { eraseRequested, requestDeletion } from './deletion';
 import { changeMember, memberProfile } from './me';
@@ -29,9 +29,6 @@ export const profileFeature: Feature = {
     });
     router.handle(memberDeskApi.correct, ({ caller, params, body, transact }) =>
       transact(tx => correctMember(tx, ctx, caller, params.id, body).then(done))
-    );
-    router.handle(memberDeskApi.recordDeletion, ({ caller, params, transact }) =>
-      transact(tx => recordDeletion(tx, ctx, caller, params.id).then(done))
     );
     router.handle(profileApi.deletionLosses, async ({ caller }) => ({
       points: (await standingOf(ctx.db, ctx, caller.id)).balance,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { foldText } from '../../../domain/common/search';
 import { AUDIT_ACTIONS, type AuditAction } from '../../../locales/server/auditActions';
@@ -21,7 +21,10 @@ function actionsWith(word: string): AuditAction[] {
 }
 
 async function mentions(db: Database, word: string): Promise<SQL | undefined> {
-  if (z.guid().safeParse(word).success) return or(...[...PEOPLE, targetId].map(id => eq(id, word.toLowerCase())));
+  if (z.guid().safeParse(word).success) {
+    const wasShown = sql`${auditLog.details} -> 'memberIds' ? ${word.toLowerCase()}`;
+    return or(wasShown, ...[...PEOPLE, targetId].map(id => eq(id, word.toLowerCase())));
+  }
   const isNamed = await amongMembers(db, hasText(word));
   return or(inArray(action, actionsWith(word)), ...PEOPLE.map(isNamed), await isAbout(db, word));
 }

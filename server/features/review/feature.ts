@@ -2,8 +2,8 @@ import { reviewApi } from '../../../domain/api/review';
 import { tillsApi } from '../../../domain/api/tills';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { confirmClaim, rejectClaim, reverseClaim } from './decide';
-import { claimCase, decidedClaims, learnAndPresent, presentToStaff, reviewQueue } from './lists';
+import { rejectClaim, reverseClaim } from './decide';
+import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
 import { reviewSummary } from './summary';
 import { tillStandings } from './tillStandings';
 
@@ -16,9 +16,6 @@ export const reviewFeature: Feature = {
     router.handle(reviewApi.get, call => claimCase(ctx, call));
     router.handle(reviewApi.reject, call =>
       call.transact(async tx => presentToStaff(ctx, call, await rejectClaim(tx, ctx, call.caller, call.params.id, call.body)))
-    );
-    router.handle(reviewApi.confirm, call =>
-      call.transact(async tx => learnAndPresent(tx, ctx, call, await confirmClaim(tx, ctx, call.caller, call.params.id)))
     );
     router.handle(reviewApi.reverse, call =>
       call.transact(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))

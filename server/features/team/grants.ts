@@ -5,6 +5,7 @@ import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { firstOrNotFound, invalidField, refusal } from '../../platform/refusals/Refusal';
+import { endLapsedSessions } from '../auth/sessions';
 import { listTenants, lockMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
 import { grants, members } from '../members/tables';
@@ -46,18 +47,36 @@ export async function setGrant(tx: Database, ctx: Context, staff: Staff | null, 
   const seat = { memberId, mallId };
   const granted = { role: choice.role, tenantId: await tenantFor(tx, mallId, choice) };
   if (granted.role !== 'manager') await keepAManager(tx, staff, seat);
+  await endLapsedSessions(tx, memberId, ctx.now());
   await tx
     .insert(grants)
     .values({ ...seat, ...granted })
     .onConflictDoUpdate({ target: [grants.memberId, grants.mallId], set: granted });
-  await audit(tx, { staffId: staff?.id, action: 'staff.grant', targetId: memberId, memberId, mallIds: [mallId], details: granted, at: ctx.now() });
+  await audit(tx, {
+    staffId: staff?.id,
+    action: 'staff.grant',
+    targetId: memberId,
+    memberId,
+    mallIds: [mallId],
+    details: granted,
+    at: ctx.now(),
+  });
   return single(await listTeam(tx, isSeat(seat)));
 }
 
 export async function removeGrant(tx: Database, ctx: Context, staff: Staff | null, seat: Seat): Promise<void> {
   await keepAManager(tx, staff, seat);
+  await endLapsedSessions(tx, seat.memberId, ctx.now());
   const { memberId, mallId, role } = firstOrNotFound(await tx.delete(grants).where(isSeat(seat)).returning());
-  await audit(tx, { staffId: staff?.id, action: 'staff.revoke', targetId: memberId, memberId, mallIds: [mallId], details: { role }, at: ctx.now() });
+  await audit(tx, {
+    staffId: staff?.id,
+    action: 'staff.revoke',
+    targetId: memberId,
+    memberId,
+    mallIds: [mallId],
+    details: { role },
+    at: ctx.now(),
+  });
 }
 
 /** Read again once its mall is held, so that a change never brings back a grant that a colleague has just revoked. */

@@ -95,6 +95,14 @@ describe('a session', () => {
     expect(await statusAfter(31 * DAY_MS, cashier)).toBe(401);
   });
 
+  test('that has lapsed stays so once its role is revoked', async () => {
+    const { id, memberId } = (await hire({ role: 'desk' })).body;
+    const hired = await server.clientFor(memberId);
+    await statusAfter(7 * HOUR_MS, manager);
+    await statusAfter(7 * HOUR_MS, manager);
+    expect([(await manager.send('DELETE', `/staff/grants/${id}`)).status, await statusAfter(0, hired)]).toEqual([200, 401]);
+  });
+
   test("is not kept alive by the app's own polling", async () => {
     const poll = () => statusAfter(7 * HOUR_MS, manager, { unattended: '1' });
     expect([await poll(), await poll()]).toEqual([200, 401]);
