@@ -38,9 +38,17 @@ const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt, claim: Cla
   till_rows_missing: dateLines,
 };
 
+/** A thorough look does not depend on the claim, so claims that are checked against one scan share it. */
+const thoroughLooks = new WeakMap<ScannedLine, ScannedLine>();
+
 async function lookAgain(scan: Scan, doubted: TextLine[], depth: 'quick' | 'thorough'): Promise<Scan> {
+  async function lookAt(line: ScannedLine) {
+    const closer = thoroughLooks.get(line) ?? (await reread(scan.engine, scan.photo, line, depth));
+    if (depth === 'thorough') thoroughLooks.set(line, closer);
+    return closer;
+  }
   const lines = [];
-  for (const line of scan.page.lines) lines.push(doubted.includes(line) ? await reread(scan.engine, scan.photo, line, depth) : line);
+  for (const line of scan.page.lines) lines.push(doubted.includes(line) ? await lookAt(line) : line);
   return { ...scan, page: { ...scan.page, lines } };
 }
 

@@ -26,6 +26,7 @@ test.each([
 
 test.each([
   ['new software under the same letterhead', TABLET],
+  ['the same software with no letterhead or footer', { ...SENJA, letterhead: ['KOPI SENJA'], footer: [] }],
   ['the same software at a new address', SENJA_ELSEWHERE],
 ])('%s is a second till', (_, second) => {
   expect(learntFrom(SENJA, SENJA, SENJA, second, second, SENJA, second)).toEqual([

@@ -27,10 +27,9 @@ function softwareAgreement(one: TillExample, other: TillExample): number {
 function isAnotherTill(example: TillExample, profile: TillProfile): boolean {
   // Faded photos are the ones that reach staff, so one changed row is not enough.
   const changed = new Set(replacedRows(profile, example.rows).map(({ printed }) => printed));
-  return (
-    changed.size > 1 ||
-    (softwareAgreement(example, profile) < LEAST_AGREEMENT / 2 && overlapOf(numberings(example), numberings(profile)) === 0)
-  );
+  const isBare = example.rows.length <= profile.rows.length / 3;
+  const isRenumbered = overlapOf(numberings(example), numberings(profile)) === 0;
+  return changed.size > 1 || isBare || (isRenumbered && softwareAgreement(example, profile) < LEAST_AGREEMENT / 2);
 }
 
 /** Both letterheads were read in full, and the two have next to nothing in common. */
