@@ -31,7 +31,7 @@ const PLAUSIBLE = { likely: Math.log(1 / 1000), other: Math.log(1 / 30) };
 /** Where to look again when a claim fails for each reason. The total is left out: a claim never sways it. */
 const LINES_TO_DOUBT: Partial<Record<ReviewReason, (receipt: Receipt, claim: ClaimToCheck, till?: TillMatch) => TextLine[]>> = {
   number_mismatch: (receipt, { receiptNo }) => [...numberLines(receipt), ...linesLike(receipt, receiptNo ?? '')],
-  date_mismatch: dateLines,
+  date_mismatch: (receipt, { purchaseDate }) => [...dateLines(receipt), ...linesLike(receipt, purchaseDate.split('-').reverse().join(''))],
   tenant_mismatch: (receipt, _, till) => [...headingLines(receipt), ...(till?.strangeLines ?? [])],
   outlet_missing: headingLines,
   unknown_till: (receipt, _, till) => till?.strangeLines ?? headingLines(receipt),
@@ -79,7 +79,9 @@ async function reasonsOnCloserLook(scan: Scan, receipt: Receipt, claim: ClaimToC
   const doubted = reasons.flatMap(reason => LINES_TO_DOUBT[reason]?.(till?.receipt ?? receipt, claim, till) ?? []);
   const closer = await lookAgain(scan, doubted, 'thorough');
   const page = reasons.includes('number_mismatch') ? withClaimedNumber(closer, claim.receiptNo ?? '') : closer.page;
-  const remaining = reasonsAgainst(parseReceipt(page), claim);
+  // The number and the date often share a line, and a second look for one may lose the other.
+  const wasBorneOut = (reason: ReviewReason) => (reason === 'number_mismatch' || reason === 'date_mismatch') && !reasons.includes(reason);
+  const remaining = reasonsAgainst(parseReceipt(page), claim).filter(reason => !wasBorneOut(reason));
   return [...new Set([...remaining, ...reasons.filter(reason => !(reason in LINES_TO_DOUBT))])];
 }
 

@@ -50,10 +50,13 @@ const TIME_START = /\d{1,2}[:.]\d\d/;
 const TIME_WITH_COLONS_LOST = /\d\d-?\d\d:?\d\d$/;
 /** The space before a time is often lost. */
 const END = regex`(?=$|\D|${TIME_START}|${TIME_WITH_COLONS_LOST})`;
+/** The next label's first letter may be read as a digit. */
+const END_AFTER_FULL_YEAR = anyOf(END, /(?=\d[#A-Z])/);
 const TIME_ENDING_ROW = /\d\d:?\d\d:\d\d$/;
 const TIME_AFTER = regex`(?=[- ]{1,3}${HOURS_AND_MINUTES}|${TIME_ENDING_ROW})`;
-const ONE_SEPARATOR_AFTER = /(?=\d+[-/]\d)/;
-const AFTER_TIME_OR_LABEL = regex`(?<=${HOURS_AND_MINUTES}[^#:]* )${ONE_SEPARATOR_AFTER}|(?<=(?:TANGGAL|TGL|DATE)\W*)`;
+const ONE_SEPARATOR_AFTER = /(?=\d\d ?\d*[-/]\d)/;
+const DATE_WORD = /TANGGAL|TGL|DATE/;
+const AFTER_TIME_OR_LABEL = regex`(?<=${HOURS_AND_MINUTES}[^#:]* )${ONE_SEPARATOR_AFTER}|(?<=${DATE_WORD}\W*)`;
 
 /** Captures a date's three parts. */
 const threeParts = (first: RegExp, second: RegExp, third: RegExp, between: RegExp) =>
@@ -70,7 +73,10 @@ const FORMS: { form: RegExp; orders: DateOrder[] }[] = [
   // AUG 14TH, 2026
   { form: regex`(${MONTH_NAME})${GAP}(${DAY_OR_MONTH})${ORDINAL}?${GAP}(${FULL_YEAR})${END}`, orders: ['mdy'] },
   // 14.8.2026
-  { form: regex`${NO_DIGIT_BEFORE}${threeParts(DAY_OR_MONTH, DAY_OR_MONTH, FULL_YEAR, SEPARATOR)}${END}`, orders: ['dmy', 'mdy'] },
+  {
+    form: regex`${NO_DIGIT_BEFORE}${threeParts(DAY_OR_MONTH, DAY_OR_MONTH, FULL_YEAR, SEPARATOR)}${END_AFTER_FULL_YEAR}`,
+    orders: ['dmy', 'mdy'],
+  },
   // 14/8/26
   {
     form: regex`${NOT_IN_AMOUNT_OR_VERSION}${threeParts(DAY_OR_MONTH, DAY_OR_MONTH, TWO_DIGITS, DASH_OR_SLASH)}${END}`,
@@ -88,7 +94,7 @@ const FORMS: { form: RegExp; orders: DateOrder[] }[] = [
   },
   // 10:15 1408-26 or TGL 14/082026, where a time or a label before it does.
   {
-    form: regex`${AFTER_TIME_OR_LABEL}${threeParts(TWO_DIGITS, TWO_DIGITS, anyOf(FULL_YEAR, TWO_DIGITS), /[-/]?/)}(?!\S)`,
+    form: regex`${AFTER_TIME_OR_LABEL}${threeParts(TWO_DIGITS, TWO_DIGITS, anyOf(FULL_YEAR, TWO_DIGITS), /[-/ ]?/)}(?!\S)`,
     orders: ['dmy'],
   },
 ];
@@ -96,7 +102,7 @@ const PATTERNS = FORMS.map(({ form, orders }) => ({ pattern: everywhere(form), o
 
 const TWO_SEPARATORS_AMONG_DIGITS = /\d.*[-/.:].*[-/.:].*\d/;
 const PART_OF_TIME = /\d\d:\d/;
-const COULD_HOLD_DATE = anyOf(TWO_SEPARATORS_AMONG_DIGITS, PART_OF_TIME, MONTH_NAME);
+const COULD_HOLD_DATE = anyOf(TWO_SEPARATORS_AMONG_DIGITS, PART_OF_TIME, MONTH_NAME, DATE_WORD);
 
 const ZERO_OR_ONE_AS_LETTER = /[OIL]/;
 const LETTER_BEFORE_DIGIT = regex`${NO_LETTER_BEFORE}${ZERO_OR_ONE_AS_LETTER}(?=\d|[-/.]\d)`;

@@ -1,7 +1,7 @@
 import type { KnownTill } from '../../domain/claims/till';
 import type { Receipt } from '../fields/receipt';
 import { legibilityOf, type TextLine } from '../lines';
-import { best } from '../statistics';
+import { best, median } from '../statistics';
 import { faintRows, fitOf, showsOwnPrint } from './evidence';
 import { isFromElsewhere, type Replacement, replacedRows } from './replacedRows';
 import { ALIKE, LEGIBLE, likenessOf } from './rowLikeness';
@@ -21,8 +21,8 @@ export interface TillMatch {
   strangeLines: TextLine[];
 }
 
-/** The share of the till's print that a faded or cut-off receipt still shows. */
-const LEAST_FIT = 0.3;
+/** The share of the till's print that a cut-off receipt still shows, and a faint one. */
+const LEAST_FIT = { clear: 0.3, faint: 0.15 };
 /** A paper lacks a till's wording when the till has this many captions, and it shows less than this share of them. */
 const WORDING = { captions: 4, share: 0.4 };
 
@@ -34,11 +34,12 @@ export function matchTill(paper: Receipt, tills: KnownTill[], tenantNames: strin
   if (tills.length === 0) return undefined;
   const [rows, habits] = [shopRowsOf(paper), habitsOf(paper)];
   const runs = printedRuns(paper, rows);
+  const isFaint = median(paper.layout.rows.map(({ lines }) => legibilityOf(lines))) < LEGIBLE.alike;
   const matches = tills.flatMap(till => {
     const printed = new Set([...runs, ...runsOfRows(faintRows(till, paper))]);
     const captionCount = captionsOn(paper, rows, till.captions).length;
     const fit = fitOf(till, printed, captionCount, tenantNames);
-    if (fit < LEAST_FIT) return [];
+    if (fit < (isNamed && isFaint ? LEAST_FIT.faint : LEAST_FIT.clear)) return [];
     const receipt = readAtTill(paper, till);
     const replacements = replacedRows(till, rows).filter(isLegible);
     const isFromTill =

@@ -9,7 +9,7 @@ export const SALE_WORDS =
 export const GLUED_SALE_WORDS = phrases('BON, NOTA, STRUK, FAKTUR');
 
 /** These name the sale only together with a word of NUMBER_WORDS: `Sales: 12` is who served. */
-export const VAGUE_SALE_WORDS = phrases('SALES, SALE, PENJUALAN, BUKTI, SLIP, DOC, DOCUMENT, DOKUMEN, TICKET, TIKET, TAGIHAN');
+export const VAGUE_SALE_WORDS = phrases('SALES, SALE, BIL, PENJUALAN, BUKTI, SLIP, DOC, DOCUMENT, DOKUMEN, TICKET, TIKET, TAGIHAN');
 
 /** Words for a number that names the sale only when the paper has no better one. */
 export const ORDER_WORDS = phrases('ORDER, ORD, PESANAN, BOOKING, REF, REFF, REFERENSI, REFERENCE, SN, SEQ');
