@@ -23,7 +23,7 @@ const promoViews = [promosApi.list, promosApi.get];
 const rewardLists = [rewardsApi.list, staffRewardsApi.list];
 /** The dashboard and what deleting the account would lose: both count points and vouchers. */
 const holdings = [pointsApi.dashboard, profileApi.deletionLosses];
-const memberLedgers = [pointsApi.findMembers, pointsApi.member, pointsApi.memberHistory, reviewApi.get, confirmationsApi.list];
+const memberLedgers = [pointsApi.findMembers, pointsApi.member, pointsApi.memberHistory, reviewApi.get];
 const voucherCounts = [vouchersApi.uses, vouchersApi.templates, staffPromosApi.list, staffPromosApi.get, staffPromosApi.results];
 
 /** For each thing that can change, every read that shows it. */
@@ -41,6 +41,7 @@ const SHOWN_BY = {
   reviews: [reviewApi.queue, reviewApi.decided, reviewApi.summary, reviewApi.get, oversightApi.unseen, todayApi.get],
   voucherCounts,
   peopleToCheck: [oversightApi.worthALook],
+  confirmations: [confirmationsApi.list],
   team: [teamApi.list, membersApi.me],
 
   // Shared by members and staff.
