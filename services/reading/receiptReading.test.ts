@@ -3,6 +3,7 @@ import type { KnownTenant } from '../../domain/claims/reading';
 import type { Page, TextLine } from '../../reader/lines';
 import { hintFor, printedBy, TILLS } from '../../tests/api/tillFixtures';
 import { asMlKit, type Recast } from '../../tests/receipts/asMlKit';
+import { typedPage } from '../../tests/receipts/typedPage';
 import { prepareReading, readReceipt } from './receiptReading';
 
 const TENANTS = [
@@ -65,6 +66,21 @@ describe.each([0, 1, 2, 3])('a receipt at %i quarter turns', quarterTurns => {
       problem: null,
     });
     expect(TextRecognition.recognize).toHaveBeenCalledWith(URI);
+  });
+});
+
+test.each([-12, 8, 100, 190])('rows that lie at %i degrees are rebuilt from frames alone', async degrees => {
+  const page = typedPage(
+    ROWS.map(([label = '', amount = '']) => label.padEnd(34) + amount)
+      .join('\n')
+      .replace(/\nTUNAI[^]*/, ''),
+    degrees
+  );
+  const withCorners = await readAs({}, page);
+  expect(withCorners).toMatchObject({ totalIdr: { value: 220_000 } });
+  expect((await readAs({ omit: ['cornerPoints'] }, page))?.totalIdr).toMatchObject({
+    value: 220_000,
+    confidence: withCorners?.totalIdr?.confidence,
   });
 });
 
