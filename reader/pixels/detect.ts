@@ -3,7 +3,7 @@ import { type Blob, blobsOf } from './blobs';
 import type { Engine } from './engine';
 import { evenLighting } from './lighting';
 import { inkAndPaper, type Photo, toTensor } from './photo';
-import { cornersOf, pointIn, type Region, regionAround } from './region';
+import { cornersOf, placeIn, pointIn, type Region, regionAround } from './region';
 
 interface Detection {
   regions: Region[];
@@ -13,11 +13,14 @@ interface Detection {
   support: number;
   /** Whether the detector saw those lines level, and told them apart. */
   isSound: boolean;
+  /** The size of the detector's input, over the photo's. */
+  scale: number;
 }
 
 const SURVEY_PIXELS = 200_000;
 const MOST_PIXELS = 900_000;
 const LONGEST_SIDE = 2560;
+const BLOCK = 32;
 /** The detector's input is scaled so that a line's region is about this many pixels high. */
 const LINE_PIXELS = 25;
 /** The detector marks only a line's core, which grows by this share of its area over its half perimeter. */
@@ -35,7 +38,7 @@ const LEAST_SUPPORT = 5;
 const isLong = (blob: Blob) => blob.length > LONG_BLOB * blob.thickness;
 const isParallel = (a: number, b: number) => Math.abs(Math.sin(a - b)) < 0.3;
 const isLevel = (angle: number) => Math.abs(Math.sin(angle)) < Math.SQRT1_2;
-const sideFor = (pixels: number) => Math.min(LONGEST_SIDE, Math.max(32, Math.round(pixels / 32) * 32));
+const sideFor = (pixels: number) => Math.min(LONGEST_SIDE, Math.max(BLOCK, Math.round(pixels / BLOCK) * BLOCK));
 const scaleFor = (view: Region, pixels: number) => Math.sqrt(pixels / (view.width * view.height));
 
 /**
@@ -72,7 +75,7 @@ async function detectIn(engine: Engine, photo: Photo, view: Region, scale: numbe
     const growth = (UNCLIP * core.width * coreHeight) / (core.width + coreHeight);
     return { ...core, width: core.width + growth, height: coreHeight + growth };
   });
-  return { regions, angle: onPhoto(common), support: group.length, isSound: isLevel(common) && areRows(group) };
+  return { regions, angle: onPhoto(common), support: group.length, isSound: isLevel(common) && areRows(group), scale };
 }
 
 /** Finds where the print lies, at what angle and how large. The detector sees sideways print poorly, so it may try a quarter turn too. */
@@ -88,19 +91,32 @@ async function survey(engine: Engine, photo: Photo, pixels: number, enoughSuppor
   return second.support > first.support ? second : first;
 }
 
+/** The band without the blocks of detector input that lie above or below `part`. */
+function shortened(band: Region, part: Region, scale: number): Region {
+  const block = (BLOCK * band.height) / sideFor(band.height * scale);
+  const { down } = placeIn(band, part.centre);
+  const spare = (offset: number) => block * Math.max(0, Math.floor(((band.height - part.height) / 2 + offset) / block));
+  const [above, below] = [spare(down), spare(-down)];
+  return { ...band, centre: pointIn(band, 0, (above - below) / 2), height: band.height - above - below };
+}
+
 /** Sees only the band where a survey found print, straightened, at the scale that suits it. */
-async function detectInBand(engine: Engine, photo: Photo, { regions, angle }: Detection): Promise<Detection> {
+async function detectInBand(engine: Engine, photo: Photo, { regions, angle, scale, isSound }: Detection): Promise<Detection> {
   const lineHeight = median(regions.map(({ height }) => height));
   const print = regionAround(regions.flatMap(cornersOf), angle);
-  // The band runs the photo's whole length: a small mark far from the rest of the print may have escaped the survey.
   const whole = regionAround(photo.corners, angle);
-  const offset = (print.centre.x - whole.centre.x) * Math.cos(angle) + (print.centre.y - whole.centre.y) * Math.sin(angle);
+  const offset = placeIn(whole, print.centre).along;
   const reach = print.width / 2 + MARGIN_LINES * lineHeight;
   const edge = (whole.width + lineHeight) / 2;
   const [left, right] = [Math.max(-edge, offset - reach), Math.min(edge, offset + reach)];
   const band = { ...whole, centre: pointIn(whole, (left + right) / 2, 0), width: right - left };
   const scaleToSuit = (height: number) => Math.min(LINE_PIXELS / height, scaleFor(band, MOST_PIXELS));
-  const detection = await detectIn(engine, photo, band, scaleToSuit(lineHeight));
+  // Unless the survey saw the print well enough, a mark far from the rest may have escaped it, and the band runs the photo's whole length.
+  const wasSeenWell = isSound && scaleToSuit(lineHeight) <= WORTH_RESCALING * scale;
+  const view = wasSeenWell
+    ? shortened(band, { ...print, height: print.height + 2 * MARGIN_LINES * lineHeight }, scaleToSuit(lineHeight))
+    : band;
+  const detection = await detectIn(engine, photo, view, scaleToSuit(lineHeight));
   // The survey runs small print together, and so takes it for larger than it is.
   const betterScale = scaleToSuit(median(detection.regions.map(({ height }) => height)));
   return betterScale > WORTH_RESCALING * scaleToSuit(lineHeight) ? detectIn(engine, photo, band, betterScale) : detection;

@@ -16,6 +16,12 @@ export function pointIn({ centre, angle }: Region, along: number, down: number):
   return { x: centre.x + along * cos - down * sin, y: centre.y + along * sin + down * cos };
 }
 
+/** The inverse of `pointIn`. */
+export function placeIn({ centre, angle }: Region, point: Point) {
+  const [x, y] = [point.x - centre.x, point.y - centre.y];
+  return { along: x * Math.cos(angle) + y * Math.sin(angle), down: y * Math.cos(angle) - x * Math.sin(angle) };
+}
+
 export function cornersOf(region: Region): Corners {
   const x = region.width / 2;
   const y = region.height / 2;
