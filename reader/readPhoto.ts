@@ -2,6 +2,7 @@ import type { ClaimToCheck, KnownTenant, Prefill, ReviewReason, Verdict } from '
 import { dateLines, headingLines, linesLike, markLines, numberLines, totalLines } from './fields/doubts';
 import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';
+import { settledByBarcodes } from './pixels/barcodes';
 import type { Engine } from './pixels/engine';
 import { Photo, type Pixels } from './pixels/photo';
 import { isClearAtAGlance, reread, supportFor } from './pixels/reread';
@@ -60,7 +61,11 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const receipt = parseReceipt(page);
   const withFields = [...dateLines(receipt), ...numberLines(receipt), ...(receipt.total?.lines ?? [])];
   const unclear = page.lines.filter(line => withFields.includes(line) && !isClearAtAGlance(line));
-  return lookAgain({ engine, photo, page }, [...unclear, ...totalLines(receipt), ...markLines(receipt)], 'quick');
+  // Nothing else on the paper would give away a misread number, so it never rests on a glance alone.
+  const doubted = [...unclear, ...(receipt.numbers[0]?.lines ?? []), ...totalLines(receipt), ...markLines(receipt)];
+  const closer = await lookAgain({ engine, photo, page }, doubted, 'quick');
+  const lines = await settledByBarcodes(engine, photo, closer.page.lines, doubted.length > 0 ? parseReceipt(closer.page) : receipt);
+  return { ...closer, page: { ...page, lines } };
 }
 
 /** The page with the claimed number in place of one that was misread, where the print bears that out. */
@@ -68,7 +73,7 @@ function withClaimedNumber({ engine, page }: Scan, claimedNumber: string): Page 
   const lines = page.lines.map(line => {
     const margin = ({ text, isLikely }: ClaimedLine) =>
       supportFor(engine, line, text) - supportFor(engine, line, line.text) - (isLikely ? PLAUSIBLE.likely : PLAUSIBLE.other);
-    const claimed = line.reads.length > 1 && best(linesAsClaimed(line.text, claimedNumber), margin);
+    const claimed = line.reads.length > 1 && !line.isSettled && best(linesAsClaimed(line.text, claimedNumber), margin);
     return claimed && margin(claimed) > 0 ? { ...line, text: claimed.text } : line;
   });
   return { ...page, lines };

@@ -4,15 +4,16 @@ import { buildSync } from 'esbuild';
 import { writeServed } from './writeServed';
 
 const RUNTIME = 'ort-wasm-simd-threaded';
+const BARCODE_DECODER = 'dist/reading/zxing_reader.wasm';
 const MODELS = ['detect.onnx', 'glance.onnx', 'recognize.onnx', 'alphabet.json'];
 
 for (const file of [`${RUNTIME}.mjs`, `${RUNTIME}.wasm`])
   writeServed(`dist/reading/${file}`, readFileSync(`node_modules/onnxruntime-web/dist/${file}`));
 
-// The decoder of the voucher scanner.
-writeServed('dist/reading/zxing_reader.wasm', readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'));
+// The voucher scanner loads it too.
+writeServed(BARCODE_DECODER, readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'));
 
-const downloads = [`dist/reading/${RUNTIME}.wasm`, ...MODELS.map(model => `dist/models/${model}`)];
+const downloads = [`dist/reading/${RUNTIME}.wasm`, BARCODE_DECODER, ...MODELS.map(model => `dist/models/${model}`)];
 const { outputFiles } = buildSync({
   entryPoints: ['services/reading/worker/worker.ts'],
   outdir: 'dist/reading',

@@ -25,6 +25,10 @@ export function supportFor(engine: Engine, { reads }: ScannedLine, text: string)
 
 const comparableText = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').replace(/ /g, '');
 
+/** Whether a line's glance or last look is unsure, or its looks disagree. */
+export const isInDoubt = (line: ScannedLine) =>
+  !isClearAtAGlance(line) || line.reads.at(-1)!.weakest < SURE || new Set(line.reads.map(comparableText)).size > 1;
+
 function needsNoMoreLooks(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
   return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => comparableText(read) === comparableText(last!)));
@@ -35,6 +39,7 @@ function needsNoMoreLooks(reads: Recognition[]): boolean {
  * A quick reread stops as soon as a look is sure or two agree; a thorough one takes every look.
  */
 export async function reread(engine: Engine, photo: Photo, line: ScannedLine, depth: 'quick' | 'thorough'): Promise<ScannedLine> {
+  if (line.isSettled) return line;
   const reads = [...line.reads];
   for (const look of CLOSER_LOOKS.slice(reads.length - 1, depth === 'quick' ? MOST_QUICK_LOOKS : undefined)) {
     if (depth === 'quick' && needsNoMoreLooks(reads)) break;

@@ -15,6 +15,8 @@ export interface ScannedLine extends TextLine {
   region: PitchedRegion;
   /** What each look at it saw, the first glance first. */
   reads: Recognition[];
+  /** A barcode bears its number out, so neither a look nor a claim changes it. */
+  isSettled?: boolean;
 }
 
 /** Print gives more than one sure character for each height of its length. Under this many, the lines were not the paper's rows. */

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { barcodeReader } from '../../../reader/pixels/barcodes';
 import { type Engine, onnxEngine } from '../../../reader/pixels/engine';
 import type { Pixels } from '../../../reader/pixels/photo';
 import { packagePath } from '../paths';
@@ -18,10 +19,12 @@ export async function loadEngine(threads: number): Promise<Engine> {
   // Every input has a size of its own, so planning memory for one is wasted on the next.
   const open = (name: string) =>
     runtime.InferenceSession.create(model(name), { intraOpNumThreads: threads, interOpNumThreads: 1, enableMemPattern: false });
+  const decoder = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   return onnxEngine(runtime, {
     detect: await open('detect.onnx'),
     recognize: await open('recognize.onnx'),
     glance: await open('glance.onnx'),
+    readBarcodes: await barcodeReader(await import('zxing-wasm/reader'), new Uint8Array(decoder).buffer),
     alphabet: JSON.parse(await readFile(model('alphabet.json'), 'utf8')) as string[],
   });
 }

@@ -1,4 +1,6 @@
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import * as zxing from 'zxing-wasm/reader';
+import { barcodeReader } from '../../../reader/pixels/barcodes';
 import { type Engine, onnxEngine } from '../../../reader/pixels/engine';
 
 /** The unpacked size of everything downloaded, set by the build. A gzipped response's headers do not tell it. */
@@ -27,12 +29,13 @@ export async function loadEngine(onProgress: (fraction: number) => void): Promis
     const reached = Math.floor(100 * DOWNLOAD_SHARE * Math.min(1, received / DOWNLOAD_BYTES));
     if (reached > percent) onProgress((percent = reached) / 100);
   };
-  const [runtime, detector, recognizer, slimRecognizer, alphabet] = await Promise.all([
+  const [runtime, detector, recognizer, slimRecognizer, alphabet, decoder] = await Promise.all([
     download('/reading/ort-wasm-simd-threaded.wasm', count),
     download('/models/detect.onnx', count),
     download('/models/recognize.onnx', count),
     download('/models/glance.onnx', count),
     download('/models/alphabet.json', count),
+    download('/reading/zxing_reader.wasm', count),
   ]);
 
   env.wasm.wasmBinary = runtime;
@@ -41,6 +44,7 @@ export async function loadEngine(onProgress: (fraction: number) => void): Promis
   const detect = await InferenceSession.create(detector);
   const recognize = await InferenceSession.create(recognizer);
   const glance = await InferenceSession.create(slimRecognizer);
+  const readBarcodes = await barcodeReader(zxing, decoder);
   onProgress(1);
-  return onnxEngine({ Tensor }, { detect, recognize, glance, alphabet: (await new Response(alphabet).json()) as string[] });
+  return onnxEngine({ Tensor }, { detect, recognize, glance, readBarcodes, alphabet: (await new Response(alphabet).json()) as string[] });
 }
