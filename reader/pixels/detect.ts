@@ -33,7 +33,8 @@ const WORTH_RESCALING = 1.5;
 const CRISP = 0.95;
 /** No till prints a row this many times longer than its core is thick. */
 const LONGEST_ROW = 60;
-const LEAST_SUPPORT = 5;
+/** The long lines that a coarse survey must find to be worth following. */
+const LEAST_SUPPORT = { sound: 3, unsound: 5 };
 
 const isLong = (blob: Blob) => blob.length > LONG_BLOB * blob.thickness;
 const isParallel = (a: number, b: number) => Math.abs(Math.sin(a - b)) < 0.3;
@@ -128,8 +129,8 @@ async function detectInBand(engine: Engine, photo: Photo, { regions, angle, scal
  * and a second attempt, from a detailed survey, follows for whoever asks.
  */
 export async function* attemptsAtLines(engine: Engine, photo: Photo): AsyncGenerator<Region[]> {
-  const coarse = await survey(engine, photo, SURVEY_PIXELS, LEAST_SUPPORT);
-  const guess = coarse.support >= LEAST_SUPPORT ? await detectInBand(engine, photo, coarse) : null;
+  const coarse = await survey(engine, photo, SURVEY_PIXELS, LEAST_SUPPORT.sound);
+  const guess = coarse.support >= LEAST_SUPPORT[coarse.isSound ? 'sound' : 'unsound'] ? await detectInBand(engine, photo, coarse) : null;
   if (guess?.isSound) yield guess.regions;
   const detailed = await survey(engine, photo, MOST_PIXELS, 1);
   if (detailed.regions.length > 0) yield (await detectInBand(engine, photo, detailed)).regions;
