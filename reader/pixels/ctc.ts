@@ -10,10 +10,13 @@ export interface Recognition {
   weakest: number;
   /** From one character to the next, as a share of the strip's width. Null when there are too few to tell. */
   spacing: number | null;
+  /** Whether two digits that read as neighbours have room for another between them, as a blot leaves. */
+  hasHole: boolean;
   steps: Tensor;
 }
 
 const FEWEST_GAPS = 4;
+const HOLE_GAPS = 1.9;
 /** The recogniser was trained mostly on Chinese and under-reads spaces, so a faint one counts where a wide gap bears it out. */
 const LOST_SPACE = { gaps: 1.45, probability: 0.04 };
 
@@ -52,7 +55,11 @@ export function decode(steps: Tensor, alphabet: readonly string[]): Recognition 
       return Math.max(...between) > LOST_SPACE.probability ? ` ${character}` : character;
     })
     .join('');
-  return { text: text.replace(/ +/g, ' ').trim(), confidence, weakest, spacing: gap && gap / stepCount, steps };
+  const hasHole = read.slice(1).some(({ character, step }, index) => {
+    const previous = read[index]!;
+    return gap && step - previous.step >= HOLE_GAPS * gap && /\d\d/.test(previous.character + character);
+  });
+  return { text: text.replace(/ +/g, ' ').trim(), confidence, weakest, spacing: gap && gap / stepCount, hasHole, steps };
 }
 
 /** The log of the probability that a strip says this text, summed over every way of aligning the two. */

@@ -25,9 +25,12 @@ export function supportFor(engine: Engine, { reads }: ScannedLine, text: string)
 
 const comparableText = ({ text }: Recognition) => text.toUpperCase().replace(/O/g, '0').replace(/ /g, '');
 
-/** Whether a line's glance or last look is unsure, or its looks disagree. */
+/** Whether a line's glance or last look is unsure, its looks disagree, or one saw a hole. */
 export const isInDoubt = (line: ScannedLine) =>
-  !isClearAtAGlance(line) || line.reads.at(-1)!.weakest < SURE || new Set(line.reads.map(comparableText)).size > 1;
+  !isClearAtAGlance(line) ||
+  line.reads.at(-1)!.weakest < SURE ||
+  line.reads.some(({ hasHole }) => hasHole) ||
+  new Set(line.reads.map(comparableText)).size > 1;
 
 function needsNoMoreLooks(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
