@@ -62,7 +62,7 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   const withFields = [...dateLines(receipt), ...numberLines(receipt), ...(receipt.total?.lines ?? [])];
   const unclear = page.lines.filter(line => withFields.includes(line) && !isClearAtAGlance(line));
   // Nothing else on the paper would give away a misread number, so it never rests on a glance alone.
-  const doubted = [...unclear, ...(receipt.numbers[0]?.lines ?? []), ...totalLines(receipt), ...markLines(receipt)];
+  const doubted = [...unclear, ...receipt.numbers.slice(0, 2).flatMap(({ lines }) => lines), ...totalLines(receipt), ...markLines(receipt)];
   const closer = await lookAgain({ engine, photo, page }, doubted, 'quick');
   const lines = await settledByBarcodes(engine, photo, closer.page.lines, doubted.length > 0 ? parseReceipt(closer.page) : receipt);
   return { ...closer, page: { ...page, lines } };

@@ -32,6 +32,9 @@ export const isInDoubt = (line: ScannedLine) =>
   line.reads.some(({ hasHole }) => hasHole) ||
   new Set(line.reads.map(comparableText)).size > 1;
 
+/** Among equally likely texts, the one that kept more of its spaces is easier to parse, unless a space splits a letter off its word. */
+const easeOf = ({ text }: Recognition) => text.replace(/\b[A-Z] (?=[A-Z])/gi, '').length;
+
 function needsNoMoreLooks(reads: Recognition[]): boolean {
   const [last, ...earlier] = [...reads].reverse();
   return earlier.length > 0 && (last!.weakest >= SURE || earlier.some(read => comparableText(read) === comparableText(last!)));
@@ -48,7 +51,6 @@ export async function reread(engine: Engine, photo: Photo, line: ScannedLine, de
     if (depth === 'quick' && needsNoMoreLooks(reads)) break;
     reads.push(await recognize(engine, photo, line.region, look));
   }
-  // Among equally likely texts, the one that kept more of its spaces is easier to parse.
-  const { text, confidence } = best(reads, read => supportFor(engine, { ...line, reads }, read.text) + read.text.length * 1e-6)!;
+  const { text, confidence } = best(reads, read => supportFor(engine, { ...line, reads }, read.text) + easeOf(read) * 1e-6)!;
   return { ...line, text, confidence, reads };
 }
