@@ -68,7 +68,8 @@ test('after three approvals at the desk, a receipt that never names its tenant i
 });
 
 test('staff photograph a specimen, though its answer is lost, and then forget its till', async () => {
-  const page = await site.open('/app/staff', { as: staff });
+  const page = await site.open('/', { as: staff });
+  await tap(page, 'Staff', 'tab');
   await tap(page, 'Tills');
   await tap(page, /^Batik Larasvati.*Till not known/);
   await tap(page, 'Photograph a specimen');
