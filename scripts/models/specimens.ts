@@ -32,11 +32,10 @@ const WORDS = {
   signs: /^[!-~]{1,3}$/,
 };
 
-export const between = (min: number, max: number) => fc.nat(1000).map(step => min + ((max - min) * step) / 1000);
-export const sample = <Value>(arbitrary: fc.Arbitrary<Value>, count: number) =>
-  fc.sample(fc.noBias(arbitrary), { seed: SEED, numRuns: count });
+const between = (min: number, max: number) => fc.nat(1000).map(step => min + ((max - min) * step) / 1000);
+const sample = <Value>(arbitrary: fc.Arbitrary<Value>, count: number) => fc.sample(fc.noBias(arbitrary), { seed: SEED, numRuns: count });
 const NOISE = sample(between(0, 1), 4999);
-export const noiseAt = (index: number) => NOISE[index % NOISE.length]!;
+const noiseAt = (index: number) => NOISE[index % NOISE.length]!;
 
 const words = fc.oneof(...Object.values(WORDS).map(word => fc.stringMatching(word)));
 const lines = fc.record({

@@ -160,6 +160,10 @@ export class Records {
     [/staff\/promos\/\{id\}$/, async () => (await addPromo(this.staff, { title: PRIVATE, status: 'draft' })).id],
     [/promos\//, async () => (await addOffer(this.staff, { title: FOR_MEMBERS }, { title: FOR_MEMBERS, memberOnly: true })).id],
     [/voucher-templates\//, async () => (await addTemplate(this.staff, { title: PRIVATE })).id],
+    [
+      /vouchers\/uses/,
+      async () => this.create(this.staff, '/staff/vouchers/redeem', { code: (await this.voucher()).code, tenantId: WIB_CAFE }),
+    ],
     [/vouchers\//, async () => (await this.voucher()).id],
     [/rewards\//, () => this.reward()],
     [/draws\//, () => this.draw()],

@@ -1,7 +1,4 @@
-import { sql } from 'drizzle-orm';
 import { type Permission, PERMISSIONS, STAFF_ROLES, type StaffRole } from '../../domain/members/permissions';
-import { containing } from '../../server/platform/database/containing';
-import { rowsOf } from '../../server/platform/database/Database';
 import { type Operation, operationsOf } from '../support/openApi';
 import { ACCESS_TABLE, type CallerKind, CALLERS, HELD_BY, type Rule } from './accessTable';
 import { type Client, clientOf } from './client';
@@ -10,11 +7,12 @@ import { pointsDesk } from './pointsDesk';
 import { addPromo } from './promoFixtures';
 import { type Call, FOR_MEMBERS, PRIVATE, Records } from './Records';
 import { type MemberClient, setUpServer } from './testServer';
+import { watchRows } from './watchRows';
 
 const server = setUpServer();
 let records: Records;
 let operations: Operation[];
-let tables: string[];
+let takeChangedRows: () => Promise<string[]>;
 /** The malls in which a staff member holds a permission, where that is not all of theirs. */
 const narrowed = new Map<string, string[]>();
 
@@ -27,8 +25,7 @@ beforeAll(async () => {
     return caller && { ...caller, mallsWith: permission => narrowed.get(`${caller.id} ${permission}`) ?? caller.mallsWith(permission) };
   };
   operations = operationsOf((await server.guest.get('/openapi.json')).body);
-  const named = await rowsOf<{ name: string }>(server.ctx.db, sql`select tablename as name from pg_tables where schemaname = 'public'`);
-  tables = named.map(({ name }) => name);
+  takeChangedRows = await watchRows(server.ctx.db);
 });
 
 /** Read from the router's printed tree, in which a line continues the path of its parent. */
@@ -41,13 +38,6 @@ function servedRoutes(): string[] {
       return (methods?.split(', ') ?? []).filter(method => method !== 'HEAD').map(method => `${method} ${path}`);
     }
   );
-}
-
-async function rowsMentioning(marks: string[]): Promise<string[]> {
-  const everyRow = sql.raw(tables.map(table => `select '${table} ' || t::text as line from ${table} t`).join(' union all '));
-  const anyMark = sql`any(${sql.param(marks.map(containing))}::text[])`;
-  const rows = await rowsOf<{ line: string }>(server.ctx.db, sql`select line from (${everyRow}) lines where line like ${anyMark}`);
-  return rows.map(({ line }) => line);
 }
 
 async function staffHolding(permission: Permission | undefined, mallIds: string[]): Promise<MemberClient> {
@@ -108,6 +98,13 @@ test('every route declares an access rule that fits its address', () => {
   expect(operations.filter(({ path, access }) => !fitting(path).includes(String(access))).map(({ name }) => name)).toEqual([]);
 });
 
+test('the watch sees a row before and after its change', async () => {
+  const member = await server.addMember({ name: 'Before' });
+  await takeChangedRows();
+  await member.patch('/me', { name: 'After' });
+  expect(await takeChangedRows()).toEqual([expect.stringMatching(/^members .*Before/), expect.stringMatching(/^members .*After/)]);
+});
+
 test.each(Object.entries(ACCESS_TABLE))('%s answers each kind of caller as the table says', async (row, rule) => {
   const operation = operationOf(row);
   expect(operation).toMatchObject({ access: rule.access, permission: rule.access === 'staff' ? rule.permission : undefined });
@@ -123,15 +120,14 @@ test.each(Object.entries(ACCESS_TABLE))('%s answers each kind of caller as the t
     if (newRecord) call.id = await newRecord(call);
 
     const secrets = secretsFrom(who, rule);
-    const isWatched = operation.method !== 'GET' && (rule.statuses[column] !== 200 || secrets.includes(PRIVATE));
-    const before = isWatched ? await rowsMentioning(theirs) : [];
+    const isWatched = operation.method !== 'GET' && (rule.statuses[column]! >= 300 || secrets.includes(PRIVATE));
+    await takeChangedRows();
     const { status, body } = await records.send(caller, operation, call);
-    const after = isWatched ? await rowsMentioning(theirs) : [];
+    const changed = isWatched ? (await takeChangedRows()).filter(line => theirs.some(mark => line.includes(mark))) : [];
     statuses[who] = status;
 
     const answer = (Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body)).toLowerCase();
     problems.push(...secrets.filter(secret => answer.includes(secret.toLowerCase())).map(secret => `shows ${who} ${secret}`));
-    const changed = [...after.filter(line => !before.includes(line)), ...before.filter(line => !after.includes(line))];
     problems.push(...changed.map(line => `lets ${who} change ${line}`));
   }
   expect(statuses).toEqual(Object.fromEntries(CALLERS.map((who, column) => [who, rule.statuses[column]])));

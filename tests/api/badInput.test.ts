@@ -71,9 +71,10 @@ test('odd ids, queries and headers give no server error', async () => {
 test('cursors that were tampered with give no server error', async () => {
   await sendEach(async (operation, valid) => {
     if (!operation.query.properties?.cursor) return [];
-    const { body } = await records.send(await records.rightfulCaller(operation), operation, { ...valid, query: { limit: 1 } });
+    const required = Object.fromEntries(Object.entries(valid.query).filter(([name]) => operation.query.required?.includes(name)));
+    const { body } = await records.send(await records.rightfulCaller(operation), operation, { ...valid, query: { ...required, limit: 1 } });
     if (!body.nextCursor) faults.push(`${operation.name} has no second page to try`);
-    return body.nextCursor ? oddCursorsOf(body.nextCursor).map(cursor => ({ query: { cursor } })) : [];
+    return body.nextCursor ? oddCursorsOf(body.nextCursor).map(cursor => ({ query: { ...required, cursor } })) : [];
   });
   expect(faults).toEqual([]);
 });
