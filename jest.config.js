@@ -2,8 +2,11 @@ const inNode = {
   testEnvironment: 'node',
   transform: { '\\.tsx?$': '<rootDir>/tests/setup/esbuildTransform.js' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
-  // Looking up a global is slow in Jest's sandbox, and Drizzle and the reader use these in their tightest loops.
-  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  // Looking up a global is slow in Jest's sandbox, and PGlite, Drizzle and the reader use these in their tightest loops.
+  sandboxInjectedGlobals: [
+    ...['Array', 'ArrayBuffer', 'DataView', 'Uint8Array', 'Buffer', 'Map', 'Set', 'Promise'],
+    ...['Math', 'Number', 'Object', 'Reflect', 'String', 'Symbol'],
+  ],
 };
 
 // The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.

@@ -40,8 +40,8 @@ async function runTests(): Promise<void> {
     step('snapshots', ['--import', 'tsx', 'tests/setup/makeSnapshots.ts']),
     jest(['unit', 'app'], Math.ceil(cores / 2)),
   ]);
-  // More workers than cores, since many of these wait for a timer, a restart or a download.
-  await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], Math.ceil(cores * 1.5));
+  // One worker more than cores, since some of these wait for a timer, a restart or a download.
+  await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], cores + 1);
 }
 
 async function main(): Promise<void> {

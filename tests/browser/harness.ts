@@ -77,13 +77,11 @@ export class Site {
       preferences: { mallId, language, themeMode },
       ...(as && { session: { token: as.token, memberId: as.id, expiredMemberId: null } }),
     };
-    const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
     const browser = await this.browserWith(cameraFile);
     const context = await browser.newContext({
       baseURL: origin,
       viewport: PHONE,
       colorScheme: themeMode,
-      storageState: { cookies: [], origins: [{ origin, localStorage }] },
       ...options,
     });
     this.contexts.push(context);
@@ -98,6 +96,9 @@ export class Site {
       if (message.text().includes('Content Security Policy')) this.faults.push(message.text());
     });
     const page = await context.newPage();
+    // Playwright's `storageState` would start a renderer of its own for this.
+    await page.goto('/health');
+    await page.evaluate(all => Object.entries(all).forEach(([name, value]) => localStorage.setItem(name, JSON.stringify(value))), stored);
     await page.goto(path);
     return page;
   }

@@ -3,8 +3,8 @@ import { findChromium } from '../support/installed';
 import { WASM_FLAGS } from '../support/wasmFlags';
 
 const FEATURES_OFF = '--disable-features=';
-/** Even headless, every window would load its address bar's pop-ups, which costs more than many a test. */
-const UNSEEN_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+/** Even headless, every window would load its address bar's pop-ups and a spare renderer, which costs more than many a test. */
+const UNSEEN_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
 
 const executablePath = findChromium();
 
