@@ -25,7 +25,7 @@ const within = (tx: Database): PgBoss.Db => ({
 export class BossQueue implements JobQueue {
   private readonly wakeUps = new EventEmitter().setMaxListeners(0);
   private workers: Promise<void>[] = [];
-  private isClosing = false;
+  private readonly closing = new AbortController();
 
   private constructor(
     private readonly boss: PgBoss,
@@ -85,18 +85,36 @@ export class BossQueue implements JobQueue {
 
   // In place of pg-boss's own workers, which end the process with an unhandled rejection if the database goes down during a job.
   private async work(ctx: Context, job: Job<never>): Promise<void> {
-    while (!this.isClosing) {
-      const woken = new AbortController();
-      const wakeUp = () => woken.abort();
+    while (!this.closing.signal.aborted) {
+      let wakeUp = () => {};
+      const woken = new Promise<void>(resolve => (wakeUp = resolve));
       this.wakeUps.on(job.name, wakeUp);
       const didRun = await this.runNext(ctx, job).catch((err: unknown) => ctx.log.error({ err, job: job.name }, 'job failed'));
-      if (!didRun) await sleep(POLL_MS, undefined, { signal: woken.signal }).catch(() => undefined);
+      if (!didRun) await woken;
       this.wakeUps.off(job.name, wakeUp);
     }
   }
 
+  /** Finds retries and other nodes' jobs. One query serves every worker, which keeps an idle server cheap. */
+  private async wakeForDueJobs(): Promise<void> {
+    const due = await rowsOf<{ name: string }>(
+      this.db,
+      sql`select name from pgboss.queue
+          where exists (select from pgboss.job where job.name = queue.name and state < 'active' and start_after < now())`
+    );
+    for (const { name } of due) this.wakeUps.emit(name);
+  }
+
+  private async poll(ctx: Context): Promise<void> {
+    while (!this.closing.signal.aborted) {
+      await this.wakeForDueJobs().catch((err: unknown) => ctx.log.error({ err }, 'job queue failed'));
+      await sleep(POLL_MS, undefined, { signal: this.closing.signal }).catch(() => undefined);
+    }
+  }
+
   startWorking(ctx: Context): void {
-    this.workers = this.jobs.flatMap(job => Array.from({ length: job.concurrency?.(ctx) ?? 1 }, () => this.work(ctx, job)));
+    const workers = this.jobs.flatMap(job => Array.from({ length: job.concurrency?.(ctx) ?? 1 }, () => this.work(ctx, job)));
+    this.workers = [...workers, this.poll(ctx)];
   }
 
   /** Runs every job that is due, and the jobs that those enqueue, without workers. */
@@ -106,7 +124,7 @@ export class BossQueue implements JobQueue {
 
   /** Lets the jobs under way finish. */
   async close(): Promise<void> {
-    this.isClosing = true;
+    this.closing.abort();
     for (const job of this.jobs) this.wake(job);
     await Promise.all(this.workers);
     await this.boss.stop({ graceful: true, wait: true, close: false });
