@@ -41,7 +41,8 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
   }
 
   return (
-    <TapGuard resetKey={promo.offer?.collected}>
+    // The answer comes before the promo's new count, and each can put a live button under the finger.
+    <TapGuard resetKey={`${isPending} ${promo.offer?.collected}`}>
       {note()}
       {onViewVoucher && (
         <Button variant={isCollected ? 'primary' : 'secondary'} icon="qr-code-2" label={t('promos.collect.view')} onPress={onViewVoucher} />

@@ -98,6 +98,9 @@ test('taps after Collect take one voucher of the several that a member may have'
   const promo = await addOffer(staff, { perMemberLimit: 5 }, { mallIds: [DEMO_MALL], ...period });
   const member = await site.newMember();
   const page = await site.open(`/app/promos/${promo.id}`, { as: member });
+  await expectText(page, 'Collect voucher');
+  // As on a slow network, the promo's new count comes well after the answer.
+  await page.route(`/promos/${promo.id}`, route => sleep(1_000).then(() => route.continue()));
   await keepTapping(button(page, 'Collect voucher'));
   await expectText(page, 'Show my voucher');
   expect((await member.get('/me/vouchers')).body.items).toHaveLength(1);
