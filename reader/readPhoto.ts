@@ -4,6 +4,7 @@ import { parseReceipt, type Receipt } from './fields/receipt';
 import type { Page, TextLine } from './lines';
 import { settledByBarcodes } from './pixels/barcodes';
 import type { Engine } from './pixels/engine';
+import { withMonthSettled } from './pixels/months';
 import { Photo, type Pixels } from './pixels/photo';
 import { isClearAtAGlance, reread, supportFor } from './pixels/reread';
 import { scanLines, type ScannedLine } from './pixels/scan';
@@ -64,7 +65,11 @@ export async function scanPhoto(engine: Engine, pixels: Pixels): Promise<Scan> {
   // Nothing else on the paper would give away a misread number, so it never rests on a glance alone.
   const doubted = [...unclear, ...receipt.numbers.slice(0, 2).flatMap(({ lines }) => lines), ...totalLines(receipt), ...markLines(receipt)];
   const closer = await lookAgain({ engine, photo, page }, doubted, 'quick');
-  const lines = await settledByBarcodes(engine, photo, closer.page.lines, doubted.length > 0 ? parseReceipt(closer.page) : receipt);
+  const read = doubted.length > 0 ? parseReceipt(closer.page) : receipt;
+  const lines = [];
+  for (const line of await settledByBarcodes(engine, photo, closer.page.lines, read)) {
+    lines.push(read.date ? line : await withMonthSettled(engine, photo, line));
+  }
   return { ...closer, page: { ...page, lines } };
 }
 
