@@ -32,13 +32,15 @@ const AFTER_LABEL_DOT = /(?<=[.,])(?<!\d[.,])/;
 const NOT_IN_DATE_OR_TIME = /(?<!\d|\d[.,:/-])/;
 /** A separator may have gained a space or been read as a colon, and the first may be lost. */
 const LOOSE_THOUSANDS = /\d{1,6}(?: ?[.,:] ?\d{3})+/;
+/** A speck read as a colon, as in `2:0.500`. Only a zero shows it, since no amount opens with one. */
+const SPECKED_THOUSANDS = /\d{1,2}:0\d?(?:[.,]\d{3})+/;
 const LOOSE_CENTS = / ?[.,] ?\d{1,2}|00/;
 const SPACED_THOUSANDS = /\d{1,3}(?: \d{3})+/;
 const PLAIN_DIGITS = /\d{1,9}/;
 const DECIMALS = /[.,]\d{1,2}/;
 /** Each captures the whole rupiah. */
 const FORMS = [
-  regex`${FIGURE_START}(${LOOSE_THOUSANDS})${LOOSE_CENTS}?$`,
+  regex`${FIGURE_START}(${anyOf(SPECKED_THOUSANDS, LOOSE_THOUSANDS)})${LOOSE_CENTS}?$`,
   regex`${AFTER_LABEL_DOT}(${GROUPED_THOUSANDS})${CENTS}?$`,
   regex`${FIGURE_START}(${SPACED_THOUSANDS})${CENTS}?$`,
   regex`${NOT_IN_DATE_OR_TIME}(${PLAIN_DIGITS})${DECIMALS}?$`,

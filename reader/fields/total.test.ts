@@ -21,6 +21,11 @@ test.each([
   expect(totalOf(`TOTAL=${amount}`)).toMatchObject({ value: 235_000, isPayable: true });
 });
 
+test('a speck inside an amount does not cut it short, and a colon after a count does', () => {
+  expect(totalOf('TOTAL=7:0.250')).toMatchObject({ value: 70_250 });
+  expect(totalOf('TOTAL ITEM 7:4.250')).toMatchObject({ value: 4_250 });
+});
+
 test.each([
   'Grand Total',
   'Total Belanja',
