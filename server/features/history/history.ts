@@ -15,6 +15,8 @@ import { OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
 import { PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
+const BROUGHT_OVER = { preset: 'brought_over', typed: null } as const;
+
 /** The last entry of a page: its instant, and its `seq` or, for a receipt, its id. Within an instant the ledger's rows come first. */
 const positionSchema = z.tuple([instantInputSchema, z.union([seqSchema, z.guid()])]);
 type Position = z.infer<typeof positionSchema>;
@@ -101,7 +103,7 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
       createdAt,
       isElsewhere: false,
       title: tenant?.name ?? txn.title,
-      reason: staffReasonIn(of.language, note) || null,
+      reason: staffReasonIn(of.language, opening ? BROUGHT_OVER : note) || null,
       opening,
       receipt: receipt && tenant && { ...receipt, category: tenant.category },
     };

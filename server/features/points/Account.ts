@@ -165,7 +165,8 @@ export class Account {
     state.lastPostedAt = createdAt.toISOString();
     state.balance += entry.points;
     const position = { id: randomUUID(), memberId: this.memberId, seq: ++state.lastSeq, balanceAfter: state.balance, createdAt };
-    const row = { ...BLANK_ENTRY, ...entry, ...position };
+    // V8 is slow to spread several objects into one, which a large import feels.
+    const row = Object.assign(position, BLANK_ENTRY, entry);
     this.newRows.push(row);
     return row;
   }

@@ -101,13 +101,14 @@ async function moveDebt(tx: Database, memberId: string, change: number): Promise
 }
 
 /** `saveAccounts`, without telling anyone of a new tier. */
-export async function writeAccounts(tx: Database, accounts: Account[]): Promise<void> {
+export async function writeAccounts(tx: Database, accounts: Account[], { isStandingStored = false } = {}): Promise<void> {
+  const toUpdate = isStandingStored ? [] : accounts;
   const rows = accounts.flatMap(account => account.newRows);
   await writeChanges(tx, {
     rows: JSON.stringify(rows),
     lots: JSON.stringify(accounts.flatMap(account => [...account.touchedLots])),
-    standings: JSON.stringify(accounts.map(account => ({ id: account.memberId, ...account.standing }))),
-    memberIds: accounts.map(account => account.memberId),
+    standings: JSON.stringify(toUpdate.map(account => ({ id: account.memberId, ...account.standing }))),
+    memberIds: toUpdate.map(account => account.memberId),
   });
   for (const { debtorId, debtChange } of rows) if (debtorId) await moveDebt(tx, debtorId, debtChange);
 }

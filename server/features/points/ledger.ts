@@ -31,19 +31,17 @@ interface Posting {
 type Change = (account: Account) => TxnRow | Promise<TxnRow>;
 
 /** Nothing more is written about a member whose data has been erased. */
-const addNotes = (tx: Database, txns: TxnRow[], { preset, typed }: StaffReason<NoteCode>) =>
+const addNote = (tx: Database, txn: TxnRow, { preset, typed }: StaffReason<NoteCode>) =>
   tx.execute(sql`
     insert into ${pointNotes} (txn_id, member_id, preset, reason)
-    select txn_id, id, ${preset}, ${typed}
-    from unnest(${sql.param(txns.map(txn => txn.id))}::uuid[], ${sql.param(txns.map(txn => txn.memberId))}::uuid[]) as noted(txn_id, id)
-    where (select erased_at is null from members where members.id = noted.id)`);
+    select ${txn.id}::uuid, id, ${preset}, ${typed} from members where id = ${txn.memberId} and erased_at is null`);
 
 async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }: Posting, change: Change) {
   const account = firstOrNotFound(await openAccounts(tx, ctx, [memberId], at, needs));
   const previousTier = account.standing.tier;
   const txn = await change(account);
   await saveAccounts(tx, ctx, [account]);
-  if (reason) await addNotes(tx, [txn], reason);
+  if (reason) await addNote(tx, txn, reason);
   return { ...account.standing, previousTier, txn };
 }
 
@@ -137,12 +135,6 @@ function creditOpening(account: Account, opening: OpeningBalance, mallId: string
   if (bringsAnything(opening)) account.credit({ type: 'adjust', refPart: OPENING, points, expiresAt, mallId }, at, debts, tierPoints);
 }
 
-async function saveOpenings(tx: Database, accounts: Account[]): Promise<void> {
-  await writeAccounts(tx, accounts);
-  const openings = accounts.flatMap(({ newRows }) => newRows.filter(({ refPart }) => refPart === OPENING));
-  await addNotes(tx, openings, { preset: 'brought_over', typed: null });
-}
-
 /** Registers members, each with their opening balance. Nobody is told. */
 export async function registerWithOpenings(tx: Database, ctx: Context, mallId: string, newcomers: (MemberDetails & OpeningBalance)[]) {
   const at = ctx.now();
@@ -154,7 +146,7 @@ export async function registerWithOpenings(tx: Database, ctx: Context, mallId: s
     return { id, name, email, phone, birthDate, ...account.standing };
   });
   await addMembers(tx, rows, at);
-  await saveOpenings(tx, accounts);
+  await writeAccounts(tx, accounts, { isStandingStored: true });
 }
 
 /** Adds opening balances to accounts that exist. Nobody is told, and the database refuses an account's second. */
@@ -168,10 +160,10 @@ export async function postOpenings(tx: Database, ctx: Context, mallId: string, o
     const opening = byMember.get(memberId);
     if (opening) creditOpening(account, opening, mallId, at, debtors.has(memberId) ? await lockDebts(tx, { memberId }) : []);
     // At once, since the next account may share the debt.
-    if (debtors.has(memberId)) await saveOpenings(tx, [account]);
+    if (debtors.has(memberId)) await writeAccounts(tx, [account]);
   }
   const others = accounts.filter(({ memberId }) => !debtors.has(memberId));
-  await saveOpenings(tx, others);
+  await writeAccounts(tx, others);
 }
 
 /** Posts what has lapsed for these members, and moves their tiers. */
