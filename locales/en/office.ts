@@ -44,6 +44,6 @@ export const office = {
     reasonHint: 'Say how you checked that it is their account.',
     delete: 'Record a deletion request',
     deleteNote:
-      'Once a colleague confirms, their {{points}} and their vouchers are lost, and their data is erased that night. It can’t be undone.',
+      'Once a colleague confirms, the member’s {{points}} and vouchers are lost, and their data is erased that night. It can’t be undone.',
   },
 };
