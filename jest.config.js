@@ -3,9 +3,10 @@ const inNode = {
   transform: { '\\.tsx?$': '<rootDir>/tests/setup/esbuildTransform.js' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // Looking up a global is slow in Jest's sandbox, and PGlite, Drizzle and the reader use these in their tightest loops.
+  // String and Number can't join them, since css-tree declares its own.
   sandboxInjectedGlobals: [
     ...['Array', 'ArrayBuffer', 'DataView', 'Uint8Array', 'Buffer', 'Map', 'Set', 'Promise'],
-    ...['Math', 'Number', 'Object', 'Reflect', 'String', 'Symbol'],
+    ...['Math', 'Object', 'Reflect', 'Symbol'],
   ],
 };
 

@@ -38,7 +38,7 @@ async function runTests(): Promise<void> {
   await Promise.all([
     webBuilt,
     step('snapshots', ['--import', 'tsx', 'tests/setup/makeSnapshots.ts']),
-    jest(['unit', 'app'], Math.ceil(cores / 2)),
+    jest(['unit', 'app'], Math.max(1, cores - 1)),
   ]);
   // One worker more than cores, since some of these wait for a timer, a restart or a download.
   await jest(['api', 'system', ...(hasPostgres ? ['postgres'] : []), ...(hasChromium ? ['browser'] : [])], cores + 1);
