@@ -12,12 +12,12 @@ const LEAST_ODDS = { overRead: Math.log(1 / 1000), overOtherMonths: Math.log(10)
 export async function withMonthSettled(engine: Engine, photo: Photo, glanced: ScannedLine): Promise<ScannedLine> {
   if (linesWithEachMonth(glanced.text).length === 0) return glanced;
   const line = await reread(engine, photo, glanced, 'thorough');
-  const support = (text: string) => supportFor(engine, line, text);
+  const weighed = (text: string) => ({ text, support: supportFor(engine, line, text) });
   const [likeliest, next] = linesWithEachMonth(line.text)
-    .flatMap(spellings => best(spellings, support) ?? [])
-    .sort((a, b) => support(b) - support(a));
+    .flatMap(spellings => best(spellings.map(weighed), ({ support }) => support) ?? [])
+    .sort((a, b) => b.support - a.support);
   if (!likeliest || !next) return line;
-  const isBorneOut =
-    support(likeliest) - support(line.text) >= LEAST_ODDS.overRead && support(likeliest) - support(next) >= LEAST_ODDS.overOtherMonths;
-  return isBorneOut ? { ...line, text: likeliest } : line;
+  const leadOver = (rival: { support: number }) => likeliest.support - rival.support;
+  const isBorneOut = leadOver(weighed(line.text)) >= LEAST_ODDS.overRead && leadOver(next) >= LEAST_ODDS.overOtherMonths;
+  return isBorneOut ? { ...line, text: likeliest.text } : line;
 }
