@@ -22,9 +22,11 @@ beforeAll(async () => {
   await manager.patch('/me', { name: 'Dewi Lestari' });
   member = await server.addMember({ name: '=Budi', phone: '+6281255500011' });
   receiptId = await pointsDesk(server.ctx, member.id).claim({ receiptNo: '007' });
+  // Only points of that mall can be taken off there.
+  await pointsDesk(server.ctx, member.id).adjust(4, WITA_MALL);
   const steps = [
     () => manager.post(`/staff/receipts/${receiptId}/approve`, { amountIdr: 240_000 }),
-    () => manager.post(`/staff/members/${member.id}/adjustments`, { points: 4, reason: 'Typed words', mallId: WITA_MALL }),
+    () => manager.post(`/staff/members/${member.id}/adjustments`, { points: -4, reason: 'Typed words', mallId: WITA_MALL }),
     () => addPromo(manager, { mallIds: [WIB_MALL, WITA_MALL] }),
     () => manager.post('/staff/grants', { phone: '081255500022', mallId: WITA_MALL, role: 'cashier', tenantId: WITA_SHOP }),
     () => manager.patch(`/staff/tenants/${WIB_CAFE}`, { name: 'Kedai Barat', description: 'Coffee' }),
@@ -43,7 +45,7 @@ test('it says who did what to whom, newest first, in either language', async () 
     { text: 'Changed a tenant', subject: 'Kedai Barat', memberName: null, facts: ['Changed: description'] },
     { text: 'Gave a staff role', memberName: '+6281255500022', facts: ['Role: Cashier', 'Tenant: Butik Timur'] },
     { text: 'Created a promo', subject: 'Coffee week', mallIds: [WIB_MALL, WITA_MALL] },
-    { text: 'Adjusted points', staffName: 'Dewi Lestari', memberName: '=Budi', facts: ['Points: +4'], mallIds: [WITA_MALL] },
+    { text: 'Adjusted points', staffName: 'Dewi Lestari', memberName: '=Budi', facts: ['Points: −4'], mallIds: [WITA_MALL] },
     { text: 'Approved a claim', subject: 'Kedai Barat · 007', memberId: member.id, at: '2027-01-06T04:51:00.000Z' },
   ]);
   expect((await entries('', manager, 'id')).at(-1)).toMatchObject({
