@@ -46,7 +46,8 @@ export class Records {
   static async add(server: TestServer): Promise<Records> {
     const owner = await server.addMember({ name: `${PRIVATE} Owner`, email: `${PRIVATE.toLowerCase()}@example.org`, mallId: WIB_MALL });
     const records = new Records(server, owner, await server.addStaff(WIB_MALL), await anyPhoto());
-    for (const [, add] of [...records.makers, ...records.makers]) await add();
+    const kinds = [...records.makers.map(([, add]) => add), () => records.usedVoucher()];
+    for (const add of [...kinds, ...kinds]) await add();
     await server.runJobs();
     return records;
   }
@@ -108,6 +109,10 @@ export class Records {
     return (await collect(this.owner, await addOffer(this.staff))).body;
   }
 
+  private async usedVoucher() {
+    return this.create(this.staff, '/staff/vouchers/redeem', { code: (await this.voucher()).code, tenantId: WIB_CAFE });
+  }
+
   /** A member may have only so many open, so the ones before it are closed. */
   private async ticket() {
     await this.server.ctx.db.update(tickets).set({ status: 'closed' }).where(eq(tickets.memberId, this.owner.id));
@@ -160,10 +165,6 @@ export class Records {
     [/staff\/promos\/\{id\}$/, async () => (await addPromo(this.staff, { title: PRIVATE, status: 'draft' })).id],
     [/promos\//, async () => (await addOffer(this.staff, { title: FOR_MEMBERS }, { title: FOR_MEMBERS, memberOnly: true })).id],
     [/voucher-templates\//, async () => (await addTemplate(this.staff, { title: PRIVATE })).id],
-    [
-      /vouchers\/uses/,
-      async () => this.create(this.staff, '/staff/vouchers/redeem', { code: (await this.voucher()).code, tenantId: WIB_CAFE }),
-    ],
     [/vouchers\//, async () => (await this.voucher()).id],
     [/rewards\//, () => this.reward()],
     [/draws\//, () => this.draw()],
