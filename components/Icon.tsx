@@ -3,6 +3,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import type { Category } from '../domain/common/category';
 import type { ColorName } from '../utils/theme';
 
+/** Write a name out whole: the web app's font holds the icons that the source names. */
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {

@@ -12,7 +12,7 @@ const MODEL_SOURCES = ['scripts/models', 'reader/pixels/photo.ts', 'server/demo/
 
 const runNode = (args, env = {}) =>
   execFileSync(process.execPath, args, { cwd: root, env: { ...process.env, ...env }, stdio: ['ignore', 'ignore', 2] });
-const runScript = script => () => runNode(['--import', 'tsx', script]);
+const runScript = (script, ...args) => runNode(['--import', 'tsx', script, ...args]);
 
 async function bundleServer() {
   const { build } = await import('esbuild');
@@ -32,20 +32,31 @@ async function bundleServer() {
 
 async function bundleReadingWorker() {
   await buildStale(['models']);
-  runScript('scripts/buildReading.ts')();
+  runScript('scripts/buildReading.ts');
 }
 
 function exportWebApp() {
+  runScript('scripts/buildFonts.ts', ...APP_FOLDERS, 'domain');
   runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE);
-  runScript('scripts/compressWeb.ts')();
+  runScript('scripts/compressWeb.ts');
 }
 
 const TARGETS = {
   server: { sources: ['server', 'domain', 'reader', 'locales'], build: bundleServer },
-  models: { sources: MODEL_SOURCES, build: runScript('scripts/models/build.ts') },
+  models: { sources: MODEL_SOURCES, build: () => runScript('scripts/models/build.ts') },
   reading: { sources: ['services/reading', 'reader', 'domain', ...MODEL_SOURCES, 'scripts/buildReading.ts'], build: bundleReadingWorker },
   web: {
-    sources: [...APP_FOLDERS, 'domain', 'reader', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'],
+    sources: [
+      ...APP_FOLDERS,
+      'domain',
+      'reader',
+      'public',
+      'App.tsx',
+      'index.ts',
+      'app.config.ts',
+      'metro.config.js',
+      'scripts/buildFonts.ts',
+    ],
     build: exportWebApp,
   },
 };

@@ -1,9 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { filesUnder } from './filesUnder';
 import { writeServed } from './writeServed';
 
-const WEB = 'dist/web';
-
-for (const name of readdirSync(WEB, { recursive: true, encoding: 'utf8' })) {
-  if (/\.(js|css|html|ttf|svg|wasm)$/.test(name)) writeServed(join(WEB, name), readFileSync(join(WEB, name)));
-}
+for (const file of filesUnder('dist/web')) if (/\.(js|css|html|svg|wasm)$/.test(file)) writeServed(file, readFileSync(file));

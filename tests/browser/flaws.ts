@@ -41,7 +41,15 @@ const overflowFlaws = (page: Page) =>
       .map(element => `overflows: ${element.ariaLabel ?? element.innerText}`)
   );
 
+/** An icon that the web app's font lacks is drawn as a question mark. */
+const iconFlaws = (page: Page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[style*="font-family: material"]')]
+      .filter(icon => icon.textContent === '?')
+      .map(icon => `lacks an icon beside: ${icon.parentElement!.innerText}`)
+  );
+
 /** What is wrong with the screen as it stands, in words. */
 export async function flawsOf(page: Page): Promise<string[]> {
-  return [...(await textFlaws(page)), ...(await overflowFlaws(page)), ...(await accessFlaws(page))];
+  return [...(await textFlaws(page)), ...(await iconFlaws(page)), ...(await overflowFlaws(page)), ...(await accessFlaws(page))];
 }
