@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OverlayHost } from './components/overlay/OverlayHost';
 import { ToastHost } from './components/ToastHost';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
@@ -37,7 +38,9 @@ export function App() {
         <ToastProvider>
           <SystemChrome />
           <ErrorBoundary>
-            <Entrance />
+            <OverlayHost>
+              <Entrance />
+            </OverlayHost>
           </ErrorBoundary>
           <ToastHost />
         </ToastProvider>

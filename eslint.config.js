@@ -31,6 +31,7 @@ const INLINE_WORDS = {
   selector: "Property[key.name='en'][value.type=/Literal$/]",
   message: 'Words for members and staff belong in locales/server/.',
 };
+const NATIVE_MODAL = { name: 'react-native', importNames: ['Modal'], message: 'Use a Sheet: native Modals can freeze iOS.' };
 const WRITES_POINTS = [
   'CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name=/^point(Txns|Lots|Debts|Notes)$/]',
   'TemplateElement[value.raw=/(insert into|update|delete from) point_/]',
@@ -84,6 +85,7 @@ module.exports = typescript.config(
     },
   },
   Object.entries(MAY_IMPORT).map(([layer, allowed]) => layerRule(layer, allowed)),
+  { files: ['**/*.tsx'], ignores: ['**/*.web.tsx'], rules: { 'no-restricted-imports': ['error', NATIVE_MODAL] } },
   {
     files: ['server/**/*.ts'],
     ignores: ['**/*.test.*', 'server/features/points/{ledger,accountStore}.ts'],

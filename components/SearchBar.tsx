@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useTypedText } from './overlay/useTypedText';
 
 interface SearchBarProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   /** Also its placeholder. */
@@ -15,6 +16,7 @@ export function SearchBar({ label, value, onChange, ...rest }: SearchBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const typedText = useTypedText({ value, onChangeText: onChange });
   return (
     <View style={styles.bar}>
       <TextInput
@@ -23,8 +25,7 @@ export function SearchBar({ label, value, onChange, ...rest }: SearchBarProps) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        value={value}
-        onChangeText={onChange}
+        {...typedText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, type Text as NativeText, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
+import { useIsShown } from '../contexts/useIsShown';
 import { useScreenSize } from '../contexts/useScreenSize';
 import { IconButton } from './IconButton';
+import { Overlay } from './overlay/Overlay';
+import { moveReaderTo } from './overlay/readerFocus';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
@@ -20,45 +23,54 @@ export interface SheetProps {
   isCentered?: boolean;
 }
 
-/** A bottom sheet on a phone, and a dialog on a larger screen. */
+/** Where a screen reader starts. It can only go to what has been laid out. */
+function Title({ children }: { children: string }) {
+  const styles = useStyles();
+  const text = useRef<NativeText>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  useEffect(() => moveReaderTo(isLaidOut ? text.current : null), [isLaidOut]);
+  return (
+    <Text ref={text} variant="heading" role="heading" onLayout={() => setIsLaidOut(true)} style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+/** A bottom sheet on a phone, and a dialog on a larger screen. It waits out of sight while a link has put another screen over its own. */
 export function Sheet({ isOpen, title, onClose, children, header, footer, isCentered }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isDialog = useScreenSize().isRoomy || isCentered;
-  if (!isOpen) return null;
+  const isShown = useIsShown();
+  if (!isOpen || !isShown) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.frame, isDialog && styles.centered, { paddingTop: insets.top + spacing.lg }]}>
-          <View style={[styles.panel, isDialog ? styles.dialog : { paddingBottom: insets.bottom + spacing.sm }]}>
-            <View style={styles.titleRow}>
-              <Text variant="heading" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
-            </View>
-            {header && <View style={styles.part}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && (
-              <View style={styles.part}>
-                <TapGuard>{footer}</TapGuard>
-              </View>
-            )}
+    <Overlay label={title} onClose={onClose}>
+      <View style={[styles.frame, isDialog && styles.centered, { paddingTop: insets.top + spacing.lg }]}>
+        <View style={[styles.panel, isDialog ? styles.dialog : { paddingBottom: insets.bottom + spacing.sm }]}>
+          <View style={styles.titleRow}>
+            <Title>{title}</Title>
+            <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {header && <View style={styles.part}>{header}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <View style={styles.part}>
+              <TapGuard>{footer}</TapGuard>
+            </View>
+          )}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius, size }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   centered: { justifyContent: 'center', padding: spacing.lg },
   panel: {
     zIndex: 1,

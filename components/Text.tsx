@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import type { ColorName, TextVariant } from '../utils/theme';
@@ -6,6 +7,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...rest }: TextProps) {

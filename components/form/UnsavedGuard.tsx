@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { NavigationContext, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,12 @@ function LeaveGuard({ isActive }: { isActive: boolean }) {
     if (leaving) navigation.dispatch(leaving);
   }
 
-  return <DiscardDialog isOpen={leaving !== null} onDiscard={discard} onKeep={() => setLeaving(null)} />;
+  // The question belongs to no screen, so that it shows when this one is closed from under another.
+  return (
+    <NavigationContext value={undefined}>
+      <DiscardDialog isOpen={leaving !== null} onDiscard={discard} onKeep={() => setLeaving(null)} />
+    </NavigationContext>
+  );
 }
 
 /** Guards a form with unsaved input. Its submit handler may leave freely. */

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useIsShown } from '../../contexts/useIsShown';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
 import type { List } from '../../domain/api/schemas';
 import type { ApiError } from '../../services/api/ApiError';
@@ -7,7 +8,6 @@ import { EMPTY_ENTRY, entries, keyFor } from '../../services/cache/entries';
 import { load, loadNextPage, reload, requestFor, watch } from '../../services/cache/resources';
 import { isInForeground, onForeground, onReconnect } from '../../services/device/connectivity';
 import { session } from '../../services/session/session';
-import { useIsShown } from '../device/useIsShown';
 
 export interface Resource<Data> {
   data: Data | undefined;

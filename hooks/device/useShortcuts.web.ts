@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsShown } from './useIsShown';
+import { useIsShown } from '../../contexts/useIsShown';
 import type { Shortcuts } from './useShortcuts';
 
 /** A key that is held down acts once, so that it cannot run through the claims that follow. */

@@ -4,6 +4,8 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+// A screen that is rendered alone has no host, so its sheets are drawn in place.
+jest.mock('../../components/overlay/Overlay', () => require('../../components/overlay/Overlay.web'));
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map<string, string>();
