@@ -85,7 +85,7 @@ module.exports = typescript.config(
     },
   },
   Object.entries(MAY_IMPORT).map(([layer, allowed]) => layerRule(layer, allowed)),
-  { files: ['**/*.tsx'], ignores: ['**/*.web.tsx'], rules: { 'no-restricted-imports': ['error', NATIVE_MODAL] } },
+  { files: ['**/*.tsx'], ignores: ['**/*.{web,test}.tsx'], rules: { 'no-restricted-imports': ['error', NATIVE_MODAL] } },
   {
     files: ['server/**/*.ts'],
     ignores: ['**/*.test.*', 'server/features/points/{ledger,accountStore}.ts'],

@@ -85,7 +85,7 @@ test('one render swaps two sheets, with no native Modal, and the screen is free 
     );
   }
   open(Redemption);
-  for (const _round of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     press('Start');
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
     press('Next');
