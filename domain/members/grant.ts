@@ -16,6 +16,8 @@ export const teamMemberSchema = grantSchema.extend({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   tenantName: z.string().nullable(),
+  /** Their role is paused meanwhile. */
+  isSuspended: z.boolean().default(false),
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 

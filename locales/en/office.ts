@@ -16,6 +16,7 @@ export const office = {
     revokeQuestion: 'Revoke this role?',
     revokeMessage: 'It ends at once. They stay a member, with their points.',
     revoked: 'Role revoked',
+    paused: 'Paused while suspended',
   },
   confirmations: {
     kind: {

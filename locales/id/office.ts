@@ -18,6 +18,7 @@ export const office: typeof en = {
     revokeQuestion: 'Cabut peran ini?',
     revokeMessage: 'Berlaku saat ini juga. Ia tetap menjadi member beserta poinnya.',
     revoked: 'Peran dicabut',
+    paused: 'Dijeda selama ditangguhkan',
   },
   confirmations: {
     kind: {

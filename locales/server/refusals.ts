@@ -67,6 +67,7 @@ const en = {
   'already_decided.change': 'this change is no longer waiting',
   too_many_waiting: (most: number) => `${most} of your changes already wait for a colleague`,
   is_staff: 'this member is staff, so a manager must first revoke their role',
+  'is_staff.suspension': 'this member is staff, so only their manager can suspend them',
 
   'ended.promo': 'this promo has ended',
   not_running: 'this promo is not running',
@@ -156,6 +157,7 @@ const id: typeof en = {
   'already_decided.change': 'perubahan ini tidak lagi menunggu konfirmasi',
   too_many_waiting: most => `${most} perubahan Anda masih menunggu konfirmasi rekan`,
   is_staff: 'member ini adalah staf, jadi manajer harus mencabut perannya terlebih dahulu',
+  'is_staff.suspension': 'member ini adalah staf, jadi hanya manajernya yang dapat menangguhkannya',
 
   'ended.promo': 'promo ini sudah berakhir',
   not_running: 'promo ini tidak sedang berjalan',

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ResourceList } from '../../components/ResourceList';
 import { SearchBar } from '../../components/SearchBar';
+import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { createSearch } from '../../domain/common/search';
 import type { TeamMember } from '../../domain/members/grant';
@@ -45,6 +46,7 @@ export function TeamScreen() {
           <Card isFlush>
             <ListRow title={nameOf(grant)} subtitle={grant.name && (grant.email ?? grant.phone)} onPress={() => setEdited(grant)}>
               <Text variant="tag">{postOf(grant)}</Text>
+              {grant.isSuspended && <StatusBadge tone="error" label={t('office.team.paused')} />}
             </ListRow>
           </Card>
         )}

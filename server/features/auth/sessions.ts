@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { newSecret, sha256 } from '../../platform/secrets';
-import { accountsOfPerson } from '../members/person';
+import { accountsOfPerson, isPersonSuspended } from '../members/person';
 import { grants } from '../members/tables';
 import { sessions } from './tables';
 
@@ -22,6 +22,7 @@ export async function startSession(db: Database, memberId: string, now: Date): P
 
 interface Session extends Pick<Caller, 'id' | 'language' | 'personAccountIds' | 'grants'> {
   lastUsedAt: string;
+  isSuspendedStaff: boolean;
 }
 
 // A sign-in that was under way can still start a session after a deletion request has ended the others.
@@ -29,7 +30,8 @@ const sessionByToken = statement<{ tokenHash: string }, Session>(
   'session_by_token',
   sql`
   select m.id, m.language, coalesce(held.grants, '[]') as grants, to_json(s.last_used_at) as "lastUsedAt",
-    case when held.grants is not null then ${accountsOfPerson(sql`m.id`)}::text[] else '{}' end as "personAccountIds"
+    case when held.grants is not null then ${accountsOfPerson(sql`m.id`)}::text[] else '{}' end as "personAccountIds",
+    case when held.grants is not null then ${isPersonSuspended(sql`m.id`)} else false end as "isSuspendedStaff"
   from sessions s join members m on m.id = s.member_id, lateral (
     select json_agg(json_build_object('mallId', mall_id, 'role', role, 'tenantId', tenant_id) order by seq) as grants
     from grants where member_id = m.id
@@ -43,13 +45,14 @@ export async function callerOf(ctx: Context, token: string, isUnattended = false
   const tokenHash = sha256(token);
   const [session] = await sessionByToken(ctx.db, { tokenHash });
   if (!session) return null;
-  const { lastUsedAt, ...caller } = session;
+  const { lastUsedAt, isSuspendedStaff, ...caller } = session;
   const idleMs = ctx.now().getTime() - Date.parse(lastUsedAt);
   if (idleMs > idleLimitMs(caller.grants)) return null;
   // Seldom, so that reads stay reads.
   const isRenewed = caller.grants.length === 0 ? idleMs > DAY_MS : idleMs > MINUTE_MS && !isUnattended;
   if (isRenewed) await ctx.db.update(sessions).set({ lastUsedAt: ctx.now() }).where(eq(sessions.tokenHash, tokenHash));
-  return { ...caller, tokenHash, mallsWith: permission => mallsWith(caller.grants, permission) };
+  const inForce = isSuspendedStaff ? [] : caller.grants;
+  return { ...caller, grants: inForce, tokenHash, mallsWith: permission => mallsWith(inForce, permission) };
 }
 
 export async function endSession(db: Database, caller: Caller): Promise<void> {

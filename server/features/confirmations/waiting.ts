@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { nameOf } from '../../../domain/members/member';
 import { isOwn } from '../../platform/access/Caller';
@@ -6,13 +6,15 @@ import type { Staff } from '../../platform/access/Staff';
 import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
+import { isPersonSuspended } from '../members/person';
 import { members } from '../members/tables';
 import { confirmations } from './tables';
 
-/** One whose claim has been decided meanwhile, whose member has left or whose asker is no longer staff no longer waits. */
+/** One whose claim has been decided meanwhile, whose member has left or whose asker is suspended or no longer staff no longer waits. */
 export const IS_WAITING = and(
   isNull(confirmations.closedAt),
   sql`exists (select from grants g where g.member_id = ${confirmations.askedBy})`,
+  not(isPersonSuspended(confirmations.askedBy)),
   sql`not exists (select from receipts r where r.id = ${confirmations.receiptId} and r.status <> 'in_review')`,
   sql`not exists (select from members m where m.id = ${confirmations.memberId} and m.deletion_requested_at is not null)`
 );

@@ -17,10 +17,11 @@ import { bringUpToDate, seqSchema } from './summary';
 
 const BROUGHT_OVER = { preset: 'brought_over', typed: null } as const;
 
-/** The last entry of a page: its instant, and its `seq` or, for a receipt, its id. Within an instant the ledger's rows come first. */
-const positionSchema = z.tuple([instantInputSchema, z.union([seqSchema, z.guid()])]);
+/** The last entry of a page: a ledger row's `seq`, which tells no time, or a receipt's instant and id. Within an instant the rows come first. */
+const positionSchema = z.union([seqSchema, z.tuple([instantInputSchema, z.guid()])]);
 type Position = z.infer<typeof positionSchema>;
-type Placed = HistoryEntry & { position: Position };
+/** `at` orders the entries, since staff see only the date of another mall's row. */
+type Placed = HistoryEntry & { position: Position; at: Date };
 
 /** Whose history it is, and the language of whoever reads it. */
 export interface HistoryOf {
@@ -71,7 +72,7 @@ const ELSEWHERE = {
 } as const;
 
 async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter, after: Position | undefined, limit: number) {
-  const isOlder = after && (typeof after[1] === 'number' ? lt(pointTxns.seq, after[1]) : lt(pointTxns.createdAt, new Date(after[0])));
+  const isOlder = typeof after === 'number' ? lt(pointTxns.seq, after) : after && lt(pointTxns.createdAt, new Date(after[0]));
   const rows = await ctx.db
     .select({
       txn: pointTxns,
@@ -93,7 +94,7 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
     const createdAt = txn.createdAt.toISOString();
     const { id, points, balanceAfter } = txn;
     const date = dateIn(createdAt, ctx.programme.timeZone);
-    const placed = { id, points, balanceAfter, date, position: [createdAt, txn.seq] satisfies Position };
+    const placed = { id, points, balanceAfter, date, position: txn.seq, at: txn.createdAt };
     if (of.mallIds?.includes(txn.mallId) === false) {
       return { ...ELSEWHERE, ...placed, createdAt: instantAt(date, '00:00', ctx.programme.timeZone).toISOString() };
     }
@@ -120,10 +121,9 @@ async function unpostedEntries(
   const { type = 'earn', status, mallId } = filter;
   if (type !== 'earn' || status === 'approved') return [];
   const isOlder =
-    after &&
-    (typeof after[1] === 'number'
-      ? sql`${receipts.createdAt} <= ${after[0]}`
-      : sql`(${receipts.createdAt}, ${receipts.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`);
+    typeof after === 'number'
+      ? sql`${receipts.createdAt} <= (select created_at from point_txns where member_id = ${memberId}::uuid and seq = ${after})`
+      : after && sql`(${receipts.createdAt}, ${receipts.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`;
   const rows = await ctx.db
     .select({
       id: receipts.id,
@@ -154,7 +154,7 @@ async function unpostedEntries(
     const createdAt = at.toISOString();
     const points = isUndecided(receipt.status) ? earningOf(receipt).points : 0;
     const date = dateIn(at, ctx.programme.timeZone);
-    return { ...NOT_POSTED, id, refId: id, createdAt, position: [createdAt, id], date, points, title, mallId, receipt };
+    return { ...NOT_POSTED, id, refId: id, createdAt, position: [createdAt, id], at, date, points, title, mallId, receipt };
   });
 }
 
@@ -176,7 +176,7 @@ export async function historyPage(ctx: Context, of: HistoryOf, filter: HistoryFi
   const posted = await postedEntries(ctx, of, filter, after, limit + 1);
   const entries = [...posted, ...unposted.filter(({ id }) => !posted.some(({ refId }) => refId === id))];
   // The sort is stable, so it keeps the order within each instant.
-  entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  entries.sort((a, b) => b.at.getTime() - a.at.getTime());
   return pageOf(entries, limit, entry => entry.position);
 }
 

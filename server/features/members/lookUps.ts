@@ -16,7 +16,8 @@ export async function auditLookUp(ctx: Context, { id: staffId, mallIds }: Staff,
 }
 
 /** Records whom a search showed, and not what was typed, since the log outlives their deletion. */
-export async function auditSearch(ctx: Context, { id: staffId, mallIds }: Staff, memberIds: string[]): Promise<void> {
+export async function auditSearch(ctx: Context, { id: staffId, mallIds }: Staff, shownIds: string[]): Promise<void> {
+  const memberIds = [...new Set(shownIds)];
   const [targetId] = memberIds;
   if (!targetId) return;
   const memberId = memberIds.length === 1 ? targetId : null;

@@ -8,7 +8,7 @@ import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { ofPerson } from '../members/person';
 import { isTheirSuspension, suspensionOf } from '../members/suspension';
-import { members, suspensions } from '../members/tables';
+import { grants, members, suspensions } from '../members/tables';
 import { notifyAll } from '../notifications/notify';
 import { takePerson } from './person';
 
@@ -17,9 +17,16 @@ async function announce(tx: Database, ctx: Context, memberId: string, notice: No
   await notifyAll(tx, ofPerson(members.id, memberId), { ...message, notice, sentAt: ctx.now() });
 }
 
+/** A suspension pauses a staff role, so it takes someone who could revoke that role. */
+async function refuseIfAbove(tx: Database, staff: Staff, memberId: string): Promise<void> {
+  const held = await tx.select().from(grants).where(ofPerson(grants.memberId, memberId));
+  if (!held.every(grant => staff.alsoHolding('team.manage')?.reaches(grant))) throw refusal(409, 'is_staff.suspension');
+}
+
 export async function suspend(tx: Database, ctx: Context, staff: Staff, id: string, reason: string): Promise<void> {
   const memberId = await takePerson(tx, staff, id);
   if (await suspensionOf(tx, memberId)) throw refusal(409, 'already_suspended');
+  await refuseIfAbove(tx, staff, memberId);
   const unlessErased = sql`(select ${reason}::text from ${members} where ${eq(members.id, memberId)} and ${members.erasedAt} is null)`;
   await tx.insert(suspensions).values({ memberId, reason: unlessErased, since: ctx.now(), mallIds: staff.mallIds });
   await announce(tx, ctx, memberId, { code: 'account_suspended', values: { reason } });

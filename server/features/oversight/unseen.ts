@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
 import { refusal } from '../../platform/refusals/Refusal';
+import { auditLookUp } from '../members/lookUps';
 import { ofPerson } from '../members/person';
 import { IS_UNSEEN } from '../receipts/allowance';
 import { receiptPage } from '../receipts/queries';
@@ -20,7 +21,9 @@ const NET_POINTS = sql<number>`${receipts.points} - ${receipts.refundedPoints}`;
 const unseenOf = (staff: Staff, memberId: string) => and(ofPerson(receipts.memberId, memberId), IS_UNSEEN, atTheirMalls(staff));
 
 export async function unseenClaims(ctx: Context, call: Call<typeof oversightApi.unseen>) {
-  const filter = unseenOf(call.caller, await storedMemberId(ctx.db, call.params.id));
+  const memberId = await storedMemberId(ctx.db, call.params.id);
+  await auditLookUp(ctx, call.caller, memberId);
+  const filter = unseenOf(call.caller, memberId);
   const page = await receiptPage(ctx.db, filter, call.query);
   const totals = await ctx.db
     .select({

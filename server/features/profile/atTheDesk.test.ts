@@ -43,6 +43,13 @@ test('looking up a member is audited, once for each visit', async () => {
   expect(await auditedActions()).toEqual(['member.search', 'member.view', 'member.view']);
 });
 
+test('so is reaching them through their claims', async () => {
+  await member.patch('/me', { name: 'Found By Claim' });
+  await settled(member);
+  for (const url of ['/staff/receipts/decided', '/staff/receipts/decided?q=Found By', `${path}/unseen`]) await staff.get(url);
+  expect((await auditedActions()).sort()).toEqual(['member.search', 'member.view']);
+});
+
 describe("of another mall's part in a member's points", () => {
   beforeEach(async () => {
     await settled(member, { tenantId: WITA_SHOP, amountIdr: 500_000 });
@@ -69,6 +76,19 @@ describe("of another mall's part in a member's points", () => {
       const { body } = await staff.get(`${path}/history?${filter}`);
       expect([body.items.length, body.months[0]?.credited ?? 0]).toEqual([credited ? 1 : 0, credited]);
     }
+  });
+
+  test('pages keep those rows in their order, and no cursor tells their time', async () => {
+    const points = [];
+    for (let cursor = ''; cursor !== null;) {
+      const { items, nextCursor } = (await staff.get(`${path}/history?limit=1&cursor=${cursor}`)).body;
+      points.push(items[0].points);
+      cursor = nextCursor;
+      expect(Buffer.from(cursor ?? '', 'base64url').toString()).not.toContain(':');
+    }
+    expect(points).toEqual([23, 7, 50]);
+    await settled(member, { tenantId: WITA_SHOP, amountIdr: 90_000 });
+    expect((await staff.get(`${path}/history`)).body.items).toMatchObject([9, 23, 7, 50].map(points => ({ points })));
   });
 
   test('staff take off nothing, unless they work there too', async () => {

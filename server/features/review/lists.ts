@@ -15,6 +15,7 @@ import type { Call } from '../../platform/http/Router';
 import { namesakeOf } from '../malls/aliases';
 import { tenants } from '../malls/tables';
 import { normalizePhone } from '../members/contact';
+import { auditSearch } from '../members/lookUps';
 import { amongMembers, hasText } from '../members/search';
 import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
@@ -104,6 +105,8 @@ export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.de
   const isDecided = inArray(receipts.status, outcome ? [...statuses[outcome]] : Object.values(statuses).flat());
   const filter = and(atTheirMalls(call.caller), isDecided, atTenant(tenantId), q ? await matching(ctx, q) : undefined);
   const page = await receiptPage(ctx.db, filter, call.query);
+  const shownIds = page.items.map(({ receipt }) => receipt.memberId);
+  if (q) await auditSearch(ctx, call.caller, shownIds);
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)) };
 }
 

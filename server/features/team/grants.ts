@@ -1,4 +1,4 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, type SQL } from 'drizzle-orm';
 import type { RoleChoice } from '../../../domain/members/grant';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
@@ -8,6 +8,7 @@ import { firstOrNotFound, invalidField, refusal } from '../../platform/refusals/
 import { endLapsedSessions } from '../auth/sessions';
 import { listTenants, lockMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { isPersonSuspended } from '../members/person';
 import { grants, members } from '../members/tables';
 
 interface Seat {
@@ -21,7 +22,18 @@ export function listTeam(db: Database, filter?: SQL) {
   const { id, memberId, mallId, role, tenantId } = grants;
   const { name, email, phone } = members;
   return db
-    .select({ id, memberId, mallId, role, tenantId, name, email, phone, tenantName: tenants.name })
+    .select({
+      id,
+      memberId,
+      mallId,
+      role,
+      tenantId,
+      name,
+      email,
+      phone,
+      tenantName: tenants.name,
+      isSuspended: isPersonSuspended(memberId),
+    })
     .from(grants)
     .innerJoin(members, eq(members.id, memberId))
     .leftJoin(tenants, eq(tenants.id, tenantId))
@@ -32,7 +44,8 @@ export function listTeam(db: Database, filter?: SQL) {
 /** Holds the mall, so that two managers can't remove each other. The operator, who is no `staff`, may leave it without one. */
 async function keepAManager(tx: Database, staff: Staff | null, { memberId, mallId }: Seat): Promise<void> {
   await lockMall(tx, mallId);
-  const others = await tx.$count(grants, and(eq(grants.mallId, mallId), eq(grants.role, 'manager'), ne(grants.memberId, memberId)));
+  const isManager = and(eq(grants.mallId, mallId), eq(grants.role, 'manager'), not(isPersonSuspended(grants.memberId)));
+  const others = await tx.$count(grants, and(isManager, ne(grants.memberId, memberId)));
   if (staff && others === 0) throw refusal(409, 'last_manager');
 }
 

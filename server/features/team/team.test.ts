@@ -56,6 +56,21 @@ test("a mall's last manager stays, also when two remove each other at once", asy
   expect(await server.ctx.db.$count(grants)).toBe(1);
 });
 
+test('a suspension pauses a role and what its holder has asked for, and takes a manager of all their malls', async () => {
+  const [desk, deskOfBoth] = [{ mallId: WIB_MALL, role: 'desk' } as const, { mallId: WITA_MALL, role: 'desk' } as const];
+  const [hired, shared, member] = [await server.addStaffWith(desk), await server.addStaffWith(desk, deskOfBoth), await server.addMember()];
+  const suspend = (by: MemberClient, { id }: MemberClient) => by.post(`/staff/members/${id}/suspend`, { reason: 'Under inquiry' });
+  const standing = async () => [(await hired.get('/staff/receipts')).status, (await manager.get('/staff/confirmations')).body.items.length];
+  await hired.post(`/staff/members/${member.id}/adjustments`, { points: 9_000, reason: 'Prize' });
+  expect([(await suspend(hired, manager)).body.code, (await suspend(manager, shared)).body.code]).toEqual(['is_staff', 'is_staff']);
+
+  await suspend(manager, hired);
+  expect(await standing()).toEqual([403, 0]);
+  expect(await team()).toContainEqual(expect.objectContaining({ memberId: hired.id, isSuspended: true }));
+  await manager.post(`/staff/members/${hired.id}/reinstate`);
+  expect(await standing()).toEqual([200, 1]);
+});
+
 test("a cashier checks and uses vouchers at their own tenant alone, and sees only that tenant's uses", async () => {
   const [cashier, member] = [await server.addStaffWith(CASHIER), await server.addMember()];
   const newCode = async (): Promise<string> => (await collect(member, await addOffer(manager))).body.code;
