@@ -16,13 +16,14 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Tells the phone's status bar, or the browser's page, the theme and language. */
 function SystemChrome() {
-  const { isDark } = useTheme();
+  const { isDark, colors } = useTheme();
   const { language } = useTranslation().i18n;
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
-  }, [isDark, language]);
+    document.querySelector('meta[name=theme-color]')?.setAttribute('content', colors.page);
+  }, [isDark, colors, language]);
   return <StatusBar style={isDark ? 'light' : 'dark'} />;
 }
 

@@ -1,5 +1,6 @@
 import { usePreferenceSync } from '../hooks/account/usePreferences';
 import { useClaimUploads } from '../hooks/claims/useClaimUploads';
+import { useNewRelease } from '../hooks/device/useNewRelease';
 import { useOfflineMall } from '../hooks/malls/useOfflineMall';
 import { usePushes } from '../hooks/notifications/usePushes';
 import { useOfflineTillHints } from '../hooks/tills/useTillHints';
@@ -12,6 +13,7 @@ export function BackgroundWork() {
   usePreferenceSync();
   useClaimUploads();
   useOfflineMall(OFFLINE_CODE);
+  useNewRelease();
   useOfflineWallet();
   useOfflineTillHints();
   usePushes();

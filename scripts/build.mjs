@@ -30,11 +30,6 @@ async function bundleServer() {
   });
 }
 
-async function bundleReadingWorker() {
-  await buildStale(['models']);
-  runScript('scripts/buildReading.ts');
-}
-
 function exportWebApp() {
   runScript('scripts/buildFonts.ts', ...APP_FOLDERS, 'domain');
   runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE);
@@ -44,7 +39,11 @@ function exportWebApp() {
 const TARGETS = {
   server: { sources: ['server', 'domain', 'reader', 'locales'], build: bundleServer },
   models: { sources: MODEL_SOURCES, build: () => runScript('scripts/models/build.ts') },
-  reading: { sources: ['services/reading', 'reader', 'domain', ...MODEL_SOURCES, 'scripts/buildReading.ts'], build: bundleReadingWorker },
+  reading: {
+    sources: ['services/reading', 'reader', 'domain', 'scripts/buildReading.ts'],
+    needs: ['models'],
+    build: () => runScript('scripts/buildReading.ts'),
+  },
   web: {
     sources: [
       ...APP_FOLDERS,
@@ -59,6 +58,7 @@ const TARGETS = {
     ],
     build: exportWebApp,
   },
+  offline: { sources: ['scripts/buildOffline.ts'], needs: ['reading', 'web'], build: () => runScript('scripts/buildOffline.ts') },
 };
 
 function filesAt(path) {
@@ -76,15 +76,19 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
+const stampOf = name => `dist/.built/${name}`;
+
 /** Builds the named targets, or all of them when none is named. */
 export async function buildStale(names) {
   mkdirSync(join(root, 'dist/.built'), { recursive: true });
   for (const name of names.length > 0 ? names : Object.keys(TARGETS)) {
-    const stamp = join(root, 'dist/.built', name);
-    const current = fingerprint(TARGETS[name].sources);
+    const { sources, needs = [], build } = TARGETS[name];
+    if (needs.length > 0) await buildStale(needs);
+    const stamp = join(root, stampOf(name));
+    const current = fingerprint([...sources, ...needs.map(stampOf)]);
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;
     process.stderr.write(`Building ${name}…\n`);
-    await TARGETS[name].build();
+    await build();
     writeFileSync(stamp, current);
   }
 }

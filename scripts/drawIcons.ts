@@ -10,5 +10,6 @@ const margin = { top: 192, bottom: 192, left: 192, right: 192, background: '#000
 void Promise.all([
   onBlue().png({ palette: true }).toFile('assets/icon.png'),
   onBlue().resize(96).png({ palette: true }).toFile('public/favicon.png'),
+  ...[192, 512].map(side => onBlue().resize(side).png({ palette: true }).toFile(`public/icon-${side}.png`)),
   sharp(MARK).resize(640).extend(margin).png({ palette: true }).toFile('assets/icon-foreground.png'),
 ]);

@@ -36,7 +36,7 @@ async function runTests(): Promise<void> {
   const webBuilt = build('web');
   await build('server', 'models', 'reading');
   await Promise.all([
-    webBuilt,
+    webBuilt.then(() => build('offline')),
     step('snapshots', ['--import', 'tsx', 'tests/setup/makeSnapshots.ts']),
     jest(['unit', 'app'], Math.max(1, cores - 1)),
   ]);

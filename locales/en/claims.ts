@@ -151,6 +151,7 @@ export const claims = {
     action: 'Sign out',
     title: 'Sign out?',
     anyway: 'Sign out anyway',
+    draft: 'The claim that you have not submitted will be discarded, with its photo.',
     waiting_one: '{{count}} receipt is still waiting to upload.',
     waiting_other: '{{count}} receipts are still waiting to upload.',
     kept: 'Uploading continues only when you sign in again on this device, and a receipt must arrive within {{days, days}} of purchase.',

@@ -47,6 +47,7 @@ export const common = {
     unexpected: 'The server could not be reached. If this Wi-Fi has a login page, open it first.',
     cancelled: 'Cancelled.',
   },
+  release: { ready: 'A new version is ready.', start: 'Reload' },
   loadFailed: 'This could not be loaded',
   savedCopy: 'Can’t update right now. Last updated {{time}}.',
   crash: { title: 'This screen could not be shown', message: 'Your points and receipts are safe. Check your connection and try again.' },

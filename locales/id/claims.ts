@@ -150,6 +150,7 @@ export const claims: typeof en = {
     action: 'Keluar',
     title: 'Keluar dari akun?',
     anyway: 'Tetap keluar',
+    draft: 'Klaim yang belum Anda kirim akan dibuang, beserta fotonya.',
     waiting_one: '{{count}} struk masih menunggu diunggah.',
     waiting_other: '{{count}} struk masih menunggu diunggah.',
     kept: 'Unggahan baru berlanjut saat Anda masuk lagi di perangkat ini, dan struk harus terkirim dalam {{days, days}} setelah belanja.',

@@ -48,6 +48,7 @@ export const common: typeof en.common = {
     unexpected: 'Server tidak dapat dihubungi. Jika Wi-Fi ini punya halaman login, buka dulu halaman itu.',
     cancelled: 'Dibatalkan.',
   },
+  release: { ready: 'Versi baru sudah siap.', start: 'Muat ulang' },
   loadFailed: 'Gagal memuat',
   savedCopy: 'Belum bisa diperbarui. Terakhir diperbarui {{time}}.',
   crash: { title: 'Halaman ini gagal ditampilkan', message: 'Poin dan struk Anda aman. Periksa koneksi Anda, lalu coba lagi.' },

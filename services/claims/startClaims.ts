@@ -3,7 +3,7 @@ import { log } from '../../utils/log';
 import { renewAfter } from '../cache/changes';
 import { onForeground, onReconnect } from '../device/connectivity';
 import { sweepPhotos } from '../photos/keptPhotos';
-import { session } from '../session/session';
+import { onSignOut, session } from '../session/session';
 import { loadDraft } from './draft';
 import { followReceipt } from './followReceipt';
 import type { Outcome } from './queueTypes';
@@ -16,6 +16,12 @@ function followSession(): void {
   if (watched.getState().submission?.draft.memberId !== owner) stopWatching();
   void uploads.setAccount(owner ? { memberId: owner, token } : null);
   void loadDraft();
+}
+
+/** A member who signs out leaves only the claims that they submitted, which wait for their return. */
+async function forgetDraftOf(memberId: string): Promise<void> {
+  await claimRows.removeDraft(memberId);
+  await sweepPhotos(0);
 }
 
 /** Keeps the queue going until the returned function is called. `onNews` hears the result of each claim that nobody is watching. */
@@ -38,6 +44,7 @@ export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => vo
   uploads.on('settled', onSettled);
   const stops = [
     session.subscribe(followSession),
+    onSignOut(memberId => void forgetDraftOf(memberId).catch(error => log.warn('The draft could not be removed', error))),
     onReconnect(wake),
     onForeground(wake),
     claimRows.watch(() => void Promise.all([uploads.reload(), loadDraft()])),
@@ -52,7 +59,7 @@ export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => vo
   };
 }
 
-/** For a member who asked for their data to be deleted. Signing out keeps their claims for their return. */
+/** For a member who asked for their data to be deleted. */
 export async function forgetClaimsOf(memberId: string): Promise<void> {
   await claimRows.removeAllOf(memberId);
   await Promise.all([uploads.reload(), loadDraft(), sweepPhotos(0)]);

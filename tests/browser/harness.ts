@@ -35,8 +35,8 @@ export class Site {
   private faults: string[] = [];
   private registered = 0;
 
-  async start(command = ['stand-in']): Promise<this> {
-    this.server = await RunningProgram.start(command);
+  async start(command = ['stand-in'], program?: string): Promise<this> {
+    this.server = await RunningProgram.start(command, {}, program);
     this.guest = httpClient(this.server.url);
     return this;
   }
@@ -82,6 +82,8 @@ export class Site {
       baseURL: origin,
       viewport: PHONE,
       colorScheme: themeMode,
+      // It would download the whole app for every test.
+      serviceWorkers: 'block',
       ...options,
     });
     this.contexts.push(context);
@@ -120,13 +122,13 @@ export class Site {
 }
 
 /** One demo for a test file. A test fails on an uncaught error, and on any request that leaves our own origin. */
-export function setUpSite({ isStandIn = false } = {}): Site {
+export function setUpSite({ isStandIn = false, program }: { isStandIn?: boolean; program?: string } = {}): Site {
   const site = new Site();
   let data: ReturnType<typeof scratchFolder>;
   jest.setTimeout(180_000);
   beforeAll(() => {
     data = scratchFolder();
-    return site.start(isStandIn ? ['stand-in'] : ['serve', '--demo', '--data', withDemoSnapshot(data.path)]);
+    return site.start(isStandIn ? ['stand-in'] : ['serve', '--demo', '--data', withDemoSnapshot(data.path)], program);
   });
   afterEach(async () => expect(await site.closePages()).toEqual([]));
   afterAll(() => site.stop().finally(data.remove));

@@ -1,27 +1,24 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { SIGNED_IN_PATH } from '../../../domain/api/auth';
+import { APP_PATHS, HASHED_FOLDERS, isHashedPath } from '../../../domain/api/webApp';
 import { packagePath } from '../paths';
 
 const FOLDERS = [
-  { prefix: '/', folder: 'dist/web', hasHashedNames: false },
-  { prefix: '/_expo/', folder: 'dist/web/_expo', hasHashedNames: true },
-  { prefix: '/assets/', folder: 'dist/web/assets', hasHashedNames: true },
-  { prefix: '/reading/', folder: 'dist/reading', hasHashedNames: false },
-  { prefix: '/models/', folder: 'dist/models', hasHashedNames: false },
+  ...['/', ...HASHED_FOLDERS].map(prefix => ({ prefix, folder: `dist/web${prefix}` })),
+  ...['/reading/', '/models/'].map(prefix => ({ prefix, folder: `dist${prefix}` })),
 ];
 
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  for (const { prefix, folder, hasHashedNames } of FOLDERS) {
+  for (const { prefix, folder } of FOLDERS) {
     await app.register(fastifyStatic, {
       prefix,
       root: packagePath(folder),
       decorateReply: prefix === '/',
       preCompressed: true,
-      ...(hasHashedNames && { immutable: true, maxAge: '365d' }),
+      ...(isHashedPath(prefix) && { immutable: true, maxAge: '365d' }),
     });
   }
-  for (const path of ['/', '/app', '/app/*', `/${SIGNED_IN_PATH}`]) {
+  for (const path of APP_PATHS) {
     app.get(path, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
   }
 }
