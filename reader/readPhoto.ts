@@ -13,7 +13,7 @@ import { best } from './statistics';
 import type { TillMatch } from './tills/recognise';
 import { transcriptOf } from './tills/transcript';
 import { type ClaimedLine, linesAsClaimed } from './verdict/misreadNumber';
-import { originOf, readingOf, reasonsAgainst } from './verdict/verdict';
+import { originOf, readingOf, reasonsAgainst, sureFieldsOf } from './verdict/verdict';
 
 interface ScannedPage extends Page {
   lines: ScannedLine[];
@@ -102,7 +102,14 @@ export async function checkScan(scan: Scan, claim: ClaimToCheck): Promise<Verdic
   // A claim with no number goes to review whatever a closer look shows.
   const isWorthLooking = claim.receiptNo !== null && atFirst.some(reason => reason in LINES_TO_DOUBT);
   const reasons = isWorthLooking ? await reasonsOnCloserLook(scan, receipt, claim, atFirst) : atFirst;
-  return { match: reasons.length === 0, reasons, reading: readingOf(receipt), transcript: transcriptOf(receipt) };
+  const match = reasons.length === 0;
+  return {
+    match,
+    reasons,
+    reading: readingOf(receipt),
+    sure: match ? undefined : sureFieldsOf(receipt, claim),
+    transcript: transcriptOf(receipt),
+  };
 }
 
 export const checkPhoto = async (engine: Engine, pixels: Pixels, claim: ClaimToCheck) => checkScan(await scanPhoto(engine, pixels), claim);

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { claimSchema } from '../claims/claim';
+import { correctionsSchema } from '../claims/correction';
 import { receiptSchema } from '../claims/receipt';
 import { endpoint } from './endpoint';
-import { instantSchema, listOf, mallQuery, pageQuery, uuidParams } from './schemas';
+import { idSchema, instantSchema, listOf, mallQuery, pageQuery, uuidParams } from './schemas';
 
 const MAX_WAIT_SECONDS = 20;
 
@@ -31,6 +32,31 @@ export const receiptsApi = {
     summary: 'One receipt. With `wait`, the answer is held for up to that many seconds while the claim is pending',
     params: uuidParams,
     query: z.object({ wait: z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).default(0) }),
+    response: receiptSchema,
+  }),
+  correct: endpoint({
+    method: 'POST',
+    path: '/me/receipts/:id/correct',
+    access: 'member',
+    summary: 'Change any of the four fields of a claim in review. It is `pending` again, and checked like a new claim',
+    params: uuidParams,
+    body: correctionsSchema.partial(),
+    response: receiptSchema,
+  }),
+  withdraw: endpoint({
+    method: 'POST',
+    path: '/me/receipts/:id/withdraw',
+    access: 'member',
+    summary: 'Take back a claim in review. It is then `rejected`, with the `rejectCode` `withdrawn`',
+    params: uuidParams,
+    response: receiptSchema,
+  }),
+  upload: endpoint({
+    method: 'GET',
+    path: '/me/uploads/:key',
+    access: 'member',
+    summary: 'What became of the claim that was sent with this Idempotency-Key: its receipt, its refusal, or 404 if it never arrived',
+    params: z.object({ key: idSchema }),
     response: receiptSchema,
   }),
   takeUp: endpoint({

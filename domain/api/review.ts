@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { approvalSchema, claimCaseSchema, rejectionSchema, reversalSchema, reviewReasonSchema, staffReceiptSchema } from '../claims/review';
+import {
+  approvalSchema,
+  claimCaseSchema,
+  claimRejectionSchema,
+  reversalSchema,
+  reviewReasonSchema,
+  staffReceiptSchema,
+} from '../claims/review';
 import { endpoint } from './endpoint';
 import { flagSchema, idSchema, listOf, mallQuery, optionalText, pageQuery, uuidParams } from './schemas';
 
@@ -41,6 +48,10 @@ export const reviewApi = {
     response: z.object({
       claims: z.int(),
       autoApproved: z.int(),
+      /** Of `claims`, those that their members corrected. */
+      corrected: z.int().default(0),
+      /** These are not among `claims`. */
+      withdrawn: z.int().default(0),
       decidedByStaff: z.int(),
       decidedLate: z.int(),
       medianDecisionMinutes: z.number().nullable(),
@@ -64,7 +75,7 @@ export const reviewApi = {
     response: vouchedSchema,
     mayWait: true,
   }),
-  reject: endpoint({ ...decision, path: '/staff/receipts/:id/reject', summary: 'Reject a claim in review', body: rejectionSchema }),
+  reject: endpoint({ ...decision, path: '/staff/receipts/:id/reject', summary: 'Reject a claim in review', body: claimRejectionSchema }),
   reverse: endpoint({
     ...decision,
     path: '/staff/receipts/:id/reverse',

@@ -6,6 +6,8 @@ export const WORTH_A_LOOK = {
   atOneTenant: { inAll: 10, onOneDay: 4 },
   consecutiveNumbers: 3,
   duplicates: 3,
+  withdrawals: 3,
+  corrections: 5,
   accounts: 3,
 };
 
@@ -16,6 +18,8 @@ const SIGN_KINDS = [
   'one_tenant_one_day',
   'consecutive_numbers',
   'duplicates',
+  'withdrawals',
+  'corrections',
   'one_mailbox',
   'one_device',
   'spot_check',

@@ -118,11 +118,22 @@ export interface Reading {
   itemRows?: string[];
 }
 
+/** The fields that were read with confidence. */
+export interface SureFields {
+  /** One of the claim's `otherTenantNames`. */
+  tenantName?: string;
+  receiptNo?: string;
+  purchaseDate?: string;
+  amountIdr?: number;
+}
+
 /** The comparison of photo and claim, without the rules that need a database, a clock or the minimum. */
 export interface Verdict {
   match: boolean;
   reasons: ReviewReason[];
   reading: Reading;
+  /** What a claim that fails can be corrected to. */
+  sure?: SureFields;
   /** What a till is learnt from, should a person vouch for the claim. The same whatever was typed. An unreadable photo has none. */
   transcript?: Transcript;
 }

@@ -2,10 +2,26 @@ import { z } from 'zod';
 import { instantSchema } from '../api/schemas';
 import { TIERS } from '../points/tiers';
 import { RECEIPT_STATUSES } from './claim';
+import { DOUBTS, offerSchema } from './correction';
 import { REJECT_CODES } from './rejection';
 
-const RECEIPT_STEPS = ['submitted', 'in_review', 'corrected', 'auto_approved', 'approved', 'rejected', 'reversed'] as const;
+/** Its member has `amended` a claim, and staff have `corrected` it. */
+const RECEIPT_STEPS = [
+  'submitted',
+  'in_review',
+  'amended',
+  'corrected',
+  'auto_approved',
+  'approved',
+  'rejected',
+  'withdrawn',
+  'reversed',
+] as const;
 export type ReceiptStep = (typeof RECEIPT_STEPS)[number];
+
+/** The member's own claim that holds the number for which another was refused. */
+export const ownClaimSchema = z.object({ id: z.string(), status: z.enum(RECEIPT_STATUSES) });
+export type OwnClaim = z.infer<typeof ownClaimSchema>;
 
 export const receiptSchema = z.object({
   id: z.string(),
@@ -23,7 +39,7 @@ export const receiptSchema = z.object({
   status: z.enum(RECEIPT_STATUSES),
   /** In the caller's language, or as staff typed it. */
   rejectReason: z.string().nullable(),
-  /** Null when staff only typed a reason. */
+  /** Null when staff only typed a reason. A claim that its member took back is `rejected` as `withdrawn`. */
   rejectCode: z.enum(REJECT_CODES).nullable(),
   /** What it earns: 0 until it is approved, less after a partial refund, and 0 again once it is reversed. */
   points: z.int(),
@@ -35,6 +51,13 @@ export const receiptSchema = z.object({
   isRoutineCheck: z.boolean().default(false),
   /** It was refused as already submitted, its photo is still kept, and the number is free now. */
   canTakeUp: z.boolean().default(false),
+  ownClaim: ownClaimSchema.nullable().default(null),
+  /** 1, and one more for each correction by its member. */
+  version: z.int().default(1),
+  // These three are empty unless it is in review.
+  doubts: z.array(z.enum(DOUBTS)).default([]),
+  offer: offerSchema.nullable().default(null),
+  correctionsLeft: z.int().default(0),
   createdAt: instantSchema,
   decidedBy: z.string().nullable(),
   decidedAt: instantSchema.nullable(),

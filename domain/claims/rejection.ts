@@ -19,7 +19,7 @@ export const REVERSE_PRESETS = ['refunded', ...CHEATING_PRESETS] as const;
 export const PRESETS = [...REJECT_PRESETS, 'refunded'] as const;
 export type Preset = (typeof PRESETS)[number];
 
-export const REJECT_CODES = [...REFUSAL_CODES, ...PRESETS, 'account_deleted'] as const;
+export const REJECT_CODES = [...REFUSAL_CODES, ...PRESETS, 'withdrawn', 'account_deleted'] as const;
 export type RejectCode = (typeof REJECT_CODES)[number];
 
 /** What a note in the history can say. A partly refunded receipt stands, so that is no reason for a rejection. */

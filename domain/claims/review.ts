@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, MAX_REASON_LENGTH, optionalText } from '../api/schemas';
+import { instantSchema, MAX_REASON_LENGTH, optionalText } from '../api/schemas';
 import { tenantFieldsSchema } from '../malls/tenant';
 import { TIERS } from '../points/tiers';
 import { claimTermsSchema, DEFAULT_LIMITS, termsOf } from '../programme/limits';
-import { amountSchema, receiptNoSchema } from './claim';
+import { amountSchema } from './claim';
+import { correctionsSchema } from './correction';
 import { REVIEW_REASONS } from './reading';
 import { receiptSchema } from './receipt';
 import { PRESETS } from './rejection';
@@ -24,7 +25,13 @@ export const staffReceiptSchema = receiptSchema.extend({
 });
 export type StaffReceipt = z.infer<typeof staffReceiptSchema>;
 
+const earlierVersionSchema = receiptSchema
+  .pick({ tenantId: true, tenantName: true, receiptNo: true, purchaseDate: true, amountIdr: true })
+  .extend({ reviewReasons: z.array(reviewReasonSchema), replacedAt: instantSchema });
+
 export const claimCaseSchema = staffReceiptSchema.extend({
+  /** What its member had claimed before each correction, oldest first. */
+  earlierVersions: z.array(earlierVersionSchema).default([]),
   reading: z
     .object({
       totalIdr: z.number().nullable(),
@@ -50,17 +57,12 @@ export type ClaimCase = z.infer<typeof claimCaseSchema>;
 /** What approving a claim as it stands earns on: no more than a part payment paid. */
 export const amountToApprove = ({ amountIdr, reading }: ClaimCase) => Math.min(amountIdr, reading?.paidIdr ?? amountIdr);
 
-/** An empty `receiptNo` means that no number is printed. */
-export const correctionsSchema = z.object({
-  tenantId: idSchema,
-  receiptNo: receiptNoSchema,
-  purchaseDate: dateSchema,
-  amountIdr: amountSchema,
-});
+/** The claim's `version` that the decision is about. By default, the one that the caller was last sent. */
+const versionSchema = z.int().min(1).optional();
 
 export const aliasSchema = tenantFieldsSchema.shape.aliases.element;
 
-export const approvalSchema = correctionsSchema.extend({ alias: aliasSchema }).partial();
+export const approvalSchema = correctionsSchema.extend({ alias: aliasSchema, version: versionSchema }).partial();
 export type Approval = z.output<typeof approvalSchema>;
 
 const reasonFields = z.object({ preset: z.enum(PRESETS).optional(), reason: optionalText(MAX_REASON_LENGTH).optional() });
@@ -69,6 +71,9 @@ const REASON_NEEDED = { path: ['reason'], message: 'review.reasonNeeded' };
 /** A preset, a typed reason, or both. */
 export const rejectionSchema = reasonFields.refine(({ preset, reason }) => preset ?? reason, REASON_NEEDED);
 export type Rejection = z.output<typeof rejectionSchema>;
+
+export const claimRejectionSchema = rejectionSchema.safeExtend({ version: versionSchema });
+export type ClaimRejection = z.output<typeof claimRejectionSchema>;
 
 export const reversalSchema = reasonFields
   .extend({

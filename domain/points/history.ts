@@ -42,7 +42,13 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   /** Set on a balance that was imported from an earlier programme. */
   opening: z.object({ tierPoints: z.int() }).nullable().default(null),
   receipt: z
-    .object({ status: z.enum(RECEIPT_STATUSES), amountIdr: z.int(), refundedIdr: z.int().default(0), category: categorySchema })
+    .object({
+      status: z.enum(RECEIPT_STATUSES),
+      amountIdr: z.int(),
+      refundedIdr: z.int().default(0),
+      isWithdrawn: z.boolean().default(false),
+      category: categorySchema,
+    })
     .nullable(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

@@ -126,10 +126,12 @@ export const claims = {
     step: {
       submitted: 'Submitted',
       in_review: 'Passed to our staff',
+      amended: 'You corrected the details',
       corrected: 'Details corrected by staff',
       auto_approved: 'Approved automatically',
       approved: 'Approved by staff',
       rejected: 'Not accepted',
+      withdrawn: 'Withdrawn',
       reversed: 'Points taken back',
     },
   },

@@ -125,10 +125,12 @@ export const claims: typeof en = {
     step: {
       submitted: 'Dikirim',
       in_review: 'Diteruskan ke staf',
+      amended: 'Anda memperbaiki data',
       corrected: 'Data diperbaiki staf',
       auto_approved: 'Disetujui otomatis',
       approved: 'Disetujui staf',
       rejected: 'Tidak diterima',
+      withdrawn: 'Klaim ditarik',
       reversed: 'Poin ditarik kembali',
     },
   },

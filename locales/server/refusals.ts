@@ -47,6 +47,10 @@ const en = {
   not_unseen: 'staff have already looked at this claim',
   refunded_meanwhile: (refundedIdr: number) =>
     `a colleague has just recorded a refund, and ${formatRupiah(refundedIdr)} is refunded by now`,
+  'already_decided.withdrawn': 'this claim has been withdrawn',
+  corrected_meanwhile: 'the member has just corrected this claim, please look at it again',
+  no_corrections_left: 'this claim cannot be corrected any more, so wait for our staff or withdraw it',
+  nothing_changed: 'the details are the same as before',
   nothing_to_take_up: 'this claim has already been sent again, or its photo is no longer kept',
 
   suspended: 'your account is suspended, please write to support',
@@ -137,6 +141,10 @@ const id: typeof en = {
   not_approved: 'hanya struk yang disetujui yang dapat dibatalkan',
   not_unseen: 'klaim ini sudah dilihat oleh staf',
   refunded_meanwhile: refundedIdr => `rekan Anda baru saja mencatat refund, dan kini ${formatRupiah(refundedIdr)} sudah dikembalikan`,
+  'already_decided.withdrawn': 'klaim ini sudah ditarik',
+  corrected_meanwhile: 'member baru saja memperbaiki klaim ini, silakan periksa kembali',
+  no_corrections_left: 'klaim ini tidak bisa diperbaiki lagi, jadi tunggu keputusan staf atau tarik klaimnya',
+  nothing_changed: 'datanya masih sama seperti sebelumnya',
   nothing_to_take_up: 'klaim ini sudah dikirim ulang, atau fotonya tidak lagi disimpan',
 
   suspended: 'akun Anda ditangguhkan, silakan hubungi layanan bantuan',

@@ -1,7 +1,7 @@
 import type { ClaimToCheck } from '../../domain/claims/reading';
 import { typedPage } from '../../tests/receipts/typedPage';
 import { parseReceipt } from '../fields/receipt';
-import { readingOf, reasonsAgainst } from './verdict';
+import { readingOf, reasonsAgainst, sureFieldsOf } from './verdict';
 
 const ROWS = `        KEDAI SENJA
    Plaza Kenanga Lt. 2
@@ -158,4 +158,20 @@ test('reads what identifies the sale, and no daily count', () => {
     purchaseTime: '18:20',
     heading: 'KEDAI SENJA',
   });
+});
+
+test('is sure of what is plainly printed, whatever was claimed, and of nothing that is faint', () => {
+  const wrong = {
+    tenantNames: ['Toko Melati'],
+    otherTenantNames: ['Roti Mentari', 'Kedai Senja'],
+    receiptNo: '1',
+    purchaseDate: '2027-01-01',
+    amountIdr: 1,
+  };
+  const { tenantNames: _, ...printed } = HONEST;
+  expect(sureFieldsOf(receiptOf(ROWS), wrong)).toEqual({ ...printed, tenantName: 'Kedai Senja' });
+
+  const page = typedPage(ROWS.join('\n'));
+  const faint = parseReceipt({ ...page, lines: page.lines.map(line => ({ ...line, confidence: 0.75 })) });
+  expect(sureFieldsOf(faint, wrong)).toEqual({});
 });

@@ -1,15 +1,24 @@
-import type { ClaimToCheck, Reading, ReviewReason, Verdict } from '../../domain/claims/reading';
+import {
+  type ClaimToCheck,
+  type Reading,
+  type ReviewReason,
+  SURE_CONFIDENCE,
+  type SureFields,
+  type Verdict,
+} from '../../domain/claims/reading';
 import { isDailyCount, receiptNumberKey } from '../../domain/claims/receiptNumber';
 import { embedsDate } from '../fields/dateForms';
 import { inflatedTotals } from '../fields/inflatedTotal';
 import { findMarks } from '../fields/marks';
 import { likelyNumbers } from '../fields/numbers';
+import type { ParsedField } from '../fields/parsedField';
 import { partPaid } from '../fields/partPayment';
 import type { Receipt } from '../fields/receipt';
 import { itemRowsOf } from '../fields/rowsDigest';
 import { findHeading } from '../fields/shop';
 import { compact, distanceWithin } from '../fields/spelling';
-import { namesTenant } from '../fields/tenantNames';
+import { findTenant, namesTenant } from '../fields/tenantNames';
+import { legibilityOf } from '../lines';
 import { matchTill } from '../tills/recognise';
 
 const TOTAL_TOLERANCE_IDR = 1000;
@@ -49,6 +58,21 @@ const showsDate = ({ date, numbers }: Receipt, purchaseDate: string) =>
 export function originOf(paper: Receipt, { tenantNames, otherTenantNames = [], tills = [] }: ClaimToCheck) {
   const isNamed = namesTenant(paper.shopTexts, tenantNames, otherTenantNames);
   return { isNamed, till: matchTill(paper, tills, tenantNames, isNamed) };
+}
+
+const ifSure = <Value>(field: ParsedField<Value> | null | undefined) =>
+  field && field.confidence * legibilityOf(field.lines) >= SURE_CONFIDENCE ? field.value : undefined;
+
+export function sureFieldsOf(paper: Receipt, claim: ClaimToCheck): SureFields {
+  const { till } = originOf(paper, claim);
+  const { total, numbers, date, figures } = till?.isFromTill ? till.receipt : paper;
+  const neighbours = (claim.otherTenantNames ?? []).map(name => ({ id: name, name, aliases: [] }));
+  return {
+    tenantName: ifSure(findTenant(paper.shopTexts, neighbours)),
+    receiptNo: ifSure(numbers[0]),
+    purchaseDate: ifSure(date),
+    amountIdr: ifSure(total && { ...total, value: partPaid(figures) || total.value }),
+  };
 }
 
 /** Each way in which the receipt fails to bear the claim out. None means that it may be approved automatically. */

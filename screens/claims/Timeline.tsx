@@ -11,10 +11,12 @@ import type { Tone } from '../../utils/theme';
 const TONES: Record<ReceiptStep, Tone> = {
   submitted: 'info',
   in_review: 'warning',
+  amended: 'info',
   corrected: 'info',
   auto_approved: 'success',
   approved: 'success',
   rejected: 'error',
+  withdrawn: 'neutral',
   reversed: 'error',
 };
 
@@ -29,7 +31,7 @@ export function Timeline({ receipt: { timeline, mallId } }: { receipt: Receipt }
       {timeline.map(({ step, at }, index) => {
         const isLast = index === timeline.length - 1;
         return (
-          <Row key={step} role="listitem" align="stretch" gap="md">
+          <Row key={index} role="listitem" align="stretch" gap="md">
             <View style={styles.rail}>
               <View style={[styles.dot, { backgroundColor: colors[TONES[step]] }]} />
               {!isLast && <View style={styles.line} />}

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { DEFAULT_ALLOWANCE, DEFAULT_SPOT_CHECK_PERCENT } from '../../domain/claims/allowance';
 import { DEFAULT_REFUSED_PHOTO_DAYS, DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
+import { DEFAULT_CORRECTIONS_PER_CLAIM } from '../../domain/claims/correction';
 import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/time';
 import { DEFAULT_SOLO_LIMITS } from '../../domain/members/confirmation';
 import { MAX_BALANCE } from '../../domain/points/points';
@@ -57,6 +58,7 @@ const settingsSchema = z
     ALLOWANCE_VOUCHED_MONTHS: wholeNumber(1, 120).default(DEFAULT_ALLOWANCE.vouchedMonths),
     SPOT_CHECK_PERCENT: wholeNumber(0, 100).default(DEFAULT_SPOT_CHECK_PERCENT),
     REFUSED_PHOTO_DAYS: wholeNumber(1, 365).default(DEFAULT_REFUSED_PHOTO_DAYS),
+    CORRECTIONS_PER_CLAIM: wholeNumber(0, 5).default(DEFAULT_CORRECTIONS_PER_CLAIM),
     SOLO_POINTS_PER_PERSON: wholeNumber(0, MAX_BALANCE).default(DEFAULT_SOLO_LIMITS.pointsPerPerson),
     SOLO_DAYS: wholeNumber(1, 365).default(DEFAULT_SOLO_LIMITS.days),
     SOLO_POINTS_PER_DAY: wholeNumber(0, MAX_BALANCE).default(DEFAULT_SOLO_LIMITS.pointsPerDay),

@@ -89,6 +89,13 @@ export class Records {
     return pointsDesk(ctx, this.owner.id).claim({ ...fields, ...refused, numberKey: duplicateKey(fields.receiptNo) });
   }
 
+  /** As a write that answered with a claim leaves it. */
+  private async uploadKey() {
+    const key = randomUUID();
+    await this.owner.post(`/me/receipts/${(await this.claim()).id}/withdraw`, undefined, { 'idempotency-key': key });
+    return key;
+  }
+
   private async suspendedMember() {
     const { id } = await this.server.addMember();
     await this.create(this.staff, `/staff/members/${id}/suspend`, { reason: 'Forgery' });
@@ -148,6 +155,7 @@ export class Records {
     [/receipts\/.*\/reverse/, async () => pointsDesk(this.server.ctx, this.owner.id).earn(100, await this.receiptFields())],
     [/receipts\/.*\/confirm/, () => this.unseenClaim()],
     [/receipts\/.*\/take-up/, () => this.refusedClaim()],
+    [/uploads\//, () => this.uploadKey()],
     [/receipts\//, async () => (await this.claim()).id],
     [/media\//, async () => (await this.claim()).imageKey],
     [
@@ -203,6 +211,7 @@ export class Records {
       email: anyAddress(),
       ...(await this.secretsFor(path, caller)),
       ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
+      ...(path.includes('receipts') && { version: 1 }),
       ...(path.includes('members') && { q: PRIVATE }),
       ...(/vouchers\/(redeem|check)/.test(path) && { code: (await this.voucher()).code }),
     };

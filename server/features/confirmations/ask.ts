@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, TransactionRollbackError } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Waiting } from '../../../domain/api/schemas';
 import type { Approval } from '../../../domain/claims/review';
 import { isOwn } from '../../platform/access/Caller';
@@ -11,12 +11,12 @@ import type { Contact } from '../members/contact';
 import { lockPerson } from '../members/person';
 import { adjustAsStaff, type Adjustment } from '../points/staff';
 import { moveMember, recordDeletion } from '../profile/atTheDesk';
-import type { ReceiptRow } from '../receipts/tables';
+import { type ReceiptRow, versionOf } from '../receipts/tables';
 import { approveClaim, confirmClaim } from '../review/decide';
 import { closeAs, refuseIfOwn } from './decide';
 import { countAsSolo } from './soloLimits';
 import { confirmations } from './tables';
-import { IS_WAITING } from './waiting';
+import { IS_OUTDATED, IS_WAITING } from './waiting';
 
 const MAX_WAITING_PER_ASKER = 100;
 
@@ -91,7 +91,7 @@ async function confirmByApproving(tx: Database, ctx: Context, staff: Staff, rece
   const [asked] = await tx
     .select()
     .from(confirmations)
-    .where(and(isAboutIt, isTheSame, isNull(confirmations.closedAt)));
+    .where(and(isAboutIt, isTheSame, isNull(confirmations.closedAt), not(IS_OUTDATED)));
   if (!asked || isOwn(staff, { memberId: asked.askedBy })) return false;
   await closeAs(tx, ctx, staff, asked, 'change.confirm');
   return true;
@@ -106,7 +106,7 @@ export async function approveOrAsk(db: Database, ctx: Context, staff: Staff, id:
   });
   if (isKept) return approved;
   const { id: receiptId, memberId, mallId, points } = approved.receipt;
-  const asApproved = { ...approval, ...fieldsOf(approved.receipt) };
+  const asApproved = { ...approval, ...fieldsOf(approved.receipt), version: versionOf(approved.receipt) };
   return ask(db, ctx, staff, { memberId, mallId, receiptId, points, change: { kind: 'approval', approval: asApproved } });
 }
 

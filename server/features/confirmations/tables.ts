@@ -9,7 +9,7 @@ import { receipts } from '../receipts/tables';
 /** All that is needed to carry a change out later. Rows hold these, so their shapes stay readable. */
 export type Change =
   | { kind: 'adjustment'; points: number; reason: string }
-  | { kind: 'approval'; approval: Approval & Required<Omit<Approval, 'alias'>> }
+  | { kind: 'approval'; approval: Approval & Required<Omit<Approval, 'alias' | 'version'>> }
   | { kind: 'move'; contact: Contact; reason: string }
   | { kind: 'deletion'; reason: string };
 

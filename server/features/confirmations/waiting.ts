@@ -10,12 +10,17 @@ import { isPersonSuspended } from '../members/person';
 import { members } from '../members/tables';
 import { confirmations } from './tables';
 
-/** One whose claim has been decided meanwhile, whose member has left or whose asker is suspended or no longer staff no longer waits. */
+/** An approval is for the version of the claim that its asker saw. One that names none is for the first. */
+export const IS_OUTDATED = sql`exists (select from receipts r where r.id = ${confirmations.receiptId}
+  and jsonb_array_length(r.earlier_versions) >= coalesce((${confirmations.change} #>> '{approval,version}')::int, 1))`;
+
+/** One whose claim has been decided or corrected meanwhile, whose member has left or whose asker is suspended or no longer staff no longer waits. */
 export const IS_WAITING = and(
   isNull(confirmations.closedAt),
   sql`exists (select from grants g where g.member_id = ${confirmations.askedBy})`,
   not(isPersonSuspended(confirmations.askedBy)),
   sql`not exists (select from receipts r where r.id = ${confirmations.receiptId} and r.status <> 'in_review')`,
+  not(IS_OUTDATED),
   sql`not exists (select from members m where m.id = ${confirmations.memberId} and m.deletion_requested_at is not null)`
 );
 

@@ -12,7 +12,7 @@ import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
 import { OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
-import { PURCHASE_COLUMNS, receipts } from '../receipts/tables';
+import { IS_WITHDRAWN, PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
 const BROUGHT_OVER = { preset: 'brought_over', typed: null } as const;
@@ -106,7 +106,7 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
       title: tenant?.name ?? txn.title,
       reason: staffReasonIn(of.language, opening ? BROUGHT_OVER : note) || null,
       opening,
-      receipt: receipt && tenant && { ...receipt, category: tenant.category },
+      receipt: receipt && tenant && { ...receipt, isWithdrawn: false, category: tenant.category },
     };
   });
 }
@@ -132,6 +132,7 @@ async function unpostedEntries(
       status: receipts.status,
       ...PURCHASE_COLUMNS,
       refundedIdr: receipts.refundedIdr,
+      isWithdrawn: IS_WITHDRAWN,
       title: tenants.name,
       category: tenants.category,
     })

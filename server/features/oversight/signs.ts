@@ -5,7 +5,7 @@ import { IS_UNSEEN } from '../receipts/allowance';
 
 // Each query reads `recent`, the claims that count, and gives rows of (person, kind, count, tenant_id).
 
-const { nearAllowance, atOneTenant, consecutiveNumbers, duplicates, accounts } = WORTH_A_LOOK;
+const { nearAllowance, atOneTenant, consecutiveNumbers, duplicates, withdrawals, corrections, accounts } = WORTH_A_LOOK;
 
 const NEAR_ALLOWANCE = sql`
   select person, 'near_allowance' as kind, count(*) as count, null::text as tenant_id from recent where is_unseen group by person
@@ -41,7 +41,14 @@ const CONSECUTIVE_NUMBERS = sql`
   ) runs group by person, tenant_id having max(length) >= ${consecutiveNumbers}`;
 
 const DUPLICATES = sql`
-  select person, 'duplicates', count(*), null from recent where is_duplicate group by person having count(*) >= ${duplicates}`;
+  select person, 'duplicates', sum(duplicates), null from recent where duplicates > 0 group by person having sum(duplicates) >= ${duplicates}`;
+
+const WITHDRAWALS = sql`
+  select person, 'withdrawals', count(*), null from recent where is_withdrawn group by person having count(*) >= ${withdrawals}`;
+
+const CORRECTIONS = sql`
+  select person, 'corrections', sum(corrections), null from recent where corrections > 0
+  group by person having sum(corrections) >= ${corrections}`;
 
 const ONE_MAILBOX = sql`
   select person, 'one_mailbox', count(distinct member_id), null from recent where has_alias
@@ -56,6 +63,17 @@ const ONE_DEVICE = sql`
 const SPOT_CHECK = sql`select person, 'spot_check', count(*), null from recent where is_unseen and is_spot_check group by person`;
 
 export const SIGNS: SQL = sql.join(
-  [NEAR_ALLOWANCE, OFTEN_NEAR_ALLOWANCE, ONE_TENANT, CONSECUTIVE_NUMBERS, DUPLICATES, ONE_MAILBOX, ONE_DEVICE, SPOT_CHECK],
+  [
+    NEAR_ALLOWANCE,
+    OFTEN_NEAR_ALLOWANCE,
+    ONE_TENANT,
+    CONSECUTIVE_NUMBERS,
+    DUPLICATES,
+    WITHDRAWALS,
+    CORRECTIONS,
+    ONE_MAILBOX,
+    ONE_DEVICE,
+    SPOT_CHECK,
+  ],
   sql` union all `
 );

@@ -10,7 +10,7 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf } from '../../platform/database/Database';
 import { accountsOfPerson, isPersonSuspended } from '../members/person';
 import { allowanceSince, IS_UNSEEN } from '../receipts/allowance';
-import { NET_AMOUNT, receipts } from '../receipts/tables';
+import { IS_WITHDRAWN, NET_AMOUNT, receipts } from '../receipts/tables';
 import { takePerson } from './person';
 import { SIGNS } from './signs';
 import { looks } from './tables';
@@ -18,7 +18,7 @@ import { looks } from './tables';
 /** Kept for people who were picked at random, who would otherwise never reach a full list. */
 const PLACES_FOR_PICKS = 20;
 /** Many honest people show these. Any other sign counts as 1. */
-const WEIGHTS: Partial<Record<Sign['kind'], number>> = { near_allowance: 0.5, spot_check: 0 };
+const WEIGHTS: Partial<Record<Sign['kind'], number>> = { near_allowance: 0.5, corrections: 0.5, spot_check: 0 };
 
 interface Flagged {
   id: string;
@@ -40,8 +40,9 @@ function flaggedPeople(ctx: Context, staff: Staff): Promise<Flagged[]> {
       select least(member_id, least_other) as person, least_other is not null as has_alias, member_id, mall_id, tenant_id, purchase_date,
         number_key, device_hash, is_spot_check, is_near_allowance, created_at, ${NET_AMOUNT} as amount_idr,
         ${IS_UNSEEN} as is_unseen, ${IS_UNSEEN} or status = 'in_review' as is_unchecked,
-        reject_code = 'already_submitted'
-          or (status <> 'approved' and first_submitted_at is null and 'repeat' = any(review_reasons)) as is_duplicate
+        ${IS_WITHDRAWN} as is_withdrawn, jsonb_array_length(earlier_versions) as corrections,
+        duplicate_tries + ((reject_code = 'already_submitted'
+          or (status <> 'approved' and first_submitted_at is null and 'repeat' = any(review_reasons))) is true)::int as duplicates
       from ${receipts} left join aliases using (member_id) left join ${looks} using (member_id, mall_id)
       where ${staff.reachedIn(receipts.mallId)} and created_at > ${allowanceSince(ctx).toISOString()} and (created_at <= looked_at) is not true
     ), flagged as (

@@ -4,6 +4,7 @@ import { earningAfterRefund, earningOf } from '../../../domain/points/earning';
 import type { Notice, NoticeValues } from '../../../locales/server/notices';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
+import { refusal } from '../../platform/refusals/Refusal';
 import { lockPerson } from '../members/person';
 import { notify } from '../notifications/notify';
 import { postEarning, postReversal } from '../points/ledger';
@@ -15,6 +16,12 @@ import { type ReceiptRow, receipts } from './tables';
 export async function lockClaim(tx: Database, { id, memberId }: ReceiptRow): Promise<ReceiptRow> {
   await lockPerson(tx, memberId);
   return single(await tx.select().from(receipts).where(eq(receipts.id, id)).for('no key update'));
+}
+
+export function requireInReview(receipt: ReceiptRow): ReceiptRow {
+  if (receipt.status === 'in_review') return receipt;
+  if (receipt.status === 'pending') throw refusal(409, 'still_pending').with({ retryAfterSeconds: 1 });
+  throw refusal(409, receipt.rejectCode === 'withdrawn' ? 'already_decided.withdrawn' : 'already_decided');
 }
 
 export async function changeClaim(tx: Database, id: string, changes: Partial<ReceiptRow>): Promise<void> {

@@ -14,7 +14,16 @@ export async function eraseReceipts(tx: Database, memberId: string): Promise<str
     .where(and(isTheirs, inArray(receipts.status, ['pending', 'in_review'])));
   await tx
     .update(receipts)
-    .set({ imageKey: null, receiptNo: null, reading: null, correctedFrom: null, rejectReason: null, deviceHash: null })
+    .set({
+      imageKey: null,
+      receiptNo: null,
+      reading: null,
+      offer: null,
+      earlierVersions: [],
+      correctedFrom: null,
+      rejectReason: null,
+      deviceHash: null,
+    })
     .where(isTheirs);
   await tx
     .delete(receiptTranscripts)

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, count, desc, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { claimDay } from '../../../domain/claims/claim';
+import type { OwnClaim } from '../../../domain/claims/receipt';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
@@ -23,9 +24,13 @@ export const REFUSED_WITH_PHOTO = sql`(${receipts.isRefused} and ${receipts.imag
 export const CAN_TAKE_UP = sql<boolean>`(${REFUSED_WITH_PHOTO}
   and not exists (select from receipts holder where ${withSameNumber(holder)} and ${holdsItsNumber(holder)}))`;
 
+const OWN_CLAIM = sql<OwnClaim | null>`case when ${receipts.rejectCode} = 'already_submitted' then (
+  select json_build_object('id', ${holder.id}, 'status', ${holder.status}) from receipts holder
+  where ${withSameNumber(holder)} and ${holdsItsNumber(holder)} and ${holder.memberId} = ${receipts.memberId}) end`;
+
 const selectReceipts = (db: Database) =>
   db
-    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name, canTakeUp: CAN_TAKE_UP })
+    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name, canTakeUp: CAN_TAKE_UP, ownClaim: OWN_CLAIM })
     .from(receipts)
     .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
     .innerJoin(malls, eq(malls.id, receipts.mallId));

@@ -1,16 +1,19 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { type Reading, REVIEW_REASONS, type ReviewReason, type Verdict } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
 import { checkStoredPhoto } from '../tills/checkStoredPhoto';
 import { routineCheckFor } from './allowance';
 import { approve, changeClaim, lockClaim } from './decisions';
-import { lookAlikeIds, photoFingerprint, readingFingerprints, recordFingerprints } from './fingerprints';
-import { type ReceiptRow, receipts } from './tables';
+import { photoFingerprint, readingFingerprints, recordFingerprints } from './fingerprints';
+import { offerFor } from './offer';
+import { isRepeat } from './repeats';
+import { type ReceiptRow, receipts, versionOf } from './tables';
 import { keepTranscript } from './teachTills';
 
 const STUCK_AFTER_MS = 10 * MINUTE_MS;
@@ -22,18 +25,20 @@ function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null
 }
 
 async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, verdict: Verdict | null): Promise<unknown> {
-  const { reasons, reading } = verdict ?? { reasons: ['reader_failed' as const], reading: null };
+  const { reasons, reading } = verdict ?? { reasons: ['reader_failed' as const], reading: claim.reading };
   const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(claim.tenantId, reading) : [])];
   const mall = await requireMall(ctx.db, claim.mallId);
+  const offer = verdict && (await offerFor(ctx.db, claim, verdict));
   return ctx.db.transaction(async tx => {
     const receipt = await lockClaim(tx, claim);
-    if (receipt.status !== 'pending') return;
+    // A job that ran twice may bring the verdict on fields that have been corrected since.
+    if (receipt.status !== 'pending' || versionOf(receipt) !== versionOf(claim)) return;
     await recordFingerprints(tx, receipt.id, fingerprints);
     if (verdict) await keepTranscript(tx, receipt.id, verdict);
 
     const doubts = new Set([...receipt.reviewReasons, ...reasons, ...limitsBroken(ctx, receipt, reading)]);
     if (receipt.numberKey === null) doubts.add('no_number');
-    if ((await lookAlikeIds(tx, receipt).limit(1)).length > 0) doubts.add('repeat');
+    if (await isRepeat(tx, receipt)) doubts.add('repeat');
     if (doubts.size === 0) {
       const routineCheck = await routineCheckFor(tx, ctx, receipt, mall);
       if (typeof routineCheck !== 'string')
@@ -42,7 +47,8 @@ async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | nu
     }
 
     const reviewReasons = REVIEW_REASONS.filter(reason => doubts.has(reason));
-    return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, reading, sentToReviewAt: ctx.now() });
+    const sentToReviewAt = receipt.sentToReviewAt ?? ctx.now();
+    return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, reading, offer, sentToReviewAt });
   });
 }
 
@@ -65,10 +71,16 @@ export const readClaimJob: Job<{ receiptId: string }> = {
   run: (ctx, { receiptId }, attempt) => readClaim(ctx, receiptId, attempt),
 };
 
+/** Sends a locked claim that is in review through the check of a new one. The caller wakes the job. */
+export async function checkAgain(tx: Database, ctx: Context, receiptId: string): Promise<void> {
+  await changeClaim(tx, receiptId, { status: 'pending', reviewReasons: [], offer: null, requeuedAt: null, recheckedAt: ctx.now() });
+  await ctx.jobs.enqueue(tx, readClaimJob, { receiptId });
+}
+
 /** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
 export async function rescueStuckClaims(ctx: Context): Promise<void> {
   const longAgo = addMs(ctx.now(), -STUCK_AFTER_MS);
-  const isWaitingLong = and(lt(receipts.createdAt, longAgo), or(isNull(receipts.requeuedAt), lt(receipts.requeuedAt, longAgo)));
+  const isWaitingLong = sql`greatest(${receipts.createdAt}, ${receipts.recheckedAt}, ${receipts.requeuedAt}) < ${longAgo.toISOString()}`;
   const stuck = await ctx.db
     .select()
     .from(receipts)

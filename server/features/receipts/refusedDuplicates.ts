@@ -34,7 +34,7 @@ export async function firstRefusalOf(tx: Database, claim: Numbered & { memberId:
   return first;
 }
 
-/** Once a claim has been rejected or reversed: if that freed its number, tells each member who was refused for it. */
+/** Once a claim has been rejected, reversed or corrected: if that freed its number, tells each member who was refused for it. */
 export async function announceFreedNumber(tx: Database, ctx: Context, { receipt, tenantName }: NamedReceipt): Promise<void> {
   const refused = await tx
     .select()

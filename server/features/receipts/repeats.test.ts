@@ -1,10 +1,10 @@
-import type { Reading } from '../../../domain/claims/reading';
+import type { Reading, ReviewReason } from '../../../domain/claims/reading';
 import { claimsOn, freshNumber } from '../../../tests/api/claims';
 import { anyPhoto, WIB_MALL, WIB_SHOP } from '../../../tests/api/fixtures';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 
 const server = setUpServer();
-const { submit, readAs, settled, inReview } = claimsOn(server);
+const { submit, readAs, showPaper, settled, inReview, corrected, withdraw } = claimsOn(server);
 let member: MemberClient;
 let other: MemberClient;
 let staff: MemberClient;
@@ -84,6 +84,89 @@ describe('a paper that was claimed before', () => {
   });
 });
 
+describe('a paper whose earlier claim ended unpaid', () => {
+  type Paper = ReturnType<typeof showPaper>;
+  const end = (id: string, how: string, by = member) =>
+    how === 'withdrawn'
+      ? withdraw(by, id)
+      : staff.post(`/staff/receipts/${id}/reject`, how === 'typed' ? { reason: 'No' } : { preset: how });
+  const statusOf = async (paper: Paper, by = member) => (await settled(by, showPaper(paper))).status;
+
+  async function slip(how: string, marks: ReviewReason[] = [], paper?: Paper) {
+    const shown = showPaper(paper, marks);
+    await end((await settled(member, { ...shown, amountIdr: 55_000 })).id, how);
+    return shown;
+  }
+
+  test.each<[string, ReviewReason[], string]>([
+    ['withdrawn', [], 'auto_approved'],
+    ['withdrawn', ['card_slip'], 'auto_approved'],
+    ['details_differ', [], 'auto_approved'],
+    ['photo_unclear', ['unreadable'], 'auto_approved'],
+    ['not_a_receipt', ['copy'], 'auto_approved'],
+    ['not_a_receipt', [], 'in_review'],
+    ['not_paid', [], 'in_review'],
+    ['other_shop', [], 'in_review'],
+    ['typed', [], 'in_review'],
+    ['withdrawn', ['void'], 'in_review'],
+    ['withdrawn', ['sums_differ'], 'in_review'],
+    ['details_differ', ['return'], 'in_review'],
+  ])('as %s, marked %j, is then %s', async (how, marks, status) => {
+    expect(await statusOf(await slip(how, marks))).toBe(status);
+  });
+
+  test('is paid once for the very same photo, from an alias too, and is a repeat for a stranger', async () => {
+    const [first, alias] = await server.addPerson(2);
+    const [paper, photo] = [showPaper(), await anyPhoto()];
+    await withdraw(first!, (await settled(first!, { ...paper, amountIdr: 55_000 }, photo)).id);
+    expect((await settled(alias!, paper, photo)).status).toBe('auto_approved');
+    expect(await statusOf({ ...paper, purchaseDate: '2027-01-05' }, first)).toBe('in_review');
+    expect(await statusOf(await slip('withdrawn'), other)).toBe('in_review');
+  });
+
+  test('is not tried out more than twice', async () => {
+    const twice = await slip('withdrawn', [], await slip('withdrawn'));
+    const thrice = await slip('withdrawn', [], await slip('photo_unclear', [], await slip('withdrawn')));
+    expect([await statusOf(twice), await statusOf(thrice)]).toEqual(['auto_approved', 'in_review']);
+  });
+
+  test('keeps a doubt about its sale that a correction hid', async () => {
+    const paper = showPaper({}, ['sums_differ']);
+    const { id } = await settled(member, paper);
+    showPaper(paper);
+    await corrected(member, id, { amountIdr: 55_000 });
+    await withdraw(member, id);
+    expect(await statusOf(paper)).toBe('in_review');
+  });
+
+  test('still repeats what the withdrawn claim repeated', async () => {
+    const photo = await anyPhoto();
+    const paid = showPaper();
+    await settled(member, paid);
+    await withdraw(member, (await settled(member, showPaper({ ...paid, purchaseDate: '2027-01-05' }), photo)).id);
+    expect((await settled(member, showPaper(), photo)).doubts).toEqual(['repeat']);
+  });
+
+  test('stays a repeat when staff found fault with what the reader had passed, or took its points back', async () => {
+    const large = showPaper({ amountIdr: 3_500_000 });
+    await end((await settled(member, large)).id, 'details_differ');
+    expect((await settled(member, large)).doubts).toEqual(['repeat']);
+
+    const paper = showPaper();
+    await staff.post(`/staff/receipts/${(await settled(member, paper)).id}/reverse`, { preset: 'details_differ' });
+    expect(await statusOf({ ...paper, purchaseDate: '2027-01-05' })).toBe('in_review');
+  });
+
+  test('is paid as the wrong claim is withdrawn, if the right one was sent first', async () => {
+    const paper = showPaper();
+    const wrong = await settled(member, { ...paper, receiptNo: 'X-1' });
+    const right = await settled(member, paper);
+    await withdraw(member, wrong.id);
+    await server.runJobs();
+    expect([right.doubts, (await member.get(`/me/receipts/${right.id}`)).body.status]).toEqual([['repeat'], 'auto_approved']);
+  });
+});
+
 describe('a claim that is refused as already submitted', () => {
   const own = async (id: string) => (await member.get(`/me/receipts/${id}`)).body;
   const takeUp = (id: string) => member.post(`/me/receipts/${id}/take-up`);
@@ -128,6 +211,34 @@ describe('a claim that is refused as already submitted', () => {
     await staff.post(`/staff/receipts/${theftId}/reverse`, { preset: 'not_genuine' });
     expect((await submit(await server.addMember(), fields)).body.code).toBe('too_old');
     expect((await submit(member, fields)).body.status).toBe('pending');
+  });
+
+  test.each([
+    ['withdraws it', (id: string) => withdraw(other, id)],
+    ['corrects its number', (id: string) => corrected(other, id, { receiptNo: freshNumber() })],
+    ['is given another number by staff', (id: string) => staff.post(`/staff/receipts/${id}/approve`, { receiptNo: freshNumber() })],
+  ])('can be taken up once the other member %s', async (_, free) => {
+    const { theftId, refused } = await stolen(inReview);
+    await free(theftId);
+    expect([(await own(refused.id)).canTakeUp, await titles()]).toEqual([true, ['You can claim your receipt now']]);
+  });
+
+  test('lends its first date to no other receipt by a correction', async () => {
+    const { fields, theftId } = await stolen(inReview);
+    await server.travelDays(20);
+    await withdraw(other, theftId);
+    const { id } = await settled(member, fields);
+    expect((await corrected(member, id, { receiptNo: freshNumber() })).code).toBe('too_old');
+    expect((await corrected(member, id, { amountIdr: 240_000 })).version).toBe(2);
+  });
+
+  test("names the claim that holds its number only when that is the member's own", async () => {
+    const { id, receiptNo } = await settled(member);
+    const ownClaim = { id, status: 'auto_approved' };
+    const { body } = await submit(member, { receiptNo });
+    expect([body.ownClaim, (await own(body.receiptId)).ownClaim]).toEqual([ownClaim, ownClaim]);
+    const refusal = (await submit(other, { receiptNo })).body;
+    expect([refusal.ownClaim, (await other.get(`/me/receipts/${refusal.receiptId}`)).body.ownClaim]).toEqual([undefined, null]);
   });
 
   test('keeps its first date no longer than its photo', async () => {

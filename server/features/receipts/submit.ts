@@ -1,22 +1,24 @@
 import { and, eq } from 'drizzle-orm';
 import type { receiptsApi } from '../../../domain/api/receipts';
+import { uuidParams } from '../../../domain/api/schemas';
 import { type Claim, DAILY_LIMIT_CODE, duplicateKey, type RefusalCode } from '../../../domain/claims/claim';
 import { termsOf } from '../../../domain/programme/limits';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { JsonCall } from '../../platform/http/Router';
+import { answerGivenTo } from '../../platform/idempotency/runIdempotently';
 import { reencodeImage } from '../../platform/media/images';
-import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
+import { firstOrNotFound, notFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
 import { requireMall } from '../malls/queries';
 import { lockActivePerson } from '../members/person';
 import { changeClaim } from './decisions';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
 import { presentReceipt } from './present';
-import { dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
+import { awaitOwnReceipt, dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
 import { readClaimJob } from './readClaim';
 import { firstRefusalOf, mayKeepPhoto } from './refusedDuplicates';
-import { brokenRule, claimRefusal } from './rules';
+import { brokenRule, claimRefusal, duplicateRefusal, holderOf } from './rules';
 import { receipts } from './tables';
 
 function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal {
@@ -48,9 +50,10 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   const row = { mallId: mall.id, ...claimed, ...termsOf(first ?? terms), ...origin };
 
   async function refuse(rejectCode: RefusalCode, keepsPhoto = false): Promise<Refusal> {
+    const answer = rejectCode === 'already_submitted' ? duplicateRefusal(row, await holderOf(tx, row)) : claimRefusal(rejectCode, row);
     const outcome = { status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
     const refused = { ...row, ...outcome, imageKey: keepsPhoto ? imageKey : null };
-    return claimRefusal(rejectCode, row).with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+    return answer.with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
   }
 
   const broken = brokenRule(shop, mall.id, row, row.firstSubmittedAt ?? createdAt);
@@ -67,7 +70,7 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   if (claimsLeft === 0) throw dailyLimit(ctx, createdAt, resetsAt);
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
-  return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false };
+  return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null };
 }
 
 /** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */
@@ -81,7 +84,7 @@ export async function submitClaim(ctx: Context, call: JsonCall<typeof receiptsAp
     const answer = await transact(async tx => {
       await lockActivePerson(tx, caller.id);
       const stored = await storeClaim(tx, ctx, call, body, imageKey);
-      return stored instanceof Refusal ? stored : presentReceipt(stored, language);
+      return stored instanceof Refusal ? stored : presentReceipt(ctx, stored, language);
     });
     isHeld = answer.imageKey === imageKey;
     ctx.jobs.wake(readClaimJob);
@@ -89,6 +92,16 @@ export async function submitClaim(ctx: Context, call: JsonCall<typeof receiptsAp
   } finally {
     if (!isHeld) await removeUnclaimedPhotos(ctx, [imageKey]).catch((err: unknown) => ctx.log.warn({ err }, 'photo left for tonight'));
   }
+}
+
+/** For a phone whose answer was lost: the claim as it stands now, or the same refusal. */
+export async function findUpload(ctx: Context, memberId: string, key: string): Promise<NamedReceipt> {
+  const answer = await answerGivenTo(ctx.db, memberId, key);
+  if (answer instanceof Refusal) throw answer;
+  // The key may be that of another kind of request.
+  const claim = uuidParams.safeParse(answer).data;
+  if (!claim) throw notFound();
+  return awaitOwnReceipt(ctx.db, memberId, claim.id, 0);
 }
 
 /** The refused claim hands its photo to a new one, which is checked like any other. A refusal leaves the first as it was. */
@@ -101,7 +114,7 @@ export async function takeUpClaim(ctx: Context, call: JsonCall<typeof receiptsAp
     if (!refused.isRefused || !imageKey) throw refusal(409, 'nothing_to_take_up');
     const stored = await storeClaim(tx, ctx, call, { ...refused, receiptNo: receiptNo ?? '' }, imageKey);
     if (stored instanceof Refusal) throw stored.with({ receiptId: refused.id });
-    return presentReceipt(stored, language);
+    return presentReceipt(ctx, stored, language);
   });
   ctx.jobs.wake(readClaimJob);
   return answer;

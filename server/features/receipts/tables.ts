@@ -1,6 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { ReceiptStatus } from '../../../domain/claims/claim';
+import type { Offer } from '../../../domain/claims/correction';
 import type { Reading, ReviewReason } from '../../../domain/claims/reading';
 import { FREEING_PRESETS, type RejectCode } from '../../../domain/claims/rejection';
 import type { Transcript } from '../../../domain/claims/till';
@@ -15,6 +16,12 @@ export interface ClaimedFields {
   receiptNo: string | null;
   purchaseDate: string;
   amountIdr: number;
+}
+
+/** What a claim said until its member corrected it, and why that was in review. */
+interface EarlierVersion extends ClaimedFields {
+  reviewReasons: ReviewReason[];
+  replacedAt: string;
 }
 
 const FREEING = sql.raw(FREEING_PRESETS.map(preset => `'${preset}'`).join(', '));
@@ -65,6 +72,13 @@ export const receipts = pgTable(
     reading: jsonb().$type<Reading>(),
     reviewReasons: textList<ReviewReason>(),
     sentToReviewAt: instant(),
+    offer: jsonb().$type<Offer>(),
+    /** Oldest first. */
+    earlierVersions: jsonb().$type<EarlierVersion[]>().notNull().default([]),
+    /** When it last went from review back to `pending`. */
+    recheckedAt: instant(),
+    /** How many corrections were refused as already submitted. */
+    duplicateTries: integer().notNull().default(0),
     /** What the member typed, when staff corrected it. */
     correctedFrom: jsonb().$type<ClaimedFields>(),
 
@@ -108,6 +122,10 @@ export const receipts = pgTable(
 );
 
 export type ReceiptRow = typeof receipts.$inferSelect;
+
+export const versionOf = ({ earlierVersions }: ReceiptRow) => earlierVersions.length + 1;
+
+export const IS_WITHDRAWN = sql<boolean>`(${receipts.rejectCode} is not distinct from 'withdrawn')`;
 
 /** Less its partial refunds. */
 export const NET_AMOUNT = sql<number>`(${receipts.amountIdr} - ${receipts.refundedIdr})`;

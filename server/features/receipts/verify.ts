@@ -22,4 +22,11 @@ const AGAINST_THE_LEDGER = sql`
     or l.charged not between lost - l.lapsed and least(lost, r.points - l.lapsed)
     or l.qualifying > r.points - lost`;
 
-export const verifyReceipts = ({ db }: Context) => disagreementsIn(db, [AGAINST_THE_LEDGER]);
+// The minute allows for the clocks of two nodes.
+const CHANGED_TOO_LATE = sql`
+  select format('Receipt %s: its member %s it, but not before it was decided.', id, case when is_withdrawn then 'withdrew' else 'corrected' end) as problem
+  from receipts, lateral (select reject_code = 'withdrawn' as is_withdrawn) claim
+  where (earlier_versions -> -1 ->> 'replacedAt')::timestamptz > decided_at + interval '1 minute'
+    or (is_withdrawn and (status <> 'rejected' or decided_by is not null or points > 0))`;
+
+export const verifyReceipts = ({ db }: Context) => disagreementsIn(db, [AGAINST_THE_LEDGER, CHANGED_TOO_LATE]);

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { duplicateKey, isApproved } from '../../../domain/claims/claim';
+import { isApproved } from '../../../domain/claims/claim';
+import type { Corrections } from '../../../domain/claims/correction';
 import type { StaffReason } from '../../../domain/claims/rejection';
-import type { Approval, Rejection, Reversal } from '../../../domain/claims/review';
+import type { Approval, ClaimRejection, Rejection, Reversal } from '../../../domain/claims/review';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
@@ -11,14 +12,13 @@ import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { keepAlias } from '../malls/aliases';
 import { lockPerson } from '../members/person';
 import { isUnseen } from '../receipts/allowance';
-import { approve, changeClaim, lockClaim, refund, reject, reverse } from '../receipts/decisions';
+import { changeFields, compareFields } from '../receipts/changeFields';
+import { approve, changeClaim, lockClaim, refund, reject, requireInReview, reverse } from '../receipts/decisions';
 import { numberFingerprints, recordFingerprints } from '../receipts/fingerprints';
-import { namedReceipt, tenantAndMall } from '../receipts/queries';
-import { brokenRule, claimRefusal } from '../receipts/rules';
-import { type ClaimedFields, type ReceiptRow, receipts } from '../receipts/tables';
+import { namedReceipt } from '../receipts/queries';
+import { type ReceiptRow, receipts } from '../receipts/tables';
 import { unlearn } from '../tills/examples';
-
-const UNIQUE_VIOLATION = '23505';
+import { requireSeenVersion } from './versions';
 
 const aboutClaim = ({ id, mallId, memberId }: ReceiptRow) => ({ targetId: id, mallIds: [mallId], memberId });
 
@@ -28,34 +28,22 @@ async function takeClaim(tx: Database, staff: Staff, id: string): Promise<Receip
   return lockClaim(tx, receipt);
 }
 
-async function takeClaimInReview(tx: Database, staff: Staff, id: string): Promise<ReceiptRow> {
-  const receipt = await takeClaim(tx, staff, id);
-  if (receipt.status !== 'in_review')
-    throw receipt.status === 'pending' ? refusal(409, 'still_pending').with({ retryAfterSeconds: 1 }) : refusal(409, 'already_decided');
+async function takeClaimInReview(tx: Database, staff: Staff, id: string, version: number | undefined): Promise<ReceiptRow> {
+  const receipt = requireInReview(await takeClaim(tx, staff, id));
+  await requireSeenVersion(tx, staff.id, receipt, version);
   return receipt;
 }
 
-/** The rules run again, on the claim's own terms and as of when it was submitted. Returns the names of the fields that changed. */
-async function correct(tx: Database, receipt: ReceiptRow, { receiptNo: typed, alias: _alias, ...changes }: Approval) {
-  const { tenantId, receiptNo, purchaseDate, amountIdr } = receipt;
-  const before: ClaimedFields = { tenantId, receiptNo, purchaseDate, amountIdr };
-  const after = { ...before, ...changes, ...(typed !== undefined && { receiptNo: duplicateKey(typed) && typed }) };
-  const corrected = (Object.keys(before) as (keyof ClaimedFields)[]).filter(field => before[field] !== after[field]);
-  if (corrected.length > 0) {
-    const submittedAt = receipt.firstSubmittedAt ?? receipt.createdAt;
-    const shop = await tenantAndMall(tx, after.tenantId);
-    const broken = shop ? brokenRule(shop, receipt.mallId, { ...receipt, ...after }, submittedAt) : 'tenant_not_in_mall';
-    if (broken) throw claimRefusal(broken, receipt);
-    await changeClaim(tx, receipt.id, { ...after, numberKey: duplicateKey(after.receiptNo), correctedFrom: before }).catch(
-      (error: { cause?: { code?: string } }) =>
-        Promise.reject(error.cause?.code === UNIQUE_VIOLATION ? claimRefusal('already_submitted', receipt) : error)
-    );
-  }
-  return { receipt: { ...receipt, ...after }, corrected };
+/** Also returns the names of the fields that changed. */
+async function correct(tx: Database, ctx: Context, receipt: ReceiptRow, corrections: Corrections) {
+  const { before, after, changed } = compareFields(receipt, corrections);
+  const refused = changed.length > 0 && (await changeFields(tx, ctx, receipt, { ...after, correctedFrom: before }));
+  if (refused) throw refused;
+  return { receipt: { ...receipt, ...after }, corrected: changed };
 }
 
 export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id: string, approval: Approval) {
-  const { receipt, corrected } = await correct(tx, await takeClaimInReview(tx, staff, id), approval);
+  const { receipt, corrected } = await correct(tx, ctx, await takeClaimInReview(tx, staff, id, approval.version), approval);
   const { alias } = approval;
   // What staff vouch for counts as read, so that a clear photo of an unreadable receipt is not paid again.
   await recordFingerprints(tx, id, numberFingerprints(receipt.amountIdr, receipt.purchaseDate, [receipt.receiptNo]));
@@ -68,8 +56,8 @@ export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id:
 
 const reasonOf = ({ preset, reason }: Rejection): StaffReason => ({ preset: preset ?? null, typed: reason || null });
 
-export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: Rejection) {
-  const receipt = await takeClaimInReview(tx, staff, id);
+export async function rejectClaim(tx: Database, ctx: Context, staff: Staff, id: string, rejection: ClaimRejection) {
+  const receipt = await takeClaimInReview(tx, staff, id, rejection.version);
   await audit(tx, {
     staffId: staff.id,
     action: 'receipt.reject',

@@ -6,6 +6,7 @@ import { rejectClaim, reverseClaim } from './decide';
 import { claimCase, decidedClaims, presentToStaff, reviewQueue } from './lists';
 import { reviewSummary } from './summary';
 import { tillStandings } from './tillStandings';
+import { forgetShownVersions } from './versions';
 
 export const reviewFeature: Feature = {
   routes(router, ctx) {
@@ -21,4 +22,5 @@ export const reviewFeature: Feature = {
       call.transact(async tx => presentToStaff(ctx, call, await reverseClaim(tx, ctx, call.caller, call.params.id, call.body)))
     );
   },
+  nightly: forgetShownVersions,
 };

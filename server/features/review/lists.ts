@@ -23,8 +23,9 @@ import { isUnseen } from '../receipts/allowance';
 import { lookAlikeIds } from '../receipts/fingerprints';
 import { presentReceipt } from '../receipts/present';
 import { namedReceipt, type NamedReceipt, receiptPage, REFUSED_WITH_PHOTO, withSameNumber } from '../receipts/queries';
-import { holdsItsNumber, receipts } from '../receipts/tables';
+import { holdsItsNumber, type ReceiptRow, receipts } from '../receipts/tables';
 import { learnFromClaim } from '../receipts/teachTills';
+import { recordShown } from './versions';
 
 const RELATED = { limit: 5 };
 const IN_REVIEW = sql`${receipts.status} = 'in_review'`;
@@ -35,7 +36,7 @@ export const eachReason = sql<ReviewReason>`unnest(${receipts.reviewReasons})`;
 export const ANSWER_DUE_AT = sql`${receipts.createdAt} + ${receipts.reviewDays} * interval '24 hours'`;
 
 export const presentToStaff = (ctx: Context, { caller, language }: { caller: Staff; language: Language }, named: NamedReceipt) => ({
-  ...presentReceipt(named, language),
+  ...presentReceipt(ctx, named, language),
   isOverdue: named.receipt.status === 'in_review' && answerDueAt(named.receipt.createdAt, named.receipt) < ctx.now(),
   terms: termsOf(named.receipt),
   isOwn: isOwn(caller, named.receipt),
@@ -80,6 +81,11 @@ export async function reviewQueue(ctx: Context, call: Call<typeof reviewApi.queu
       .groupBy(sql`1`)
       .orderBy(desc(count()), sql`1`),
   ]);
+  await recordShown(
+    ctx.db,
+    call.caller.id,
+    page.items.map(({ receipt }) => receipt)
+  );
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)), counts: { ...totals, reasons } };
 }
 
@@ -110,6 +116,12 @@ export async function decidedClaims(ctx: Context, call: Call<typeof reviewApi.de
   return { ...page, items: page.items.map(named => presentToStaff(ctx, call, named)) };
 }
 
+async function earlierVersionsOf(db: Database, { earlierVersions }: ReceiptRow) {
+  const tenantIds = earlierVersions.map(({ tenantId }) => tenantId);
+  const named = await db.select({ id: tenants.id, name: tenants.name }).from(tenants).where(inArray(tenants.id, tenantIds));
+  return earlierVersions.map(version => ({ ...version, tenantName: single(named.filter(({ id }) => id === version.tenantId)).name }));
+}
+
 export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) {
   const named = await namedReceipt(ctx.db, call.params.id);
   const { id, memberId, mallId, tenantId, reading } = call.caller.require(named.receipt);
@@ -125,9 +137,11 @@ export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) 
     suspensionOf(ctx.db, memberId),
     namesakeOf(ctx.db, { id: tenantId, mallId, name: named.tenantName }, reading?.heading ? [reading.heading] : []),
   ]);
+  await recordShown(ctx.db, call.caller.id, [named.receipt]);
   const present = (other: NamedReceipt) => presentToStaff(ctx, call, other);
   return {
     ...present(named),
+    earlierVersions: await earlierVersionsOf(ctx.db, named.receipt),
     member: { ...single(member), isSuspended: suspension !== null },
     headingTenantName: namesake ?? null,
     lookAlikes: lookAlikes.items.map(present),

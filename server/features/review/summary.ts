@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, isNotNull, not, type SQL, sql } from 'drizzle-orm';
 import type { reviewApi } from '../../../domain/api/review';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Staff } from '../../platform/access/Staff';
@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import type { Call } from '../../platform/http/Router';
 import { tenants } from '../malls/tables';
-import { receipts } from '../receipts/tables';
+import { IS_WITHDRAWN, receipts } from '../receipts/tables';
 import { ANSWER_DUE_AT, atTheirMalls, eachReason } from './lists';
 
 const TENANTS_SHOWN = 10;
@@ -17,9 +17,12 @@ const byStaff = isNotNull(receipts.decidedBy);
 
 export const AUTO_APPROVED_COUNT = countOf(sql`(${receipts.points} > 0 and not ${byStaff})`);
 
-/** The claims of the last days whose photo has been read. */
+const sentWithin = (ctx: Context, staff: Staff, days: number) =>
+  and(atTheirMalls(staff), gte(receipts.createdAt, addMs(ctx.now(), -days * DAY_MS)));
+
+/** The claims of the last days whose photo has been read. A withdrawn one is mostly sent again, and would count twice. */
 export const checkedWithin = (ctx: Context, staff: Staff, days: number) =>
-  and(atTheirMalls(staff), gte(receipts.createdAt, addMs(ctx.now(), -days * DAY_MS)), sql`${receipts.status} <> 'pending'`);
+  and(sentWithin(ctx, staff, days), sql`${receipts.status} <> 'pending'`, not(IS_WITHDRAWN));
 
 export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof reviewApi.summary>) {
   const inPeriod = checkedWithin(ctx, caller, query.days);
@@ -28,6 +31,7 @@ export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof
     .select({
       claims: count(),
       autoApproved: AUTO_APPROVED_COUNT,
+      corrected: countOf(sql`(${receipts.earlierVersions} <> '[]')`),
       decidedByStaff: count(receipts.decidedBy),
       decidedLate: countOf(sql`(${byStaff} and ${receipts.decidedAt} > ${ANSWER_DUE_AT})`),
       medianDecisionMinutes: sql<number | null>`percentile_cont(0.5) within group (order by ${minutes}) filter (where ${byStaff})`,
@@ -35,7 +39,10 @@ export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof
     .from(receipts)
     .where(inPeriod);
 
-  const reviewed = and(inPeriod, isNotNull(receipts.sentToReviewAt));
+  const withdrawn = await ctx.db.$count(receipts, and(sentWithin(ctx, caller, query.days), IS_WITHDRAWN));
+
+  // One that a correction got approved never took staff's time.
+  const reviewed = and(inPeriod, isNotNull(receipts.sentToReviewAt), sql`cardinality(${receipts.reviewReasons}) > 0`);
   const busiest = await ctx.db
     .select({ tenantId: tenants.id, tenantName: tenants.name, reviewed: count() })
     .from(receipts)
@@ -54,6 +61,7 @@ export async function reviewSummary(ctx: Context, { caller, query }: Call<typeof
 
   return {
     ...single(totals),
+    withdrawn,
     tenants: busiest.map(row => ({ ...row, reasons: reasons.filter(({ tenantId }) => tenantId === row.tenantId) })),
   };
 }

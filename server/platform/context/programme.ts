@@ -14,6 +14,7 @@ export interface Programme {
   /** The share of automatic approvals that staff are asked to confirm. */
   spotCheckPercent: number;
   refusedPhotoDays: number;
+  correctionsPerClaim: number;
   soloLimits: SoloLimits;
   /** What the books count a point as worth. */
   pointValueIdr: number;
@@ -41,6 +42,7 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
   },
   spotCheckPercent: settings.SPOT_CHECK_PERCENT,
   refusedPhotoDays: settings.REFUSED_PHOTO_DAYS,
+  correctionsPerClaim: settings.CORRECTIONS_PER_CLAIM,
   soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
   pointValueIdr: settings.POINT_VALUE_IDR,
   isDemo,

@@ -37,6 +37,8 @@ function fromStored(answer: StoredAnswer): unknown {
 /** A refusal that says when to try again is not the last word, so it is not remembered. */
 const isFinal = (error: unknown): error is Refusal => error instanceof Refusal && error.details.retryAfterSeconds === undefined;
 
+const keyOf = (memberId: string, key: string) => and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
+
 const claimKey = statement<{ memberId: string; key: string; requestHash: string; at: string }, { key: string }>(
   'idempotency_claim',
   sql`
@@ -53,16 +55,21 @@ const storeAnswer = statement<{ memberId: string; key: string; answer: string }>
   where member_id = ${sql.placeholder('memberId')} and key = ${sql.placeholder('key')}`
 );
 
+/** What the request with this key was answered: a value or a Refusal. Undefined while none has been. */
+export async function answerGivenTo(db: Database, memberId: string, key: string): Promise<unknown> {
+  const [first] = await db.select().from(idempotencyKeys).where(keyOf(memberId, key));
+  return first?.answer ? fromStored(first.answer) : undefined;
+}
+
 async function firstOutcome(ctx: Context, memberId: string, key: string, request: unknown, work: (tx: Database) => Promise<unknown>) {
   const requestHash = sha256(JSON.stringify(hashable(request)));
-  const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
 
   const attempt = (produce: typeof work) =>
     ctx.db.transaction(async tx => {
       // A concurrent repeat waits here until the first one commits.
       const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
       if (claimed.length === 0) {
-        const first = single(await tx.select().from(idempotencyKeys).where(thisKey));
+        const first = single(await tx.select().from(idempotencyKeys).where(keyOf(memberId, key)));
         return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : refusal(422, 'idempotency_key_reused');
       }
       const outcome = await produce(tx);
