@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import english from './locales/en/system.json';
 
 const APP_ID = 'id.mallloyalty.app';
@@ -24,7 +25,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: BLUE },
     // Queued receipts and cached vouchers stay on this phone.
     allowBackup: false,
-    // The system's photo picker and calendar form need no permission, and a rough position is enough to sort malls.
+    // The system's photo picker and calendar form need no permission, nor does brightening the app's own window.
+    // A rough position is enough to sort malls.
     blockedPermissions: [
       'ACCESS_FINE_LOCATION',
       'READ_CALENDAR',
@@ -32,10 +34,13 @@ const config: ExpoConfig = {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
     ].map(name => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    // iOS 27 ends an app at launch unless it has adopted the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { photosPermission: prompts.NSPhotoLibraryUsageDescription, cameraPermission, microphonePermission: false }],
@@ -45,7 +50,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links the motion API, and the App Store refuses an upload that doesn't explain it.
+        motionUsagePermission: prompts.NSMotionUsageDescription,
       },
     ],
     [
@@ -66,4 +72,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Notifications are raised on the phone, so the push entitlement that expo-notifications adds would go unused.
+export default withEntitlementsPlist(config, mod => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});
