@@ -22,7 +22,13 @@ const signInLinkSchema = z.object({
   code_challenge: z.string().regex(/^[\w-]{43}$/),
   code_challenge_method: z.literal('S256'),
   ui_locales: z.string().max(100).optional(),
+  /** Opens at the code, if one that was sent for this challenge can still be entered. */
+  resume: z.literal('1').optional(),
   request: z.guid().optional(),
+  resent: z
+    .string()
+    .regex(/^\d{1,2}$/)
+    .optional(),
 });
 export type SignInLink = z.infer<typeof signInLinkSchema>;
 

@@ -125,6 +125,69 @@ describe('the sign-in page', () => {
     expect([(await exchange()).status, (await exchange()).status]).toEqual([200, 422]);
   });
 
+  describe('with a second code', () => {
+    const follow = async (url: string, fields: Record<string, string>) => String((await submit(url, fields)).headers.location);
+    const textOf = async (answer: Promise<{ body: unknown }>) => String((await answer).body);
+
+    async function askTwice(address: string, minutesApart = 1) {
+      const firstStep = await follow(link(), { address });
+      const first = lastCode;
+      server.now = addMs(server.now, minutesApart * MINUTE_MS);
+      const step = await follow(firstStep, { address });
+      return { firstStep, step, first, second: lastCode };
+    }
+
+    test('says each time that it was sent', async () => {
+      const { firstStep, step } = await askTwice('told@example.org');
+      expect(await textOf(server.guest.get(firstStep))).not.toContain('on its way');
+      expect(await textOf(server.guest.get(step))).toContain('A new code is on its way, 2 in all');
+      expect(await textOf(server.guest.get(await follow(step, { address: 'told@example.org' })))).toContain('3 in all');
+    });
+
+    test('takes the earlier one too, and only one of the two when both come at once', async () => {
+      const { step, first } = await askTwice('slow@example.org');
+      expect(await follow(step, { code: first })).toContain(`${redirectUri}?code=`);
+      const both = await askTwice('slow@example.org');
+      const answers = await Promise.all([both.first, both.second].map(code => submit(both.step, { code })));
+      expect(answers.map(({ status }) => status).sort()).toEqual([303, 422]);
+    });
+
+    test('calls an earlier one that has expired no longer valid', async () => {
+      const { step, first, second } = await askTwice('lapsed@example.org', 10);
+      expect(await textOf(submit(step, { code: first }))).toContain('no longer valid');
+      expect((await submit(step, { code: second })).status).toBe(303);
+    });
+
+    test("a wrong try counts against both, and not against another sign-in's code, which doesn't work here", async () => {
+      const address = 'guessed@example.org';
+      const otherStep = await follow(link({ code_challenge: sha256('other') }), { address });
+      const otherCode = lastCode;
+      const { firstStep, step, first } = await askTwice(address);
+      const guesses = await Promise.all(Array.from({ length: 5 }, () => submit(step, { code: otherCode })));
+      expect(guesses.map(({ status }) => status)).toEqual(Array(5).fill(422));
+      expect((await submit(firstStep, { code: first })).status).toBe(422);
+      expect((await submit(otherStep, { code: otherCode })).status).toBe(303);
+    });
+
+    test('stays at the code when no more may be sent', async () => {
+      const { step } = await askTwice('impatient@example.org');
+      for (let more = 0; more < 3; more++) await submit(step, { address: 'impatient@example.org' });
+      const { status, body } = await submit(step, { address: 'impatient@example.org' });
+      expect([status, String(body)]).toEqual([429, expect.stringContaining('name="code"')]);
+    });
+  });
+
+  test('resumes at the code that is awaited, and otherwise at the address', async () => {
+    const ownLink = link({ code_challenge: sha256('resumed') });
+    const resume = async () =>
+      String((await server.guest.get(String((await server.guest.get(`${ownLink}&resume=1`)).headers.location))).body);
+    expect(await resume()).toContain('Send code');
+    await submit(ownLink, { address: 'resumed@example.org' });
+    expect(await resume()).toContain('<strong>resumed@example.org');
+    server.now = addMs(server.now, 10 * MINUTE_MS);
+    expect(await resume()).toContain('Send code');
+  });
+
   test.each([{ codeVerifier: 'w'.repeat(64) }, { redirectUri: 'mallloyalty://other' }])('gives no token for %j', async change => {
     const code = (await authorize()).searchParams.get('code');
     expect((await server.guest.post('/auth/token', { code, codeVerifier, redirectUri, ...change })).status).toBe(422);

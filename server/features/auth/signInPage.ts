@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusals/Refusal';
 import { contactFromAddress } from '../members/contact';
 import { findOrRegister } from '../members/register';
 import { issueAuthorizationCode } from './authorization';
-import { addressAwaitingSignIn, codeExpired, sendCode, useCode } from './codes';
+import { addressAwaitingSignIn, codeExpired, requestAwaitingCode, sendCode, useCode } from './codes';
 import { addressPage, badLinkPage, codePage, type PageView } from './signInMarkup';
 
 type FormCall = Call<typeof authApi.pageForm>;
@@ -23,21 +23,28 @@ const backToApp = (link: SignInLink, outcome: Record<string, string>) =>
 function viewOf(link: SignInLink, asked: Language): PageView {
   return {
     language: link.ui_locales ? (firstLanguageIn(link.ui_locales) ?? 'en') : asked,
-    linkTo: changes => withParameters(AUTHORIZE_PATH, { ...link, ...changes }),
+    linkTo: changes => withParameters(AUTHORIZE_PATH, { ...link, resume: undefined, resent: undefined, ...changes }),
+    timesResent: Number(link.resent ?? 0),
     cancelUrl: backToApp(link, { error: 'access_denied' }),
   };
 }
 
-async function currentStep(ctx: Context, link: SignInLink, view: PageView): Promise<string> {
+async function currentStep(ctx: Context, link: SignInLink, view: PageView, typedAddress?: string): Promise<string> {
   const address = link.request && (await addressAwaitingSignIn(ctx, link.request));
-  return address ? codePage(ctx, view, address) : addressPage(ctx, view);
+  return address ? codePage(ctx, view, address) : addressPage(ctx, view, typedAddress);
 }
 
 /** Takes a form, and returns where the browser goes next. */
-async function submit(ctx: Context, link: SignInLink, { language, linkTo }: PageView, { body: { address, code }, ip }: FormCall) {
+async function submit(
+  ctx: Context,
+  link: SignInLink,
+  { language, linkTo, timesResent }: PageView,
+  { body: { address, code }, ip }: FormCall
+) {
   if (address !== undefined) {
-    const { requestId } = await sendCode(ctx, { contact: contactFromAddress(address), ip, language });
-    return linkTo({ request: requestId });
+    const isResent = link.request && (await addressAwaitingSignIn(ctx, link.request));
+    const { requestId } = await sendCode(ctx, { contact: contactFromAddress(address), ip, language, codeChallenge: link.code_challenge });
+    return linkTo({ request: requestId, resent: isResent ? String(timesResent + 1) : undefined });
   }
   if (!link.request) throw codeExpired();
   const member = await findOrRegister(ctx, await useCode(ctx, { requestId: link.request, code }), language);
@@ -46,6 +53,8 @@ async function submit(ctx: Context, link: SignInLink, { language, linkTo }: Page
 }
 
 const html = (content: string, status = 200): Document => ({ status, content, headers: { 'content-type': 'text/html; charset=utf-8' } });
+
+const redirect = (location: string): Document => ({ status: 303, headers: { location } });
 
 const badLink = (language: Language) => html(badLinkPage(language), 400);
 
@@ -58,17 +67,22 @@ async function answerForm(ctx: Context, call: FormCall): Promise<Document> {
   const { query: link, body: form } = call;
   const view = viewOf(link, call.language);
   try {
-    return { status: 303, headers: { location: await submit(ctx, link, view, call) } };
+    return redirect(await submit(ctx, link, view, call));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (error.cause) ctx.log.error({ err: error }, 'sign-in failed');
     const failed = { ...view, error: error.reasons[view.language] };
-    return html(form.address === undefined ? await currentStep(ctx, link, failed) : addressPage(ctx, failed, form.address), error.status);
+    return html(await currentStep(ctx, link, failed, form.address), error.status);
   }
 }
 
+async function showStep(ctx: Context, { query: link, language }: Call<typeof authApi.page>): Promise<Document> {
+  const view = viewOf(link, language);
+  if (link.resume) return redirect(view.linkTo({ request: await requestAwaitingCode(ctx, link.code_challenge) }));
+  return html(await currentStep(ctx, link, view));
+}
+
 export function addSignInPage(router: Router, ctx: Context): void {
-  const showStep = async ({ query, language }: Call<typeof authApi.page>) => html(await currentStep(ctx, query, viewOf(query, language)));
-  router.serve(authApi.page, async call => (mayReturnTo(ctx, call) ? showStep(call) : badLink(call.language)), badLink);
+  router.serve(authApi.page, async call => (mayReturnTo(ctx, call) ? showStep(ctx, call) : badLink(call.language)), badLink);
   router.serve(authApi.pageForm, async call => (mayReturnTo(ctx, call) ? answerForm(ctx, call) : badLink(call.language)), badLink);
 }

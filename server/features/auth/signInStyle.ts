@@ -25,6 +25,7 @@ button:active, a:active { opacity: 0.7; }
 .error { margin: 8px 0 0; color: var(--error); font-size: 0.875rem; }
 .error::first-letter { text-transform: uppercase; }
 .note { margin: 16px 0 0; padding: 12px 16px; border-radius: 8px; background: var(--note); color: var(--text); font-size: 0.875rem; }
+.resent { margin-bottom: 16px; }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 16px; margin-top: 8px; }
 a { padding: 12px 8px; color: var(--link); font-weight: 600; text-decoration: none; }
 `;

@@ -22,11 +22,13 @@ export const oneTimeCodes = pgTable(
     address: text().notNull(),
     /** The member who is confirming a new address. Null for a sign-in. */
     memberId: uuid().references(() => members.id),
+    /** The PKCE challenge of the sign-in page that asked for it, which that sign-in's other codes share. */
+    codeChallenge: text(),
     codeHash: text().notNull(),
     triesLeft: integer().notNull(),
     expiresAt: instant().notNull(),
   },
-  table => [index().on(table.address)]
+  table => [index().on(table.address), index().on(table.codeChallenge)]
 );
 
 /** What the sign-in page hands to the app, which exchanges it for a token. */

@@ -24,6 +24,16 @@ describe('a new address', () => {
     expect(await signIn('new@example.org')).toBe(member.id);
   });
 
+  test('is also confirmed by the code that was asked for first', async () => {
+    const member = await server.addMember();
+    await request(member, { email: 'twice@example.org' });
+    const { codes } = server.ctx;
+    server.ctx.codes = { ...codes, fixedCode: '111111' };
+    const requestId = await request(member, { email: 'twice@example.org' });
+    server.ctx.codes = codes;
+    expect((await member.post('/me/contact/verify', { requestId, code })).body.email).toBe('twice@example.org');
+  });
+
   test("cannot be another member's", async () => {
     await server.addMember({ phone: '+6281200000001' });
     const member = await server.addMember();
