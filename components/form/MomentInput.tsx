@@ -28,7 +28,9 @@ export function MomentInput({ mode, label, value, onChange, min, max, isInvalid 
   const { isDark } = useTheme();
   const [draft, setDraft] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const toDate = (text: string) => dayjs(isDate ? text : `2000-01-01T${text}`).toDate();
+  const today = dayjs().format('YYYY-MM-DD');
+  // The picker knows a zone's old offsets, such as Jakarta's +7:30 until 1964, and Hermes only today's. At noon they agree on the date.
+  const toDate = (text: string) => dayjs(isDate ? `${text}T12:00` : `${today}T${text}`).toDate();
   // Android's picker starts in 1970 unless it is given an earlier limit.
   const limits = isDate ? { minimumDate: toDate(min ?? '1900-01-01'), maximumDate: max ? toDate(max) : undefined } : {};
 
@@ -39,7 +41,7 @@ export function MomentInput({ mode, label, value, onChange, min, max, isInvalid 
 
   function open() {
     Keyboard.dismiss();
-    const start = value ? toDate(value) : (limits.maximumDate ?? new Date());
+    const start = toDate(value ?? (isDate ? (max ?? today) : dayjs().format('HH:mm')));
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({
       mode,

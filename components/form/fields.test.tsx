@@ -1,12 +1,18 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { text } from '../../domain/api/schemas';
 import { amountSchema } from '../../domain/claims/claim';
 import { i18n } from '../../locales/i18n';
 import { Button } from '../Button';
+import { MomentInput } from './MomentInput';
 import { NumberField } from './NumberField';
 import { TextField } from './TextField';
 import { useZodForm } from './useZodForm';
+
+jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+jest.mock('../Icon', () => ({ Icon: () => null }));
 
 const schema = z.object({ name: text(5), total: z.int().min(50_000) });
 
@@ -79,4 +85,28 @@ test('an error clears when another field puts it right', async () => {
   await screen.findByText('Too low');
   fireEvent.changeText(screen.getByLabelText('From'), '1');
   await waitFor(() => expect(screen.queryByText('Too low')).toBeNull());
+});
+
+describe.each([
+  ['Jakarta until 1964', 30],
+  ['Jakarta in 1943', 120],
+  ['Makassar in 1930', -2],
+])('a picker that knows the offset of %s', (_name, minutesAhead) => {
+  const aheadMs = (date: Date) => (date.getFullYear() < 1970 ? minutesAhead * 60_000 : 0);
+
+  test.each([null, '1990-08-17', '1961-05-20'])('opens at %s and saves the day that was tapped', value => {
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    const onChange = jest.fn();
+    render(<MomentInput mode="date" label="Birth date" value={value} max="2027-01-06" onChange={onChange} />);
+    fireEvent.press(screen.getByRole('button'));
+    android.restore();
+
+    // As DatePickerModule.java does: the tapped day, at the time of day that it opened with.
+    const { value: opened, onValueChange } = jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
+    const shown = new Date(opened.getTime() + aheadMs(opened));
+    const tapped = new Date(1960, 2, 15, shown.getHours(), shown.getMinutes());
+    onValueChange!({} as never, new Date(tapped.getTime() - aheadMs(tapped)));
+    expect(shown.getDate()).toBe(Number((value ?? '2027-01-06').slice(-2)));
+    expect(onChange).toHaveBeenCalledWith('1960-03-15');
+  });
 });
