@@ -18,7 +18,10 @@ export function useQrCamera() {
   const fail = useCallback(() => setStatus('unavailable'), []);
   const start = useCallback(() => void openCamera().then(setStatus, fail), [fail]);
   useEffect(start, [start]);
-  // The staff member may be coming back from Settings.
-  useEffect(() => (status === 'blocked' ? onForeground(start) : undefined), [status, start]);
+  // The staff member may be coming back from Settings. This only looks: Android leaves the foreground for every request, even a refused one.
+  useEffect(() => {
+    if (status !== 'denied' && status !== 'blocked') return;
+    return onForeground(() => void Camera.getCameraPermissionsAsync().then(({ granted }) => granted && start(), fail));
+  }, [status, start, fail]);
   return { status, start, fail };
 }
