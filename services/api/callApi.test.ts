@@ -47,6 +47,17 @@ test("a refusal carries the API's reason and its own fields", async () => {
   });
 });
 
+test("Android's time-out, which comes as a network error when the time is up, is not taken for being offline", async () => {
+  jest.useFakeTimers();
+  fakeApi(({ timeout }) => {
+    jest.advanceTimersByTime(timeout!);
+    return 'offline';
+  });
+  const error = await callApi(write, input).catch(failure => failure);
+  jest.useRealTimers();
+  expect(error.kind).toBe('timeout');
+});
+
 test.each<[string, Reply, string]>([
   ['no network', 'offline', 'offline'],
   ['a time-out', 'timeout', 'timeout'],

@@ -56,6 +56,8 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
   const { body } = input as Parts;
   const { onUploadProgress } = options;
   const baseURL = baseUrl();
+  const timeout = options.asCsv ? DOWNLOAD_TIMEOUT_MS : endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+  const startedAt = Date.now();
   try {
     return await axios.request({
       baseURL,
@@ -71,16 +73,18 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
         ...(options.deviceId && { [DEVICE_HEADER]: options.deviceId }),
         ...(options.isUnattended && { [UNATTENDED_HEADER]: '1' }),
       },
-      timeout: endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      timeout,
       transitional: { clarifyTimeoutError: true },
       signal: options.signal,
       onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
       validateStatus: null,
-      ...(options.asCsv && { responseType: 'blob', timeout: DOWNLOAD_TIMEOUT_MS }),
+      ...(options.asCsv && { responseType: 'blob' }),
     });
   } catch (error) {
     if (axios.isCancel(error)) throw new ApiError('cancelled');
-    throw new ApiError(axios.isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+    // Android reports a request that it has timed out as any other network error.
+    const isLate = (axios.isAxiosError(error) && error.code === 'ETIMEDOUT') || Date.now() - startedAt >= timeout;
+    throw new ApiError(isLate ? 'timeout' : 'offline');
   }
 }
 

@@ -45,6 +45,8 @@ test('closing the folder picker downloads nothing', async () => {
 
 test.each([
   ['response has status: 503', 'server'],
+  ['timeout', 'timeout'],
+  ['The request timed out.', 'timeout'],
   ['unexpected end of stream', 'offline'],
 ])('after "%s" nothing reaches the folder', async (message, kind) => {
   download.mockRejectedValue(new Error(message));

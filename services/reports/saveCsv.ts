@@ -10,6 +10,7 @@ import { session } from '../session/session';
 // The native module tells these apart only in its errors' words.
 const WAS_CANCELLED = /cancel/i;
 const WAS_ANSWERED = /status/i;
+const WAS_LATE = /timeout|timed out/i;
 
 /** Resolves with the file's name where the device doesn't show it by itself. A phone saves in a folder that its user picks. */
 export async function saveCsv(endpoint: Endpoint, input: object, name: string): Promise<string | null> {
@@ -22,7 +23,7 @@ export async function saveCsv(endpoint: Endpoint, input: object, name: string): 
   const headers = { Accept: 'text/csv', 'Accept-Language': currentLanguage(), Authorization: `Bearer ${session.getState().token}` };
   try {
     await File.downloadFileAsync(baseUrl() + pathFor(endpoint, input), file, { headers, idempotent: true }).catch((error: Error) => {
-      throw new ApiError(WAS_ANSWERED.test(error.message) ? 'server' : 'offline');
+      throw new ApiError(WAS_ANSWERED.test(error.message) ? 'server' : WAS_LATE.test(error.message) ? 'timeout' : 'offline');
     });
     await file.copy(folder);
     return file.name;
