@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { preferences } from '../services/preferences';
 import { darkTheme, lightTheme, type Theme } from '../utils/theme';
@@ -10,6 +10,10 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const mode = useStore(preferences, state => state.themeMode);
   const system = useColorScheme();
   const isDark = (mode === 'system' ? system : mode) === 'dark';
+  // For what the system draws: date pickers, the photo picker, the keyboard and the navigation bar.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode);
+  }, [mode]);
   return <ThemeContext value={isDark ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }
 
