@@ -1,5 +1,12 @@
-import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { IconButton } from '../components/IconButton';
@@ -8,6 +15,7 @@ import { fonts, type Theme } from '../utils/theme';
 import { stackRoutes } from './allRoutes';
 import { BackgroundWork } from './BackgroundWork';
 import { linking } from './linking';
+import { isLinkWaiting } from './linkSource';
 import { screensFor } from './screenFor';
 import { TabNavigator } from './TabNavigator';
 import type { RootParams } from './types';
@@ -30,12 +38,20 @@ const navigationTheme = ({ colors, isDark }: Theme): NavigationTheme => ({
   fonts: { regular: face(fonts.regular), medium: face(fonts.medium), bold: face(fonts.bold), heavy: face(fonts.bold) },
 });
 
-export function RootNavigator() {
+/** `lastState` outlives the navigator, which comes back where it was unless a link has arrived meanwhile. */
+export function RootNavigator({ lastState }: { lastState: RefObject<InitialState | undefined> }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const theme = useTheme();
+  const container = useNavigationContainerRef();
+  const [initialState] = useState(() => (isLinkWaiting() ? undefined : lastState.current));
+  const remember = () => void (lastState.current = container.getRootState());
   return (
     <NavigationContainer
+      ref={container}
+      initialState={initialState}
+      onReady={remember}
+      onStateChange={remember}
       linking={linking}
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { LINK_SCHEME, SIGNED_IN_PATH } from '../domain/api/auth';
 import { stackRoutes, tabRoutes } from './allRoutes';
+import { linkSource } from './linkSource';
 import type { Route } from './route';
 import type { RootParams } from './types';
 
@@ -9,6 +10,7 @@ const pathsOf = (routes: Record<string, Route>) =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path && `app/${path}`]));
 
 export const linking: LinkingOptions<RootParams> = {
+  ...linkSource,
   prefixes: [`${LINK_SCHEME}://`],
   filter: url => !url.includes(`/${SIGNED_IN_PATH}`),
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) } },
