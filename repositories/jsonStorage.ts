@@ -6,6 +6,7 @@ export const jsonStorage = {
     AsyncStorage.getItem(key)
       .then(row => (row === null ? null : (JSON.parse(row) as Value)))
       .catch(() => null),
+  has: async (key: string) => (await AsyncStorage.getItem(key)) !== null,
   write: (key: string, value: unknown) => AsyncStorage.setItem(key, JSON.stringify(value)),
   remove: (key: string) => AsyncStorage.removeItem(key),
 };

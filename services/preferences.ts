@@ -20,6 +20,9 @@ preferences.subscribe(({ language }, before) => {
   if (language !== before.language) void i18n.changeLanguage(language ?? deviceLanguage());
 });
 
+/** A mall is chosen before anything else, so an installation that has stored no preferences has signed nobody in. */
+export const isFirstRun = async () => !(await jsonStorage.has(KEY));
+
 export async function restorePreferences(): Promise<void> {
   preferences.setState((await jsonStorage.read<Preferences>(KEY)) ?? {});
 }

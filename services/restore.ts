@@ -1,7 +1,18 @@
-import { restorePreferences } from './preferences';
+import { secretStorage } from '../repositories/secretStorage';
+import { log } from '../utils/log';
+import { isFirstRun, restorePreferences } from './preferences';
 import { restoreSession } from './session/session';
 
-let restored: Promise<unknown> | undefined;
+let restored: Promise<void> | undefined;
+
+async function load(): Promise<void> {
+  try {
+    if (await isFirstRun()) await secretStorage.forgetEarlierInstall();
+  } catch (error) {
+    log.warn("An earlier installation's secrets could not be removed", error);
+  }
+  await Promise.all([restorePreferences(), restoreSession()]);
+}
 
 /** Loads the session and preferences, once. The app awaits it at start-up, and so must a background task. */
-export const restore = () => (restored ??= Promise.all([restorePreferences(), restoreSession()]));
+export const restore = () => (restored ??= load());

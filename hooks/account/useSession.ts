@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { mallsWith } from '../../domain/members/grant';
 import type { Permission } from '../../domain/members/permissions';
 import { session } from '../../services/session/session';
-import { signIn, signInProgress } from '../../services/session/signIn';
+import { giveUpSignIn, signIn, signInProgress } from '../../services/session/signIn';
 import { signOut } from '../../services/session/signOut';
 import { useMemberResource } from './useMember';
 
@@ -29,5 +29,5 @@ export function useSession() {
 
 export function useSignInError() {
   const error = useStore(signInProgress, state => state.error);
-  return { error, dismiss: () => signInProgress.setState({ error: null }) };
+  return { error, dismiss: giveUpSignIn };
 }

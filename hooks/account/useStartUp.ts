@@ -5,7 +5,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { restore } from '../../services/restore';
-import { resumeSignIn } from '../../services/session/signIn';
+import { resumeSignIn, watchSignIn } from '../../services/session/signIn';
 import { fonts } from '../../utils/theme';
 
 const FONT_FILES = {
@@ -23,6 +23,7 @@ export function useStartUp(): boolean {
     void restore()
       .then(resumeSignIn)
       .then(() => setIsRestored(true));
+    return watchSignIn();
   }, []);
   return isRestored && (areFontsLoaded || fontError !== null);
 }

@@ -21,3 +21,6 @@ export async function takeReturnedCode(): Promise<SignInCode | null> {
   history.replaceState(null, '', request?.returnTo ?? '/');
   return signInCodeFrom(returnUrl, request);
 }
+
+/** The page's return always starts the app afresh. */
+export const onReturn = () => () => undefined;

@@ -22,9 +22,20 @@ export async function makeSignInRequest(redirectUri: string): Promise<SignInRequ
   return { url, redirectUri, state: request.state, codeVerifier: request.codeVerifier ?? '' };
 }
 
-export function signInCodeFrom(returnUrl: string, request: SignInRequest | null): SignInCode {
-  const answer = new URL(returnUrl).searchParams;
-  const code = answer.get('code');
-  if (!code || answer.get('state') !== request?.state) throw new Error('The answer does not belong to this sign-in');
+/** The page of a request that was opened before, which continues at the code if one was sent. */
+export function resumingUrl({ url }: SignInRequest): string {
+  const query = new URL(url).searchParams;
+  query.set('ui_locales', currentLanguage());
+  query.set('resume', '1');
+  return `${baseUrl()}${AUTHORIZE_PATH}?${query}`;
+}
+
+export const stateOf = (returnUrl: string) => new URL(returnUrl).searchParams.get('state');
+
+/** Null when the member chose to go back to the app. */
+export function signInCodeFrom(returnUrl: string, request: SignInRequest | null): SignInCode | null {
+  const code = new URL(returnUrl).searchParams.get('code');
+  if (!code) return null;
+  if (stateOf(returnUrl) !== request?.state) throw new Error('The answer does not belong to this sign-in');
   return { code, codeVerifier: request.codeVerifier, redirectUri: request.redirectUri };
 }

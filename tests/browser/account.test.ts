@@ -46,8 +46,12 @@ test('with the location the nearest mall comes first and is preselected', async 
   await page.getByRole('button', { name: 'Lontara Square. Change mall' }).waitFor();
 });
 
-test('a wrong code can be corrected, and the guest lands where they were', async () => {
+test('cancelling is no failure, a wrong code can be corrected, and the guest lands where they were', async () => {
   const page = await site.open('/app/vouchers');
+  await tap(page, 'Sign in or register');
+  await tap(page, 'Back to the app', 'link');
+  await page.getByRole('button', { name: 'Sign in or register' }).waitFor();
+  expect(await page.getByRole('dialog').count()).toBe(0);
   await tap(page, 'Sign in or register');
   await site.passSignInPage(page, 'member@example.com', '123456');
   await page.getByRole('alert').waitFor();

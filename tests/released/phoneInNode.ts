@@ -41,7 +41,7 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
   };
 });
-jest.mock('react-native', () => ({ Platform: { OS: 'android' }, Linking: { getInitialURL: async () => frozenPhone.signInReturnUrl } }));
+jest.mock('expo-linking', () => ({ getLinkingURL: () => frozenPhone.signInReturnUrl }));
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: true }),
   cancelAllScheduledNotificationsAsync: async () => undefined,
