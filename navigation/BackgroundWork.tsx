@@ -1,5 +1,6 @@
 import { usePreferenceSync } from '../hooks/account/usePreferences';
 import { useClaimUploads } from '../hooks/claims/useClaimUploads';
+import { useLeftPhotos } from '../hooks/claims/useLeftPhotos';
 import { useNewRelease } from '../hooks/device/useNewRelease';
 import { useOfflineMall } from '../hooks/malls/useOfflineMall';
 import { usePushes } from '../hooks/notifications/usePushes';
@@ -12,6 +13,7 @@ import { useCashierStart } from './useCashierStart';
 export function BackgroundWork() {
   usePreferenceSync();
   useClaimUploads();
+  useLeftPhotos();
   useOfflineMall(OFFLINE_CODE);
   useNewRelease();
   useOfflineWallet();

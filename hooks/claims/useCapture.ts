@@ -39,7 +39,7 @@ export function useCapture(onPicture = draftFromPicture) {
     busyWith,
     error,
     fromCamera: (capture: () => Promise<string>) => take('camera', () => capture().catch(failAs('noShot'))),
-    fromGallery: () => take('gallery', () => pickPhoto().catch(failAs('notAPicture'))),
+    fromGallery: () => take('gallery', () => pickPhoto({ isForClaim: onPicture === draftFromPicture }).catch(failAs('notAPicture'))),
     fromSample: () => take('sample', fetchSample),
   };
 }

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { eventsApi } from '../../domain/api/events';
 import { mallsApi } from '../../domain/api/malls';
 import { systemApi } from '../../domain/api/system';
@@ -7,22 +6,17 @@ import type { Mall } from '../../domain/malls/mall';
 import { bundledPlan } from '../../domain/plan/demoPlans';
 import { mediaUrl } from '../api/baseUrl';
 import { prefetch } from '../cache/resources';
+import { isImageKept, keepImage } from '../media/imageCache';
 
 const FRESH_FOR_MS = 10 * MINUTE_MS;
 /** Few enough to leave a weak connection to what the member is doing. */
 const LOGOS_AT_ONCE = 4;
-
-const keptLogos = new Set<string>();
 
 async function keepPlan(mall: Mall): Promise<void> {
   if (bundledPlan(mall)) return;
   const params = { id: mall.id };
   await prefetch(mallsApi.plan, { params }, FRESH_FOR_MS);
   for (const floor of Object.keys(mall.planImageKeys)) await prefetch(mallsApi.drawing, { params, query: { floor } }, FRESH_FOR_MS);
-}
-
-async function keepLogo(key: string): Promise<void> {
-  if (await Image.prefetch(mediaUrl(key), 'disk')) keptLogos.add(key);
 }
 
 /** Stores what a visitor needs without a signal. Whatever fails is tried again on the next call. */
@@ -34,6 +28,6 @@ export async function keepMallOffline(mall: Mall): Promise<void> {
     prefetch(systemApi.programme, {}, FRESH_FOR_MS),
     keepPlan(mall),
   ]);
-  const missing = (tenants?.items ?? []).flatMap(({ logoKey }) => (logoKey && !keptLogos.has(logoKey) ? [logoKey] : []));
-  while (missing.length > 0) await Promise.allSettled(missing.splice(0, LOGOS_AT_ONCE).map(keepLogo));
+  const missing = (tenants?.items ?? []).flatMap(({ logoKey }) => (logoKey ? [mediaUrl(logoKey)] : [])).filter(url => !isImageKept(url));
+  while (missing.length > 0) await Promise.allSettled(missing.splice(0, LOGOS_AT_ONCE).map(keepImage));
 }

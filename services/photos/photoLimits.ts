@@ -1,4 +1,5 @@
-const MAX_PHOTO_EDGE = 1600;
+import { IMAGE_LONG_EDGE } from '../../domain/api/media';
+
 export const MAX_PHOTO_BYTES = 1_500_000;
 
 const QUALITIES = [0.85, 0.7, 0.5, 0.3];
@@ -11,7 +12,7 @@ export interface Size {
 /** The size to draw a photo at. A small one is never enlarged. */
 export function sizeWithinLimit({ width, height }: Size): Size {
   if (!(width > 0 && height > 0)) throw new Error('The picture is empty');
-  const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(width, height));
+  const scale = Math.min(1, IMAGE_LONG_EDGE / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

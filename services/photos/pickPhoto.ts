@@ -1,7 +1,7 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { session } from '../session/session';
+import { pickFromGallery } from './gallery';
 
-/** Null when nothing was chosen. The system's picker needs no permission. */
-export async function pickPhoto(): Promise<string | null> {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
-  return assets?.[0]?.uri ?? null;
+/** Null when nothing was chosen. */
+export async function pickPhoto({ isForClaim }: { isForClaim: boolean }): Promise<string | null> {
+  return (await pickFromGallery(isForClaim ? session.getState().memberId : null))?.uri ?? null;
 }

@@ -1,0 +1,2 @@
+/** A browser's camera and picker leave no file behind. */
+export const tidyPhotos = () => () => undefined;
