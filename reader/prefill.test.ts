@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { typedPage } from '../tests/receipts/typedPage';
 import type { Page } from './lines';
+import { findOtherMall } from './otherMall';
 import { prefillFromPage } from './prefill';
 
 const RECEIPT = `    KOPI SENJA ROASTERY
@@ -65,11 +66,51 @@ test('gives a well-formed answer for any text and geometry', () => {
   });
   fc.assert(
     fc.property(page, text, (anyPage, name) => {
-      const { problem: _, ...fields } = prefillFromPage(anyPage, [...TENANTS, { id: 'any', name, aliases: [] }]);
+      const { problem: _, shopTexts: _texts, ...fields } = prefillFromPage(anyPage, [...TENANTS, { id: 'any', name, aliases: [] }]);
       for (const field of Object.values(fields).filter(value => value !== null)) {
         for (const share of [field.confidence, ...Object.values(field.box ?? {})]) expect(share >= 0 && share <= 1).toBe(true);
       }
     }),
     { seed: 3, numRuns: 200 }
   );
+});
+
+describe("a receipt of one of the group's other malls", () => {
+  const malls = [
+    { id: 'here', name: 'Griya Barat Living' },
+    { id: 'east', name: 'Plaza Timur Raya' },
+    { id: 'north', name: 'Kenanga Square' },
+  ];
+  const tenant = (name: string) => ({ id: name, name, aliases: [] });
+  const directory: Record<string, ReturnType<typeof tenant>[]> = {
+    here: ['Roti Mentari', 'Kopi Senja'].map(tenant),
+    east: ['Butik Seruni', 'Kopi Senja', 'Toko Melati'].map(tenant),
+    north: ['Toko Melati'].map(tenant),
+  };
+  const tenantsOf = jest.fn(async (mallId: string) => directory[mallId]!);
+  const otherMallFor = (...head: string[]) => {
+    const page = typedPage([...head, ...RECEIPT.split('\n').slice(1)].join('\n'));
+    return findOtherMall(prefillFromPage(page, directory.here!), 'here', malls, tenantsOf);
+  };
+
+  test.each([
+    ['its tenant', ['BUTIK SERUNI'], 'east', 'Butik Seruni'],
+    ['the mall that a chain prints', ['KOPI SENJA', 'Plaza Timur Raya Lt. 2'], 'east', 'Kopi Senja'],
+    ['the mall, where two have its tenant', ['TOKO MELATI', 'Kenanga Square Lt. 1'], 'north', 'Toko Melati'],
+    ['the mall alone, under a logo', ['Plaza Timur Raya Lt. 2'], 'east', null],
+  ])('is known by %s', async (_, head, mallId, tenantName) => {
+    expect(await otherMallFor(...head)).toMatchObject({ mall: { id: mallId }, tenantName });
+  });
+
+  test.each([
+    ['a shop in town', ['WARUNG BU ANI']],
+    ['a chain of two other malls', ['TOKO MELATI']],
+    ['an advert for a mall where the tenant is not', ['ROTI MENTARI', 'Segera di Plaza Timur Raya']],
+  ])('is not guessed from %s', async (_, head) => expect(await otherMallFor(...head)).toBeNull());
+
+  test('is not looked for when the paper is plainly from here', async () => {
+    tenantsOf.mockClear();
+    const found = [await otherMallFor('KOPI SENJA'), await otherMallFor('BUTIK SERUNI', 'Griya Barat Living')];
+    expect([found, tenantsOf.mock.calls]).toEqual([[null, null], []]);
+  });
 });

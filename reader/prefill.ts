@@ -60,5 +60,6 @@ export function prefillFromPage(page: Page, tenants: KnownTenant[]): Prefill {
     purchaseDate: field(receipt.date),
     totalIdr: field(receipt.total),
     problem: problemOf(receipt, page),
+    shopTexts: receipt.shopTexts.map(({ lines: _lines, ...text }) => text),
   };
 }

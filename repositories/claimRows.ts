@@ -23,6 +23,8 @@ interface KeptClaim {
 export interface ClaimDraft extends KeptClaim {
   values: ClaimValues;
   edited: ClaimField[];
+  /** Those of them that were entered for an earlier photo, which may have been of another receipt. */
+  carried?: ClaimField[];
   /** Null until the photo is read. `prefill` is null where reading is unavailable. */
   reading: { mallId: string; prefill: Prefill | null } | null;
   /** Why the API refused the claim that this one corrects. */

@@ -2,7 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import type { Prefill } from '../domain/claims/reading';
+import type { Receipt } from '../domain/claims/receipt';
+import { tenantFieldsSchema } from '../domain/malls/tenant';
+import { prefillFromPage } from '../reader/prefill';
 import { cacheRows } from '../repositories/cacheRows';
+import { restoreServerClock, serverClock } from '../services/api/serverClock';
 import { dropEntries } from '../services/cache/entries';
 import { invalidateWatched } from '../services/cache/resources';
 import { draftFromPicture } from '../services/claims/draft';
@@ -13,6 +17,7 @@ import { startSession } from '../services/session/session';
 import { hintFor, TILLS } from '../tests/api/tillFixtures';
 import { cachedPicture, receiptOf } from '../tests/app/claims';
 import { fakeApi, refusal, type Reply } from '../tests/app/fakeApi';
+import { typedPage } from '../tests/receipts/typedPage';
 import { ScanScreen } from './ScanScreen';
 
 const mockNavigate = jest.fn();
@@ -23,6 +28,12 @@ const mockTenants = {
   ],
 };
 
+const mockChooseMall = jest.fn();
+const mockMalls = [
+  { id: 'west', name: 'West Mall', timeZone: 'Asia/Jakarta' },
+  { id: 'east', name: 'Plaza Timur', timeZone: 'Asia/Makassar' },
+];
+
 jest.mock('@react-navigation/native', () => ({
   NavigationContext: require('react').createContext(undefined),
   useNavigation: () => ({ navigate: mockNavigate }),
@@ -30,7 +41,7 @@ jest.mock('@react-navigation/native', () => ({
 }));
 jest.mock('@react-navigation/bottom-tabs', () => ({ BottomTabBarHeightContext: require('react').createContext(0) }));
 jest.mock('../hooks/malls/useMall', () => ({
-  useMall: () => ({ mall: { id: 'west', name: 'West Mall', timeZone: 'Asia/Jakarta' }, zoneOf: () => 'Asia/Jakarta' }),
+  useMall: () => ({ mall: mockMalls[0], malls: mockMalls, chooseMall: mockChooseMall, zoneOf: () => 'Asia/Jakarta' }),
 }));
 jest.mock('../hooks/directory/useTenants', () => ({ useTenants: () => mockTenants }));
 jest.mock('../hooks/programme/useProgramme', () => ({
@@ -54,10 +65,16 @@ const CLEAN: Prefill = {
   problem: null,
 };
 
+const EASTERN = {
+  ...tenantFieldsSchema.parse({ mallId: 'east', name: 'Butik Seruni', category: 'fashion', floor: '1', unit: '1-01' }),
+  id: 'boutique',
+};
+
 let claimsLeft: number;
 let answer: Reply;
 let hints: Reply | Promise<Reply>;
 let claimsSent: { key: unknown; fields: Record<string, unknown> }[];
+let requests: ReturnType<typeof fakeApi>;
 let stop: () => void;
 
 const runPendingWork = () => act(() => jest.advanceTimersByTimeAsync(0));
@@ -81,8 +98,10 @@ beforeEach(async () => {
   answer = { data: receiptOf({ tierGained: 'gold' }) };
   hints = { data: { items: [], nextCursor: null } };
   claimsSent = [];
-  fakeApi(({ url, data, headers }) => {
-    if (url === '/me/claim-allowance') return { data: { claimsLeft, resetsAt: '2027-01-06T17:00:00.000Z' } };
+  requests = fakeApi(({ url, data, headers }) => {
+    const date = 'Wed, 06 Jan 2027 05:00:00 GMT';
+    if (url === '/me/claim-allowance') return { data: { claimsLeft, resetsAt: '2027-01-06T17:00:00.000Z' }, headers: { date } };
+    if (url === '/tenants?mallId=east') return { data: { items: [EASTERN], nextCursor: null } };
     if (url === '/malls/west/till-hints') return hints;
     if (url === '/receipts') claimsSent.push({ key: headers['Idempotency-Key'], fields: Object.fromEntries(data) });
     return answer;
@@ -95,6 +114,8 @@ beforeEach(async () => {
 afterEach(async () => {
   stop();
   stopWatching();
+  screen.unmount();
+  serverClock.setState({ aheadMs: 0 });
   dropEntries(() => true);
   await forgetClaimsOf('ani');
   jest.useRealTimers();
@@ -202,6 +223,147 @@ test('a refused claim can be disputed, or corrected without retyping under a new
   await press('Submit');
   expect(claimsSent[1]!.fields).toMatchObject({ receiptNo: 'INV-8', amountIdr: '235000' });
   expect(claimsSent[1]!.key).not.toBe(claimsSent[0]!.key);
+});
+
+async function retake(reading: Prefill | null | Promise<Prefill>) {
+  jest.mocked(readReceipt).mockImplementation(async () => reading);
+  await act(() => draftFromPicture(cachedPicture()));
+  await runPendingWork();
+}
+
+test('a total that was typed for another photo is pointed out until it is read, and then put right in one tap', async () => {
+  await openForm(CLEAN);
+  type('Total (Rp)', '55.000');
+  let finish!: (prefill: Prefill) => void;
+  await retake(new Promise(resolve => (finish = resolve)));
+  expect(screen.getByText(/entered for the earlier photo is still here/)).toBeOnTheScreen();
+
+  finish({ ...CLEAN, totalIdr: read(275_000) });
+  await runPendingWork();
+  expect(screen.getByText('The total differs from the photo.')).toBeOnTheScreen();
+  await press('Use Rp275.000');
+  expect(screen.queryByText(/differs from the photo|earlier photo/)).toBeNull();
+  await press('Submit');
+  expect(claimsSent[0]!.fields).toMatchObject({ amountIdr: '275000' });
+});
+
+test('an entry for an earlier photo stays flagged where the new one is not read, until it is entered again', async () => {
+  await openForm(CLEAN);
+  type('Total (Rp)', '55.000');
+  type('Receipt number', 'inv 007');
+  await retake({ ...CLEAN, totalIdr: read(275_000, 0.5) });
+  expect(screen.getAllByText('You entered this for the earlier photo.')).toHaveLength(1);
+  type('Total (Rp)', '56.000');
+  expect(screen.queryByText(/earlier photo|differs/)).toBeNull();
+});
+
+test('every entry that differs from a sure reading is pointed out, a ticked box too, and can still be submitted', async () => {
+  await openForm(CLEAN);
+  await press('No number printed', 'checkbox');
+  expect(screen.getByText('The number differs from the photo.')).toBeOnTheScreen();
+  type('Total (Rp)', '253.000');
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+  await press('Use what the photo shows');
+  await press('Submit');
+  expect(claimsSent[0]!.fields).toMatchObject({ amountIdr: '235000', receiptNo: 'INV-7', hasNoNumber: 'false' });
+});
+
+test.each([
+  ['behind', '2027-01-05T05:00:00Z', '2027-01-06'],
+  ['ahead', '2027-01-07T05:00:00Z', '2026-12-30'],
+])("a phone whose date is a day %s goes by the server's, also offline after a restart", async (_, phoneTime, purchaseDate) => {
+  jest.setSystemTime(new Date(phoneTime));
+  await openForm({ ...CLEAN, purchaseDate: read(purchaseDate) });
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+
+  screen.unmount();
+  fakeApi(() => 'offline');
+  serverClock.setState({ aheadMs: 0 });
+  await restoreServerClock();
+  render(<ScanScreen />);
+  await runPendingWork();
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+});
+
+test("a receipt from the group's other mall leads there in one tap, and is not blamed on the photo", async () => {
+  await openForm(
+    prefillFromPage(typedPage('BUTIK SERUNI\nNota: BS-778812\n05/01/27 18:20\nKemeja   235.000\nTOTAL    235.000'), mockTenants.items)
+  );
+  expect(screen.getByText('This looks like a receipt from Butik Seruni at Plaza Timur.')).toBeOnTheScreen();
+  expect([screen.queryByText(/could not be read|was recognised/), screen.queryByRole('button', { name: 'Submit' })]).toEqual([null, null]);
+  await press('Claim at Plaza Timur');
+  expect(mockChooseMall).toHaveBeenCalledWith('east');
+});
+
+test.each([
+  ['auto_approved', 'You already have these points', 'View the points'],
+  ['in_review', 'You already sent this receipt', 'View that claim'],
+  ['rejected', 'You claimed this receipt before', 'View that claim'],
+])("the member's own receipt, which is %s, leads to its claim and offers no dispute", async (status, title, link) => {
+  answer = refusal(409, 'already_submitted', { receiptId: 'refused', ownClaim: { id: 'first', status } });
+  await openForm(CLEAN);
+  await press('Submit');
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.queryByText('This is my receipt')).toBeNull();
+  await press(link);
+  expect(mockNavigate).toHaveBeenLastCalledWith('ReceiptDetail', { id: 'first' });
+});
+
+describe('a claim in review', () => {
+  const lastWrite = () => requests.findLast(({ method }) => method === 'post')!;
+  const answerWith = (fields: Partial<Receipt>) => (answer = { data: receiptOf({ id: 'r1', ...fields }) });
+
+  async function sendToReview(fields: Partial<Receipt> = {}) {
+    answerWith({ status: 'in_review', amountIdr: 55_000, points: 0, doubts: ['total'], correctionsLeft: 2, ...fields });
+    await openForm(CLEAN);
+    await press('Submit');
+  }
+
+  test('says why, and is corrected to what the server read in one tap, under one key though the answer is lost', async () => {
+    await sendToReview({ offer: { amountIdr: 235_000 } });
+    expect(screen.getByText('The photo shows a total of Rp235.000.')).toBeOnTheScreen();
+    answer = 'offline';
+    await press('Use Rp235.000');
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    const lost = lastWrite();
+
+    answerWith({ version: 2 });
+    await press('Use Rp235.000');
+    expect(lastWrite()).toMatchObject({ url: '/me/receipts/r1/correct', data: '{"amountIdr":235000}', headers: { ...lost.headers } });
+    expect(screen.getByText('+23 points')).toBeOnTheScreen();
+  });
+
+  test('is corrected by hand, with blockers beside the button, and keeps what was typed after a refusal', async () => {
+    await sendToReview();
+    await press('Correct');
+    const button = () => screen.getByRole('button', { name: 'Check again' });
+    expect(button()).toBeDisabled();
+    type('Total (Rp)', '40.000');
+    expect(screen.getByText('The minimum for a receipt is Rp50.000.')).toBeOnTheScreen();
+    expect(button()).toBeDisabled();
+
+    type('Total (Rp)', '235.000');
+    const inReview = answer;
+    requests = fakeApi(({ method }) => (method === 'post' ? refusal(409, 'already_submitted') : inReview));
+    await press('Check again');
+    expect(lastWrite().data).toBe('{"amountIdr":235000}');
+    expect(screen.getByText(/Someone else has claimed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total (Rp)')).toHaveDisplayValue('235.000');
+  });
+
+  test.each([
+    ['2027-01-05', /scan the receipt again until 12 Jan/],
+    ['2026-12-29', /too old to be claimed again/],
+  ])('of %s with no correction left can be withdrawn, after a word on claiming it again', async (purchaseDate, word) => {
+    await sendToReview({ correctionsLeft: 0, purchaseDate });
+    expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
+    await press('Withdraw');
+    expect(screen.getByText(word)).toBeOnTheScreen();
+    answerWith({ status: 'rejected', rejectCode: 'withdrawn' });
+    await press('Withdraw claim');
+    expect([lastWrite().url, screen.queryByText('Not accepted')]).toEqual(['/me/receipts/r1/withdraw', null]);
+    expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
+  });
 });
 
 test('with the camera denied, the gallery remains with a way to Settings', async () => {

@@ -44,12 +44,26 @@ export function withReading(values: ClaimValues, edited: readonly ClaimField[], 
   return { ...values, ...Object.fromEntries(read) };
 }
 
-/** What the member should look at again. A field that they have entered themselves needs no flag. */
-export function doubtAbout(field: ReadFieldName, prefill: Prefill | null, edited: readonly ClaimField[]): 'unread' | 'unsure' | null {
-  if (!prefill || edited.includes(field)) return null;
-  const reading = readingOf(prefill, field);
-  if (!reading) return 'unread';
-  return reading.confidence < SURE_CONFIDENCE ? 'unsure' : null;
+interface Entries {
+  values: ClaimValues;
+  edited: readonly ClaimField[];
+  carried?: readonly ClaimField[];
+}
+
+const comparable = (field: ReadFieldName, value: string | number | null) =>
+  field === 'receiptNo' ? duplicateKey(String(value ?? '')) : value;
+
+/** What the member should look at again: a weak reading, or an entry of theirs that the photo does not bear out. */
+export function doubtAbout(field: ReadFieldName, prefill: Prefill | null, { values, edited, carried = [] }: Entries) {
+  const isTickedAway = field === 'receiptNo' && values.hasNoNumber;
+  const entry = isTickedAway ? 'hasNoNumber' : field;
+  const reading = prefill && readingOf(prefill, field);
+  const isSure = reading !== null && reading.confidence >= SURE_CONFIDENCE;
+  if (!edited.includes(entry)) return !prefill || isSure ? null : reading ? 'unsure' : 'unread';
+
+  const entered = isTickedAway ? '' : comparable(field, values[field]);
+  if (entered === null || (reading && entered === comparable(field, reading.value))) return null;
+  return isSure ? 'differs' : carried.includes(entry) ? 'carried' : null;
 }
 
 /** The refusals that the phone can foresee. */

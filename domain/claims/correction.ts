@@ -43,5 +43,14 @@ export function doubtsFor(reasons: ReviewReason[]): Doubt[] {
   return doubts.length > 1 ? doubts.filter(doubt => doubt !== 'other') : doubts;
 }
 
+/** The field that a doubt is about. */
+export const DOUBTED_FIELDS: Partial<Record<Doubt, keyof Corrections>> = {
+  total: 'amountIdr',
+  number: 'receiptNo',
+  no_number: 'receiptNo',
+  date: 'purchaseDate',
+  tenant: 'tenantId',
+};
+
 /** Whether other details could settle it. */
-export const isAboutDetails = (doubt: Doubt) => ['total', 'number', 'date', 'tenant'].includes(doubt);
+export const isAboutDetails = (doubt: Doubt) => doubt !== 'no_number' && doubt in DOUBTED_FIELDS;

@@ -74,6 +74,18 @@ export interface KnownTenant {
 /** What is wrong with a photo that could not be read, so that the retake hint can be specific. */
 export type PhotoProblem = 'no_text' | 'too_small' | 'blurry' | 'cut_off';
 
+/** A row outside the body, where the shop may name itself. */
+export interface ShopRowText {
+  words: string[];
+  joined: string;
+  /** Its text run on into the next row's, for a name that takes two. */
+  runOn: string;
+  /** The parts of it that can only be the shop's name, whole: a heading, a web address, or where a greeting says that it is. */
+  signs: string[];
+  /** 1 at the top of the paper, and less further down. */
+  prominence: number;
+}
+
 /** What the claim form is prefilled with. A field that was not read is null. */
 export interface Prefill {
   tenantId: ReadField<string> | null;
@@ -82,6 +94,8 @@ export interface Prefill {
   purchaseDate: ReadField<string> | null;
   totalIdr: ReadField<number> | null;
   problem: PhotoProblem | null;
+  /** By which another mall's receipt is known without reading it again. A stored prefill may lack them. */
+  shopTexts?: ShopRowText[];
 }
 
 /** A claim, as the photo is checked against it. */

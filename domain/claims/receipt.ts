@@ -20,8 +20,11 @@ const RECEIPT_STEPS = [
 export type ReceiptStep = (typeof RECEIPT_STEPS)[number];
 
 /** The member's own claim that holds the number for which another was refused. */
-export const ownClaimSchema = z.object({ id: z.string(), status: z.enum(RECEIPT_STATUSES) });
+const ownClaimSchema = z.object({ id: z.string(), status: z.enum(RECEIPT_STATUSES) });
 export type OwnClaim = z.infer<typeof ownClaimSchema>;
+
+/** Of a refusal as already submitted. */
+export const ownClaimOf = ({ refusal }: { refusal: Record<string, unknown> | null }) => ownClaimSchema.safeParse(refusal?.ownClaim).data;
 
 export const receiptSchema = z.object({
   id: z.string(),

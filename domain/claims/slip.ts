@@ -12,6 +12,8 @@ const isBesideAReceipt = (reason: ReviewReason) => BESIDE_A_RECEIPT.includes(rea
 /** No other photo of that sale puts it right. One that lacks it was cropped or painted. */
 const isAgainstTheSale = (reason: ReviewReason) => reason === 'sums_differ' || (isNoSale(reason) && !isBesideAReceipt(reason));
 
+export const invitesNewClaim = (code: RejectCode | null) => code === 'withdrawn' || code === 'details_differ' || code === 'photo_unclear';
+
 interface EarlierClaim {
   rejectCode: RejectCode | null;
   wasPaid: boolean;
@@ -25,6 +27,5 @@ export function isSlip({ rejectCode, wasPaid, reasons }: EarlierClaim): boolean 
   if (rejectCode === 'withdrawn') return true;
   // Staff saw what the reader did not, and the reader would pass it again.
   if (reasons.some(isRoutine)) return false;
-  if (rejectCode === 'not_a_receipt') return reasons.some(isBesideAReceipt);
-  return rejectCode === 'details_differ' || rejectCode === 'photo_unclear';
+  return rejectCode === 'not_a_receipt' ? reasons.some(isBesideAReceipt) : invitesNewClaim(rejectCode);
 }

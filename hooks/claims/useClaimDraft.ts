@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { KeptPhoto } from '../../repositories/claimRows';
-import { discardDraft, drafts, editDraft } from '../../services/claims/draft';
+import { discardDraft, drafts, editDraft, followReading } from '../../services/claims/draft';
 import { correctSubmission, stopWatching, submitDraft, watched } from '../../services/claims/submission';
 import { photoAddress } from '../../services/photos/keptPhotos';
 
 export function useClaimDraft() {
   const { draft, isLoaded } = useStore(drafts);
-  return { draft, isLoaded, edit: editDraft, discard: discardDraft, submit: submitDraft };
+  return { draft, isLoaded, edit: editDraft, followReading, discard: discardDraft, submit: submitDraft };
 }
 
 export function useSubmission() {

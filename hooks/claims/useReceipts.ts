@@ -1,8 +1,9 @@
 import { receiptsApi } from '../../domain/api/receipts';
 import { MAX_PAGE_SIZE } from '../../domain/api/schemas';
 import type { ReceiptStatus } from '../../domain/claims/claim';
+import type { Receipt } from '../../domain/claims/receipt';
 import { staleAfter } from '../../services/cache/changes';
-import { receiptInput } from '../../services/claims/followReceipt';
+import { followReceipt, receiptInput } from '../../services/claims/followReceipt';
 import { useAction } from '../data/useAction';
 import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
@@ -22,6 +23,14 @@ export const useLatestReceipts = (isWanted: boolean) =>
   usePagedResource(receiptsApi.list, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
 
 export const useTakeUp = () => useAction(receiptsApi.takeUp, { isIdempotent: true, invalidates: staleAfter('claims') });
+
+/** A failure may mean that staff have decided meanwhile, or that only the answer was lost, so the claim is fetched again. */
+export const usePutRight = <Kind extends 'correct' | 'withdraw'>(kind: Kind) =>
+  useAction(receiptsApi[kind], {
+    isIdempotent: true,
+    invalidates: [receiptsApi.get, ...staleAfter('claims')],
+    onSuccess: receipt => void followReceipt(receipt as Receipt),
+  });
 
 export const useDailyQuota = () => useResource(receiptsApi.dailyQuota, {});
 

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
+import { serverClock, serverNow } from '../../services/api/serverClock';
 import { onForeground } from '../../services/device/connectivity';
 
-/** The time, renewed at that interval and on return to the app. */
+/** The time by the server's clock, renewed at that interval and on return to the app. */
 export function useNow(intervalMs = 30_000): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const tick = () => setNow(new Date());
+    const tick = () => setNow(serverNow());
     const timer = setInterval(tick, intervalMs);
-    const stop = onForeground(tick);
+    const stops = [onForeground(tick), serverClock.subscribe(tick)];
     return () => {
       clearInterval(timer);
-      stop();
+      stops.forEach(stop => stop());
     };
   }, [intervalMs]);
   return now;

@@ -1,3 +1,4 @@
+import type { ShopRowText } from '../../domain/claims/reading';
 import { legibilityOf, type TextLine } from '../lines';
 import { best } from '../statistics';
 import { mentionsAddress } from './numberForms';
@@ -8,16 +9,7 @@ import { compact, mentionOf, patternOf, wordsOf } from './spelling';
 import { NO_LETTER_AFTER, NO_LETTER_BEFORE } from './vocabulary/patterns';
 import { GREETINGS, NOT_THE_SHOP, OUTLET_WORDS, SOCIAL_NETWORKS } from './vocabulary/shops';
 
-/** A row outside the body, where the shop may name itself. */
-export interface ShopText {
-  words: string[];
-  joined: string;
-  /** Its text run on into the next row's, for a name that takes two. */
-  runOn: string;
-  /** The parts of it that can only be the shop's name, whole: a heading, a web address, or where a greeting says that it is. */
-  signs: string[];
-  /** 1 at the top of the paper, and less further down. */
-  prominence: number;
+export interface ShopText extends ShopRowText {
   lines: TextLine[];
 }
 

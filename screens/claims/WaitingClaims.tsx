@@ -71,12 +71,19 @@ export function WaitingClaims() {
   const { waiting, discard } = useClaimQueue();
   const [doomedId, setDoomedId] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const doomed = waiting.find(({ id }) => id === doomedId);
   if (waiting.length === 0) return null;
 
   function ask(id: string | null) {
     setHasFailed(false);
     setDoomedId(id);
+  }
+
+  async function confirm(claim: WaitingClaim) {
+    setIsDiscarding(true);
+    await discard(claim).catch(() => setHasFailed(true));
+    setIsDiscarding(false);
   }
 
   return (
@@ -92,7 +99,7 @@ export function WaitingClaims() {
           isOpen
           title={t('claims.discardTitle')}
           message={t('claims.waiting.discardMessage', { tenant: doomed.tenantName })}
-          confirm={{ label: t('claims.discard'), variant: 'danger', onPress: () => discard(doomed).catch(() => setHasFailed(true)) }}
+          confirm={{ label: t('claims.discard'), variant: 'danger', isLoading: isDiscarding, onPress: () => confirm(doomed) }}
           cancelLabel={t('claims.keep')}
           error={hasFailed ? { message: t('claims.problem.notRemoved') } : null}
           onClose={() => ask(null)}

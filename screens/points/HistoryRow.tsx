@@ -67,8 +67,14 @@ export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
         )}
         {receipt && !isApproved(receipt.status) && (
           <StatusBadge
-            tone={isUndecided(receipt.status) ? 'info' : 'error'}
-            label={t(isPosted ? 'claims.detail.step.reversed' : `claims.status.${receipt.status}`)}
+            tone={isUndecided(receipt.status) ? 'info' : receipt.isWithdrawn ? 'neutral' : 'error'}
+            label={t(
+              isPosted
+                ? 'claims.detail.step.reversed'
+                : receipt.isWithdrawn
+                  ? 'claims.detail.step.withdrawn'
+                  : `claims.status.${receipt.status}`
+            )}
           />
         )}
         {isCramped && figures}

@@ -12,6 +12,7 @@ import type { ReviewReason } from '../../domain/claims/reading';
 import { amountToApprove, type ClaimCase } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
 import { WaitingNotice } from '../office/WaitingNotice';
+import { EarlierVersions } from './EarlierVersions';
 
 interface CaseFindingsProps {
   claim: ClaimCase;
@@ -73,12 +74,15 @@ export function CaseFindings({ claim, alias, keepsAlias, onKeepAlias }: CaseFind
   const { t } = useTranslation();
   return (
     <>
-      {claim.rejectReason && <Banner tone="neutral" title={t('review.reasonGiven')} message={claim.rejectReason} />}
+      {claim.rejectReason && claim.rejectCode !== 'withdrawn' && (
+        <Banner tone="neutral" title={t('review.reasonGiven')} message={claim.rejectReason} />
+      )}
       <WaitingNotice memberId={claim.memberId} receiptId={claim.id} />
       {claim.member.isSuspended && <Banner tone="error" icon="block" message={t('oversight.isSuspended')} />}
       {claim.refundedIdr > 0 && (
         <Banner tone="neutral" icon="undo" message={t('review.refunded', { amount: formatRupiah(claim.refundedIdr) })} />
       )}
+      <EarlierVersions claim={claim} />
       {claim.reviewReasons.length > 0 && (
         <Stack gap="sm">
           {claim.reviewReasons.map(reason => (

@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/device/useNow';
 import { useDuration } from './useDuration';
 
 /** The time left for a claim in review, and otherwise what became of it. */
-export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt, isUnseen } }: { claim: StaffReceipt }) {
+export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt, rejectCode, isUnseen } }: { claim: StaffReceipt }) {
   const { t } = useTranslation();
   const duration = useDuration();
   const now = Number(useNow(MINUTE_MS));
@@ -24,6 +24,7 @@ export function ClaimBadge({ claim: { status, answerDueAt, isOverdue, reversedAt
       <StatusBadge tone={leftMs < DAY_MS ? 'warning' : 'neutral'} icon="schedule" label={t('review.left', { time: duration(leftMs) })} />
     );
   }
+  if (rejectCode === 'withdrawn') return <StatusBadge tone="neutral" label={t('review.status.withdrawn')} />;
   const tone = isApproved(status) ? 'success' : status === 'rejected' ? 'error' : 'info';
   const outcome = reversedAt ? 'reversed' : status === 'auto_approved' && !isUnseen ? 'confirmed' : status;
   return <StatusBadge tone={tone} label={t(`review.status.${outcome}`)} />;
@@ -47,7 +48,7 @@ function ClaimFacts({ claim }: { claim: StaffReceipt }) {
       <Row wrap>
         <ClaimBadge claim={claim} />
         <Text variant="small" color="textSecondary" style={FITS}>
-          {claim.isOwn ? t('review.own') : reasons.join(', ')}
+          {claim.isOwn ? t('review.own') : [...(claim.version > 1 ? [t('review.versions.corrected')] : []), ...reasons].join(', ')}
         </Text>
       </Row>
     </Stack>

@@ -33,10 +33,13 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const announce = useDecisionToast();
   const { fitsTwoPanes } = useScreenSize();
   const approval = useDecision('approve');
+  // The member may correct the claim while it is open. Decisions are about this version until the reviewer has taken note of the new one.
+  const [version, setVersion] = useState(claim.version);
   // This claim's buttons may have appeared under a finger, or a key, that was still deciding the one before.
-  const guard = useTapGuard();
+  const guard = useTapGuard(version);
   const [sheet, setSheet] = useState<'correct' | 'reject' | null>(null);
-  const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn;
+  const isOutdated = claim.status === 'in_review' && claim.version !== version;
+  const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn && !isOutdated;
   const amountIdr = amountToApprove(claim);
   const isPartPaid = amountIdr < claim.amountIdr;
   const { points } = earningOf({ ...claim, ...claim.terms, amountIdr });
@@ -44,6 +47,11 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   function show(next: typeof sheet) {
     approval.reset();
     setSheet(next);
+  }
+
+  function takeNote() {
+    show(null);
+    setVersion(claim.version);
   }
 
   function finish(decided: StaffReceipt, tillExamples?: number | null) {
@@ -55,7 +63,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   async function approve(corrections?: Approval) {
     const { ok, data } = await approval.run({
       params: { id: claim.id },
-      body: { ...(isPartPaid && { amountIdr }), ...corrections, alias },
+      body: { ...(isPartPaid && { amountIdr }), ...corrections, alias, version },
     });
     if (!ok) return;
     if (!isWaiting(data)) return finish(data, data.tillExamples);
@@ -70,7 +78,13 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   if (claim.isOwn) return <Banner tone="neutral" message={t('review.ownNote')} />;
   return (
     <>
-      {sheet === null && <ErrorBanner error={approval.error} />}
+      {isOutdated ? (
+        <TapGuard>
+          <Banner tone="warning" message={t('review.versions.meanwhile')} action={{ label: t('common.continue'), onPress: takeNote }} />
+        </TapGuard>
+      ) : (
+        sheet === null && <ErrorBanner error={approval.error} />
+      )}
       {isOpenToDecide && (
         <Row wrap>
           {fitsTwoPanes && Platform.OS === 'web' && (
@@ -98,7 +112,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
       )}
       {claim.status === 'rejected' && (
         <Text variant="small" color="textSecondary" align="center">
-          {t('review.closed')}
+          {t(claim.rejectCode === 'withdrawn' ? 'review.withdrawn' : 'review.closed')}
         </Text>
       )}
       {sheet === 'correct' && (
@@ -111,7 +125,7 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           onClose={() => show(null)}
         />
       )}
-      {sheet === 'reject' && <RejectSheet id={claim.id} onDone={finish} onClose={() => show(null)} />}
+      {sheet === 'reject' && <RejectSheet id={claim.id} version={version} onDone={finish} onClose={() => show(null)} />}
     </>
   );
 }

@@ -6,17 +6,18 @@ import { ReasonSheet, useReasonForm } from './ReasonSheet';
 
 interface RejectSheetProps {
   id: string;
+  version: number;
   onDone: (claim: StaffReceipt) => void;
   onClose: () => void;
 }
 
-export function RejectSheet({ id, onDone, onClose }: RejectSheetProps) {
+export function RejectSheet({ id, version, onDone, onClose }: RejectSheetProps) {
   const { t } = useTranslation();
   const rejection = useDecision('reject');
   const form = useReasonForm();
 
   async function reject(body: Rejection) {
-    const { ok, data } = await rejection.run({ params: { id }, body });
+    const { ok, data } = await rejection.run({ params: { id }, body: { ...body, version } });
     if (ok) onDone(data);
   }
 

@@ -28,7 +28,7 @@ export function SummaryPane({ header, mallId }: { header: ReactNode; mallId?: st
     <Screen header={header} resource={summary}>
       <ChipRow label={t('review.summary.period')} options={periods} value={days} onChange={setDays} />
       <ResourceView resource={summary}>
-        {({ claims, autoApproved, decidedByStaff, decidedLate, medianDecisionMinutes, tenants }) =>
+        {({ claims, autoApproved, corrected, withdrawn, decidedByStaff, decidedLate, medianDecisionMinutes, tenants }) =>
           claims === 0 ? (
             <EmptyState icon="insights" title={t('review.empty.summary.title')} message={t('review.empty.summary.message')} />
           ) : (
@@ -39,6 +39,8 @@ export function SummaryPane({ header, mallId }: { header: ReactNode; mallId?: st
                 <Text variant="display">{medianDecisionMinutes === null ? '–' : duration(medianDecisionMinutes * MINUTE_MS)}</Text>
                 <DetailRow label={t('review.summary.byStaff')}>{format.count(decidedByStaff)}</DetailRow>
                 <DetailRow label={t('review.summary.late')}>{format.count(decidedLate)}</DetailRow>
+                <DetailRow label={t('review.summary.corrected')}>{format.count(corrected)}</DetailRow>
+                <DetailRow label={t('review.summary.withdrawn')}>{format.count(withdrawn)}</DetailRow>
               </Card>
               {tenants.length > 0 && <SectionHeader title={t('review.summary.byTenant')} />}
               {tenants.map(({ tenantId, tenantName, reviewed, reasons }) => (

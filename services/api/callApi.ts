@@ -5,6 +5,7 @@ import { currentLanguage } from '../../locales/i18n';
 import { expireSession, session } from '../session/session';
 import { ApiError } from './ApiError';
 import { baseUrl } from './baseUrl';
+import { hearServerTime } from './serverClock';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -106,9 +107,11 @@ export async function callApi<E extends Endpoint>(
   input: EndpointInput<E>,
   options: CallOptions = {}
 ): Promise<EndpointResponse<E>> {
-  const { status, data } = await sendOrRefuse(endpoint, input, options);
+  const askedAt = Date.now();
+  const { status, data, headers } = await sendOrRefuse(endpoint, input, options);
   const answer = (status === 202 ? waitingSchema : endpoint.response).safeParse(data);
   if (!answer.success) throw new ApiError('unexpected', status);
+  hearServerTime(headers.date, askedAt);
   return answer.data as EndpointResponse<E>;
 }
 

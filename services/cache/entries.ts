@@ -25,6 +25,14 @@ export const changeEntry = (key: string, changes: Partial<Entry>) => entries.set
 export const dropEntries = (matches: (key: string) => boolean) =>
   entries.setState(all => Object.fromEntries(Object.entries(all).filter(([key]) => !matches(key))), true);
 
+/** Calls back whenever one of these endpoints has answered anew. Returns the function that ends this. */
+export const onAnswer = (endpoints: Endpoint[], listener: () => void) =>
+  entries.subscribe((all, before) => {
+    const isNew = ([key, { endpoint, updatedAt }]: [string, Entry]) =>
+      endpoint && endpoints.includes(endpoint) && updatedAt !== (before[key]?.updatedAt ?? null);
+    if (Object.entries(all).some(isNew)) listener();
+  });
+
 const PUBLIC = 'public';
 
 /** Null when the endpoint needs a member and there is none. */

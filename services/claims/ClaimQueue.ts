@@ -26,6 +26,9 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
   private cancelTimer: (() => void) | undefined;
   /** The claim that the member is watching, which goes before older ones. */
   private urgentId: string | undefined;
+  /** An upload and a look for it may both bring the answer, which is announced once. */
+  private readonly answeredIds = new Set<string>();
+  private looking: Promise<unknown> | null = null;
 
   constructor(private readonly ports: QueuePorts) {
     super();
@@ -44,7 +47,10 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
     this.retry(claim.id);
   }
 
+  /** A claim that turns out to have arrived is settled instead. */
   async discard(claim: QueuedClaim): Promise<void> {
+    if (await this.lookFor(claim)) return;
+    this.stopSending(claim);
     await this.change(() => this.ports.rows.remove(claim));
     await this.ports.photos.remove(claim.photo.id).catch(this.ports.report);
   }
@@ -66,9 +72,30 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
     this.makeDue(({ cause }) => cause === 'no_answer');
   }
 
+  /** Asks after each claim that was sent and not answered. The question is small, and gets through where the photo may not. */
+  async lookForArrivals(): Promise<void> {
+    const { claims, setbacks, upload } = this.store.getState();
+    const unanswered = claims.filter(({ id }) => setbacks[id]?.cause === 'no_answer' || upload?.id === id);
+    await (this.looking ??= Promise.allSettled(unanswered.map(claim => this.lookFor(claim))).finally(() => (this.looking = null)));
+  }
+
   /** Resolves once nothing is being sent. */
   async idle(): Promise<void> {
     while (this.running) await this.running;
+  }
+
+  /** Whether the server is known to have answered it. */
+  private async lookFor(claim: QueuedClaim): Promise<boolean> {
+    const token = this.account?.token;
+    const outcome = token && (await outcomeOf(this.ports.find(claim, token)).catch(() => null));
+    if (!outcome || ('refusal' in outcome && outcome.refusal.status === 404)) return false;
+    await this.removeAnswered(claim, outcome);
+    this.stopSending(claim);
+    return true;
+  }
+
+  private stopSending({ id }: QueuedClaim): void {
+    if (this.store.getState().upload?.id === id) this.sending?.abort();
   }
 
   private makeDue(matches: (setback: Setback, id: string) => boolean): void {
@@ -124,11 +151,7 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
       const photo = await this.ports.photos.open(claim.photo.id);
       if (!photo) return await this.missPhoto(claim);
       onProgress(0);
-      const outcome = await this.ports.send(claim, { photo, token, signal, onProgress }).then(
-        (receipt: Receipt): Outcome => ({ receipt }),
-        (error: ApiError) => (isLastWord(asApiError(error)) ? { refusal: error } : Promise.reject(error))
-      );
-      await this.removeAnswered(claim, outcome);
+      await this.removeAnswered(claim, await outcomeOf(this.ports.send(claim, { photo, token, signal, onProgress })));
     } catch (error) {
       if (this.account === account) this.setBack(claim.id, this.setbackAfter(claim, asApiError(error)));
     }
@@ -137,7 +160,9 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
   private async removeAnswered(claim: QueuedClaim, outcome: Outcome): Promise<void> {
     await this.change(async () => {
       await this.ports.rows.remove(claim);
-      if (claim.memberId === this.account?.memberId) this.emit('settled', claim, outcome);
+      if (claim.memberId !== this.account?.memberId || this.answeredIds.has(claim.id)) return;
+      this.answeredIds.add(claim.id);
+      this.emit('settled', claim, outcome);
     });
     // A refused claim may yet be corrected, so its photo is left to the sweep.
     if ('receipt' in outcome) await this.ports.photos.remove(claim.photo.id).catch(this.ports.report);
@@ -164,3 +189,10 @@ function retryAfterMs({ refusal }: ApiError): number | null {
 }
 
 const isLastWord = (error: ApiError) => error.isFinal && retryAfterMs(error) === null;
+
+/** Rejects unless the API itself answered for good. */
+const outcomeOf = (answer: Promise<Receipt>) =>
+  answer.then(
+    (receipt): Outcome => ({ receipt }),
+    (error: ApiError) => (isLastWord(asApiError(error)) ? { refusal: error } : Promise.reject(error))
+  );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
-import { type ClaimField, type ClaimValues, EMPTY_VALUES, withReading } from '../../domain/claims/claimForm';
+import { type ClaimField, type ClaimValues, EMPTY_VALUES, type ReadFieldName, withReading } from '../../domain/claims/claimForm';
 import { type ClaimDraft, claimRows } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
 import { dropPhoto, keepPhoto } from '../photos/keptPhotos';
@@ -41,6 +41,7 @@ export async function draftFromPicture(uri: string): Promise<void> {
     memberId,
     photo,
     edited,
+    carried: edited,
     values: withReading(before?.values ?? EMPTY_VALUES, edited, null),
     reading: null,
   });
@@ -49,7 +50,19 @@ export async function draftFromPicture(uri: string): Promise<void> {
 
 export function editDraft<Field extends ClaimField>(field: Field, value: ClaimValues[Field]): void {
   const { draft } = drafts.getState();
-  if (draft) saveDraft({ ...draft, values: { ...draft.values, [field]: value }, edited: [...new Set([...draft.edited, field])] });
+  if (!draft) return;
+  const [edited, carried] = [[...new Set([...draft.edited, field])], draft.carried?.filter(other => other !== field)];
+  saveDraft({ ...draft, values: { ...draft.values, [field]: value }, edited, carried });
+}
+
+/** Drops what the member entered in these fields for what was read. */
+export function followReading(fields: ReadFieldName[]): void {
+  const { draft } = drafts.getState();
+  if (!draft) return;
+  const isKept = (field: ClaimField) => !fields.includes(field === 'hasNoNumber' ? 'receiptNo' : field);
+  const [edited, carried] = [draft.edited.filter(isKept), draft.carried?.filter(isKept)];
+  const values = { ...draft.values, hasNoNumber: draft.values.hasNoNumber && isKept('hasNoNumber') };
+  saveDraft({ ...draft, values: withReading(values, edited, draft.reading?.prefill ?? null), edited, carried });
 }
 
 export async function discardDraft(): Promise<void> {

@@ -43,6 +43,8 @@ export interface QueuePorts {
   photos: { open: (id: string) => Promise<PhotoFile | null>; remove: (id: string) => Promise<void> };
   /** Rejects with an ApiError. */
   send: (claim: QueuedClaim, sending: Sending) => Promise<Receipt>;
+  /** The answer that `send` got, or would have got had it not been lost. Rejects with an ApiError: 404 if the claim never arrived. */
+  find: (claim: QueuedClaim, token: string) => Promise<Receipt>;
   now: () => number;
   random: () => number;
   /** Returns the function that cancels it. */

@@ -9,3 +9,5 @@ export const sendClaim: QueuePorts['send'] = async ({ id, body }, { photo, token
     { body },
     { idempotencyKey: id, deviceId: await deviceId(), image: photo, token, signal, onUploadProgress: onProgress }
   );
+
+export const findClaim: QueuePorts['find'] = ({ id }, token) => callApi(receiptsApi.upload, { params: { key: id } }, { token });

@@ -1,6 +1,8 @@
+import { pointsApi } from '../../domain/api/points';
 import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
 import { renewAfter } from '../cache/changes';
+import { onAnswer } from '../cache/entries';
 import { onForeground, onReconnect } from '../device/connectivity';
 import { sweepPhotos } from '../photos/keptPhotos';
 import { onSignOut, session } from '../session/session';
@@ -47,6 +49,8 @@ export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => vo
     onSignOut(memberId => void forgetDraftOf(memberId).catch(error => log.warn('The draft could not be removed', error))),
     onReconnect(wake),
     onForeground(wake),
+    // What has just been fetched may show a claim that still waits here, because its own answer was lost.
+    onAnswer([pointsApi.summary, pointsApi.history], () => void uploads.lookForArrivals()),
     claimRows.watch(() => void Promise.all([uploads.reload(), loadDraft()])),
   ];
   followSession();

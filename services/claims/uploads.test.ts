@@ -3,10 +3,12 @@ import NetInfo from '@react-native-community/netinfo';
 import type { InternalAxiosRequestConfig } from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
+import { pointsApi } from '../../domain/api/points';
 import { HOUR_MS } from '../../domain/common/time';
 import { claimPhotos } from '../../repositories/claimPhotos';
 import { cachedPicture, CLAIM, receiptOf } from '../../tests/app/claims';
 import { fakeApi, refusal, type Reply } from '../../tests/app/fakeApi';
+import { prefetch } from '../cache/resources';
 import { connectivity } from '../device/connectivity';
 import { endSession, session, startSession } from '../session/session';
 import { FIRST_DELAY_MS, LONGEST_DELAY_MS } from './ClaimQueue';
@@ -205,6 +207,50 @@ test('a discarded claim is never sent again, and one whose photo is gone says so
   sent = fakeApi(accepted);
   await pass(HOUR_MS);
   expect([sent, waiting(), uploads.store.getState().setbacks[bare!.id]?.cause]).toEqual([[], [bare], 'photo_lost']);
+});
+
+describe('a claim whose answer was lost', () => {
+  /** Uploads go as `upload` says, and the question after one gets this answer. */
+  const serve = (found: Reply, upload: () => Reply | Promise<Reply> = () => 'timeout') =>
+    (sent = fakeApi(({ url }) => (url === '/receipts' ? upload() : url?.startsWith('/me/uploads/') ? found : { data: HISTORY })));
+  const HISTORY = { items: [], nextCursor: null, months: [] };
+  const fetchHistory = () => prefetch(pointsApi.history, { query: {} }).then(() => pass(1));
+
+  test.each<[string, Reply, number]>([
+    ['was accepted', accepted(), 0],
+    ['was refused', refusal(422, 'too_old'), 0],
+    ['never arrived', refusal(404, 'not_found'), 1],
+    ['cannot be asked after', 'offline', 1],
+  ])('and which %s is settled accordingly once the history is fetched', async (_, found, left) => {
+    serve(found);
+    await submit();
+    const { id } = waiting()[0]!;
+    stopWatching();
+    await fetchHistory();
+    expect(sent.filter(({ url }) => url === `/me/uploads/${id}`)).toHaveLength(1);
+    expect([waiting().length, onNews.mock.calls.length]).toEqual([left, 1 - left]);
+  });
+
+  test('is announced once, though its upload is answered after all', async () => {
+    let answerUpload!: (reply: Reply) => void;
+    serve(accepted(), () => new Promise(resolve => (answerUpload = resolve)));
+    await submit();
+    stopWatching();
+    await fetchHistory();
+    expect(waiting()).toEqual([]);
+    answerUpload(accepted());
+    await pass();
+    expect(onNews).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not discarded in silence when it was paid', async () => {
+    serve(accepted());
+    await submit();
+    stopWatching();
+    await uploads.discard(waiting()[0]!);
+    await pass();
+    expect([waiting(), onNews.mock.calls[0][1].receipt.points]).toEqual([[], 23]);
+  });
 });
 
 test('a claim that cannot be stored is not sent, and its draft stays', async () => {

@@ -2,13 +2,14 @@ import { claimPhotos } from '../../repositories/claimPhotos';
 import { claimRows } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
 import { ClaimQueue } from './ClaimQueue';
-import { sendClaim } from './sendClaim';
+import { findClaim, sendClaim } from './sendClaim';
 
 /** The app's one queue. */
 export const uploads = new ClaimQueue({
   rows: claimRows,
   photos: claimPhotos,
   send: sendClaim,
+  find: findClaim,
   now: () => Date.now(),
   random: Math.random,
   schedule(delayMs, task) {

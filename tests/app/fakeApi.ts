@@ -1,6 +1,6 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-export type Reply = { status?: number; data: unknown } | 'offline' | 'timeout';
+export type Reply = { status?: number; data: unknown; headers?: Record<string, string> } | 'offline' | 'timeout';
 
 /** Answers the app's calls in place of a server, and returns the list in which they are recorded. */
 export function fakeApi(answer: (request: InternalAxiosRequestConfig) => Reply | Promise<Reply>): InternalAxiosRequestConfig[] {

@@ -40,11 +40,19 @@ test('search ignores case and accents, and combines with the filters', async () 
 
 test("the badge follows the mall's clock past midnight, whatever the phone's zone", async () => {
   const page = await site.open('/app/directory', { timezoneId: 'America/New_York' });
+  async function setClocks(time: string) {
+    await page.clock.setFixedTime(time);
+    await page.route('**', async route => {
+      if (route.request().resourceType() !== 'xhr') return route.continue();
+      const response = await route.fetch();
+      await route.fulfill({ response, headers: { ...response.headers(), date: new Date(time).toUTCString() } });
+    });
+  }
   // Saturday 01:30 in Makassar.
-  await page.clock.setFixedTime('2027-01-08T17:30:00Z');
+  await setClocks('2027-01-08T17:30:00Z');
   await page.goto('/app/tenants/kedai-malam-paotere');
   await expectText(page, 'until 02:00');
-  await page.clock.setFixedTime('2027-01-08T18:00:00Z');
+  await setClocks('2027-01-08T18:00:00Z');
   await page.reload();
   await expectText(page, 'opens 11:00');
 });

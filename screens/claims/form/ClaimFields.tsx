@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useFormState, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/form/DateField';
 import { NumberField } from '../../../components/form/NumberField';
@@ -11,29 +11,27 @@ import { Row, Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useScreenSize } from '../../../contexts/useScreenSize';
 import { MAX_RECEIPT_NO_LENGTH } from '../../../domain/claims/claim';
-import { type CheckedValues, type ClaimValues, doubtAbout, type ReadFieldName } from '../../../domain/claims/claimForm';
-import type { Prefill } from '../../../domain/claims/reading';
+import { type CheckedValues, type ClaimValues, type ReadFieldName } from '../../../domain/claims/claimForm';
 import type { Tenant } from '../../../domain/malls/tenant';
 import { useLimits } from '../../../hooks/programme/useProgramme';
-import type { ClaimDraft } from '../../../repositories/claimRows';
 import { Note } from './Note';
 
 interface ClaimFieldsProps {
   control: Control<ClaimValues, unknown, CheckedValues>;
-  draft: ClaimDraft;
-  prefill: Prefill | null;
+  /** What to look at again, under each field. */
+  notes?: Partial<Record<ReadFieldName, string>>;
   tenants: Tenant[];
   dates: { earliest: string; latest: string };
-  onFocus: (field: ReadFieldName) => void;
+  onFocus?: (field: ReadFieldName) => void;
 }
 
-export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }: ClaimFieldsProps) {
+export function ClaimFields({ control, notes = {}, tenants, dates, onFocus }: ClaimFieldsProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { reviewDays } = useLimits();
   const { isCramped } = useScreenSize();
   const { errors } = useFormState({ control });
-  const { hasNoNumber } = draft.values;
+  const hasNoNumber = useWatch({ control, name: 'hasNoNumber' });
   const options = useMemo(
     () => tenants.map(({ id, name, unit, category }) => ({ value: id, label: name, detail: unit, icon: CATEGORY_ICONS[category] })),
     [tenants]
@@ -41,14 +39,13 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
 
   const named = (name: ReadFieldName) => ({ control, name, label: t(`claims.field.${name}`) });
   function flagged(name: ReadFieldName, field: ReactNode, isHalf = false) {
-    // An unreadable photo is explained once, not under every field.
-    const doubt = errors[name] || prefill?.problem ? null : doubtAbout(name, prefill, draft.edited);
+    const note = errors[name] ? undefined : notes[name];
     return (
       <Stack gap="xs" style={isHalf && styles.half}>
         {field}
-        {doubt && (
+        {note && (
           <Note icon="warning-amber" color="warning">
-            {t(`claims.form.${doubt}`)}
+            {note}
           </Note>
         )}
       </Stack>
@@ -62,7 +59,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
       <Pair gap="md" align="stretch">
         {flagged(
           'amountIdr',
-          <NumberField {...named('amountIdr')} isMoney maxLength={24} onFocus={() => onFocus('amountIdr')} />,
+          <NumberField {...named('amountIdr')} isMoney maxLength={24} onFocus={() => onFocus?.('amountIdr')} />,
           !isCramped
         )}
         {flagged('purchaseDate', <DateField {...named('purchaseDate')} isSpelledOut min={dates.earliest} max={dates.latest} />, !isCramped)}
@@ -77,7 +74,7 @@ export function ClaimFields({ control, draft, prefill, tenants, dates, onFocus }
               autoComplete="off"
               autoCorrect={false}
               maxLength={MAX_RECEIPT_NO_LENGTH}
-              onFocus={() => onFocus('receiptNo')}
+              onFocus={() => onFocus?.('receiptNo')}
             />
           )}
         <ToggleField

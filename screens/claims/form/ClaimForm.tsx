@@ -7,6 +7,7 @@ import { claimableDates } from '../../../domain/claims/claim';
 import { blockersOf, claimFrom, type ReadFieldName } from '../../../domain/claims/claimForm';
 import { useClaimDraft, usePhotoAddress } from '../../../hooks/claims/useClaimDraft';
 import { useDraftReading } from '../../../hooks/claims/useDraftReading';
+import { useOtherMall } from '../../../hooks/claims/useOtherMall';
 import { useClaimsLeft } from '../../../hooks/claims/useReceipts';
 import { useNow } from '../../../hooks/device/useNow';
 import { useTenants } from '../../../hooks/directory/useTenants';
@@ -16,8 +17,10 @@ import type { ClaimDraft } from '../../../repositories/claimRows';
 import { ClaimFields } from './ClaimFields';
 import { ClaimRules, ruleFigures } from './ClaimRules';
 import { MarkedPhoto } from './MarkedPhoto';
+import { OtherMall } from './OtherMall';
 import { ReadingStatus } from './ReadingStatus';
 import { SubmitBar } from './SubmitBar';
+import { useDoubts } from './useDoubts';
 import { useDraftForm } from './useDraftForm';
 
 interface ClaimFormProps {
@@ -37,6 +40,8 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const { isReading, prefill } = useDraftReading(draft, mall.id, tenants.isLoading ? null : tenants.items);
   const { submit, discard } = useClaimDraft();
   const form = useDraftForm(draft);
+  const { notes, warning } = useDoubts(draft, prefill, tenants.items);
+  const otherMall = useOtherMall(prefill);
   const [shownField, setShownField] = useState<ReadFieldName | null>(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const [saveFailure, setSaveFailure] = useState<string | null>(null);
@@ -56,7 +61,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
     await submit(claimFrom(checked, mall.id, problem !== null), tenant.name).catch((error: Error) => setSaveFailure(error.message));
   });
 
-  const footer = (
+  const submitBar = (
     <SubmitBar
       values={values}
       blockers={blockers.map(code => t(`claims.blocker.${code}`, { ...ruleFigures(limits), tenant: tenant?.name }))}
@@ -67,6 +72,16 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
       onSubmit={onSubmit}
       onRetake={onRetake}
     />
+  );
+
+  // With no tenant there is nothing to submit, and the other mall is the way on.
+  const isElsewhere = otherMall !== null && !tenant;
+  const footer = (
+    <>
+      {otherMall && <OtherMall {...otherMall} isTheWayOn={isElsewhere} />}
+      {warning && !isElsewhere && <Banner tone="warning" {...warning} />}
+      {!isElsewhere && submitBar}
+    </>
   );
 
   return (
@@ -93,7 +108,13 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
           action={{ label: t('common.retry'), onPress: tenants.refresh, isLoading: tenants.isRefreshing }}
         />
       )}
-      <ClaimFields {...{ draft, prefill, dates }} control={form.control} tenants={tenants.items} onFocus={setShownField} />
+      <ClaimFields
+        dates={dates}
+        notes={otherMall ? { ...notes, tenantId: undefined } : notes}
+        control={form.control}
+        tenants={tenants.items}
+        onFocus={setShownField}
+      />
       <ClaimRules mallName={mall.name} claimsLeft={claimsLeft} />
       <ConfirmDialog
         isOpen={isDiscarding}

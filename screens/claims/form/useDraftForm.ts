@@ -4,6 +4,8 @@ import { type ClaimField, claimFormSchema, type ClaimValues, READ_FIELDS } from 
 import { useClaimDraft } from '../../../hooks/claims/useClaimDraft';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 
+const FIELDS = [...READ_FIELDS, 'hasNoNumber'] as const;
+
 /** A form tied to the stored draft: what the member enters goes to the draft, and what the reader finds comes from it. */
 export function useDraftForm({ values, edited }: ClaimDraft) {
   const { edit } = useClaimDraft();
@@ -18,7 +20,7 @@ export function useDraftForm({ values, edited }: ClaimDraft) {
   }, [form, edit]);
 
   useEffect(() => {
-    const changed = READ_FIELDS.filter(field => !edited.includes(field) && form.getValues(field) !== values[field]);
+    const changed = FIELDS.filter(field => !edited.includes(field) && form.getValues(field) !== values[field]);
     for (const field of changed) form.setValue(field, values[field]);
   }, [form, values, edited]);
 

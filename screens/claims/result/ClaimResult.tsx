@@ -6,30 +6,33 @@ import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { isApproved } from '../../../domain/claims/claim';
-import type { Receipt } from '../../../domain/claims/receipt';
+import { ownClaimOf, type Receipt } from '../../../domain/claims/receipt';
 import { useSubmission } from '../../../hooks/claims/useClaimDraft';
 import { useClaimQueue, type WaitingClaim } from '../../../hooks/claims/useClaimQueue';
 import { useReceipt } from '../../../hooks/claims/useReceipts';
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Submission } from '../../../services/claims/submission';
+import { invitesCorrection, PutRight } from '../putRight/PutRight';
 import { LastDay, UploadProgress, useSetbackText } from '../WaitingParts';
 import { ClaimSummary } from './ClaimSummary';
 import { NewStanding } from './NewStanding';
+import { OwnClaimButton, OwnClaimVerdict } from './OwnClaim';
 import { ReceiptVerdict } from './ReceiptVerdict';
 import { Verdict } from './Verdict';
 
-function Page({ actions, isRefused, children }: { actions: ReactNode; isRefused?: boolean; children: ReactNode }) {
+/** Scanning another is the dominant action, unless this claim `needsMore`. */
+function Page({ actions, needsMore, children }: { actions: ReactNode; needsMore?: boolean; children: ReactNode }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { dismiss } = useSubmission();
   const another = (
-    <Button variant={isRefused ? 'text' : 'primary'} icon="document-scanner" label={t('claims.result.another')} onPress={dismiss} />
+    <Button variant={needsMore ? 'text' : 'primary'} icon="document-scanner" label={t('claims.result.another')} onPress={dismiss} />
   );
   const footer = (
     <>
-      {!isRefused && another}
+      {!needsMore && another}
       {actions}
-      {isRefused && another}
+      {needsMore && another}
     </>
   );
   return (
@@ -71,8 +74,9 @@ function Accepted({ accepted }: { accepted: Receipt }) {
   const receipt = useReceipt(accepted.id).data ?? accepted;
   const open = () => navigation.navigate('ReceiptDetail', { id: receipt.id });
   return (
-    <Page actions={<Button variant="text" label={t('claims.result.details')} onPress={open} />}>
+    <Page needsMore={invitesCorrection(receipt)} actions={<Button variant="text" label={t('claims.result.details')} onPress={open} />}>
       <ReceiptVerdict receipt={receipt} />
+      <PutRight receipt={receipt} />
       {isApproved(receipt.status) && <NewStanding receipt={receipt} />}
       <ClaimSummary claim={receipt} />
     </Page>
@@ -84,17 +88,27 @@ function Refused({ submission, error }: { submission: Submission; error: ApiErro
   const navigation = useNavigation();
   const { correct } = useSubmission();
   const receiptId = error.refusal?.receiptId;
+  const ownClaim = ownClaimOf(error);
   const dispute = () =>
     navigation.navigate('NewTicket', { topic: 'receipt', refId: typeof receiptId === 'string' ? receiptId : undefined });
   const actions = (
     <>
-      <Button label={t('claims.result.correct')} onPress={() => correct(submission, error.message)} />
-      {error.code === 'already_submitted' && <Button variant="secondary" label={t('claims.result.mine')} onPress={dispute} />}
+      {ownClaim && <OwnClaimButton claim={ownClaim} onOpen={id => navigation.navigate('ReceiptDetail', { id })} />}
+      <Button
+        variant={ownClaim ? 'text' : 'primary'}
+        label={t('claims.result.correct')}
+        onPress={() => correct(submission, error.message)}
+      />
+      {error.code === 'already_submitted' && !ownClaim && <Button variant="secondary" label={t('claims.result.mine')} onPress={dispute} />}
     </>
   );
   return (
-    <Page isRefused actions={actions}>
-      <Verdict icon="block" tone="error" title={t('claims.status.rejected')} message={error.message} />
+    <Page needsMore actions={actions}>
+      {ownClaim ? (
+        <OwnClaimVerdict claim={ownClaim} />
+      ) : (
+        <Verdict icon="block" tone="error" title={t('claims.status.rejected')} message={error.message} />
+      )}
       <ClaimSummary claim={{ ...submission.claim.body, tenantName: submission.claim.tenantName }} />
     </Page>
   );

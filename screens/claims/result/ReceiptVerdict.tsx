@@ -4,6 +4,7 @@ import { isApproved } from '../../../domain/claims/claim';
 import type { Receipt } from '../../../domain/claims/receipt';
 import { useNow } from '../../../hooks/device/useNow';
 import { useMall } from '../../../hooks/malls/useMall';
+import { OwnClaimVerdict } from './OwnClaim';
 import { Verdict } from './Verdict';
 
 export function ReceiptVerdict({ receipt }: { receipt: Receipt }) {
@@ -19,6 +20,9 @@ export function ReceiptVerdict({ receipt }: { receipt: Receipt }) {
     return <Verdict icon="check" tone="success" title={title} figure={t('claims.result.won', { count: points })} message={note} />;
   }
   if (receipt.canTakeUp) return <Verdict icon="replay" tone="info" title={t('claims.takeUp.title')} message={t('claims.takeUp.message')} />;
+  if (receipt.ownClaim) return <OwnClaimVerdict claim={receipt.ownClaim} />;
+  if (receipt.rejectCode === 'withdrawn')
+    return <Verdict icon="undo" tone="neutral" title={t('claims.detail.step.withdrawn')} message={t('claims.withdraw.done')} />;
   if (status === 'rejected') return <Verdict icon="block" tone="error" title={title} message={rejectReason} />;
   if (status === 'pending') return <Verdict icon={null} tone="info" title={title} message={t('claims.result.checkingMessage')} />;
   const message =

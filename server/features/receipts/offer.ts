@@ -11,7 +11,7 @@ async function tenantNamed(db: Database, mallId: string, printed: string): Promi
   return tenant && !namesake ? { tenantId: tenant.id, tenantName: tenant.name } : {};
 }
 
-/** What the member can correct the claim to in one tap. Nothing is offered that would be refused. */
+/** What the member can correct the claim to in one tap. Nothing is offered that breaks a rule, such as the minimum. */
 export async function offerFor(db: Database, claim: ReceiptRow, { reasons, sure = {} }: Verdict): Promise<Offer | null> {
   const { tenantName, receiptNo, purchaseDate, amountIdr } = sure;
   const failed = (...doubts: ReviewReason[]) => doubts.some(doubt => reasons.includes(doubt));

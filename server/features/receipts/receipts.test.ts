@@ -95,6 +95,8 @@ describe('a claim', () => {
     const [first, second] = await Promise.all([send(), send()]);
     expect(second.body).toEqual(first.body);
     expect(await historyOf(member)).toHaveLength(1);
+    const found = await member.get('/me/uploads/retry');
+    expect([found.status, found.body, (await member.get('/me/uploads/never-sent')).status]).toEqual([first.status, first.body, 404]);
   });
 
   it('is not acknowledged when its photo or its job cannot be stored', async () => {

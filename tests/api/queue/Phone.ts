@@ -1,7 +1,7 @@
 import { claimRows, type QueuedClaim } from '../../../repositories/claimRows';
 import { ClaimQueue } from '../../../services/claims/ClaimQueue';
 import type { Account, Outcome } from '../../../services/claims/queueTypes';
-import { sendClaim } from '../../../services/claims/sendClaim';
+import { findClaim, sendClaim } from '../../../services/claims/sendClaim';
 
 /** One run of the app, or one browser tab. Once it is killed, nothing that it was doing goes any further. */
 export class App {
@@ -19,6 +19,7 @@ export class App {
         remove: this.mortal(async id => void phone.photos.delete(id)),
       },
       send: this.mortal(sendClaim),
+      find: this.mortal(findClaim),
       now: () => phone.now,
       random: phone.random,
       schedule: (delayMs, task) => {

@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ToastHost } from '../../components/ToastHost';
+import { ToastProvider } from '../../contexts/ToastContext';
+import type { QueuedClaim } from '../../repositories/claimRows';
+import { ApiError } from '../../services/api/ApiError';
+import type { Outcome } from '../../services/claims/queueTypes';
+import { startClaims } from '../../services/claims/startClaims';
+import { receiptOf } from '../../tests/app/claims';
+import { useClaimUploads } from './useClaimUploads';
+
+const mockNavigation = { navigate: jest.fn() };
+
+jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
+jest.mock('../../services/claims/startClaims', () => ({ startClaims: jest.fn() }));
+jest.mock('../directory/useTenants', () => ({ useTenants: jest.fn() }));
+jest.mock('../malls/useMall', () => ({ useMall: () => ({ mall: {} }) }));
+jest.mock('./useReceipts', () => ({ useDailyQuota: jest.fn() }));
+
+function App() {
+  useClaimUploads();
+  return <ToastHost />;
+}
+
+const refused = (reason: string, details = {}): Outcome => ({ refusal: new ApiError({ code: 'refused', reason, ...details }, 409) });
+
+test('of several claims that upload together, each that needs the member is told in turn', () => {
+  jest.useFakeTimers();
+  render(<App />, { wrapper: ToastProvider });
+  const tell = jest.mocked(startClaims).mock.lastCall![0];
+  const outcomes = [
+    refused('too old'),
+    { receipt: receiptOf({ points: 5 }) },
+    refused('already submitted', { receiptId: 'refused', ownClaim: { id: 'first', status: 'approved' } }),
+    { receipt: receiptOf({ status: 'in_review', doubts: ['total'] }) },
+    { receipt: receiptOf() },
+  ];
+  outcomes.forEach((outcome, place) => act(() => tell({ tenantName: `Shop ${place}` } as QueuedClaim, outcome)));
+  const waitItOut = () => act(() => jest.advanceTimersByTime(8_000));
+
+  expect(screen.getByText('Your receipt from Shop 0 was not accepted: too old')).toBeOnTheScreen();
+  waitItOut();
+  expect(screen.getByText('You had already sent your receipt from Shop 2.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('View'));
+  expect(mockNavigation.navigate).toHaveBeenCalledWith('ReceiptDetail', { id: 'first' });
+  expect(screen.getByText(/from Shop 3 may not match/)).toBeOnTheScreen();
+  waitItOut();
+  expect(screen.getByText('+23 points from Shop 4')).toBeOnTheScreen();
+  waitItOut();
+  expect(screen.queryByText('View')).toBeNull();
+});
