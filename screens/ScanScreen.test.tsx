@@ -3,7 +3,6 @@ import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import type { Prefill } from '../domain/claims/reading';
 import type { Receipt } from '../domain/claims/receipt';
-import { tenantFieldsSchema } from '../domain/malls/tenant';
 import { prefillFromPage } from '../reader/prefill';
 import { cacheRows } from '../repositories/cacheRows';
 import { restoreServerClock, serverClock } from '../services/api/serverClock';
@@ -65,10 +64,8 @@ const CLEAN: Prefill = {
   problem: null,
 };
 
-const EASTERN = {
-  ...tenantFieldsSchema.parse({ mallId: 'east', name: 'Butik Seruni', category: 'fashion', floor: '1', unit: '1-01' }),
-  id: 'boutique',
-};
+const UNDESCRIBED = { description: '', mapNodeId: null, hours: {}, logoKey: null, outletText: null, archivedAt: null };
+const EASTERN = { ...mockTenants.items[0], ...UNDESCRIBED, floor: 'G', id: 'boutique', mallId: 'east', name: 'Butik Seruni' };
 
 let claimsLeft: number;
 let answer: Reply;

@@ -69,6 +69,26 @@ test('staff correct and approve a claim, then find and reverse it', async () => 
   expect((await member.get('/me')).body.pointsBalance).toBe(0);
 });
 
+test('staff decide no correction before they have seen it, and the member puts the claim right in one tap', async () => {
+  const member = await site.newMember();
+  const { id, amountIdr, printedIdr } = await overclaim(member);
+  const desk = await site.open(`/app/staff/review?id=${id}`, { as: staff });
+  await expectText(desk, formatRupiah(amountIdr));
+  await member.post(`/me/receipts/${id}/correct`, { amountIdr: 9_000_000 });
+  await member.get(`/me/receipts/${id}?wait=20`);
+
+  await tap(desk, /^Approve/);
+  await expectText(desk, `Total: from ${formatRupiah(amountIdr)} to Rp9.000.000`);
+  expect(await desk.getByRole('button', { name: /^Approve/ }).count()).toBe(0);
+  await tap(desk, 'Continue');
+  await expectText(desk, 'Approve, +900 points');
+
+  const phone = await site.open(`/app/receipts/${id}`, { as: member });
+  await tap(phone, `Use ${formatRupiah(printedIdr)}`);
+  await expectText(phone, 'Approved automatically');
+  expect((await member.get('/me')).body.pointsBalance).toBe(Math.floor(printedIdr / 10_000));
+});
+
 test('one tap approves a part payment on what was paid', async () => {
   const member = await site.newMember();
   const { fields, tenantName } = await freshReceipt(9_500_000);
