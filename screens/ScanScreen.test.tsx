@@ -111,7 +111,6 @@ beforeEach(async () => {
 afterEach(async () => {
   stop();
   stopWatching();
-  screen.unmount();
   serverClock.setState({ aheadMs: 0 });
   dropEntries(() => true);
   await forgetClaimsOf('ani');

@@ -56,6 +56,7 @@ export const common = {
     choose: 'Choose image',
     replace: 'Replace image',
     uploading: 'Uploading',
+    heic: 'This is a HEIC photo, which this browser can’t open. Save it as a JPEG, or choose a screenshot of it.',
     unreadable: 'This file is not a picture. Choose another.',
   },
   editor: { unfinished: 'Some fields need attention.', archive: 'Archive', archiveQuestion: 'Archive this?', archived: 'Archived' },

@@ -57,6 +57,7 @@ export const common: typeof en.common = {
     choose: 'Pilih gambar',
     replace: 'Ganti gambar',
     uploading: 'Mengunggah',
+    heic: 'Ini foto HEIC, yang tidak bisa dibuka browser ini. Simpan sebagai JPEG, atau pilih tangkapan layarnya.',
     unreadable: 'File ini bukan gambar. Pilih yang lain.',
   },
   editor: { unfinished: 'Ada isian yang perlu diperbaiki.', archive: 'Arsipkan', archiveQuestion: 'Arsipkan ini?', archived: 'Diarsipkan' },

@@ -23,6 +23,7 @@ const en = {
 
   image_too_large: (megabytes: number, megapixels: number) => `an image may be up to ${megabytes} MB and ${megapixels} megapixels`,
   not_an_image: 'the file is not a complete JPEG, PNG or WebP image',
+  'not_an_image.heic': 'HEIC photos are not accepted, so save it as a JPEG first',
   photo_storage_unavailable: 'photos cannot be stored right now, please try again shortly',
 
   'invalid_contact.email': 'that is not a valid e-mail address',
@@ -118,6 +119,7 @@ const id: typeof en = {
 
   image_too_large: (megabytes, megapixels) => `gambar maksimal ${megabytes} MB dan ${megapixels} megapiksel`,
   not_an_image: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
+  'not_an_image.heic': 'foto HEIC tidak diterima, jadi simpan dulu sebagai JPEG',
   photo_storage_unavailable: 'foto belum dapat disimpan, coba lagi sebentar lagi',
 
   'invalid_contact.email': 'alamat email tidak valid',

@@ -3,6 +3,6 @@ import type { prepareArtwork as native } from './prepareArtwork';
 
 /** Only a photo is made smaller. Anything else may be transparent, and goes to the server as it is. */
 export const prepareArtwork: typeof native = async picked => {
-  const { uri } = picked.mimeType === 'image/jpeg' ? await preparePhoto(picked.uri) : picked;
+  const { uri } = /jpeg|hei[cf]/.test(picked.mimeType ?? '') ? await preparePhoto(picked.uri) : picked;
   return { image: await (await fetch(uri)).blob(), discard: () => URL.revokeObjectURL(uri) };
 };

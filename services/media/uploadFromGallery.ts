@@ -3,12 +3,13 @@ import { mediaApi } from '../../domain/api/media';
 import { i18n } from '../../locales/i18n';
 import { callApi } from '../api/callApi';
 import { pickFromGallery } from '../photos/gallery';
+import { HeicError } from '../photos/HeicError';
 import { prepareArtwork } from './prepareArtwork';
 
 export type UploadKind = EndpointInput<typeof mediaApi.upload>['body']['kind'];
 
-function failAsUnreadable(): never {
-  throw new Error(i18n.t('common.image.unreadable'));
+function failAsUnreadable(cause: unknown): never {
+  throw cause instanceof HeicError ? cause : new Error(i18n.t('common.image.unreadable'));
 }
 
 /** The key of the uploaded image, or null when none was picked. */

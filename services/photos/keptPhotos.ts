@@ -4,12 +4,13 @@ import { i18n } from '../../locales/i18n';
 import { claimPhotos } from '../../repositories/claimPhotos';
 import { claimRows, type KeptPhoto } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
+import { HeicError } from './HeicError';
 import { preparePhoto } from './preparePhoto';
 
 /** Replaces a library's failure, which may not even be an Error, with words for the member. */
 export const failAs = (problem: 'notAPicture' | 'notSaved' | 'noShot') => (cause: unknown) => {
   log.warn(`Claiming failed: ${problem}`, cause);
-  throw new Error(i18n.t(`claims.problem.${problem}`));
+  throw cause instanceof HeicError ? cause : new Error(i18n.t(`claims.problem.${problem}`));
 };
 
 /** Prepares a picture and stores it. It rejects with a message that is ready to show. */

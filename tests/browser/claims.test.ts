@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import type { Receipt } from '../../domain/claims/receipt';
 import { formatRupiah } from '../../domain/common/money';
+import { heicHeader } from '../support/heic';
 import type { HttpMember } from '../support/httpClient';
 import { until } from '../support/program';
 import { freshReceipt, pickFromGallery } from './claiming';
@@ -159,10 +160,12 @@ test('a newcomer earns with the sample receipt, whose claim outlives a reload ha
   expect(await receiptsOf(member)).toMatchObject([{ status: 'auto_approved' }]);
 });
 
-test('a file that is no picture is refused, and a large sideways one is stored upright and small', async () => {
+test('a file that is no picture is refused, a HEIC by name, and a large sideways one is stored upright and small', async () => {
   const { member, page } = await openScan();
   await pickFromGallery(page, Buffer.from('not a picture'));
   await expectText(page, /could not be opened as a picture/);
+  await pickFromGallery(page, heicHeader(), 'application/octet-stream');
+  await expectText(page, 'This is a HEIC photo');
 
   const { photo } = await freshReceipt(150_000);
   await scan(

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { anyPhoto, WIB_MALL } from '../../../tests/api/fixtures';
 import { setUpServer } from '../../../tests/api/testServer';
+import { heicHeader } from '../../../tests/support/heic';
 import { auditLog } from '../../platform/audit/tables';
 
 const server = setUpServer();
@@ -29,6 +30,12 @@ test.each([
   ['over 50 megapixels', () => blank(7200, 7000).jpeg().toBuffer(), 'image_too_large'],
 ])('%s is refused', async (_name, make, code) => {
   expect((await upload(await make())).body.code).toBe(code);
+});
+
+test('a HEIC photo is refused by name, and an AVIF is not taken for one', async () => {
+  for (const brand of ['heic', 'mif1'])
+    expect((await upload(heicHeader(brand))).body).toEqual({ code: 'not_an_image', reason: expect.stringContaining('HEIC') });
+  expect((await upload(await blank(16, 16).avif().toBuffer())).body.reason).toContain('not a complete JPEG');
 });
 
 test('an image of a kind without a rule is shown to nobody', async () => {
