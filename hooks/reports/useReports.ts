@@ -13,7 +13,7 @@ const NOT_STORED = { isStored: false };
 /** It starts as this month, in all of the caller's malls. */
 export function useReportFilter() {
   const { timeZone } = useProgramme();
-  return useState<ReportFilter>(() => periodsOn(dateIn(Date.now(), timeZone)).thisMonth);
+  return useState<ReportFilter>(() => periodsOn(dateIn(serverNow(), timeZone)).thisMonth);
 }
 
 export const usePointsReport = (query: ReportFilter) => useResource(reportsApi.points, { query }, NOT_STORED);

@@ -142,7 +142,7 @@ export const claims = {
     withdraw: 'Withdraw',
     checkAgain: 'Check again',
     left_one: 'Change what differs from the receipt. This is your last correction.',
-    left_other: 'Change what differs from the receipt. You have {{count}} corrections.',
+    left_other: 'Change what differs from the receipt. You have {{count}} corrections left.',
     noneLeft: 'It can’t be corrected any more, but our staff can put the details right.',
     taken: 'Someone else has claimed that receipt. If it is yours, choose “Ask about this receipt” on its page.',
     takenByYou: 'You have claimed that receipt already, so you can withdraw this claim.',

@@ -6,13 +6,14 @@ import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { dateIn } from '../../domain/common/time';
 import type { profileSchema } from '../../domain/members/member';
+import { useNow } from '../../hooks/device/useNow';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
 type Profile = z.infer<typeof profileSchema>;
 
 export function ProfileFields({ control }: { control: Control<Profile, unknown, Profile> }) {
   const { t } = useTranslation();
-  const today = dateIn(Date.now(), useProgramme().timeZone);
+  const today = dateIn(useNow(), useProgramme().timeZone);
   const categories = useCategoryOptions();
   return (
     <>

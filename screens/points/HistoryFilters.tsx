@@ -7,6 +7,7 @@ import { nameOfPeriod, PERIOD_NAMES, periodsOn } from '../../domain/common/named
 import { dateIn } from '../../domain/common/time';
 import { type HistoryFilter, STATUS_FILTERS } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
+import { useNow } from '../../hooks/device/useNow';
 import { useMall, useStaffMalls } from '../../hooks/malls/useMall';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
@@ -44,7 +45,7 @@ export function HistoryFilters({ filter, onChange }: { filter: HistoryFilter; on
   const { t } = useTranslation();
   const [allMalls, staffMalls] = [useMall().malls, useStaffMalls()];
   const malls = use(ScreenPermission) ? staffMalls : allMalls;
-  const today = dateIn(Date.now(), useProgramme().timeZone);
+  const today = dateIn(useNow(), useProgramme().timeZone);
   const periods = periodsOn(today);
   // Only receipts have a status, so the two filters give way to each other.
   return (

@@ -8,6 +8,7 @@ import type { ReportName } from '../../domain/api/reports';
 import { nameOfPeriod } from '../../domain/common/namedPeriods';
 import { dateIn } from '../../domain/common/time';
 import type { Days } from '../../domain/reports/reports';
+import { useNow } from '../../hooks/device/useNow';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 import { useDownload } from '../../hooks/reports/useDownload';
 import type { ReportFilter } from '../../hooks/reports/useReports';
@@ -26,7 +27,7 @@ export function ReportControls({ report, filter, onChange }: ReportControlsProps
   const format = useFormat();
   const [isChoosing, setIsChoosing] = useState(false);
   const download = useDownload(report, filter);
-  const today = dateIn(Date.now(), useProgramme().timeZone);
+  const today = dateIn(useNow(), useProgramme().timeZone);
   const name = nameOfPeriod(today, filter);
 
   function choose(days: Days) {

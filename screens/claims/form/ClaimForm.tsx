@@ -16,6 +16,7 @@ import { useLimits } from '../../../hooks/programme/useProgramme';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 import { ClaimFields } from './ClaimFields';
 import { ClaimRules, ruleFigures } from './ClaimRules';
+import { EntryWarning } from './EntryWarning';
 import { MarkedPhoto } from './MarkedPhoto';
 import { OtherMall } from './OtherMall';
 import { ReadingStatus } from './ReadingStatus';
@@ -79,7 +80,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const footer = (
     <>
       {otherMall && <OtherMall {...otherMall} isTheWayOn={isElsewhere} />}
-      {warning && !isElsewhere && <Banner tone="warning" {...warning} />}
+      {warning && !isElsewhere && <EntryWarning {...warning} />}
       {!isElsewhere && submitBar}
     </>
   );

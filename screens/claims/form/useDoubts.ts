@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { Action } from '../../../components/Button';
 import { doubtAbout, READ_FIELDS, type ReadFieldName, readingOf } from '../../../domain/claims/claimForm';
 import type { Prefill } from '../../../domain/claims/reading';
 import type { Tenant } from '../../../domain/malls/tenant';
@@ -7,6 +6,7 @@ import { useClaimDraft } from '../../../hooks/claims/useClaimDraft';
 import { useMall } from '../../../hooks/malls/useMall';
 import type { ClaimDraft } from '../../../repositories/claimRows';
 import { useFieldText } from '../useFieldText';
+import type { EntryWarningProps } from './EntryWarning';
 
 /** What the member should look at again: a note for each field, and beside Submit a warning about their own entries. */
 export function useDoubts(draft: ClaimDraft, prefill: Prefill | null, tenants: Tenant[]) {
@@ -28,7 +28,7 @@ export function useDoubts(draft: ClaimDraft, prefill: Prefill | null, tenants: T
     return doubt === 'unread' && field === 'tenantId' ? t('claims.form.noTenantRead', { mall: mall.name }) : t(`claims.form.${doubt}`);
   }
 
-  function warningOf(): { message: string; action?: Action } | null {
+  function warningOf(): EntryWarningProps | null {
     const fieldsThatAre = (doubt: 'differs' | 'carried') => READ_FIELDS.filter(field => doubtAbout(field, prefill, draft) === doubt);
     const differing = fieldsThatAre('differs');
     const [first, second] = differing;
