@@ -3,6 +3,7 @@ import { reportsApi } from '../../domain/api/reports';
 import { periodsOn } from '../../domain/common/namedPeriods';
 import { dateIn } from '../../domain/common/time';
 import type { Days } from '../../domain/reports/reports';
+import { serverNow } from '../../services/api/serverClock';
 import { usePagedResource, useResource } from '../data/useResource';
 import { useProgramme } from '../programme/useProgramme';
 
