@@ -5,7 +5,7 @@ import { makeStyles } from '../contexts/ThemeContext';
 import { useMediaSource } from '../contexts/useMedia';
 import { Icon, type IconName } from './Icon';
 
-interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
+interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'allowDownscaling'> {
   mediaKey: string | null | undefined;
   /** Leave it out when the image only decorates. */
   label?: string;

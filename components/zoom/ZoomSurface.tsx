@@ -5,13 +5,14 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { IconButton } from '../IconButton';
+import { SharpLayer } from './SharpLayer';
 import { centerOn, confine, contentPointAt, fitInto, zoomAt, type Pose } from './viewport';
 import type { ZoomViewProps } from './zoomTypes';
 
 const WHOLE: Pose = { scale: 1, x: 0, y: 0 };
 const STEP = 2;
 
-export function ZoomSurface({ aspectRatio, children, maxScale = 6, focus, onTap }: ZoomViewProps) {
+export function ZoomSurface({ aspectRatio, children, drawPart, maxScale = 6, focus, onTap }: ZoomViewProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const surface = useRef<View>(null);
@@ -63,7 +64,10 @@ export function ZoomSurface({ aspectRatio, children, maxScale = 6, focus, onTap 
       <View ref={surface} style={styles.root} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setView(layout)}>
         <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}>
           <View collapsable={false} style={styles.surface}>
-            <Animated.View style={[styles.content, stage.content, transform]}>{children}</Animated.View>
+            <Animated.View style={[styles.content, stage.content, transform]}>
+              {children}
+              {drawPart && <SharpLayer pose={pose} stage={stage} draw={drawPart} />}
+            </Animated.View>
           </View>
         </GestureDetector>
       </View>

@@ -10,6 +10,12 @@ export interface Pose {
   y: number;
 }
 
+/** In fractions (0 to 1) of the content's width and height. */
+export interface Part extends Size {
+  x: number;
+  y: number;
+}
+
 export interface Stage {
   view: Size;
   content: Size;
@@ -48,4 +54,11 @@ export function contentPointAt(pose: Pose, pointX: number, pointY: number, { vie
     x: 0.5 + (pointX - view.width / 2 - pose.x) / (content.width * pose.scale),
     y: 0.5 + (pointY - view.height / 2 - pose.y) / (content.height * pose.scale),
   };
+}
+
+export function visiblePart(pose: Pose, stage: Stage): Part {
+  const from = contentPointAt(pose, 0, 0, stage);
+  const to = contentPointAt(pose, stage.view.width, stage.view.height, stage);
+  const [x, y] = [Math.max(0, from.x), Math.max(0, from.y)];
+  return { x, y, width: Math.min(1, to.x) - x, height: Math.min(1, to.y) - y };
 }

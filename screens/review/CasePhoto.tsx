@@ -47,6 +47,7 @@ export function CasePhoto({ imageKey, hasShortcut = true, style }: CasePhotoProp
               mediaKey={imageKey}
               label={t('review.photo')}
               contentFit="contain"
+              allowDownscaling={false}
               onLoad={({ source }) => setAspectRatio(source.width / source.height)}
               style={turnedBox(aspectRatio, quarterTurns)}
             />

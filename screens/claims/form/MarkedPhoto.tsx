@@ -40,7 +40,13 @@ export function MarkedPhoto({ uri, aspectRatio, prefill, shownField, onRetake, o
     <View style={styles.frame}>
       {uri && (
         <ZoomView aspectRatio={aspectRatio} maxScale={10} focus={focus}>
-          <Image source={{ uri }} accessibilityLabel={t('claims.photo')} cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri }}
+            accessibilityLabel={t('claims.photo')}
+            cachePolicy="none"
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+          />
           {READ_FIELDS.map(field => {
             const reading = prefill && readingOf(prefill, field);
             if (!reading?.box) return null;

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { SvgXml } from 'react-native-svg';
+import type { Part } from '../../../components/zoom/viewport';
 import { ZoomView } from '../../../components/zoom/ZoomView';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import type { Mall } from '../../../domain/malls/mall';
@@ -15,9 +16,11 @@ import { RouteEnds, RouteLines } from './RouteMarks';
 import type { Step } from './steps';
 import { Unit } from './Unit';
 import type { Place } from './usePlaces';
+import { viewBoxOf } from './viewBox';
 
 /** Markers and lines are sized for a plan whose long side is this long. */
 const PEN_REFERENCE = 1080;
+const WHOLE_FLOOR: Part = { x: 0, y: 0, width: 1, height: 1 };
 
 interface FloorMapProps {
   mall: Mall;
@@ -65,22 +68,39 @@ export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }:
     if (place) onTapUnit(place);
   }
 
+  const isOnPaper = theme !== appTheme;
+  const draw = (part: Part) => (
+    <>
+      {drawing && (
+        <Drawing
+          xml={drawing}
+          viewBox={viewBoxOf(part, floor, drawing)}
+          width="100%"
+          height="100%"
+          color={theme.colors.text}
+          fontFamily={theme.type.body.fontFamily}
+        />
+      )}
+      <Svg width="100%" height="100%" viewBox={viewBoxOf(part, floor)} style={StyleSheet.absoluteFill}>
+        {here.map(place => place.node.outline && <Unit key={place.node.id} place={place} pen={pen} isHighlighted={place === goalHere} />)}
+        <RouteLines steps={stepsHere} pen={pen} />
+        <Fixtures places={here} pen={pen} width={width} />
+        <RouteEnds steps={stepsHere} start={startHere?.node} goal={goalHere?.node} pen={pen} />
+      </Svg>
+    </>
+  );
+  const drawPart = (part: Part) => <View style={[styles.sheet, isOnPaper && styles.paper]}>{draw(part)}</View>;
+
   return (
-    <ZoomView aspectRatio={width / height} focus={focus} onTap={tap}>
-      <View accessible role="img" aria-label={label} style={[styles.sheet, theme !== appTheme && styles.paper]}>
-        {drawing && <Drawing xml={drawing} width="100%" height="100%" color={theme.colors.text} fontFamily={theme.type.body.fontFamily} />}
-        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
-          {here.map(place => place.node.outline && <Unit key={place.node.id} place={place} pen={pen} isHighlighted={place === goalHere} />)}
-          <RouteLines steps={stepsHere} pen={pen} />
-          <Fixtures places={here} pen={pen} width={width} />
-          <RouteEnds steps={stepsHere} start={startHere?.node} goal={goalHere?.node} pen={pen} />
-        </Svg>
+    <ZoomView aspectRatio={width / height} focus={focus} drawPart={drawPart} onTap={tap}>
+      <View accessible role="img" aria-label={label} style={[styles.sheet, isOnPaper && styles.paper]}>
+        {draw(WHOLE_FLOOR)}
       </View>
     </ZoomView>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  sheet: { flex: 1 },
+  sheet: { flex: 1, backgroundColor: colors.page },
   paper: { backgroundColor: colors.white, borderRadius: radius.control },
 }));

@@ -1,0 +1,2 @@
+/** A browser draws a scaled SVG afresh by itself. */
+export const SharpLayer = () => null;
