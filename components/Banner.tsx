@@ -4,7 +4,7 @@ import { useScreenSize } from '../contexts/useScreenSize';
 import type { Tone } from '../utils/theme';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -21,13 +21,15 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
+  /** A second, lesser action. */
+  dismissal?: Action;
 }
 
-export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone], action }: BannerProps) {
+export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone], action, dismissal }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useScreenSize().isCramped || (action?.label.length ?? 0) > 12;
-  const button = action && <Button variant="text" size="small" {...action} style={isStacked ? styles.below : styles.beside} />;
+  const isStacked = useScreenSize().isCramped || (action?.label.length ?? 0) > 12 || dismissal !== undefined;
+  const button = action && <Button variant="text" size="small" {...action} style={!isStacked && styles.beside} />;
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -38,7 +40,12 @@ export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone],
       <Stack grow gap="none">
         {title ? <Text variant="label">{title}</Text> : null}
         <Text variant="small">{message}</Text>
-        {isStacked && button}
+        {isStacked && button && (
+          <Row wrap gap="none" style={styles.below}>
+            {button}
+            {dismissal && <Button variant="text" size="small" {...dismissal} />}
+          </Row>
+        )}
       </Stack>
       {!isStacked && button}
     </View>
@@ -53,5 +60,5 @@ export function ErrorBanner({ error }: { error: { message: string } | null | und
 const useStyles = makeStyles(({ spacing, radius }) => ({
   banner: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, padding: 12, borderRadius: radius.control },
   beside: { alignSelf: 'center', marginVertical: -12 },
-  below: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  below: { marginLeft: -spacing.sm, marginBottom: -spacing.sm },
 }));

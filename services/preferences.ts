@@ -10,11 +10,13 @@ interface Preferences {
   /** Null follows the device. */
   language: Language | null;
   mallId: string | null;
+  /** The member has answered the offer of notifications. */
+  isTrayOffered: boolean;
 }
 
 const KEY = 'preferences';
 
-export const preferences = createStore<Preferences>(() => ({ themeMode: 'system', language: null, mallId: null }));
+export const preferences = createStore<Preferences>(() => ({ themeMode: 'system', language: null, mallId: null, isTrayOffered: false }));
 
 preferences.subscribe(({ language }, before) => {
   if (language !== before.language) void i18n.changeLanguage(language ?? deviceLanguage());

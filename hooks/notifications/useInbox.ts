@@ -32,7 +32,8 @@ export function useOpenNotification(): (push: Push) => void {
   }
 
   return ({ id, targetType, targetId }) => {
-    void readNotification.run({ params: { id } });
+    // A reminder that the phone scheduled bears its target's id, and has no row in the inbox.
+    if (id !== targetId) void readNotification.run({ params: { id } });
     goTo(targetType, targetId);
   };
 }

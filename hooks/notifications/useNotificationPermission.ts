@@ -1,21 +1,16 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { onForeground } from '../../services/device/connectivity';
-import { registerDevice } from '../../services/push/feed';
-import type { Permission } from '../../services/push/PushGateway';
-import { tray } from '../../services/push/tray';
+import { preferences } from '../../services/preferences';
+import { askForPermission, closeTrayOffer, lookAtPermission, trayPermission } from '../../services/push/permission';
 
 export function useNotificationPermission() {
-  const [permission, setPermission] = useState<Permission>();
-  const look = useCallback(() => void tray.permission().then(setPermission), []);
+  const { permission } = useStore(trayPermission);
+  const isTrayOffered = useStore(preferences, state => state.isTrayOffered);
   useEffect(() => {
-    look();
-    return onForeground(look);
-  }, [look]);
-
-  async function ask() {
-    await tray.ask();
-    look();
-    await registerDevice();
-  }
-  return { permission, ask };
+    void lookAtPermission();
+    // It may have been changed in Settings.
+    return onForeground(lookAtPermission);
+  }, []);
+  return { permission, ask: askForPermission, isOfferOpen: permission === 'askable' && !isTrayOffered, decline: closeTrayOffer };
 }

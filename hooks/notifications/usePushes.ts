@@ -13,15 +13,17 @@ import { log } from '../../utils/log';
 import { useSession } from '../account/useSession';
 import { useVouchers } from '../vouchers/useVouchers';
 import { useOpenNotification } from './useInbox';
+import { useNotificationPermission } from './useNotificationPermission';
 
 const CHECK_INTERVAL_MS = 15_000;
 
 const warn = (error: unknown) => log.warn('Notifications could not be set up', error);
 
-function useVoucherReminders(): void {
+function useVoucherReminders(isAllowed: boolean): void {
   const isWanted = useSession().member?.notifPrefs.voucherExpiry;
   const { items, data } = useVouchers();
-  const isKnown = isWanted !== undefined && data !== undefined;
+  // iOS drops what is scheduled without the permission, so its arrival schedules them.
+  const isKnown = isAllowed && isWanted !== undefined && data !== undefined;
   useEffect(() => {
     if (isKnown) scheduleVoucherReminders(isWanted ? items : []).catch(warn);
   }, [isKnown, isWanted, items]);
@@ -40,18 +42,20 @@ export function usePushes(): void {
     else if (push.targetType !== 'receipt')
       toast({ message: push.title, action: { label: t('notifications.open'), onPress: () => open(push) } });
   });
-  useVoucherReminders();
+  const isAllowed = useNotificationPermission().permission === 'granted';
+  useVoucherReminders(isAllowed);
+  // A guest can have an event's reminder.
+  useEffect(() => tray.onOpen(push => open(push)), []);
+
+  useEffect(() => {
+    if (memberId && isAllowed) registerDevice().catch(warn);
+  }, [memberId, isAllowed]);
 
   useEffect(() => {
     if (!memberId) return;
-    const stops = [
-      localGateway.onReceive(push => show(push)),
-      tray.onOpen(push => open(push)),
-      onForeground(checkInbox),
-      onReconnect(checkInbox),
-    ];
+    const stops = [localGateway.onReceive(push => show(push)), onForeground(checkInbox), onReconnect(checkInbox)];
     const timer = setInterval(checkInbox, CHECK_INTERVAL_MS);
-    Promise.all([checkInbox(), registerDevice(), keepCheckingInBackground()]).catch(warn);
+    Promise.all([checkInbox(), keepCheckingInBackground()]).catch(warn);
     return () => {
       clearInterval(timer);
       stops.forEach(stop => stop());

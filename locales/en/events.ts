@@ -18,6 +18,9 @@ export const events = {
   reminder: {
     add: 'Add reminder',
     saved: 'Added to your calendar.',
+    scheduled: 'This phone will remind you about an hour before.',
+    muted: 'Notifications are off, so this app can’t remind you. Set an alert on the event in your calendar.',
+    soon: 'Your event starts soon',
     downloaded: 'Open the downloaded file to add it to your calendar.',
     denied: 'Allow calendar access in Settings to add a reminder.',
     failed: 'Your calendar could not be opened. Check that a calendar app is installed.',

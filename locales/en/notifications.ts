@@ -8,8 +8,14 @@ export const notifications = {
   emptyMessage: 'Receipt decisions, new promos and reminders arrive here. Choose which in your profile.',
   ask: 'Allow notifications so you don’t miss a promo or an expiring voucher.',
   allow: 'Allow',
-  off: 'Notifications are off, so messages arrive only here. Turn them on for this app in Settings.',
-  offInBrowser: 'Notifications are off, so messages arrive only here. Turn them on in your browser’s site settings.',
+  offer: {
+    claim: 'Get a notification when a receipt is decided, and before your vouchers expire.',
+    voucher: 'Get a reminder before this voucher expires.',
+    accept: 'Notify me',
+    decline: 'No thanks',
+  },
+  off: 'Notifications are off, so messages arrive only in the app’s inbox. Turn them on for this app in Settings.',
+  offInBrowser: 'Notifications are off, so messages arrive only in the app’s inbox. Turn them on in your browser’s site settings.',
   voucherExpiring: 'Your voucher expires soon',
   news: {
     malls: 'Malls',

@@ -20,6 +20,9 @@ export const events: typeof en = {
   reminder: {
     add: 'Tambah pengingat',
     saved: 'Sudah ditambahkan ke kalender Anda.',
+    scheduled: 'Ponsel ini akan mengingatkan Anda sekitar satu jam sebelumnya.',
+    muted: 'Notifikasi nonaktif, jadi aplikasi ini tidak dapat mengingatkan Anda. Atur pengingat pada acara di kalender Anda.',
+    soon: 'Acara Anda segera dimulai',
     downloaded: 'Buka file yang diunduh untuk menambahkannya ke kalender.',
     denied: 'Izinkan akses kalender di Pengaturan untuk menambah pengingat.',
     failed: 'Kalender tidak dapat dibuka. Pastikan aplikasi kalender sudah terpasang.',

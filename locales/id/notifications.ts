@@ -10,8 +10,14 @@ export const notifications: typeof en = {
   emptyMessage: 'Keputusan struk, promo baru, dan pengingat akan muncul di sini. Atur pilihannya di profil Anda.',
   ask: 'Izinkan notifikasi agar tidak ketinggalan promo dan voucher yang segera berakhir.',
   allow: 'Izinkan',
-  off: 'Notifikasi nonaktif, jadi pesan hanya muncul di sini. Aktifkan untuk aplikasi ini di Pengaturan.',
-  offInBrowser: 'Notifikasi nonaktif, jadi pesan hanya muncul di sini. Aktifkan di pengaturan situs pada browser Anda.',
+  offer: {
+    claim: 'Dapatkan notifikasi saat struk selesai diperiksa, dan sebelum voucher Anda berakhir.',
+    voucher: 'Dapatkan pengingat sebelum voucher ini berakhir.',
+    accept: 'Beri tahu saya',
+    decline: 'Tidak perlu',
+  },
+  off: 'Notifikasi nonaktif, jadi pesan hanya muncul di kotak masuk aplikasi. Aktifkan untuk aplikasi ini di Pengaturan.',
+  offInBrowser: 'Notifikasi nonaktif, jadi pesan hanya muncul di kotak masuk aplikasi. Aktifkan di pengaturan situs pada browser Anda.',
   voucherExpiring: 'Voucher Anda segera berakhir',
   news: {
     malls: 'Mal',

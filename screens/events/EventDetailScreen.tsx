@@ -23,7 +23,14 @@ import { useMall } from '../../hooks/malls/useMall';
 import type { ScreenProps } from '../../navigation/types';
 import { EventBadges } from './EventCard';
 
-const TONES = { saved: 'success', downloaded: 'success', denied: 'warning', failed: 'error' } as const;
+const TONES = {
+  saved: 'success',
+  scheduled: 'success',
+  muted: 'warning',
+  downloaded: 'success',
+  denied: 'warning',
+  failed: 'error',
+} as const;
 
 function ReminderBar({ event, mall }: { event: MallEvent; mall: Mall }) {
   const { t } = useTranslation();

@@ -1,26 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
-import { Banner, ErrorBanner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ResourceList } from '../../components/ResourceList';
 import { useInbox, useOpenNotification, useReadWholeInbox } from '../../hooks/notifications/useInbox';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { NotificationCard } from './NotificationCard';
-
-function PermissionBanner({ permission, ask }: ReturnType<typeof useNotificationPermission>) {
-  const { t } = useTranslation();
-  if (permission === 'askable')
-    return <Banner message={t('notifications.ask')} action={{ label: t('notifications.allow'), onPress: ask }} />;
-  if (Platform.OS === 'web') return <Banner message={t('notifications.offInBrowser')} />;
-  return <Banner message={t('notifications.off')} action={{ label: t('common.openSettings'), onPress: () => Linking.openSettings() }} />;
-}
+import { PermissionBanner } from './PermissionBanner';
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const inbox = useInbox();
   const open = useOpenNotification();
   const readWholeInbox = useReadWholeInbox();
-  const tray = useNotificationPermission();
+  const { permission } = useNotificationPermission();
   const footer = Boolean(inbox.data?.unreadCount) && (
     <>
       <ErrorBanner error={readWholeInbox.error} />
@@ -39,7 +31,7 @@ export function InboxScreen() {
       items={inbox.items}
       keyOf={notification => notification.id}
       renderItem={notification => <NotificationCard notification={notification} onPress={() => open(notification)} />}
-      intro={tray.permission && tray.permission !== 'granted' && <PermissionBanner {...tray} />}
+      intro={permission && permission !== 'granted' && <PermissionBanner />}
       empty={{ icon: 'notifications-none', title: t('notifications.emptyTitle'), message: t('notifications.emptyMessage') }}
       footer={footer}
     />

@@ -8,6 +8,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { type NotifPrefs, notifPrefsSchema } from '../../domain/members/member';
 import { useUpdateMember } from '../../hooks/account/useMember';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 
 export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   return (
     <Stack gap="sm">
       <SectionHeader title={t('profile.notifications')} />
+      <PermissionBanner />
       <Card>
         {notifPrefsSchema.keyof().options.map(preference => (
           <Toggle

@@ -12,6 +12,7 @@ import { formatSerial, PICK_UP_DAYS, type Redeemed, type Reward } from '../../do
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useRedeemReward } from '../../hooks/rewards/useRewards';
+import { NotificationOffer } from '../notifications/NotificationOffer';
 import { RewardSummary } from './RewardSummary';
 
 interface RedeemSheetProps {
@@ -48,6 +49,7 @@ function RedeemedSheet({ reward, redeemed, onClose }: Omit<RedeemSheetProps, 'ba
     >
       <Banner tone="success" title={reward.title} message={message} />
       <PointsRow label={t('rewards.balance')} count={redeemed.balance} />
+      {!isEntry && <NotificationOffer after="voucher" />}
     </ConfirmDialog>
   );
 }

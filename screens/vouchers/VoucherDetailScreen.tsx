@@ -11,17 +11,20 @@ import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import { formatCode, type Voucher, voucherStatus } from '../../domain/vouchers/voucher';
+import { useLitScreen } from '../../hooks/device/useLitScreen';
 import { useNow } from '../../hooks/device/useNow';
 import { useMall } from '../../hooks/malls/useMall';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useVoucher } from '../../hooks/vouchers/useVouchers';
 import type { ScreenProps } from '../../navigation/types';
 import { SuspensionNotice } from '../account/SuspensionNotice';
+import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Terms } from './Terms';
 
 function Code({ code }: { code: string }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  useLitScreen();
   return (
     <>
       <View accessible role="img" aria-label={t('vouchers.qrCode')} style={styles.quietZone}>
@@ -67,6 +70,7 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
           </Stack>
         )}
       </Card>
+      {status === 'active' && <NotificationOffer after="voucher" />}
       <Card>
         <DetailRow label={t('vouchers.validUntil')}>{format.dateTime(voucher.validUntil, zone)}</DetailRow>
         <DetailRow label={t('promos.where')}>{names}</DetailRow>

@@ -12,13 +12,20 @@ export interface PushGateway {
 /** `askable` is before the member has said no for good. */
 export type Permission = 'granted' | 'askable' | 'denied';
 
+export interface Reminder {
+  push: Push;
+  at: Date;
+}
+
 /** The system's notification tray. */
 export interface Tray {
   permission(): Promise<Permission>;
   ask(): Promise<void>;
   show(push: Push): Promise<void>;
-  /** Replaces everything that was scheduled. */
-  schedule(reminders: { push: Push; at: Date }[]): Promise<void>;
+  /** Replaces the reminders that it scheduled before. */
+  schedule(reminders: Reminder[]): Promise<void>;
+  /** A reminder that the member asked for. `schedule` leaves it alone, and it shows over the open app too. */
+  remind(reminder: Reminder): Promise<void>;
   /** Removes all that is shown or scheduled. */
   clear(): Promise<void>;
   onOpen(handler: (push: Push) => void): () => void;

@@ -1,6 +1,6 @@
-import * as Notifications from 'expo-notifications';
 import { DAY_MS } from '../../domain/common/time';
 import type { Voucher } from '../../domain/vouchers/voucher';
+import { phone, resetPhone } from '../../tests/app/fakeNotifications';
 import { callApi } from '../api/callApi';
 import { endSession, startSession } from '../session/session';
 import { checkInbox, registerDevice, showInTray } from './feed';
@@ -9,15 +9,7 @@ import { scheduleVoucherReminders } from './voucherReminders';
 
 jest.mock('../api/callApi');
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'device' }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  getPermissionsAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => require('../../tests/app/fakeNotifications').fakeNotifications);
 
 const notice = (id: string, readAt: string | null = null) => ({
   id,
@@ -28,14 +20,14 @@ const notice = (id: string, readAt: string | null = null) => ({
   readAt,
 });
 const inboxHolds = (...items: object[]) => jest.mocked(callApi).mockResolvedValue({ items, nextCursor: null, unreadCount: 0 });
-const allow = (granted: boolean) =>
-  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ granted, canAskAgain: false } as never);
-const posted = () => jest.mocked(Notifications.scheduleNotificationAsync).mock.calls.map(([request]) => request);
+const voucher = (id: string, status: string, days: number) =>
+  ({ id, status, title: id, validUntil: new Date(days * DAY_MS).toISOString() }) as Voucher;
 
 beforeEach(async () => {
   await endSession();
   await startSession('token', 'member');
   jest.clearAllMocks();
+  resetPhone('granted');
 });
 
 test('what arrives unread after the first look is raised once, oldest first', async () => {
@@ -51,21 +43,26 @@ test('what arrives unread after the first look is raised once, oldest first', as
 });
 
 test.each([
-  [true, 1],
-  [false, 0],
-])('with permission %s, the token is sent and the tray used %i times', async (granted, times) => {
-  allow(granted);
+  ['granted', 1],
+  ['denied', 0],
+] as const)('with permission %s, the token is sent and the tray used %i times', async (permission, times) => {
+  resetPhone(permission);
   inboxHolds();
   await registerDevice();
   await showInTray(notice('promo'));
-  expect([jest.mocked(callApi).mock.calls.length, posted().length]).toEqual([times, times]);
+  expect([jest.mocked(callApi).mock.calls.length, phone.shown.length]).toEqual([times, times]);
 });
 
 test('reminders are scheduled three days ahead for active vouchers, and removed at sign-out', async () => {
-  const voucher = (id: string, status: string, days: number) =>
-    ({ id, status, title: id, validUntil: new Date(days * DAY_MS).toISOString() }) as Voucher;
   await scheduleVoucherReminders([voucher('a', 'active', 10), voucher('b', 'used', 10), voucher('c', 'active', 2)], 0);
-  expect(posted()).toMatchObject([{ identifier: 'voucher-a', trigger: { type: 'date', date: new Date(7 * DAY_MS) } }]);
+  expect([...phone.scheduled.values()]).toMatchObject([{ identifier: 'voucher-a', trigger: { type: 'date', date: new Date(7 * DAY_MS) } }]);
   await endSession();
-  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(2);
+  await new Promise(setImmediate);
+  expect(phone.scheduled.size).toBe(0);
+});
+
+test('of two lists that come at once, only the later is scheduled', async () => {
+  const lists = [['a', 'b', 'c'], ['b']].map(ids => ids.map(id => voucher(id, 'active', 10)));
+  await Promise.all(lists.map(list => scheduleVoucherReminders(list, 0)));
+  expect([...phone.scheduled.keys()]).toEqual(['voucher-b']);
 });

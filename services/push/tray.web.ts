@@ -20,6 +20,7 @@ export const tray: Tray = {
     };
   },
   schedule: async () => undefined,
+  remind: async () => undefined,
   clear: async () => shown.forEach(notification => notification.close()),
   onOpen(handler) {
     events.on('open', handler);

@@ -43,6 +43,7 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-linking', () => ({ getLinkingURL: () => frozenPhone.signInReturnUrl }));
 jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => undefined,
   getPermissionsAsync: async () => ({ granted: true }),
   cancelAllScheduledNotificationsAsync: async () => undefined,
   dismissAllNotificationsAsync: async () => undefined,
