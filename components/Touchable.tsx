@@ -12,7 +12,7 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps) {
   const styles = useStyles();
   const view = useRef<View>(null);
   const press: PressableProps['onPress'] = event => {
-    lastPressed.current = view.current;
+    lastPressed.control = view;
     onPress?.(event);
   };
   return (

@@ -45,6 +45,8 @@ const press = (name: string) => fireEvent.press(screen.getByRole('button', { nam
 const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 /** The titles that a screen reader can reach. */
 const titles = () => screen.queryAllByRole('heading').map(heading => heading.props.children);
+const readOut = () =>
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls.map(([view]) => (view as unknown as { props: object }).props);
 
 function Editor() {
   const [isOpen, setIsOpen] = useState(false);
@@ -93,6 +95,7 @@ test('one render swaps two sheets, with no native Modal, and the screen is free 
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
     press('Next');
     expect(titles()).toEqual([]);
+    expect(readOut().at(-1)).toMatchObject({ accessibilityLabel: 'Start' });
   }
 });
 
@@ -121,8 +124,6 @@ test('Back closes the topmost sheet, and leaves the screen only when none is ope
 });
 
 test('a screen reader starts at the title, can escape, and returns to the button that opened the sheet', () => {
-  const readOut = () =>
-    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls.map(([view]) => (view as unknown as { props: object }).props);
   openEditor('');
   fireEvent(screen.getByRole('heading'), 'layout');
   fireEvent(screen.getByLabelText('Editor'), 'accessibilityEscape');

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Animated, BackHandler, KeyboardAvoidingView, StyleSheet, useAnimatedValue, View } from 'react-native';
 import { useStore } from 'zustand';
 import { type Layer, layers } from './layers';
@@ -12,8 +12,14 @@ function LayerView({ label, onClose, children, isTop }: Layer & { isTop: boolean
   const opacity = useAnimatedValue(0);
   useEffect(() => Animated.timing(opacity, { toValue: 1, duration: FADE_MS, useNativeDriver: true }).start(), [opacity]);
 
-  const [opener] = useState(() => lastPressed.current);
-  useEffect(() => () => moveReaderTo(opener), [opener]);
+  useEffect(() => {
+    const opener = lastPressed.control;
+    return () => {
+      // An overlay that takes this one's place leads back to the same control.
+      lastPressed.control = opener;
+      moveReaderTo(opener.current);
+    };
+  }, []);
 
   const onBack = useEffectEvent(() => {
     onClose();
