@@ -50,6 +50,7 @@ jest.mock('../hooks/programme/useProgramme', () => ({
 jest.mock('../components/zoom/ZoomView', () => ({ ZoomView: ({ children }: { children: unknown }) => children }));
 jest.mock('../services/photos/preparePhoto', () => ({ preparePhoto: async (uri: string) => ({ uri, width: 1200, height: 1600 }) }));
 jest.mock('../services/reading/receiptReading', () => ({ prepareReading: async () => undefined, readReceipt: jest.fn() }));
+jest.mock('expo-notifications', () => require('../tests/app/fakeNotifications').fakeNotifications);
 jest.mock('expo-camera', () => ({
   PermissionStatus: { DENIED: 'denied' },
   Camera: { requestCameraPermissionsAsync: jest.fn(() => new Promise(() => undefined)) },
@@ -124,7 +125,7 @@ test('a clean reading is marked, previewed and submitted, and the result shows p
   expect(screen.getByText(/10 claims left today/)).toBeOnTheScreen();
   await press('Submit');
   expect(claimsSent[0]!.fields).toMatchObject({ tenantId: 'cafe', receiptNo: 'INV-7', purchaseDate: '2027-01-05', amountIdr: '235000' });
-  for (const text of ['+23 points', '123 points', 'You’re now a Gold member', 'Scan another'])
+  for (const text of ['+23 points', '123 points', 'You’re now a Gold member', 'Notify me', 'Scan another'])
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 

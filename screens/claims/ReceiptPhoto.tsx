@@ -17,6 +17,7 @@ export function ReceiptPhoto({ imageKey, height }: { imageKey: string; height: n
           mediaKey={imageKey}
           label={t('claims.photo')}
           contentFit="contain"
+          allowDownscaling={false}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={StyleSheet.absoluteFill}
         />

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import type { CollectState, Promo } from '../../domain/promos/promo';
 import { useSession } from '../../hooks/account/useSession';
 import { SuspensionNotice } from '../account/SuspensionNotice';
+import { NotificationOffer } from '../notifications/NotificationOffer';
 
 interface CollectBarProps {
   promo: Promo;
@@ -43,6 +44,7 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
   return (
     // The answer comes before the promo's new count, and each can put a live button under the finger.
     <TapGuard resetKey={`${isPending} ${promo.offer?.collected}`}>
+      {onViewVoucher && <NotificationOffer after="voucher" />}
       {note()}
       {onViewVoucher && (
         <Button variant={isCollected ? 'primary' : 'secondary'} icon="qr-code-2" label={t('promos.collect.view')} onPress={onViewVoucher} />

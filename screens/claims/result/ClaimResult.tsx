@@ -12,6 +12,7 @@ import { useClaimQueue, type WaitingClaim } from '../../../hooks/claims/useClaim
 import { useReceipt } from '../../../hooks/claims/useReceipts';
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Submission } from '../../../services/claims/submission';
+import { NotificationOffer } from '../../notifications/NotificationOffer';
 import { invitesCorrection, PutRight } from '../putRight/PutRight';
 import { LastDay, UploadProgress, useSetbackText } from '../WaitingParts';
 import { ClaimSummary } from './ClaimSummary';
@@ -39,6 +40,7 @@ function Page({ actions, needsMore, children }: { actions: ReactNode; needsMore?
     <Screen footer={footer}>
       <Stack justify="center" style={styles.middle}>
         {children}
+        {!needsMore && <NotificationOffer after="claim" />}
       </Stack>
     </Screen>
   );
