@@ -23,12 +23,6 @@ const addToCalendar: AddReminder = async (event, mall) => {
 /** Android's form takes no alarm, so there the app schedules a notification of its own, which works without a calendar app too. */
 export const addReminder: AddReminder = async (event, mall) => {
   const own = Platform.OS === 'android' ? await scheduleEventReminder(event) : null;
-  const inCalendar = addToCalendar(event, mall);
-  if (own === 'scheduled')
-    return inCalendar.then(
-      () => own,
-      () => own
-    );
-  const outcome = await inCalendar;
-  return own === 'muted' ? own : outcome;
+  const outcome = await addToCalendar(event, mall).catch((error: unknown) => (own === 'scheduled' ? own : Promise.reject(error)));
+  return own === 'scheduled' || own === 'muted' ? own : outcome;
 };
