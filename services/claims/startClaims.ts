@@ -1,3 +1,4 @@
+import { membersApi } from '../../domain/api/members';
 import { pointsApi } from '../../domain/api/points';
 import { claimRows, type QueuedClaim } from '../../repositories/claimRows';
 import { log } from '../../utils/log';
@@ -50,7 +51,7 @@ export function startClaims(onNews: (claim: QueuedClaim, outcome: Outcome) => vo
     onReconnect(wake),
     onForeground(wake),
     // What has just been fetched may show a claim that still waits here, because its own answer was lost.
-    onAnswer([pointsApi.summary, pointsApi.history], () => void uploads.lookForArrivals()),
+    onAnswer([membersApi.me, pointsApi.summary, pointsApi.history], () => void uploads.lookForArrivals()),
     claimRows.watch(() => void Promise.all([uploads.reload(), loadDraft()])),
   ];
   followSession();
