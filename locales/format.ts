@@ -21,6 +21,10 @@ function formatsFor(language: Language) {
   const span = (unit: keyof typeof UNITS) => (value: number) => `${count(value)} ${UNITS[unit][language](value)}`;
   return {
     count,
+    /** `A, B and C`. */
+    list: (items: string[]) => [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(language === 'id' ? ' dan ' : ' and '),
+    /** `1.5` or `1,5`. */
+    decimal: (value: number) => (language === 'id' ? String(value).replace('.', ',') : String(value)),
     /** `1 day` or `7 days`. */
     days: span('day'),
     months: span('month'),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { profileSchema } from '../members/member';
 import { contactSchema } from './auth';
 import { endpoint } from './endpoint';
-import { doneSchema, MAX_REASON_LENGTH, text, uuidParams, waitingSchema } from './schemas';
+import { doneSchema, MAX_REASON_LENGTH, STALE_GUARD, text, uuidParams, waitingSchema } from './schemas';
 
 const onMember = { access: 'staff', needs: 'members.edit', params: uuidParams, response: doneSchema } as const;
 
@@ -18,7 +18,7 @@ export const memberDeskApi = {
     method: 'PATCH',
     path: '/staff/members/:id',
     summary: "Correct a member's name or birth date",
-    body: memberDetailsSchema.partial(),
+    body: memberDetailsSchema.partial().extend(STALE_GUARD),
   }),
   move: endpoint({
     ...request,

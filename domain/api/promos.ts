@@ -1,5 +1,7 @@
 import { categorySchema } from '../common/category';
-import { promoChangesSchema, promoInputSchema, promoResultsSchema, promoSchema, staffPromoSchema } from '../promos/promo';
+import { estimateInputSchema, promoChangesSchema, promoInputSchema, promoSchema, staffPromoSchema } from '../promos/promo';
+import { prospectsSchema } from '../promos/prospects';
+import { estimateSchema, promoResultsSchema } from '../promos/results';
 import { voucherSchema } from '../vouchers/voucher';
 import { endpoint } from './endpoint';
 import { doneSchema, flagSchema, idParams, listOf, mallQuery, pageQuery } from './schemas';
@@ -20,6 +22,13 @@ export const promosApi = {
     summary: 'A running or ended promo, or 404 when the caller may not see it',
     params: idParams,
     response: promoSchema,
+  }),
+  prospects: endpoint({
+    method: 'GET',
+    path: '/me/prospects',
+    access: 'member',
+    summary: 'The promos that pay on a receipt that the member could claim today, with all that a preview of its bonuses needs',
+    response: prospectsSchema,
   }),
   markOpened: endpoint({
     method: 'POST',
@@ -60,6 +69,15 @@ export const staffPromosApi = {
     body: promoInputSchema,
     response: staffPromoSchema,
   }),
+  estimate: endpoint({
+    method: 'POST',
+    path: '/staff/promos/estimate',
+    access: 'staff',
+    needs: 'promos.edit',
+    summary: "The size of a promo's audience, and what it would have given on the last 30 days of claims. It changes nothing",
+    body: estimateInputSchema,
+    response: estimateSchema,
+  }),
   get: endpoint({ ...onePromo, method: 'GET', path: '/staff/promos/:id', summary: 'A promo, for editing' }),
   update: endpoint({
     ...onePromo,
@@ -78,14 +96,14 @@ export const staffPromosApi = {
     ...onePromo,
     method: 'DELETE',
     path: '/staff/promos/:id',
-    summary: 'Archive a promo, which hides it from everyone. Its vouchers stay valid',
+    summary: 'Archive a promo, which hides it from everyone. Its vouchers stay valid. One that had not ended pays no more bonuses',
     response: doneSchema,
   }),
   results: endpoint({
     ...onePromo,
     method: 'GET',
     path: '/staff/promos/:id/results',
-    summary: 'Members notified and who opened it, and vouchers collected and used, by day',
+    summary: 'Members notified and who opened it, and vouchers collected and used, by day, with all that it gave and cost',
     response: promoResultsSchema,
   }),
 };

@@ -13,6 +13,7 @@ export const MAX_REASON_LENGTH = 500;
 /** Ids that people choose or read: malls, tenants, promos. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 export const dateSchema = z.iso.date().refine(date => date >= '1900' && date < '2200', 'date');
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
 const isoInstant = z.iso.datetime({ offset: true });
 /** An instant in an answer. A handler may give a Date, which is written as ISO text. */
 export const instantSchema = z.union([z.string(), z.date().transform(date => date.toISOString())]).pipe(isoInstant);
@@ -29,6 +30,9 @@ export const optionalText = (max: number) =>
     .max(max)
     .refine(value => !/[\0\p{Surrogate}]/u.test(value), 'characters');
 export const text = (max: number) => optionalText(max).min(1);
+
+/** Part of an editor's save: the record as it was opened. The save is refused if a colleague has changed it since. */
+export const STALE_GUARD = { was: z.record(z.string(), z.unknown()).optional() };
 
 export const idParams = z.object({ id: idSchema });
 export const uuidParams = z.object({ id: z.guid() });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { roleChoiceSchema, teamMemberSchema } from '../members/grant';
 import { contactSchema } from './auth';
 import { endpoint } from './endpoint';
-import { doneSchema, idSchema, listOf, mallQuery, uuidParams } from './schemas';
+import { doneSchema, idSchema, listOf, mallQuery, STALE_GUARD, uuidParams } from './schemas';
 
 const byManager = { access: 'staff', needs: 'team.manage' } as const;
 
@@ -29,7 +29,7 @@ export const teamApi = {
     path: '/staff/grants/:id',
     summary: "Change a grant's role or tenant",
     params: uuidParams,
-    body: roleChoiceSchema.partial(),
+    body: roleChoiceSchema.partial().extend(STALE_GUARD),
     response: teamMemberSchema,
   }),
   revoke: endpoint({

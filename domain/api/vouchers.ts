@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { redemptionSchema, VOUCHER_STATUSES, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../vouchers/voucher';
+import {
+  redemptionSchema,
+  templateChangesSchema,
+  undoSchema,
+  VOUCHER_STATUSES,
+  voucherSchema,
+  voucherTemplateInputSchema,
+  voucherTemplateSchema,
+} from '../vouchers/voucher';
 import { endpoint } from './endpoint';
 import { idParams, idSchema, instantSchema, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
 
@@ -38,6 +46,15 @@ export const vouchersApi = {
     body: redemptionSchema,
     response: voucherSchema,
   }),
+  undo: endpoint({
+    method: 'POST',
+    path: '/staff/vouchers/undo',
+    access: 'staff',
+    needs: 'vouchers.use',
+    summary: 'Undo the use of a voucher at that tenant, within ten minutes',
+    body: undoSchema,
+    response: voucherSchema,
+  }),
   uses: endpoint({
     method: 'GET',
     path: '/staff/vouchers/uses',
@@ -45,7 +62,7 @@ export const vouchersApi = {
     needs: 'vouchers.use',
     summary: 'The vouchers that were used at a tenant, newest first, with nothing of their holders',
     query: pageQuery.extend({ tenantId: idSchema }),
-    response: listOf(voucherSchema.pick({ id: true, title: true, code: true }).extend({ usedAt: instantSchema })),
+    response: listOf(voucherSchema.pick({ id: true, title: true, code: true, valueIdr: true }).extend({ usedAt: instantSchema })),
   }),
   templates: endpoint({
     method: 'GET',
@@ -69,9 +86,9 @@ export const vouchersApi = {
     path: '/staff/voucher-templates/:id',
     access: 'staff',
     needs: 'vouchers.edit',
-    summary: 'Change a template. Vouchers already issued keep their title, terms, malls and expiry',
+    summary: 'Change a template. Vouchers already issued keep all their terms',
     params: idParams,
-    body: voucherTemplateInputSchema.partial(),
+    body: templateChangesSchema,
     response: voucherTemplateSchema,
   }),
 };

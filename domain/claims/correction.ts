@@ -21,7 +21,7 @@ export const offerSchema = z
 export type Offer = z.infer<typeof offerSchema>;
 
 /** Why a claim is in review, as far as its member is told. */
-export const DOUBTS = ['total', 'number', 'date', 'tenant', 'no_number', 'minimum', 'photo', 'no_sale', 'repeat', 'other'] as const;
+export const DOUBTS = ['total', 'number', 'date', 'tenant', 'no_number', 'minimum', 'photo', 'no_sale', 'repeat', 'time', 'other'] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
 // Whatever would tell a forger which check caught them is left out, and so reads as `other`.
@@ -34,6 +34,7 @@ const TOLD_AS: Partial<Record<ReviewReason, Doubt>> = {
   below_minimum: 'minimum',
   unreadable: 'photo',
   repeat: 'repeat',
+  time_unread: 'time',
 };
 
 /** A routine check has none. */

@@ -40,6 +40,7 @@ export const REVIEW_REASONS = [
   'no_number',
   'unreadable',
   'reader_failed',
+  'time_unread',
   ...ROUTINE_REASONS,
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../api/schemas';
+import { bonusSchema } from '../points/earning';
 import { TIERS } from '../points/tiers';
 import { RECEIPT_STATUSES } from './claim';
 import { DOUBTS, offerSchema } from './correction';
@@ -36,6 +37,8 @@ export const receiptSchema = z.object({
   /** Null when no number is printed. */
   receiptNo: z.string().nullable(),
   purchaseDate: z.string(),
+  /** HH:mm, once it has been read or staff have entered it. */
+  purchaseTime: z.string().nullable().default(null),
   amountIdr: z.int(),
   /** Null when the claim was refused at once, unless another person held its number. */
   imageKey: z.string().nullable(),
@@ -46,6 +49,8 @@ export const receiptSchema = z.object({
   rejectCode: z.enum(REJECT_CODES).nullable(),
   /** What it earns: 0 until it is approved, less after a partial refund, and 0 again once it is reversed. */
   points: z.int(),
+  /** What promos add to its base points, which `points` includes. */
+  bonuses: z.array(bonusSchema).default([]),
   /** The part of its points that paid off debt. */
   repaid: z.int().default(0),
   /** The sum of its partial refunds. */

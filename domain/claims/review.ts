@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { instantSchema, MAX_REASON_LENGTH, optionalText } from '../api/schemas';
+import { clockTimeSchema, instantSchema, MAX_REASON_LENGTH, optionalText } from '../api/schemas';
 import { tenantFieldsSchema } from '../malls/tenant';
 import { TIERS } from '../points/tiers';
 import { claimTermsSchema, DEFAULT_LIMITS, termsOf } from '../programme/limits';
+import { prospectsSchema } from '../promos/prospects';
 import { amountSchema } from './claim';
 import { correctionsSchema } from './correction';
 import { REVIEW_REASONS } from './reading';
@@ -43,6 +44,8 @@ export const claimCaseSchema = staffReceiptSchema.extend({
     })
     .nullable(),
   member: z.object({ name: z.string(), tier: z.enum(TIERS), createdAt: instantSchema, isSuspended: z.boolean().default(false) }),
+  /** While it is in review, what its bonuses depend on. */
+  prospects: prospectsSchema.nullable().default(null),
   /** The mall's other tenant whose name the printed heading is. */
   headingTenantName: z.string().nullable().default(null),
   lookAlikes: z.array(staffReceiptSchema),
@@ -62,7 +65,14 @@ const versionSchema = z.int().min(1).optional();
 
 export const aliasSchema = tenantFieldsSchema.shape.aliases.element;
 
-export const approvalSchema = correctionsSchema.extend({ alias: aliasSchema, version: versionSchema }).partial();
+export const approvalSchema = correctionsSchema
+  .extend({
+    /** The printed time, for a promo that is limited to hours. */
+    purchaseTime: clockTimeSchema.nullable(),
+    alias: aliasSchema,
+    version: versionSchema,
+  })
+  .partial();
 export type Approval = z.output<typeof approvalSchema>;
 
 const reasonFields = z.object({ preset: z.enum(PRESETS).optional(), reason: optionalText(MAX_REASON_LENGTH).optional() });

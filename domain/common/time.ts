@@ -39,6 +39,9 @@ export const addMonths = (date: string, months: number) => dayjs.utc(date).add(m
 
 export const lastDayOfMonth = (date: string) => dayjs.utc(date).endOf('month').format(DATE_FORMAT);
 
+/** Day 0 is Sunday. */
+export const weekdayOf = (date: string) => dayjs.utc(date).day();
+
 export const daysBetween = (from: string, to: string) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
 
 export const addMs = (instant: Date, ms: number) => new Date(instant.getTime() + ms);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
+import { idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { CATEGORIES, categorySchema } from '../common/category';
 import { endsAfterStart } from '../common/period';
 import { addDays, addMonths, dateIn, daysBetween, MINUTE_MS, type TimeZone } from '../common/time';
@@ -37,7 +37,7 @@ const eventInputFields = z.object({
 export const eventInputSchema = eventInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-export const eventChangesSchema = eventInputFields.partial();
+export const eventChangesSchema = eventInputFields.partial().extend(STALE_GUARD);
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 
 /** How long before its start a calendar reminds of an event. */

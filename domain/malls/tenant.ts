@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { mediaKeySchema } from '../api/media';
-import { idSchema, optionalText, text } from '../api/schemas';
+import { clockTimeSchema, idSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { categorySchema } from '../common/category';
 import { floorNameSchema } from './mall';
-
-const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
 
 /** A closing time earlier than the opening time falls after midnight. */
 const dayHoursSchema = z.union([z.object({ open: clockTimeSchema, close: clockTimeSchema }), z.literal('closed')]);
@@ -71,5 +69,5 @@ export const newTenantSchema = staffTenantFieldsSchema
   .extend({ id: idSchema.optional(), mallId: idSchema });
 export type NewTenant = z.infer<typeof newTenantSchema>;
 
-export const tenantChangesSchema = staffTenantFieldsSchema.extend({ mallId: idSchema, isArchived: z.boolean() }).partial();
+export const tenantChangesSchema = staffTenantFieldsSchema.extend({ mallId: idSchema, isArchived: z.boolean(), ...STALE_GUARD }).partial();
 export type TenantChanges = z.infer<typeof tenantChangesSchema>;

@@ -12,6 +12,8 @@ export const pointTxnSchema = z.object({
   balanceAfter: z.int(),
   refType: z.enum(TXN_REF_TYPES).nullable(),
   refId: z.string().nullable(),
+  /** The reward that was redeemed, or the promo that gave a bonus. */
+  title: z.string().nullable().default(null),
   /** What a reversal could not take back. */
   shortfall: z.int(),
   /** What a reversal adds to the member's debt, or a repayment takes off it. */
@@ -24,7 +26,7 @@ export const pointTxnSchema = z.object({
   expiresAt: z.string().nullable(),
 });
 
-/** A row of the ledger, or a receipt that has earned nothing. An approved receipt and its `earn` row are one entry. */
+/** A row of the ledger, or a receipt that has earned nothing. An approved receipt and its base points are one entry, and each bonus another. */
 export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend({
   /** For an undecided receipt, what it would earn. */
   points: z.int(),
@@ -32,8 +34,10 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   balanceAfter: z.int().nullable(),
   /** In the programme's time zone, which also decides the month. */
   date: z.string(),
-  /** The tenant or the reward. */
+  /** The tenant, the reward or the promo. */
   title: z.string().nullable(),
+  /** Set on a promo's bonus. */
+  bonus: z.object({ tenantName: z.string() }).nullable().default(null),
   mallId: z.string().nullable(),
   /** For staff: it is another mall's, so only its date and points are true. */
   isElsewhere: z.boolean().default(false),

@@ -9,6 +9,7 @@ const OFFER: Offer = {
   totalLimit: 100,
   remaining: 100,
   collected: 0,
+  collectedElsewhere: 0,
   voucherId: null,
 };
 const RUNNING = { status: 'published', startsAt: '2027-01-01T00:00:00Z', endsAt: '2027-02-01T00:00:00Z' } as const;

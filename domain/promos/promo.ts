@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { mediaKeySchema } from '../api/media';
-import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
+import { idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { categorySchema } from '../common/category';
 import { endsAfterStart, hasEnded, hasStarted, msLeft, type Period } from '../common/period';
 import { DAY_MS, type Instant } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
 import { TIERS } from '../points/tiers';
-import { voucherTemplateSchema } from '../vouchers/voucher';
+import { offerTermsSchema, voucherTemplateSchema } from '../vouchers/voucher';
+import { audienceSchema, earningRuleSchema, scopeSchema } from './terms';
 
 const PROMO_STATUSES = ['draft', 'published'] as const;
 export type PromoStatus = (typeof PROMO_STATUSES)[number];
@@ -15,7 +16,7 @@ export type PromoStatus = (typeof PROMO_STATUSES)[number];
 const ENDING_SOON_MS = 3 * DAY_MS;
 const FEW_LEFT = { count: 50, share: 0.2 };
 
-const promoFields = z.object({
+export const promoFieldsSchema = z.object({
   id: z.string(),
   mallIds: z.array(z.string()),
   title: z.string(),
@@ -30,28 +31,57 @@ const promoFields = z.object({
   status: z.enum(PROMO_STATUSES),
   tenantId: z.string().nullable(),
   minTier: z.enum(TIERS).nullable(),
+  earning: earningRuleSchema.nullable().default(null),
+  scope: scopeSchema.nullable().default(null),
+  audience: audienceSchema.nullable().default(null),
+  bindsVoucher: z.boolean().default(true),
 });
 
+/** How far a promo that pays has got for one person. */
+export const standingSchema = z.object({
+  /** What its budget and its cap per member still allow. Null when it has neither. */
+  pointsLeft: z.int().nullable(),
+  /** The rest is of spend-and-get. */
+  spentIdr: z.number(),
+  vouchersWon: z.int(),
+  vouchersLeft: z.int(),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
 /** The voucher that a promo offers, as it stands for the caller. */
-const offerSchema = voucherTemplateSchema
-  .pick({ title: true, terms: true, validDays: true, perMemberLimit: true, totalLimit: true })
-  .extend({
-    remaining: z.int(),
-    /** How many the caller has been issued on any of their accounts, and the latest on this one. */
-    collected: z.int(),
-    voucherId: z.string().nullable(),
-  });
+const offerSchema = offerTermsSchema.extend({
+  ...voucherTemplateSchema.pick({ title: true, perMemberLimit: true, totalLimit: true }).shape,
+  remaining: z.int(),
+  /** Its last day has passed, or all its tenants have left. */
+  isClosed: z.boolean().default(false),
+  /** How many the caller has been issued on any of their accounts, and how many of those came from another promo or a reward. */
+  collected: z.int(),
+  collectedElsewhere: z.int().default(0),
+  /** The one to show of those on this account: an active one if there is any. */
+  voucherId: z.string().nullable(),
+});
 export type Offer = z.infer<typeof offerSchema>;
 
-export const promoSchema = promoFields.extend({
+export const promoSchema = promoFieldsSchema.extend({
   tenant: z.object({ name: z.string(), floor: z.string(), unit: z.string(), logoKey: z.string().nullable() }).nullable(),
   offer: offerSchema.nullable(),
   /** Points that the caller must still earn to reach `minTier`. */
   pointsNeeded: z.int(),
+  /** The caller is below `minTier`, as every guest is. */
+  isLocked: z.boolean().default(false),
+  isBudgetGone: z.boolean().default(false),
+  /** For a member, of a promo that pays. */
+  standing: standingSchema.nullable().default(null),
 });
 export type Promo = z.infer<typeof promoSchema>;
 
-export const staffPromoSchema = promoFields.extend({ collected: z.int(), used: z.int() });
+export const staffPromoSchema = promoFieldsSchema.extend({
+  collected: z.int(),
+  used: z.int(),
+  pointsGiven: z.int().default(0),
+  /** Its tenant is archived, so members don't see it. */
+  hasLostTenant: z.boolean().default(false),
+});
 export type StaffPromo = z.infer<typeof staffPromoSchema>;
 
 const promoInputFields = z.object({
@@ -69,24 +99,50 @@ const promoInputFields = z.object({
   status: z.enum(PROMO_STATUSES).optional(),
   tenantId: idSchema.nullish(),
   minTier: z.enum(TIERS).nullish(),
+  earning: earningRuleSchema.nullish(),
+  scope: scopeSchema.nullish(),
+  /** Others get no trace of the promo, and neither do guests. */
+  audience: audienceSchema.nullish(),
+  /** Unless it is false, only the promo's tenant takes a voucher whose template names no tenants. */
+  bindsVoucher: z.boolean().optional(),
 });
 
 export const promoInputSchema = promoInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
 export type PromoInput = z.infer<typeof promoInputSchema>;
 
-export const promoChangesSchema = promoInputFields.partial();
+export const promoChangesSchema = promoInputFields.partial().extend(STALE_GUARD);
 export type PromoChanges = z.infer<typeof promoChangesSchema>;
 
-export const RESULT_MEASURES = ['notified', 'opened', 'collected', 'used'] as const;
-export type ResultMeasure = (typeof RESULT_MEASURES)[number];
-
-const countsSchema = z.record(z.enum(RESULT_MEASURES), z.int());
-export const promoResultsSchema = z.object({
-  totals: countsSchema,
-  /** Latest first, by the day in the promo's mall. A day on which nothing happened is left out. */
-  days: z.array(z.object({ date: z.string(), counts: countsSchema })),
+export const estimateInputSchema = promoInputFields.pick({
+  mallIds: true,
+  tenantId: true,
+  category: true,
+  minTier: true,
+  earning: true,
+  scope: true,
+  audience: true,
+  voucherTemplateId: true,
 });
-export type PromoResults = z.infer<typeof promoResultsSchema>;
+export type EstimateInput = z.infer<typeof estimateInputSchema>;
+
+export const isBudgetGone = ({ earning, pointsGiven }: Pick<StaffPromo, 'earning' | 'pointsGiven'>) =>
+  pointsGiven >= (earning?.budgetPoints ?? Infinity);
+
+/** A promo that pays has nothing left for anyone. */
+export const isUsedUp = ({ earning, offer, ...promo }: Promo) =>
+  earning?.kind === 'voucher' ? !offer || offer.isClosed || offer.remaining === 0 : promo.isBudgetGone;
+
+/** Nothing but its own words would keep a lower tier from an offer that has no voucher and no bonus, so those are withheld. */
+export const isLockedOffer = ({ isLocked, voucherTemplateId, earning }: Pick<Promo, 'isLocked' | 'voucherTemplateId' | 'earning'>) =>
+  isLocked && !voucherTemplateId && !earning;
+
+/** How far a member is toward a spend-and-get's next voucher, or null when they can win none. */
+export function progressOf({ earning, standing, isLocked }: Promo): { spentIdr: number; goalIdr: number } | null {
+  if (earning?.kind !== 'voucher' || isLocked || !standing || standing.vouchersLeft <= 0) return null;
+  const sinceLastWon = standing.spentIdr - standing.vouchersWon * earning.spendIdr;
+  // After a refund of what won a voucher that was used, there is more to make up.
+  return { spentIdr: Math.max(0, Math.min(sinceLastWon, earning.spendIdr)), goalIdr: earning.spendIdr - Math.min(0, sinceLastWon) };
+}
 
 export const isEndingSoon = (promo: Pick<Period, 'endsAt'>, now: Instant) => !hasEnded(promo, now) && msLeft(promo, now) <= ENDING_SOON_MS;
 
@@ -101,14 +157,16 @@ export function promoPhase(promo: Period & { status: PromoStatus }, now: Instant
   return hasStarted(promo, now) ? 'live' : 'scheduled';
 }
 
-export type CollectState = 'alreadyCollected' | 'ended' | 'allGone' | 'signIn' | 'tierLocked' | 'needsConnection' | 'collect';
+export type CollectState =
+  'alreadyCollected' | 'collectedElsewhere' | 'ended' | 'allGone' | 'signIn' | 'tierLocked' | 'needsConnection' | 'collect';
 
-/** What the Collect button does, or null where no voucher is offered. Nobody is asked to sign in for what they can't have. */
+/** What the Collect button does, or null where no voucher can be collected. Nobody is asked to sign in for what they can't have. */
 export function collectState(promo: Promo, viewer: { isSignedIn: boolean; isOnline: boolean; now: Instant }): CollectState | null {
   const { offer } = promo;
-  if (!offer) return null;
-  if (offer.collected >= offer.perMemberLimit) return 'alreadyCollected';
-  if (hasEnded(promo, viewer.now)) return 'ended';
+  if (!offer || promo.earning?.kind === 'voucher') return null;
+  if (offer.collected >= offer.perMemberLimit)
+    return offer.collected > offer.collectedElsewhere ? 'alreadyCollected' : 'collectedElsewhere';
+  if (hasEnded(promo, viewer.now) || offer.isClosed) return 'ended';
   if (offer.remaining === 0) return 'allGone';
   if (!viewer.isSignedIn) return 'signIn';
   if (promo.pointsNeeded > 0) return 'tierLocked';

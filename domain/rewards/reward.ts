@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantInputSchema, instantSchema, optionalText, text } from '../api/schemas';
+import { idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { endsAfterStart, hasEnded } from '../common/period';
 import type { Instant } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
-import { voucherSchema } from '../vouchers/voucher';
+import { offerTermsSchema, voucherSchema } from '../vouchers/voucher';
 
 export const REWARD_KINDS = ['gift', 'voucher', 'draw_entry'] as const;
 export type RewardKind = (typeof REWARD_KINDS)[number];
@@ -27,7 +27,7 @@ export const rewardSchema = z.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   voucherTemplateId: z.string().nullable(),
-  template: z.object({ terms: z.string(), validDays: z.int() }).nullable(),
+  template: offerTermsSchema.nullable(),
   drawId: z.string().nullable(),
   draw: drawSchema.nullable(),
 });
@@ -76,6 +76,7 @@ export type RewardInput = z.infer<typeof rewardInputSchema>;
 export const rewardChangesSchema = rewardInputFields.partial().extend({
   /** The stock that the editor saw. With it the stock moves by the difference, so what was redeemed meanwhile stays redeemed. */
   stockWas: stockSchema.optional(),
+  ...STALE_GUARD,
 });
 export type RewardChanges = z.infer<typeof rewardChangesSchema>;
 

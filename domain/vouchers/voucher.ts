@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, optionalText, text } from '../api/schemas';
-import { DAY_MS, type Instant } from '../common/time';
+import { dateSchema, idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
+import { MAX_TOTAL_IDR } from '../claims/claim';
+import { DAY_MS, type Instant, MINUTE_MS } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
+import { tenantIdsSchema } from '../promos/terms';
 
 export const VOUCHER_STATUSES = ['active', 'used', 'expired'] as const;
 export type VoucherStatus = (typeof VOUCHER_STATUSES)[number];
@@ -34,9 +36,25 @@ export function voucherStatus({ usedAt, validUntil }: { usedAt: Instant | null; 
   return new Date(now) > new Date(validUntil) ? 'expired' : 'active';
 }
 
+export const UNDO_MINUTES = 10;
+
+export const canUndoUse = (usedAt: Instant, now: Instant) =>
+  new Date(now).getTime() - new Date(usedAt).getTime() <= UNDO_MINUTES * MINUTE_MS;
+
 const MAX_VALUE_IDR = 100_000_000;
-/** What the tenant that takes the voucher is owed for it. */
-const valueIdr = z.int().nullable().default(null);
+
+/** What a template promises, and each of its vouchers keeps. */
+const promised = {
+  title: z.string(),
+  terms: z.string(),
+  mallIds: z.array(z.string()),
+  /** With none, any tenant of its malls takes it. */
+  tenantIds: z.array(z.string()).default([]),
+  /** What the tenant that takes the voucher is owed for it. */
+  valueIdr: z.int().nullable().default(null),
+  minSpendIdr: z.int().nullable().default(null),
+};
+const tenantNames = z.array(z.string()).default([]);
 
 export const voucherSchema = z.object({
   id: z.string(),
@@ -45,10 +63,8 @@ export const voucherSchema = z.object({
   templateId: z.string().nullable(),
   promoId: z.string().nullable(),
   code: z.string(),
-  title: z.string(),
-  terms: z.string(),
-  mallIds: z.array(z.string()),
-  valueIdr,
+  ...promised,
+  tenantNames,
   source: z.enum(VOUCHER_SOURCES),
   status: z.enum(VOUCHER_STATUSES),
   issuedAt: instantSchema,
@@ -57,6 +73,8 @@ export const voucherSchema = z.object({
   usedAtTenantId: z.string().nullable(),
   usedAtTenantName: z.string().nullable(),
   usedAtMallId: z.string().nullable(),
+  /** When it was taken back, as the spending that won it no longer stands. It then counts as expired. */
+  voidedAt: instantSchema.nullable().default(null),
 });
 export type Voucher = z.infer<typeof voucherSchema>;
 
@@ -64,33 +82,48 @@ export const voucherTemplateInputSchema = z.object({
   title: text(120),
   terms: optionalText(2_000),
   valueIdr: z.int().min(1).max(MAX_VALUE_IDR).nullish(),
+  minSpendIdr: z.int().min(1).max(MAX_TOTAL_IDR).nullish(),
   perMemberLimit: z.int().min(1).max(10_000),
   totalLimit: z.int().min(1).max(10_000_000),
   validDays: z.int().min(1).max(3_650),
+  /** Cuts `validDays` short, at the end of that day in its first mall. None is issued after it. */
+  lastDay: dateSchema.nullish(),
+  tenantIds: tenantIdsSchema.optional(),
   /** By default, the malls of whoever creates it. */
   mallIds: mallIdsSchema.optional(),
 });
 export type VoucherTemplateInput = z.infer<typeof voucherTemplateInputSchema>;
 
+export const templateChangesSchema = voucherTemplateInputSchema.partial().extend(STALE_GUARD);
+export type TemplateChanges = z.infer<typeof templateChangesSchema>;
+
 export const voucherTemplateSchema = z.object({
   id: z.string(),
-  mallIds: z.array(z.string()),
-  title: z.string(),
-  terms: z.string(),
-  valueIdr,
+  ...promised,
   perMemberLimit: z.int(),
   totalLimit: z.int(),
   issued: z.int(),
   validDays: z.int(),
+  lastDay: z.string().nullable().default(null),
 });
 export type VoucherTemplate = z.infer<typeof voucherTemplateSchema>;
 
+/** The voucher that a promo or a reward would issue now. */
+export const offerTermsSchema = voucherTemplateSchema
+  .pick({ terms: true, valueIdr: true, minSpendIdr: true, validDays: true, lastDay: true })
+  .extend({ mallIds: promised.mallIds.default([]), tenantNames });
+export type OfferTerms = z.infer<typeof offerTermsSchema>;
+
 export const redemptionSchema = z.object({ code: text(200), tenantId: idSchema });
 
-/** What the refusal of a used or expired voucher, or of another mall's, holds beside its reason. */
+/** With `usedAt`, only that use is undone, and not a later one. */
+export const undoSchema = redemptionSchema.extend({ usedAt: instantInputSchema.optional() });
+
+/** What the refusal of a used or expired voucher, or of one for another place, holds beside its reason. */
 export const refusedVoucherSchema = voucherSchema.pick({
   title: true,
   mallIds: true,
+  tenantNames: true,
   validUntil: true,
   usedAt: true,
   usedAtTenantId: true,
