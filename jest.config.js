@@ -14,7 +14,7 @@ const inNode = {
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
   ...['allowance', 'confirmations', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal'],
-  ...['importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
+  ...['bonuses', 'importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'importing', 'ledger', 'profile'],
   ...['audit', 'pointsReport', 'reports', 'search'],

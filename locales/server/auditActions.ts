@@ -25,6 +25,7 @@ const en = {
   'ticket.close': 'Closed a ticket',
 
   'voucher.redeem': 'Used a voucher',
+  'voucher.undo': 'Undid the use of a voucher',
   'voucher_template.create': 'Created a voucher template',
   'voucher_template.update': 'Changed a voucher template',
 
@@ -85,6 +86,7 @@ const id: Record<AuditAction, string> = {
   'ticket.close': 'Menutup tiket',
 
   'voucher.redeem': 'Memakai voucher',
+  'voucher.undo': 'Membatalkan pemakaian voucher',
   'voucher_template.create': 'Membuat templat voucher',
   'voucher_template.update': 'Mengubah templat voucher',
 

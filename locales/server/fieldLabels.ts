@@ -1,4 +1,5 @@
 import type { InLanguages, Language } from '../../domain/common/language';
+import { FORMATS } from '../format';
 
 /** What people call the fields that they fill in. */
 const LABELS = new Map<string, InLanguages>(
@@ -49,6 +50,22 @@ const LABELS = new Map<string, InLanguages>(
     endsAt: { en: 'end', id: 'waktu selesai' },
     minTier: { en: 'lowest tier', id: 'level minimum' },
     voucherTemplateId: { en: 'voucher template', id: 'templat voucher' },
+    memberOnly: { en: 'members-only setting', id: 'pengaturan khusus member' },
+    featured: { en: 'place on Home', id: 'penayangan di Beranda' },
+    status: { en: 'publishing status', id: 'status terbit' },
+    earning: { en: 'bonus', id: 'bonus' },
+    scope: { en: 'receipts that count', id: 'struk yang dihitung' },
+    audience: { en: 'audience', id: 'sasaran' },
+    bindsVoucher: { en: 'tenants that take the voucher', id: 'tenant penerima voucher' },
+    tenantIds: { en: 'tenants', id: 'tenant' },
+    minSpendIdr: { en: 'minimum spend', id: 'minimal belanja' },
+    lastDay: { en: 'last day', id: 'hari terakhir' },
+    purchaseTime: { en: 'printed time', id: 'jam pada struk' },
+    major: { en: 'major-event setting', id: 'pengaturan acara besar' },
+    isArchived: { en: 'archive setting', id: 'status arsip' },
+    role: { en: 'role', id: 'peran' },
+    kind: { en: 'kind', id: 'jenis' },
+    draw: { en: 'draw', id: 'undian' },
     terms: { en: 'terms', id: 'syarat dan ketentuan' },
     valueIdr: { en: 'value', id: 'nilai' },
     perMemberLimit: { en: 'limit per member', id: 'batas per member' },
@@ -68,5 +85,8 @@ const ANY_OTHER: InLanguages = { en: 'details of this request', id: 'data permin
 
 /** `field` may be a path, such as `hours.0.open`. */
 export const labelOf = (language: Language, field: string) => (LABELS.get(field.split('.')[0] ?? '') ?? ANY_OTHER)[language];
+
+export const labelsOf = (language: Language, fields: string[]) =>
+  FORMATS[language].list([...new Set(fields.map(field => labelOf(language, field)))]);
 
 export const knownLabelsOf = (language: Language, fields: string[]) => fields.flatMap(field => LABELS.get(field)?.[language] ?? []);

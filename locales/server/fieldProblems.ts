@@ -35,9 +35,14 @@ const en = {
   too_many_aliases: (most: number) => `a tenant has at most ${most} other names`,
   name_of_another_tenant: (tenant: string) =>
     `that is the name of ${tenant}, another tenant of this mall, so it can't be kept for this one`,
-  tenant_outside_promo: "the tenant is not in any of the promo's malls",
-  template_outside_promo: "the voucher is not valid in any of the promo's malls",
-  template_outside_reward: "the voucher is not valid in all of the reward's malls",
+  tenant_outside_malls: 'a tenant that you chose is in none of the chosen malls',
+  tenant_has_left: 'that tenant is archived',
+  template_not_valid_at: (mall: string) => `the voucher is not valid at ${mall}, so add that mall to the voucher or leave it out here`,
+  template_promised: (offer: string) => `“${offer}” offers this voucher in a mall that you left out, so change or end that first`,
+  spending_needs_voucher: 'spend-and-get needs a voucher to give',
+  scope_needs_earning: 'only a promo that pays on receipts can be limited to some of them',
+  rule_in_use: 'members have taken part, so the kind of promo and the amount to spend stay as they are. Copy it instead',
+  budget_spent: (given: number) => `the budget cannot be below the ${FORMATS.en.count(given)} points already given`,
   not_your_record: 'that is not one of your receipts or vouchers',
 };
 
@@ -69,9 +74,14 @@ const id: typeof en = {
   tenant_cannot_move: 'tenant tidak dapat dipindahkan ke mal lain',
   too_many_aliases: most => `maksimal ${most} nama lain per tenant`,
   name_of_another_tenant: tenant => `itu nama ${tenant}, tenant lain di mal ini, sehingga tidak dapat dipakai untuk tenant ini`,
-  tenant_outside_promo: 'tenant itu tidak berada di mal promo ini',
-  template_outside_promo: 'voucher itu tidak berlaku di mal promo ini',
-  template_outside_reward: 'voucher itu tidak berlaku di semua mal hadiah ini',
+  tenant_outside_malls: 'ada tenant pilihan Anda yang tidak berada di mal yang dipilih',
+  tenant_has_left: 'tenant itu sudah diarsipkan',
+  template_not_valid_at: mall => `voucher itu tidak berlaku di ${mall}, jadi tambahkan mal itu ke voucher atau hapus pilihannya di sini`,
+  template_promised: offer => `“${offer}” menawarkan voucher ini di mal yang Anda hapus, jadi ubah atau akhiri dulu penawaran itu`,
+  spending_needs_voucher: 'promo belanja berhadiah memerlukan voucher',
+  scope_needs_earning: 'hanya promo yang memberi bonus pada struk yang dapat dibatasi ke struk tertentu',
+  rule_in_use: 'sudah ada member yang ikut, jadi jenis promo dan target belanjanya tidak dapat diubah. Salin promo ini saja',
+  budget_spent: given => `anggaran tidak boleh kurang dari ${FORMATS.id.count(given)} poin yang sudah diberikan`,
   not_your_record: 'itu bukan struk atau voucher Anda',
 };
 

@@ -41,7 +41,9 @@ export interface NoticeValues {
   tier_gained: { tier: Tier; threshold: number };
   tier_lost: { from: Tier; to: Tier; threshold: number };
   points_expiring: { points: number; lastUsableOn: string };
-  receipt_approved: AboutReceipt & { points: number; repaid?: number };
+  receipt_approved: AboutReceipt & { points: number; repaid?: number; bonuses?: { title: string; points: number }[] };
+  voucher_won: { title: string; promo: string };
+  voucher_voided: { title: string };
   receipt_rejected: AboutReceipt & StaffReason;
   receipt_reversed: AboutReceipt & StaffReason & Owing;
   /** `points` is what the receipt still earns. */
@@ -67,6 +69,12 @@ const strukDari = ({ amountIdr, tenant }: AboutReceipt) => `Struk ${formatRupiah
 const andIfAny = (text: string, points: number | undefined, sentence: (points: number) => string) =>
   points ? `${text.replace(/\.$/, '')}. ${sentence(points)}` : text;
 
+function andBonuses(language: Language, text: string, { bonuses = [] }: NoticeValues['receipt_approved']): string {
+  const [includes, from] = language === 'id' ? ['Sudah termasuk', 'dari'] : ['That includes', 'from'];
+  const named = bonuses.map(({ title, points }) => `${FORMATS[language].signed(points)} ${from} ${title}`);
+  return named.length > 0 ? `${text} ${includes} ${FORMATS[language].list(named)}.` : text;
+}
+
 const youOwe = (points: number) => `Your balance was ${pointsInEnglish(points)} short, which your next points will pay off.`;
 const saldoKurang = (points: number) => `Saldo Anda kurang ${FORMATS.id.count(points)} poin, yang akan dilunasi dari poin berikutnya.`;
 
@@ -91,8 +99,14 @@ const en: Wordings = {
   ],
   receipt_approved: receipt => [
     `You earned ${pointsInEnglish(receipt.points)}`,
-    andIfAny(`${yourReceipt(receipt)} was approved.`, receipt.repaid, points => `${pointsInEnglish(points)} went toward what you owed.`),
+    andIfAny(
+      andBonuses('en', `${yourReceipt(receipt)} was approved.`, receipt),
+      receipt.repaid,
+      points => `${pointsInEnglish(points)} went toward what you owed.`
+    ),
   ],
+  voucher_won: ({ title, promo }) => ['You won a voucher', `“${title}” is in My vouchers, from ${promo}.`],
+  voucher_voided: ({ title }) => ['A voucher was taken back', `The spending that won “${title}” was refunded or reversed.`],
   receipt_rejected: receipt => ['Receipt not accepted', `${yourReceipt(receipt)} was rejected: ${staffReasonIn('en', receipt)}`],
   receipt_reversed: receipt => [
     'Receipt reversed',
@@ -140,11 +154,13 @@ const id: Wordings = {
   receipt_approved: receipt => [
     `Anda mendapat ${FORMATS.id.count(receipt.points)} poin`,
     andIfAny(
-      `${strukDari(receipt)} telah disetujui.`,
+      andBonuses('id', `${strukDari(receipt)} telah disetujui.`, receipt),
       receipt.repaid,
       points => `${FORMATS.id.count(points)} poin dipakai untuk membayar utang poin Anda.`
     ),
   ],
+  voucher_won: ({ title, promo }) => ['Anda mendapat voucher', `“${title}” sudah ada di Voucher saya, dari ${promo}.`],
+  voucher_voided: ({ title }) => ['Voucher ditarik kembali', `Belanja yang menghasilkan “${title}” telah dikembalikan atau dibatalkan.`],
   receipt_rejected: receipt => ['Struk ditolak', `${strukDari(receipt)} ditolak: ${staffReasonIn('id', receipt)}`],
   receipt_reversed: receipt => [
     'Struk dibatalkan',

@@ -1,7 +1,9 @@
 import { formatRupiah } from '../../domain/common/money';
 import type { Instant, TimeZone } from '../../domain/common/time';
 import type { Tier } from '../../domain/points/tiers';
+import { UNDO_MINUTES } from '../../domain/vouchers/voucher';
 import { FORMATS } from '../format';
+import { labelsOf } from './fieldLabels';
 import { pointsInEnglish, TIER_NAMES, writtenTime } from './phrases';
 
 const en = {
@@ -15,6 +17,9 @@ const en = {
   bad_request: 'the request could not be read',
   body_too_large: (kilobytes: number) => `the request is over ${kilobytes} kB`,
   idempotency_key_reused: 'this Idempotency-Key was already used for a different request',
+  changed_meanwhile: (fields: string[], contested: string[]) =>
+    `someone else has just changed the ${labelsOf('en', fields)}. What you typed is kept, so check it and save again` +
+    (contested.length > 0 ? `, which replaces their ${labelsOf('en', contested)}` : ''),
   too_many_requests: (minutes: number) => `too many requests, try again in ${minutes} min`,
   busy: 'the server is busy, please try again shortly',
   unavailable: 'the server could not complete this, please try again shortly',
@@ -77,6 +82,7 @@ const en = {
   'ended.promo': 'this promo has ended',
   not_running: 'this promo is not running',
   no_voucher: 'this promo offers no voucher',
+  won_by_spending: 'this voucher comes by itself once your receipts reach the amount',
   tier_locked: (tier: Tier) => `needs ${TIER_NAMES.en[tier]} membership`,
 
   all_gone: 'all vouchers are gone',
@@ -88,7 +94,12 @@ const en = {
   already_used: (tenant: string, at: Instant, zone: TimeZone) => `already used at ${tenant} on ${writtenTime(at, zone)}`,
   expired: 'voucher expired',
   voided: 'this voucher is void, as its holder has deleted their account',
+  'voided.reversal': 'this voucher is void, as the purchase that won it was reversed',
   wrong_mall: 'not for this mall',
+  wrong_tenant: (tenants: string[]) => `not for this tenant: valid at ${FORMATS.en.list(tenants)}`,
+  'ended.voucher': 'this voucher is no longer offered',
+  not_used_here: 'that use at this tenant is no longer on record',
+  too_late_to_undo: `a use can be undone for ${UNDO_MINUTES} minutes only`,
 
   not_started: 'this reward is not available yet',
   'ended.reward': 'this reward has ended',
@@ -111,6 +122,9 @@ const id: typeof en = {
   bad_request: 'permintaan tidak dapat dibaca',
   body_too_large: kilobytes => `permintaan melebihi ${kilobytes} kB`,
   idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
+  changed_meanwhile: (fields, contested) =>
+    `orang lain baru saja mengubah ${labelsOf('id', fields)}. Isian Anda tetap ada, periksa lalu simpan lagi` +
+    (contested.length > 0 ? `, dan itu akan menimpa ${labelsOf('id', contested)} darinya` : ''),
   too_many_requests: minutes => `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,
   busy: 'server sedang sibuk, coba lagi sebentar lagi',
   unavailable: 'server belum dapat menyelesaikan permintaan ini, coba lagi sebentar lagi',
@@ -172,6 +186,7 @@ const id: typeof en = {
   'ended.promo': 'promo ini sudah berakhir',
   not_running: 'promo ini tidak sedang berjalan',
   no_voucher: 'promo ini tidak menyediakan voucher',
+  won_by_spending: 'voucher ini diberikan otomatis setelah struk Anda mencapai target belanja',
   tier_locked: tier => `perlu keanggotaan ${TIER_NAMES.id[tier]}`,
 
   all_gone: 'voucher sudah habis',
@@ -183,7 +198,12 @@ const id: typeof en = {
   already_used: (tenant, at, zone) => `sudah dipakai di ${tenant} pada ${writtenTime(at, zone)}`,
   expired: 'voucher kedaluwarsa',
   voided: 'voucher ini tidak berlaku karena pemiliknya telah menghapus akun',
+  'voided.reversal': 'voucher ini tidak berlaku karena belanja yang menghasilkannya dibatalkan',
   wrong_mall: 'tidak berlaku di mal ini',
+  wrong_tenant: tenants => `tidak berlaku di tenant ini: berlaku di ${FORMATS.id.list(tenants)}`,
+  'ended.voucher': 'voucher ini tidak lagi ditawarkan',
+  not_used_here: 'pemakaian di tenant ini sudah tidak tercatat',
+  too_late_to_undo: `pemakaian hanya dapat dibatalkan dalam ${UNDO_MINUTES} menit`,
 
   not_started: 'hadiah ini belum tersedia',
   'ended.reward': 'masa penukaran hadiah ini sudah berakhir',

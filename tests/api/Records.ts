@@ -117,7 +117,9 @@ export class Records {
   }
 
   private async usedVoucher() {
-    return this.create(this.staff, '/staff/vouchers/redeem', { code: (await this.voucher()).code, tenantId: WIB_CAFE });
+    const { code } = await this.voucher();
+    await this.create(this.staff, '/staff/vouchers/redeem', { code, tenantId: WIB_CAFE });
+    return code;
   }
 
   /** A member may have only so many open, so the ones before it are closed. */
@@ -213,6 +215,7 @@ export class Records {
       ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
       ...(path.includes('receipts') && { version: 1 }),
       ...(path.includes('members') && { q: PRIVATE }),
+      ...(/vouchers\/undo/.test(path) && { code: await this.usedVoucher() }),
       ...(/vouchers\/(redeem|check)/.test(path) && { code: (await this.voucher()).code }),
     };
     return { id: await add(), query: exampleOf(query, known) as Fields, body: body && exampleOf(body, known) };

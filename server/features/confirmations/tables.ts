@@ -1,4 +1,5 @@
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Corrections } from '../../../domain/claims/correction';
 import type { Approval } from '../../../domain/claims/review';
 import { instant, textList } from '../../platform/database/columns';
 import { malls } from '../malls/tables';
@@ -9,7 +10,7 @@ import { receipts } from '../receipts/tables';
 /** All that is needed to carry a change out later. Rows hold these, so their shapes stay readable. */
 export type Change =
   | { kind: 'adjustment'; points: number; reason: string }
-  | { kind: 'approval'; approval: Approval & Required<Omit<Approval, 'alias' | 'version'>> }
+  | { kind: 'approval'; approval: Approval & Required<Corrections> }
   | { kind: 'move'; contact: Contact; reason: string }
   | { kind: 'deletion'; reason: string };
 

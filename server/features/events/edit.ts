@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { endsAfterStart } from '../../../domain/common/period';
-import type { EventChanges, EventInput } from '../../../domain/events/event';
+import { type EventChanges, eventChangesSchema, type EventInput, eventSchema } from '../../../domain/events/event';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { endsBeforeStart, invalidField } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
 import { planOf } from '../malls/queries';
 import { announceEventJob } from './announce';
 import { selectEvents } from './schedule';
@@ -41,6 +42,7 @@ export async function createEvent(tx: Database, ctx: Context, staff: Staff, inpu
 
 export async function updateEvent(tx: Database, ctx: Context, staff: Staff, id: string, changes: EventChanges): Promise<EventRow> {
   const before = await lockEvent(tx, staff, id);
+  refuseIfStale(eventSchema.parse(before), eventChangesSchema.keyof().options, changes);
   const event = await checkedRow(tx, { ...before, ...changes }, before);
   await tx.update(events).set(event).where(eq(events.id, id));
   await audit(tx, { staffId: staff.id, action: 'event.update', targetId: id, mallIds: [before.mallId, event.mallId], at: ctx.now() });

@@ -16,7 +16,8 @@ const RECENT_ENTRIES = 4;
 const CHART_MONTHS = 12;
 
 const isStandingEarning = and(eq(pointTxns.type, 'earn'), isNull(receipts.reversedAt));
-const stillEarned = sumWhere(sql`${pointTxns.points} - ${receipts.refundedPoints}`, isStandingEarning);
+const refundedOnce = sql`case when ${pointTxns.refPart} = '' then ${receipts.refundedPoints} else 0 end`;
+const stillEarned = sumWhere(sql`${pointTxns.points} - ${refundedOnce}`, isStandingEarning);
 const pointsOut = (type: 'redeem' | 'expire') => sumWhere(sql`-${pointTxns.points}`, eq(pointTxns.type, type));
 
 const total = <Key extends string>(rows: Record<Key, number>[], key: Key) => rows.reduce((sum, row) => sum + row[key], 0);

@@ -11,7 +11,7 @@ import { staffReasonIn } from '../../../locales/server/rejections';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
-import { OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
+import { BONUS, OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
 import { IS_WITHDRAWN, PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
@@ -58,7 +58,7 @@ function txnsMatching(ctx: Context, { memberId, mallIds }: HistoryOf, { type, st
   );
 }
 
-const NO_DETAILS = { shortfall: 0, debtChange: 0, repaid: 0, expiresAt: null, reason: null, opening: null };
+const NO_DETAILS = { shortfall: 0, debtChange: 0, repaid: 0, expiresAt: null, reason: null, opening: null, bonus: null };
 const NOT_POSTED = { ...NO_DETAILS, isElsewhere: false, type: 'earn', refType: 'receipt', balanceAfter: null } as const;
 const ELSEWHERE = {
   ...NO_DETAILS,
@@ -103,7 +103,8 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
       ...placed,
       createdAt,
       isElsewhere: false,
-      title: tenant?.name ?? txn.title,
+      title: txn.title ?? tenant?.name ?? null,
+      bonus: tenant && txn.refPart.startsWith(BONUS) ? { tenantName: tenant.name } : null,
       reason: staffReasonIn(of.language, opening ? BROUGHT_OVER : note) || null,
       opening,
       receipt: receipt && tenant && { ...receipt, isWithdrawn: false, category: tenant.category },

@@ -32,6 +32,7 @@ type TxnTuple = [
   repaid: number,
   createdAt: string,
   expiresAt: string | null,
+  title: string | null,
 ];
 
 interface Figures {
@@ -60,7 +61,7 @@ export const readFigures = statement<{ memberId: string; beforeSeq: number; limi
     (select coalesce(json_agg(json_build_array(status, json_build_object(${sql.join(purchaseFields, sql`, `)}), mall_id)), '[]')
       from receipts where member_id = m.id and status in ('pending', 'in_review')) as undecided,
     (select coalesce(json_agg(json_build_array(seq, id, type, points, balance_after, ref_type, ref_id, shortfall, debt_change, repaid,
-      to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at) order by seq desc), '[]') from (
+      to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), expires_at, title) order by seq desc), '[]') from (
       select * from point_txns where member_id = m.id and seq < ${value('beforeSeq')}::int order by seq desc limit ${value('limit')}::int
     ) page) as txns
   from members m where m.id = ${value('memberId')}::uuid`
@@ -106,8 +107,8 @@ export async function pointsSummary(
     expiringSoon: expiringSoon(days, today),
     expirySchedule: expirySchedule(days),
     tierDrop: tierDrop(days, pointsEarned12m, tierThresholds),
-    items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt]) => {
-      return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt };
+    items: items.map(([, id, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt, title]) => {
+      return { id, memberId, type, points, balanceAfter, refType, refId, shortfall, debtChange, repaid, createdAt, expiresAt, title };
     }),
     nextCursor,
   };

@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { MAX_TENANTS_PER_MALL, type NewTenant, type StaffTenant, type TenantChanges } from '../../../domain/malls/tenant';
+import {
+  MAX_TENANTS_PER_MALL,
+  type NewTenant,
+  type StaffTenant,
+  staffTenantSchema,
+  type TenantChanges,
+  tenantChangesSchema,
+} from '../../../domain/malls/tenant';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import type { Staff } from '../../platform/access/Staff';
 import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
 import { requireOwnAliases } from './aliases';
 import { lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
@@ -55,7 +63,8 @@ export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id:
   if (body.mallId && body.mallId !== mallId) throw invalidField('mallId', 'tenant_cannot_move');
   await lockMall(tx, mallId);
   const before = single(await tx.select().from(tenants).where(isTheTenant));
-  const { isArchived = before.archivedAt !== null, ...changes } = body;
+  refuseIfStale(staffTenantSchema.parse(forStaff(before)), tenantChangesSchema.keyof().options, body);
+  const { isArchived = before.archivedAt !== null, was: _was, ...changes } = body;
   await requireLogo(ctx, changes.logoKey === before.logoKey ? null : changes.logoKey);
   const newAliases = (changes.aliases ?? []).filter(alias => !before.aliases.includes(alias));
   await requireOwnAliases(tx, { ...before, ...changes }, newAliases);

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import type { Database } from '../../platform/database/Database';
 import { invalidField } from '../../platform/refusals/Refusal';
@@ -18,6 +18,11 @@ export const listTenants = (db: Database, mallId?: string) =>
     .from(tenants)
     .where(and(isNull(tenants.archivedAt), mallId === undefined ? undefined : eq(tenants.mallId, mallId)))
     .orderBy(tenants.name);
+
+/** Whether each of these distinct ids is a tenant of one of those malls. */
+export const areTenantsOf = async (db: Database, tenantIds: string[], mallIds: string[]) =>
+  tenantIds.length === 0 ||
+  (await db.$count(tenants, and(inArray(tenants.id, tenantIds), inArray(tenants.mallId, mallIds)))) === tenantIds.length;
 
 /** Makes the writers of one mall's tenants and plan take turns. Rows that only refer to the mall are not held up. */
 export async function lockMall(tx: Database, mallId: string): Promise<MallRow | undefined> {

@@ -8,8 +8,8 @@ export type MemberDetails = Pick<MemberRow, 'id' | 'name' | 'email' | 'phone' | 
 /** The caller is the ledger, which writes the rows behind these standings. */
 export async function addMembers(tx: Database, newcomers: (MemberDetails & Standing)[], at: Date): Promise<void> {
   await tx.execute(sql`
-    insert into members (id, name, email, phone, birth_date, points_balance, points_earned_12m, tier, created_at)
-    select *, ${at.toISOString()}::timestamptz from json_to_recordset(${JSON.stringify(newcomers)}::text::json)
+    insert into members (id, name, email, phone, birth_date, points_balance, points_earned_12m, tier, is_imported, created_at)
+    select *, true, ${at.toISOString()}::timestamptz from json_to_recordset(${JSON.stringify(newcomers)}::text::json)
       as m(id uuid, name text, email text, phone text, "birthDate" date, balance int, "pointsEarned12m" int, tier text)`);
 }
 

@@ -28,6 +28,8 @@ export const members = pgTable(
     pushTokens: textList(),
     language: text().$type<Language>().notNull().default('en'),
     mallId: text().references(() => malls.id),
+    /** They came from an earlier programme, so `createdAt` is the day of the import. */
+    isImported: boolean().notNull().default(false),
     deletionRequestedAt: instant(),
     erasedAt: instant(),
     createdAt: instant().notNull(),

@@ -30,7 +30,7 @@ const BLANK_ENTRY = {
 
 type Entry = Pick<TxnRow, 'type' | 'points' | 'mallId'> & Partial<Pick<TxnRow, keyof typeof BLANK_ENTRY>>;
 
-export type Earned = Omit<Earning, 'awards'>;
+export type Earned = Omit<Earning, 'bonuses'>;
 
 const tooFewPoints = (shortfall: number) => refusal(409, 'insufficient_points').with({ shortfall });
 
@@ -74,7 +74,7 @@ export class Account {
     for (const row of lapsed) this.post({ ...row, type: 'expire' }, instantAt(addDays(row.expiresAt, 1), '00:00', this.programme.timeZone));
   }
 
-  /** `qualifying` of the points count toward the tier. The new points pay off `debts` first, each in a row of its own. */
+  /** `qualifying` of the points count toward the tier. The new points pay off `debts` first, each in a row of its own, and lower them. */
   credit(entry: Entry, at: Date, debts: Debt[], qualifying = 0): TxnRow {
     const today = dateIn(at, this.programme.timeZone);
     const expiresAt = entry.expiresAt ?? addMonths(today, this.programme.limits.pointLifeMonths);
@@ -96,7 +96,8 @@ export class Account {
     this.state.pointsEarned12m += qualifying;
     for (const debt of debts) {
       const points = Math.min(debt.points, lot.remaining);
-      if (points === 0) break;
+      if (points === 0) continue;
+      debt.points -= points;
       this.take(points, [lot]);
       this.post({ type: 'adjust', points: -points, mallId: row.mallId, debtChange: -points, debtorId: debt.memberId }, at);
       row.repaid += points;

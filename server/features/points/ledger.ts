@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { NoteCode, StaffReason } from '../../../domain/claims/rejection';
 import { sum } from '../../../domain/common/sum';
+import type { Bonus } from '../../../domain/points/earning';
 import { MAX_BALANCE, type Standing, type TxnRefType } from '../../../domain/points/points';
 import type { Tier } from '../../../domain/points/tiers';
 import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { type Database, single } from '../../platform/database/Database';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { addMembers, type MemberDetails } from '../members/imported';
 import { lockMember } from '../members/members';
@@ -12,7 +13,7 @@ import { Account, type Earned } from './Account';
 import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts, writeAccounts } from './accountStore';
 import { announceExpiry } from './notices';
 import { debtorsAmong } from './standing';
-import { type Debt, OPENING, pointNotes, pointTxns, type TxnRow } from './tables';
+import { BONUS, type Debt, OPENING, pointNotes, pointTxns, type TxnRow } from './tables';
 
 // The only writer of points. Each posting locks the member itself, and first posts whatever has lapsed.
 
@@ -45,14 +46,28 @@ async function post(tx: Database, ctx: Context, { memberId, at, needs, reason }:
   return { ...account.standing, previousTier, txn };
 }
 
-export function postEarning(
-  tx: Database,
-  ctx: Context,
-  { memberId, mallId, receiptId, points, tierPoints }: { memberId: string; mallId: string; receiptId: string } & Earned
-): Promise<Posted> {
+interface ReceiptEarning extends Earned {
+  memberId: string;
+  mallId: string;
+  receiptId: string;
+  bonuses?: Pick<Bonus, 'promoId' | 'title' | 'points'>[];
+}
+
+/** The base points and each bonus get a row of their own. `repaid` is the part of them all that paid off debt. */
+export async function postEarning(tx: Database, ctx: Context, earning: ReceiptEarning): Promise<Posted & { repaid: number }> {
+  const { memberId, mallId, receiptId, points, tierPoints, bonuses = [] } = earning;
   const at = ctx.now();
-  const entry = { type: 'earn', points, mallId, refType: 'receipt', refId: receiptId } as const;
-  return post(tx, ctx, { memberId, at }, async account => account.credit(entry, at, await lockDebts(tx, { memberId }), tierPoints));
+  const entry = { type: 'earn', mallId, refType: 'receipt', refId: receiptId } as const;
+  const rows: TxnRow[] = [];
+  const posted = await post(tx, ctx, { memberId, at }, async account => {
+    const debts = await lockDebts(tx, { memberId });
+    rows.push(account.credit({ ...entry, points: points - sum(bonuses.map(bonus => bonus.points)) }, at, debts, tierPoints));
+    for (const { promoId, title, points } of bonuses) {
+      if (points > 0) rows.push(account.credit({ ...entry, points, title, refPart: BONUS + promoId }, at, debts));
+    }
+    return single(rows);
+  });
+  return { ...posted, repaid: sum(rows.map(({ repaid }) => repaid)) };
 }
 
 export interface Spending {

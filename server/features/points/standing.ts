@@ -12,7 +12,8 @@ import { ofPerson } from '../members/person';
 const balanceOn = (today: SQLWrapper) => sql`members.points_balance - (
   select coalesce(sum(remaining), 0) from point_lots where member_id = members.id and is_open and expires_at < ${today}::date)`;
 
-const earnedOn = (today: SQLWrapper | string) => sql`members.points_earned_12m - (
+/** The tier points of the row of `members` that is in scope. */
+export const earnedOn = (today: SQLWrapper | string) => sql`members.points_earned_12m - (
   select coalesce(sum(qualifying), 0) from point_lots where member_id = members.id and qualifies_until < ${today}::date)`;
 
 const readStanding = statement<{ memberId: string; today: string }, Omit<Standing, 'tier'>>(

@@ -13,6 +13,9 @@ const memberId = () =>
 /** The `refPart` of an imported balance: the one `adjust` row that can count toward the tier, and have a lot of no points. */
 export const OPENING = 'opening';
 
+/** How the `refPart` of a bonus begins. Its promo's id follows. */
+export const BONUS = 'bonus:';
+
 /** The ledger. A trigger refuses any change to a row. */
 export const pointTxns = pgTable(
   'point_txns',
@@ -28,7 +31,7 @@ export const pointTxns = pgTable(
     refId: text(),
     /** Tells a receipt's rows of one type apart, so that none is posted twice. Empty for its base earning and its last reversal. */
     refPart: text().notNull().default(''),
-    /** The reward's title when it was redeemed. */
+    /** The reward's title when it was redeemed, or the promo's when it gave a bonus. */
     title: text(),
     /** The mall in whose books it stands. */
     mallId: text().notNull(),

@@ -46,7 +46,8 @@ const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
   where (t.points > 0 or t.ref_part = 'opening') <> (l.txn_id is not null)
     or (l.txn_id is not null and (l.member_id, l.seq, l.mall_id, l.expires_at) is distinct from (t.member_id, t.seq, t.mall_id, t.expires_at))
     or l.remaining + l.lapsed + t.repaid > t.points
-    or case when t.type = 'earn' and reversal.id is null then l.qualifying not between 1 and t.points else l.qualifying <> 0 and t.ref_part <> 'opening' end
+    or case when t.type = 'earn' and t.ref_part = '' and reversal.id is null then l.qualifying not between 1 and t.points
+      else l.qualifying <> 0 and t.ref_part <> 'opening' end
     or (reversal.id is not null and l.remaining > 0)`,
 
   sql`

@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
-import type { MemberChanges } from '../../../domain/members/member';
+import type { ParsedInput } from '../../../domain/api/endpoint';
+import { type memberDeskApi, memberDetailsSchema } from '../../../domain/api/memberDesk';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
-import { audit } from '../../platform/audit/audit';
+import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
 import { endAllSessions } from '../auth/sessions';
 import type { Contact } from '../members/contact';
 import { lockMember } from '../members/members';
@@ -37,10 +39,16 @@ const byTheDesk = (ctx: Context, staff: Staff, memberId: string) => ({
   at: ctx.now(),
 });
 
-export async function correctMember(tx: Database, ctx: Context, staff: Staff, id: string, changes: MemberChanges): Promise<void> {
+type Correction = ParsedInput<typeof memberDeskApi.correct>['body'];
+
+export async function correctMember(tx: Database, ctx: Context, staff: Staff, id: string, body: Correction): Promise<void> {
+  const { was: _was, ...changes } = body;
   const memberId = await takeMember(tx, staff, id);
+  const { name, birthDate } = await requireMember(tx, memberId);
+  refuseIfStale({ name, birthDate }, memberDetailsSchema.keyof().options, body);
   await changeMember({ ...ctx, db: tx }, memberId, changes);
-  await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.correct', details: { fields: Object.keys(changes) } });
+  const details = { fields: changedFields({ name, birthDate }, changes) };
+  await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.correct', details });
 }
 
 /** Whoever holds the old number or mailbox, or a phone that was signed in with it, loses the account. */

@@ -1,13 +1,16 @@
-import { and, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
-import { isEndingSoon } from '../../../domain/promos/promo';
-import type { Context } from '../../platform/context/Context';
+import { and, eq, inArray, isNotNull, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { isInAudience } from '../../../domain/promos/audience';
+import { isBudgetGone, isEndingSoon } from '../../../domain/promos/promo';
+import { type Context, todayOf } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
 import { hasReached } from '../points/standing';
+import { lockOffers } from '../vouchers/offers';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from '../vouchers/tables';
 import { inStatus } from '../vouchers/wallet';
+import { shoppersWhere } from './shoppers';
 import { type PromoRow, promos } from './tables';
 import { runningFor } from './visibility';
 
@@ -20,13 +23,20 @@ function canCollectOrUse(ctx: Context, template: VoucherTemplateRow, inStep: SQL
     ctx.db
       .select({ id: vouchers.memberId })
       .from(vouchers)
-      .where(and(eq(vouchers.templateId, template.id), inStep, condition));
+      .where(and(eq(vouchers.templateId, template.id), isNull(vouchers.voidedAt), inStep, condition));
   const canUse = inArray(members.id, holders(inStatus('active', ctx.now())));
   if (template.issued >= template.totalLimit) return canUse;
   const atTheirLimit = holders()
     .groupBy(vouchers.memberId)
     .having(sql`count(*) >= ${template.perMemberLimit}`);
   return or(notInArray(members.id, atTheirLimit), canUse);
+}
+
+async function inItsAudience(ctx: Context, { audience }: PromoRow, among: SQL | undefined): Promise<SQL | undefined> {
+  if (!audience) return among;
+  const today = todayOf(ctx);
+  const fitting = (await shoppersWhere(ctx, among, audience)).filter(({ shopper }) => isInAudience({ audience }, shopper, today));
+  return sql`${members.id} = any(${sql.param(fitting.map(({ id }) => id))}::uuid[])`;
 }
 
 export function announcementOf(promo: PromoRow, now: Date): Message {
@@ -42,7 +52,7 @@ export function announcementOf(promo: PromoRow, now: Date): Message {
   };
 }
 
-/** Announces to one step's members. False when the promo was withdrawn meanwhile. */
+/** Announces to one step's members. False when the promo was withdrawn meanwhile, or has spent its budget. */
 async function announceStep(ctx: Context, promoId: string, inStep: MemberStep): Promise<boolean> {
   const [running] = await ctx.db
     .select({ promo: promos, template: voucherTemplates })
@@ -51,10 +61,10 @@ async function announceStep(ctx: Context, promoId: string, inStep: MemberStep): 
     .where(and(eq(promos.id, promoId), runningFor('member', ctx.now())));
   if (!running) return false;
   const { promo, template } = running;
+  if (isBudgetGone(promo)) return false;
 
   const audience = and(
-    inStep(members.id),
-    followsAnyOf(promo.mallIds),
+    await inItsAudience(ctx, promo, and(inStep(members.id), followsAnyOf(promo.mallIds))),
     promo.minTier ? hasReached(ctx, promo.minTier) : undefined,
     template ? canCollectOrUse(ctx, template, inStep(vouchers.memberId)) : undefined
   );
@@ -70,15 +80,28 @@ export const announceJob: Job<{ promoId: string }> = {
   },
 };
 
+/** Members enter an audience as the days pass, and each hears of the promo once. */
+export async function announceToAudiencesAgain(ctx: Context): Promise<void> {
+  await ctx.db.transaction(async tx => {
+    await lockOffers(tx);
+    await tx
+      .update(promos)
+      .set({ announcedAt: null })
+      .where(and(isNotNull(promos.audience), runningFor('member', ctx.now())));
+  });
+}
+
 /** Marks the promos that have begun, and enqueues their jobs in the same transaction. */
 export async function enqueueAnnouncements(ctx: Context): Promise<void> {
   const now = ctx.now();
   const begun = await ctx.db.transaction(async tx => {
-    const marked = await tx
-      .update(promos)
-      .set({ announcedAt: now })
+    // One that is paying a bonus is left to the next sweep, which keeps the two from waiting for each other.
+    const due = tx
+      .select({ id: promos.id })
+      .from(promos)
       .where(and(isNull(promos.announcedAt), runningFor('member', now)))
-      .returning({ promoId: promos.id });
+      .for('no key update', { skipLocked: true });
+    const marked = await tx.update(promos).set({ announcedAt: now }).where(inArray(promos.id, due)).returning({ promoId: promos.id });
     for (const data of marked) await ctx.jobs.enqueue(tx, announceJob, data);
     return marked;
   });

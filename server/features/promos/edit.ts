@@ -1,41 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { endsAfterStart } from '../../../domain/common/period';
+import { and, eq, isNull } from 'drizzle-orm';
+import { hasEnded } from '../../../domain/common/period';
 import { addMs } from '../../../domain/common/time';
-import { type PromoChanges, type PromoInput, promoPhase } from '../../../domain/promos/promo';
+import { type PromoChanges, promoChangesSchema, type PromoInput, promoPhase, staffPromoSchema } from '../../../domain/promos/promo';
+import { limitingParts } from '../../../domain/promos/terms';
 import type { AuditAction } from '../../../locales/server/auditActions';
 import type { Staff } from '../../platform/access/Staff';
-import { audit } from '../../platform/audit/audit';
+import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, invalidField, refusal } from '../../platform/refusals/Refusal';
-import { tenants } from '../malls/tables';
-import { requireTemplate } from '../vouchers/templates';
+import { refusal } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
+import { lockOffers } from '../vouchers/offers';
+import { checkPromo } from './check';
 import { getStaffPromo } from './staffList';
 import { type PromoRow, promos } from './tables';
 
-type NewPromo = typeof promos.$inferInsert & { mallIds: string[] };
-
-/** Whatever a promo points at must exist, and belong to its malls. */
-async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo: NewPromo, before?: PromoRow): Promise<void> {
-  const { mallIds, tenantId, voucherTemplateId, imageKey } = promo;
-  if (!endsAfterStart(promo)) throw endsBeforeStart();
-  if (tenantId && (await tx.$count(tenants, and(eq(tenants.id, tenantId), inArray(tenants.mallId, mallIds)))) === 0) {
-    throw invalidField('tenantId', 'tenant_outside_promo');
-  }
-  if (voucherTemplateId && (voucherTemplateId !== before?.voucherTemplateId || mallIds.join() !== before.mallIds.join())) {
-    const template = await requireTemplate(tx, staff, voucherTemplateId);
-    if (!mallIds.some(mallId => template.mallIds.includes(mallId))) {
-      throw invalidField('voucherTemplateId', 'template_outside_promo');
-    }
-  }
-  if (imageKey && imageKey !== before?.imageKey && !(imageKey.startsWith('promo-') && (await ctx.media.get(imageKey)))) {
-    throw invalidField('imageKey', 'no_such_artwork');
-  }
-}
+/** A change to one of these can bring in members who have not heard of the promo. */
+const REACH = ['mallIds', 'minTier', 'audience', 'voucherTemplateId', 'earning'];
 
 async function lockPromo(tx: Database, staff: Staff, id: string): Promise<PromoRow> {
   const thisPromo = and(eq(promos.id, id), isNull(promos.archivedAt));
+  await lockOffers(tx);
   return staff.requireFirst(await tx.select().from(promos).where(thisPromo).for('no key update'));
 }
 
@@ -51,14 +37,19 @@ async function write(
   await audit(tx, { staffId: staff.id, action, targetId: id, mallIds: [...mallIds, ...(columns.mallIds ?? [])], at: ctx.now() });
 }
 
-const asColumns = ({ mallIds, startsAt, endsAt }: Pick<PromoInput | PromoRow, 'mallIds' | 'startsAt' | 'endsAt'>) => ({
+type Shaped = Pick<PromoInput | PromoRow, 'mallIds' | 'startsAt' | 'endsAt' | 'scope' | 'audience'>;
+
+const asColumns = ({ mallIds, startsAt, endsAt, scope, audience }: Shaped) => ({
   mallIds: [...new Set(mallIds)],
   startsAt: new Date(startsAt),
   endsAt: new Date(endsAt),
+  scope: limitingParts(scope),
+  audience: limitingParts(audience),
 });
 
 export async function createPromo(tx: Database, ctx: Context, staff: Staff, input: PromoInput) {
   const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
+  await lockOffers(tx);
   await checkPromo(tx, ctx, staff, promo);
   await tx.insert(promos).values(promo);
   await audit(tx, { staffId: staff.id, action: 'promo.create', targetId: promo.id, mallIds: promo.mallIds, at: ctx.now() });
@@ -67,11 +58,13 @@ export async function createPromo(tx: Database, ctx: Context, staff: Staff, inpu
 
 export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: string, changes: PromoChanges) {
   const before = await lockPromo(tx, staff, id);
+  refuseIfStale(staffPromoSchema.parse(await getStaffPromo(tx, staff, id)), promoChangesSchema.keyof().options, changes);
   const changed = { ...before, ...changes };
   const promo = { ...changed, ...asColumns(changed) };
   await checkPromo(tx, ctx, staff, promo, before);
-  // A promo that begins to run again is announced again, to those who have not heard of it.
-  if (promoPhase(before, ctx.now()) !== 'live') promo.announcedAt = null;
+  // It is announced again only to those who have not heard of it.
+  const reachesFurther = changedFields(before, promo).some(field => REACH.includes(field));
+  if (reachesFurther || promoPhase(before, ctx.now()) !== 'live') promo.announcedAt = null;
   const action = promo.status === before.status ? 'update' : ({ published: 'publish', draft: 'withdraw' } as const)[promo.status];
   await write(tx, ctx, staff, `promo.${action}`, before, promo);
   return getStaffPromo(tx, staff, id);
@@ -88,6 +81,8 @@ export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: str
 
 export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string) {
   const promo = await lockPromo(tx, staff, id);
-  await write(tx, ctx, staff, 'promo.archive', promo, { archivedAt: ctx.now() });
+  // One that has run its course still pays on the receipts of its days.
+  const status = hasEnded(promo, ctx.now()) ? promo.status : 'draft';
+  await write(tx, ctx, staff, 'promo.archive', promo, { archivedAt: ctx.now(), status });
   return { ok: true as const };
 }

@@ -1,20 +1,28 @@
 import { eq } from 'drizzle-orm';
 import { promosApi, staffPromosApi } from '../../../domain/api/promos';
+import { todayOf } from '../../platform/context/Context';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { announceJob, enqueueAnnouncements } from './announce';
+import { announceJob, announceToAudiencesAgain, enqueueAnnouncements } from './announce';
 import { getPromo, listPromos, markOpened } from './browse';
 import { collectVoucher } from './collect';
 import { archivePromo, createPromo, endPromo, updatePromo } from './edit';
+import { estimatePromo } from './estimate';
+import { prospectsOn } from './prospects';
 import { promoResults } from './results';
+import { forgetOldTreats } from './shoppers';
 import { getStaffPromo, listStaffPromos } from './staffList';
 import { promoOpenings } from './tables';
+import { verifyBonuses } from './verify';
 import { artworkAudience } from './visibility';
 
 export const promosFeature: Feature = {
   routes(router, ctx) {
     router.handle(promosApi.list, async ({ caller, query }) => wholeList(await listPromos(ctx, caller, query)));
     router.handle(promosApi.get, ({ caller, params }) => getPromo(ctx, caller, params.id));
+    router.handle(promosApi.prospects, ({ caller }) =>
+      prospectsOn(ctx, { memberId: caller.id }, todayOf(ctx), ctx.programme.limits.claimWindowDays)
+    );
     router.handle(promosApi.collect, ({ caller, params, transact }) => transact(tx => collectVoucher(tx, ctx, caller.id, params.id)));
     router.handle(promosApi.markOpened, async ({ caller, params }) => {
       await markOpened(ctx, caller.id, params.id);
@@ -24,6 +32,7 @@ export const promosFeature: Feature = {
     router.handle(staffPromosApi.list, ({ caller, query }) => listStaffPromos(ctx.db, caller, query));
     router.handle(staffPromosApi.get, ({ caller, params }) => getStaffPromo(ctx.db, caller, params.id));
     router.handle(staffPromosApi.results, ({ caller, params }) => promoResults(ctx, caller, params.id));
+    router.handle(staffPromosApi.estimate, ({ caller, body }) => estimatePromo(ctx, caller, body));
     router.handle(staffPromosApi.create, ({ caller, body, transact }) => transact(tx => createPromo(tx, ctx, caller, body)));
     router.handle(staffPromosApi.update, ({ caller, params, body, transact }) =>
       transact(tx => updatePromo(tx, ctx, caller, params.id, body))
@@ -33,6 +42,11 @@ export const promosFeature: Feature = {
   },
   jobs: [announceJob],
   sweep: enqueueAnnouncements,
+  async nightly(ctx) {
+    await announceToAudiencesAgain(ctx);
+    await forgetOldTreats(ctx);
+  },
+  verify: verifyBonuses,
   media: { promo: artworkAudience },
   async erase(tx, memberId) {
     await tx.delete(promoOpenings).where(eq(promoOpenings.memberId, memberId));

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { addMs, DAY_MS, HOUR_MS } from '../../../domain/common/time';
+import { collectState } from '../../../domain/promos/promo';
 import type { Client } from '../../../tests/api/client';
 import { anyPhoto, WIB_CAFE, WIB_MALL, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
 import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { addOffer, addPromo, addTemplate, collect, PROMO } from '../../../tests/api/promoFixtures';
+import { addReward } from '../../../tests/api/rewardFixtures';
 import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
 import { auditLog } from '../../platform/audit/tables';
 import { members } from '../members/tables';
@@ -143,6 +145,103 @@ describe('collecting', () => {
   });
 });
 
+describe('what is promised', () => {
+  const BOTH = [WIB_MALL, WITA_MALL];
+  const offerOf = async ({ id }: { id: string }) => (await member.get(`/promos/${id}`)).body.offer;
+  const moveTemplate = (id: string, mallIds: string[]) => staff.patch(`/staff/voucher-templates/${id}`, { mallIds });
+
+  it('is a voucher that is valid in every mall of the promo', async () => {
+    const promo = await addOffer(staff, { mallIds: [WIB_MALL] });
+    const widened = await staff.patch(`/staff/promos/${promo.id}`, { mallIds: BOTH });
+    expect(widened.body).toMatchObject({ field: 'voucherTemplateId', reason: expect.stringContaining('not valid at East Mall') });
+    await moveTemplate(promo.voucherTemplateId, BOTH);
+    expect((await staff.patch(`/staff/promos/${promo.id}`, { mallIds: BOTH })).status).toBe(200);
+  });
+
+  it('keeps the template of a running promo or reward in its malls, and is checked again when one returns', async () => {
+    const [promo, { id: voucherTemplateId }] = [await addOffer(staff), await addTemplate(staff)];
+    await addReward(staff, { kind: 'voucher', voucherTemplateId });
+    for (const id of [promo.voucherTemplateId, voucherTemplateId]) expect((await moveTemplate(id, [WITA_MALL])).body.field).toBe('mallIds');
+    await staff.post(`/staff/promos/${promo.id}/end`);
+    expect((await moveTemplate(promo.voucherTemplateId, [WITA_MALL])).status).toBe(200);
+    expect((await staff.patch(`/staff/promos/${promo.id}`, { endsAt: inHours(5) })).body.field).toBe('voucherTemplateId');
+  });
+
+  it("ends with its tenant, with the last of its voucher's tenants, and on its voucher's last day", async () => {
+    const { id: tenantId } = (
+      await staff.post('/staff/tenants', { mallId: WIB_MALL, name: 'Pop-up', category: 'kids', floor: 'G', unit: '9' })
+    ).body;
+    const [own, named] = [await addOffer(staff, {}, { tenantId }), await addOffer(staff, { tenantIds: [tenantId] })];
+    const [shared, dated] = [await addOffer(staff, { tenantIds: [tenantId, WIB_CAFE] }), await addOffer(staff, { lastDay: '2027-01-05' })];
+    const reward = await addReward(staff, { kind: 'voucher', voucherTemplateId: named.voucherTemplateId });
+    await staff.patch(`/staff/tenants/${tenantId}`, { isArchived: true });
+
+    const codes = await Promise.all([own, named, dated].map(async promo => (await collect(member, promo)).body.code));
+    expect([codes, (await offerOf(named)).isClosed]).toEqual([['not_found', 'ended', 'ended'], true]);
+    expect((await staff.get(`/staff/promos/${own.id}`)).body.hasLostTenant).toBe(true);
+    expect((await member.get('/rewards')).body.items).toContainEqual(expect.objectContaining({ id: reward.id, available: 0 }));
+    expect([await offerOf(shared), (await collect(member, shared)).body]).toMatchObject(
+      [0, 1].map(() => ({ tenantNames: ['Kedai Barat'] }))
+    );
+  });
+
+  it('opens an active voucher before a later one that is used', async () => {
+    const promo = await addOffer(staff, { perMemberLimit: 2 });
+    const { id } = (await collect(member, promo)).body;
+    await server.travelDays(1);
+    await staff.post('/staff/vouchers/redeem', { code: (await collect(member, promo)).body.code, tenantId: WIB_CAFE });
+    expect((await offerOf(promo)).voucherId).toBe(id);
+  });
+
+  it('tells a voucher that came from another promo of its template apart', async () => {
+    const first = await addOffer(staff);
+    await collect(member, first);
+    const second = await addPromo(staff, { voucherTemplateId: first.voucherTemplateId });
+    const stateOf = async ({ id }: { id: string }) =>
+      collectState((await member.get(`/promos/${id}`)).body, { isSignedIn: true, isOnline: true, now: START });
+    expect([await stateOf(first), await stateOf(second)]).toEqual(['alreadyCollected', 'collectedElsewhere']);
+  });
+
+  it('is withheld below its tier when only its words make the offer', async () => {
+    const { id } = await addPromo(staff, { minTier: 'gold', body: 'Show this page for 30% off' });
+    const gold = await server.addMember();
+    await earn(gold.id, 1_000);
+    for (const path of ['/promos', `/promos/${id}`]) {
+      const answers = await Promise.all([server.guest, member, gold].map(client => client.get(path)));
+      expect(answers.map(({ body }) => JSON.stringify(body).includes('30% off'))).toEqual([false, false, true]);
+    }
+  });
+});
+
+describe("a save from before a colleague's change", () => {
+  const create = async (path: string, fields: object) => (await staff.post(path, fields)).body;
+  const { title, startsAt, endsAt } = PROMO;
+  const event = { mallId: WIB_MALL, title, description: '', locationText: 'Atrium', tags: [], startsAt, endsAt };
+  const tenant = { mallId: WIB_MALL, name: 'Kiosk', category: 'kids', floor: 'G', unit: '8' };
+  const grant = { email: 'stale@example.org', mallId: WIB_MALL, role: 'desk' };
+
+  it.each<[string, () => Promise<{ id: string }>, object, object]>([
+    ['promos', () => addPromo(staff), { memberOnly: true }, { body: 'New words' }],
+    ['promos', () => addPromo(staff), { endsAt: inHours(-1) }, { body: 'New words' }],
+    ['voucher-templates', () => addTemplate(staff), { totalLimit: 5 }, { title: 'Tea' }],
+    ['rewards', () => addReward(staff), { costPoints: 999 }, { title: 'Mug' }],
+    ['events', () => create('/staff/events', event), { locationText: 'Roof' }, { title: 'Fair' }],
+    ['tenants', () => create('/staff/tenants', tenant), { isArchived: true }, { name: 'Stall' }],
+    ['grants', () => create('/staff/grants', grant), { role: 'auditor' }, { role: 'marketing' }],
+    ['members', async () => (await member.get('/me')).body, { birthDate: '1990-01-01' }, { name: 'Sari' }],
+  ])('is refused for %s (%#), with what changed, and goes through once that is taken in', async (kind, add, theirs, typed) => {
+    const was = await add();
+    const save = (fields: object) => staff.patch(`/staff/${kind}/${was.id}`, fields);
+    await save(theirs);
+    const { status, body } = await save({ ...typed, was });
+    expect([status, body]).toMatchObject([409, { code: 'changed_meanwhile', fields: Object.keys(theirs), current: theirs }]);
+    expect(body.reason).not.toContain('details of this request');
+    // Twice, as after a lost reply.
+    const again = async () => (await save({ ...typed, was: body.current })).status;
+    expect([await again(), await again()]).toEqual([200, 200]);
+  });
+});
+
 describe('editing', () => {
   it('runs a promo from draft to archive, with each step in the audit log', async () => {
     const { id } = await addOffer(staff, {}, { status: 'draft', featured: true, startsAt: START.toISOString() });
@@ -188,6 +287,7 @@ describe('editing', () => {
       { voucherTemplateId: 'none' },
       { voucherTemplateId: elsewhere.id },
       { imageKey: 'promo-none.jpg' },
+      { scope: { weekdays: [2] } },
     ];
     for (const mistake of mistakes) {
       const refusal = { status: 422, body: { field: Object.keys(mistake).join() } };
@@ -247,6 +347,15 @@ describe('announcements', () => {
     expect((await heardBy(soldOut)).sort()).toEqual([holder.id, newcomer.id].sort());
   });
 
+  it('reach the members of a mall that is added later, and nobody twice', async () => {
+    const eastern = await server.addMember({ mallId: WITA_MALL });
+    const promo = await addPromo(staff);
+    await server.runJobs();
+    await staff.patch(`/staff/promos/${promo.id}`, { mallIds: [WIB_MALL, WITA_MALL] });
+    await server.runJobs();
+    expect((await heardBy(promo)).filter(id => id === eastern.id || id === member.id).sort()).toEqual([eastern.id, member.id].sort());
+  });
+
   it('wait while a promo is withdrawn, and go out when it is published again', async () => {
     const promo = await addPromo(staff);
     await enqueueAnnouncements(server.ctx);
@@ -267,7 +376,7 @@ describe('announcements', () => {
     await server.travelTo('2027-01-06T16:30:00Z');
     await staff.post('/staff/vouchers/redeem', { code, tenantId: WITA_SHOP });
     const results = async () => (await staff.get(`/staff/promos/${promo.id}/results`)).body;
-    expect(await results()).toEqual({
+    expect(await results()).toMatchObject({
       totals: { notified, opened: 1, collected: 1, used: 1 },
       days: [
         { date: '2027-01-07', counts: { notified: 0, opened: 0, collected: 0, used: 1 } },

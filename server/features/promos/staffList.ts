@@ -4,11 +4,12 @@ import type { Database } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { vouchers } from '../vouchers/tables';
 import { promos } from './tables';
+import { HAS_LOST_TENANT } from './visibility';
 
 function selectWithCounts(db: Database) {
-  const itsVouchers = eq(vouchers.promoId, promos.id);
+  const itsVouchers = and(eq(vouchers.promoId, promos.id), isNull(vouchers.voidedAt));
   const counts = { collected: db.$count(vouchers, itsVouchers), used: db.$count(vouchers, and(itsVouchers, isNotNull(vouchers.usedAt))) };
-  return db.select({ ...getTableColumns(promos), ...counts }).from(promos);
+  return db.select({ ...getTableColumns(promos), ...counts, hasLostTenant: HAS_LOST_TENANT }).from(promos);
 }
 
 export async function listStaffPromos(db: Database, staff: Staff, { cursor, limit }: { cursor?: string; limit: number }) {

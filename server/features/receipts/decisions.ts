@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { StaffReason } from '../../../domain/claims/rejection';
-import { earningAfterRefund, earningOf } from '../../../domain/points/earning';
+import { earningAfterRefund } from '../../../domain/points/earning';
 import type { Notice, NoticeValues } from '../../../locales/server/notices';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
@@ -8,6 +8,7 @@ import { refusal } from '../../platform/refusals/Refusal';
 import { lockPerson } from '../members/person';
 import { notify } from '../notifications/notify';
 import { postEarning, postReversal } from '../points/ledger';
+import { awardBonuses, cutBonuses } from '../promos/bonuses';
 import { namedReceipt, type NamedReceipt } from './queries';
 import { announceFreedNumber } from './refusedDuplicates';
 import { type ReceiptRow, receipts } from './tables';
@@ -50,18 +51,20 @@ async function decide(tx: Database, ctx: Context, id: string, decision: Partial<
 /** Posts a locked claim's points. Without `decidedBy` the approval is automatic. */
 export async function approve(tx: Database, ctx: Context, receipt: ReceiptRow, extra: Partial<ReceiptRow>): Promise<NamedReceipt> {
   const { id, memberId, mallId } = receipt;
-  const earning = earningOf(receipt);
-  const { balance, tier, previousTier, txn } = await postEarning(tx, ctx, { memberId, mallId, receiptId: id, ...earning });
+  const earning = await awardBonuses(tx, ctx, { ...receipt, ...extra });
+  const { balance, tier, previousTier, repaid } = await postEarning(tx, ctx, { memberId, mallId, receiptId: id, ...earning });
   const decision: Partial<ReceiptRow> = {
     ...extra,
     status: extra.decidedBy ? 'approved' : 'auto_approved',
     points: earning.points,
-    repaid: txn.repaid,
+    repaid,
+    factsWhenClaimed: null,
     newBalance: balance,
     tierGained: tier === previousTier ? null : tier,
     decidedAt: ctx.now(),
   };
-  return decide(tx, ctx, id, decision, about => ({ code: 'receipt_approved', values: { ...about, repaid: txn.repaid } }));
+  const bonuses = earning.bonuses.flatMap(({ title, points }) => (points > 0 ? { title, points } : []));
+  return decide(tx, ctx, id, decision, about => ({ code: 'receipt_approved', values: { ...about, repaid, bonuses } }));
 }
 
 const rejectedFor = ({ preset, typed }: StaffReason) => ({ status: 'rejected' as const, rejectCode: preset, rejectReason: typed });
@@ -72,7 +75,9 @@ export function reject(tx: Database, ctx: Context, { id }: ReceiptRow, reason: S
 }
 
 /** Takes back a locked, approved claim's points. */
-export async function reverse(tx: Database, ctx: Context, { id, memberId }: ReceiptRow, reason: StaffReason) {
+export async function reverse(tx: Database, ctx: Context, receipt: ReceiptRow, reason: StaffReason) {
+  const { id, memberId } = receipt;
+  await cutBonuses(tx, ctx, receipt, receipt.amountIdr);
   const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason });
   const noticeOf = (about: About): Notice => ({ code: 'receipt_reversed', values: { ...about, ...reason, owed: txn.shortfall } });
   return { txn, named: await decide(tx, ctx, id, { ...rejectedFor(reason), reversedAt: ctx.now() }, noticeOf) };
@@ -82,9 +87,9 @@ export async function reverse(tx: Database, ctx: Context, { id, memberId }: Rece
 export async function refund(tx: Database, ctx: Context, receipt: ReceiptRow, refundIdr: number, typed: string | null) {
   const { id, memberId } = receipt;
   const refundedIdr = receipt.refundedIdr + refundIdr;
-  const left = earningAfterRefund(receipt, refundedIdr);
-  if (left.points === 0) return reverse(tx, ctx, receipt, { preset: 'refunded', typed });
+  if (earningAfterRefund(receipt, refundedIdr, []).points === 0) return reverse(tx, ctx, receipt, { preset: 'refunded', typed });
 
+  const left = await cutBonuses(tx, ctx, receipt, refundedIdr);
   const reason = { preset: 'partly_refunded', typed } as const;
   const { txn } = await postReversal(tx, ctx, { memberId, receiptId: id, reason, refund: { refundedIdr, left } });
   const values = { refundIdr, points: left.points, owed: txn.shortfall };

@@ -18,6 +18,8 @@ export async function eraseReceipts(tx: Database, memberId: string): Promise<str
       imageKey: null,
       receiptNo: null,
       reading: null,
+      purchaseTime: null,
+      factsWhenClaimed: null,
       offer: null,
       earlierVersions: [],
       correctedFrom: null,

@@ -9,6 +9,7 @@ import { pageOf, pastCursor } from '../../platform/http/cursor';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { malls, tenants } from '../malls/tables';
 import { ofPerson } from '../members/person';
+import { bonusesOn } from '../promos/bonuses';
 import { holdsItsNumber, type ReceiptRow, receipts } from './tables';
 
 export type Numbered = Pick<ReceiptRow, 'tenantId' | 'purchaseDate' | 'numberKey'>;
@@ -30,7 +31,14 @@ const OWN_CLAIM = sql<OwnClaim | null>`case when ${receipts.rejectCode} = 'alrea
 
 const selectReceipts = (db: Database) =>
   db
-    .select({ receipt: receipts, tenantName: tenants.name, mallName: malls.name, canTakeUp: CAN_TAKE_UP, ownClaim: OWN_CLAIM })
+    .select({
+      receipt: receipts,
+      tenantName: tenants.name,
+      mallName: malls.name,
+      canTakeUp: CAN_TAKE_UP,
+      ownClaim: OWN_CLAIM,
+      bonuses: bonusesOn(receipts.id),
+    })
     .from(receipts)
     .innerJoin(tenants, eq(tenants.id, receipts.tenantId))
     .innerJoin(malls, eq(malls.id, receipts.mallId));

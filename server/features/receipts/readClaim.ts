@@ -7,6 +7,8 @@ import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
+import { needsItsTime } from '../promos/bonuses';
+import { factsToKeep } from '../promos/prospects';
 import { checkStoredPhoto } from '../tills/checkStoredPhoto';
 import { routineCheckFor } from './allowance';
 import { approve, changeClaim, lockClaim } from './decisions';
@@ -27,10 +29,11 @@ function limitsBroken(ctx: Context, receipt: ReceiptRow, reading: Reading | null
 async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | null, verdict: Verdict | null): Promise<unknown> {
   const { reasons, reading } = verdict ?? { reasons: ['reader_failed' as const], reading: claim.reading };
   const fingerprints = [...(photo ? [photoFingerprint(photo)] : []), ...(reading ? readingFingerprints(claim.tenantId, reading) : [])];
+  const read = { reading, purchaseTime: reading?.purchaseTime?.slice(0, 5) ?? null };
   const mall = await requireMall(ctx.db, claim.mallId);
   const offer = verdict && (await offerFor(ctx.db, claim, verdict));
   return ctx.db.transaction(async tx => {
-    const receipt = await lockClaim(tx, claim);
+    const receipt = { ...(await lockClaim(tx, claim)), ...read };
     // A job that ran twice may bring the verdict on fields that have been corrected since.
     if (receipt.status !== 'pending' || versionOf(receipt) !== versionOf(claim)) return;
     await recordFingerprints(tx, receipt.id, fingerprints);
@@ -41,14 +44,15 @@ async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | nu
     if (await isRepeat(tx, receipt)) doubts.add('repeat');
     if (doubts.size === 0) {
       const routineCheck = await routineCheckFor(tx, ctx, receipt, mall);
-      if (typeof routineCheck !== 'string')
-        return approve(tx, ctx, receipt, { ...routineCheck, reading, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
-      doubts.add(routineCheck);
+      if (typeof routineCheck === 'string') doubts.add(routineCheck);
+      else if (await needsItsTime(tx, ctx, receipt)) doubts.add('time_unread');
+      else return approve(tx, ctx, receipt, { ...routineCheck, ...read, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
     }
 
     const reviewReasons = REVIEW_REASONS.filter(reason => doubts.has(reason));
     const sentToReviewAt = receipt.sentToReviewAt ?? ctx.now();
-    return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, reading, offer, sentToReviewAt });
+    const factsWhenClaimed = await factsToKeep(tx, ctx, receipt);
+    return changeClaim(tx, receipt.id, { status: 'in_review', reviewReasons, ...read, offer, sentToReviewAt, factsWhenClaimed });
   });
 }
 

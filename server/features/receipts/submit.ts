@@ -70,7 +70,7 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   if (claimsLeft === 0) throw dailyLimit(ctx, createdAt, resetsAt);
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
-  return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null };
+  return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null, bonuses: [] };
 }
 
 /** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */

@@ -7,6 +7,7 @@ import { FREEING_PRESETS, type RejectCode } from '../../../domain/claims/rejecti
 import type { Transcript } from '../../../domain/claims/till';
 import type { Purchase } from '../../../domain/points/earning';
 import type { Tier } from '../../../domain/points/tiers';
+import type { FactsWhenClaimed } from '../../../domain/promos/audience';
 import { instant, textList } from '../../platform/database/columns';
 import { malls, tenants } from '../malls/tables';
 import { members } from '../members/tables';
@@ -47,10 +48,12 @@ export const receipts = pgTable(
     /** `duplicateKey(receiptNo)`. It outlives the member's deletion. */
     numberKey: text(),
     purchaseDate: date().notNull(),
+    /** HH:mm, as it was read or as staff entered it. */
+    purchaseTime: text(),
     amountIdr: integer().notNull(),
     imageKey: text().unique(),
     status: text().$type<ReceiptStatus>().notNull(),
-    /** What approval posted. A reversal leaves it as it was. */
+    /** What approval posted, with its bonuses. A reversal leaves it as it was. */
     points: integer().notNull().default(0),
     /** The part of them that paid off debt. */
     repaid: integer().notNull().default(0),
@@ -72,6 +75,7 @@ export const receipts = pgTable(
     reading: jsonb().$type<Reading>(),
     reviewReasons: textList<ReviewReason>(),
     sentToReviewAt: instant(),
+    factsWhenClaimed: jsonb().$type<FactsWhenClaimed>(),
     offer: jsonb().$type<Offer>(),
     /** Oldest first. */
     earlierVersions: jsonb().$type<EarlierVersion[]>().notNull().default([]),
@@ -130,7 +134,7 @@ export const IS_WITHDRAWN = sql<boolean>`(${receipts.rejectCode} is not distinct
 /** Less its partial refunds. */
 export const NET_AMOUNT = sql<number>`(${receipts.amountIdr} - ${receipts.refundedIdr})`;
 
-/** What a query selects in order to ask `earningOf`. */
+/** What a query selects in order to ask `earningOf` for the base points. */
 export const PURCHASE_COLUMNS = { amountIdr: receipts.amountIdr, rupiahPerPoint: receipts.rupiahPerPoint } satisfies Record<
   keyof Purchase,
   unknown

@@ -22,6 +22,12 @@ const AGAINST_THE_LEDGER = sql`
     or l.charged not between lost - l.lapsed and least(lost, r.points - l.lapsed)
     or l.qualifying > r.points - lost`;
 
+const WITH_ITS_BONUSES = sql`
+  select format('Receipt %s: it earns %s points, but its base points and bonuses add up to %s.', r.id, earned, base + a.points) as problem
+  from receipts r join (select receipt_id, sum(points) as points from promo_awards group by receipt_id) a on a.receipt_id = r.id,
+  lateral (select r.points - r.refunded_points as earned, (r.amount_idr - r.refunded_idr) / r.rupiah_per_point as base) standing
+  where case when r.reversed_at is null then earned <> base + a.points else a.points <> 0 end`;
+
 // The minute allows for the clocks of two nodes.
 const CHANGED_TOO_LATE = sql`
   select format('Receipt %s: its member %s it, but not before it was decided.', id, case when is_withdrawn then 'withdrew' else 'corrected' end) as problem
@@ -29,4 +35,4 @@ const CHANGED_TOO_LATE = sql`
   where (earlier_versions -> -1 ->> 'replacedAt')::timestamptz > decided_at + interval '1 minute'
     or (is_withdrawn and (status <> 'rejected' or decided_by is not null or points > 0))`;
 
-export const verifyReceipts = ({ db }: Context) => disagreementsIn(db, [AGAINST_THE_LEDGER, CHANGED_TOO_LATE]);
+export const verifyReceipts = ({ db }: Context) => disagreementsIn(db, [AGAINST_THE_LEDGER, WITH_ITS_BONUSES, CHANGED_TOO_LATE]);

@@ -39,16 +39,17 @@ async function correct(tx: Database, ctx: Context, receipt: ReceiptRow, correcti
   const { before, after, changed } = compareFields(receipt, corrections);
   const refused = changed.length > 0 && (await changeFields(tx, ctx, receipt, { ...after, correctedFrom: before }));
   if (refused) throw refused;
-  return { receipt: { ...receipt, ...after }, corrected: changed };
+  return { receipt: { ...receipt, ...after }, corrected: changed as string[] };
 }
 
 export async function approveClaim(tx: Database, ctx: Context, staff: Staff, id: string, approval: Approval) {
   const { receipt, corrected } = await correct(tx, ctx, await takeClaimInReview(tx, staff, id, approval.version), approval);
-  const { alias } = approval;
+  const { alias, purchaseTime = receipt.purchaseTime } = approval;
   // What staff vouch for counts as read, so that a clear photo of an unreadable receipt is not paid again.
   await recordFingerprints(tx, id, numberFingerprints(receipt.amountIdr, receipt.purchaseDate, [receipt.receiptNo]));
+  const named = await approve(tx, ctx, receipt, { decidedBy: staff.id, purchaseTime });
   if (alias) await keepAlias(tx, receipt.tenantId, alias);
-  const named = await approve(tx, ctx, receipt, { decidedBy: staff.id });
+  if (purchaseTime !== receipt.purchaseTime) corrected.push('purchaseTime');
   const details = { points: named.receipt.points, corrected, ...(alias && { aliasFor: receipt.tenantId }) };
   await audit(tx, { staffId: staff.id, action: 'receipt.approve', ...aboutClaim(receipt), details, at: ctx.now() });
   return named;

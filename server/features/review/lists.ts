@@ -5,6 +5,7 @@ import { answerDueAt, duplicateKey, MAX_TOTAL_IDR } from '../../../domain/claims
 import type { ReviewReason } from '../../../domain/claims/reading';
 import type { Language } from '../../../domain/common/language';
 import { parseRupiah } from '../../../domain/common/money';
+import { dateIn } from '../../../domain/common/time';
 import { termsOf } from '../../../domain/programme/limits';
 import { isOwn } from '../../platform/access/Caller';
 import type { Staff } from '../../platform/access/Staff';
@@ -19,6 +20,7 @@ import { auditSearch } from '../members/lookUps';
 import { amongMembers, hasText } from '../members/search';
 import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
+import { prospectsOn } from '../promos/prospects';
 import { isUnseen } from '../receipts/allowance';
 import { lookAlikeIds } from '../receipts/fingerprints';
 import { presentReceipt } from '../receipts/present';
@@ -122,6 +124,13 @@ async function earlierVersionsOf(db: Database, { earlierVersions }: ReceiptRow) 
   return earlierVersions.map(version => ({ ...version, tenantName: single(named.filter(({ id }) => id === version.tenantId)).name }));
 }
 
+/** For any date that staff may correct it to. */
+function prospectsOfClaim(ctx: Context, receipt: ReceiptRow) {
+  const { purchaseDate, firstSubmittedAt, createdAt, claimWindowDays, mallId } = receipt;
+  const sentOn = dateIn(firstSubmittedAt ?? createdAt, ctx.programme.timeZone);
+  return prospectsOn(ctx, receipt, purchaseDate > sentOn ? purchaseDate : sentOn, claimWindowDays + 1, mallId);
+}
+
 export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) {
   const named = await namedReceipt(ctx.db, call.params.id);
   const { id, memberId, mallId, tenantId, reading } = call.caller.require(named.receipt);
@@ -143,6 +152,7 @@ export async function claimCase(ctx: Context, call: Call<typeof reviewApi.get>) 
     ...present(named),
     earlierVersions: await earlierVersionsOf(ctx.db, named.receipt),
     member: { ...single(member), isSuspended: suspension !== null },
+    prospects: named.receipt.status === 'in_review' ? await prospectsOfClaim(ctx, named.receipt) : null,
     headingTenantName: namesake ?? null,
     lookAlikes: lookAlikes.items.map(present),
     lookAlikesElsewhere: elsewhere,

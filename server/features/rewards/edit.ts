@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { endsAfterStart } from '../../../domain/common/period';
-import { PICK_UP_DAYS, type RewardChanges, type RewardInput } from '../../../domain/rewards/reward';
+import { endsAfterStart, hasEnded } from '../../../domain/common/period';
+import { PICK_UP_DAYS, type RewardChanges, rewardChangesSchema, type RewardInput, rewardSchema } from '../../../domain/rewards/reward';
 import { voucherTemplateInputSchema } from '../../../domain/vouchers/voucher';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { endsBeforeStart, invalidField } from '../../platform/refusals/Refusal';
-import { createTemplate, requireTemplate } from '../vouchers/templates';
+import { endsBeforeStart } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
+import { lockOffers } from '../vouchers/offers';
+import { createTemplate, requireTemplateFor } from '../vouchers/templates';
 import { presentReward } from './catalog';
 import { draws, type RewardRow, rewards } from './tables';
 
@@ -18,13 +20,15 @@ const { perMemberLimit, totalLimit } = voucherTemplateInputSchema.shape;
 /** So that the reward's stock is the only limit. */
 const UNLIMITED = { perMemberLimit: perMemberLimit.maxValue ?? 1, totalLimit: totalLimit.maxValue ?? 1 };
 
+/** Not the stock, which members change too. */
+const WATCHED = [...rewardChangesSchema.omit({ stock: true }).keyof().options, 'draw'];
+
 async function templateFor(tx: Database, ctx: Context, staff: Staff, reward: Draft, before?: RewardRow): Promise<string> {
   const { voucherTemplateId: id, title, description: terms = '', mallIds } = reward;
   if (!id) return (await createTemplate(tx, ctx, staff, { ...UNLIMITED, title, terms, mallIds, validDays: PICK_UP_DAYS })).id;
-  if (id === before?.voucherTemplateId && mallIds.join() === before.mallIds.join()) return id;
-  const template = await requireTemplate(tx, staff, id);
-  if (mallIds.every(mallId => template.mallIds.includes(mallId))) return id;
-  throw invalidField('voucherTemplateId', 'template_outside_reward');
+  // While it was over, its template may have moved.
+  if (id === before?.voucherTemplateId && mallIds.join() === before.mallIds.join() && !hasEnded(before, ctx.now())) return id;
+  return (await requireTemplateFor(tx, staff, id, mallIds)).id;
 }
 
 async function drawFor(tx: Database, staff: Staff, reward: Draft, before?: RewardRow): Promise<string> {
@@ -60,15 +64,19 @@ async function lockReward(tx: Database, staff: Staff, id: string): Promise<Rewar
 export async function createReward(tx: Database, ctx: Context, staff: Staff, input: RewardInput) {
   const id = randomUUID();
   const { stock, costPoints } = input;
+  await lockOffers(tx);
   const columns = await checkedColumns(tx, ctx, staff, input);
   await tx.insert(rewards).values({ ...columns, id, stock, supplied: stock });
   const details = { stock, costPoints };
   await audit(tx, { staffId: staff.id, action: 'reward.create', targetId: id, mallIds: columns.mallIds, details, at: ctx.now() });
-  return presentReward(tx, id);
+  return presentReward(tx, ctx, id);
 }
 
-export async function updateReward(tx: Database, ctx: Context, staff: Staff, id: string, { stockWas, ...changes }: RewardChanges) {
+export async function updateReward(tx: Database, ctx: Context, staff: Staff, id: string, body: RewardChanges) {
+  const { stockWas, was: _was, ...changes } = body;
+  await lockOffers(tx);
   const before = await lockReward(tx, staff, id);
+  refuseIfStale(rewardSchema.parse(await presentReward(tx, ctx, id)), WATCHED, body);
   const changed = { ...before, ...changes };
   const period = { startsAt: new Date(changed.startsAt), endsAt: new Date(changed.endsAt) };
   const columns = await checkedColumns(tx, ctx, staff, { ...changed, ...period }, before);
@@ -80,7 +88,7 @@ export async function updateReward(tx: Database, ctx: Context, staff: Staff, id:
   const details = { stockChange, costPoints: columns.costPoints };
   const mallIds = [...before.mallIds, ...columns.mallIds];
   await audit(tx, { staffId: staff.id, action: 'reward.update', targetId: id, mallIds, details, at: ctx.now() });
-  return presentReward(tx, id);
+  return presentReward(tx, ctx, id);
 }
 
 export async function archiveReward(tx: Database, ctx: Context, staff: Staff, id: string) {

@@ -15,7 +15,7 @@ export const rewardsFeature: Feature = {
     );
     router.handle(rewardsApi.entries, ({ caller, query }) => listEntries(ctx.db, caller.id, query));
 
-    router.handle(staffRewardsApi.list, async ({ caller }) => wholeList(await listStaffRewards(ctx.db, caller)));
+    router.handle(staffRewardsApi.list, async ({ caller }) => wholeList(await listStaffRewards(ctx, caller)));
     router.handle(staffRewardsApi.create, ({ caller, body, transact }) => transact(tx => createReward(tx, ctx, caller, body)));
     router.handle(staffRewardsApi.update, ({ caller, params, body, transact }) =>
       transact(tx => updateReward(tx, ctx, caller, params.id, body))

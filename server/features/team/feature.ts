@@ -1,7 +1,9 @@
 import { done } from '../../../domain/api/schemas';
 import { teamApi } from '../../../domain/api/team';
+import { grantSchema, roleChoiceSchema } from '../../../domain/members/grant';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
+import { refuseIfStale } from '../../platform/refusals/stale';
 import { contactFrom } from '../members/contact';
 import { findOrRegister } from '../members/register';
 import { grants } from '../members/tables';
@@ -19,6 +21,7 @@ export const teamFeature: Feature = {
     router.handle(teamApi.change, ({ caller, params, body, transact }) =>
       transact(async tx => {
         const grant = await takeGrant(tx, caller, params.id);
+        refuseIfStale(grantSchema.parse(grant), roleChoiceSchema.keyof().options, body);
         return setGrant(tx, ctx, caller, grant, { ...grant, ...body });
       })
     );

@@ -82,7 +82,7 @@ test("a cashier checks and uses vouchers at their own tenant alone, and sees onl
   expect([(await scan('check', WIB_CAFE)).status, (await scan('redeem', WIB_CAFE)).status]).toEqual(['active', 'used']);
   expect((await scan('check', WIB_CAFE)).code).toBe('already_used');
   const { items } = (await cashier.get(`/staff/vouchers/uses?tenantId=${WIB_CAFE}`)).body;
-  expect(items).toEqual([{ id: expect.any(String), title: expect.any(String), code, usedAt: server.now.toISOString() }]);
+  expect(items).toEqual([{ id: expect.any(String), title: expect.any(String), code, valueIdr: null, usedAt: server.now.toISOString() }]);
   expect((await cashier.get(`/staff/vouchers/uses?tenantId=${WIB_SHOP}`)).status).toBe(403);
 });
 

@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { addMs, DAY_MS } from '../../../domain/common/time';
+import { addMs, DAY_MS, type Instant } from '../../../domain/common/time';
 import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
-import { lockActivePerson, ofPerson } from '../members/person';
+import { lockActivePerson } from '../members/person';
+import { heldBy, offerColumns } from './offers';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
 
@@ -17,8 +18,12 @@ interface Wording {
   title: string;
   terms: string;
   mallIds: string[];
+  tenantIds?: string[];
   valueIdr?: number | null;
+  minSpendIdr?: number | null;
   validDays: number;
+  /** Cuts `validDays` short. */
+  validUntil?: Instant | null;
 }
 
 interface Origin {
@@ -35,23 +40,28 @@ const atMemberLimit = (source: VoucherSource) => refusal(409, source === 'collec
 
 const newCode = () => Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
 
+export const reminderFor = (validUntil: Date) => addMs(validUntil, -REMINDER_LEAD_MS);
+
 /** A voucher's own copy of its wording and value, with a fresh code and its dates. */
-export function draftVoucher({ memberId, title, terms, mallIds, valueIdr = null, validDays }: Wording, issuedAt: Date) {
-  const validUntil = addMs(issuedAt, validDays * DAY_MS);
-  const remindAt = addMs(validUntil, -REMINDER_LEAD_MS);
-  return { memberId, title, terms, mallIds, valueIdr, code: newCode(), issuedAt, validUntil, remindAt };
+export function draftVoucher(wording: Wording, issuedAt: Date) {
+  const { memberId, title, terms, mallIds, tenantIds = [], valueIdr = null, minSpendIdr = null } = wording;
+  const fullTerm = addMs(issuedAt, wording.validDays * DAY_MS);
+  const validUntil = wording.validUntil && new Date(wording.validUntil) < fullTerm ? new Date(wording.validUntil) : fullTerm;
+  const dates = { issuedAt, validUntil, remindAt: reminderFor(validUntil) };
+  return { memberId, title, terms, mallIds, tenantIds, valueIdr, minSpendIdr, code: newCode(), ...dates };
 }
 
 function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<Origin, 'source'>): VoucherRow {
   const { id = randomUUID(), templateId = null, promoId = null, source } = origin;
-  return { ...draftVoucher(wording, now), id, templateId, promoId, source, usedAt: null, usedAtTenantId: null };
+  return { ...draftVoucher(wording, now), id, templateId, promoId, source, usedAt: null, usedAtTenantId: null, voidedAt: null };
 }
 
 const INSERT = sql`
-  insert into vouchers (id, member_id, template_id, promo_id, code, title, terms, mall_ids, value_idr, source,
+  insert into vouchers (id, member_id, template_id, promo_id, code, title, terms, mall_ids, tenant_ids, value_idr, min_spend_idr, source,
     issued_at, valid_until, remind_at)
   select ${value('id')}::uuid, ${value('memberId')}::uuid, ${value('templateId')}::text, ${value('promoId')}::text, ${value('code')}::text,
-    ${value('title')}::text, ${value('terms')}::text, ${value('mallIds')}::text[], ${value('valueIdr')}::int, ${value('source')}::text,
+    ${value('title')}::text, ${value('terms')}::text, ${value('mallIds')}::text[], ${value('tenantIds')}::text[],
+    ${value('valueIdr')}::int, ${value('minSpendIdr')}::int, ${value('source')}::text,
     ${value('issuedAt')}::timestamptz, ${value('validUntil')}::timestamptz, ${value('remindAt')}::timestamptz`;
 
 const insertVoucher = statement<VoucherRow>('voucher_insert', INSERT);
@@ -66,37 +76,42 @@ const insertCounted = statement<VoucherRow, { id: string }>(
   ${INSERT} from counted returning id`
 );
 
+const offer = offerColumns(value('now'), value('boundTenantId'));
+
 const readTemplate = statement<
-  { memberId: string; templateId: string },
-  Omit<Wording, 'memberId'> & { isAtLimit: boolean; isGone: boolean }
+  { memberId: string; templateId: string; now: Date; boundTenantId: string | null },
+  Omit<Wording, 'memberId'> & { tenantNames: string[]; isAtLimit: boolean; isGone: boolean; isClosed: boolean }
 >(
   'voucher_template_for_member',
   sql`
-  select title, terms, mall_ids as "mallIds", value_idr as "valueIdr", valid_days as "validDays", issued >= total_limit as "isGone",
-    (select count(*) from vouchers where ${ofPerson(sql`member_id`, value('memberId'))} and template_id = t.id)
-      >= per_member_limit as "isAtLimit"
-  from voucher_templates t where id = ${value('templateId')}`
+  select title, terms, mall_ids as "mallIds", ${offer.tenantIds} as "tenantIds", ${offer.tenantNames} as "tenantNames",
+    value_idr as "valueIdr", min_spend_idr as "minSpendIdr", valid_days as "validDays", to_json(valid_until) as "validUntil",
+    issued >= total_limit as "isGone", ${offer.isClosed} as "isClosed", ${heldBy(value('memberId'))} >= per_member_limit as "isAtLimit"
+  from voucher_templates where id = ${value('templateId')}`
 );
 
-type VoucherOrder = Origin & { memberId: string };
-
-/** Issues one of a template's vouchers within both of its limits. A refusal is returned, with nothing written. */
-export async function tryIssueVoucher(
-  tx: Database,
-  ctx: Context,
-  { memberId, ...origin }: VoucherOrder
-): Promise<PresentedVoucher | Refusal> {
-  await lockActivePerson(tx, memberId);
-  const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId }));
-  if (template.isAtLimit) return atMemberLimit(origin.source);
-  if (template.isGone) return allGone();
-
-  const voucher = newVoucher(ctx.now(), { ...template, memberId }, origin);
-  return (await insertCounted(tx, voucher)).length > 0 ? presentVoucher(voucher, voucher.issuedAt) : allGone();
+export interface VoucherOrder extends Origin {
+  memberId: string;
+  /** The one tenant that takes it, unless the template names its own. */
+  boundTenantId?: string | null;
 }
 
-/** The same with the refusal thrown, which undoes what the transaction wrote before, such as spent points. */
+/** Issues one of a template's vouchers within its limits, to a person who is locked. A refusal is returned, with nothing written. */
+export async function tryIssueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher | Refusal> {
+  const { memberId, boundTenantId = null, ...origin } = order;
+  const now = ctx.now();
+  const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId, now, boundTenantId }));
+  if (template.isAtLimit) return atMemberLimit(origin.source);
+  if (template.isClosed) return refusal(409, 'ended.voucher');
+  if (template.isGone) return allGone();
+
+  const voucher = newVoucher(now, { ...template, memberId }, origin);
+  return (await insertCounted(tx, voucher)).length > 0 ? presentVoucher({ ...voucher, tenantNames: template.tenantNames }, now) : allGone();
+}
+
+/** The same for a member who buys one. The refusal is thrown, which undoes what the transaction wrote before, such as spent points. */
 export async function issueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher> {
+  await lockActivePerson(tx, order.memberId);
   const outcome = await tryIssueVoucher(tx, ctx, order);
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

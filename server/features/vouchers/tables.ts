@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { VoucherSource } from '../../../domain/vouchers/voucher';
 import { instant, textList } from '../../platform/database/columns';
 import { tenants } from '../malls/tables';
@@ -12,11 +12,16 @@ export const voucherTemplates = pgTable(
     mallIds: textList(),
     title: text().notNull(),
     terms: text().notNull(),
+    tenantIds: textList(),
     valueIdr: integer(),
+    minSpendIdr: integer(),
     perMemberLimit: integer().notNull(),
     totalLimit: integer().notNull(),
     issued: integer().notNull().default(0),
     validDays: integer().notNull(),
+    lastDay: date(),
+    /** The end of `lastDay`. */
+    validUntil: instant(),
     createdAt: instant().notNull(),
   },
   table => [check('voucher_templates_within_limit', sql`${table.issued} between 0 and ${table.totalLimit}`)]
@@ -36,7 +41,9 @@ export const vouchers = pgTable(
     title: text().notNull(),
     terms: text().notNull(),
     mallIds: textList(),
+    tenantIds: textList(),
     valueIdr: integer(),
+    minSpendIdr: integer(),
     source: text().$type<VoucherSource>().notNull(),
     issuedAt: instant().notNull(),
     validUntil: instant().notNull(),
@@ -44,6 +51,8 @@ export const vouchers = pgTable(
     remindAt: instant(),
     usedAt: instant(),
     usedAtTenantId: text().references(() => tenants.id),
+    /** A voucher that was taken back has ended, and counts toward none of its template's limits. */
+    voidedAt: instant(),
   },
   table => [
     index().on(table.memberId, table.templateId),

@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { desc, eq, ne } from 'drizzle-orm';
-import type { VoucherTemplateInput } from '../../../domain/vouchers/voucher';
+import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
+import { instantAt } from '../../../domain/common/time';
+import {
+  type TemplateChanges,
+  templateChangesSchema,
+  type VoucherTemplateInput,
+  voucherTemplateSchema,
+} from '../../../domain/vouchers/voucher';
 import type { Staff } from '../../platform/access/Staff';
 import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
-import { type Database, single } from '../../platform/database/Database';
+import { type Database, rowsOf, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
+import { areTenantsOf, requireMall } from '../malls/queries';
+import { lockOffers } from './offers';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
 
 export const listTemplates = (db: Database, staff: Staff) =>
@@ -15,40 +24,70 @@ export const listTemplates = (db: Database, staff: Staff) =>
     .where(staff.reachedIn(voucherTemplates.mallIds))
     .orderBy(desc(voucherTemplates.createdAt), voucherTemplates.title);
 
-/** The template that a promo or a reward names in `voucherTemplateId`. Giving its vouchers away needs rights to all of its malls. */
-export async function requireTemplate(db: Database, staff: Staff, id: string): Promise<VoucherTemplateRow> {
+export const findTemplate = async (db: Database, id: string): Promise<VoucherTemplateRow> => {
   const [template] = await db.select().from(voucherTemplates).where(eq(voucherTemplates.id, id));
   if (!template) throw invalidField('voucherTemplateId', 'no_such_template');
-  return staff.require(template);
+  return template;
+};
+
+/**
+ * The template that a promo or a reward names in `voucherTemplateId`, which must be valid in all the malls where it is promised.
+ * Giving its vouchers away needs rights to all of its own. The caller holds `lockOffers`.
+ */
+export async function requireTemplateFor(tx: Database, staff: Staff, id: string, mallIds: string[]): Promise<VoucherTemplateRow> {
+  const template = staff.require(await findTemplate(tx, id));
+  const lacking = mallIds.find(mallId => !template.mallIds.includes(mallId));
+  if (lacking) throw invalidField('voucherTemplateId', 'template_not_valid_at', (await requireMall(tx, lacking)).name);
+  return template;
+}
+
+/** Promos and rewards come after this feature, so their tables are named in SQL. */
+async function refuseIfPromised(tx: Database, ctx: Context, id: string, droppedMallIds: string[]): Promise<void> {
+  const promisesIt = sql`voucher_template_id = ${id} and archived_at is null and ends_at >= ${ctx.now().toISOString()}
+    and mall_ids && ${sql.param(droppedMallIds)}::text[]`;
+  const [offer] = await rowsOf<{ title: string }>(
+    tx,
+    sql`select title from promos where ${promisesIt} and status = 'published' union all select title from rewards where ${promisesIt} limit 1`
+  );
+  if (offer) throw invalidField('mallIds', 'template_promised', offer.title);
+}
+
+async function checkedPlaces(tx: Database, template: Pick<VoucherTemplateInput, 'tenantIds' | 'lastDay'> & { mallIds: string[] }) {
+  const [mallIds, tenantIds] = [[...new Set(template.mallIds)], [...new Set(template.tenantIds)]];
+  if (!(await areTenantsOf(tx, tenantIds, mallIds))) throw invalidField('tenantIds', 'tenant_outside_malls');
+  const { lastDay } = template;
+  const validUntil = lastDay ? instantAt(lastDay, '23:59:59', (await requireMall(tx, single(mallIds))).timeZone) : null;
+  return { mallIds, tenantIds, validUntil };
 }
 
 export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput) {
-  const mallIds = [...new Set(input.mallIds ?? staff.mallIds)];
-  const template = { ...input, id: randomUUID(), mallIds, createdAt: ctx.now() };
-  const details = { valueIdr: input.valueIdr };
-  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', targetId: template.id, mallIds, details, at: ctx.now() });
+  const places = await checkedPlaces(tx, { ...input, mallIds: input.mallIds ?? staff.mallIds });
+  const template = { ...input, ...places, id: randomUUID(), createdAt: ctx.now() };
+  const about = { targetId: template.id, mallIds: places.mallIds, details: { valueIdr: input.valueIdr } };
+  await audit(tx, { staffId: staff.id, action: 'voucher_template.create', ...about, at: ctx.now() });
   return single(await tx.insert(voucherTemplates).values(template).returning());
 }
 
-export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, id: string, changes: Partial<VoucherTemplateInput>) {
+export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, id: string, body: TemplateChanges) {
+  const { was: _was, ...changes } = body;
   const thisTemplate = eq(voucherTemplates.id, id);
+  await lockOffers(tx);
   const before = staff.requireFirst(await tx.select().from(voucherTemplates).where(thisTemplate).for('no key update'));
-  const mallIds = [...new Set(changes.mallIds ?? before.mallIds)];
+  refuseIfStale(voucherTemplateSchema.parse(before), templateChangesSchema.keyof().options, body);
   if (changes.totalLimit !== undefined && changes.totalLimit < before.issued) throw refusal(409, 'below_issued', before.issued);
-  const about = { targetId: id, mallIds: [...before.mallIds, ...mallIds] };
+  const places = await checkedPlaces(tx, { ...before, ...changes });
+  const droppedMallIds = before.mallIds.filter(mallId => !places.mallIds.includes(mallId));
+  await refuseIfPromised(tx, ctx, id, droppedMallIds);
+
+  const about = { targetId: id, mallIds: [...before.mallIds, ...places.mallIds] };
   const details = { fields: changedFields(before, changes), valueIdr: changes.valueIdr };
   await audit(tx, { staffId: staff.id, action: 'voucher_template.update', ...about, details, at: ctx.now() });
-  return single(
-    await tx
-      .update(voucherTemplates)
-      .set({ ...changes, mallIds })
-      .where(thisTemplate)
-      .returning()
-  );
+  const columns = { ...changes, ...places };
+  return single(await tx.update(voucherTemplates).set(columns).where(thisTemplate).returning());
 }
 
 export async function verifyIssuedCounts({ db }: Context): Promise<string[]> {
-  const rows = db.$count(vouchers, eq(vouchers.templateId, voucherTemplates.id));
+  const rows = db.$count(vouchers, and(eq(vouchers.templateId, voucherTemplates.id), isNull(vouchers.voidedAt)));
   const { id, issued } = voucherTemplates;
   const wrong = await db.select({ id, issued }).from(voucherTemplates).where(ne(issued, rows));
   return wrong.map(

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { addMs, DAY_MS } from '../../../domain/common/time';
+import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import { formatCode } from '../../../domain/vouchers/voucher';
 import { WIB_CAFE, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tests/api/fixtures';
 import { notificationsSent } from '../../../tests/api/notificationsSent';
@@ -156,5 +156,58 @@ describe('reminders', () => {
     await server.travelDays(5);
     await server.runJobs();
     expect(await Promise.all(skipped.map(remindersOf))).toEqual([[], [], []]);
+  });
+});
+
+describe('at the till', () => {
+  const undo = (code: string, fields: object = {}) => staff.post('/staff/vouchers/undo', { code, tenantId: WIB_CAFE, ...fields });
+
+  it.each([
+    ['its template', { tenantIds: [WIB_CAFE] }, {}],
+    ["a tenant's promo", {}, { tenantId: WIB_CAFE }],
+  ])('a voucher that %s binds to one tenant is refused next door, by name, and stays active', async (_name, template, promo) => {
+    const { code } = (await collect(member, await addOffer(staff, template, promo))).body;
+    expect((await redeem(code, WIB_SHOP)).body).toMatchObject({ code: 'wrong_tenant', reason: expect.stringContaining('Kedai Barat') });
+    expect((await wallet()).items).toMatchObject([{ status: 'active', tenantNames: ['Kedai Barat'] }]);
+    expect((await redeem(code)).status).toBe(200);
+  });
+
+  it("a tenant's promo can leave its voucher open to all", async () => {
+    const { code } = (await collect(member, await addOffer(staff, {}, { tenantId: WIB_CAFE, bindsVoucher: false }))).body;
+    expect((await redeem(code, WIB_SHOP)).status).toBe(200);
+  });
+
+  it('the check shows what to give, by the terms that the voucher was issued with', async () => {
+    const { code, templateId } = await voucherOf(member, { valueIdr: 25_000, minSpendIdr: 100_000, lastDay: '2027-01-08' });
+    await staff.patch(`/staff/voucher-templates/${templateId}`, {
+      valueIdr: 1,
+      minSpendIdr: 1,
+      lastDay: '2027-01-06',
+      tenantIds: [WIB_SHOP],
+    });
+    expect((await staff.post('/staff/vouchers/check', { code, tenantId: WIB_CAFE })).body).toMatchObject({
+      status: 'active',
+      valueIdr: 25_000,
+      minSpendIdr: 100_000,
+      validUntil: '2027-01-08T16:59:59.000Z',
+    });
+  });
+
+  it('a use can be undone there for ten minutes, once, and then leaves the settlement', async () => {
+    await server.travelDays(1);
+    const { code } = await voucherOf(member, { valueIdr: 25_000 });
+    const settled = async () => (await staff.get('/staff/reports/vouchers?from=2027-01-07&to=2027-01-07')).body.tenants;
+    const { usedAt } = (await redeem(code)).body;
+    expect([await settled(), (await undo(code, { tenantId: WIB_SHOP })).body.code]).toMatchObject([
+      [{ usedValueIdr: 25_000 }],
+      'not_used_here',
+    ]);
+    await server.travelTo(addMs(server.now, 10 * MINUTE_MS));
+    expect([(await undo(code, { usedAt })).body.status, (await undo(code)).status, await settled()]).toEqual(['active', 409, []]);
+
+    await redeem(code);
+    expect((await undo(code, { usedAt })).body.code).toBe('not_used_here');
+    await server.travelTo(addMs(server.now, 10 * MINUTE_MS + 1));
+    expect((await undo(code)).body.code).toBe('too_late_to_undo');
   });
 });
