@@ -1,10 +1,12 @@
 import type { Tenant } from '../../domain/malls/tenant';
 import type { HistoryEntry } from '../../domain/points/history';
 import { TXN_TYPES } from '../../domain/points/points';
+import { progressOf, promoPhase, type StaffPromo } from '../../domain/promos/promo';
+import { recipeOf, RECIPES } from '../../domain/promos/recipes';
 import { claimsOn } from '../../tests/api/claims';
 import { setUpServer } from '../../tests/api/testServer';
 import { verdictOn } from '../../tests/api/tillFixtures';
-import { DEMO_MEMBER } from './accounts';
+import { DEMO_MEMBER, DEMO_STAFF } from './accounts';
 import { drawSampleReceipt, printedText } from './drawReceipt';
 import { DEMO_MALLS } from './malls';
 import { PLAIN_TILL, type TillPrint } from './receipt/demoTill';
@@ -20,6 +22,19 @@ test('the demo member has a Gold year with every kind of row, and the ledger is 
   const vouchers = entries.filter(entry => entry.refType === 'voucher').map(entry => member.get(`/me/vouchers/${entry.refId}`));
   expect((await Promise.all(vouchers)).map(({ body }) => body.status)).toEqual(['active', 'used', 'used', 'used']);
   expect(await server.verify()).toEqual([]);
+});
+
+test("each recipe runs, the demo member has gained from two, and none adds to a new member's claim", async () => {
+  const [staff, member, newcomer] = [
+    await server.clientFor(DEMO_STAFF.id),
+    await server.clientFor(DEMO_MEMBER.id),
+    await server.addMember(),
+  ];
+  const running = (await staff.get('/staff/promos')).body.items.filter((promo: StaffPromo) => promoPhase(promo, server.now) === 'live');
+  expect(new Set(running.map(recipeOf))).toEqual(new Set(Object.keys(RECIPES)));
+  expect((await member.get('/me/history')).body.items).toContainEqual(expect.objectContaining({ title: 'Pekan sarapan poin ganda' }));
+  expect(progressOf((await member.get('/promos/belanja-berhadiah')).body)?.spentIdr).toBe(926_600);
+  expect((await newcomer.get('/me/prospects')).body.promos).toEqual([]);
 });
 
 test('one till is known, far down the directory, and its sample receipts are approved where a plain one is not', async () => {
