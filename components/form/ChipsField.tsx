@@ -8,12 +8,17 @@ import { CATEGORY_ICONS } from '../Icon';
 import { Field } from './Field';
 import { type FieldProps, useField } from './useField';
 
+export const toggled = <Value,>(chosen: Value[], value: Value) =>
+  chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value];
+
 /** Any number of the options, as an array. */
-export function ChipsField<Values extends FieldValues, Output>(props: FieldProps<Values, Output> & { options: readonly Option<string>[] }) {
+export function ChipsField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & { options: readonly Option<string | number>[] }
+) {
   const styles = useStyles();
   const { field, labelling } = useField(props);
-  const chosen: string[] = field.value ?? [];
-  const toggle = (value: string) => field.onChange(chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value]);
+  const chosen: (string | number)[] = field.value ?? [];
+  const toggle = (value: string | number) => field.onChange(toggled(chosen, value));
   return (
     <Field {...labelling}>
       <View role="group" aria-label={props.label} style={styles.chips}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { problemIn } from './busyFields';
 import { FormSheet } from './FormSheet';
 import { useOnEdit } from './useOnEdit';
 
@@ -43,6 +44,7 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
     onClose();
   }
 
+  const problem = problemIn(errors);
   const save = form.handleSubmit(values => finish(onSave(values), savedMessage ?? t('common.saved')));
   const words = archive?.words ?? {
     label: t('common.editor.archive'),
@@ -54,7 +56,7 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
     <FormSheet
       title={title}
       confirm={{ label: t('common.save'), isLoading: isWriting, onPress: save }}
-      error={Object.keys(errors).length > 0 ? { message: t('common.editor.unfinished') } : error}
+      error={problem ? { message: t(problem) } : error}
       hasTypedText={isDirty}
       onClose={onClose}
     >

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { MediaImage } from '../MediaImage';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Stack';
+import { useBusyField } from './busyFields';
 import { Field } from './Field';
 import { useField, type FieldProps } from './useField';
 
@@ -16,6 +17,7 @@ export function ImageField<Values extends FieldValues, Output>(props: FieldProps
   const { t } = useTranslation();
   const { field, labelling } = useField(props);
   const { pick, progress, error } = useImageUpload(props.kind, field.onChange);
+  useBusyField(props.control, props.name, progress !== null, () => labelling.error && field.onChange(field.value));
   const label = t(field.value ? 'common.image.replace' : 'common.image.choose');
   return (
     <Field {...labelling} error={error ?? labelling.error}>

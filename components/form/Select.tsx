@@ -25,12 +25,15 @@ interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
-export function OptionSheet<Value>({
-  options,
-  value,
-  onChange,
-  ...sheet
-}: Choice<Value> & Pick<SheetProps, 'isOpen' | 'title' | 'onClose'>) {
+interface OptionsSheetProps<Value> extends Pick<SheetProps, 'isOpen' | 'title' | 'footer' | 'onClose'> {
+  options: readonly Option<Value>[];
+  chosen: (Value | null | undefined)[];
+  /** The sheet then stays open. */
+  isMultiple?: boolean;
+  onChoose: (value: Value) => void;
+}
+
+export function OptionsSheet<Value>({ options, chosen, isMultiple, onChoose, ...sheet }: OptionsSheetProps<Value>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
@@ -38,27 +41,38 @@ export function OptionSheet<Value>({
   const matches = find(search);
   const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
 
-  function choose(option: Option<Value>) {
+  function close() {
     setSearch('');
     sheet.onClose();
-    onChange(option.value);
+  }
+
+  function choose(option: Option<Value>) {
+    if (!isMultiple) close();
+    onChoose(option.value);
+  }
+
+  function markOf(isChosen: boolean) {
+    if (isMultiple)
+      return <Icon name={isChosen ? 'check-box' : 'check-box-outline-blank'} color={isChosen ? 'primary' : 'textSecondary'} />;
+    return isChosen ? <Icon name="check" color="info" /> : null;
   }
 
   return (
     <Sheet
       {...sheet}
+      onClose={close}
       header={options.length >= SEARCH_FROM && <SearchBar label={t('common.search')} value={search} onChange={setSearch} />}
     >
-      <View role="radiogroup" aria-label={sheet.title} style={styles.options}>
+      <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={sheet.title} style={styles.options}>
         {matches.slice(0, rowLimit).map(option => (
           <ListRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            aria-checked={chosen.includes(option.value)}
             title={option.label}
             subtitle={option.detail}
             icon={option.icon}
-            trailing={option.value === value ? <Icon name="check" color="info" /> : null}
+            trailing={markOf(chosen.includes(option.value))}
             onPress={() => choose(option)}
           />
         ))}
@@ -67,6 +81,10 @@ export function OptionSheet<Value>({
       {matches.length === 0 && <Text color="textSecondary">{t('common.noMatches')}</Text>}
     </Sheet>
   );
+}
+
+export function OptionSheet<Value>({ value, onChange, ...sheet }: Choice<Value> & Pick<SheetProps, 'isOpen' | 'title' | 'onClose'>) {
+  return <OptionsSheet {...sheet} chosen={[value]} onChoose={onChange} />;
 }
 
 export function Select<Value>({

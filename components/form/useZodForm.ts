@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { i18n } from '../../locales/i18n';
+import { trackBusyFields, unlessBusy } from './busyFields';
 import { useOnEdit } from './useOnEdit';
 
 function describe(issue: z.core.$ZodRawIssue): string {
@@ -30,7 +32,10 @@ export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>
 ) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema, { error: describe }), defaultValues });
+  const [busyFields] = useState(() => new Set<string>());
+  const resolver = unlessBusy(zodResolver(schema, { error: describe }), busyFields);
+  const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
+  trackBusyFields(form.control, busyFields);
   // By itself the form checks only the field that was typed in, though a new start can put the end right too.
   const { errors } = form.formState;
   useOnEdit(form, () => {

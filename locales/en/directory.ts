@@ -72,7 +72,6 @@ export const directory = {
     aliasesHint: 'One name a line, such as the company’s legal name.',
     outletText: 'Outlet text',
     outletTextHint: 'For a chain: text that only this outlet’s receipts show. Without it, a claim goes to review.',
-    checkFields: 'Check the fields marked in red.',
     archived: 'Archived',
     archivedHint: 'Hidden from the directory, and no new receipts can be claimed. Past claims stay.',
   },

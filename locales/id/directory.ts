@@ -75,7 +75,6 @@ export const directory: typeof en = {
     outletText: 'Teks gerai',
     outletTextHint:
       'Untuk tenant yang punya banyak gerai: teks yang hanya ada di struk gerai ini. Struk tanpa teks ini akan ditinjau staf.',
-    checkFields: 'Periksa kolom yang ditandai merah.',
     archived: 'Diarsipkan',
     archivedHint: 'Tidak tampil di direktori, dan struk baru tidak dapat diklaim. Klaim lama tetap tersimpan.',
   },

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { EditorSheet } from '../../components/form/EditorSheet';
 import { SelectField } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
+import { useStaleGuard } from '../../components/form/useStaleGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { contactOf } from '../../domain/api/auth';
 import { text } from '../../domain/api/schemas';
@@ -19,19 +20,22 @@ const formSchema = roleChoiceSchema
   .extend({ address: text(254), mallId: z.string() })
   .refine(({ role, tenantId }) => role !== 'cashier' || tenantId, { path: ['tenantId'], message: 'required' });
 
+const valuesOf = (grant: TeamMember) => ({ ...grant, address: grant.email ?? grant.phone ?? '' });
+
 /** Hires someone, or changes or revokes a grant. */
 export function GrantSheet({ grant, onClose }: { grant?: TeamMember; onClose: () => void }) {
   const { t } = useTranslation();
   const malls = useStaffMalls();
   const [hire, change, revoke] = [useTeamChange('grant'), useTeamChange('change'), useTeamChange('revoke')];
   const blank = { address: '', mallId: useWorkMall().id, role: 'cashier', tenantId: null } as const;
-  const form = useZodForm(formSchema, grant ? { ...grant, address: grant.email ?? grant.phone ?? '' } : blank);
+  const form = useZodForm(formSchema, grant ? valuesOf(grant) : blank);
+  const { guard } = useStaleGuard(form, grant, valuesOf);
   const [chosenMallId, chosenRole] = useWatch({ control: form.control, name: ['mallId', 'role'] });
   const tenants = useTenants().items.filter(tenant => tenant.mallId === chosenMallId);
   const roles = STAFF_ROLES.map(role => ({ value: role, label: t(`common.staffRole.${role}`), detail: t(`office.team.may.${role}`) }));
 
   function save({ address, mallId, ...choice }: z.output<typeof formSchema>) {
-    if (grant) return change.run({ params: { id: grant.id }, body: choice });
+    if (grant) return guard(was => change.run({ params: { id: grant.id }, body: { ...choice, was } }));
     return hire.run({ body: { ...contactOf(address), ...choice, mallId } });
   }
 

@@ -3,6 +3,7 @@ import { Banner } from '../../components/Banner';
 import { DateField } from '../../components/form/DateField';
 import { EditorSheet } from '../../components/form/EditorSheet';
 import { TextField } from '../../components/form/TextField';
+import { useStaleGuard } from '../../components/form/useStaleGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Text } from '../../components/Text';
 import { contactOf } from '../../domain/api/auth';
@@ -10,6 +11,7 @@ import { memberDetailsSchema, requestReasonSchema } from '../../domain/api/membe
 import type { StaffMember } from '../../domain/api/points';
 import { text } from '../../domain/api/schemas';
 import { dateIn } from '../../domain/common/time';
+import { useNow } from '../../hooks/device/useNow';
 import { useMemberChange } from '../../hooks/points/useStaffMembers';
 import { useProgramme } from '../../hooks/programme/useProgramme';
 
@@ -22,19 +24,13 @@ export function CorrectSheet({ member: { id, name, birthDate }, onClose }: Membe
   const { t } = useTranslation();
   const correction = useMemberChange('correct');
   const form = useZodForm(memberDetailsSchema, { name, birthDate });
-  const { dirtyFields } = form.formState;
-  const today = dateIn(Date.now(), useProgramme().timeZone);
+  const { guard } = useStaleGuard(form, { name, birthDate }, details => details);
+  const today = dateIn(useNow(), useProgramme().timeZone);
   return (
     <EditorSheet
       title={t('office.account.correct')}
       form={form}
-      // Only what was changed here, so that a colleague's change to the other field stays.
-      onSave={typed =>
-        correction.run({
-          params: { id },
-          body: { ...(dirtyFields.name && { name: typed.name }), ...(dirtyFields.birthDate && { birthDate: typed.birthDate }) },
-        })
-      }
+      onSave={body => guard(was => correction.run({ params: { id }, body: { ...body, was } }))}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t('account.firstProfile.name')} autoCapitalize="words" />

@@ -13,6 +13,7 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useRedeemReward } from '../../hooks/rewards/useRewards';
 import { NotificationOffer } from '../notifications/NotificationOffer';
+import { Conditions } from '../vouchers/Conditions';
 import { RewardSummary } from './RewardSummary';
 
 interface RedeemSheetProps {
@@ -84,6 +85,7 @@ export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
       <RewardSummary reward={reward} />
       {terms ? <Text variant="small">{terms}</Text> : null}
       <Stack gap="sm">
+        {template && <Conditions of={template} />}
         <PointsRow label={t('rewards.balance')} count={balance} />
         <PointsRow label={t('rewards.confirm.cost')} count={costPoints} />
         <Divider />

@@ -1,14 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { problemIn } from '../../../components/form/busyFields';
 import { useCategoryOptions } from '../../../components/form/ChipsField';
 import { ImageField } from '../../../components/form/ImageField';
 import { SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
 import { UnsavedGuard } from '../../../components/form/UnsavedGuard';
+import { useStaleGuard } from '../../../components/form/useStaleGuard';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -21,13 +23,14 @@ import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTe
 import { TillsLink } from '../../tills/TillsLink';
 import { useFloorOptions } from '../useFloorOptions';
 import { HoursField } from './HoursField';
-import { changesTo, formValuesOf, tenantFormSchema } from './tenantFormValues';
+import { formValuesOf, tenantFormSchema } from './tenantFormValues';
 
 export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: StaffTenant | undefined; onSaved: () => void }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const [opened] = useState(tenant);
-  const { control, handleSubmit, formState } = useZodForm(tenantFormSchema, formValuesOf(opened));
+  const form = useZodForm(tenantFormSchema, formValuesOf(tenant));
+  const { guard } = useStaleGuard(form, tenant, formValuesOf);
+  const { control, handleSubmit, formState } = form;
   const [create, update] = [useCreateTenant(), useUpdateTenant()];
   const nodes = useFloorPlan(mall).data?.nodes;
   const findUnit = useMemo(() => createUnitFinder(nodes ?? []), [nodes]);
@@ -38,13 +41,13 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
     label: t(`directory.editor.earning.${value}`),
     detail: t(`directory.editor.earningHint.${value}`),
   }));
-  const hasErrors = Object.keys(formState.errors).length > 0;
+  const problem = problemIn(formState.errors);
 
   const save = handleSubmit(async values => {
     const { isArchived: _isArchived, ...fields } = values;
-    const { ok } = await (opened
-      ? update.run({ params: { id: opened.id }, body: changesTo(opened, values) })
-      : create.run({ body: { ...fields, mallId: mall.id } }));
+    const { ok } = await guard(was =>
+      was ? update.run({ params: { id: was.id }, body: { ...values, was } }) : create.run({ body: { ...fields, mallId: mall.id } })
+    );
     if (!ok) return;
     toast({ message: t('common.saved'), tone: 'success' });
     onSaved();
@@ -54,13 +57,13 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
     <Screen
       footer={
         <>
-          <ErrorBanner error={hasErrors ? { message: t('directory.editor.checkFields') } : (create.error ?? update.error)} />
+          <ErrorBanner error={problem ? { message: t(problem) } : (create.error ?? update.error)} />
           <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={save} />
         </>
       }
     >
       <SectionHeader title={mall.name} />
-      {opened && <TillsLink tenant={opened} />}
+      {tenant && <TillsLink tenant={tenant} />}
       <TextField control={control} name="name" label={t('directory.editor.name')} autoCapitalize="words" />
       <SelectField control={control} name="category" label={t('directory.category')} options={useCategoryOptions()} />
       <SelectField control={control} name="floor" label={t('directory.floor')} options={useFloorOptions(mall.floors)} />
@@ -101,7 +104,7 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
         isNullable
         autoCorrect={false}
       />
-      {opened && (
+      {tenant && (
         <ToggleField control={control} name="isArchived" label={t('directory.editor.archived')} hint={t('directory.editor.archivedHint')} />
       )}
       <UnsavedGuard control={control} />

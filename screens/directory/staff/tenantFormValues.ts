@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type StaffTenant, staffTenantFieldsSchema, type TenantChanges, WEEKDAYS } from '../../../domain/malls/tenant';
+import { type StaffTenant, staffTenantFieldsSchema, WEEKDAYS } from '../../../domain/malls/tenant';
 
 export const USUAL_HOURS = { open: '10:00', close: '22:00' };
 
@@ -18,9 +18,3 @@ export function formValuesOf(tenant: StaffTenant | undefined): Partial<TenantFor
   const hours = Object.fromEntries(WEEKDAYS.map(day => [day, USUAL_HOURS]));
   return { name: '', description: '', unit: '', hours, logoKey: null, aliases: '', outletText: null, earnsOn: 'sales', isArchived: false };
 }
-
-/** Sending only these keeps what someone else changed meanwhile, such as an alias learned in a review. */
-export const changesTo = (before: StaffTenant, values: TenantFormOutput): TenantChanges =>
-  Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof StaffTenant]))
-  );

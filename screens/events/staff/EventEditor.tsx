@@ -1,13 +1,17 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, useCategoryOptions } from '../../../components/form/ChipsField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EditorSheet } from '../../../components/form/EditorSheet';
+import { PeriodOverNotice } from '../../../components/form/PeriodOverNotice';
 import { SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
+import { useStaleGuard } from '../../../components/form/useStaleGuard';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { eventInputSchema, type MallEvent } from '../../../domain/events/event';
 import type { Mall } from '../../../domain/malls/mall';
+import { useNow } from '../../../hooks/device/useNow';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
 import { useTenants } from '../../../hooks/directory/useTenants';
 import { useEventWrites } from '../../../hooks/events/useEvents';
@@ -19,6 +23,7 @@ export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: Mall
   const { t } = useTranslation();
   const { create, update, archive } = useEventWrites();
   const form = useZodForm(eventInputSchema, event ?? { ...BLANK, mallId: mall.id });
+  const { guard } = useStaleGuard(form, event, stored => stored);
   const { control } = form;
   const places = usePlaces(useFloorPlan(mall).data?.nodes ?? [], useTenants(mall.id).items).options;
   const categories = useCategoryOptions();
@@ -26,7 +31,7 @@ export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: Mall
     <EditorSheet
       title={t(event ? 'events.staff.edit' : 'events.staff.create')}
       form={form}
-      onSave={body => (event ? update({ params: { id: event.id }, body }) : create({ body }))}
+      onSave={body => guard(was => (was ? update({ params: { id: was.id }, body: { ...body, was } }) : create({ body })))}
       archive={event && { message: t('events.staff.archive'), run: () => archive({ params: { id: event.id } }) }}
       onClose={onClose}
     >
@@ -34,6 +39,7 @@ export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: Mall
       <TextField control={control} name="description" label={t('events.staff.description')} multiline isOptional />
       <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={mall.timeZone} />
       <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={mall.timeZone} />
+      <PeriodOverNotice endsAt={useWatch({ control, name: 'endsAt' })} now={useNow()} />
       <TextField control={control} name="locationText" label={t('events.staff.location')} hint={t('events.staff.locationHint')} />
       <SelectField control={control} name="mapNodeId" label={t('events.staff.place')} options={places} isOptional />
       <ChipsField

@@ -4,12 +4,15 @@ import { ChipsField } from '../../../components/form/ChipsField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EditorSheet } from '../../../components/form/EditorSheet';
 import { NumberField } from '../../../components/form/NumberField';
+import { PeriodOverNotice } from '../../../components/form/PeriodOverNotice';
 import { SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
+import { useStaleGuard } from '../../../components/form/useStaleGuard';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { addMonths, dateIn, instantAt } from '../../../domain/common/time';
 import type { Mall } from '../../../domain/malls/mall';
 import { type Reward, REWARD_KINDS, type RewardInput, rewardInputSchema } from '../../../domain/rewards/reward';
+import { useNow } from '../../../hooks/device/useNow';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
 import { useWorkMall } from '../../../hooks/malls/useWorkMall';
@@ -17,8 +20,8 @@ import { useRewardWrites } from '../../../hooks/rewards/useRewards';
 import { KIND_ICONS } from '../RewardSummary';
 import { DrawFields, TemplateField } from './KindFields';
 
-function blankReward({ id, timeZone }: Mall): Partial<RewardInput> {
-  const today = dateIn(Date.now(), timeZone);
+function blankReward({ id, timeZone }: Mall, now: Date): Partial<RewardInput> {
+  const today = dateIn(now, timeZone);
   const [startsAt, endsAt] = [instantAt(today, '00:00', timeZone), instantAt(addMonths(today, 3), '23:59:59', timeZone)];
   return { kind: 'gift', mallIds: [id], title: '', description: '', startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() };
 }
@@ -26,13 +29,19 @@ function blankReward({ id, timeZone }: Mall): Partial<RewardInput> {
 export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: () => void }) {
   const { t } = useTranslation();
   const { create, update, archive } = useRewardWrites();
-  const blank = blankReward(useWorkMall());
-  const form = useZodForm(
-    rewardInputSchema,
-    reward ? { ...reward, drawName: reward.draw?.name, drawClosesAt: reward.draw?.closesAt } : blank
-  );
+  const now = useNow();
+  const blank = blankReward(useWorkMall(), now);
+  // The stock stays as it was first shown, since a save moves it by the difference.
+  const valuesOf = (stored: Reward) => ({
+    ...stored,
+    stock: reward?.stock,
+    drawName: stored.draw?.name,
+    drawClosesAt: stored.draw?.closesAt,
+  });
+  const form = useZodForm(rewardInputSchema, reward ? valuesOf(reward) : blank);
+  const { guard } = useStaleGuard(form, reward, valuesOf);
   const { control } = form;
-  const [kind, mallIds] = useWatch({ control, name: ['kind', 'mallIds'] });
+  const [kind, mallIds, endsAt] = useWatch({ control, name: ['kind', 'mallIds', 'endsAt'] });
   const { zone } = useMallsOf(mallIds);
   const malls = useStaffMalls().map(({ id, name }) => ({ value: id, label: name }));
   const kinds = REWARD_KINDS.map(value => ({ value, label: t(`rewards.kinds.${value}`), icon: KIND_ICONS[value] }));
@@ -40,7 +49,9 @@ export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: ()
     <EditorSheet
       title={t(reward ? 'rewards.staff.edit' : 'rewards.staff.create')}
       form={form}
-      onSave={body => (reward ? update({ params: { id: reward.id }, body: { ...body, stockWas: reward.stock } }) : create({ body }))}
+      onSave={body =>
+        guard(was => (was ? update({ params: { id: was.id }, body: { ...body, stockWas: reward?.stock, was } }) : create({ body })))
+      }
       archive={reward && { message: t('rewards.staff.archive'), run: () => archive({ params: { id: reward.id } }) }}
       onClose={onClose}
     >
@@ -52,6 +63,7 @@ export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: ()
       <ChipsField control={control} name="mallIds" label={t('promos.editor.malls')} options={malls} />
       <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={zone} />
       <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={zone} isEnd />
+      <PeriodOverNotice endsAt={endsAt} now={now} />
       {kind === 'voucher' && <TemplateField form={form} mallIds={mallIds} />}
       {kind === 'draw_entry' && <DrawFields form={form} zone={zone} />}
     </EditorSheet>
