@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { vouchersApi } from '../../domain/api/vouchers';
 import type { Voucher } from '../../domain/vouchers/voucher';
@@ -5,25 +6,40 @@ import { staleAfter } from '../../services/cache/changes';
 import { createScanGate } from '../../services/vouchers/scanGate';
 import { type Outcome, useAction } from '../data/useAction';
 
-/** One voucher at a time: nothing more is scanned until its result has been dismissed. */
+interface Scanned {
+  code: string;
+  /** One for each scan, so that a retry is the same use, and a use after an undo is a new one. */
+  idempotencyKey: string;
+  step: 'check' | 'use';
+}
+
+const invalidates = staleAfter('voucherCounts');
+
+export const useUndoUse = () => useAction(vouchersApi.undo, { isIdempotent: true, invalidates });
+
+/** One voucher at a time: it is checked, then used, and nothing more is scanned until its result has been dismissed. */
 export function useRedemption(tenantId: string) {
-  const { run, isPending } = useAction(vouchersApi.redeem, { isIdempotent: true, invalidates: staleAfter('voucherCounts') });
-  const [result, setResult] = useState<(Outcome<Voucher> & { code: string }) | null>(null);
+  const actions = { check: useAction(vouchersApi.check), use: useAction(vouchersApi.redeem, { invalidates }) };
+  const [result, setResult] = useState<(Outcome<Voucher> & { scanned: Scanned }) | null>(null);
   const [isNewScan] = useState(() => createScanGate());
   const isBusy = useRef(false);
 
-  async function redeem(code: string) {
+  async function send(scanned: Scanned) {
+    const { code, step, idempotencyKey } = scanned;
     isBusy.current = true;
-    const outcome = await run({ body: { code, tenantId } });
-    setResult({ ...outcome, code });
-    return outcome;
+    setResult({ ...(await actions[step].run({ body: { code, tenantId } }, { idempotencyKey })), scanned });
   }
+
+  const check = (code: string) => send({ code, idempotencyKey: randomUUID(), step: 'check' });
+
+  /** Uses a voucher that passed its check, or repeats the step that got no answer. */
+  const proceed = () => void (result && send(result.ok ? { ...result.scanned, step: 'use' } : result.scanned));
 
   function dismiss() {
     isBusy.current = false;
     setResult(null);
   }
 
-  const onScan = (code: string) => void (isNewScan(code, isBusy.current) && redeem(code));
-  return { redeem, onScan, result, dismiss, isPending };
+  const onScan = (code: string) => void (isNewScan(code, isBusy.current) && check(code));
+  return { check, proceed, onScan, result, dismiss, isPending: actions.check.isPending || actions.use.isPending };
 }

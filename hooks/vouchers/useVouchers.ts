@@ -1,12 +1,16 @@
 import { MAX_PAGE_SIZE } from '../../domain/api/schemas';
 import { vouchersApi } from '../../domain/api/vouchers';
-import type { Voucher } from '../../domain/vouchers/voucher';
+import { canUndoUse, type Voucher } from '../../domain/vouchers/voucher';
+import { serverNow } from '../../services/api/serverClock';
 import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 import { withListedCopy } from '../data/withListedCopy';
 
-/** While a code is held up at the counter, so that it turns to Used as staff scan it. */
-const AT_THE_COUNTER = { pollMs: (voucher: Voucher | undefined) => voucher?.status === 'active' && 1_500 };
+/** While a code is held up at the counter, so that it turns to Used as staff scan it, and back if they undo that. */
+const AT_THE_COUNTER = {
+  pollMs: (voucher: Voucher | undefined) =>
+    voucher?.usedAt ? canUndoUse(voucher.usedAt, serverNow()) && 5_000 : voucher?.status === 'active' && 1_500,
+};
 
 export const useVouchers = () => usePagedResource(vouchersApi.mine, { query: {} });
 

@@ -9,6 +9,7 @@ import { makeStyles } from '../../contexts/ThemeContext';
 import { useFormat } from '../../contexts/useFormat';
 import { REMINDER_LEAD_MS, type Voucher, voucherStatus } from '../../domain/vouchers/voucher';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
+import { usePlacesOf } from './Conditions';
 
 const ICONS = { active: 'qr-code-2', used: 'check', expired: 'history' } as const;
 
@@ -16,7 +17,8 @@ export function VoucherCard({ voucher, now, onPress }: { voucher: Voucher; now: 
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { names, zone } = useMallsOf(voucher.usedAtMallId ? [voucher.usedAtMallId] : voucher.mallIds);
+  const places = usePlacesOf(voucher);
+  const { zone } = useMallsOf(voucher.usedAtMallId ? [voucher.usedAtMallId] : voucher.mallIds);
   const status = voucherStatus(voucher, now);
   const isActive = status === 'active';
   const isExpiringSoon = isActive && Date.parse(voucher.validUntil) - now.getTime() <= REMINDER_LEAD_MS;
@@ -30,8 +32,8 @@ export function VoucherCard({ voucher, now, onPress }: { voucher: Voucher; now: 
       </View>
       <Stack grow gap="xs" style={styles.text}>
         <Text variant="strong">{voucher.title}</Text>
-        <Text variant="small" color="textSecondary">
-          {voucher.usedAtTenantName ?? names}
+        <Text variant="small" color="textSecondary" numberOfLines={2}>
+          {voucher.usedAtTenantName ?? places}
         </Text>
         {isExpiringSoon ? <StatusBadge tone="error" icon="schedule" label={when} /> : <Text variant="tag">{when}</Text>}
       </Stack>

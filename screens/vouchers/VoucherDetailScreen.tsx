@@ -19,6 +19,7 @@ import { useVoucher } from '../../hooks/vouchers/useVouchers';
 import type { ScreenProps } from '../../navigation/types';
 import { SuspensionNotice } from '../account/SuspensionNotice';
 import { NotificationOffer } from '../notifications/NotificationOffer';
+import { Conditions } from './Conditions';
 import { Terms } from './Terms';
 
 function Code({ code }: { code: string }) {
@@ -45,7 +46,7 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { zoneOf } = useMall();
-  const { names, zone } = useMallsOf(voucher.mallIds);
+  const { zone } = useMallsOf(voucher.mallIds);
   const status = voucherStatus(voucher, useNow(1_000));
   const { usedAt, usedAtTenantName, usedAtMallId } = voucher;
   return (
@@ -65,7 +66,7 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
             <Text color="textSecondary" align="center">
               {usedAt
                 ? t('vouchers.usedAt', { tenant: usedAtTenantName, time: format.dateTime(usedAt, zoneOf(usedAtMallId)) })
-                : t('vouchers.expiredNote')}
+                : t(voucher.voidedAt ? 'vouchers.voidedNote' : 'vouchers.expiredNote')}
             </Text>
           </Stack>
         )}
@@ -73,7 +74,7 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
       {status === 'active' && <NotificationOffer after="voucher" />}
       <Card>
         <DetailRow label={t('vouchers.validUntil')}>{format.dateTime(voucher.validUntil, zone)}</DetailRow>
-        <DetailRow label={t('promos.where')}>{names}</DetailRow>
+        <Conditions of={voucher} />
         {status !== 'active' && <DetailRow label={t('vouchers.code')}>{formatCode(voucher.code)}</DetailRow>}
         <Terms terms={voucher.terms} />
       </Card>

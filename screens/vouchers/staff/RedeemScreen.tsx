@@ -14,9 +14,9 @@ const typedCodeSchema = redemptionSchema.pick({ code: true });
 function Counter({ tenantId }: { tenantId: string }) {
   const { t } = useTranslation();
   const isShown = useIsShown();
-  const { redeem, onScan, result, dismiss, isPending } = useRedemption(tenantId);
+  const { check, proceed, onScan, result, dismiss, isPending } = useRedemption(tenantId);
   const form = useZodForm(typedCodeSchema, { code: '' });
-  const submit = form.handleSubmit(({ code }) => redeem(code));
+  const submit = form.handleSubmit(({ code }) => check(code));
 
   function close() {
     // A code that was mistyped, or never checked, stays to be corrected or sent again.
@@ -38,8 +38,8 @@ function Counter({ tenantId }: { tenantId: string }) {
         returnKeyType="go"
         onSubmitEditing={() => void submit()}
       />
-      <Button label={t('vouchers.redeem.action')} isLoading={isPending} onPress={submit} />
-      {result && <RedemptionResult result={result} isRetrying={isPending} onRetry={() => void redeem(result.code)} onClose={close} />}
+      <Button label={t('vouchers.redeem.check')} isLoading={isPending} onPress={submit} />
+      {result && <RedemptionResult result={result} isPending={isPending} onProceed={proceed} onClose={close} />}
     </>
   );
 }

@@ -4,12 +4,15 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { ResourceView } from '../../../components/ResourceView';
+import { Row } from '../../../components/Stack';
 import { useFormat } from '../../../contexts/useFormat';
+import { formatRupiah } from '../../../domain/common/money';
 import { formatCode } from '../../../domain/vouchers/voucher';
 import { useTenants } from '../../../hooks/directory/useTenants';
 import { useMall } from '../../../hooks/malls/useMall';
 import { useVoucherUses } from '../../../hooks/vouchers/useCounter';
 import { AtCounter } from './AtCounter';
+import { UndoButton } from './UndoButton';
 
 function Uses({ tenantId }: { tenantId: string }) {
   const { t } = useTranslation();
@@ -24,8 +27,18 @@ function Uses({ tenantId }: { tenantId: string }) {
         ) : (
           <>
             <Card isFlush>
-              {uses.items.map(({ id, title, code, usedAt }) => (
-                <ListRow key={id} title={title} subtitle={`${format.dateTime(usedAt, zone)} · ${formatCode(code)}`} />
+              {uses.items.map(({ id, title, code, valueIdr, usedAt }) => (
+                <ListRow
+                  key={id}
+                  title={title}
+                  subtitle={[format.dateTime(usedAt, zone), formatCode(code), valueIdr && formatRupiah(valueIdr)]
+                    .filter(Boolean)
+                    .join(' · ')}
+                >
+                  <Row>
+                    <UndoButton use={{ code, title, tenantId, usedAt }} />
+                  </Row>
+                </ListRow>
               ))}
             </Card>
             {uses.hasMore && <Button variant="text" label={t('vouchers.uses.more')} onPress={uses.loadMore} />}
