@@ -26,6 +26,6 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-for (const [name, format] of Object.entries({ number: 'count', days: 'days', months: 'months' } as const)) {
+for (const [name, format] of Object.entries({ number: 'count', decimal: 'decimal', days: 'days', months: 'months' } as const)) {
   i18n.services.formatter?.add(name, (value: number) => FORMATS[currentLanguage()][format](value));
 }

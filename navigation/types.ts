@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TicketTopic } from '../domain/support/ticket';
+import type { Recipe } from '../domain/promos/recipes';
 
 export type ClaimsParams = {
   ReceiptDetail: { id: string };
@@ -51,7 +52,7 @@ export type ProfileParams = {
 export type PromosParams = {
   PromoDetail: { id: string };
   StaffPromos: { id?: string } | undefined;
-  StaffPromoEditor: { id?: string } | undefined;
+  StaffPromoEditor: { id?: string; copyId?: string; recipe?: Recipe } | undefined;
   StaffVoucherTemplates: undefined;
 };
 

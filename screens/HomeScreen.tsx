@@ -18,6 +18,7 @@ import { InboxButton } from './home/InboxButton';
 import { PointsSection } from './home/PointsSection';
 import { PromosSection } from './home/PromosSection';
 import { Shortcuts } from './home/Shortcuts';
+import { SpendAndGetSection } from './home/SpendAndGetSection';
 
 export function HomeScreen() {
   const styles = useStyles();
@@ -57,6 +58,7 @@ export function HomeScreen() {
         onPress={() => navigation.navigate('Tabs', { screen: 'Scan' })}
       />
       <Shortcuts />
+      <SpendAndGetSection />
       <PromosSection />
       <EventsSection />
     </Screen>

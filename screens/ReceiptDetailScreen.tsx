@@ -18,6 +18,7 @@ import { ClaimSummary } from './claims/result/ClaimSummary';
 import { OwnClaimButton } from './claims/result/OwnClaim';
 import { ReceiptVerdict } from './claims/result/ReceiptVerdict';
 import { Timeline } from './claims/Timeline';
+import { BonusLines } from './promos/BonusLines';
 
 const isDisputable = ({ rejectCode, ownClaim }: Receipt) => rejectCode === 'already_submitted' && !ownClaim;
 
@@ -40,6 +41,7 @@ export function ReceiptDetailScreen({ route, navigation }: ScreenProps<'ReceiptD
         {receipt => (
           <>
             <ReceiptVerdict receipt={receipt} />
+            <BonusLines receipt={receipt} />
             <PutRight receipt={receipt} />
             <ScanAgain receipt={receipt} />
             {receipt.ownClaim && <OwnClaimButton claim={receipt.ownClaim} onOpen={open} />}

@@ -24,6 +24,8 @@ export function usePromo(id: string) {
   return promo;
 }
 
+export const useProspects = () => useResource(promosApi.prospects, {});
+
 export const useCollect = () =>
   useAction(promosApi.collect, {
     isIdempotent: true,

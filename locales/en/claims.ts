@@ -130,6 +130,7 @@ export const claims = {
       photo: 'The photo is hard to read. For a quicker answer, withdraw this claim and scan the receipt again.',
       no_sale: 'This may not be the shop’s original receipt for a paid purchase.',
       repeat: 'It looks like a receipt that was sent before.',
+      time: 'A promo’s bonus depends on the time printed on this receipt, which we could not read. Staff will look at it.',
       other: 'We could not confirm this receipt automatically.',
     },
     shows: {

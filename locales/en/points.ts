@@ -37,6 +37,7 @@ export const points = {
     clear: 'Clear filters',
   },
   kind: {
+    bonus: 'Bonus',
     earn: 'Receipt',
     redeem: 'Redeemed',
     expire: 'Points expired',
@@ -83,6 +84,7 @@ export const points = {
     owed: 'Already spent, and owed',
     viewReceipt: 'View receipt',
     about: {
+      bonus: 'A promo added these to a receipt. They don’t count toward the tier.',
       expire: 'These points were not used by their last day.',
       adjust: 'An adjustment changes the balance, not the tier.',
       reversal: 'Staff reversed this receipt or a part of it. What was reversed no longer counts toward the tier.',
@@ -108,6 +110,10 @@ export const points = {
     earn: {
       title: 'Earn',
       body: 'Every {{perPoint}} on a receipt earns 1 point. {{example}} earns {{examplePoints}}.',
+    },
+    bonus: {
+      title: 'Get more with promos',
+      body: 'Some promos multiply a receipt’s points or add a bonus. A bonus is spent like any points, but doesn’t count toward your tier.',
     },
     claim: {
       title: 'Claim in time',

@@ -132,6 +132,7 @@ export const claims: typeof en = {
       photo: 'Fotonya sulit dibaca. Agar lebih cepat, tarik klaim ini lalu pindai ulang struknya.',
       no_sale: 'Ini mungkin bukan struk asli dari toko untuk belanja yang sudah dibayar.',
       repeat: 'Struk ini mirip dengan struk yang sudah pernah dikirim.',
+      time: 'Bonus promo bergantung pada jam di struk ini, yang tidak terbaca. Staf akan memeriksanya.',
       other: 'Struk ini belum bisa kami pastikan secara otomatis.',
     },
     shows: {

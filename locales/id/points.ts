@@ -39,6 +39,7 @@ export const points: typeof en = {
     clear: 'Hapus filter',
   },
   kind: {
+    bonus: 'Bonus',
     earn: 'Struk',
     redeem: 'Ditukar',
     expire: 'Poin hangus',
@@ -85,6 +86,7 @@ export const points: typeof en = {
     owed: 'Sudah terpakai, menjadi utang',
     viewReceipt: 'Lihat struk',
     about: {
+      bonus: 'Tambahan dari promo untuk sebuah struk. Poin ini tidak dihitung untuk level.',
       expire: 'Poin ini tidak dipakai sampai hari terakhir berlakunya.',
       adjust: 'Penyesuaian mengubah saldo, bukan level.',
       reversal: 'Staf membatalkan seluruh atau sebagian struk ini. Bagian yang dibatalkan tidak lagi dihitung untuk level.',
@@ -110,6 +112,10 @@ export const points: typeof en = {
     earn: {
       title: 'Kumpulkan',
       body: 'Setiap {{perPoint}} pada struk bernilai 1 poin. Belanja {{example}} mendapat {{examplePoints}} poin.',
+    },
+    bonus: {
+      title: 'Lebih banyak dengan promo',
+      body: 'Beberapa promo melipatgandakan poin struk atau memberi bonus. Bonus dapat ditukar seperti poin biasa, tetapi tidak dihitung untuk level Anda.',
     },
     claim: {
       title: 'Klaim tepat waktu',

@@ -24,12 +24,13 @@ export function EntrySheet({ entry, onClose, footer }: EntrySheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useProgramme();
-  const { points, title, receipt, balanceAfter, expiresAt, shortfall, debtChange, repaid, reason, opening } = entry;
+  const { points, title, receipt, balanceAfter, expiresAt, shortfall, debtChange, repaid, reason, opening, bonus } = entry;
   const kind = kindOf(entry);
   const mall = useMall().malls.find(({ id }) => id === entry.mallId);
   const facts = [
     [t('points.entry.when'), kind === 'expire' ? format.date(entry.date) : format.dateTime(entry.createdAt, timeZone)],
-    [t(receipt ? 'points.entry.tenant' : 'nav.rewards'), title],
+    [t('nav.promo'), bonus && title],
+    [t(receipt ? 'points.entry.tenant' : 'nav.rewards'), bonus?.tenantName ?? title],
     [t('points.filter.mall'), mall?.name],
     [t('points.entry.total'), receipt && formatRupiah(receipt.amountIdr)],
     [t('claims.detail.refunded'), receipt && receipt.refundedIdr > 0 && formatRupiah(receipt.refundedIdr)],

@@ -16,6 +16,7 @@ import { kindOf } from './entryKind';
 
 const LOOKS = {
   earn: { icon: 'receipt-long', tone: 'info' },
+  bonus: { icon: 'stars', tone: 'success' },
   redeem: { icon: 'redeem', tone: 'warning' },
   expire: { icon: 'timer-off', tone: 'neutral' },
   adjust: { icon: 'tune', tone: 'neutral' },
@@ -34,8 +35,12 @@ export function HistoryRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
   const kind = kindOf(entry);
   const receipt = kind === 'earn' ? entry.receipt : null;
   const isPosted = balanceAfter !== null;
-  const isStruck = receipt?.status === 'rejected';
-  const detail = receipt ? formatRupiah(receipt.amountIdr) : title ? t(`points.kind.${kind}`) : reason;
+  const isStruck = (entry.bonus ? entry.receipt : receipt)?.status === 'rejected';
+  const detail = receipt
+    ? formatRupiah(receipt.amountIdr)
+    : title
+      ? [t(`points.kind.${kind}`), entry.bonus?.tenantName].filter(Boolean).join(' · ')
+      : reason;
 
   const figures = (isPosted || points > 0) && (
     <View style={!isCramped && styles.figures}>

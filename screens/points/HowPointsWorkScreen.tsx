@@ -34,6 +34,7 @@ const figuresOf = (limits: Limits) => {
 
 const TOPICS = [
   { name: 'earn', icon: 'stars' },
+  { name: 'bonus', icon: 'local-offer' },
   { name: 'claim', icon: 'document-scanner' },
   { name: 'redeem', icon: 'redeem' },
   { name: 'expire', icon: 'schedule' },

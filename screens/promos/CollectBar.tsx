@@ -23,7 +23,7 @@ export function CollectBar({ promo, state, onCollect, onViewVoucher, isPending, 
   const { isSuspended } = useSession();
   const isCollected = state === 'alreadyCollected';
   // Being offline is only the phone's guess, so that tap is still tried.
-  const isBlocked = isSuspended || state === 'ended' || state === 'allGone' || state === 'tierLocked';
+  const isBlocked = isSuspended || state === 'ended' || state === 'allGone' || state === 'collectedElsewhere' || state === 'tierLocked';
 
   function note() {
     if (isSuspended) return <SuspensionNotice />;

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
-import { collectState } from '../../domain/promos/promo';
+import { collectState, isUsedUp } from '../../domain/promos/promo';
 import { useSession } from '../../hooks/account/useSession';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useNow } from '../../hooks/device/useNow';
@@ -47,19 +48,30 @@ export function PromoDetailScreen({ route, navigation }: ScreenProps<'PromoDetai
   const state = promo && collectState(promo, { isSignedIn, isOnline, now });
   const voucherId = promo?.offer?.voucherId;
   const tenantId = promo?.tenantId;
-  const footer = promo && state && (
-    <CollectBar
-      promo={promo}
-      state={state}
-      onCollect={collect}
-      onViewVoucher={voucherId ? () => navigation.navigate('VoucherDetail', { id: voucherId }) : undefined}
-      isPending={isPending || isSigningIn}
-      error={error}
-    />
-  );
+  const viewVoucher = voucherId ? () => navigation.navigate('VoucherDetail', { id: voucherId }) : undefined;
+
+  function footer() {
+    if (promo && state) {
+      return (
+        <CollectBar
+          promo={promo}
+          state={state}
+          onCollect={collect}
+          onViewVoucher={viewVoucher}
+          isPending={isPending || isSigningIn}
+          error={error}
+        />
+      );
+    }
+    if (viewVoucher) return <Button icon="qr-code-2" label={t('promos.collect.view')} onPress={viewVoucher} />;
+    if (!promo?.earning || promo.isLocked || isUsedUp(promo) || promo.standing?.pointsLeft === 0) return undefined;
+    const scan = () => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+    return <Button icon="document-scanner" label={t('account.home.scan')} onPress={scan} />;
+  }
+
   const openTenant = tenantId ? () => navigation.navigate('TenantDetail', { id: tenantId }) : undefined;
   return (
-    <Screen resource={resource} footer={footer}>
+    <Screen resource={resource} footer={footer()}>
       <ResourceView resource={resource}>{data => <PromoView promo={data} now={now} onOpenTenant={openTenant} />}</ResourceView>
     </Screen>
   );

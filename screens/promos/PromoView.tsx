@@ -10,10 +10,13 @@ import { useFormat } from '../../contexts/useFormat';
 import { msLeft } from '../../domain/common/period';
 import { isEndingSoon, type Offer, type Promo } from '../../domain/promos/promo';
 import { useMallsOf } from '../../hooks/malls/useMallsOf';
+import { Conditions } from '../vouchers/Conditions';
 import { Terms } from '../vouchers/Terms';
 import { Countdown } from './Countdown';
+import { EarningCard } from './EarningCard';
 import { PromoArtwork } from './PromoArtwork';
 import { PromoBadges } from './PromoBadges';
+import { TierLock } from './TierLock';
 
 function OfferCard({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ function OfferCard({ offer }: { offer: Offer }) {
           </Text>
         </Stack>
       </Row>
+      <Conditions of={offer} />
       <Terms terms={offer.terms} />
     </Card>
   );
@@ -58,6 +62,8 @@ export function PromoView({ promo, now, onOpenTenant, isPreview }: PromoViewProp
         </Text>
         {promo.body ? <Text color="textSecondary">{promo.body}</Text> : null}
       </Stack>
+      {promo.isLocked && (!promo.offer || promo.earning) && <TierLock promo={promo} />}
+      {promo.earning && <EarningCard promo={promo} now={now} />}
       {isEndingSoon(promo, now) && <Countdown ms={msLeft(promo, now)} />}
       {promo.offer && <OfferCard offer={promo.offer} />}
       <Card isFlush>
@@ -71,7 +77,7 @@ export function PromoView({ promo, now, onOpenTenant, isPreview }: PromoViewProp
             onPress={onOpenTenant}
           />
         ) : (
-          <ListRow icon="place" title={t('promos.where')} subtitle={names} />
+          <ListRow icon="place" title={t(promo.offer ? 'promos.runsAt' : 'promos.where')} subtitle={names} />
         )}
       </Card>
     </Stack>

@@ -10,13 +10,16 @@ import { useOnEdit } from '../../components/form/useOnEdit';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Row } from '../../components/Stack';
 import { useFormat } from '../../contexts/useFormat';
+import { clockTimeSchema } from '../../domain/api/schemas';
 import { claimableDates, duplicateKey } from '../../domain/claims/claim';
 import { correctionsSchema } from '../../domain/claims/correction';
 import { amountToApprove, type Approval, type ClaimCase } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
-import { earningOf } from '../../domain/points/earning';
 import { useTenants } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
+import { useCaseEarning } from './useCaseEarning';
+
+const formSchema = correctionsSchema.extend({ purchaseTime: clockTimeSchema.nullable() });
 
 interface CorrectionSheetProps {
   claim: ClaimCase;
@@ -30,15 +33,15 @@ interface CorrectionSheetProps {
 export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tenantId, purchaseDate, reading } = claim;
+  const { tenantId, purchaseDate, purchaseTime, reading } = claim;
   const amountIdr = amountToApprove(claim);
-  const form = useZodForm(correctionsSchema, { tenantId, purchaseDate, amountIdr, receiptNo: claim.receiptNo ?? '' });
+  const form = useZodForm(formSchema, { tenantId, purchaseDate, purchaseTime, amountIdr, receiptNo: claim.receiptNo ?? '' });
   useOnEdit(form, onEdit);
   const { control } = form;
   const values = useWatch({ control });
   const submit = form.handleSubmit(corrections => onApprove(corrections));
   const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId), claim.terms);
-  const { points } = earningOf({ ...claim, ...claim.terms, ...values, amountIdr: Number(values.amountIdr) || 0 });
+  const { points, hangsOnTime } = useCaseEarning(claim, { ...values, amountIdr: Number(values.amountIdr) || 0 });
   const others = useTenants(claim.mallId).items.filter(({ id }) => id !== tenantId);
   const tenants = [{ id: tenantId, name: claim.tenantName }, ...others].map(({ id, name }) => ({ value: id, label: name }));
 
@@ -62,6 +65,16 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, on
       hasTypedText={form.formState.isDirty}
       onClose={onClose}
     >
+      {(hangsOnTime || claim.reviewReasons.includes('time_unread')) && (
+        <DateField
+          control={control}
+          name="purchaseTime"
+          label={t('review.field.time')}
+          hint={t('review.timeHint')}
+          mode="time"
+          isOptional
+        />
+      )}
       <NumberField isMoney control={control} name="amountIdr" label={t('review.field.total')} onSubmitEditing={() => void submit()} />
       {readTotal && readTotal !== values.amountIdr ? offer('amountIdr', readTotal, formatRupiah(readTotal)) : null}
       <SelectField control={control} name="tenantId" label={t('review.field.tenant')} options={tenants} />

@@ -12,12 +12,12 @@ import { isWaiting } from '../../domain/api/schemas';
 import { isApproved } from '../../domain/claims/claim';
 import { amountToApprove, type Approval, type ClaimCase, type StaffReceipt } from '../../domain/claims/review';
 import { formatRupiah } from '../../domain/common/money';
-import { earningOf } from '../../domain/points/earning';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
 import { useDecision } from '../../hooks/review/useReviewDesk';
 import { ConfirmOrReverse } from './ConfirmOrReverse';
 import { CorrectionSheet } from './CorrectionSheet';
 import { RejectSheet } from './RejectSheet';
+import { useCaseEarning } from './useCaseEarning';
 import { useDecisionToast } from './useDecisionToast';
 
 interface DecisionBarProps {
@@ -42,7 +42,8 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
   const isOpenToDecide = claim.status === 'in_review' && !claim.isOwn && !isOutdated;
   const amountIdr = amountToApprove(claim);
   const isPartPaid = amountIdr < claim.amountIdr;
-  const { points } = earningOf({ ...claim, ...claim.terms, amountIdr });
+  const { points, hangsOnTime } = useCaseEarning(claim);
+  const needsTime = claim.purchaseTime === null && (hangsOnTime || claim.reviewReasons.includes('time_unread'));
 
   function show(next: typeof sheet) {
     approval.reset();
@@ -72,7 +73,8 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
     onDecided(claim);
   }
 
-  const approveByKey = guard.isGuarded ? guard.prolong : () => void approve();
+  const proceed = () => (needsTime ? show('correct') : void approve());
+  const approveByKey = guard.isGuarded ? guard.prolong : proceed;
   useShortcuts(isOpenToDecide && !approval.isPending ? { a: approveByKey, c: () => show('correct'), r: () => show('reject') } : {});
 
   if (claim.isOwn) return <Banner tone="neutral" message={t('review.ownNote')} />;
@@ -96,10 +98,13 @@ export function DecisionBar({ claim, alias, onDecided }: DecisionBarProps) {
           <Button variant="secondary" label={t('review.correct')} onPress={() => show('correct')} style={!fitsTwoPanes && HALF} />
           <Button
             icon="check"
-            label={t(isPartPaid ? 'review.approvePaid' : 'review.approve', { count: points, amount: formatRupiah(amountIdr) })}
+            label={t(needsTime ? 'review.enterTime' : isPartPaid ? 'review.approvePaid' : 'review.approve', {
+              count: points,
+              amount: formatRupiah(amountIdr),
+            })}
             isDisabled={guard.isGuarded}
             isLoading={approval.isPending}
-            onPress={approve}
+            onPress={proceed}
             style={!fitsTwoPanes && WHOLE}
           />
           <TapShield guard={guard} />

@@ -32,7 +32,8 @@ export function ReverseSheet({ claim: latest, preset: suggested, labels, onDone,
   const [chosen, typedRefund] = useWatch({ control: form.control, name: ['preset', 'refundIdr'] });
   const preset = REVERSE_PRESETS.find(known => known === chosen);
   const refundIdr = preset === 'refunded' ? Number(typedRefund) : 0;
-  const pointsLeft = refundIdr > 0 ? earningAfterRefund({ ...claim, ...claim.terms }, claim.refundedIdr + refundIdr).points : 0;
+  const pointsLeft =
+    refundIdr > 0 ? earningAfterRefund({ ...claim, ...claim.terms }, claim.refundedIdr + refundIdr, claim.bonuses).points : 0;
   useOnEdit(form, () => form.getValues('preset') !== 'refunded' && form.getValues('refundIdr') != null && form.setValue('refundIdr', null));
 
   async function reverse(reason: Reversal) {

@@ -19,7 +19,7 @@ import { vouchersApi } from '../../domain/api/vouchers';
 import { invalidate } from './resources';
 
 /** A promo shows its tenant, its voucher, what the member has collected and the points that its tier still needs. */
-const promoViews = [promosApi.list, promosApi.get];
+const promoViews = [promosApi.list, promosApi.get, promosApi.prospects];
 const rewardLists = [rewardsApi.list, staffRewardsApi.list];
 /** The dashboard and what deleting the account would lose: both count points and vouchers. */
 const holdings = [pointsApi.dashboard, profileApi.deletionLosses];
@@ -30,7 +30,7 @@ const voucherCounts = [vouchersApi.uses, vouchersApi.templates, staffPromosApi.l
 const SHOWN_BY = {
   // The signed-in member's own.
   profile: [membersApi.me],
-  points: [membersApi.me, pointsApi.summary, pointsApi.history, ...holdings, ...promoViews, ...memberLedgers],
+  points: [membersApi.me, pointsApi.summary, pointsApi.history, vouchersApi.mine, ...holdings, ...promoViews, ...memberLedgers],
   claims: [receiptsApi.list, receiptsApi.dailyQuota, pointsApi.summary, pointsApi.history, pointsApi.dashboard],
   vouchers: [vouchersApi.mine, vouchersApi.get, ...holdings, ...promoViews, ...voucherCounts],
   drawEntries: [rewardsApi.entries, profileApi.deletionLosses],
@@ -49,9 +49,9 @@ const SHOWN_BY = {
   tenants: [mallsApi.tenants, staffTenantsApi.list, tillsApi.standings, ...promoViews],
   tills: [tillsApi.standings, tillsApi.ofTenant],
   events: [eventsApi.list, eventsApi.get],
-  promos: [staffPromosApi.list, ...promoViews],
+  promos: [staffPromosApi.list, staffPromosApi.get, staffPromosApi.results, ...promoViews],
   rewards: [...rewardLists, rewardsApi.entries],
-  voucherTemplates: [vouchersApi.templates, ...promoViews, ...rewardLists],
+  voucherTemplates: [vouchersApi.templates, staffPromosApi.estimate, ...promoViews, ...rewardLists],
 } satisfies Record<string, Endpoint[]>;
 
 export type Change = keyof typeof SHOWN_BY;

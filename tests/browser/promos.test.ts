@@ -1,12 +1,14 @@
 import { join } from 'node:path';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import sharp from 'sharp';
-import { DAY_MS } from '../../domain/common/time';
+import { dateIn, DAY_MS } from '../../domain/common/time';
 import { formatCode } from '../../domain/vouchers/voucher';
 import { anyPhoto } from '../api/fixtures';
 import type { HttpMember } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { scratchFolder, until } from '../support/program';
+import { decisionOn } from '../support/sampleClaim';
+import { freshReceipt, pickFromGallery } from './claiming';
 import { DEMO_MALL, DESKTOP, expectText, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
@@ -139,9 +141,15 @@ test('nothing member-only stays on the device after sign-out', async () => {
 
 async function writeAndPublish(desk: Page, title: string): Promise<void> {
   await tap(desk, 'New promo');
+  await tap(desk, /^Voucher to collect/);
   await desk.getByLabel('Title', { exact: true }).fill(title);
+  const uploadAsked = new Promise<Route>(resolve => void desk.route('**/staff/media', resolve, { times: 1 }));
   const [chooser] = await Promise.all([desk.waitForEvent('filechooser'), tap(desk, 'Choose image')]);
   await chooser.setFiles({ name: 'artwork.jpg', mimeType: 'image/jpeg', buffer: await anyPhoto() });
+  const upload = await uploadAsked;
+  await tap(desk, 'Publish');
+  await expectText(desk, 'still uploading');
+  await upload.continue();
   await expectText(desk, 'Replace image');
   await tap(desk, 'Feature on Home', 'switch');
   await tap(desk, 'New template');
@@ -182,18 +190,112 @@ test('a whole campaign: staff publish, a member is notified and collects, and st
   const counter = await openCounter('Roti Pagi Ceria', cameraFile);
   const requests: string[] = [];
   counter.on('request', request => requests.push(new URL(request.url()).pathname));
+  await tap(counter, 'Use voucher');
   await expectText(counter, 'Redeemed at Roti Pagi Ceria');
   await expectText(phone, 'At Roti Pagi Ceria on');
   await tap(counter, 'Next voucher');
   // The scanner reports the code that is still in view five more times.
   await counter.waitForTimeout(1_500);
   expect(requests.filter(path => path === '/staff/vouchers/redeem')).toHaveLength(1);
-  await typeCode(counter, (await member.get('/me/vouchers')).body.items[0].code);
+  const [{ code }] = (await member.get('/me/vouchers')).body.items;
+  await typeCode(counter, code);
   await expectText(counter, 'Already used');
+  await counter.goto('/app/staff/voucher-uses');
+  await tap(counter, 'Undo');
+  await tap(counter, 'Undo the use');
+  await expectText(counter, 'The voucher is active again');
+  await staff.post('/staff/vouchers/redeem', { code, tenantId: 'roti-pagi-ceria' });
 
   expect((await staff.get(results)).body.totals).toMatchObject({ opened: 1, collected: 1, used: 1 });
   await tap(desk, 'End early');
   await desk.getByRole('dialog').getByRole('button', { name: 'End early' }).click();
   await expectText(desk, '1 collected · 1 used');
   await expectText(desk, 'Promo ended');
+});
+
+test('an editor keeps what was typed when a colleague has changed the promo, and says when its period is over', async () => {
+  const id = await publishOffer(staff, DEMO_MALL, 'Shared draft');
+  const desk = await site.open(`/app/staff/promo-editor?id=${id}`, { as: staff });
+  await desk.getByLabel('Description').fill('Typed here');
+  await staff.patch(`/staff/promos/${id}`, { featured: true, memberOnly: false });
+  await tap(desk, /^Save$/);
+  await expectText(desk, 'Someone else has just changed the members-only setting and place on Home');
+  await desk.getByLabel('Starts: date').fill('2026-01-01');
+  await desk.getByLabel('Ends: date').fill('2026-01-02');
+  await tap(desk, /^Save$/);
+  await tap(desk, 'Publish anyway');
+  const saved = await until(
+    async () => (await staff.get(`/staff/promos/${id}`)).body.endsAt < '2026-02' && staff.get(`/staff/promos/${id}`),
+    'the save'
+  );
+  expect(saved.body).toMatchObject({ body: 'Typed here', featured: true, memberOnly: false });
+});
+
+describe('the recipes that pay or have an audience', () => {
+  async function publish(desk: Page, recipe: string, title: string, sentence: string, fillIn?: () => Promise<unknown>): Promise<void> {
+    await tap(desk, 'New promo');
+    await tap(desk, new RegExp(`^${recipe}`));
+    await desk.getByLabel('Title', { exact: true }).fill(title);
+    await fillIn?.();
+    await expectText(desk, sentence);
+    await expectText(desk, 'Members it is for today');
+    await tap(desk, 'Publish');
+    await desk.getByRole('button', { name: new RegExp(`^${title}`) }).waitFor();
+  }
+
+  async function addTemplate(desk: Page, name: string): Promise<void> {
+    await tap(desk, 'New template');
+    await desk.getByLabel('Voucher name').fill(name);
+    await tap(desk, /^Save$/);
+  }
+
+  test("each runs from the editor to the member's history or wallet", async () => {
+    const desk = await site.open('/app/staff/promos', { as: staff, viewport: DESKTOP });
+    const receipt = await freshReceipt(235_000);
+    await publish(
+      desk,
+      'Points multiplied',
+      'Weekend Double',
+      `Members get 2× points on receipts from ${receipt.tenantName}.`,
+      async () => {
+        await tap(desk, /^Tenants/);
+        await tap(desk, new RegExp(`^${receipt.tenantName}`), 'checkbox');
+        await tap(desk, /^Done/);
+      }
+    );
+    await publish(desk, 'Bonus points', 'Extra Seven', '7 bonus points', () => desk.getByLabel('Points for each receipt').fill('7'));
+    await publish(desk, 'Spend and get', 'Half a Million', '“Big bag” for spending Rp500.000', () => addTemplate(desk, 'Big bag'));
+    await publish(desk, 'Birthday', 'Happy Day', '“Birthday tart” to collect', () => addTemplate(desk, 'Birthday tart'));
+    await publish(desk, 'Welcome', 'Hello There', 'Members who joined in the last 30 days get 50 bonus points');
+    await publish(desk, 'Win-back', 'Missed You', 'with no receipt for 2 days', () => desk.getByLabel('Days without a receipt').fill('2'));
+
+    const member = await site.newMember();
+    await member.patch('/me', { birthDate: `1992${dateIn(Date.now(), 'Asia/Jakarta').slice(4)}` });
+    const phone = await site.open('/app/scan', { as: member });
+    await pickFromGallery(phone, receipt.photo);
+    await expectText(phone, '+23, and +23 from Weekend Double, +7 from Extra Seven, progress in Half a Million, +50 from Hello There');
+    await tap(phone, /^Submit/);
+    await expectText(phone, 'Rp235.000 counted');
+    await phone.goto('/');
+    await expectText(phone, '47%');
+
+    const claim = async (by: HttpMember, amountIdr: number) => {
+      const { fields, photo } = await freshReceipt(amountIdr);
+      return decisionOn(by, (await by.upload('/receipts', fields, photo)).body.id);
+    };
+    await claim(member, 300_000);
+    const offered: { id: string; title: string }[] = (await member.get('/promos')).body.items;
+    await phone.goto(`/app/promos/${offered.find(({ title }) => title === 'Happy Day')?.id}`);
+    await tap(phone, 'Collect voucher');
+    await expectText(phone, 'Show my voucher');
+    await phone.goto('/app/vouchers');
+    for (const title of ['Big bag', 'Birthday tart']) await expectText(phone, title);
+    await phone.goto('/app/points');
+    for (const title of ['Weekend Double', 'Extra Seven', 'Hello There']) await expectText(phone, title);
+
+    // Their last receipt is two days old.
+    const lapsed = await site.signIn('member@example.com');
+    await claim(lapsed, 100_000);
+    await expectText(await site.open('/app/points', { as: lapsed }), 'Missed You');
+  });
 });

@@ -23,6 +23,7 @@ import { ReadingStatus } from './ReadingStatus';
 import { SubmitBar } from './SubmitBar';
 import { useDoubts } from './useDoubts';
 import { useDraftForm } from './useDraftForm';
+import { usePreview } from './usePreview';
 
 interface ClaimFormProps {
   draft: ClaimDraft;
@@ -51,6 +52,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
   const problem = prefill?.problem ?? null;
   const dates = claimableDates(now, mall.timeZone, limits);
   const tenant = tenants.items.find(({ id }) => id === values.tenantId);
+  const preview = usePreview(values, tenant);
   const blockers = [...blockersOf(values, tenant, now, mall.timeZone, limits), ...(uri === null ? (['photo_lost'] as const) : [])];
   const noneLeft = values.purchaseDate === dates.earliest ? 'noneLeftOnLastDay' : 'noneLeft';
   const isIncomplete = Object.keys(form.formState.errors).length > 0;
@@ -64,7 +66,7 @@ export function ClaimForm({ draft, readerDownload, onRetake }: ClaimFormProps) {
 
   const submitBar = (
     <SubmitBar
-      values={values}
+      preview={preview}
       blockers={blockers.map(code => t(`claims.blocker.${code}`, { ...ruleFigures(limits), tenant: tenant?.name }))}
       warning={claimsLeft === 0 ? t(`claims.form.${noneLeft}`, { limit: limits.claimsPerDay }) : null}
       failure={isIncomplete ? t('claims.form.incomplete') : saveFailure}

@@ -4,14 +4,10 @@ import { Row, Stack } from '../../../components/Stack';
 import { TapGuard } from '../../../components/TapGuard';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
-import { MAX_TOTAL_IDR } from '../../../domain/claims/claim';
-import type { ClaimValues } from '../../../domain/claims/claimForm';
-import { earningOf } from '../../../domain/points/earning';
-import { useLimits } from '../../../hooks/programme/useProgramme';
 import { Note } from './Note';
 
 interface SubmitBarProps {
-  values: ClaimValues;
+  preview: { points: number; bonuses: string | null };
   /** What stands in the way of submitting, in the member's words. */
   blockers: string[];
   warning: string | null;
@@ -23,13 +19,11 @@ interface SubmitBarProps {
   onRetake: () => void;
 }
 
-export function SubmitBar({ values, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
+export function SubmitBar({ preview, blockers, warning, failure, isUnreadable, isSubmitting, onSubmit, onRetake }: SubmitBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const limits = useLimits();
-  const { amountIdr } = values;
   const isBlocked = blockers.length > 0;
-  const points = amountIdr && amountIdr <= MAX_TOTAL_IDR && !isBlocked ? earningOf({ ...limits, ...values, amountIdr }).points : 0;
+  const points = isBlocked ? 0 : preview.points;
   const submit = { isDisabled: isBlocked, isLoading: isSubmitting, onPress: onSubmit, style: styles.button };
   return (
     <TapGuard>
@@ -41,6 +35,11 @@ export function SubmitBar({ values, blockers, warning, failure, isUnreadable, is
       {warning && !isBlocked && (
         <Note icon="schedule" color="warning">
           {warning}
+        </Note>
+      )}
+      {preview.bonuses && !isBlocked && (
+        <Note icon="stars" color="success">
+          {preview.bonuses}
         </Note>
       )}
       {isUnreadable ? (

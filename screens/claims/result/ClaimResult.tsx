@@ -13,6 +13,7 @@ import { useReceipt } from '../../../hooks/claims/useReceipts';
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Submission } from '../../../services/claims/submission';
 import { NotificationOffer } from '../../notifications/NotificationOffer';
+import { BonusLines } from '../../promos/BonusLines';
 import { invitesCorrection, PutRight } from '../putRight/PutRight';
 import { LastDay, UploadProgress, useSetbackText } from '../WaitingParts';
 import { ClaimSummary } from './ClaimSummary';
@@ -79,6 +80,7 @@ function Accepted({ accepted }: { accepted: Receipt }) {
     <Page needsMore={invitesCorrection(receipt)} actions={<Button variant="text" label={t('claims.result.details')} onPress={open} />}>
       <ReceiptVerdict receipt={receipt} />
       <PutRight receipt={receipt} />
+      <BonusLines receipt={receipt} />
       {isApproved(receipt.status) && <NewStanding receipt={receipt} />}
       <ClaimSummary claim={receipt} />
     </Page>

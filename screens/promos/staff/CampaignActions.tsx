@@ -5,22 +5,35 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Stack';
 import { useToast } from '../../../contexts/ToastContext';
-import type { PromoPhase } from '../../../domain/promos/promo';
+import { hasEnded } from '../../../domain/common/period';
+import { type PromoPhase, promoPhase, type StaffPromo } from '../../../domain/promos/promo';
 import { useArchivePromo, useEndPromo, useUpdatePromo } from '../../../hooks/promos/useStaffPromos';
 
-type Step = 'publish' | 'withdraw' | 'end' | 'archive';
+type Step = 'publish' | 'withdraw' | 'stop' | 'end' | 'archive';
 
 const STEPS: Record<PromoPhase, Step[]> = { draft: ['archive', 'publish'], scheduled: ['withdraw'], live: ['end'], ended: ['archive'] };
 const SHARED = { flexGrow: 1 };
+const HALF = { flexGrow: 1, minWidth: '40%' } as const;
 
-export function CampaignActions({ id, phase, onArchived }: { id: string; phase: PromoPhase; onArchived: () => void }) {
+export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo; now: Date; onArchived: () => void }) {
+  const { id, earning } = promo;
+  const phase = promoPhase(promo, now);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const [asked, setAsked] = useState<Step | null>(null);
   const update = useUpdatePromo();
-  const actions = { publish: update, withdraw: update, end: useEndPromo(), archive: useArchivePromo() };
+  const actions = { publish: update, withdraw: update, stop: update, end: useEndPromo(), archive: useArchivePromo() };
   const variantOf = (step: Step) => (step === 'publish' ? 'primary' : 'danger');
+
+  // One that pays goes on paying for the receipts of its days, unless it is stopped.
+  const steps: Step[] = earning && phase === 'live' ? ['end', 'stop'] : STEPS[phase];
+  const width = steps.length > 1 ? HALF : SHARED;
+
+  function messageOf(step: Step): string {
+    if (step === 'publish' && hasEnded(promo, now)) return t(earning ? 'promos.over.pays' : 'promos.over.message');
+    return t(step === 'end' && earning ? 'promos.steps.end.pays' : `promos.steps.${step}.message`);
+  }
 
   async function take(step: Step) {
     const params = { id };
@@ -40,15 +53,21 @@ export function CampaignActions({ id, phase, onArchived }: { id: string; phase: 
 
   return (
     <Row wrap>
-      <Button variant="secondary" label={t('common.edit')} style={SHARED} onPress={() => navigation.navigate('StaffPromoEditor', { id })} />
-      {STEPS[phase].map(step => (
-        <Button key={step} variant={variantOf(step)} label={t(`promos.steps.${step}.action`)} style={SHARED} onPress={() => ask(step)} />
+      <Button variant="secondary" label={t('common.edit')} style={width} onPress={() => navigation.navigate('StaffPromoEditor', { id })} />
+      <Button
+        variant="secondary"
+        label={t('promos.staff.copy')}
+        style={width}
+        onPress={() => navigation.navigate('StaffPromoEditor', { copyId: id })}
+      />
+      {steps.map(step => (
+        <Button key={step} variant={variantOf(step)} label={t(`promos.steps.${step}.action`)} style={width} onPress={() => ask(step)} />
       ))}
       {asked && (
         <ConfirmDialog
           isOpen
           title={t(`promos.steps.${asked}.question`)}
-          message={t(`promos.steps.${asked}.message`)}
+          message={messageOf(asked)}
           confirm={{
             label: t(`promos.steps.${asked}.action`),
             variant: variantOf(asked),

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
+import { DetailRow } from '../../../components/DetailRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
-import { type PromoResults, RESULT_MEASURES } from '../../../domain/promos/promo';
+import { formatRupiah } from '../../../domain/common/money';
+import type { StaffPromo } from '../../../domain/promos/promo';
+import { treatOf } from '../../../domain/promos/recipes';
+import { type PromoResults, RESULT_MEASURES } from '../../../domain/promos/results';
+import { PayoutRows } from './PayoutRows';
 
 const COLUMN_WIDTH = 62;
 
@@ -30,16 +35,43 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }) 
   );
 }
 
-export function Results({ results: { totals, days } }: { results: PromoResults }) {
+interface ResultsProps {
+  promo: StaffPromo;
+  results: PromoResults;
+}
+
+function Money({ promo, results: { payout, budgetLeft, membersSpendIdr } }: ResultsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const budget = promo.earning?.budgetPoints;
+  if (!payout || !(promo.earning ?? promo.voucherTemplateId)) return null;
+  return (
+    <Card>
+      <PayoutRows payout={payout} treat={treatOf(promo)} />
+      <DetailRow label={t('promos.payout.membersSpend')}>{formatRupiah(membersSpendIdr)}</DetailRow>
+      {budget && budgetLeft !== null ? (
+        <>
+          <DetailRow label={t('promos.payout.budgetLeft')}>{`${format.count(budgetLeft)} / ${format.count(budget)}`}</DetailRow>
+          <ProgressBar value={budgetLeft / budget} label={t('promos.payout.budgetLeft')} />
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+export function Results({ promo, results }: ResultsProps) {
+  const { totals, days } = results;
+  const measures = RESULT_MEASURES.filter(measure => promo.voucherTemplateId ?? (measure === 'notified' || measure === 'opened'));
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  if (days.length === 0) return <Text color="textSecondary">{t('promos.results.empty')}</Text>;
-  const largest = Math.max(...Object.values(totals));
+  if (days.length === 0 && !results.payout?.members) return <Text color="textSecondary">{t('promos.results.empty')}</Text>;
+  const largest = Math.max(1, ...Object.values(totals));
   return (
     <>
+      <Money promo={promo} results={results} />
       <Card>
-        {RESULT_MEASURES.map(measure => (
+        {measures.map(measure => (
           <Stack key={measure} gap="xs">
             <Row justify="space-between" wrap>
               <Text variant="small" color="textSecondary">
@@ -51,19 +83,18 @@ export function Results({ results: { totals, days } }: { results: PromoResults }
           </Stack>
         ))}
       </Card>
-      <Card>
-        <ScrollView horizontal contentContainerStyle={styles.table}>
-          <Stack role="table" aria-label={t('promos.results.byDay')} gap="none" style={styles.table}>
-            <TableRow
-              isHeader
-              cells={[t('promos.results.day'), ...RESULT_MEASURES.map(measure => t(`promos.results.column.${measure}`))]}
-            />
-            {days.map(({ date, counts }) => (
-              <TableRow key={date} cells={[format.date(date, 'D MMM'), ...RESULT_MEASURES.map(measure => format.count(counts[measure]))]} />
-            ))}
-          </Stack>
-        </ScrollView>
-      </Card>
+      {days.length > 0 && (
+        <Card>
+          <ScrollView horizontal contentContainerStyle={styles.table}>
+            <Stack role="table" aria-label={t('promos.results.byDay')} gap="none" style={styles.table}>
+              <TableRow isHeader cells={[t('promos.results.day'), ...measures.map(measure => t(`promos.results.column.${measure}`))]} />
+              {days.map(({ date, counts }) => (
+                <TableRow key={date} cells={[format.date(date, 'D MMM'), ...measures.map(measure => format.count(counts[measure]))]} />
+              ))}
+            </Stack>
+          </ScrollView>
+        </Card>
+      )}
     </>
   );
 }

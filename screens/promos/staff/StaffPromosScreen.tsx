@@ -28,6 +28,11 @@ function PromoRow({ promo, isSelected, onPress }: { promo: StaffPromo; isSelecte
           <Text variant="label">{promo.title}</Text>
           <Row wrap>
             <PhaseBadge phase={promoPhase(promo, now)} />
+            {promo.pointsGiven > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t('promos.staff.given', { count: promo.pointsGiven })}
+              </Text>
+            )}
             {promo.voucherTemplateId && (
               <Text variant="caption" color="textSecondary">
                 {t('promos.staff.counts', { collected: promo.collected, used: promo.used })}
