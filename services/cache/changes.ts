@@ -30,8 +30,9 @@ const voucherCounts = [vouchersApi.uses, vouchersApi.templates, staffPromosApi.l
 const SHOWN_BY = {
   // The signed-in member's own.
   profile: [membersApi.me],
-  points: [membersApi.me, pointsApi.summary, pointsApi.history, vouchersApi.mine, ...holdings, ...promoViews, ...memberLedgers],
-  claims: [receiptsApi.list, receiptsApi.dailyQuota, pointsApi.summary, pointsApi.history, pointsApi.dashboard],
+  points: [membersApi.me, pointsApi.summary, pointsApi.history, ...holdings, ...promoViews, ...memberLedgers],
+  // A claim can win a voucher.
+  claims: [vouchersApi.mine, receiptsApi.list, receiptsApi.dailyQuota, pointsApi.summary, pointsApi.history, pointsApi.dashboard],
   vouchers: [vouchersApi.mine, vouchersApi.get, ...holdings, ...promoViews, ...voucherCounts],
   drawEntries: [rewardsApi.entries, profileApi.deletionLosses],
   inbox: [notificationsApi.inbox],

@@ -53,7 +53,7 @@ const readStandings = statement<
   from members where id = ${memberId}::uuid`
 );
 
-export const NOT_TAKEN_PART: Standing = { pointsLeft: null, spentIdr: 0, vouchersWon: 0, vouchersLeft: 0 };
+const NOT_TAKEN_PART: Standing = { pointsLeft: null, spentIdr: 0, vouchersWon: 0, vouchersLeft: 0 };
 
 /** What audiences know of a member, and these promos with how far each has got for them. */
 export async function withStandings<Promo extends { id: string }>(db: Database, ctx: Context, claimant: Claimant, asked: Promo[]) {
