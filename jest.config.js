@@ -16,7 +16,7 @@ const ALSO_ON_POSTGRES = [
   ...['allowance', 'confirmations', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal'],
   ...['bonuses', 'importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
-  ...['badInput', 'events', 'importing', 'ledger', 'profile'],
+  ...['badInput', 'events', 'images', 'importing', 'ledger', 'profile'],
   ...['audit', 'pointsReport', 'reports', 'search'],
 ];
 

@@ -9,8 +9,8 @@ import { receiptNumberKey } from './receiptNumber';
 export const MAX_TOTAL_IDR = 1_000_000_000;
 /** Above this a receipt goes to staff, unless the operator sets another ceiling. */
 export const DEFAULT_REVIEW_CEILING_IDR = 10_000_000;
-/** For how long a claim that was refused as already submitted keeps its photo. */
-export const DEFAULT_REFUSED_PHOTO_DAYS = 30;
+/** For how long a claim keeps its photo, by how it ended. Of refused ones, only a duplicate has any. */
+export const DEFAULT_PHOTO_DAYS = { refused: 30, rejected: 90, approved: 730 };
 export const MAX_RECEIPT_NO_LENGTH = 64;
 
 export const RECEIPT_STATUSES = ['pending', 'auto_approved', 'in_review', 'approved', 'rejected'] as const;

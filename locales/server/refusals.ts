@@ -30,6 +30,7 @@ const en = {
   not_an_image: 'the file is not a complete JPEG, PNG or WebP image',
   'not_an_image.heic': 'HEIC photos are not accepted, so save it as a JPEG first',
   photo_storage_unavailable: 'photos cannot be stored right now, please try again shortly',
+  too_many_images: (most: number) => `you can upload ${most} images in 24 hours`,
 
   'invalid_contact.email': 'that is not a valid e-mail address',
   'invalid_contact.phone': 'that is not a valid phone number',
@@ -46,6 +47,8 @@ const en = {
   already_an_example: 'this receipt is already an example, please use another one',
 
   daily_limit: (most: number) => `at most ${most} ${most === 1 ? 'receipt' : 'receipts'} can be submitted per day`,
+  too_many_refused: 'too many of your receipts were refused today, please try again tomorrow',
+  too_many_unapproved: 'too many of your receipts are waiting or were rejected, please write to support',
   own_claim: 'staff cannot decide their own claim',
   already_decided: 'already decided',
   still_pending: 'this claim is still being checked',
@@ -135,6 +138,7 @@ const id: typeof en = {
   not_an_image: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
   'not_an_image.heic': 'foto HEIC tidak diterima, jadi simpan dulu sebagai JPEG',
   photo_storage_unavailable: 'foto belum dapat disimpan, coba lagi sebentar lagi',
+  too_many_images: most => `Anda dapat mengunggah ${most} gambar dalam 24 jam`,
 
   'invalid_contact.email': 'alamat email tidak valid',
   'invalid_contact.phone': 'nomor telepon tidak valid',
@@ -151,6 +155,8 @@ const id: typeof en = {
   already_an_example: 'struk ini sudah menjadi contoh, silakan gunakan struk lain',
 
   daily_limit: most => `maksimal ${most} struk dapat dikirim per hari`,
+  too_many_refused: 'terlalu banyak struk Anda yang ditolak hari ini, silakan coba lagi besok',
+  too_many_unapproved: 'terlalu banyak struk Anda yang masih menunggu atau ditolak, silakan hubungi layanan bantuan',
   own_claim: 'staf tidak boleh memutuskan klaimnya sendiri',
   already_decided: 'klaim ini sudah diputuskan',
   still_pending: 'klaim ini masih diperiksa',

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { DEFAULT_ALLOWANCE, DEFAULT_SPOT_CHECK_PERCENT } from '../../domain/claims/allowance';
-import { DEFAULT_REFUSED_PHOTO_DAYS, DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
+import { DEFAULT_PHOTO_DAYS, DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
 import { DEFAULT_CORRECTIONS_PER_CLAIM } from '../../domain/claims/correction';
 import { DEFAULT_PROGRAMME_ZONE, TIME_ZONE_NAMES } from '../../domain/common/time';
 import { DEFAULT_SOLO_LIMITS } from '../../domain/members/confirmation';
@@ -57,7 +57,9 @@ const settingsSchema = z
     ALLOWANCE_DAYS: wholeNumber(1, 365).default(DEFAULT_ALLOWANCE.days),
     ALLOWANCE_VOUCHED_MONTHS: wholeNumber(1, 120).default(DEFAULT_ALLOWANCE.vouchedMonths),
     SPOT_CHECK_PERCENT: wholeNumber(0, 100).default(DEFAULT_SPOT_CHECK_PERCENT),
-    REFUSED_PHOTO_DAYS: wholeNumber(1, 365).default(DEFAULT_REFUSED_PHOTO_DAYS),
+    REFUSED_PHOTO_DAYS: wholeNumber(1, 365).default(DEFAULT_PHOTO_DAYS.refused),
+    REJECTED_PHOTO_DAYS: wholeNumber(7, 3_650).default(DEFAULT_PHOTO_DAYS.rejected),
+    APPROVED_PHOTO_DAYS: wholeNumber(90, 3_650).default(DEFAULT_PHOTO_DAYS.approved),
     CORRECTIONS_PER_CLAIM: wholeNumber(0, 5).default(DEFAULT_CORRECTIONS_PER_CLAIM),
     SOLO_POINTS_PER_PERSON: wholeNumber(0, MAX_BALANCE).default(DEFAULT_SOLO_LIMITS.pointsPerPerson),
     SOLO_DAYS: wholeNumber(1, 365).default(DEFAULT_SOLO_LIMITS.days),

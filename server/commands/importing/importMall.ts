@@ -3,6 +3,7 @@ import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import { listTenants, lockMall } from '../../features/malls/queries';
 import { floorPlans, malls, tenants } from '../../features/malls/tables';
+import { storeArtwork } from '../../platform/artwork/artwork';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
@@ -63,7 +64,7 @@ export async function importMall({ db, media, now }: Context, path: string): Pro
     await tx.insert(malls).values(mall).onConflictDoUpdate({ target: malls.id, set: mall });
     await tx.insert(floorPlans).values({ mallId: mall.id, plan }).onConflictDoUpdate({ target: floorPlans.mallId, set: { plan } });
     const unplaced = await placeTenants(tx, mall.id, plan);
-    await Promise.all(drawings.map(({ key, svg }) => media.put(key, svg)));
+    for (const { key, svg } of drawings) await storeArtwork(tx, { media, now }, key, svg);
     await audit(tx, { action: 'mall.import', targetId: mall.id, mallIds: [mall.id], at: now() });
     const unitCount = plan.nodes.filter(({ kind }) => kind === 'unit').length;
     return [

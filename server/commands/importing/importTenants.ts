@@ -8,6 +8,7 @@ import type { MapNode } from '../../../domain/plan/floorPlan';
 import { createUnitFinder } from '../../../domain/plan/unitFinder';
 import { everyTenantOf, lockMall, planOf } from '../../features/malls/queries';
 import { type TenantRow, tenants } from '../../features/malls/tables';
+import { storeArtwork } from '../../platform/artwork/artwork';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import { mallNamed } from './mallNamed';
@@ -100,7 +101,7 @@ export async function importTenants(
     if (!isDryRun) {
       if (added.length > 0) await tx.insert(tenants).values(added.map(({ fields }) => ({ ...fields, id: randomUUID(), mallId })));
       for (const { id, fields } of updated) await tx.update(tenants).set(fields).where(eq(tenants.id, id));
-      for (const { logo } of lines) if (logo) await media.put(logo.key, logo.image);
+      for (const { logo } of lines) if (logo) await storeArtwork(tx, { media, now }, logo.key, logo.image);
       const details = { added: added.length, updated: updated.length };
       await audit(tx, { action: 'tenants.import', targetId: mallId, mallIds: [mallId], details, at: now() });
     }

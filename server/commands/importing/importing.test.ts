@@ -55,6 +55,21 @@ test('the examples open a mall, and importing them again changes nothing', async
   expect(await directory()).toEqual(tenants);
 });
 
+test('a drawing that an import replaced goes after a week, and its successor and the logos stay', async () => {
+  const drawingKey = async (): Promise<string> =>
+    (await server.guest.get('/malls')).body.items.find(({ id }: { id: string }) => id === mallId).planImageKeys.G;
+  await writeFile(join(folder, 'draft.svg'), '<svg><circle r="1"/></svg>');
+  await loadMall(file => (file.floors[0]!.drawing = 'draft.svg'));
+  const draft = await drawingKey();
+  await Promise.all([loadMall(), loadTenants()]);
+  await server.travelDays(8);
+  await server.runNightly();
+  const images = await Promise.all(
+    [draft, await drawingKey(), (await directory())[0]!.logoKey].map(key => server.guest.get(`/media/${key}`))
+  );
+  expect(images.map(({ status }) => status)).toEqual([404, 200, 200]);
+});
+
 test('a file as an Indonesian spreadsheet saves it reads like a clean one', async () => {
   await loadTenants(`${HEADER},open,close,monday\n"Kopi; Teh",home_living,1,1-01,09:00,00:00,closed`);
   const saved =

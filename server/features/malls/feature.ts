@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { createTenant, listForStaff, updateTenant } from './editTenants';
 import { showDrawing, showPlan } from './plans';
-import { listMalls, listTenants } from './queries';
+import { artworkOfMalls, listMalls, listTenants } from './queries';
 
 export const mallsFeature: Feature = {
   routes(router, ctx) {
@@ -19,4 +19,5 @@ export const mallsFeature: Feature = {
     );
   },
   media: { logo: async () => 'public', plan: async () => 'public' },
+  artwork: artworkOfMalls,
 };

@@ -38,3 +38,9 @@ export async function planOf(db: Database, mallId: string): Promise<FloorPlan> {
 /** The archived ones too. */
 export const everyTenantOf = (db: Database, mallId: string) =>
   db.select().from(tenants).where(eq(tenants.mallId, mallId)).orderBy(tenants.name);
+
+export async function artworkOfMalls(db: Database): Promise<(string | null)[]> {
+  const logos = await db.selectDistinct({ key: tenants.logoKey }).from(tenants);
+  const plans = await db.select({ keys: malls.planImageKeys }).from(malls);
+  return [...logos.map(({ key }) => key), ...plans.flatMap(({ keys }) => Object.values(keys))];
+}

@@ -12,7 +12,7 @@ import { prospectsOn } from './prospects';
 import { promoResults } from './results';
 import { forgetOldTreats } from './shoppers';
 import { getStaffPromo, listStaffPromos } from './staffList';
-import { promoOpenings } from './tables';
+import { promoOpenings, promos } from './tables';
 import { verifyBonuses } from './verify';
 import { artworkAudience } from './visibility';
 
@@ -48,6 +48,7 @@ export const promosFeature: Feature = {
   },
   verify: verifyBonuses,
   media: { promo: artworkAudience },
+  artwork: async db => (await db.selectDistinct({ key: promos.imageKey }).from(promos)).map(({ key }) => key),
   async erase(tx, memberId) {
     await tx.delete(promoOpenings).where(eq(promoOpenings.memberId, memberId));
     return [];

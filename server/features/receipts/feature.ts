@@ -3,12 +3,12 @@ import { receiptsApi } from '../../../domain/api/receipts';
 import type { Feature } from '../../platform/host/Feature';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { eraseReceipts } from './erase';
+import { removeOldPhotos } from './photoLife';
 import { photoAudience, removeOrphanPhotos } from './photos';
 import { presentReceipt } from './present';
 import { correctClaim, withdrawClaim } from './putRight';
 import { awaitOwnReceipt, dailyQuota, receiptPage } from './queries';
 import { readClaimJob, rescueStuckClaims } from './readClaim';
-import { removeRefusedPhotos } from './refusedDuplicates';
 import { findUpload, submitClaim, takeUpClaim } from './submit';
 import { receipts } from './tables';
 import { catchUpOnExamples } from './teachTills';
@@ -46,7 +46,7 @@ export const receiptsFeature: Feature = {
     await catchUpOnExamples(ctx);
   },
   async nightly(ctx) {
-    await removeRefusedPhotos(ctx);
+    await removeOldPhotos(ctx);
     await removeOrphanPhotos(ctx);
   },
   media: { receipt: photoAudience },

@@ -6,13 +6,14 @@ import { anyPhoto, WIB_MALL, WIB_SHOP, WITA_MALL, WITA_SHOP } from '../../../tes
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { honestVerdict, type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { single } from '../../platform/database/Database';
+import { idempotencyKeys } from '../../platform/idempotency/tables';
 import { eraseReceipts } from './erase';
 import { newPhotoKey, removeOrphanPhotos } from './photos';
 import { readClaim, readClaimJob, rescueStuckClaims } from './readClaim';
-import { receipts } from './tables';
+import { receipts, receiptTranscripts } from './tables';
 
 const server = setUpServer();
-const { submit, readAs, settled } = claimsOn(server);
+const { submit, readAs, settled, inReview, withdraw } = claimsOn(server);
 let member: MemberClient;
 let other: MemberClient;
 
@@ -217,4 +218,86 @@ it('removes a photo that a crash left behind, but not one that may be in flight'
 
 it('offers no sample receipt outside the demo', async () => {
   expect((await member.get('/demo/sample-receipt')).status).toBe(404);
+});
+
+describe('a photo', () => {
+  async function keptAfter(days: number, claims: Record<string, { id: string }>): Promise<string[]> {
+    await server.travelDays(days);
+    await server.runNightly();
+    const kept = await Promise.all(Object.entries(claims).map(async ([name, { id }]) => ((await rowOf(id)).imageKey ? [name] : [])));
+    return kept.flat();
+  }
+
+  it('is kept for 90 days from a rejection, withdrawal or reversal, for 730 from an approval, and while its claim waits', async () => {
+    const staff = await server.addStaff(WIB_MALL);
+    const [rejected, withdrawn, waiting] = [await inReview(member), await inReview(member), await inReview(member)];
+    const [approved, reversed] = [await settled(member), await settled(member)];
+    const claims = { rejected, withdrawn, waiting, approved, reversed };
+    await server.ctx.db.insert(receiptTranscripts).values({ receiptId: rejected.id }).onConflictDoNothing();
+    await withdraw(member, withdrawn.id);
+    await server.travelDays(10);
+    await staff.post(`/staff/receipts/${rejected.id}/reject`, { reason: 'Torn' });
+    await staff.post(`/staff/receipts/${reversed.id}/reverse`, { reason: 'Not theirs' });
+
+    expect(await keptAfter(79, claims)).toEqual(Object.keys(claims));
+    expect(await keptAfter(2, claims)).toEqual(['rejected', 'waiting', 'approved', 'reversed']);
+    expect(await keptAfter(10, claims)).toEqual(['waiting', 'approved']);
+    expect(await server.ctx.db.$count(receiptTranscripts, eq(receiptTranscripts.receiptId, rejected.id))).toBe(0);
+    expect(await keptAfter(628, claims)).toEqual(['waiting', 'approved']);
+    expect(await keptAfter(2, claims)).toEqual(['waiting']);
+    expect(await historyOf(member)).toHaveLength(5);
+  });
+
+  it('that cannot be removed holds up no other, and goes on a later night', async () => {
+    const claims = { stuck: await inReview(member), next: await inReview(member) };
+    for (const { id } of Object.values(claims)) await withdraw(member, id);
+    const { remove } = server.ctx.media;
+    const failing = jest.spyOn(server.ctx.media, 'remove');
+    failing.mockImplementation(key => (key === claims.stuck.imageKey ? Promise.reject(new Error('EIO')) : remove(key)));
+    expect(await keptAfter(91, claims)).toEqual(['stuck']);
+    failing.mockRestore();
+    expect(await keptAfter(1, claims)).toEqual([]);
+  });
+});
+
+describe('what one person stores', () => {
+  it('stops at 30 refused claims a day, across their accounts and in a rush, while a good claim is still taken', async () => {
+    const accounts = await server.addPerson(2);
+    const tooSmall = (n: number) => submit(accounts[n % 2]!, { amountIdr: 1_000 }, undefined, { 'idempotency-key': `small-${n}` });
+    const answers = await Promise.all(Array.from({ length: 34 }, (_, n) => tooSmall(n)));
+    const over = answers.filter(({ body }) => body.code !== 'below_minimum');
+    expect(over).toMatchObject(Array(4).fill({ status: 429, body: { code: 'too_many_refused', retryAfterSeconds: 12 * 3_600 } }));
+    expect((await Promise.all(accounts.map(historyOf))).flat()).toHaveLength(30);
+    expect((await submit(accounts[0]!)).status).toBe(200);
+    expect((await submit(other, { amountIdr: 1_000 })).body.code).toBe('below_minimum');
+
+    await server.travelDays(1);
+    expect((await tooSmall(answers.indexOf(over[0]!))).body.code).toBe('below_minimum');
+  });
+
+  it('stops at 200 photos that are not approved, until one is', async () => {
+    const [first, second] = (await server.addPerson(2)) as [MemberClient, MemberClient];
+    const { id, ...waiting } = await rowOf((await inReview(first)).id);
+    const copies = Array.from({ length: 199 }, () => ({ ...waiting, numberKey: null, imageKey: newPhotoKey(server.ctx) }));
+    for (const { imageKey } of copies) await server.ctx.media.put(imageKey, Buffer.alloc(1));
+    await server.ctx.db.insert(receipts).values(copies);
+    await server.travelDays(1);
+
+    const { receiptNo } = await settled(other);
+    for (const fields of [{ receiptNo: freshNumber() }, { receiptNo }])
+      expect(await submit(second, fields)).toMatchObject({ status: 429, body: { code: 'too_many_unapproved' } });
+    await (await server.addStaff(WIB_MALL)).post(`/staff/receipts/${id}/approve`, {});
+    expect((await submit(second)).status).toBe(200);
+  });
+
+  it('stops at 200 remembered refusals a day, and later ones are still answered', async () => {
+    const { db } = server.ctx;
+    const withdrawNothing = (key: string) => member.post(`/me/receipts/${member.id}/withdraw`, undefined, { 'idempotency-key': key });
+    const isTheirs = eq(idempotencyKeys.memberId, member.id);
+    await withdrawNothing('first');
+    const first = single(await db.select().from(idempotencyKeys).where(isTheirs));
+    await db.insert(idempotencyKeys).values(Array.from({ length: 198 }, (_, n) => ({ ...first, key: String(n) })));
+    for (const key of ['last', 'over']) expect((await withdrawNothing(key)).status).toBe(404);
+    expect(await db.$count(idempotencyKeys, isTheirs)).toBe(200);
+  });
 });

@@ -1,6 +1,5 @@
-import { and, eq, gte, inArray, lt, not } from 'drizzle-orm';
+import { and, eq, gte, not } from 'drizzle-orm';
 import { claimDay } from '../../../domain/claims/claim';
-import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { ofPerson } from '../members/person';
@@ -9,8 +8,6 @@ import { CAN_TAKE_UP, type NamedReceipt, type Numbered, REFUSED_WITH_PHOTO, with
 import { holdsItsNumber, receipts } from './tables';
 
 // A claim that is refused as already submitted may be the owner's, after someone else was quicker with their receipt.
-
-const BATCH_SIZE = 1_000;
 
 /** Only for a receipt that another person holds, once, and for no more in a day than the daily limit. */
 export async function mayKeepPhoto(tx: Database, ctx: Context, claim: Numbered & { memberId: string }): Promise<boolean> {
@@ -50,22 +47,4 @@ export async function announceFreedNumber(tx: Database, ctx: Context, { receipt,
       sentAt: ctx.now(),
     });
   }
-}
-
-export async function removeRefusedPhotos(ctx: Context): Promise<void> {
-  const isOld = and(REFUSED_WITH_PHOTO, lt(receipts.createdAt, addMs(ctx.now(), -ctx.programme.refusedPhotoDays * DAY_MS)));
-  const removeBatch = async (tx: Database) => {
-    const old = await tx
-      .select({ key: receipts.imageKey })
-      .from(receipts)
-      .where(isOld)
-      .limit(BATCH_SIZE)
-      .for('update', { skipLocked: true });
-    const keys = old.flatMap(({ key }) => key ?? []);
-    await tx.update(receipts).set({ imageKey: null }).where(inArray(receipts.imageKey, keys));
-    // Before the commit: a crash in between would otherwise leave files that nothing points to.
-    for (const key of keys) await ctx.media.remove(key);
-    return keys.length;
-  };
-  while ((await ctx.db.transaction(removeBatch)) === BATCH_SIZE);
 }

@@ -19,12 +19,8 @@ import { awaitOwnReceipt, dailyQuota, type NamedReceipt, tenantAndMall } from '.
 import { readClaimJob } from './readClaim';
 import { firstRefusalOf, mayKeepPhoto } from './refusedDuplicates';
 import { brokenRule, claimRefusal, duplicateRefusal, holderOf } from './rules';
+import { requireRoomForPhoto, requireRoomForRefusal, untilTomorrow } from './storageBounds';
 import { receipts } from './tables';
-
-function dailyLimit({ programme }: Context, now: Date, resetsAt: Date): Refusal {
-  const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
-  return refusal(422, DAILY_LIMIT_CODE, programme.limits.claimsPerDay).with({ retryAfterSeconds });
-}
 
 interface Sender {
   caller: { id: string };
@@ -50,16 +46,19 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   const row = { mallId: mall.id, ...claimed, ...termsOf(first ?? terms), ...origin };
 
   async function refuse(rejectCode: RefusalCode, keepsPhoto = false): Promise<Refusal> {
+    await requireRoomForRefusal(tx, ctx, memberId);
     const answer = rejectCode === 'already_submitted' ? duplicateRefusal(row, await holderOf(tx, row)) : claimRefusal(rejectCode, row);
     const outcome = { status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
     const refused = { ...row, ...outcome, imageKey: keepsPhoto ? imageKey : null };
-    return answer.with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+    answer.with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
+    if (keepsPhoto) await requireRoomForPhoto(tx, ctx, memberId);
+    return answer;
   }
 
   const broken = brokenRule(shop, mall.id, row, row.firstSubmittedAt ?? createdAt);
   if (broken) return refuse(broken);
 
-  const { claimsLeft, resetsAt } = await dailyQuota(tx, ctx, memberId);
+  const { claimsLeft } = await dailyQuota(tx, ctx, memberId);
   const [receipt] = await tx
     .insert(receipts)
     .values({ ...row, imageKey, status: 'pending', reviewReasons: claim.isUnreadable ? ['unreadable'] : [] })
@@ -67,7 +66,8 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
     .returning();
   if (!receipt) return refuse('already_submitted', await mayKeepPhoto(tx, ctx, row));
   // Checked last, so that nobody keeps a claim for tomorrow that could never be accepted.
-  if (claimsLeft === 0) throw dailyLimit(ctx, createdAt, resetsAt);
+  if (claimsLeft === 0) throw untilTomorrow(ctx, refusal(422, DAILY_LIMIT_CODE, ctx.programme.limits.claimsPerDay));
+  await requireRoomForPhoto(tx, ctx, memberId);
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
   return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null, bonuses: [] };

@@ -1,8 +1,9 @@
 import { systemApi } from '../../../domain/api/system';
+import { removeUnusedArtwork } from '../../platform/artwork/artwork';
 import type { Feature } from '../../platform/host/Feature';
 import { forgetKeysOf, forgetOldKeys } from '../../platform/idempotency/keys';
 import { refusal } from '../../platform/refusals/Refusal';
-import { addImageRoutes } from './images';
+import { addImageRoutes, artworkInUse } from './images';
 
 function databaseDown(cause: unknown): never {
   throw refusal(503, 'database_down').causedBy(cause);
@@ -18,7 +19,10 @@ export const systemFeature: Feature = {
     });
     addImageRoutes(router, ctx, all);
   },
-  nightly: forgetOldKeys,
+  async nightly(ctx, all) {
+    await forgetOldKeys(ctx);
+    await removeUnusedArtwork(ctx, await artworkInUse(ctx, all));
+  },
   async erase(tx, memberId) {
     await forgetKeysOf(tx, memberId);
     return [];

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { anyPhoto, WIB_MALL } from '../../../tests/api/fixtures';
+import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
+import { addPromo } from '../../../tests/api/promoFixtures';
 import { setUpServer } from '../../../tests/api/testServer';
 import { heicHeader } from '../../../tests/support/heic';
 import { auditLog } from '../../platform/audit/tables';
@@ -41,4 +42,34 @@ test('a HEIC photo is refused by name, and an AVIF is not taken for one', async 
 test('an image of a kind without a rule is shown to nobody', async () => {
   await server.ctx.media.put('other-1.jpg', await anyPhoto());
   expect((await server.guest.get('/media/other-1.jpg')).status).toBe(404);
+});
+
+test('artwork goes a week after its last use, and an image that this database never knew stays', async () => {
+  const staff = await server.addStaff(WIB_MALL);
+  const stored = async (kind: string): Promise<string> => (await staff.upload('/staff/media', { kind }, await anyPhoto())).body.key;
+  const keys = { logo: await stored('logo'), replaced: await stored('logo'), promo: await stored('promo'), unused: await stored('promo') };
+  await server.ctx.media.put('logo-of-another-database.jpg', await anyPhoto());
+  await addPromo(staff, { imageKey: keys.promo });
+  await staff.patch(`/staff/tenants/${WIB_CAFE}`, { logoKey: keys.replaced });
+
+  async function keptAfter(days: number): Promise<string[]> {
+    await server.travelDays(days);
+    await server.runNightly();
+    return (await Promise.all(Object.entries(keys).map(async ([name, key]) => ((await server.ctx.media.get(key)) ? [name] : [])))).flat();
+  }
+  expect(await keptAfter(6)).toEqual(Object.keys(keys));
+  await staff.patch(`/staff/tenants/${WIB_CAFE}`, { logoKey: keys.logo });
+  expect(await keptAfter(2)).toEqual(['logo', 'replaced', 'promo']);
+  expect(await keptAfter(400)).toEqual(['logo', 'promo']);
+  expect(await server.ctx.media.get('logo-of-another-database.jpg')).not.toBeNull();
+});
+
+test('one staff member uploads 300 images in 24 hours', async () => {
+  const staff = await server.addStaff(WIB_MALL);
+  const earlier = { staffId: staff.id, action: 'media.upload', targetId: 'logo-earlier.jpg', at: server.now } as const;
+  await server.ctx.db.insert(auditLog).values(Array(299).fill(earlier));
+  const status = async () => (await staff.upload('/staff/media', { kind: 'logo' }, await anyPhoto())).status;
+  expect([await status(), await status(), (await upload(await anyPhoto())).status]).toEqual([200, 429, 200]);
+  await server.travelDays(1);
+  expect(await status()).toBe(200);
 });

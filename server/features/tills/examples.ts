@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { duplicateKey } from '../../../domain/claims/claim';
 import { isNoSale, type Verdict } from '../../../domain/claims/reading';
 import type { TillExample, Transcript } from '../../../domain/claims/till';
@@ -73,4 +73,9 @@ export async function detachExamples(tx: Database, memberId: string): Promise<st
   await tx.delete(tillExamples).where(and(isTheirs, isNull(tillExamples.example)));
   await tx.update(tillExamples).set({ memberId: null, imageKey: null, receiptNo: null }).where(isTheirs);
   return [];
+}
+
+/** For claims' photos that have been removed. What was learnt from them stays. */
+export async function detachPhotos(tx: Database, keys: string[]): Promise<void> {
+  await tx.update(tillExamples).set({ imageKey: null }).where(inArray(tillExamples.imageKey, keys));
 }

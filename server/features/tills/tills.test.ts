@@ -88,6 +88,13 @@ const typedUp = ({ receiptNo, amountIdr }: Sale) => [NAME.toUpperCase(), `NO. ST
 const reprint = (sale: Sale) => ['*** REPRINT ***', ...printedBy(TILLS.first, sale)];
 
 describe('decisions at the desk', () => {
+  test('a till stays known once its photos have been removed for their age', async () => {
+    await teach(TILLS.first);
+    await server.travelDays(731);
+    await server.runNightly();
+    expect((await shown()).tills).toMatchObject([{ isKnown: true, examples: 3, imageKey: null }]);
+  });
+
   test('three approvals make a till known, and its fourth receipt is approved by itself', async () => {
     const approvals = await teach(TILLS.first);
     expect(approvals.map(({ tillExamples }) => tillExamples)).toEqual([1, 2, 3]);

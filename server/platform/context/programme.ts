@@ -13,7 +13,7 @@ export interface Programme {
   allowance: AllowanceRule;
   /** The share of automatic approvals that staff are asked to confirm. */
   spotCheckPercent: number;
-  refusedPhotoDays: number;
+  photoDays: Record<'refused' | 'rejected' | 'approved', number>;
   correctionsPerClaim: number;
   soloLimits: SoloLimits;
   /** What the books count a point as worth. */
@@ -41,7 +41,7 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
     vouchedMonths: settings.ALLOWANCE_VOUCHED_MONTHS,
   },
   spotCheckPercent: settings.SPOT_CHECK_PERCENT,
-  refusedPhotoDays: settings.REFUSED_PHOTO_DAYS,
+  photoDays: { refused: settings.REFUSED_PHOTO_DAYS, rejected: settings.REJECTED_PHOTO_DAYS, approved: settings.APPROVED_PHOTO_DAYS },
   correctionsPerClaim: settings.CORRECTIONS_PER_CLAIM,
   soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
   pointValueIdr: settings.POINT_VALUE_IDR,

@@ -21,6 +21,8 @@ export interface Feature {
   nightly?(ctx: Context, all: Feature[]): Promise<void>;
   /** The rule for the images whose key starts with this kind and a hyphen. A kind without a rule is shown to nobody. */
   media?: Record<string, (ctx: Context, key: string, caller: Caller | null) => Promise<MediaAudience>>;
+  /** The keys of the artwork that its records name. Other artwork is removed in time. */
+  artwork?(db: Database): Promise<(string | null)[]>;
   /** Erases a member's personal data, and returns the keys of the images to remove. */
   erase?(tx: Database, memberId: string): Promise<string[]>;
   /** For `ledger verify`: a sentence for each stored total that disagrees with its rows. */

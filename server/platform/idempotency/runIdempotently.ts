@@ -1,4 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../context/Context';
 import { type Database, single } from '../database/Database';
 import { statement } from '../database/statement';
@@ -7,6 +8,7 @@ import { sha256 } from '../secrets';
 import { idempotencyKeys, type StoredAnswer } from './tables';
 
 const MAX_KEY_LENGTH = 128;
+const REFUSALS_KEPT_PER_DAY = 200;
 
 interface KeyedRequest {
   memberId: string | undefined;
@@ -61,6 +63,12 @@ export async function answerGivenTo(db: Database, memberId: string, key: string)
   return first?.answer ? fromStored(first.answer) : undefined;
 }
 
+/** A refused request costs its sender nothing, so only so many leave a row. The repeat of any other is judged afresh. */
+async function mayKeepRefusal({ db, now }: Context, memberId: string): Promise<boolean> {
+  const isRecent = and(eq(idempotencyKeys.memberId, memberId), gt(idempotencyKeys.createdAt, addMs(now(), -DAY_MS)));
+  return (await db.$count(idempotencyKeys, and(isRecent, sql`${idempotencyKeys.answer} ? 'refusal'`))) < REFUSALS_KEPT_PER_DAY;
+}
+
 async function firstOutcome(ctx: Context, memberId: string, key: string, request: unknown, work: (tx: Database) => Promise<unknown>) {
   const requestHash = sha256(JSON.stringify(hashable(request)));
 
@@ -77,7 +85,9 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
       return outcome;
     });
 
-  return attempt(work).catch((error: unknown) => (isFinal(error) ? attempt(async () => error) : Promise.reject(error)));
+  return attempt(work).catch(async (error: unknown) =>
+    isFinal(error) && (await mayKeepRefusal(ctx, memberId)) ? attempt(async () => error) : Promise.reject(error)
+  );
 }
 
 export async function runIdempotently<Value>(

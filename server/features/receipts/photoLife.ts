@@ -1,0 +1,45 @@
+import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { addMs, DAY_MS } from '../../../domain/common/time';
+import type { Context } from '../../platform/context/Context';
+import type { Database } from '../../platform/database/Database';
+import { removeImages } from '../../platform/media/removeImages';
+import { detachPhotos } from '../tills/examples';
+import { receipts, receiptTranscripts } from './tables';
+
+const BATCH_SIZE = 500;
+
+/** An undecided claim's photo never is. */
+function isPastItsLife({ now, programme: { photoDays } }: Context) {
+  const endedAt = sql`coalesce(${receipts.reversedAt}, ${receipts.decidedAt})`;
+  const endedOver = (days: number) => lt(endedAt, addMs(now(), -days * DAY_MS).toISOString());
+  return and(
+    isNotNull(receipts.imageKey),
+    or(
+      and(eq(receipts.isRefused, true), endedOver(photoDays.refused)),
+      and(eq(receipts.isRefused, false), eq(receipts.status, 'rejected'), endedOver(photoDays.rejected)),
+      and(inArray(receipts.status, ['approved', 'auto_approved']), endedOver(photoDays.approved))
+    )
+  );
+}
+
+async function removePhotosOf(tx: Database, ctx: Context, ids: string[]): Promise<void> {
+  const stillDue = await tx
+    .select({ key: receipts.imageKey })
+    .from(receipts)
+    .where(and(inArray(receipts.id, ids), isPastItsLife(ctx)))
+    .for('update', { skipLocked: true });
+  const keys = stillDue.flatMap(({ key }) => key ?? []);
+  // Before the commit: a crash in between would otherwise leave files that nothing points to.
+  const gone = await removeImages(ctx, keys);
+  const hadOne = inArray(receipts.imageKey, gone);
+  await tx
+    .delete(receiptTranscripts)
+    .where(inArray(receiptTranscripts.receiptId, tx.select({ id: receipts.id }).from(receipts).where(hadOne)));
+  await tx.update(receipts).set({ imageKey: null }).where(hadOne);
+  await detachPhotos(tx, gone);
+}
+
+export async function removeOldPhotos(ctx: Context): Promise<void> {
+  const due = (await ctx.db.select({ id: receipts.id }).from(receipts).where(isPastItsLife(ctx))).map(({ id }) => id);
+  while (due.length > 0) await ctx.db.transaction(tx => removePhotosOf(tx, ctx, due.splice(-BATCH_SIZE)));
+}
