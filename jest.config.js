@@ -1,5 +1,6 @@
 const inNode = {
   testEnvironment: 'node',
+  runtime: '<rootDir>/tests/setup/SharingRuntime.js',
   transform: { '\\.tsx?$': '<rootDir>/tests/setup/esbuildTransform.js' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // Looking up a global is slow in Jest's sandbox, and PGlite, Drizzle and the reader use these in their tightest loops.

@@ -37,21 +37,23 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
   }
 
   function add(route: Endpoint | DocumentEndpoint, options: Pick<RouteOptions, 'handler' | 'attachValidation'>): void {
+    const declared: RouteOptions = {
+      ...options,
+      method: route.method,
+      url: route.path,
+      schema: schemaOf(route),
+      // Before the body is read, so that a stranger's upload costs nothing.
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        callers.set(request, await authorize(ctx, identify, route, request));
+        if (route.hasImage) await limitUploads(request, reply);
+      },
+    };
+    if (!route.hasImage && !route.isForm) return void app.route(declared);
+    // A scope keeps the body parser to this route. Each one slows the start.
     void app.register(async scope => {
-      if (route.hasImage) await acceptImageForms(scope);
-      if (route.isForm) await scope.register(formbody);
-      scope.route({
-        ...options,
-        method: route.method,
-        url: route.path,
-        schema: schemaOf(route),
-        // Before the body is read, so that a stranger's upload costs nothing.
-        onRequest: async (request, reply) => {
-          reply.header('cache-control', 'no-store');
-          callers.set(request, await authorize(ctx, identify, route, request));
-          if (route.hasImage) await limitUploads(request, reply);
-        },
-      });
+      await (route.hasImage ? acceptImageForms(scope) : scope.register(formbody));
+      scope.route(declared);
     });
   }
 

@@ -1,0 +1,48 @@
+const { readFileSync } = require('node:fs');
+const { createRequire, isBuiltin } = require('node:module');
+const { join } = require('node:path');
+const { default: Runtime } = require('jest-runtime');
+const { dependencies } = require('../../package.json');
+
+const PACKAGES = [...Object.keys(dependencies), 'playwright-core'].map(name => `node_modules/${name}`);
+const SHARED = ['domain', 'reader', 'server', 'locales/server', ...PACKAGES].map(folder => join(__dirname, '../..', folder, '/'));
+const NEEDS_SANDBOX = /jest\.(mock|useFakeTimers)\(/;
+
+const sourceMaps = new Map();
+let current;
+
+require.extensions['.ts'] = (module, file) => module._compile(current.transformFile(file), file);
+
+/**
+ * Jest loads every module anew for each test file, which here costs more than most files' tests. This runtime loads the server
+ * and its packages once for each worker, outside the sandbox, so that they stay compiled. A file that mocks modules or timers shares nothing.
+ */
+module.exports = class SharingRuntime extends Runtime {
+  constructor(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig) {
+    super(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig);
+    current = this;
+    this.isSharing = !process.env.NOSHARE && !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
+    // So that `instanceof` agrees on both sides.
+    if (this.isSharing) Object.assign(environment.global, { Date, Error, Map, Set, Float32Array });
+  }
+
+  requireModule(from, name, options, isActual) {
+    if (this.isSharing && name && !options?.isInternalModule && !isBuiltin(name)) {
+      const load = createRequire(from);
+      const file = load.resolve(name);
+      if (SHARED.some(folder => file.startsWith(folder))) return load(file);
+    }
+    return super.requireModule(from, name, options, isActual);
+  }
+
+  /** A shared module outlives the runtime that transformed it, and a stack trace still needs its map. */
+  getSourceMaps() {
+    for (const [file, map] of super.getSourceMaps()) sourceMaps.set(file, map);
+    return sourceMaps;
+  }
+
+  teardown() {
+    this.getSourceMaps();
+    super.teardown();
+  }
+};
