@@ -15,4 +15,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, font ? join(__dirname, 'dist/fonts', font.replace('.ttf', '.woff2')) : name, platform);
 };
 
+if (process.env.npm_lifecycle_event === 'bundle:phones') config.transformerPath = require.resolve('./scripts/transformOnce');
+
 module.exports = config;
