@@ -9,9 +9,9 @@ const SHARED = ['domain', 'reader', 'server', 'locales/server', ...PACKAGES].map
 const NEEDS_SANDBOX = /jest\.(mock|useFakeTimers)\(/;
 
 const sourceMaps = new Map();
-let current;
 
-require.extensions['.ts'] = (module, file) => module._compile(current.transformFile(file), file);
+/** Node's loader outlives every runtime, so it asks the latest. */
+const loadTypeScriptWith = runtime => (require.extensions['.ts'] = (module, file) => module._compile(runtime.transformFile(file), file));
 
 /**
  * Jest loads every module anew for each test file, which here costs more than most files' tests. This runtime loads the server
@@ -20,7 +20,7 @@ require.extensions['.ts'] = (module, file) => module._compile(current.transformF
 module.exports = class SharingRuntime extends Runtime {
   constructor(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig) {
     super(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig);
-    current = this;
+    loadTypeScriptWith(this);
     this.isSharing = !process.env.NOSHARE && !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
     // So that `instanceof` agrees on both sides.
     if (this.isSharing) Object.assign(environment.global, { Date, Error, Map, Set, Float32Array });
