@@ -1,28 +1,12 @@
 // Entry point of the npm scripts. It uses Node alone, so that it works in a fresh clone.
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { install } from './install.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const [task, ...args] = process.argv.slice(2);
-
-/** Reports on stderr, as builds do, which keeps a command's own output clean. */
-function install() {
-  // No package needs its install script, and onnxruntime's would download GPU files.
-  const npmArgs = [
-    'ci',
-    '--include=dev',
-    '--ignore-scripts',
-    '--global=false',
-    '--dry-run=false',
-    '--no-audit',
-    '--no-fund',
-    `--prefix=${root}`,
-  ];
-  const { status } = spawnSync(process.execPath, [process.env.npm_execpath, ...npmArgs], { cwd: root, stdio: ['ignore', 2, 2] });
-  if (status !== 0) process.exit(status ?? 1);
-}
 
 function handOver(nodeArgs, cwd) {
   const child = spawn(process.execPath, nodeArgs, { cwd, stdio: 'inherit' });
@@ -51,5 +35,5 @@ const tasks = {
   },
 };
 
-if (!existsSync(join(root, 'node_modules/expo')) || !existsSync(join(root, 'node_modules/.package-lock.json'))) install();
+if (!existsSync(join(root, 'node_modules/expo')) || !existsSync(join(root, 'node_modules/.package-lock.json'))) install(root);
 await tasks[task]();

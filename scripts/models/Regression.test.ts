@@ -1,8 +1,5 @@
-import { loadOnnxRuntime } from '../../tests/receipts/onnxRuntime';
 import { momentsOf } from './activations';
 import { Regression } from './Regression';
-
-loadOnnxRuntime();
 
 const SAMPLES = 200;
 const NO_RIDGE = 1e-6;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { drawReceipt } from '../../server/demo/drawReceipt';
-import { loadOnnxRuntime } from '../../tests/receipts/onnxRuntime';
+import { loadRuntime } from '../../server/platform/reading/runtime';
 import { deriveDetector } from './detector';
 import { PACKAGED, readDictionary } from './packaged';
 import { asciiClasses, deriveRecognizer } from './recognizer';
@@ -9,7 +9,6 @@ import { asciiClasses, deriveRecognizer } from './recognizer';
 /** Folding reorders float operations, which moves only the last digits. */
 const ROUNDING = 1e-3;
 
-const { InferenceSession, Tensor } = loadOnnxRuntime();
 const classes = asciiClasses(readDictionary());
 const photo = drawReceipt({
   tenantName: 'Toko Kenari',
@@ -25,6 +24,7 @@ const HEADING = { left: 320, top: 177, width: 392, height: 64 };
 async function run(model: Uint8Array, image: sharp.Sharp, width: number, height: number, channels = 1) {
   const grey = await image.resize(width, height, { fit: 'fill' }).extractChannel('green').raw().toBuffer();
   const planes = Float32Array.from({ length: channels * grey.length }, (_, i) => grey[i % grey.length]! / 127.5 - 1);
+  const { InferenceSession, Tensor } = await loadRuntime();
   const session = await InferenceSession.create(model, { intraOpNumThreads: 1 });
   const { data, dims } = Object.values(await session.run({ x: new Tensor('float32', planes, [1, channels, height, width]) }))[0]!;
   await session.release();

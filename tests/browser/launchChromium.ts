@@ -16,6 +16,8 @@ async function featuresOffSwitch(): Promise<string> {
   return [playwrights, ...UNSEEN_FEATURES].join(',');
 }
 
+let featuresOff: Promise<string> | undefined;
+
 const fakeCamera = (file: string) => [
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
@@ -23,6 +25,10 @@ const fakeCamera = (file: string) => [
 ];
 
 export async function launchChromium(cameraFile?: string): Promise<Browser> {
-  const args = [await featuresOffSwitch(), `--js-flags=${WASM_FLAGS.join(' ')}`, ...(cameraFile ? fakeCamera(cameraFile) : [])];
+  const args = [
+    await (featuresOff ??= featuresOffSwitch()),
+    `--js-flags=${WASM_FLAGS.join(' ')}`,
+    ...(cameraFile ? fakeCamera(cameraFile) : []),
+  ];
   return chromium.launch({ executablePath, args });
 }

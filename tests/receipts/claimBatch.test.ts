@@ -2,7 +2,6 @@ import { scanPhoto } from '../../reader/readPhoto';
 import { ClaimBatch } from '../../server/commands/cli/ClaimBatch';
 import type { ClaimLine } from '../../server/commands/cli/claimsFile';
 import { decodePhoto, loadEngine } from '../../server/platform/reading/localReader';
-import { loadOnnxRuntime } from './onnxRuntime';
 import { tillPhoto } from './tillPhoto';
 import { claimAt, SENJA } from './tills';
 
@@ -26,7 +25,6 @@ test('each line is checked against its own examples and neighbours, and each fil
     lineFor(4, { file: 'missing' }),
   ];
 
-  loadOnnxRuntime();
   const engine = await loadEngine(1);
   const opened: string[] = [];
   const batch = new ClaimBatch(lines, async file => {

@@ -3,7 +3,6 @@ import type { Engine } from '../../reader/pixels/engine';
 import { prefillFromPhoto } from '../../reader/readPhoto';
 import { decodePhoto, loadEngine } from '../../server/platform/reading/localReader';
 import { startReaderPool } from '../../server/platform/reading/readerPool';
-import { loadOnnxRuntime } from './onnxRuntime';
 
 /** The real reader for one test file. Checks go to a reader process built in dist/, as the server's do. */
 export function useReader() {
@@ -13,7 +12,6 @@ export function useReader() {
   return {
     check: pool.check,
     async prefill(photo: Buffer, tenants: KnownTenant[]) {
-      loadOnnxRuntime();
       engine ??= await loadEngine(1);
       return prefillFromPhoto(engine, (await decodePhoto(photo))!, tenants);
     },

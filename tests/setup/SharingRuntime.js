@@ -5,7 +5,8 @@ const { default: Runtime } = require('jest-runtime');
 const { dependencies } = require('../../package.json');
 
 const PACKAGES = [...Object.keys(dependencies), 'playwright-core'].map(name => `node_modules/${name}`);
-const SHARED = ['domain', 'reader', 'server', 'locales/server', ...PACKAGES].map(folder => join(__dirname, '../..', folder, '/'));
+const FOLDERS = ['domain', 'reader', 'server', 'locales/server', ...PACKAGES];
+const SHARED = [...FOLDERS.map(folder => `${folder}/`), 'tests/browser/launchChromium.ts'].map(path => join(__dirname, '../..', path));
 const NEEDS_SANDBOX = /jest\.(mock|useFakeTimers)\(/;
 
 const sourceMaps = new Map();
@@ -21,7 +22,7 @@ module.exports = class SharingRuntime extends Runtime {
   constructor(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig) {
     super(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig);
     loadTypeScriptWith(this);
-    this.isSharing = !process.env.NOSHARE && !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
+    this.isSharing = !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
     // So that `instanceof` agrees on both sides.
     if (this.isSharing) Object.assign(environment.global, { Date, Error, Map, Set, Float32Array });
   }
@@ -30,7 +31,7 @@ module.exports = class SharingRuntime extends Runtime {
     if (this.isSharing && name && !options?.isInternalModule && !isBuiltin(name)) {
       const load = createRequire(from);
       const file = load.resolve(name);
-      if (SHARED.some(folder => file.startsWith(folder))) return load(file);
+      if (SHARED.some(path => file.startsWith(path))) return load(file);
     }
     return super.requireModule(from, name, options, isActual);
   }
