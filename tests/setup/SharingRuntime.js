@@ -24,7 +24,7 @@ module.exports = class SharingRuntime extends Runtime {
     loadTypeScriptWith(this);
     this.isSharing = !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
     // So that `instanceof` agrees on both sides.
-    if (this.isSharing) Object.assign(environment.global, { Date, Error, Map, Set, Float32Array });
+    if (this.isSharing) Object.assign(environment.global, { Array, Date, Error, Float32Array, Map, RangeError, Set, TypeError });
   }
 
   requireModule(from, name, options, isActual) {
