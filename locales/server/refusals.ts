@@ -21,6 +21,8 @@ const en = {
     `someone else has just changed the ${labelsOf('en', fields)}. What you typed is kept, so check it and save again` +
     (contested.length > 0 ? `, which replaces their ${labelsOf('en', contested)}` : ''),
   too_many_requests: (minutes: number) => `too many requests, try again in ${minutes} min`,
+  'too_many_requests.network': (minutes: number) =>
+    `too many codes were asked for on this network, use another one or try again in ${minutes} min`,
   busy: 'the server is busy, please try again shortly',
   unavailable: 'the server could not complete this, please try again shortly',
   database_down: 'the database does not answer',
@@ -34,9 +36,12 @@ const en = {
 
   'invalid_contact.email': 'that is not a valid e-mail address',
   'invalid_contact.phone': 'that is not a valid phone number',
+  'invalid_contact.mobile': 'that is not a mobile number, so it cannot get an SMS',
   'invalid_contact.either': 'give either an e-mail address or a phone number',
   'channel_unavailable.email': 'codes cannot be sent by e-mail, please use your phone number',
   'channel_unavailable.phone': 'codes cannot be sent by SMS, please use your e-mail address',
+  'channel_unavailable.country': 'codes are not sent by SMS to this country, please use another number or an e-mail address',
+  sms_budget_spent: 'no more codes can be sent by SMS today, please use an e-mail address or try again tomorrow',
   code_not_sent: 'the code could not be sent, please try again',
   wrong_code: 'wrong code, please try again',
   code_expired: 'this code is no longer valid, ask for a new one',
@@ -129,6 +134,8 @@ const id: typeof en = {
     `orang lain baru saja mengubah ${labelsOf('id', fields)}. Isian Anda tetap ada, periksa lalu simpan lagi` +
     (contested.length > 0 ? `, dan itu akan menimpa ${labelsOf('id', contested)} darinya` : ''),
   too_many_requests: minutes => `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,
+  'too_many_requests.network': minutes =>
+    `terlalu banyak kode diminta dari jaringan ini, gunakan jaringan lain atau coba lagi dalam ${minutes} menit`,
   busy: 'server sedang sibuk, coba lagi sebentar lagi',
   unavailable: 'server belum dapat menyelesaikan permintaan ini, coba lagi sebentar lagi',
   database_down: 'basis data tidak merespons',
@@ -142,9 +149,12 @@ const id: typeof en = {
 
   'invalid_contact.email': 'alamat email tidak valid',
   'invalid_contact.phone': 'nomor telepon tidak valid',
+  'invalid_contact.mobile': 'itu bukan nomor ponsel, jadi tidak dapat menerima SMS',
   'invalid_contact.either': 'isi salah satu: alamat email atau nomor telepon',
   'channel_unavailable.email': 'kode tidak dapat dikirim lewat email, gunakan nomor telepon',
   'channel_unavailable.phone': 'kode tidak dapat dikirim lewat SMS, gunakan alamat email',
+  'channel_unavailable.country': 'kode tidak dikirim lewat SMS ke negara ini, gunakan nomor lain atau alamat email',
+  sms_budget_spent: 'kode tidak dapat dikirim lagi lewat SMS hari ini, gunakan alamat email atau coba lagi besok',
   code_not_sent: 'kode gagal dikirim, silakan coba lagi',
   wrong_code: 'kode salah, silakan coba lagi',
   code_expired: 'kode ini sudah tidak berlaku, minta kode baru',

@@ -23,6 +23,7 @@ test.each([
   [{ RUPIAH_PER_POINT: '100000' }, /^MIN_TOTAL_IDR must be at least RUPIAH_PER_POINT/],
   [{ MIN_TOTAL_IDR: '20000000' }, /^REVIEW_CEILING_IDR must be at least MIN_TOTAL_IDR/],
   [{ GOLD_POINTS: '5000' }, /^PLATINUM_POINTS must be more than GOLD_POINTS/],
+  [{ SMS_COUNTRIES: 'ID,+65' }, /^SMS_COUNTRIES must be two-letter country codes/],
 ])('%j is refused by its name', (variables, message) => {
   expect(() => parseSettings(variables)).toThrow(message);
 });

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { DEFAULT_ALLOWANCE, DEFAULT_SPOT_CHECK_PERCENT } from '../../domain/claims/allowance';
 import { DEFAULT_PHOTO_DAYS, DEFAULT_REVIEW_CEILING_IDR, MAX_TOTAL_IDR } from '../../domain/claims/claim';
@@ -37,6 +38,13 @@ const settingsSchema = z
     MAIL_FROM: z.string().includes('@', { error: 'must be an e-mail address' }).optional(),
     SMS_GATEWAY_URL: address(/^https?$/, 'https://sms.example.com/send').optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
+    SMS_COUNTRIES: z
+      .string()
+      .transform(list => list.split(',').map(country => country.trim().toUpperCase()))
+      .refine(countries => countries.every(country => isSupportedCountry(country)), 'must be two-letter country codes like ID,SG')
+      .default(['ID']),
+    SMS_PER_DAY: wholeNumber(1, 10_000_000).default(4_000),
+    SMS_MEMBER_PERCENT: wholeNumber(0, 100).default(50),
     EXTRA_REDIRECT_URIS: z
       .string()
       .transform(list => list.split(',').map(uri => uri.trim()))

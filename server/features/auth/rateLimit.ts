@@ -1,8 +1,8 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import { single } from '../../platform/database/Database';
-import { refusal } from '../../platform/refusals/Refusal';
+import { type Database, single } from '../../platform/database/Database';
+import { type Refusal, refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
 import { rateCounters } from './tables';
 
@@ -10,19 +10,22 @@ export interface RateLimit {
   key: string;
   max: number;
   windowMs: number;
+  /** In place of the plain "too many requests". */
+  refuse?(waitMinutes: number): Refusal;
 }
 
-const tooManyRequests = (waitMs: number) =>
-  refusal(429, 'too_many_requests', Math.ceil(waitMs / MINUTE_MS)).with({ retryAfterSeconds: Math.ceil(waitMs / 1000) });
+const tooManyRequests = (waitMinutes: number) => refusal(429, 'too_many_requests', waitMinutes);
 
-/** Counts one request, and refuses it when it is over the limit. */
-export async function countAgainst(ctx: Context, { key, max, windowMs }: RateLimit): Promise<void> {
-  const now = ctx.now();
+/** What a limit's count is stored under. */
+export const counterOf = ({ key }: RateLimit) => sha256(key);
+
+async function countOne(tx: Database, now: Date, limit: RateLimit): Promise<void> {
+  const { max, windowMs, refuse = tooManyRequests } = limit;
   const isOver = sql`${rateCounters.resetsAt} <= ${now.toISOString()}`;
   const { count, resetsAt } = single(
-    await ctx.db
+    await tx
       .insert(rateCounters)
-      .values({ keyHash: sha256(key), count: 1, resetsAt: addMs(now, windowMs) })
+      .values({ keyHash: counterOf(limit), count: 1, resetsAt: addMs(now, windowMs) })
       .onConflictDoUpdate({
         target: rateCounters.keyHash,
         set: {
@@ -32,23 +35,25 @@ export async function countAgainst(ctx: Context, { key, max, windowMs }: RateLim
       })
       .returning()
   );
-  if (count > max) throw tooManyRequests(resetsAt.getTime() - now.getTime());
+  const waitMs = resetsAt.getTime() - now.getTime();
+  if (count > max) throw refuse(Math.ceil(waitMs / MINUTE_MS)).with({ retryAfterSeconds: Math.ceil(waitMs / 1000) });
 }
 
-const countersOf = (limits: RateLimit[]) =>
-  inArray(
-    rateCounters.keyHash,
-    limits.map(({ key }) => sha256(key))
-  );
+/**
+ * Counts one request against all of the limits, or refuses it and counts it against none, so that a refused flood uses up nothing that
+ * others share. Give them from the narrowest to the widest, which is the order of their locks.
+ */
+export const countAgainst = (ctx: Context, ...limits: RateLimit[]): Promise<void> =>
+  ctx.db.transaction(async tx => {
+    for (const limit of limits) await countOne(tx, ctx.now(), limit);
+  });
 
-/** Takes back a request that failed through no fault of the caller. */
-export async function uncount(ctx: Context, limits: RateLimit[]): Promise<void> {
-  await ctx.db
-    .update(rateCounters)
-    .set({ count: sql`${rateCounters.count} - 1` })
-    .where(countersOf(limits));
+/** Takes back one request. Like `resetCounts` it locks one row at a time, so it can't deadlock with a count. */
+export async function uncount(ctx: Context, counters: string[]): Promise<void> {
+  const oneLess = { count: sql`greatest(${rateCounters.count} - 1, 0)` };
+  for (const counter of counters) await ctx.db.update(rateCounters).set(oneLess).where(eq(rateCounters.keyHash, counter));
 }
 
 export async function resetCounts(ctx: Context, limits: RateLimit[]): Promise<void> {
-  await ctx.db.delete(rateCounters).where(countersOf(limits));
+  for (const limit of limits) await ctx.db.delete(rateCounters).where(eq(rateCounters.keyHash, counterOf(limit)));
 }

@@ -4,7 +4,9 @@ import { clientOf } from '../../../tests/api/client';
 import { setUpServer } from '../../../tests/api/testServer';
 import { rowsOf } from '../../platform/database/Database';
 import { printedDelivery } from '../../platform/delivery/codeDelivery';
+import { networkOf } from '../../platform/http/network';
 import { sha256 } from '../../platform/secrets';
+import { rateCounters } from './tables';
 
 const server = setUpServer();
 let lastCode = '';
@@ -20,8 +22,19 @@ const wrongCode = () => (lastCode === '000000' ? '000001' : '000000');
 
 describe('one-time codes', () => {
   test.each([
-    ['phone', ['081234567890', '+62 812-3456-7890', '6281234567890', ' (0812) 3456 7890 '], '+6281234567890'],
-    ['email', ['ani@example.org', ' ANI@Example.ORG '], 'ani@example.org'],
+    [
+      'phone',
+      [
+        '081234567890',
+        '+62 812-3456-7890',
+        '6281234567890',
+        ' (0812) 3456 7890 ',
+        '\u202a+62 812\u20113456\u20117890\u202c',
+        '\u200e \u20660812\u00a03456 7890\u2069',
+      ],
+      '+6281234567890',
+    ],
+    ['email', ['ani@example.org', ' ANI@Example.ORG ', '\u200eani@example.org\u200f'], 'ani@example.org'],
   ])('every spelling of one %s is one member', async (channel, spellings, stored) => {
     const sessions = [];
     for (const spelling of spellings) sessions.push(await signIn({ [channel]: spelling }));
@@ -80,6 +93,92 @@ describe('one-time codes', () => {
     expect(stored.filter(({ hash }) => hash.includes(token) || hash.includes(lastCode))).toEqual([]);
     expect(stored).toContainEqual({ hash: sha256(token) });
   });
+});
+
+describe('codes by SMS', () => {
+  let numbers = 0;
+  const newNumber = () => `+62813${String(++numbers).padStart(8, '0')}`;
+  async function memberNumber(phone = newNumber()): Promise<string> {
+    await server.addMember({ phone });
+    return phone;
+  }
+  const ask = async (phone: string, remoteAddress = '192.0.2.1') =>
+    (await server.app.inject({ method: 'POST', url: '/auth/otp/request', payload: { phone }, remoteAddress })).json();
+  const outcome = async (phone: string, from?: string): Promise<string> => (await ask(phone, from)).code ?? 'sent';
+  const sentOf = async (count: number, one: (n: number) => Promise<string>) =>
+    (await Promise.all(Array.from({ length: count }, (_, n) => one(n)))).filter(code => code === 'sent').length;
+
+  beforeEach(() => server.ctx.db.delete(rateCounters));
+  afterEach(() => server.changeSettings({}));
+
+  test.each([
+    ['a landline', '021 555 1234', 'invalid_contact'],
+    ['a premium number', '+62 809 123 4567', 'invalid_contact'],
+    ['a toll-free number', '+62 800 123 4567', 'invalid_contact'],
+    ['a satellite phone', '+881 6 1234 5678', 'invalid_contact'],
+    ["another country's mobile", '+65 8123 4567', 'channel_unavailable'],
+  ])('are not sent to %s, for signing in or as a new address', async (_kind, phone, code) => {
+    lastCode = 'none';
+    const change = await (await server.addMember()).post('/me/contact/request', { phone });
+    expect([await outcome(phone), change.body.code, lastCode]).toEqual([code, code, 'none']);
+  });
+
+  test("go to an allowed country's mobiles, and to any number that is on an account", async () => {
+    await server.changeSettings({ SMS_COUNTRIES: 'id, sg' });
+    await server.addMember({ phone: '+60123456780', deletionRequestedAt: server.now });
+    const phones = ['+6581234567', await memberNumber('+60123456789'), await memberNumber('+62215551235'), '+60123456780', '+6561234567'];
+    expect(await Promise.all(phones.map(phone => outcome(phone)))).toEqual([
+      'sent',
+      'sent',
+      'sent',
+      'channel_unavailable',
+      'invalid_contact',
+    ]);
+  });
+
+  test('stop at the daily budget in a rush from many networks, half of which is kept for members', async () => {
+    await server.changeSettings({ SMS_PER_DAY: '10' });
+    expect(await sentOf(12, n => outcome(newNumber(), `192.0.2.${n}`))).toBe(5);
+    expect(await ask(newNumber())).toMatchObject({ code: 'sms_budget_spent', retryAfterSeconds: 12 * 3_600 });
+    expect(await sentOf(12, async () => outcome(await memberNumber()))).toBe(5);
+    expect((await requestCode({ email: 'instead@example.org' })).status).toBe(200);
+    server.now = addMs(server.now, DAY_MS / 2);
+    expect(await outcome(newNumber())).toBe('sent');
+  });
+
+  test("a flood from one /64 stops at its share, and leaves that network's members and other networks alone", async () => {
+    await server.changeSettings({ SMS_PER_DAY: '400' });
+    const first = { ...(await ask(newNumber(), '2001:db8::1')), code: lastCode };
+    expect(await sentOf(110, n => outcome(newNumber(), `2001:db8::${n}:1`))).toBe(99);
+    expect([await outcome(await memberNumber(), '2001:db8::1'), await outcome(newNumber(), '2001:db8:0:1::1')]).toEqual(['sent', 'sent']);
+
+    // An honest crowd uses its codes, and each makes room for the next.
+    await verify(first.requestId, first.code);
+    expect(await sentOf(2, () => outcome(newNumber(), '2001:db8::2'))).toBe(1);
+  });
+
+  test('one number gets 20 a day, however many of them it uses', async () => {
+    const phone = newNumber();
+    for (let n = 0; n < 20; n++) expect(await signIn({ phone })).toHaveProperty('token');
+    expect(await outcome(phone)).toBe('too_many_requests');
+  });
+
+  test.each([
+    ['refuses costs no budget', 'Error', 'sent'],
+    ['never answers does', 'TimeoutError', 'sms_budget_spent'],
+  ])('one that the gateway %s', async (_case, name, next) => {
+    await server.changeSettings({ SMS_PER_DAY: '2' });
+    jest.spyOn(server.ctx.codes.senders, 'phone').mockRejectedValueOnce(Object.assign(new Error('gateway'), { name }));
+    expect([await outcome(newNumber()), await outcome(newNumber())]).toEqual(['code_not_sent', next]);
+  });
+});
+
+test.each([
+  ['192.0.2.1', '::ffff:192.0.2.1', '192.0.2.2'],
+  ['192.0.2.1', '192.0.2.1:4711', '::ffff:192.0.2.2'],
+  ['2001:db8::1', '[2001:0DB8:0:0:ffff::2]:4711', '2001:db8:0:1::1'],
+])('%s is the same network as %s, and not as %s', (ip, same, other) => {
+  expect([same, other].map(each => networkOf(each) === networkOf(ip))).toEqual([true, false]);
 });
 
 describe('tokens', () => {

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../platform/database/columns';
+import { instant, textList } from '../../platform/database/columns';
 import { members } from '../members/tables';
 
 export const sessions = pgTable(
@@ -26,6 +26,8 @@ export const oneTimeCodes = pgTable(
     codeChallenge: text(),
     codeHash: text().notNull(),
     triesLeft: integer().notNull(),
+    /** The rate counters that using it takes one off. */
+    countedUntilUsed: textList(),
     expiresAt: instant().notNull(),
   },
   table => [index().on(table.address), index().on(table.codeChallenge)]

@@ -16,6 +16,8 @@ export interface Programme {
   photoDays: Record<'refused' | 'rejected' | 'approved', number>;
   correctionsPerClaim: number;
   soloLimits: SoloLimits;
+  /** Where codes are sent by SMS, how many in a day, and the share of those that is kept for existing members. */
+  sms: { countries: string[]; perDay: number; memberPercent: number };
   /** What the books count a point as worth. */
   pointValueIdr: number;
   isDemo: boolean;
@@ -44,6 +46,7 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
   photoDays: { refused: settings.REFUSED_PHOTO_DAYS, rejected: settings.REJECTED_PHOTO_DAYS, approved: settings.APPROVED_PHOTO_DAYS },
   correctionsPerClaim: settings.CORRECTIONS_PER_CLAIM,
   soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
+  sms: { countries: settings.SMS_COUNTRIES, perDay: settings.SMS_PER_DAY, memberPercent: settings.SMS_MEMBER_PERCENT },
   pointValueIdr: settings.POINT_VALUE_IDR,
   isDemo,
 });

@@ -3,6 +3,7 @@ import type { Language } from '../../../domain/common/language';
 import { SIGN_IN_TEXTS } from '../../../locales/server/signIn';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
+import { mailSecurityOf } from './mailSecurity';
 
 const SEND_TIMEOUT_MS = 10_000;
 
@@ -19,7 +20,7 @@ export interface CodeDelivery {
 
 function mailSender(url: string, from: string | undefined): Sender {
   const timeouts = { connectionTimeout: SEND_TIMEOUT_MS, greetingTimeout: SEND_TIMEOUT_MS, socketTimeout: SEND_TIMEOUT_MS };
-  const transport = createTransport({ url, ...timeouts });
+  const transport = createTransport({ url, ...timeouts, ...mailSecurityOf(url) });
   return async (to, code, language) => {
     await transport.sendMail({ from, to, subject: SIGN_IN_TEXTS[language].subject, text: SIGN_IN_TEXTS[language].message(code) });
   };

@@ -1,0 +1,1 @@
+ALTER TABLE "one_time_codes" ADD COLUMN "counted_until_used" text[] DEFAULT '{}' NOT NULL;
