@@ -1,28 +1,40 @@
+// Expo compiles this file alone, and tsx what it imports.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 import english from './locales/en/system.json';
+import { readBrand } from './scripts/readBrand';
 
-const APP_ID = 'id.mallloyalty.app';
-const BLUE = '#1976D2';
-const ICON = './assets/icon.png';
-const MARK = './assets/icon-foreground.png';
+const { name, appId, linkScheme, appleTeamId, androidCertificates, colors, logo } = readBrand();
+
+// A poster's link opens the app once the server vouches for this build, which takes the store's identities.
+const linkHost = /^https:\/\/([^/:]+)\/*$/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
+const iosLinks = linkHost && appleTeamId ? [`applinks:${linkHost}`] : undefined;
+const androidLinks = linkHost && androidCertificates.length > 0 ? [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }] : [];
 
 const prompts = english.ios;
 const cameraPermission = prompts.NSCameraUsageDescription;
 
 const config: ExpoConfig = {
-  name: 'Mall Loyalty',
-  slug: 'mall-loyalty',
+  name,
+  slug: linkScheme,
   version: '0.1.0',
-  scheme: 'mallloyalty',
+  scheme: linkScheme,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: ICON,
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleLocalizations: ['en', 'id'] } },
+  icon: logo.icon,
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: appleTeamId ?? undefined,
+    associatedDomains: iosLinks,
+    supportsTablet: true,
+    infoPlist: { CFBundleLocalizations: ['en', 'id'] },
+  },
   locales: { id: './locales/id/system.json' },
   android: {
-    package: APP_ID,
-    adaptiveIcon: { foregroundImage: MARK, backgroundColor: BLUE },
+    package: appId,
+    intentFilters: androidLinks.map(data => ({ action: 'VIEW', autoVerify: true, data, category: ['BROWSABLE', 'DEFAULT'] })),
+    adaptiveIcon: { foregroundImage: logo.mark, backgroundColor: logo.background },
     // Queued receipts and cached vouchers stay on this phone.
     allowBackup: false,
     // The system's photo picker and calendar form need no permission, nor does brightening the app's own window.
@@ -35,13 +47,13 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_SETTINGS',
-    ].map(name => `android.permission.${name}`),
+    ].map(permission => `android.permission.${permission}`),
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     // iOS 27 ends an app at launch unless it has adopted the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
+    ['expo-splash-screen', { image: logo.mark, imageWidth: 200, backgroundColor: logo.background }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { photosPermission: prompts.NSPhotoLibraryUsageDescription, cameraPermission, microphonePermission: false }],
     [
@@ -63,7 +75,7 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
-    ['expo-notifications', { icon: MARK, color: BLUE }],
+    ['expo-notifications', { icon: logo.mark, color: colors.light.primary }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
     'expo-localization',

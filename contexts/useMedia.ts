@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { mediaUrl } from '../services/api/baseUrl';
+import { LOGO_PATH } from '../domain/api/webApp';
+import { baseUrl, mediaUrl } from '../services/api/baseUrl';
 import { openPrivateImage, type ImageAddress } from '../services/media/privateImage';
 import { uploadFromGallery, type UploadKind } from '../services/media/uploadFromGallery';
 import { session } from '../services/session/session';
@@ -26,6 +27,8 @@ export function useMediaSource(key: string | null | undefined, isPrivate: boolea
     return { source: isOpen ? opened.source : null, isMissing: isOpen && !opened.source };
   }, [url, token, opened]);
 }
+
+export const useLogoSource = () => useMemo(() => ({ uri: baseUrl() + LOGO_PATH }), []);
 
 export function useImageUpload(kind: UploadKind, onUploaded: (key: string) => void) {
   const [progress, setProgress] = useState<number | null>(null);

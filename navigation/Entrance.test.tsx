@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import '../locales/i18n';
+import { BRAND } from '../domain/brand/brand';
 import { openLink, startByLink } from '../tests/app/androidLinks';
 import { Entrance } from './Entrance';
 
@@ -41,19 +42,19 @@ const nameMember = (name: string) => settle(() => mockMember.setState({ member: 
 beforeEach(async () => {
   jest.useFakeTimers();
   mockMember.setState({}, true);
-  startByLink('mallloyalty://app/promos/first');
+  startByLink(`${BRAND.linkScheme}://app/promos/first`);
   render(<Entrance />);
   await settle(() => undefined);
 });
 
 test('a link that revives the app opens its screen, and so does one that comes later', async () => {
   expect(screen.getByText('Promo screen first')).toBeVisible();
-  await settle(() => openLink('mallloyalty://app/promos/second'));
+  await settle(() => openLink(`${BRAND.linkScheme}://app/promos/second`));
   expect(screen.getByText('Promo screen second')).toBeVisible();
 });
 
 test('nothing runs behind the first profile form, and the screen that it interrupted continues', async () => {
-  await settle(() => openLink('mallloyalty://signed-in?code=granted'));
+  await settle(() => openLink(`${BRAND.linkScheme}://signed-in?code=granted`));
   await nameMember('');
   expect(screen.getByText('First profile')).toBeVisible();
   expect(screen.queryByText(/screen/, { includeHiddenElements: true })).toBeNull();
@@ -63,7 +64,7 @@ test('nothing runs behind the first profile form, and the screen that it interru
 });
 
 test('a link that was followed is not followed again after the form', async () => {
-  await settle(() => openLink('mallloyalty://app/promos/second'));
+  await settle(() => openLink(`${BRAND.linkScheme}://app/promos/second`));
   await settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await nameMember('');
@@ -71,9 +72,12 @@ test('a link that was followed is not followed again after the form', async () =
   expect(screen.getByText('Home screen')).toBeVisible();
 });
 
-test('a link that comes during the form is followed after it', async () => {
-  await nameMember('');
-  await settle(() => openLink('mallloyalty://app/promos/second'));
-  await nameMember('Ani');
-  expect(screen.getByText('Promo screen second')).toBeVisible();
-});
+test.each([`${BRAND.linkScheme}:/`, 'https://club.example.co.id'])(
+  'a link to %s that comes during the form is followed after it',
+  async start => {
+    await nameMember('');
+    await settle(() => openLink(`${start}/app/promos/second`));
+    await nameMember('Ani');
+    expect(screen.getByText('Promo screen second')).toBeVisible();
+  }
+);

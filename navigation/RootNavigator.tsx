@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { makeStyles, useTheme } from '../contexts/ThemeContext';
+import { BRAND } from '../domain/brand/brand';
 import { fonts, type Theme } from '../utils/theme';
 import { stackRoutes } from './allRoutes';
 import { BackgroundWork } from './BackgroundWork';
@@ -54,7 +55,7 @@ export function RootNavigator({ lastState }: { lastState: RefObject<InitialState
       onStateChange={remember}
       linking={linking}
       theme={navigationTheme(theme)}
-      documentTitle={{ formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}
+      documentTitle={{ formatter: options => [options?.title, BRAND.name].filter(Boolean).join(' · ') }}
     >
       <Stack.Navigator
         screenOptions={({ navigation }) => ({

@@ -1,9 +1,10 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
-import { LINK_SCHEME } from '../domain/api/auth';
+
+const LINK_TO_SCREEN = /^(https:\/\/[^/]+|[^/]+:\/)\/app\//;
 
 /** A link to a screen has come while there was no navigator to follow it. */
-export const isLinkWaiting = () => getLinkingURL()?.startsWith(`${LINK_SCHEME}://app/`) ?? false;
+export const isLinkWaiting = () => LINK_TO_SCREEN.test(getLinkingURL() ?? '');
 
 /**
  * Expo keeps the latest link, where React Native knows only the activity's first and so misses one that revives an app which Android had

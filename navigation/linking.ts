@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { LINK_SCHEME, SIGNED_IN_PATH } from '../domain/api/auth';
+import { SIGNED_IN_PATH } from '../domain/api/auth';
+import { BRAND } from '../domain/brand/brand';
 import { stackRoutes, tabRoutes } from './allRoutes';
 import { linkSource } from './linkSource';
 import type { Route } from './route';
@@ -11,7 +12,8 @@ const pathsOf = (routes: Record<string, Route>) =>
 
 export const linking: LinkingOptions<RootParams> = {
   ...linkSource,
-  prefixes: [`${LINK_SCHEME}://`],
+  // The system hands over the https links of no host but the one in app.config.ts.
+  prefixes: [`${BRAND.linkScheme}://`, 'https://*'],
   filter: url => !url.includes(`/${SIGNED_IN_PATH}`),
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) } },
 };

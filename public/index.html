@@ -3,7 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
-    <title>Mall Loyalty</title>
+    <!-- scripts/buildBrand.ts fills in the brand, and writes the icons and the manifest. -->
+    <title data-brand></title>
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
@@ -41,7 +42,7 @@
     </style>
   </head>
   <body>
-    <noscript>Mall Loyalty needs JavaScript. Mall Loyalty memerlukan JavaScript.</noscript>
+    <noscript>This app needs JavaScript. Aplikasi ini memerlukan JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

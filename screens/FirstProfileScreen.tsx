@@ -26,7 +26,7 @@ export function FirstProfileScreen() {
   );
   return (
     <Screen hasTopInset footer={footer}>
-      <Welcome icon="waving-hand" title={t('account.firstProfile.title')} message={t('account.firstProfile.intro')} />
+      <Welcome title={t('account.firstProfile.title')} message={t('account.firstProfile.intro')} />
       <ProfileFields control={form.control} />
       <Button variant="text" size="small" label={t('account.firstProfile.otherAccount')} onPress={signOut} />
     </Screen>

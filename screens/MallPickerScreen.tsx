@@ -77,7 +77,7 @@ function MallPicker({ welcome, onChosen }: { welcome?: ReactNode; onChosen?: () 
 
 export function FirstMallScreen() {
   const { t } = useTranslation();
-  return <MallPicker welcome={<Welcome icon="local-mall" title={t('account.malls.welcome')} message={t('account.malls.intro')} />} />;
+  return <MallPicker welcome={<Welcome title={t('account.malls.welcome')} message={t('account.malls.intro')} />} />;
 }
 
 export function ChangeMallScreen({ navigation }: ScreenProps<'MallPicker'>) {

@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
-const APP_FOLDERS = ['assets', 'components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
+const APP_FOLDERS = ['components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
 const MODEL_SOURCES = ['scripts/models', 'reader/pixels/photo.ts', 'server/demo/receipt/printRows.ts'];
 
 const runNode = (args, env = {}) =>
@@ -15,6 +15,7 @@ const runNode = (args, env = {}) =>
 const runScript = (script, ...args) => runNode(['--import', 'tsx', script, ...args]);
 
 async function bundleServer() {
+  runScript('scripts/checkBrand.ts');
   const { build } = await import('esbuild');
   const entryPoints = readdirSync(join(root, 'server/commands/entries')).map(entry => join('server/commands/entries', entry));
   await build({
@@ -37,7 +38,7 @@ function exportWebApp() {
 }
 
 const TARGETS = {
-  server: { sources: ['server', 'domain', 'reader', 'locales'], build: bundleServer },
+  server: { sources: ['server', 'domain', 'reader', 'locales', 'brand'], build: bundleServer },
   models: { sources: MODEL_SOURCES, build: () => runScript('scripts/models/build.ts') },
   reading: {
     sources: ['services/reading', 'reader', 'domain', 'scripts/buildReading.ts'],
@@ -58,7 +59,8 @@ const TARGETS = {
     ],
     build: exportWebApp,
   },
-  offline: { sources: ['scripts/buildOffline.ts'], needs: ['reading', 'web'], build: () => runScript('scripts/buildOffline.ts') },
+  brand: { sources: ['brand', 'scripts/buildBrand.ts'], needs: ['web'], build: () => runScript('scripts/buildBrand.ts') },
+  offline: { sources: ['scripts/buildOffline.ts'], needs: ['reading', 'brand'], build: () => runScript('scripts/buildOffline.ts') },
 };
 
 function filesAt(path) {

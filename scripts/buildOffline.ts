@@ -1,6 +1,6 @@
 // Writes the service worker for the web app, the reading worker and the models, as they are built in the folder that it is given.
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { buildSync } from 'esbuild';
 import { isHashedPath, SERVICE_WORKER_PATH } from '../domain/api/webApp';
@@ -15,6 +15,7 @@ const READER_DOWNLOAD = /^\/models\/|^\/reading\/.*\.wasm$/;
 
 const hashOf = (file: string) => createHash('md5').update(readFileSync(file)).digest('hex');
 
+for (const earlier of filesUnder(web)) if (/shell-\w+\.html(\.gz)?$/.test(earlier)) rmSync(earlier);
 // Under its hash, so that a node that still runs another release refuses it instead of answering with its own page.
 const shell = `/_expo/shell-${hashOf(join(web, 'index.html'))}.html`;
 writeServed(join(web, shell), readFileSync(join(web, 'index.html')));

@@ -1,68 +1,7 @@
-const LIGHT_PALETTE = {
-  page: '#F5F5F5',
-  surface: '#FFFFFF',
-  /** Skeletons, tracks and wells on a page or card. */
-  muted: '#EAEAEA',
-  divider: '#E6E6E6',
-  /** The edge of a control, which needs a contrast of 3. */
-  outline: '#8A8A8A',
-  text: '#212121',
-  textSecondary: '#616161',
-  /** A fill. As text on the grey page it is too light: use `info`. */
-  primary: '#1976D2',
-  onPrimary: '#FFFFFF',
-  accent: '#FF9800',
-  onAccent: '#000000',
-  info: '#1565C0',
-  infoSoft: '#E3F2FD',
-  success: '#256B29',
-  successSoft: '#E8F5E9',
-  warning: '#8A4B00',
-  warningSoft: '#FFF3E0',
-  error: '#B00020',
-  errorSoft: '#FFEBEE',
-  neutral: '#595959',
-  neutralSoft: '#EEEEEE',
-  inverse: '#2B2B2B',
-  onInverse: '#FFFFFF',
-  scrim: 'rgba(0, 0, 0, 0.55)',
-  /** The same in both themes: over photos and the camera, and behind QR codes. */
-  white: '#FFFFFF',
-  black: '#000000',
-  transparent: 'transparent',
-};
+import { BRAND } from '../domain/brand/brand';
+import { paletteOf } from '../domain/brand/palette';
 
-export type ColorName = keyof typeof LIGHT_PALETTE;
-
-const DARK_PALETTE: Record<ColorName, string> = {
-  ...LIGHT_PALETTE,
-  page: '#121212',
-  surface: '#1E1E1E',
-  muted: '#2C2C2C',
-  divider: '#333333',
-  outline: '#7A7A7A',
-  text: '#FFFFFF',
-  textSecondary: '#B0B0B0',
-  primary: '#90CAF9',
-  onPrimary: '#000000',
-  accent: '#FFCC80',
-  info: '#90CAF9',
-  infoSoft: '#15293B',
-  success: '#A5D6A7',
-  successSoft: '#1A2E1C',
-  warning: '#FFCC80',
-  warningSoft: '#382A12',
-  error: '#F2A3AE',
-  errorSoft: '#3B1C21',
-  neutral: '#C2C2C2',
-  neutralSoft: '#2C2C2C',
-  inverse: '#EEEEEE',
-  onInverse: '#121212',
-  scrim: 'rgba(0, 0, 0, 0.7)',
-};
-
-/** Each tone is a text colour, and `${tone}Soft` is its ground. */
-export type Tone = 'info' | 'success' | 'warning' | 'error' | 'neutral';
+export type { ColorName, Tone } from '../domain/brand/palette';
 
 export const fonts = { regular: 'PlusJakartaSans-Regular', medium: 'PlusJakartaSans-SemiBold', bold: 'PlusJakartaSans-Bold' };
 
@@ -101,12 +40,12 @@ const tokens = {
 export const lightTheme = {
   ...tokens,
   isDark: false,
-  colors: LIGHT_PALETTE,
+  colors: paletteOf(BRAND.colors, 'light'),
   shadow: { low: '0 1px 3px rgba(0, 0, 0, 0.1)', high: '0 4px 16px rgba(0, 0, 0, 0.2)' },
 };
 export type Theme = typeof lightTheme;
 
-export const darkTheme: Theme = { ...lightTheme, isDark: true, colors: DARK_PALETTE };
+export const darkTheme: Theme = { ...lightTheme, isDark: true, colors: paletteOf(BRAND.colors, 'dark') };
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export type ThemeMode = (typeof THEME_MODES)[number];

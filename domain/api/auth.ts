@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { doneSchema, text } from './schemas';
 
-/** The app's link scheme. The sign-in page returns to `mallloyalty://signed-in`, or to `/signed-in` on the web. */
-export const LINK_SCHEME = 'mallloyalty';
 export { SIGNED_IN_PATH } from './webApp';
 export const AUTHORIZE_PATH = '/auth/authorize';
 export const CODE_LIFE_MINUTES = 10;

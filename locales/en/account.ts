@@ -1,3 +1,5 @@
+import { BRAND } from '../../domain/brand/brand';
+
 export const account = {
   gate: {
     title: 'Sign in to continue',
@@ -13,7 +15,7 @@ export const account = {
     expired: 'You were signed out. Sign in again to carry on.',
   },
   malls: {
-    welcome: 'Welcome to Mall Loyalty',
+    welcome: `Welcome to ${BRAND.name}`,
     intro: 'Choose a mall to see its promos, tenants and events. Your points count in all of them.',
     useLocation: 'Sort by distance',
     locationOff: 'Your location isn’t available, so the malls are in alphabetical order.',

@@ -2,7 +2,6 @@ import { MAX_TOTAL_IDR } from '../../domain/claims/claim';
 import { formatRupiah } from '../../domain/common/money';
 
 export const common = {
-  appName: 'Mall Loyalty',
   retry: 'Retry',
   cancel: 'Cancel',
   close: 'Close',

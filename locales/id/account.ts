@@ -1,3 +1,4 @@
+import { BRAND } from '../../domain/brand/brand';
 import type { account as en } from '../en/account';
 
 export const account: typeof en = {
@@ -15,7 +16,7 @@ export const account: typeof en = {
     expired: 'Sesi Anda berakhir. Masuk lagi untuk melanjutkan.',
   },
   malls: {
-    welcome: 'Selamat datang di Mall Loyalty',
+    welcome: `Selamat datang di ${BRAND.name}`,
     intro: 'Pilih mal untuk melihat promo, tenant, dan acaranya. Poin Anda berlaku di semua mal.',
     useLocation: 'Urutkan dari yang terdekat',
     locationOff: 'Lokasi Anda tidak tersedia, jadi mal diurutkan menurut abjad.',

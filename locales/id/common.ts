@@ -3,7 +3,6 @@ import { formatRupiah } from '../../domain/common/money';
 import type * as en from '../en/common';
 
 export const common: typeof en.common = {
-  appName: 'Mall Loyalty',
   retry: 'Coba lagi',
   cancel: 'Batal',
   close: 'Tutup',

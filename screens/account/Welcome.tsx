@@ -1,13 +1,12 @@
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { Logo } from './Logo';
 
-export function Welcome({ icon, title, message }: { icon: IconName; title: string; message: string }) {
+export function Welcome({ title, message }: { title: string; message: string }) {
   return (
     <Stack gap="sm" style={useStyles().block}>
-      <IconTile name={icon} size={56} />
+      <Logo />
       <Text variant="headline" role="heading">
         {title}
       </Text>

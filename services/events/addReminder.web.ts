@@ -1,10 +1,11 @@
 import ical, { ICalAlarmType } from 'ical-generator';
+import { BRAND } from '../../domain/brand/brand';
 import { REMINDER_MINUTES } from '../../domain/events/event';
 import { type AddReminder, addressOf } from './reminder';
 
 /** Downloads an .ics file, which any calendar opens. */
 export const addReminder: AddReminder = async (event, mall) => {
-  const calendar = ical({ prodId: { company: 'Mall Loyalty', product: 'Events' } });
+  const calendar = ical({ prodId: { company: BRAND.company, product: 'Events' } });
   calendar.createEvent({
     id: `${event.id}@${mall.id}`,
     summary: event.title,

@@ -1,3 +1,4 @@
+import { BRAND } from '../../domain/brand/brand';
 import { setAppState } from '../../tests/app/appState';
 import type AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
@@ -28,7 +29,7 @@ let exchanges: Record<string, string>[];
 let stopWatching: () => void;
 
 const asked = () => new URL(mockBrowser.openBrowserAsync.mock.lastCall[0]).searchParams;
-const returnUrl = (state = asked().get('state')) => `mallloyalty://signed-in?code=granted&state=${state}`;
+const returnUrl = (state = asked().get('state')) => `${BRAND.linkScheme}://signed-in?code=granted&state=${state}`;
 const settled = () => waitFor(() => expect(signInProgress.getState().isSigningIn).toBe(false), { interval: 1 });
 
 const tapIcon = () => undefined;
@@ -118,7 +119,7 @@ test("refuses another sign-in's answer, and still takes its own", async () => {
 });
 
 test('"Back to the app" is no failure, and the next sign-in starts afresh', async () => {
-  await onThePage(() => openLink(`mallloyalty://signed-in?error=access_denied&state=${asked().get('state')}`));
+  await onThePage(() => openLink(`${BRAND.linkScheme}://signed-in?error=access_denied&state=${asked().get('state')}`));
   expect([exchanges, signInProgress.getState()]).toEqual([[], AT_REST]);
   await onThePage(tapIcon);
   expect(asked().has('resume')).toBe(false);

@@ -1,10 +1,11 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../domain/api/auth';
+import { BRAND } from '../../domain/brand/brand';
 import { secretStorage } from '../../repositories/secretStorage';
 import { makeSignInRequest, resumingUrl, type SignInCode, signInCodeFrom, type SignInRequest, stateOf } from './signInRequest';
 
-const REDIRECT_URI = `${LINK_SCHEME}://${SIGNED_IN_PATH}`;
+const REDIRECT_URI = `${BRAND.linkScheme}://${SIGNED_IN_PATH}`;
 const KEY = 'sign-in-request';
 
 /** One link can come twice at once: as the browser's result, and as an event. */

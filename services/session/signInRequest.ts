@@ -1,5 +1,6 @@
 import { AuthRequest } from 'expo-auth-session';
-import { AUTHORIZE_PATH, LINK_SCHEME } from '../../domain/api/auth';
+import { AUTHORIZE_PATH } from '../../domain/api/auth';
+import { BRAND } from '../../domain/brand/brand';
 import { currentLanguage } from '../../locales/i18n';
 import { baseUrl } from '../api/baseUrl';
 
@@ -17,7 +18,12 @@ export interface SignInRequest extends Omit<SignInCode, 'code'> {
 }
 
 export async function makeSignInRequest(redirectUri: string): Promise<SignInRequest> {
-  const request = new AuthRequest({ clientId: LINK_SCHEME, redirectUri, usePKCE: true, extraParams: { ui_locales: currentLanguage() } });
+  const request = new AuthRequest({
+    clientId: BRAND.linkScheme,
+    redirectUri,
+    usePKCE: true,
+    extraParams: { ui_locales: currentLanguage() },
+  });
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint: baseUrl() + AUTHORIZE_PATH });
   return { url, redirectUri, state: request.state, codeVerifier: request.codeVerifier ?? '' };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { AUTHORIZE_PATH, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { BRAND } from '../../domain/brand/brand';
 import { duplicateKey } from '../../domain/claims/claim';
 import { addMs, DAY_MS } from '../../domain/common/time';
 import { issueAuthorizationCode } from '../../server/features/auth/authorization';
@@ -191,7 +192,7 @@ export class Records {
     const newCode = async (from: string) => ({ ...(await caller.post(from, { email: anyAddress() })).body, code: '000000' });
     if (path === '/auth/otp/verify') return newCode('/auth/otp/request');
     if (path === '/me/contact/verify') return newCode('/me/contact/request');
-    const [codeVerifier, redirectUri] = [randomUUID(), `${LINK_SCHEME}://${SIGNED_IN_PATH}`];
+    const [codeVerifier, redirectUri] = [randomUUID(), `${BRAND.linkScheme}://${SIGNED_IN_PATH}`];
     const codeChallenge = sha256(codeVerifier);
     if (path === AUTHORIZE_PATH) return { redirect_uri: redirectUri, code_challenge: codeChallenge, address: anyAddress() };
     if (path !== '/auth/token') return {};

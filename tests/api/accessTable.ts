@@ -58,6 +58,8 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /health': ANYONE,
   'GET /openapi.json': ANYONE,
   'GET /programme': ANYONE,
+  'GET /.well-known/apple-app-site-association': ANYONE,
+  'GET /.well-known/assetlinks.json': ANYONE,
   'GET /auth/authorize': ANYONE,
   'POST /auth/authorize': ANYONE_REDIRECTED,
   'POST /auth/otp/request': ANYONE,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { AUTHORIZE_PATH, SIGNED_IN_PATH } from '../../domain/api/auth';
 import { MAX_IMAGE_BYTES } from '../../domain/api/media';
+import { BRAND } from '../../domain/brand/brand';
 import { MAX_BODY_BYTES } from '../../server/platform/http/errors';
 import { addressOf, asText, type Fields, type Operation, operationsOf } from '../support/openApi';
 import type { Client } from './client';
@@ -146,7 +147,7 @@ test('broken JSON, broken forms and wrong content types give no server error', a
 
 test('the sign-in page takes odd links and forms without a server error', async () => {
   const link = {
-    redirect_uri: `${LINK_SCHEME}://${SIGNED_IN_PATH}`,
+    redirect_uri: `${BRAND.linkScheme}://${SIGNED_IN_PATH}`,
     code_challenge: 'c'.repeat(43),
     code_challenge_method: 'S256',
     request: randomUUID(),

@@ -35,8 +35,8 @@ export class Site {
   private faults: string[] = [];
   private registered = 0;
 
-  async start(command = ['stand-in'], program?: string): Promise<this> {
-    this.server = await RunningProgram.start(command, {}, program);
+  async start(command = ['stand-in'], program?: string, settings: Record<string, string> = {}): Promise<this> {
+    this.server = await RunningProgram.start(command, settings, program);
     this.guest = httpClient(this.server.url);
     return this;
   }

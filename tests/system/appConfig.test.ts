@@ -1,36 +1,37 @@
-import { execFile } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { LINK_SCHEME } from '../../domain/api/auth';
+import { existsSync, readFileSync } from 'node:fs';
 import { devDependencies } from '../../package.json';
-import { packagePath } from '../../server/platform/paths';
+import { OTHER_BRAND, RebrandedProject } from '../support/otherBrand';
 
 const plist: { parse(xml: string): Record<string, unknown> } = require('@expo/plist').default;
 
-const SOURCES = ['app.config.ts', 'package.json', 'assets', 'locales/en/system.json', 'locales/id/system.json'];
+const SOURCES = ['app.config.ts', 'scripts/readBrand.ts', 'domain/brand', 'locales/en/system.json', 'locales/id/system.json'];
 const ANDROID_MANIFEST = 'src/main/AndroidManifest.xml';
+const IOS = 'KenangaKKClub';
 
-// The native projects as a build gets them. Writing them needs no native SDK.
-const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
-const read = (path: string) => readFileSync(join(project, path), 'utf8');
-const infoPlist = () => plist.parse(read('ios/MallLoyalty/Info.plist'));
+// The native projects as a mall's build gets them. Writing them needs no native SDK.
+const project = new RebrandedProject();
+const read = (path: string) => readFileSync(project.pathOf(path), 'utf8');
+const infoPlist = () => plist.parse(read(`ios/${IOS}/Info.plist`));
 const manifest = () => read(`android/app/${ANDROID_MANIFEST}`);
 
 beforeAll(async () => {
-  for (const source of SOURCES) cpSync(packagePath(source), join(project, source), { recursive: true });
-  symlinkSync(packagePath('node_modules'), join(project, 'node_modules'));
-  await promisify(execFile)(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
-    cwd: project,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await project.fill({ copied: SOURCES });
+  const env = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: 'https://club.example/' };
+  await project.runNode(['node_modules/expo/bin/cli', 'prebuild', '--no-install'], env);
 });
-afterAll(() => rmSync(project, { recursive: true }));
+afterAll(project.remove);
+
+test("both have the brand's name, id and colour", () => {
+  expect(infoPlist().CFBundleDisplayName).toBe(OTHER_BRAND.name);
+  expect(read(`ios/${IOS}.xcodeproj/project.pbxproj`)).toContain(OTHER_BRAND.appId);
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/"app_name">Kenanga /);
+  expect(read('android/app/src/main/res/values/colors.xml')).toContain(OTHER_BRAND.logo.background);
+  expect(read('android/app/build.gradle')).toContain(`applicationId '${OTHER_BRAND.appId}'`);
+});
 
 test('the sign-in page can return to the app', () => {
-  expect(infoPlist().CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: expect.arrayContaining([LINK_SCHEME]) });
-  expect(manifest()).toContain(`<data android:scheme="${LINK_SCHEME}"/>`);
+  expect(infoPlist().CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: expect.arrayContaining([OTHER_BRAND.linkScheme]) });
+  expect(manifest()).toContain(`<data android:scheme="${OTHER_BRAND.linkScheme}"/>`);
 });
 
 describe('iOS', () => {
@@ -38,7 +39,7 @@ describe('iOS', () => {
     expect(infoPlist().UIApplicationSceneManifest).toMatchObject({
       UISceneConfigurations: { UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }] },
     });
-    const appDelegate = read('ios/MallLoyalty/AppDelegate.swift');
+    const appDelegate = read(`ios/${IOS}/AppDelegate.swift`);
     expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
     expect(appDelegate).not.toContain('startReactNative');
   });
@@ -54,11 +55,13 @@ describe('iOS', () => {
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
-    expect(read('ios/MallLoyalty/Supporting/id.lproj/InfoPlist.strings').match(/^\w+/gm)?.sort()).toEqual(explained);
+    expect(read(`ios/${IOS}/Supporting/id.lproj/InfoPlist.strings`).match(/^\w+/gm)?.sort()).toEqual(explained);
   });
 
-  test('needs no entitlement, and runs only its own check in the background', () => {
-    expect(plist.parse(read('ios/MallLoyalty/MallLoyalty.entitlements'))).toEqual({});
+  test("needs no entitlement but for its server's links, and runs only its own check in the background", () => {
+    expect(plist.parse(read(`ios/${IOS}/${IOS}.entitlements`))).toEqual({
+      'com.apple.developer.associated-domains': ['applinks:club.example'],
+    });
     expect(infoPlist().UIBackgroundModes).toEqual(['fetch', 'processing']);
   });
 });
@@ -72,7 +75,7 @@ describe('Android', () => {
 
   test("asks only for the camera, a rough location and notifications, once the libraries' manifests are merged in", () => {
     const libraries = Object.keys(devDependencies).map(name => `node_modules/${name}/android/${ANDROID_MANIFEST}`);
-    const all = [manifest(), ...libraries.filter(path => existsSync(join(project, path))).map(read)].flatMap(permissionsIn);
+    const all = [manifest(), ...libraries.filter(path => existsSync(project.pathOf(path))).map(read)].flatMap(permissionsIn);
     const kept = all.filter(({ name }) => !all.some(other => other.name === name && other.isRemoved));
     expect([...new Set(kept.map(({ name }) => name))].sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
@@ -84,6 +87,12 @@ describe('Android', () => {
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
     ]);
+  });
+
+  test("asks to open its server's links to screens", () => {
+    expect(manifest()).toMatch(
+      /autoVerify="true"[^>]*>\s*<action[^>]*>\s*<data android:scheme="https" android:host="club.example" android:pathPrefix="\/app\/"/
+    );
   });
 
   test('keeps its data out of backups, takes links in its one activity, and changes theme without restarting it', () => {

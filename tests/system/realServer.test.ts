@@ -1,40 +1,24 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { relative } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { BRAND } from '../../domain/brand/brand';
 import { packagePath } from '../../server/platform/paths';
+import { Gateways } from '../support/Gateways';
 import { httpClient } from '../support/httpClient';
 import { RunningProgram, runProgram, scratchFolder } from '../support/program';
 
 jest.setTimeout(180_000);
 
 const folder = scratchFolder();
-const mails: string[] = [];
-const texts: { authorization?: string; to: string; message: string }[] = [];
-const mailServer = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  closeTimeout: 100,
-  onData: (stream, _session, done) => void text(stream).then(mail => (mails.push(mail), done())),
-});
-const smsGateway = createServer(async (request, response) => {
-  texts.push({ authorization: request.headers.authorization, ...JSON.parse(await text(request)) });
-  response.end();
-});
+const gateways = new Gateways();
+const { mails, texts, mailServer, smsGateway } = gateways;
 let server: RunningProgram;
 let guest: ReturnType<typeof httpClient>;
 const secrets = ['ani@example.org', '81234567890'];
 
 beforeAll(async () => {
-  await Promise.all([once(mailServer.listen(0, '127.0.0.1'), 'listening'), once(smsGateway.listen(0, '127.0.0.1'), 'listening')]);
   server = await RunningProgram.start(['serve', '--data', folder.path], {
-    SMTP_URL: `smtp://127.0.0.1:${(mailServer.server.address() as AddressInfo).port}`,
+    ...(await gateways.start()),
     MAIL_FROM: 'Mall <no-reply@example.org>',
-    SMS_GATEWAY_URL: `http://127.0.0.1:${(smsGateway.address() as AddressInfo).port}/send`,
     SMS_GATEWAY_TOKEN: 'gateway-secret',
   });
   guest = httpClient(server.url);
@@ -58,6 +42,7 @@ async function signIn(contact: object, delivered: () => string): Promise<number>
 test('sends a code by SMTP', async () => {
   expect(await signIn({ email: 'Ani@Example.org' }, () => mails[0]!)).toBe(200);
   expect(mails[0]).toContain('To: ani@example.org');
+  expect(mails[0]).toContain('From: Mall <no-reply@example.org>');
 });
 
 test('sends a code through the SMS gateway', async () => {
@@ -109,7 +94,7 @@ test.each([
 
 test('shuts down cleanly, having logged JSON with no code, token or address', async () => {
   expect(await server.stop()).toBe(0);
-  const logged = server.output.split('\n').filter(line => line && !line.startsWith('Mall Loyalty'));
+  const logged = server.output.split('\n').filter(line => line && !line.startsWith(BRAND.name));
   expect(logged.map(line => JSON.parse(line))).toContainEqual(expect.objectContaining({ route: '/auth/otp/verify', status: 200 }));
   expect(secrets.filter(secret => server.output.includes(secret))).toEqual([]);
 });

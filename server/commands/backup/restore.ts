@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { getTableName, sql } from 'drizzle-orm';
 import { extract } from 'tar-stream';
+import { BRAND } from '../../../domain/brand/brand';
 import { personKey } from '../../features/members/tables';
 import { tierThresholds } from '../../features/points/tables';
 import { installation } from '../../features/system/tables';
@@ -34,9 +35,9 @@ async function* entriesOf(file: string): AsyncGenerator<{ name: string; content:
 
 function manifestFrom(name: string, content: Buffer, migrations: Migration[]): Manifest {
   const manifest = name === MANIFEST_ENTRY && manifestSchema.safeParse(JSON.parse(content.toString())).data;
-  if (!manifest) throw new OperatorError('This file is not a Mall Loyalty backup. Nothing was restored.');
+  if (!manifest) throw new OperatorError(`This file is not a ${BRAND.name} backup. Nothing was restored.`);
   if (manifest.format > BACKUP_FORMAT || manifest.migrations > migrations.length) {
-    throw new OperatorError('This backup was made by a newer Mall Loyalty. Install that version or a later one.');
+    throw new OperatorError(`This backup was made by a newer ${BRAND.name}. Install that version or a later one.`);
   }
   return manifest;
 }

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { BRAND } from '../../../domain/brand/brand';
 import { version } from '../../../package.json';
 import { OperatorError } from '../../platform/OperatorError';
 import { addBackupCommands } from './backupCommands';
@@ -24,7 +25,7 @@ function endWith(thrown: unknown): never {
 
 /** Each command imports what it needs inside its action, so that the others start without it. */
 export async function runProgram(argv: string[]): Promise<void> {
-  const program = new Command('mall-loyalty').description('The Mall Loyalty server and its tools.').version(version).showHelpAfterError();
+  const program = new Command('mall-loyalty').description(`The ${BRAND.name} server and its tools.`).version(version).showHelpAfterError();
   program.addHelpText(
     'after',
     '\nSettings come from the environment or a .env file; .env.example lists them.\nTo look around first: mall-loyalty serve --demo'

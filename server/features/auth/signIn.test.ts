@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { BRAND } from '../../../domain/brand/brand';
 import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import { clientOf } from '../../../tests/api/client';
 import { setUpServer } from '../../../tests/api/testServer';
@@ -204,7 +205,7 @@ describe('tokens', () => {
 
 describe('the sign-in page', () => {
   const codeVerifier = 'v'.repeat(64);
-  const redirectUri = 'mallloyalty://signed-in';
+  const redirectUri = `${BRAND.linkScheme}://signed-in`;
   const link = (changes = {}) =>
     `/auth/authorize?${new URLSearchParams({ redirect_uri: redirectUri, state: 'a&b', code_challenge: sha256(codeVerifier), code_challenge_method: 'S256', ...changes })}`;
   const submit = (url: string, fields: Record<string, string>) =>
@@ -219,7 +220,7 @@ describe('the sign-in page', () => {
 
   test('survives a reload and a wrong code, and its authorization code works once', async () => {
     const back = await authorize();
-    expect([back.protocol, back.searchParams.get('state')]).toEqual(['mallloyalty:', 'a&b']);
+    expect([back.protocol, back.searchParams.get('state')]).toEqual([`${BRAND.linkScheme}:`, 'a&b']);
     const exchange = () => server.guest.post('/auth/token', { code: back.searchParams.get('code'), codeVerifier, redirectUri });
     expect([(await exchange()).status, (await exchange()).status]).toEqual([200, 422]);
   });
@@ -287,7 +288,7 @@ describe('the sign-in page', () => {
     expect(await resume()).toContain('Send code');
   });
 
-  test.each([{ codeVerifier: 'w'.repeat(64) }, { redirectUri: 'mallloyalty://other' }])('gives no token for %j', async change => {
+  test.each([{ codeVerifier: 'w'.repeat(64) }, { redirectUri: `${BRAND.linkScheme}://other` }])('gives no token for %j', async change => {
     const code = (await authorize()).searchParams.get('code');
     expect((await server.guest.post('/auth/token', { code, codeVerifier, redirectUri, ...change })).status).toBe(422);
   });

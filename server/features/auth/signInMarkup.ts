@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import type { Language } from '../../../domain/common/language';
 import { SIGN_IN_TEXTS } from '../../../locales/server/signIn';
 import type { Context } from '../../platform/context/Context';
-import { STYLE } from './signInStyle';
+import { link, note, page } from '../../platform/http/page';
 
 export interface PageView {
   language: Language;
@@ -12,18 +12,6 @@ export interface PageView {
   timesResent: number;
   error?: string;
 }
-
-const MARK = `<svg width="40" height="40" viewBox="0 0 40 40" aria-hidden="true"><rect width="40" height="40" rx="10" fill="#1976d2"/>
-<path d="M16 15v-2a4 4 0 0 1 8 0v2" fill="none" stroke="#fff" stroke-width="2"/><path d="M11 15h18l1.500 16h-21z" fill="#fff"/>
-<path d="m20 18 1.600 3.300 3.600.5-2.600 2.500.6 3.600-3.200-1.700-3.200 1.700.6-3.600-2.600-2.500 3.600-.5z" fill="#ff9800"/></svg>`;
-
-const link = (url: string, label: string) => `<a href="${escapeHtml(url)}">${label}</a>`;
-const note = (text: string) => `<p class="note">${text}</p>`;
-
-const page = (language: Language, title: string, content: string, links: string[] = []) => `<!doctype html>
-<html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title} · Mall Loyalty</title><link rel="icon" href="data:,"><style>${STYLE}</style></head>
-<body><main><header>${MARK}Mall Loyalty</header><section><h1>${title}</h1>${content}</section><nav>${links.join('')}</nav></main></body></html>`;
 
 function field(name: string, label: string, attributes: string, error: string | undefined): string {
   const invalid = error ? 'aria-invalid="true" aria-describedby="error"' : '';

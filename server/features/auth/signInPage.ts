@@ -1,7 +1,9 @@
-import { authApi, AUTHORIZE_PATH, LINK_SCHEME, SIGNED_IN_PATH, type SignInLink } from '../../../domain/api/auth';
+import { authApi, AUTHORIZE_PATH, SIGNED_IN_PATH, type SignInLink } from '../../../domain/api/auth';
+import { BRAND } from '../../../domain/brand/brand';
 import type { Language } from '../../../domain/common/language';
 import type { Context } from '../../platform/context/Context';
 import { firstLanguageIn } from '../../platform/http/language';
+import { html } from '../../platform/http/page';
 import type { Call, Document, Router } from '../../platform/http/Router';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { contactFromAddress } from '../members/contact';
@@ -52,14 +54,12 @@ async function submit(
   return backToApp(link, { code: await issueAuthorizationCode(ctx, proof) });
 }
 
-const html = (content: string, status = 200): Document => ({ status, content, headers: { 'content-type': 'text/html; charset=utf-8' } });
-
 const redirect = (location: string): Document => ({ status: 303, headers: { location } });
 
 const badLink = (language: Language) => html(badLinkPage(language), 400);
 
 function mayReturnTo(ctx: Context, { query, origin: { protocol, host } }: Call<typeof authApi.page>): boolean {
-  const ours = [`${LINK_SCHEME}://${SIGNED_IN_PATH}`, `${protocol}://${host}/${SIGNED_IN_PATH}`, `https://${host}/${SIGNED_IN_PATH}`];
+  const ours = [`${BRAND.linkScheme}://${SIGNED_IN_PATH}`, `${protocol}://${host}/${SIGNED_IN_PATH}`, `https://${host}/${SIGNED_IN_PATH}`];
   return [...ours, ...ctx.extraRedirectUris].includes(query.redirect_uri);
 }
 

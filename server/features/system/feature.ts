@@ -3,6 +3,7 @@ import { removeUnusedArtwork } from '../../platform/artwork/artwork';
 import type { Feature } from '../../platform/host/Feature';
 import { forgetKeysOf, forgetOldKeys } from '../../platform/idempotency/keys';
 import { refusal } from '../../platform/refusals/Refusal';
+import { addAppLinks } from './appLinks';
 import { addImageRoutes, artworkInUse } from './images';
 
 function databaseDown(cause: unknown): never {
@@ -17,6 +18,7 @@ export const systemFeature: Feature = {
       if (await ctx.jobs.isStalled().catch(databaseDown)) throw refusal(503, 'jobs_stalled');
       return { ok: true as const };
     });
+    addAppLinks(router);
     addImageRoutes(router, ctx, all);
   },
   async nightly(ctx, all) {

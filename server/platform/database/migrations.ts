@@ -1,6 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
+import { BRAND } from '../../../domain/brand/brand';
 import { OperatorError } from '../OperatorError';
 import { packagePath } from '../paths';
 import { type Database, type DatabaseConnection, rowsOf, single } from './Database';
@@ -53,7 +54,7 @@ export async function migrateOnOpening<Connection extends DatabaseConnection>(
     await connection.withSetUpLock(async () => {
       if ((await appliedMigrationCount(connection.db)) > knownMigrations().length) {
         throw new OperatorError(
-          'This database was written by a newer Mall Loyalty, and was left untouched. Install that version or a later one.'
+          `This database was written by a newer ${BRAND.name}, and was left untouched. Install that version or a later one.`
         );
       }
       await applyMigrations(connection.db, migrations);

@@ -4,6 +4,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { z } from 'zod';
 import type { DocumentEndpoint, Endpoint } from '../../../domain/api/endpoint';
 import { refusalSchema, waitingSchema } from '../../../domain/api/schemas';
+import { BRAND } from '../../../domain/brand/brand';
 import { version } from '../../../package.json';
 
 const imageSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
@@ -41,7 +42,7 @@ export async function setUpSchemas(app: FastifyInstance): Promise<void> {
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Mall Loyalty API', version },
+      info: { title: `${BRAND.name} API`, version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });

@@ -1,6 +1,7 @@
 import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { BRAND } from '../../../domain/brand/brand';
 import type { DatabaseConnection } from '../database/Database';
 import { openDurableEmbedded } from '../database/durableEmbedded';
 import type { Migration } from '../database/migrations';
@@ -32,7 +33,7 @@ export interface OpenDatabase {
 }
 
 const inUse = (folder: string) =>
-  new OperatorError(`${folder} is in use by another Mall Loyalty process. Stop that one first, or use PostgreSQL (DATABASE_URL).`);
+  new OperatorError(`${folder} is in use by another ${BRAND.name} process. Stop that one first, or use PostgreSQL (DATABASE_URL).`);
 
 /** A folder that is locked while nobody answers is held by a command, or by a server that is starting or stopping, and so not for long. */
 async function claimOrFindServer(folder: string, onWait?: () => void): Promise<{ release(): void } | { server: Socket }> {

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { BRAND } from '../../../../domain/brand/brand';
 import { OperatorError } from '../../OperatorError';
 import { lockFile } from './lockFile';
 
@@ -15,7 +16,7 @@ function requireOurFormat(folder: string): void {
   if (!isDataFolder(folder)) {
     if (existsSync(databaseIn(folder)) || readdirSync(folder).includes('PG_VERSION')) {
       throw new OperatorError(
-        `${folder} holds a database that Mall Loyalty did not make, and was left untouched. Choose another with --data.`
+        `${folder} holds a database that ${BRAND.name} did not make, and was left untouched. Choose another with --data.`
       );
     }
     return writeFileSync(join(folder, FORMAT_FILE), `${FORMAT}\n`, { flush: true });

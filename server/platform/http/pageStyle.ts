@@ -1,14 +1,21 @@
+import { BRAND } from '../../../domain/brand/brand';
+import { paletteOf, type Scheme } from '../../../domain/brand/palette';
+
+function variables(scheme: Scheme): string {
+  const { page, surface, text, textSecondary, outline, primary, onPrimary, info, infoSoft, error } = paletteOf(BRAND.colors, scheme);
+  return `--page: ${page}; --card: ${surface}; --text: ${text}; --soft: ${textSecondary}; --line: ${outline};
+  --primary: ${primary}; --link: ${info}; --on-primary: ${onPrimary}; --error: ${error}; --note: ${infoSoft};`;
+}
+
 /** The app's look (LOOK.md), in the system's font so that the page is one small request. */
 export const STYLE = `
-:root { color-scheme: light dark; --page: #f5f5f5; --card: #fff; --text: #212121; --soft: #616161; --line: #8a8a8a;
-  --primary: #1976d2; --link: #1565c0; --on-primary: #fff; --error: #b00020; --note: #e3f2fd; }
-@media (prefers-color-scheme: dark) { :root { --page: #121212; --card: #1e1e1e; --text: #fff; --soft: #b0b0b0; --line: #808080;
-  --primary: #90caf9; --link: #90caf9; --on-primary: #000; --error: #ff8a9b; --note: #16283a; } }
+:root { color-scheme: light dark; ${variables('light')} }
+@media (prefers-color-scheme: dark) { :root { ${variables('dark')} } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
 main { max-width: 26rem; margin: 0 auto; padding: 32px 16px; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 24px; font-size: 1.125rem; font-weight: 700; }
-header svg { flex: none; }
+header img { flex: none; border-radius: 10px; }
 section { padding: 24px; border-radius: 16px; background: var(--card); box-shadow: 0 1px 3px rgb(0 0 0 / 0.16); }
 h1 { margin: 0 0 8px; font-size: 1.5rem; line-height: 1.25; }
 p { margin: 0 0 24px; color: var(--soft); }

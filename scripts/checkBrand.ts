@@ -1,0 +1,3 @@
+import { readBrand } from './readBrand';
+
+readBrand();
