@@ -14,11 +14,26 @@ const inNode = {
 // The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
-  ...['allowance', 'confirmations', 'history', 'inbox', 'model', 'oversight', 'person', 'promos', 'receipts', 'reversal'],
-  ...['bonuses', 'importMembers', 'review', 'rewards', 'schedule', 'signIn', 'support', 'team', 'tills', 'vouchers'],
+  ...['bonuses', 'confirmations', 'history', 'importMembers', 'inbox', 'person', 'promos', 'reversal'],
+  ...['schedule', 'signIn', 'support', 'team', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'images', 'importing', 'ledger', 'profile'],
   ...['audit', 'pointsReport', 'reports', 'search'],
+];
+
+// Those that `npm test` runs on PostgreSQL alone. They are slow on the embedded database, where other files run their raw SQL.
+const RATHER_ON_POSTGRES = [
+  'allowance',
+  'asOneConnection',
+  'claimQueue',
+  'model',
+  'oversight',
+  'receipts',
+  'repeats',
+  'review',
+  'rewards',
+  'tills',
+  'wording',
 ];
 
 const apiTests = name => [`<rootDir>/server/**/${name}.test.ts`, `<rootDir>/tests/api/**/${name}.test.ts`];
@@ -32,11 +47,16 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/{domain,reader,scripts}/**/*.test.ts', '<rootDir>/tests/receipts/**/*.test.ts'],
     },
-    { ...inNode, displayName: 'api', testMatch: apiTests('*') },
+    {
+      ...inNode,
+      displayName: 'api',
+      testMatch: apiTests('*'),
+      testPathIgnorePatterns: process.env.TEST_BESIDE_POSTGRES ? RATHER_ON_POSTGRES.map(name => `/${name}\\.test\\.ts$`) : [],
+    },
     {
       ...inNode,
       displayName: 'postgres',
-      testMatch: ALSO_ON_POSTGRES.flatMap(apiTests),
+      testMatch: [...ALSO_ON_POSTGRES, ...RATHER_ON_POSTGRES].flatMap(apiTests),
       globalSetup: '<rootDir>/tests/setup/startPostgres.ts',
       globalTeardown: '<rootDir>/tests/setup/stopPostgres.ts',
       setupFiles: ['<rootDir>/tests/setup/usePostgres.ts'],

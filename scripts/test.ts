@@ -31,6 +31,7 @@ async function runTests(): Promise<void> {
   const [hasChromium, hasPostgres] = [findChromium(), findPostgres()];
   if (!hasChromium) skipped.push('the browser flows. Install Chromium (Debian: apt-get install chromium), or set CHROMIUM_PATH.');
   if (!hasPostgres) skipped.push('the tests on PostgreSQL. Install it (Debian: apt-get install postgresql), or set POSTGRES_BIN.');
+  if (hasPostgres) process.env.TEST_BESIDE_POSTGRES = '1';
 
   // The web app takes longest to build, so all that can do without it runs meanwhile.
   const webBuilt = build('web');

@@ -5,6 +5,7 @@ import { openEmbedded } from '../../server/platform/database/embedded';
 import { openPostgres } from '../../server/platform/database/postgres';
 import { createLog } from '../../server/platform/log';
 import { databaseSnapshot } from '../support/snapshots';
+import { asOneConnection } from './asOneConnection';
 
 const { TEST_DATABASE_URL } = process.env;
 
@@ -19,6 +20,6 @@ export async function createPostgresDatabase(serverUrl: string): Promise<string>
 }
 
 export async function openTestDatabase(): Promise<DatabaseConnection> {
-  if (TEST_DATABASE_URL) return openPostgres(await createPostgresDatabase(TEST_DATABASE_URL), createLog('silent'));
+  if (TEST_DATABASE_URL) return asOneConnection(await openPostgres(await createPostgresDatabase(TEST_DATABASE_URL), createLog('silent')));
   return openEmbedded({ loadDataDir: databaseSnapshot() });
 }
