@@ -91,7 +91,7 @@ async function confirmByApproving(tx: Database, ctx: Context, staff: Staff, rece
   const [asked] = await tx
     .select()
     .from(confirmations)
-    .where(and(isAboutIt, isTheSame, isNull(confirmations.closedAt), not(IS_OUTDATED)));
+    .where(and(isAboutIt, isTheSame, eq(confirmations.points, receipt.points), isNull(confirmations.closedAt), not(IS_OUTDATED)));
   if (!asked || isOwn(staff, { memberId: asked.askedBy })) return false;
   await closeAs(tx, ctx, staff, asked, 'change.confirm');
   return true;
