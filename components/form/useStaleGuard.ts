@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 
 type Fields = Record<string, unknown>;
 
 interface Answered {
-  error?: { code: string | null; refusal: Fields | null };
+  data?: Fields;
+  error?: { code: string | null; refusal: Fields | null; isFinal: boolean };
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
@@ -12,6 +13,7 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.st
 /**
  * Keeps an editor from undoing a colleague's change. Its save says what the record `was`, and when the server answers that it has
  * changed, the form takes the new values in wherever nothing was typed. The refusal names them, and the next save goes through.
+ * A save that got no answer is sent again before the next one, which then changes what it made instead of making it twice.
  */
 export function useStaleGuard<Stored extends Fields, Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
@@ -19,6 +21,7 @@ export function useStaleGuard<Stored extends Fields, Values extends FieldValues,
   valuesOf: (record: Stored) => DefaultValues<NoInfer<Values>>
 ) {
   const [known, setKnown] = useState(record);
+  const unanswered = useRef<(() => Promise<Answered>) | null>(null);
 
   function typedOver(opened: Stored): Fields {
     const untouched: Fields = valuesOf(opened);
@@ -39,9 +42,15 @@ export function useStaleGuard<Stored extends Fields, Values extends FieldValues,
   useEffect(() => void (recordText && follow(JSON.parse(recordText) as Stored)), [recordText]);
 
   async function guard<Outcome extends Answered>(write: (was: Stored | undefined) => Promise<Outcome>): Promise<Outcome> {
-    const outcome = await write(known);
-    const { code, refusal } = outcome.error ?? {};
-    if (known && code === 'changed_meanwhile') takeIn({ ...known, ...(refusal?.current as Fields) }, typedOver(known));
+    const earlier = await unanswered.current?.();
+    if (earlier?.error && !earlier.error.isFinal) return earlier as Outcome;
+    const was = earlier?.data ? ({ ...known, ...earlier.data } as Stored) : known;
+    setKnown(was);
+
+    const outcome = await write(was);
+    const { code, refusal, isFinal = true } = outcome.error ?? {};
+    unanswered.current = isFinal ? null : () => write(was);
+    if (was && code === 'changed_meanwhile') takeIn({ ...was, ...(refusal?.current as Fields) }, typedOver(was));
     return outcome;
   }
 

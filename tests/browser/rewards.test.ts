@@ -73,7 +73,7 @@ test('a draw entry needs a connection, and is bought once though its first reply
   expect((await member.get('/me')).body.pointsBalance).toBe(50);
 });
 
-test('staff add a reward, restock it while one is redeemed, and archive it', async () => {
+test('staff add a reward, restock it while one is redeemed and the answer is lost, and archive it', async () => {
   const page = await site.open('/app/staff/rewards', { as: staff });
   await tap(page, 'New reward');
   await page.getByLabel('Title').fill('Picnic mat');
@@ -84,6 +84,10 @@ test('staff add a reward, restock it while one is redeemed, and archive it', asy
 
   await (await memberWith(40)).post(`/rewards/${(await rewardNamed('Picnic mat'))?.id}/redeem`);
   await page.getByLabel('Stock').fill('15');
+  await page.route('**/staff/rewards/*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await tap(page, 'Save');
+  await expectText(page, 'connection');
+  await page.getByLabel('Description').fill('For two');
   await tap(page, 'Save');
   await tap(page, /Picnic mat\s*14 left/);
   await tap(page, 'Archive');

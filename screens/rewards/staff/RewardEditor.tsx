@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '../../../components/form/ChipsField';
@@ -40,6 +41,16 @@ export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: ()
   });
   const form = useZodForm(rewardInputSchema, reward ? valuesOf(reward) : blank);
   const { guard } = useStaleGuard(form, reward, valuesOf);
+  const stockSaved = useRef(reward?.stock);
+
+  async function save(body: RewardInput, was?: Reward) {
+    const outcome = await (was
+      ? update({ params: { id: was.id }, body: { ...body, stockWas: stockSaved.current, was } })
+      : create({ body }));
+    if (outcome.ok) stockSaved.current = body.stock;
+    return outcome;
+  }
+
   const { control } = form;
   const [kind, mallIds, endsAt] = useWatch({ control, name: ['kind', 'mallIds', 'endsAt'] });
   const { zone } = useMallsOf(mallIds);
@@ -49,9 +60,7 @@ export function RewardEditor({ reward, onClose }: { reward?: Reward; onClose: ()
     <EditorSheet
       title={t(reward ? 'rewards.staff.edit' : 'rewards.staff.create')}
       form={form}
-      onSave={body =>
-        guard(was => (was ? update({ params: { id: was.id }, body: { ...body, stockWas: reward?.stock, was } }) : create({ body })))
-      }
+      onSave={body => guard(was => save(body, was))}
       archive={reward && { message: t('rewards.staff.archive'), run: () => archive({ params: { id: reward.id } }) }}
       onClose={onClose}
     >
