@@ -20,4 +20,4 @@ export function DetailRow({ label, children }: { label: string; children: ReactN
   );
 }
 
-const FITS = { maxWidth: '100%' } as const;
+const FITS = { maxWidth: '100%', marginStart: 'auto' } as const;

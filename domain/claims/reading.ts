@@ -41,6 +41,7 @@ export const REVIEW_REASONS = [
   'unreadable',
   'reader_failed',
   'time_unread',
+  'own_promo',
   ...ROUTINE_REASONS,
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];

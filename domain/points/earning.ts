@@ -56,7 +56,8 @@ export const vouchersFor = (rule: EarningRule, spentIdr: number) => (rule.kind =
 function bonusFrom(promo: PayingPromo, purchase: Purchase): Bonus | [] {
   const { id: promoId, title, earning: rule, pointsLeft, spentIdr, vouchersWon, vouchersLeft } = promo;
   const points = Math.min(pointsUnder(rule, purchase), pointsLeft ?? Infinity);
-  if (rule.kind === 'voucher' ? vouchersLeft <= 0 : points <= 0) return [];
+  // Spending still counts once all is won, since it keeps a voucher earned when another receipt is reversed.
+  if (rule.kind === 'voucher' ? vouchersLeft <= 0 && vouchersWon === 0 : points <= 0) return [];
   const due = vouchersFor(rule, spentIdr + purchase.amountIdr) - vouchersWon;
   const vouchers = Math.max(0, Math.min(due, vouchersLeft, MAX_VOUCHERS_PER_RECEIPT));
   return { promoId, title, rule, points, spendIdr: purchase.amountIdr, vouchers };

@@ -7,7 +7,7 @@ import type { Payout } from './results';
 import type { Sale } from './scope';
 import type { EarningRule } from './terms';
 
-type Replayed = EstimateInput & Pick<PayingPromo, 'startsAt' | 'endsAt'> & { earning: EarningRule };
+type Replayed = EstimateInput & Pick<PayingPromo, 'startsAt' | 'endsAt' | 'zones'> & { earning: EarningRule };
 type Stock = Pick<VoucherTemplate, 'perMemberLimit' | 'totalLimit' | 'issued'>;
 
 const NO_STOCK: Stock = { perMemberLimit: 0, totalLimit: 0, issued: 0 };

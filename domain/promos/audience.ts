@@ -16,7 +16,8 @@ export const shopperSchema = z.object({
   joinedOn: z.string(),
   /** They came from an earlier programme, so they are not new. */
   isImported: z.boolean(),
-  lastPurchaseOn: z.string().nullable(),
+  /** The last two days on which they bought something, latest first. */
+  purchaseDays: z.array(z.string()),
   /** The months (YYYY-MM) in which they lately gained from a birthday promo. */
   treatMonths: z.array(z.string()),
 });
@@ -42,7 +43,9 @@ export function isInAudience({ audience, spentIdr }: ForAudience, shopper: Shopp
   const { birthMonth, joinedWithinDays, lapsedDays, interests } = audience ?? {};
   if (birthMonth && !hasBirthday(shopper, day)) return false;
   if (joinedWithinDays && (shopper.isImported || daysBetween(shopper.joinedOn, day) > joinedWithinDays)) return false;
-  if (lapsedDays && !spentIdr && daysBetween(shopper.lastPurchaseOn ?? shopper.joinedOn, day) < lapsedDays) return false;
+  // The whole day on which they come back counts.
+  const lastSeenOn = shopper.purchaseDays.find(other => other !== day) ?? shopper.joinedOn;
+  if (lapsedDays && !spentIdr && daysBetween(lastSeenOn, day) < lapsedDays) return false;
   return !interests?.length || interests.some(interest => shopper.interests.includes(interest));
 }
 

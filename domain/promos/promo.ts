@@ -3,11 +3,12 @@ import { mediaKeySchema } from '../api/media';
 import { idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { categorySchema } from '../common/category';
 import { endsAfterStart, hasEnded, hasStarted, msLeft, type Period } from '../common/period';
-import { DAY_MS, type Instant } from '../common/time';
+import { addMs, DAY_MS, type Instant } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
 import { TIERS } from '../points/tiers';
+import type { ClaimTerms } from '../programme/limits';
 import { offerTermsSchema, voucherTemplateSchema } from '../vouchers/voucher';
-import { audienceSchema, earningRuleSchema, scopeSchema } from './terms';
+import { audienceSchema, earningRuleSchema, scopeSchema, strictRuleSchema } from './terms';
 
 const PROMO_STATUSES = ['draft', 'published'] as const;
 export type PromoStatus = (typeof PROMO_STATUSES)[number];
@@ -84,7 +85,7 @@ export const staffPromoSchema = promoFieldsSchema.extend({
 });
 export type StaffPromo = z.infer<typeof staffPromoSchema>;
 
-const promoInputFields = z.object({
+export const promoInputFields = z.object({
   mallIds: mallIdsSchema,
   title: text(120),
   body: optionalText(4_000),
@@ -107,10 +108,19 @@ const promoInputFields = z.object({
   bindsVoucher: z.boolean().optional(),
 });
 
-export const promoInputSchema = promoInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
+/** A limit with a misspelt name would otherwise be dropped, and the promo would pay more, or to everyone. */
+const strictFields = promoInputFields.extend({
+  earning: strictRuleSchema.nullish(),
+  scope: scopeSchema.strict().nullish(),
+  audience: audienceSchema.strict().nullish(),
+});
+
+export const ENDS_BEFORE_START = { path: ['endsAt'], message: 'endsBeforeStart' };
+
+export const promoInputSchema = strictFields.refine(endsAfterStart, ENDS_BEFORE_START);
 export type PromoInput = z.infer<typeof promoInputSchema>;
 
-export const promoChangesSchema = promoInputFields.partial().extend(STALE_GUARD);
+export const promoChangesSchema = strictFields.partial().extend(STALE_GUARD);
 export type PromoChanges = z.infer<typeof promoChangesSchema>;
 
 export const estimateInputSchema = promoInputFields.pick({
@@ -156,6 +166,12 @@ export function promoPhase(promo: Period & { status: PromoStatus }, now: Instant
   if (hasEnded(promo, now)) return 'ended';
   return hasStarted(promo, now) ? 'live' : 'scheduled';
 }
+
+/** How long after its end a promo's receipts may still be claimed. */
+export const lateClaimsMs = ({ claimWindowDays }: Pick<ClaimTerms, 'claimWindowDays'>) => (claimWindowDays + 1) * DAY_MS;
+
+export const paysLateClaims = (promo: Period & Pick<StaffPromo, 'status' | 'earning'>, now: Date, terms: ClaimTerms) =>
+  promo.earning !== null && promoPhase(promo, now) === 'ended' && !hasEnded(promo, addMs(now, -lateClaimsMs(terms)));
 
 export type CollectState =
   'alreadyCollected' | 'collectedElsewhere' | 'ended' | 'allGone' | 'signIn' | 'tierLocked' | 'needsConnection' | 'collect';

@@ -1,6 +1,6 @@
 import type { Category } from '../common/category';
 import type { Period } from '../common/period';
-import { addDays, dateIn, instantAt, MINUTE_MS, type TimeZone, weekdayOf } from '../common/time';
+import { addDays, dateIn, type Instant, instantAt, MINUTE_MS, type TimeZone, weekdayOf } from '../common/time';
 import type { Scope } from './terms';
 
 /** Where and when a receipt was printed. */
@@ -18,7 +18,10 @@ interface Placed {
   scope?: Scope | null;
 }
 
-export type Scoped = Placed & Period & { mallIds: string[] };
+/** `zones` are those of its malls. */
+type Zoned = Period & { zones: TimeZone[] };
+
+export type Scoped = Placed & Zoned & { mallIds: string[] };
 
 /** A promo's own tenant is always included. Its own category stands in only when nothing else is named. */
 export function includedBy({ tenantId, category, scope }: Placed): { tenantIds: string[]; categories: Category[] } {
@@ -33,10 +36,14 @@ export function includesTenant(promo: Placed & { mallIds: string[] }, { id, mall
   return tenantIds.length + categories.length === 0 || tenantIds.includes(id) || categories.includes(category);
 }
 
-/** A promo that ends on the stroke of midnight does not run on the day that begins then. */
-export function daysOf({ startsAt, endsAt }: Period, zone: TimeZone): { first: string; last: string } {
+/**
+ * The days on which a promo runs in all its malls, so that the hour between two zones adds no day.
+ * One that ends on the stroke of midnight does not run on the day that begins then.
+ */
+export function daysOf({ startsAt, endsAt, zones }: Zoned): { first: string; last: string } {
   const lastMinute = Math.max(new Date(endsAt).getTime() - MINUTE_MS, new Date(startsAt).getTime());
-  return { first: dateIn(startsAt, zone), last: dateIn(lastMinute, zone) };
+  const datesAt = (instant: Instant) => zones.map(zone => dateIn(instant, zone));
+  return { first: datesAt(startsAt).reduce((a, b) => (a > b ? a : b)), last: datesAt(lastMinute).reduce((a, b) => (a < b ? a : b)) };
 }
 
 /** The day whose hours that time is in, or null. The small hours belong to the night before. */
@@ -52,8 +59,8 @@ export function covers(promo: Scoped, sale: Sale): boolean {
   const { weekdays, hours } = promo.scope ?? {};
   const day = hours ? dayWithin(hours, sale) : sale.purchaseDate;
   if (day === null || (weekdays?.length && !weekdays.includes(weekdayOf(day)))) return false;
-  const { first, last } = daysOf(promo, sale.zone);
-  return day >= first && (hours ? instantAt(day, hours.from, sale.zone) <= new Date(promo.endsAt) : day <= last);
+  const { first, last } = daysOf(promo);
+  return day >= first && day <= last && (!hours || instantAt(day, hours.from, sale.zone) <= new Date(promo.endsAt));
 }
 
 /** A time at which a receipt that shows none would be covered by a promo that has hours. */

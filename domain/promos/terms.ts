@@ -16,12 +16,13 @@ const limits = {
   budgetPoints: z.int().min(1).max(MAX_BALANCE).nullish(),
 };
 
+const multiplier = z.object({ kind: z.literal('multiplier'), times: z.number().min(1.1).max(MAX_TIMES), ...limits });
+const bonus = z.object({ kind: z.literal('bonus'), points: z.int().min(1).max(MAX_ADJUSTMENT), ...limits });
+const voucher = z.object({ kind: z.literal('voucher'), spendIdr: z.int().min(MIN_SPEND_IDR).max(MAX_TOTAL_IDR), ...limits });
+
 /** What a promo adds to a receipt. Spend-and-get gives no points, so its template's limits bound it instead. */
-export const earningRuleSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('multiplier'), times: z.number().min(1.1).max(MAX_TIMES), ...limits }),
-  z.object({ kind: z.literal('bonus'), points: z.int().min(1).max(MAX_ADJUSTMENT), ...limits }),
-  z.object({ kind: z.literal('voucher'), spendIdr: z.int().min(MIN_SPEND_IDR).max(MAX_TOTAL_IDR), ...limits }),
-]);
+export const earningRuleSchema = z.discriminatedUnion('kind', [multiplier, bonus, voucher]);
+export const strictRuleSchema = z.discriminatedUnion('kind', [multiplier.strict(), bonus.strict(), voucher.strict()]);
 export type EarningRule = z.infer<typeof earningRuleSchema>;
 
 export const tenantIdsSchema = z.array(idSchema).max(MAX_TENANTS);

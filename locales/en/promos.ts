@@ -71,6 +71,8 @@ export const promos = {
       points: '{{points}} from {{title}}',
       voucher: 'a voucher from {{title}}',
       progress: 'progress in {{title}}',
+      more_one: '{{count, number}} more promo',
+      more_other: '{{count, number}} more promos',
       timed: '{{bonus}} if bought from {{from}} to {{to}}',
     },
   },
@@ -181,6 +183,10 @@ export const promos = {
     membersSpend: 'Their spending in the period',
     budgetLeft: 'Budget left',
   },
+  stopped: {
+    question: 'A colleague has stopped this promo',
+    message: 'It became a draft while you were editing. Publishing starts it again.',
+  },
   over: {
     question: 'This promo’s period is over',
     message: 'Its end has passed, so members will not see it in the list or be told of it.',
@@ -221,7 +227,7 @@ export const promos = {
       done: 'Promo stopped',
     },
     end: {
-      pays: 'It leaves the list. Receipts up to and including today still earn its bonus when they are claimed.',
+      pays: 'It leaves the list. Receipts up to and including today still earn its bonus when they are claimed, unless you then choose Stop paying.',
       action: 'End early',
       question: 'End this promo now?',
       message: 'No more vouchers can be collected. Those already collected stay valid.',

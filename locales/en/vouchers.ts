@@ -69,6 +69,7 @@ export const vouchers = {
     message: 'The member gets “{{title}}” back, and this tenant is not paid for it.',
     confirm: 'Undo the use',
     done: 'The voucher is active again',
+    doneButOver: 'The use is undone, but the voucher is no longer valid',
   },
   uses: {
     emptyTitle: 'No voucher has been used here',

@@ -73,6 +73,8 @@ export const promos: typeof english = {
       points: '{{points}} dari {{title}}',
       voucher: 'voucher dari {{title}}',
       progress: 'dihitung untuk {{title}}',
+      more_one: '{{count, number}} promo lagi',
+      more_other: '{{count, number}} promo lagi',
       timed: '{{bonus}} jika belanja pukul {{from}} sampai {{to}}',
     },
   },
@@ -183,6 +185,10 @@ export const promos: typeof english = {
     membersSpend: 'Belanja mereka selama promo',
     budgetLeft: 'Sisa anggaran',
   },
+  stopped: {
+    question: 'Rekan Anda telah menghentikan promo ini',
+    message: 'Promo ini menjadi draf saat Anda mengubahnya. Jika diterbitkan, promo berjalan lagi.',
+  },
   over: {
     question: 'Periode promo ini sudah lewat',
     message: 'Waktu selesainya sudah lewat, jadi promo tidak tampil di daftar dan member tidak diberi tahu.',
@@ -223,7 +229,7 @@ export const promos: typeof english = {
       done: 'Promo dihentikan',
     },
     end: {
-      pays: 'Promo tidak tampil lagi. Struk sampai dengan hari ini tetap mendapat bonus saat diklaim.',
+      pays: 'Promo tidak tampil lagi. Struk sampai dengan hari ini tetap mendapat bonus saat diklaim, kecuali setelah ini Anda memilih Hentikan bonus.',
       action: 'Akhiri sekarang',
       question: 'Akhiri promo ini sekarang?',
       message: 'Voucher tidak bisa diambil lagi. Yang sudah diambil tetap berlaku.',

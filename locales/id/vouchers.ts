@@ -69,8 +69,9 @@ export const vouchers: typeof english = {
     action: 'Batalkan pemakaian',
     question: 'Batalkan pemakaian ini?',
     message: '“{{title}}” kembali ke member, dan tenant ini tidak dibayar untuknya.',
-    confirm: 'Ya, batalkan',
+    confirm: 'Kembalikan voucher',
     done: 'Voucher aktif kembali',
+    doneButOver: 'Pemakaian dibatalkan, tetapi voucher sudah tidak berlaku',
   },
   uses: {
     emptyTitle: 'Belum ada voucher terpakai',

@@ -2,6 +2,7 @@ import type { NoteCode } from '../../domain/claims/rejection';
 import type { InLanguages, Language } from '../../domain/common/language';
 import { formatRupiah } from '../../domain/common/money';
 import type { StaffRole } from '../../domain/members/permissions';
+import type { EarningRule } from '../../domain/promos/terms';
 import { FORMATS } from '../format';
 import { knownLabelsOf } from './fieldLabels';
 import { ROLE_NAMES } from './phrases';
@@ -23,6 +24,7 @@ export interface AuditFacts {
   costPoints: number;
   stock: number;
   stockChange: number;
+  earning: EarningRule | null;
   added: number;
   updated: number;
 }
@@ -30,6 +32,22 @@ export interface AuditFacts {
 const count = (value: number, language: Language) => FORMATS[language].count(value);
 const signed = (value: number, language: Language) => FORMATS[language].signed(value);
 const labels = (fields: string[], language: Language) => knownLabelsOf(language, fields).join(', ');
+
+const LIMITS = { maxPointsPerMember: { en: 'per member', id: 'per member' }, budgetPoints: { en: 'in all', id: 'seluruhnya' } };
+
+/** `×2, 500 per member, 50,000 in all`. */
+function ruleInBrief(rule: EarningRule, language: Language): string {
+  const gain =
+    rule.kind === 'voucher'
+      ? `voucher / ${formatRupiah(rule.spendIdr)}`
+      : rule.kind === 'bonus'
+        ? signed(rule.points, language)
+        : `×${FORMATS[language].decimal(rule.times)}`;
+  const limits = (['maxPointsPerMember', 'budgetPoints'] as const).flatMap(name =>
+    rule[name] ? `${count(rule[name], language)} ${LIMITS[name][language]}` : []
+  );
+  return [gain, ...limits].join(', ');
+}
 
 type Wordings = { [Name in keyof AuditFacts]: InLanguages & { write(value: NonNullable<AuditFacts[Name]>, language: Language): string } };
 
@@ -47,6 +65,7 @@ const WORDINGS: Wordings = {
   costPoints: { en: 'Cost in points', id: 'Harga poin', write: count },
   stock: { en: 'Stock', id: 'Stok', write: count },
   stockChange: { en: 'Stock', id: 'Stok', write: signed },
+  earning: { en: 'Pays', id: 'Bonus', write: ruleInBrief },
   added: { en: 'Added', id: 'Ditambahkan', write: count },
   updated: { en: 'Updated', id: 'Diperbarui', write: count },
 };

@@ -4,10 +4,11 @@ import { FORMATS } from '../format';
 import { labelOf as label } from './fieldLabels';
 
 const figure = (language: Language, field: string, value: number) =>
-  field.endsWith('Idr') ? formatRupiah(value) : FORMATS[language].count(value);
+  field.endsWith('Idr') ? formatRupiah(value) : FORMATS[language][Number.isInteger(value) ? 'count' : 'decimal'](value);
 
 const en = {
   invalid: (field: string) => `check the ${label('en', field)}, which could not be accepted`,
+  unknown_part: (field: string, part: string) => `check the ${label('en', field)}: there is no “${part}”`,
   missing: (field: string) => `please provide the ${label('en', field)}`,
   too_short: (field: string, least: number) => `check the ${label('en', field)}: use at least ${FORMATS.en.count(least)} characters`,
   too_long: (field: string, most: number) => `check the ${label('en', field)}: use at most ${FORMATS.en.count(most)} characters`,
@@ -48,6 +49,7 @@ const en = {
 
 const id: typeof en = {
   invalid: field => `periksa ${label('id', field)}: isiannya tidak valid`,
+  unknown_part: (field, part) => `periksa ${label('id', field)}: “${part}” tidak dikenal`,
   missing: field => `lengkapi ${label('id', field)} terlebih dahulu`,
   too_short: (field, least) => `periksa ${label('id', field)}: gunakan minimal ${FORMATS.id.count(least)} karakter`,
   too_long: (field, most) => `periksa ${label('id', field)}: gunakan maksimal ${FORMATS.id.count(most)} karakter`,

@@ -89,6 +89,7 @@ const en = {
 
   'ended.promo': 'this promo has ended',
   not_running: 'this promo is not running',
+  still_pays: 'receipts of this promo’s days can still be claimed, so stop it first, or archive it later',
   no_voucher: 'this promo offers no voucher',
   won_by_spending: 'this voucher comes by itself once your receipts reach the amount',
   tier_locked: (tier: Tier) => `needs ${TIER_NAMES.en[tier]} membership`,
@@ -132,7 +133,7 @@ const id: typeof en = {
   idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
   changed_meanwhile: (fields, contested) =>
     `orang lain baru saja mengubah ${labelsOf('id', fields)}. Isian Anda tetap ada, periksa lalu simpan lagi` +
-    (contested.length > 0 ? `, dan itu akan menimpa ${labelsOf('id', contested)} darinya` : ''),
+    (contested.length > 0 ? `, dan itu akan mengganti perubahannya pada ${labelsOf('id', contested)}` : ''),
   too_many_requests: minutes => `terlalu banyak permintaan, coba lagi dalam ${minutes} menit`,
   'too_many_requests.network': minutes =>
     `terlalu banyak kode diminta dari jaringan ini, gunakan jaringan lain atau coba lagi dalam ${minutes} menit`,
@@ -201,6 +202,7 @@ const id: typeof en = {
 
   'ended.promo': 'promo ini sudah berakhir',
   not_running: 'promo ini tidak sedang berjalan',
+  still_pays: 'struk dari masa promo ini masih bisa diklaim, jadi hentikan dulu bonusnya, atau arsipkan nanti',
   no_voucher: 'promo ini tidak menyediakan voucher',
   won_by_spending: 'voucher ini diberikan otomatis setelah struk Anda mencapai target belanja',
   tier_locked: tier => `perlu keanggotaan ${TIER_NAMES.id[tier]}`,

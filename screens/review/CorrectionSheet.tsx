@@ -17,9 +17,11 @@ import { amountToApprove, type Approval, type ClaimCase } from '../../domain/cla
 import { formatRupiah } from '../../domain/common/money';
 import { useTenants } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
+import { CasePhoto } from './CasePhoto';
 import { useCaseEarning } from './useCaseEarning';
 
 const formSchema = correctionsSchema.extend({ purchaseTime: clockTimeSchema.nullable() });
+const PHOTO = { height: 240 };
 
 interface CorrectionSheetProps {
   claim: ClaimCase;
@@ -42,6 +44,7 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, on
   const submit = form.handleSubmit(corrections => onApprove(corrections));
   const { earliest, latest } = claimableDates(claim.createdAt, useMall().zoneOf(claim.mallId), claim.terms);
   const { points, hangsOnTime } = useCaseEarning(claim, { ...values, amountIdr: Number(values.amountIdr) || 0 });
+  const asksTime = hangsOnTime || claim.reviewReasons.includes('time_unread');
   const others = useTenants(claim.mallId).items.filter(({ id }) => id !== tenantId);
   const tenants = [{ id: tenantId, name: claim.tenantName }, ...others].map(({ id, name }) => ({ value: id, label: name }));
 
@@ -65,7 +68,8 @@ export function CorrectionSheet({ claim, isPending, error, onApprove, onEdit, on
       hasTypedText={form.formState.isDirty}
       onClose={onClose}
     >
-      {(hangsOnTime || claim.reviewReasons.includes('time_unread')) && (
+      {asksTime && claim.imageKey && <CasePhoto imageKey={claim.imageKey} hasShortcut={false} style={PHOTO} />}
+      {asksTime && (
         <DateField
           control={control}
           name="purchaseTime"

@@ -6,7 +6,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Stack';
 import { useToast } from '../../../contexts/ToastContext';
 import { hasEnded } from '../../../domain/common/period';
-import { type PromoPhase, promoPhase, type StaffPromo } from '../../../domain/promos/promo';
+import { paysLateClaims, type PromoPhase, promoPhase, type StaffPromo } from '../../../domain/promos/promo';
+import { useLimits } from '../../../hooks/programme/useProgramme';
 import { useArchivePromo, useEndPromo, useUpdatePromo } from '../../../hooks/promos/useStaffPromos';
 
 type Step = 'publish' | 'withdraw' | 'stop' | 'end' | 'archive';
@@ -27,7 +28,7 @@ export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo;
   const variantOf = (step: Step) => (step === 'publish' ? 'primary' : 'danger');
 
   // One that pays goes on paying for the receipts of its days, unless it is stopped.
-  const steps: Step[] = earning && phase === 'live' ? ['end', 'stop'] : STEPS[phase];
+  const steps: Step[] = paysLateClaims(promo, now, useLimits()) ? ['stop'] : STEPS[phase];
   const width = steps.length > 1 ? HALF : SHARED;
 
   function messageOf(step: Step): string {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Divider } from '../../../components/Divider';
 import { problemIn } from '../../../components/form/busyFields';
 import { UnsavedGuard } from '../../../components/form/UnsavedGuard';
 import { useOnEdit } from '../../../components/form/useOnEdit';
@@ -29,13 +30,23 @@ import { Section } from './Section';
 
 const SHARED = { flexGrow: 1 };
 
-function ReadBack({ form: { control } }: { form: PromoForm }) {
-  const { t } = useTranslation();
+function useFinished({ control }: PromoForm) {
   const parsed = estimateInputSchema.safeParse(useWatch({ control })).data;
-  const promo = parsed && asStored(parsed);
+  return parsed && asStored(parsed);
+}
+
+function Sentence({ form }: { form: PromoForm }) {
+  const { t } = useTranslation();
+  const promo = useFinished(form);
+  return promo ? <StaffSentence promo={promo} /> : <Text color="textSecondary">{t('promos.forecast.unfinished')}</Text>;
+}
+
+function ReadBack({ form }: { form: PromoForm }) {
+  const { t } = useTranslation();
+  const promo = useFinished(form);
   return (
     <Section title={t('promos.forecast.title')}>
-      {promo ? <StaffSentence promo={promo} /> : <Text color="textSecondary">{t('promos.forecast.unfinished')}</Text>}
+      <Sentence form={form} />
       {promo && <Forecast promo={promo} />}
     </Section>
   );
@@ -52,16 +63,18 @@ export function PromoEditor({ start, promo }: { start: PromoInput; promo?: Staff
   const [create, update] = [useCreatePromo(), useUpdatePromo()];
   const [previewed, setPreviewed] = useState<PromoInput | null>(null);
   const [savingAs, setSavingAs] = useState<PromoStatus | null>(null);
-  const [isAskingAboutDates, setIsAskingAboutDates] = useState(false);
+  const [wasPublished] = useState(promo?.status === 'published');
+  const [question, setQuestion] = useState<'over' | 'stopped' | null>(null);
   const pays = Boolean(useWatch({ control: form.control, name: 'earning' }));
   const isPublished = known?.status === 'published';
 
   const saveAs = (status: PromoStatus) =>
     form.handleSubmit(async input => {
       const isNewlyOver = status === 'published' && hasEnded(input, now) && !(known && promoPhase(known, now) === 'ended');
-      if (isNewlyOver && !isAskingAboutDates) return setIsAskingAboutDates(true);
+      const isRestarted = status === 'published' && wasPublished && !isPublished;
+      if ((isRestarted || isNewlyOver) && !question) return setQuestion(isRestarted ? 'stopped' : 'over');
       if (savingAs) return;
-      setIsAskingAboutDates(false);
+      setQuestion(null);
       const body = { ...input, status };
       setSavingAs(status);
       const { ok } = await guard(was => (was ? update.run({ params: { id: was.id }, body: { ...body, was } }) : create.run({ body })));
@@ -102,19 +115,23 @@ export function PromoEditor({ start, promo }: { start: PromoInput; promo?: Staff
   return (
     <Screen footer={footer}>
       <ContentFields form={form} />
-      <RuleFields form={form} recipe={recipeOf(known ?? start)} issuedHere={known?.collected ?? 0} />
+      {/* Starts afresh on a colleague's rule, whose cap "once per member" would otherwise write over. */}
+      <RuleFields key={JSON.stringify(known?.earning)} form={form} recipe={recipeOf(known ?? start)} issuedHere={known?.collected ?? 0}>
+        <Divider />
+        <Sentence form={form} />
+      </RuleFields>
       <PlaceFields form={form} />
       {pays && <ScopeFields form={form} />}
       <AudienceFields form={form} />
       <ReadBack form={form} />
       {previewed && <PromoPreview input={previewed} onClose={() => setPreviewed(null)} />}
       <ConfirmDialog
-        isOpen={isAskingAboutDates}
-        title={t('promos.over.question')}
-        message={t(pays ? 'promos.over.pays' : 'promos.over.message')}
+        isOpen={question !== null}
+        title={t(`promos.${question ?? 'over'}.question`)}
+        message={t(question === 'stopped' ? 'promos.stopped.message' : pays ? 'promos.over.pays' : 'promos.over.message')}
         confirm={{ label: t('promos.over.anyway'), variant: 'secondary', onPress: saveAs('published') }}
-        cancelLabel={t('promos.over.change')}
-        onClose={() => setIsAskingAboutDates(false)}
+        cancelLabel={question === 'over' ? t('promos.over.change') : undefined}
+        onClose={() => setQuestion(null)}
       />
       <UnsavedGuard control={form.control} />
     </Screen>

@@ -50,12 +50,14 @@ export function PlaceFields({ form: { control } }: { form: PromoForm }) {
   return (
     <Section title={t('promos.editor.whereAndWhen')}>
       <ChipsField control={control} name="mallIds" label={t('promos.editor.malls')} options={malls} />
-      {(!earning || tenantId) && <SelectField control={control} name="tenantId" label={t('nav.tenant')} options={tenants} isOptional />}
+      {(!earning || tenantId || templateId) && (
+        <SelectField control={control} name="tenantId" label={t('nav.tenant')} options={tenants} isOptional />
+      )}
       {tenantId && templateId ? (
         <ToggleField control={control} name="bindsVoucher" label={t('promos.editor.binds')} hint={t('promos.editor.bindsHint')} />
       ) : null}
-      <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={zone} />
-      <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={zone} isEnd />
+      <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={zone} isWholeDay={Boolean(earning)} />
+      <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={zone} isWholeDay={Boolean(earning)} isEnd />
       <PeriodOverNotice endsAt={endsAt} now={useNow()} />
     </Section>
   );

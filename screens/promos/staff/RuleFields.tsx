@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../../components/form/NumberField';
@@ -47,10 +47,11 @@ interface RuleFieldsProps {
   recipe: Recipe;
   /** The vouchers that this promo has given already. */
   issuedHere: number;
+  children: ReactNode;
 }
 
 /** What the promo gives. */
-export function RuleFields({ form, recipe, issuedHere }: RuleFieldsProps) {
+export function RuleFields({ form, recipe, issuedHere, children }: RuleFieldsProps) {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const [earning, templateId] = useWatch({ control, name: ['earning', 'voucherTemplateId'] });
@@ -92,6 +93,7 @@ export function RuleFields({ form, recipe, issuedHere }: RuleFieldsProps) {
       )}
       {givesPoints && <PointLimits key={treat} form={form} />}
       {(!givesPoints || templateId) && <VoucherFields form={form} isRequired={treat === 'voucher'} issuedHere={issuedHere} />}
+      {children}
     </Section>
   );
 }

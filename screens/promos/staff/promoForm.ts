@@ -1,7 +1,9 @@
 import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { endsAfterStart } from '../../../domain/common/period';
 import { addDays, dateIn, daysBetween, instantAt, type TimeZone, wallClock } from '../../../domain/common/time';
 import type { Mall } from '../../../domain/malls/mall';
-import { type EstimateInput, type PromoInput, promoInputSchema, type StaffPromo } from '../../../domain/promos/promo';
+import { ENDS_BEFORE_START, type EstimateInput, type PromoInput, promoInputFields, type StaffPromo } from '../../../domain/promos/promo';
 import { type Recipe, RECIPES } from '../../../domain/promos/recipes';
 import { includedBy } from '../../../domain/promos/scope';
 import { limitingParts } from '../../../domain/promos/terms';
@@ -19,7 +21,13 @@ export function asStored<Values extends EstimateInput>(values: Values): Values {
   return { ...values, scope, audience: limitingParts(values.audience), category: earning ? listedUnder : category };
 }
 
-export const promoFormSchema = promoInputSchema
+/** A recipe's number of days is null once it is emptied, which would open the promo to everyone. */
+const requireDays = (part: 'joinedWithinDays' | 'lapsedDays') =>
+  z.refine<PromoInput>(({ audience }) => audience?.[part] !== null, { path: ['audience', part], message: 'required' });
+
+export const promoFormSchema = promoInputFields
+  .refine(endsAfterStart, ENDS_BEFORE_START)
+  .check(requireDays('joinedWithinDays'), requireDays('lapsedDays'))
   .refine(({ earning, voucherTemplateId }) => earning?.kind !== 'voucher' || voucherTemplateId, {
     path: ['voucherTemplateId'],
     message: 'required',
@@ -27,7 +35,7 @@ export const promoFormSchema = promoInputSchema
   .transform(asStored);
 
 export const formValuesOf = (promo: PromoInput): PromoInput => ({
-  ...promoInputSchema.parse(promo),
+  ...promoInputFields.parse(promo),
   scope: { ...NO_SCOPE, ...promo.scope, ...(promo.earning && { categories: includedBy(promo).categories }) },
   audience: { interests: [], ...promo.audience },
 });

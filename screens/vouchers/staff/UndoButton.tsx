@@ -27,9 +27,10 @@ export function UndoButton({ use: { title, ...use }, onUndone }: UndoButtonProps
   }
 
   async function undo() {
-    if (!(await run({ body: use })).ok) return;
+    const { ok, data } = await run({ body: use });
+    if (!ok) return;
     close();
-    toast({ message: t('vouchers.undo.done'), tone: 'success' });
+    toast({ message: t(data.status === 'active' ? 'vouchers.undo.done' : 'vouchers.undo.doneButOver'), tone: 'success' });
     onUndone?.();
   }
 

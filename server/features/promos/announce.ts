@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { instantAt } from '../../../domain/common/time';
 import { isInAudience } from '../../../domain/promos/audience';
 import { isBudgetGone, isEndingSoon } from '../../../domain/promos/promo';
 import { type Context, todayOf } from '../../platform/context/Context';
@@ -7,7 +8,6 @@ import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience'
 import { members } from '../members/tables';
 import { type Message, notifyAll } from '../notifications/notify';
 import { hasReached } from '../points/standing';
-import { lockOffers } from '../vouchers/offers';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from '../vouchers/tables';
 import { inStatus } from '../vouchers/wallet';
 import { shoppersWhere } from './shoppers';
@@ -15,6 +15,7 @@ import { type PromoRow, promos } from './tables';
 import { runningFor } from './visibility';
 
 const EXCERPT_LENGTH = 140;
+const AUDIENCES_HEAR_AT = '09:00';
 
 export const occasionOf = (promoId: string) => `promo:${promoId}`;
 
@@ -80,15 +81,13 @@ export const announceJob: Job<{ promoId: string }> = {
   },
 };
 
-/** Members enter an audience as the days pass, and each hears of the promo once. */
-export async function announceToAudiencesAgain(ctx: Context): Promise<void> {
-  await ctx.db.transaction(async tx => {
-    await lockOffers(tx);
-    await tx
-      .update(promos)
-      .set({ announcedAt: null })
-      .where(and(isNotNull(promos.audience), runningFor('member', ctx.now())));
-  });
+/** Members enter an audience as the days pass, so its promo goes out again each morning, to those who have not heard of it. */
+function isDue(ctx: Context): SQL | undefined {
+  const morning = instantAt(todayOf(ctx), AUDIENCES_HEAR_AT, ctx.programme.timeZone);
+  return or(
+    isNull(promos.announcedAt),
+    morning <= ctx.now() ? and(isNotNull(promos.audience), lt(promos.announcedAt, morning)) : undefined
+  );
 }
 
 /** Marks the promos that have begun, and enqueues their jobs in the same transaction. */
@@ -99,7 +98,7 @@ export async function enqueueAnnouncements(ctx: Context): Promise<void> {
     const due = tx
       .select({ id: promos.id })
       .from(promos)
-      .where(and(isNull(promos.announcedAt), runningFor('member', now)))
+      .where(and(isDue(ctx), runningFor('member', now)))
       .for('no key update', { skipLocked: true });
     const marked = await tx.update(promos).set({ announcedAt: now }).where(inArray(promos.id, due)).returning({ promoId: promos.id });
     for (const data of marked) await ctx.jobs.enqueue(tx, announceJob, data);

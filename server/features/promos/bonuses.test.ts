@@ -4,7 +4,7 @@ import { sum } from '../../../domain/common/sum';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import { progressOf } from '../../../domain/promos/promo';
 import { balanceOf, claimsOn } from '../../../tests/api/claims';
-import { anyPhoto, WIB_CAFE, WIB_MALL, WIB_SHOP } from '../../../tests/api/fixtures';
+import { anyPhoto, WIB_CAFE, WIB_MALL, WIB_SHOP, WITA_MALL } from '../../../tests/api/fixtures';
 import { notificationsSent } from '../../../tests/api/notificationsSent';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { addOffer, addPromo, collect, PROMO } from '../../../tests/api/promoFixtures';
@@ -67,13 +67,53 @@ describe('a bonus', () => {
     expect((await settled(member)).points).toBe(69);
   });
 
-  test("is paid on a Saturday's receipt on Monday, even once the promo is archived, but not once it is withdrawn", async () => {
-    const { id } = await addPaying(DOUBLE, { startsAt: '2027-01-09T00:00:00+07:00', endsAt: '2027-01-10T23:59:59+07:00' });
+  test("is paid on a Saturday's receipt on Monday, so the promo is archived only once it is stopped or can pay no more", async () => {
+    const weekend = { startsAt: '2027-01-09T00:00:00+07:00', endsAt: '2027-01-10T23:59:59+07:00' };
+    const [double, stopped] = [await addPaying(DOUBLE, weekend), await addPaying({ kind: 'bonus', points: 7 }, weekend)];
     await server.travelTo('2027-01-11T05:00:00Z');
-    await staff.send('DELETE', `/staff/promos/${id}`);
     const running = await addPaying({ kind: 'bonus', points: 5 });
-    await staff.send('DELETE', `/staff/promos/${running.id}`);
+    await staff.patch(`/staff/promos/${stopped.id}`, { status: 'draft' });
+    const archive = async ({ id }: { id: string }) => (await staff.send('DELETE', `/staff/promos/${id}`)).body.code;
+    expect([await archive(double), await archive(stopped), await archive(running)]).toEqual(['still_pays', undefined, undefined]);
     expect([(await settled(member, { purchaseDate: '2027-01-09' })).points, (await settled(member)).points]).toEqual([46, 23]);
+    await server.travelDays(8);
+    expect(await archive(double)).toBeUndefined();
+  });
+
+  test('of a weekend in malls of two zones is not paid on the Friday', async () => {
+    const weekend = { startsAt: '2027-01-09T00:00:00+08:00', endsAt: '2027-01-10T23:59:59+08:00' };
+    await addPromo(await server.addStaff(WIB_MALL, WITA_MALL), { ...weekend, mallIds: [WIB_MALL, WITA_MALL], earning: DOUBLE });
+    await server.travelTo('2027-01-08T05:00:00Z');
+    expect([(await member.get('/me/prospects')).body.promos, (await settled(member)).points]).toEqual([[], 23]);
+    await server.travelDays(1);
+    expect((await settled(member)).points).toBe(46);
+  });
+
+  test('is not paid unseen to whoever set it, and the audit log shows each rule', async () => {
+    const { id } = await addPaying({ kind: 'bonus', points: 5 });
+    await staff.patch(`/staff/promos/${id}`, { earning: { kind: 'bonus', points: 100_000, budgetPoints: 500_000 } });
+    const colleague = await server.addStaff(WIB_MALL);
+    expect((await colleague.get(`/staff/receipts/${(await settled(staff)).id}`)).body.reviewReasons).toEqual(['own_promo']);
+    const entries: { facts: string[] }[] = (await colleague.get(`/staff/reports/audit?q=${id}`)).body.items;
+    expect(entries.map(({ facts }) => facts.at(-1)).sort()).toEqual(['Pays: +100,000, 500,000 in all', 'Pays: +5']);
+  });
+
+  test('that a second approval makes larger waits again', async () => {
+    await addPaying({ kind: 'bonus', points: 2_500 });
+    await addPaying({ kind: 'bonus', points: 20_000 }, { scope: { hours: { from: '20:00', to: '22:00' } } });
+    const { id } = await settled(member);
+    await approveAs(id);
+    const second = await (await server.addStaff(WIB_MALL)).post(`/staff/receipts/${id}/approve`, { purchaseTime: '21:00' });
+    expect([second.status, await balanceOf(member)]).toEqual([202, 0]);
+  });
+
+  test.each([
+    ['budget', { earning: { ...DOUBLE, budget: 5 } }],
+    ['birthmonth', { audience: { birthmonth: true } }],
+    ['weekday', { scope: { weekday: [2] } }],
+  ])('with a misspelt limit, such as %s, is refused', async (name, fields) => {
+    const { status, body } = await staff.post('/staff/promos', { ...PROMO, earning: DOUBLE, ...fields });
+    expect([status, JSON.stringify(body)]).toEqual([422, expect.stringContaining(`there is no “${name}”`)]);
   });
 
   test('is the same when staff approve days later, and follows their correction', async () => {
@@ -166,6 +206,34 @@ describe('spend and get', () => {
     expect(progressOf(await seen(promo))).toEqual({ spentIdr: 0, goalIdr: 550_000 });
     expect([(await seen(promo)).offer.remaining, await server.verify()]).toEqual([1, []]);
   });
+
+  test('a voucher stays while later receipts earn it, and an undone use does not revive one that is no longer earned', async () => {
+    await addSpendAndGet();
+    const [first, second] = [await settled(member, { amountIdr: 500_000 }), await settled(member, { amountIdr: 600_000 })];
+    await reverse(first.id);
+    const scan = { code: (await wallet())[0]!.code, tenantId: WIB_CAFE };
+    expect((await staff.post('/staff/vouchers/redeem', scan)).body.status).toBe('used');
+    await reverse(second.id);
+    expect((await staff.post('/staff/vouchers/undo', scan)).body.status).toBe('expired');
+    expect([(await staff.post('/staff/vouchers/redeem', scan)).body.code, await server.verify()]).toEqual(['voided', []]);
+  });
+
+  test('a voided voucher leaves its receipt and the report', async () => {
+    const { voucherTemplateId } = await addSpendAndGet();
+    const { id } = await settled(member, { amountIdr: 500_000 });
+    expect((await reverse(id, { refundIdr: 100_000 })).body.bonuses).toMatchObject([{ vouchers: 0, spendIdr: 400_000 }]);
+    expect(JSON.stringify((await staff.get('/staff/reports/vouchers')).body)).not.toContain(voucherTemplateId);
+  });
+
+  test('its voucher is valid where its tenants are, and stays so while receipts can still win it', async () => {
+    const group = await server.addStaff(WIB_MALL, WITA_MALL);
+    const mallIds = [WIB_MALL, WITA_MALL];
+    const promo = await addOffer(group, { mallIds }, { earning: { kind: 'voucher', spendIdr: 500_000 }, endsAt: inDays(1) });
+    const change = async (changes: object) => (await group.patch(`/staff/voucher-templates/${promo.voucherTemplateId}`, changes)).body;
+    await server.travelDays(3);
+    expect((await change({ mallIds: [WITA_MALL] })).field).toBe('mallIds');
+    expect((await change({ mallIds, tenantIds: [WIB_CAFE] })).mallIds).toEqual([WIB_MALL]);
+  });
 });
 
 describe('an audience', () => {
@@ -179,7 +247,7 @@ describe('an audience', () => {
     [false, 404, 404],
   ];
 
-  test('alone sees a promo, hears of it and gains from it, and is told on the night after entering it', async () => {
+  test('alone sees a promo, hears of it and gains from it, and is told on the morning after entering it', async () => {
     const imageKey = (await staff.upload('/staff/media', { kind: 'promo' }, await anyPhoto())).body.key;
     const promo = await addPaying(DOUBLE, { imageKey, audience: { interests: ['fashion'] } });
     const fan = await server.addMember({ interests: ['fashion'] });
@@ -194,9 +262,8 @@ describe('an audience', () => {
     expect([(await settled(fan)).points, (await settled(member)).points, await heardBy()]).toEqual([46, 23, [fan.id]]);
 
     await member.patch('/me', { interests: ['fashion'] });
-    await server.runNightly();
-    await server.runJobs();
-    expect((await heardBy()).sort()).toEqual([fan.id, member.id].sort());
+    const heardAt = async (time: string) => (await server.travelTo(`2027-01-07T${time}:00+07:00`), await server.runJobs(), heardBy());
+    expect([await heardAt('00:30'), await heardAt('09:00')]).toEqual([[fan.id], [fan.id, member.id]]);
   });
 
   test('of birthdays leaves out a member without a birth date, and one who changes it to collect twice in a year', async () => {

@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import type { ReviewReason } from '../../../domain/claims/reading';
 import type { Category } from '../../../domain/common/category';
 import type { TimeZone } from '../../../domain/common/time';
 import { type Bonus, bonusesNeedingTime, type Earning, earningAfterRefund, earningOf, type Purchase } from '../../../domain/points/earning';
@@ -9,11 +10,12 @@ import { covers, type Sale, timeThatFits } from '../../../domain/promos/scope';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
+import { ofPerson } from '../members/person';
 import { lockOffers } from '../vouchers/offers';
 import { type Claimant, paysBetween, withStandings } from './prospects';
 import { recordTreat } from './shoppers';
 import { issueWon, takeBackUnearned, type WonFrom } from './spendAndGet';
-import { BOUND_TENANT_ID, promoAwards, promos } from './tables';
+import { BOUND_TENANT_ID, promoAwards, promos, ZONES_OF_MALLS } from './tables';
 
 const value = sql.placeholder;
 
@@ -30,7 +32,7 @@ const readCandidates = statement<{ tenantId: string; purchaseDate: string }, Can
   sql`
   select promos.id, title, mall_ids as "mallIds", to_json(starts_at) as "startsAt", to_json(ends_at) as "endsAt",
     tenant_id as "tenantId", promos.category, min_tier as "minTier", earning, scope, audience,
-    voucher_template_id as "voucherTemplateId", ${BOUND_TENANT_ID} as "boundTenantId",
+    voucher_template_id as "voucherTemplateId", ${BOUND_TENANT_ID} as "boundTenantId", ${ZONES_OF_MALLS} as zones,
     tenants.category as "tenantCategory", malls.time_zone as zone
   from promos, tenants join malls on malls.id = tenants.mall_id
   where tenants.id = ${value('tenantId')} and malls.id = any(mall_ids) and ${paysBetween(value('purchaseDate'), value('purchaseDate'))}
@@ -48,12 +50,20 @@ async function promosThat(fit: (promo: Candidate, sale: Sale) => unknown, tx: Da
   return fitting.length > 0 ? { sale, fitting } : null;
 }
 
-/** Whether a bonus hangs on a time that was not read. */
-export async function needsItsTime(tx: Database, ctx: Context, claim: Claim): Promise<boolean> {
-  const found =
-    claim.purchaseTime === null && (await promosThat((promo, sale) => timeThatFits(promo, sale) ?? covers(promo, sale), tx, claim));
-  if (!found) return false;
-  return bonusesNeedingTime(claim, { sale: found.sale, ...(await withStandings(tx, ctx, claim, found.fitting)) }).length > 0;
+const readEdited = statement<{ memberId: string }, { id: string }>(
+  'promos_edited_by',
+  sql`select distinct target_id as id from audit_log where ${ofPerson(sql`staff_id`, value('memberId'))} and action like 'promo.%'`
+);
+
+/** Why a person must look at a claim's bonuses: it falls under a promo that its member has edited, or one hangs on a time that was not read. */
+export async function doubtAboutBonuses(tx: Database, ctx: Context, claim: Claim): Promise<ReviewReason | null> {
+  const edited = await readEdited(tx, { memberId: claim.memberId });
+  if (edited.length === 0 && claim.purchaseTime !== null) return null;
+  const found = await promosThat((promo, sale) => timeThatFits(promo, sale) ?? covers(promo, sale), tx, claim);
+  if (!found) return null;
+  if (found.fitting.some(promo => edited.some(({ id }) => id === promo.id))) return 'own_promo';
+  const occasion = { sale: found.sale, ...(await withStandings(tx, ctx, claim, found.fitting)) };
+  return bonusesNeedingTime(claim, occasion).length > 0 ? 'time_unread' : null;
 }
 
 const addAwards = statement<{ receiptId: string; memberId: string; bonuses: string }>(
@@ -99,14 +109,17 @@ export async function cutBonuses(
   const given = await tx.select().from(promoAwards).where(isItsAward);
   const left = earningAfterRefund(claim, refundedIdr, given);
   if (given.length > 0) await lockOffers(tx);
-  for (const [index, { promoId, rule, points, spendIdr }] of left.bonuses.entries()) {
-    await tx
-      .update(promoAwards)
-      .set({ points, spendIdr })
-      .where(and(isItsAward, eq(promoAwards.promoId, promoId)));
+  for (const [index, { promoId, rule, points, spendIdr, vouchers }] of left.bonuses.entries()) {
+    const thisAward = and(isItsAward, eq(promoAwards.promoId, promoId));
+    await tx.update(promoAwards).set({ points, spendIdr }).where(thisAward);
     const pointsGiven = sql`${promos.pointsGiven} - ${(given[index]?.points ?? 0) - points}`;
     await tx.update(promos).set({ pointsGiven }).where(eq(promos.id, promoId));
-    if (rule.kind === 'voucher') await takeBackUnearned(tx, ctx, claim.memberId, promoId, rule);
+    const voided = rule.kind === 'voucher' ? await takeBackUnearned(tx, ctx, claim.memberId, promoId, rule) : 0;
+    if (voided > 0)
+      await tx
+        .update(promoAwards)
+        .set({ vouchers: Math.max(0, vouchers - voided) })
+        .where(thisAward);
   }
   return left;
 }

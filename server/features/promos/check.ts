@@ -40,7 +40,7 @@ async function checkEarning(tx: Database, { id, earning, scope, voucherTemplateI
 
 /** Whatever a promo points at must exist, and belong to its malls. */
 export async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo: NewPromo, before?: PromoRow): Promise<void> {
-  const { mallIds, voucherTemplateId, imageKey } = promo;
+  const { mallIds, voucherTemplateId } = promo;
   if (!endsAfterStart(promo)) throw endsBeforeStart();
   await checkTenants(tx, promo, before);
   await checkEarning(tx, promo, before);
@@ -48,7 +48,9 @@ export async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo
   const wasHeld = before?.status === 'published' && !hasEnded(before, ctx.now());
   const isSameOffer = wasHeld && voucherTemplateId === before.voucherTemplateId && mallIds.join() === before.mallIds.join();
   if (voucherTemplateId && !isSameOffer) await requireTemplateFor(tx, staff, voucherTemplateId, mallIds);
-  if (imageKey && imageKey !== before?.imageKey && !(imageKey.startsWith('promo-') && (await ctx.media.get(imageKey)))) {
-    throw invalidField('imageKey', 'no_such_artwork');
-  }
+}
+
+/** Asks the media store, so it comes before `lockOffers`. `kept` is the promo's own, which may stay whatever has become of it. */
+export async function checkArtwork(ctx: Context, key: string | null | undefined, kept?: string | null): Promise<void> {
+  if (key && key !== kept && !(key.startsWith('promo-') && (await ctx.media.get(key)))) throw invalidField('imageKey', 'no_such_artwork');
 }

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { hasEnded } from '../../../domain/common/period';
 import { addMs } from '../../../domain/common/time';
-import { type PromoChanges, promoChangesSchema, type PromoInput, promoPhase, staffPromoSchema } from '../../../domain/promos/promo';
+import {
+  paysLateClaims,
+  type PromoChanges,
+  promoChangesSchema,
+  type PromoInput,
+  promoPhase,
+  staffPromoSchema,
+} from '../../../domain/promos/promo';
 import { limitingParts } from '../../../domain/promos/terms';
 import type { AuditAction } from '../../../locales/server/auditActions';
 import type { Staff } from '../../platform/access/Staff';
@@ -12,7 +19,7 @@ import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
 import { lockOffers } from '../vouchers/offers';
-import { checkPromo } from './check';
+import { checkArtwork, checkPromo } from './check';
 import { getStaffPromo } from './staffList';
 import { type PromoRow, promos } from './tables';
 
@@ -30,11 +37,14 @@ async function write(
   ctx: Context,
   staff: Staff,
   action: AuditAction,
-  { id, mallIds }: PromoRow,
+  before: PromoRow,
   columns: Partial<PromoRow>
 ): Promise<void> {
+  const { id, mallIds } = before;
+  const fields = changedFields(before, columns).filter(field => field in promoChangesSchema.shape);
+  const details = { fields, earning: columns.earning };
   await tx.update(promos).set(columns).where(eq(promos.id, id));
-  await audit(tx, { staffId: staff.id, action, targetId: id, mallIds: [...mallIds, ...(columns.mallIds ?? [])], at: ctx.now() });
+  await audit(tx, { staffId: staff.id, action, targetId: id, mallIds: [...mallIds, ...(columns.mallIds ?? [])], details, at: ctx.now() });
 }
 
 type Shaped = Pick<PromoInput | PromoRow, 'mallIds' | 'startsAt' | 'endsAt' | 'scope' | 'audience'>;
@@ -49,14 +59,17 @@ const asColumns = ({ mallIds, startsAt, endsAt, scope, audience }: Shaped) => ({
 
 export async function createPromo(tx: Database, ctx: Context, staff: Staff, input: PromoInput) {
   const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
+  await checkArtwork(ctx, input.imageKey);
   await lockOffers(tx);
   await checkPromo(tx, ctx, staff, promo);
   await tx.insert(promos).values(promo);
-  await audit(tx, { staffId: staff.id, action: 'promo.create', targetId: promo.id, mallIds: promo.mallIds, at: ctx.now() });
+  const about = { targetId: promo.id, mallIds: promo.mallIds, details: { earning: promo.earning } };
+  await audit(tx, { staffId: staff.id, action: 'promo.create', ...about, at: ctx.now() });
   return getStaffPromo(tx, staff, promo.id);
 }
 
 export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: string, changes: PromoChanges) {
+  await checkArtwork(ctx, changes.imageKey, (await getStaffPromo(tx, staff, id)).imageKey);
   const before = await lockPromo(tx, staff, id);
   refuseIfStale(staffPromoSchema.parse(await getStaffPromo(tx, staff, id)), promoChangesSchema.keyof().options, changes);
   const changed = { ...before, ...changes };
@@ -81,7 +94,8 @@ export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: str
 
 export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string) {
   const promo = await lockPromo(tx, staff, id);
-  // One that has run its course still pays on the receipts of its days.
+  if (paysLateClaims(promo, ctx.now(), ctx.programme.limits)) throw refusal(409, 'still_pays');
+  // One that has run its course still pays on the claims that wait for staff.
   const status = hasEnded(promo, ctx.now()) ? promo.status : 'draft';
   await write(tx, ctx, staff, 'promo.archive', promo, { archivedAt: ctx.now(), status });
   return { ok: true as const };

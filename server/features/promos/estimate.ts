@@ -78,7 +78,7 @@ async function replayed(ctx: Context, promo: EstimateInput & { earning: EarningR
     where ${isReplayed} and ${inSample(sql`r.member_id`, share)} order by r.created_at`
   );
   const period = { startsAt, endsAt: instantAt(addDays(today, 2), '00:00', ctx.programme.timeZone).toISOString() };
-  const replay = new Replay({ ...promo, ...period }, template, share < 1 ? claims.length / total : 1);
+  const replay = new Replay({ ...promo, ...period, zones: [ctx.programme.timeZone] }, template, share < 1 ? claims.length / total : 1);
   for (const [index, claim] of claims.entries()) {
     const place = places.get(claim.tenantId);
     if (place) replay.add(claim.memberId, claim, { ...place, ...claim }, shopperFrom(ctx, claim.facts));

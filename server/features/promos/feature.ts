@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { promosApi, staffPromosApi } from '../../../domain/api/promos';
+import { vouchersApi } from '../../../domain/api/vouchers';
 import { todayOf } from '../../platform/context/Context';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { announceJob, announceToAudiencesAgain, enqueueAnnouncements } from './announce';
+import { announceJob, enqueueAnnouncements } from './announce';
 import { getPromo, listPromos, markOpened } from './browse';
 import { collectVoucher } from './collect';
 import { archivePromo, createPromo, endPromo, updatePromo } from './edit';
@@ -11,6 +12,7 @@ import { estimatePromo } from './estimate';
 import { prospectsOn } from './prospects';
 import { promoResults } from './results';
 import { forgetOldTreats } from './shoppers';
+import { undoUseIfEarned } from './spendAndGet';
 import { getStaffPromo, listStaffPromos } from './staffList';
 import { promoOpenings, promos } from './tables';
 import { verifyBonuses } from './verify';
@@ -39,13 +41,11 @@ export const promosFeature: Feature = {
     );
     router.handle(staffPromosApi.end, ({ caller, params, transact }) => transact(tx => endPromo(tx, ctx, caller, params.id)));
     router.handle(staffPromosApi.archive, ({ caller, params, transact }) => transact(tx => archivePromo(tx, ctx, caller, params.id)));
+    router.handle(vouchersApi.undo, ({ caller, body, transact }) => transact(tx => undoUseIfEarned(tx, ctx, caller, body)));
   },
   jobs: [announceJob],
   sweep: enqueueAnnouncements,
-  async nightly(ctx) {
-    await announceToAudiencesAgain(ctx);
-    await forgetOldTreats(ctx);
-  },
+  nightly: forgetOldTreats,
   verify: verifyBonuses,
   media: { promo: artworkAudience },
   artwork: async db => (await db.selectDistinct({ key: promos.imageKey }).from(promos)).map(({ key }) => key),

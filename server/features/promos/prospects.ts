@@ -1,15 +1,16 @@
-import { and, arrayContains, eq, gte, isNotNull, lte, sql } from 'drizzle-orm';
-import { addDays, dateIn } from '../../../domain/common/time';
+import { and, arrayContains, eq, getTableColumns, gte, isNotNull, lte, sql } from 'drizzle-orm';
+import { addDays } from '../../../domain/common/time';
 import { type FactsWhenClaimed, gainsFrom } from '../../../domain/promos/audience';
 import type { Standing } from '../../../domain/promos/promo';
 import type { Prospects } from '../../../domain/promos/prospects';
+import { daysOf } from '../../../domain/promos/scope';
 import { type Context, todayOf } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
 import { ofPerson } from '../members/person';
 import { heldBy, offerColumns } from '../vouchers/offers';
 import { factsOfMember, type ShopperFacts, shopperFrom } from './shoppers';
-import { BOUND_TENANT_ID, promos } from './tables';
+import { BOUND_TENANT_ID, promos, ZONES_OF_MALLS } from './tables';
 
 const value = sql.placeholder;
 
@@ -86,7 +87,7 @@ export const paysBetween = (from: unknown, to: unknown) =>
 export async function prospectsOn(ctx: Context, claimant: Claimant, day: string, windowDays: number, mallId?: string): Promise<Prospects> {
   const days = Array.from({ length: windowDays + 1 }, (_, index) => addDays(day, index - windowDays));
   const rows = await ctx.db
-    .select()
+    .select({ ...getTableColumns(promos), zones: ZONES_OF_MALLS })
     .from(promos)
     .where(and(paysBetween(days[0], day), mallId ? arrayContains(promos.mallIds, [mallId]) : undefined))
     .orderBy(promos.createdAt, promos.id);
@@ -94,6 +95,5 @@ export async function prospectsOn(ctx: Context, claimant: Claimant, day: string,
     earning ? { ...promo, earning, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() } : []
   );
   const { shopper, promos: standing } = await withStandings(ctx.db, ctx, claimant, paying);
-  const hasBegun = ({ startsAt }: { startsAt: string }) => dateIn(startsAt, ctx.programme.timeZone) <= day;
-  return { shopper, promos: standing.filter(promo => hasBegun(promo) && days.some(date => gainsFrom(promo, shopper, date))) };
+  return { shopper, promos: standing.filter(promo => daysOf(promo).first <= day && days.some(date => gainsFrom(promo, shopper, date))) };
 }

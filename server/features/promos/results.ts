@@ -16,8 +16,8 @@ import { promoOpenings, type PromoRow } from './tables';
 const noCounts = (): PromoResults['totals'] => ({ notified: 0, opened: 0, collected: 0, used: 0 });
 
 /** Receipts come after this feature, so their table is named in SQL. */
-async function moneyOf(ctx: Context, { id, mallIds, earning, pointsGiven, ...period }: PromoRow, zone: TimeZone) {
-  const { first, last } = daysOf(period, zone);
+async function moneyOf(ctx: Context, { id, mallIds, earning, pointsGiven, ...period }: PromoRow, zones: TimeZone[]) {
+  const { first, last } = daysOf({ ...period, zones });
   const { vouchersIdr, membersSpendIdr, ...given } = single(
     await rowsOf<Omit<Payout, 'costIdr' | 'points'> & { vouchersIdr: number; membersSpendIdr: number }>(
       ctx.db,
@@ -39,8 +39,8 @@ async function moneyOf(ctx: Context, { id, mallIds, earning, pointsGiven, ...per
 
 export async function promoResults(ctx: Context, staff: Staff, id: string): Promise<PromoResults> {
   const promo = await getStaffPromo(ctx.db, staff, id);
-  const { timeZone } = await requireMall(ctx.db, single(promo.mallIds));
-  const { offsetMinutes } = TIME_ZONES[timeZone];
+  const zones = await Promise.all(promo.mallIds.map(async mallId => (await requireMall(ctx.db, mallId)).timeZone));
+  const { offsetMinutes } = TIME_ZONES[single(zones)];
   const sources: Record<ResultMeasure, [at: PgColumn, rows: SQL | undefined]> = {
     notified: [notifications.sentAt, eq(notifications.occasion, occasionOf(id))],
     opened: [promoOpenings.openedAt, eq(promoOpenings.promoId, id)],
@@ -64,5 +64,5 @@ export async function promoResults(ctx: Context, staff: Staff, id: string): Prom
     }
   }
   const days = [...byDate].map(([date, counts]) => ({ date, counts }));
-  return { totals, days: days.sort((a, b) => b.date.localeCompare(a.date)), ...(await moneyOf(ctx, promo, timeZone)) };
+  return { totals, days: days.sort((a, b) => b.date.localeCompare(a.date)), ...(await moneyOf(ctx, promo, zones)) };
 }

@@ -31,13 +31,13 @@ export function factsOfMember({ today, claim, only }: Asked): SQL<ShopperFacts> 
   const joined = sql`(select json_build_object('at', min(account.created_at), 'isImported', bool_or(account.is_imported))
     from members account where ${isTheirs('account.id')})`;
   const isEarlier = claim ? sql`earlier.id <> ${claim.id} and earlier.created_at <= ${claim.createdAt}` : sql`true`;
-  const lastPurchaseOn = sql`(select max(earlier.purchase_date) from receipts earlier
-    where ${isTheirs('earlier.member_id')} and earlier.status <> 'rejected' and ${isEarlier})`;
+  const purchaseDays = sql`array(select distinct earlier.purchase_date from receipts earlier
+    where ${isTheirs('earlier.member_id')} and earlier.status <> 'rejected' and ${isEarlier} order by 1 desc limit 2)`;
   const treatMonths = sql`array(select treat.month from birthday_treats treat where ${isTheirs('treat.member_id')})`;
   return sql`json_build_object(
     'pointsEarned12m', ${earnedOn(today)}, 'interests', members.interests, 'birthMonth', extract(month from members.birth_date)::int,
     'joined', ${ifNeeded(only?.joinedWithinDays ?? only?.lapsedDays, joined, sql`json_build_object('at', members.created_at, 'isImported', false)`)},
-    'lastPurchaseOn', ${ifNeeded(only?.lapsedDays, lastPurchaseOn, sql`null::date`)},
+    'purchaseDays', ${ifNeeded(only?.lapsedDays, purchaseDays, sql`'{}'::date[]`)},
     'treatMonths', ${ifNeeded(only?.birthMonth, treatMonths, sql`'{}'::text[]`)})`;
 }
 

@@ -1,13 +1,22 @@
+import { eq } from 'drizzle-orm';
 import { vouchersFor } from '../../../domain/points/earning';
 import type { EarningRule } from '../../../domain/promos/terms';
+import { normalizeCode } from '../../../domain/vouchers/voucher';
 import type { Notice } from '../../../locales/server/notices';
+import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { Refusal } from '../../platform/refusals/Refusal';
+import { lockPerson } from '../members/person';
 import { notify } from '../notifications/notify';
 import { tryIssueVoucher } from '../vouchers/issue';
-import { takeBackVouchers } from '../vouchers/wallet';
+import { lockOffers } from '../vouchers/offers';
+import type { Scan } from '../vouchers/redeem';
+import { vouchers } from '../vouchers/tables';
+import { undoUse } from '../vouchers/uses';
+import { getVoucher, takeBackVouchers } from '../vouchers/wallet';
 import { withStandings } from './prospects';
+import { promos } from './tables';
 
 export interface WonFrom {
   id: string;
@@ -33,12 +42,26 @@ export async function issueWon(tx: Database, ctx: Context, memberId: string, pro
   return due;
 }
 
-/** A voucher that was used stays won, so the same spending must be made again before the next one. */
-export async function takeBackUnearned(tx: Database, ctx: Context, memberId: string, promoId: string, rule: EarningRule): Promise<void> {
+/** Returns how many were voided. A voucher that was used stays won, so the same spending must be made again before the next one. */
+export async function takeBackUnearned(tx: Database, ctx: Context, memberId: string, promoId: string, rule: EarningRule): Promise<number> {
   const [standing] = (await withStandings(tx, ctx, { memberId }, [{ id: promoId }])).promos;
   const unearned = standing ? standing.vouchersWon - vouchersFor(rule, standing.spentIdr) : 0;
-  if (unearned <= 0) return;
-  for (const voucher of await takeBackVouchers(tx, ctx, { memberId, promoId }, unearned)) {
-    await tellHolder(tx, ctx, voucher, { code: 'voucher_voided', values: { title: voucher.title } });
-  }
+  const voided = unearned > 0 ? await takeBackVouchers(tx, ctx, { memberId, promoId }, unearned) : [];
+  for (const voucher of voided) await tellHolder(tx, ctx, voucher, { code: 'voucher_voided', values: { title: voucher.title } });
+  return voided.length;
+}
+
+/** Undoes a use at the till. A voucher whose spending was refunded meanwhile is then voided, as an unused one would have been. */
+export async function undoUseIfEarned(tx: Database, ctx: Context, staff: Staff, scan: Scan & { usedAt?: string }) {
+  const [won] = await tx
+    .select({ memberId: vouchers.memberId, promoId: promos.id, rule: promos.earning })
+    .from(vouchers)
+    .innerJoin(promos, eq(promos.id, vouchers.promoId))
+    .where(eq(vouchers.code, normalizeCode(scan.code)));
+  if (won?.rule?.kind !== 'voucher') return undoUse(tx, ctx, staff, scan);
+  await lockPerson(tx, won.memberId);
+  await lockOffers(tx);
+  const { id } = await undoUse(tx, ctx, staff, scan);
+  await takeBackUnearned(tx, ctx, won.memberId, won.promoId, won.rule);
+  return getVoucher({ ...ctx, db: tx }, won.memberId, id);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Category } from '../../../domain/common/category';
+import type { TimeZone } from '../../../domain/common/time';
 import type { Tier } from '../../../domain/points/tiers';
 import type { PromoStatus } from '../../../domain/promos/promo';
 import type { Audience, EarningRule, Scope } from '../../../domain/promos/terms';
@@ -50,6 +51,8 @@ export const promos = pgTable(
 
 /** The tenant to which a promo binds its voucher. */
 export const BOUND_TENANT_ID = sql<string | null>`case when promos.binds_voucher then promos.tenant_id end`;
+
+export const ZONES_OF_MALLS = sql<TimeZone[]>`array(select distinct own.time_zone from malls own where own.id = any(promos.mall_ids))`;
 
 const promoId = () =>
   text()

@@ -7,7 +7,7 @@ import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
-import { needsItsTime } from '../promos/bonuses';
+import { doubtAboutBonuses } from '../promos/bonuses';
 import { factsToKeep } from '../promos/prospects';
 import { checkStoredPhoto } from '../tills/checkStoredPhoto';
 import { routineCheckFor } from './allowance';
@@ -43,10 +43,9 @@ async function concludeCheck(ctx: Context, claim: ReceiptRow, photo: Buffer | nu
     if (receipt.numberKey === null) doubts.add('no_number');
     if (await isRepeat(tx, receipt)) doubts.add('repeat');
     if (doubts.size === 0) {
-      const routineCheck = await routineCheckFor(tx, ctx, receipt, mall);
-      if (typeof routineCheck === 'string') doubts.add(routineCheck);
-      else if (await needsItsTime(tx, ctx, receipt)) doubts.add('time_unread');
-      else return approve(tx, ctx, receipt, { ...routineCheck, ...read, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
+      const check = (await doubtAboutBonuses(tx, ctx, receipt)) ?? (await routineCheckFor(tx, ctx, receipt, mall));
+      if (typeof check === 'string') doubts.add(check);
+      else return approve(tx, ctx, receipt, { ...check, ...read, isSpotCheck: randomInt(100) < ctx.programme.spotCheckPercent });
     }
 
     const reviewReasons = REVIEW_REASONS.filter(reason => doubts.has(reason));

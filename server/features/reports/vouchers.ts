@@ -34,7 +34,7 @@ async function countsOf(ctx: Context, scope: Scope, happening: Happening, condit
       await ctx.db
         .select({ ...group, vouchers: count() })
         .from(vouchers)
-        .where(and(withinDays(ctx, DATED_BY[happening].by, days), condition))
+        .where(and(withinDays(ctx, DATED_BY[happening].by, days), isNull(vouchers.voidedAt), condition))
         .groupBy(...Object.values(group))
     );
   }

@@ -4,7 +4,7 @@ import { wholeList } from '../../platform/http/cursor';
 import { checkVoucher, redeemVoucher } from './redeem';
 import { enqueueReminders, remindJob } from './reminders';
 import { createTemplate, listTemplates, updateTemplate, verifyIssuedCounts } from './templates';
-import { undoUse, usesAt } from './uses';
+import { usesAt } from './uses';
 import { getVoucher, listVouchers, voidVouchers } from './wallet';
 
 export const vouchersFeature: Feature = {
@@ -13,7 +13,6 @@ export const vouchersFeature: Feature = {
     router.handle(vouchersApi.get, ({ caller, params }) => getVoucher(ctx, caller.id, params.id));
     router.handle(vouchersApi.redeem, ({ caller, body, transact }) => transact(tx => redeemVoucher(tx, ctx, caller, body)));
     router.handle(vouchersApi.check, async ({ caller, body }) => (await checkVoucher(ctx.db, ctx, caller, body)).voucher);
-    router.handle(vouchersApi.undo, ({ caller, body, transact }) => transact(tx => undoUse(tx, ctx, caller, body)));
     router.handle(vouchersApi.uses, ({ caller, query }) => usesAt(ctx.db, caller, query));
     router.handle(vouchersApi.templates, async ({ caller }) => wholeList(await listTemplates(ctx.db, caller)));
     router.handle(vouchersApi.createTemplate, ({ caller, body, transact }) => transact(tx => createTemplate(tx, ctx, caller, body)));

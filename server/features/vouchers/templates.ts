@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
-import { instantAt } from '../../../domain/common/time';
+import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { addMs, instantAt } from '../../../domain/common/time';
+import { lateClaimsMs } from '../../../domain/promos/promo';
 import {
   type TemplateChanges,
   templateChangesSchema,
@@ -14,6 +15,7 @@ import { type Database, rowsOf, single } from '../../platform/database/Database'
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
 import { areTenantsOf, requireMall } from '../malls/queries';
+import { tenants } from '../malls/tables';
 import { lockOffers } from './offers';
 import { vouchers, type VoucherTemplateRow, voucherTemplates } from './tables';
 
@@ -43,18 +45,24 @@ export async function requireTemplateFor(tx: Database, staff: Staff, id: string,
 
 /** Promos and rewards come after this feature, so their tables are named in SQL. */
 async function refuseIfPromised(tx: Database, ctx: Context, id: string, droppedMallIds: string[]): Promise<void> {
-  const promisesIt = sql`voucher_template_id = ${id} and archived_at is null and ends_at >= ${ctx.now().toISOString()}
-    and mall_ids && ${sql.param(droppedMallIds)}::text[]`;
+  const promisesIt = sql`voucher_template_id = ${id} and archived_at is null and mall_ids && ${sql.param(droppedMallIds)}::text[]`;
+  const endsAfter = (at: Date) => sql`ends_at >= ${at.toISOString()}`;
+  const isRunning = endsAfter(ctx.now());
+  const paysLateClaims = sql`earning is not null and ${endsAfter(addMs(ctx.now(), -lateClaimsMs(ctx.programme.limits)))}`;
   const [offer] = await rowsOf<{ title: string }>(
     tx,
-    sql`select title from promos where ${promisesIt} and status = 'published' union all select title from rewards where ${promisesIt} limit 1`
+    sql`select title from promos where ${promisesIt} and status = 'published' and (${isRunning} or ${paysLateClaims})
+      union all select title from rewards where ${promisesIt} and ${isRunning} limit 1`
   );
   if (offer) throw invalidField('mallIds', 'template_promised', offer.title);
 }
 
 async function checkedPlaces(tx: Database, template: Pick<VoucherTemplateInput, 'tenantIds' | 'lastDay'> & { mallIds: string[] }) {
-  const [mallIds, tenantIds] = [[...new Set(template.mallIds)], [...new Set(template.tenantIds)]];
-  if (!(await areTenantsOf(tx, tenantIds, mallIds))) throw invalidField('tenantIds', 'tenant_outside_malls');
+  const [chosenMallIds, tenantIds] = [[...new Set(template.mallIds)], [...new Set(template.tenantIds)]];
+  if (!(await areTenantsOf(tx, tenantIds, chosenMallIds))) throw invalidField('tenantIds', 'tenant_outside_malls');
+  // In a mall with none of its tenants, no till would take it.
+  const named = await tx.select({ mallId: tenants.mallId }).from(tenants).where(inArray(tenants.id, tenantIds));
+  const mallIds = chosenMallIds.filter(id => named.length === 0 || named.some(({ mallId }) => mallId === id));
   const { lastDay } = template;
   const validUntil = lastDay ? instantAt(lastDay, '23:59:59', (await requireMall(tx, single(mallIds))).timeZone) : null;
   return { mallIds, tenantIds, validUntil };

@@ -15,12 +15,13 @@ function isLeftEmpty(part: unknown, path: string[]): boolean {
 
 /** Words what a schema found wrong with one part of a request. */
 export function refusalOfIssue(
-  { keyword, instancePath, params: { origin, minimum, maximum } }: ZodFastifySchemaValidationError,
+  { keyword, instancePath, params: { origin, minimum, maximum, keys } }: ZodFastifySchemaValidationError,
   request: FastifyRequest,
   part: FastifyError['validationContext'] = 'body'
 ): Refusal {
   const field = instancePath.slice(1).replaceAll('/', '.');
   if (!field) return invalidField(part, 'invalid', '');
+  if (keyword === 'unrecognized_keys') return invalidField(field, 'unknown_part', field, String((keys as string[])[0]).slice(0, 40));
   if (isLeftEmpty(request[part === 'querystring' ? 'query' : part], field.split('.'))) return invalidField(field, 'missing', field);
   if (keyword !== 'too_small' && keyword !== 'too_big') return invalidField(field, 'invalid', field);
   const problem = LIMITS[origin === 'string' || origin === 'array' ? origin : 'number'][keyword];

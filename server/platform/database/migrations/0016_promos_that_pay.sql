@@ -37,3 +37,5 @@ ALTER TABLE "promo_awards" ADD CONSTRAINT "promo_awards_member_id_members_id_fk"
 CREATE INDEX "promo_awards_promo_id_member_id_index" ON "promo_awards" USING btree ("promo_id","member_id");--> statement-breakpoint
 ALTER TABLE "promos" ADD CONSTRAINT "promos_within_budget" CHECK ("promos"."points_given" between 0 and ("promos"."earning" ->> 'budgetPoints')::int);--> statement-breakpoint
 UPDATE "receipts" SET "purchase_time" = left("reading" ->> 'purchaseTime', 5) WHERE "reading" ->> 'purchaseTime' IS NOT NULL;
+--> statement-breakpoint
+UPDATE "promos" SET "binds_voucher" = false FROM "tenants", "voucher_templates" WHERE "tenants"."id" = "promos"."tenant_id" AND "voucher_templates"."id" = "promos"."voucher_template_id" AND "tenants"."mall_id" <> ALL("voucher_templates"."mall_ids");
