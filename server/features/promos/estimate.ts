@@ -18,8 +18,8 @@ import type { VoucherTemplateRow } from '../vouchers/tables';
 import { findTemplate } from '../vouchers/templates';
 import { factsOfMember, type ShopperFacts, shopperFrom, shoppersWhere } from './shoppers';
 
-/** Past this many rows a share of the members stands for all, which keeps the time level and the error near two in a hundred. */
-export const SAMPLE = { rows: 20_000 };
+/** Past this many rows a share of the members stands for all, which keeps the time level and the error to a few in a hundred. */
+export const SAMPLE = { rows: 10_000 };
 const ROWS_PER_TURN = 2_000;
 
 const shareOf = (rows: number) => Math.min(1, SAMPLE.rows / rows);
