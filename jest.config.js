@@ -18,7 +18,7 @@ const ALSO_ON_POSTGRES = [
   ...['schedule', 'signIn', 'support', 'team', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'images', 'importing', 'ledger', 'profile'],
-  ...['audit', 'pointsReport', 'reports', 'search'],
+  ...['audit', 'SteadyClock', 'health', 'pointsReport', 'reports', 'search'],
 ];
 
 // Those that `npm test` runs on PostgreSQL alone. They are slow on the embedded database, where other files run their raw SQL.

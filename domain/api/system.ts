@@ -9,7 +9,7 @@ export const systemApi = {
     method: 'GET',
     path: '/health',
     access: 'public',
-    summary: 'Whether the database answers and claims are being read',
+    summary: 'Whether the disk, the database, the clock, the jobs and the sending of codes are in order',
     response: doneSchema,
   }),
   openApi: endpoint({

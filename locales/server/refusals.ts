@@ -27,6 +27,10 @@ const en = {
   unavailable: 'the server could not complete this, please try again shortly',
   database_down: 'the database does not answer',
   jobs_stalled: 'receipts or other jobs are waiting and no worker is finishing them',
+  disk_full: 'the server has no room to save this, please try again later',
+  clock_wrong: "the machine's clock has jumped, and the server is keeping its own time",
+  codes_failing: 'one-time codes cannot be sent',
+  'sign_in_required.metrics': 'send METRICS_TOKEN as a bearer token',
 
   image_too_large: (megabytes: number, megapixels: number) => `an image may be up to ${megabytes} MB and ${megapixels} megapixels`,
   not_an_image: 'the file is not a complete JPEG, PNG or WebP image',
@@ -141,6 +145,10 @@ const id: typeof en = {
   unavailable: 'server belum dapat menyelesaikan permintaan ini, coba lagi sebentar lagi',
   database_down: 'basis data tidak merespons',
   jobs_stalled: 'struk atau tugas lain menunggu dan tidak ada pekerja yang menyelesaikannya',
+  disk_full: 'penyimpanan server penuh, silakan coba lagi nanti',
+  clock_wrong: 'jam mesin melompat, dan server memakai hitungan waktunya sendiri',
+  codes_failing: 'kode sekali pakai tidak dapat dikirim',
+  'sign_in_required.metrics': 'kirim METRICS_TOKEN sebagai bearer token',
 
   image_too_large: (megabytes, megapixels) => `gambar maksimal ${megabytes} MB dan ${megapixels} megapiksel`,
   not_an_image: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',

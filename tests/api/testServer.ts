@@ -11,7 +11,7 @@ import { findOrRegister } from '../../server/features/members/register';
 import { grants, members } from '../../server/features/members/tables';
 import type { Context } from '../../server/platform/context/Context';
 import { programmeFrom } from '../../server/platform/context/programme';
-import { single } from '../../server/platform/database/Database';
+import { type DatabaseConnection, single } from '../../server/platform/database/Database';
 import { standInDelivery } from '../../server/platform/delivery/codeDelivery';
 import { buildApp } from '../../server/platform/host/buildApp';
 import { verifyAll } from '../../server/platform/host/Feature';
@@ -54,12 +54,14 @@ export class TestServer {
   app!: FastifyInstance;
   guest!: Client;
   stop!: () => Promise<void>;
-  private queue!: BossQueue;
+  queue!: BossQueue;
+  connection!: DatabaseConnection;
 
   /** Given `storage`, it starts on what that holds and adds nothing. */
   async start({ isDemo = false, storage }: { isDemo?: boolean; storage?: Storage } = {}): Promise<this> {
     const { connection, media } = storage ?? { connection: await openTestDatabase(), media: memoryMediaStore() };
     const log = createLog(process.env.TEST_LOG ? 'warn' : 'silent');
+    this.connection = connection;
     this.queue = await BossQueue.open(connection, jobsOf(features), log);
     this.ctx = {
       db: connection.db,
@@ -70,6 +72,7 @@ export class TestServer {
       extraRedirectUris: [],
       programme: programmeFrom(parseSettings(), isDemo),
       log,
+      vitals: { clockJumpMs: () => 0, freeBytes: () => undefined, isDiskFull: () => false },
       now: () => this.now,
     };
     if (!storage) await (isDemo ? seedDemo(this.ctx) : addTestMalls(this.ctx.db));

@@ -1,5 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { claimDataFolder } from '../../server/platform/storage/folder/dataFolder';
 import { signInOverHttp } from '../support/httpClient';
 import { testOnPostgres } from '../support/onPostgres';
 import { RunningProgram, runProgram, scratchFolder } from '../support/program';
@@ -42,6 +44,10 @@ testOnPostgres('a backup moves an installation from the embedded database to Pos
   const postgres = await startTemporaryPostgres({ fsync: 'off' });
   const env = { DATABASE_URL: postgres.url, DATA_DIR: at('moved') };
   try {
+    const worker = await RunningProgram.start(['worker'], env);
+    const underWorker = await runProgram(['restore', at('backup.tar.gz')], env).finally(() => worker.stop());
+    expect(underWorker).toMatchObject({ status: 1, stderr: expect.stringContaining('is running on this database') });
+
     expect((await runProgram(['restore', at('backup.tar.gz')], env)).status).toBe(0);
     const server = await RunningProgram.start(['serve', '--demo'], env);
     expect(await whatMembersSee(server)).toEqual(before);
@@ -68,11 +74,34 @@ test('a backup that is cut short restores nothing, and the whole one then does',
   expect(await whatMembersSee(server).finally(() => server.stop())).toEqual(before);
 });
 
-test('a backup that would lack the photos is refused, and leaves the earlier one in place', async () => {
+test('a backup of the wrong photo folder or of an empty database is refused, and leaves the earlier one in place', async () => {
   const earlier = readFileSync(at('backup.tar.gz'));
-  const { stderr } = await runProgram(['backup', at('backup.tar.gz'), '--data', at('first')], { PHOTO_DIR: at('elsewhere') });
-  expect(stderr).toMatch(/photo folder is empty/);
+  const [photo] = readdirSync(at('first/photos'), { recursive: true, encoding: 'utf8' }).filter(name => name.includes('receipt-'));
+  cpSync(at('first/photos'), at('stale'), { recursive: true });
+  rmSync(join(at('stale'), photo!));
+  const backUp = (file: string, ...options: string[]) =>
+    runProgram(['backup', at(file), '--data', at('first'), ...options], { PHOTO_DIR: at('stale') });
+  expect(await backUp('backup.tar.gz')).toMatchObject({ status: 1, stderr: expect.stringContaining('lacks 1 of the images') });
+  expect((await backUp('partial.tar.gz', '--allow-missing-images')).status).toBe(0);
+
+  claimDataFolder(at('empty'))?.();
+  const ofNothing = await runProgram(['backup', at('backup.tar.gz'), '--data', at('empty')]);
+  expect(ofNothing).toMatchObject({ status: 1, stderr: expect.stringContaining('no mall and no member') });
   expect(readFileSync(at('backup.tar.gz')).equals(earlier)).toBe(true);
+});
+
+test('an interrupted backup leaves no draft, and clears away that of one that was killed', async () => {
+  const left = `mall-loyalty-${randomUUID()}.part`;
+  mkdirSync(at('nightly'));
+  writeFileSync(join(at('nightly'), left), 'half');
+  const { status } = await runProgram(['backup', at('nightly/today.tar.gz'), '--data', at('first')], {}, child => {
+    const watcher = watch(at('nightly'), (_event, name) => {
+      if (!name?.endsWith('.part') || name === left) return;
+      watcher.close();
+      child.kill('SIGTERM');
+    });
+  });
+  expect([status, readdirSync(at('nightly'))]).toEqual([null, []]);
 });
 
 test('restore never overwrites data, and plain serve refuses the demo', async () => {

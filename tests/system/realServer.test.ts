@@ -50,13 +50,15 @@ test('sends a code through the SMS gateway', async () => {
   expect(texts[0]).toMatchObject({ to: '+6281234567890', authorization: 'Bearer gateway-secret' });
 });
 
-test('says so while the mail server is down, and stays healthy', async () => {
+test('says so while the mail server is down, and is unhealthy once that has lasted', async () => {
   await new Promise(resolve => mailServer.close(() => resolve(null)));
   expect(await guest.post('/auth/otp/request', { email: 'ani@example.org' })).toMatchObject({
     status: 503,
     body: { code: 'code_not_sent' },
   });
   expect((await guest.get('/health')).status).toBe(200);
+  for (let n = 0; n < 2; n++) await guest.post('/auth/otp/request', { email: 'ani@example.org' });
+  expect(await guest.get('/health')).toMatchObject({ status: 503, body: { code: 'codes_failing', channel: 'email' } });
 });
 
 test('holds no demo data', async () => {

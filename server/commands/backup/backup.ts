@@ -1,22 +1,24 @@
 import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
-import { isNotNull, sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { pack } from 'tar-stream';
-import { receipts } from '../../features/receipts/tables';
 import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf } from '../../platform/database/Database';
 import { appliedMigrationCount } from '../../platform/database/migrations';
-import { OperatorError } from '../../platform/OperatorError';
-import { syncToDisk } from '../../platform/syncToDisk';
+import { UNFINISHED_JOBS } from '../../platform/jobs/BossQueue';
+import { carriedJobs } from '../../platform/jobs/tables';
+import { discardedKeys } from '../../platform/media/discard';
 import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, PHOTOS_FOLDER, ROWS_FOLDER } from './archive';
 import { listTables } from './catalog';
+import { writeWhole } from './writeWhole';
 
 const ROWS_PER_ENTRY = 5_000;
 
 type AddEntry = (name: string, content: string | Buffer, copied?: Partial<Copied>) => Promise<void>;
+
+const sourceOf = (table: string) =>
+  table === getTableName(carriedJobs) ? sql`(table ${carriedJobs} union all ${UNFINISHED_JOBS})` : sql.identifier(table);
 
 async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<void> {
   const tables = await listTables(tx);
@@ -28,7 +30,7 @@ async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<vo
   };
   await add(MANIFEST_ENTRY, JSON.stringify(manifest));
   for (const { name } of tables) {
-    await tx.execute(sql`declare backup_rows cursor for select row_to_json(stored)::text as json from ${sql.identifier(name)} stored`);
+    await tx.execute(sql`declare backup_rows cursor for select row_to_json(stored)::text as json from ${sourceOf(name)} stored`);
     for (let part = 0; ; part++) {
       const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${ROWS_PER_ENTRY} from backup_rows`));
       if (rows.length === 0) break;
@@ -36,15 +38,6 @@ async function addRows(tx: Database, createdAt: Date, add: AddEntry): Promise<vo
     }
     await tx.execute(sql`close backup_rows`);
   }
-}
-
-/** With DATABASE_URL the database opens from any folder, and a backup without the photos must not replace a whole one. */
-async function requireNoClaimedPhotos(db: Database): Promise<void> {
-  const claimed = await db.$count(receipts, isNotNull(receipts.imageKey));
-  if (claimed === 0) return;
-  throw new OperatorError(
-    `The database names ${claimed} receipt photos, but the photo folder is empty, so no backup was written. Name the server's folder with --data or PHOTO_DIR.`
-  );
 }
 
 /** Writes one snapshot of the database, then the photos. An earlier file of that name is replaced only by a whole one. */
@@ -64,23 +57,18 @@ export async function writeBackup(
 
   async function fill(): Promise<void> {
     await ctx.db.transaction(tx => addRows(tx, ctx.now(), add), { isolationLevel: 'repeatable read', accessMode: 'read only' });
+    const discarded = new Set(await discardedKeys(ctx.db));
     for await (const key of ctx.media.keys()) {
-      const photo = await ctx.media.get(key);
+      const photo = discarded.has(key) ? null : await ctx.media.get(key);
       if (photo) await add(`${PHOTOS_FOLDER}/${key}`, photo, { photos: 1 });
     }
-    if (copied.photos === 0) await requireNoClaimedPhotos(ctx.db);
     archive.finalize();
   }
 
-  const draft = `${file}.part`;
-  const filled = fill().catch((error: Error) => archive.destroy(error));
-  try {
-    await pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), createWriteStream(draft, { mode: 0o600, flush: true }));
-    await rename(draft, file);
-    await syncToDisk(dirname(file));
-  } finally {
-    await filled;
-    await rm(draft, { force: true });
-  }
+  await writeWhole(file, async draft => {
+    const filled = fill().catch((error: Error) => archive.destroy(error));
+    const output = createWriteStream(draft, { mode: 0o600, flush: true });
+    await pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), output).finally(() => filled);
+  });
   return copied;
 }

@@ -9,7 +9,7 @@ export interface Table {
   references: string[];
 }
 
-/** Our tables, each after those it refers to. The job queue is left out: sweeps find unfinished work again. */
+/** Our tables, each after those it refers to. The job queue's are not among them. */
 export async function listTables(db: Database): Promise<Table[]> {
   const tables = await rowsOf<Table>(
     db,

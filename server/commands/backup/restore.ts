@@ -8,8 +8,10 @@ import { BRAND } from '../../../domain/brand/brand';
 import { personKey } from '../../features/members/tables';
 import { tierThresholds } from '../../features/points/tables';
 import { installation } from '../../features/system/tables';
+import { clockRecord } from '../../platform/clock/tables';
 import { type Database, rowsOf, single } from '../../platform/database/Database';
 import { applyMigrations, dropMigrated, knownMigrations, type Migration } from '../../platform/database/migrations';
+import { keepServersOut } from '../../platform/database/servingLock';
 import { nightlyRuns } from '../../platform/host/tables';
 import { OperatorError } from '../../platform/OperatorError';
 import type { Storage } from '../../platform/storage/storage';
@@ -17,7 +19,7 @@ import { BACKUP_FORMAT, type Copied, type Manifest, MANIFEST_ENTRY, manifestSche
 import { listTables, type Table } from './catalog';
 
 /** A first start fills these by itself. */
-const BOOKKEEPING: string[] = [installation, nightlyRuns, personKey, tierThresholds].map(getTableName);
+const BOOKKEEPING: string[] = [clockRecord, installation, nightlyRuns, personKey, tierThresholds].map(getTableName);
 
 async function* entriesOf(file: string): AsyncGenerator<{ name: string; content: Buffer }> {
   const archive = extract();
@@ -42,7 +44,12 @@ function manifestFrom(name: string, content: Buffer, migrations: Migration[]): M
   return manifest;
 }
 
-/** The lock keeps a server that is running from writing a row that would then be dropped. */
+async function requireNoServer(tx: Database): Promise<void> {
+  if (await keepServersOut(tx)) return;
+  throw new OperatorError('A server or a worker is running on this database, which was left untouched. Stop them all, and then restore.');
+}
+
+/** The lock keeps a command that is running from writing a row that would then be dropped. */
 async function requireEmpty(tx: Database, { name }: Table): Promise<void> {
   if (BOOKKEEPING.includes(name)) return;
   const table = sql.identifier(name);
@@ -70,6 +77,7 @@ async function resumeCounting(tx: Database, { name, counters }: Table): Promise<
 
 /** Whatever schema the target has gives way to the backup's own. */
 async function rebuildSchema(tx: Database, migrations: Migration[], manifest: Manifest): Promise<void> {
+  await requireNoServer(tx);
   for (const table of await listTables(tx)) await requireEmpty(tx, table);
   await dropMigrated(tx, migrations);
   await applyMigrations(tx, migrations.slice(0, manifest.migrations));

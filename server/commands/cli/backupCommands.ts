@@ -20,9 +20,15 @@ async function openWithoutMigrating(options: StoredDataOptions): Promise<Storage
 export function addBackupCommands(program: Command): void {
   storedDataCommand(program, 'backup <file>')
     .description('write the database and the photos to one file (.tar.gz)')
-    .action(async (file: string, options: StoredDataOptions) => {
+    .option('--allow-missing-images', 'write it even though images that the database names are not in the photo folder')
+    .action(async (file: string, options: StoredDataOptions & { allowMissingImages?: true }) => {
       const { writeBackup } = await import('../backup/backup');
-      const copied = await withContext({ ...options, readsEverything: true }, ctx => writeBackup(ctx, file, progressPrinter(describe)));
+      const { requireEveryImage, requireSomeData } = await import('../backup/worthKeeping');
+      const copied = await withContext({ ...options, readsEverything: true }, async ctx => {
+        await requireSomeData(ctx);
+        if (!options.allowMissingImages) await requireEveryImage(ctx);
+        return writeBackup(ctx, file, progressPrinter(describe));
+      });
       process.stdout.write(`Backed up ${describe(copied)} to ${file}.\n`);
     });
 

@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { BRAND } from '../../../domain/brand/brand';
 import { version } from '../../../package.json';
 import { OperatorError } from '../../platform/OperatorError';
+import { DISK_FULL, isOutOfSpace } from '../../platform/diskSpace';
 import { addBackupCommands } from './backupCommands';
+import { addClockCommands } from './clockCommands';
 import { addDrawCommands } from './drawCommands';
 import { addImportCommands } from './importCommands';
 import { addLedgerCommands } from './ledgerCommands';
@@ -13,10 +15,15 @@ import { addStaffCommands } from './staffCommands';
 /** What a shell reports for a program whose reader, such as `head`, has left. */
 const CLOSED_PIPE_STATUS = 141;
 
-function endWith(thrown: unknown): never {
+function causeToTell(thrown: unknown): unknown {
+  if (isOutOfSpace(thrown)) return new OperatorError(DISK_FULL);
   // Drizzle wraps whatever a query throws.
-  const error = thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
-  // The system's own messages, such as a missing folder or a full disk, name their cause well enough.
+  return thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
+}
+
+function endWith(thrown: unknown): never {
+  const error = causeToTell(thrown);
+  // The system's own messages, such as a missing folder, name their cause well enough.
   if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
   if ('code' in error && error.code === 'EPIPE') process.exit(CLOSED_PIPE_STATUS);
   process.stderr.write(`${error.message}\n`);
@@ -36,6 +43,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   addDrawCommands(program);
   addBackupCommands(program);
   addLedgerCommands(program);
+  addClockCommands(program);
   addReceiptCommands(program);
   process.stdout.on('error', endWith);
   await program.parseAsync(argv).catch(endWith);

@@ -26,6 +26,8 @@ interface Needs {
   mayCreate?: boolean;
   /** It reads for long and writes nothing, so beside a running server it is given a copy of the embedded database. */
   readsEverything?: boolean;
+  /** The operator says that the machine's clock is right. */
+  acceptsClock?: boolean;
 }
 
 /** Opens the stored data for one command, whether or not a server is running on it. */
@@ -41,7 +43,8 @@ export async function withContext<Result>(options: StoredDataOptions & Needs, wo
   if (!options.mayCreate) await requireExistingData(settings);
   const log = createLog(settings.LOG_LEVEL ?? 'warn');
   const storage = await openStorage(settings, log, { besideServer: options.readsEverything ? 'onCopy' : 'throughIt', onWait: sayWaiting });
-  const { ctx, close } = await openContext({ settings, log, storage, runsJobs: false, tendsQueue: false });
+  const clock = options.acceptsClock ? 'accept' : options.readsEverything ? 'ignore' : undefined;
+  const { ctx, close } = await openContext({ settings, log, storage, clock, runsJobs: false });
   try {
     return await work(ctx);
   } catch (error) {

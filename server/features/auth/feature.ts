@@ -1,4 +1,4 @@
-import { eq, inArray, lt, or } from 'drizzle-orm';
+import { eq, gt, inArray, lt, or } from 'drizzle-orm';
 import { authApi } from '../../../domain/api/auth';
 import { addMs } from '../../../domain/common/time';
 import type { Feature } from '../../platform/host/Feature';
@@ -31,6 +31,11 @@ export const authFeature: Feature = {
     await db.delete(authorizationCodes).where(lt(authorizationCodes.expiresAt, now()));
     await db.delete(rateCounters).where(lt(rateCounters.resetsAt, now()));
     await db.delete(sessions).where(lt(sessions.lastUsedAt, addMs(now(), -SESSION_IDLE_MS)));
+  },
+
+  async rewind({ db, now }) {
+    for (const table of [oneTimeCodes, authorizationCodes, rateCounters]) await db.delete(table);
+    await db.update(sessions).set({ lastUsedAt: now() }).where(gt(sessions.lastUsedAt, now()));
   },
 
   async erase(tx, memberId) {

@@ -5,8 +5,9 @@ import type { Earning } from '../../../domain/points/earning';
 import type { Standing } from '../../../domain/points/points';
 import { type Tier, TIER_MONTHS, tierFor } from '../../../domain/points/tiers';
 import type { Programme } from '../../platform/context/programme';
+import { single } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
-import type { Debt, LotRow, TxnRow } from './tables';
+import { type Debt, GIVEN_BACK, type LotRow, MAX_SKEW_MS, type TxnRow } from './tables';
 
 export interface AccountState extends Standing {
   memberId: string;
@@ -31,6 +32,15 @@ const BLANK_ENTRY = {
 type Entry = Pick<TxnRow, 'type' | 'points' | 'mallId'> & Partial<Pick<TxnRow, keyof typeof BLANK_ENTRY>>;
 
 export type Earned = Omit<Earning, 'bonuses'>;
+
+/** An expiry that was posted, or a credit that stopped counting toward the tier, before its last day had passed. */
+export interface EarlyLapse {
+  kind: 'points' | 'tier';
+  txnId: string;
+  points: number;
+  mallId: string;
+  lastDay: string;
+}
 
 const tooFewPoints = (shortfall: number) => refusal(409, 'insufficient_points').with({ shortfall });
 
@@ -62,6 +72,7 @@ export class Account {
   /** Each day's lapsed points get a row per mall, dated the midnight they lapsed at, so the ledger is the same however late this runs. */
   expire(at: Date): void {
     const today = dateIn(at, this.programme.timeZone);
+    if (Date.parse(this.state.lastPostedAt ?? '') - at.getTime() > MAX_SKEW_MS) this.state.lastPostedAt = null;
     for (const lot of this.state.lots) if (lot.qualifiesUntil !== null && lot.qualifiesUntil < today) this.stopQualifying(lot);
     const lapsed: { expiresAt: string; mallId: string; points: number }[] = [];
     for (const lot of this.state.lots.filter(({ isOpen, expiresAt }) => isOpen && expiresAt < today)) {
@@ -130,6 +141,15 @@ export class Account {
     const shortfall = owed - taken;
     const debt = shortfall > 0 && { shortfall, debtChange: shortfall, debtorId: this.memberId };
     return this.post({ ...reference, ...debt, type: 'adjust', points: 0 - taken }, at);
+  }
+
+  /** The points come back in a row of their own, with the last day that they had. */
+  undoLapse({ kind, txnId, points, mallId, lastDay }: EarlyLapse, at: Date, debts: Debt[]): void {
+    if (kind === 'points')
+      return void this.credit({ type: 'adjust', points, mallId, expiresAt: lastDay, refPart: GIVEN_BACK + txnId }, at, debts);
+    const lot = single(this.state.lots.filter(own => own.txnId === txnId));
+    this.state.pointsEarned12m += lot.qualifying;
+    this.touchedLots.add(Object.assign(lot, { qualifiesUntil: lastDay }));
   }
 
   private leaveQualifying(points: number, lots: LotRow[]): void {

@@ -4,6 +4,7 @@ import { wholeList } from '../../platform/http/cursor';
 import { auditSearch } from '../members/lookUps';
 import { eraseNotes } from './ledger';
 import { announceExpiringPoints, expireLapsedPoints } from './nightly';
+import { undoEarlyLapses } from './rewind';
 import { findMembers } from './staff';
 import { followNewThresholds, recordThresholds } from './thresholds';
 import { verifyPoints } from './verify';
@@ -26,6 +27,7 @@ export const pointsFeature: Feature = {
     await followNewThresholds(ctx);
     await announceExpiringPoints(ctx);
   },
+  rewind: undoEarlyLapses,
   async erase(tx, memberId) {
     await eraseNotes(tx, memberId);
     return [];

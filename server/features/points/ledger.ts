@@ -9,7 +9,7 @@ import { type Database, single } from '../../platform/database/Database';
 import { firstOrNotFound, refusal } from '../../platform/refusals/Refusal';
 import { addMembers, type MemberDetails } from '../members/imported';
 import { lockMember } from '../members/members';
-import { Account, type Earned } from './Account';
+import { Account, type EarlyLapse, type Earned } from './Account';
 import { lockDebts, markAnnounced, type Needs, openAccounts, saveAccounts, writeAccounts } from './accountStore';
 import { announceExpiry } from './notices';
 import { debtorsAmong } from './standing';
@@ -184,6 +184,14 @@ export async function postOpenings(tx: Database, ctx: Context, mallId: string, o
 /** Posts what has lapsed for these members, and moves their tiers. */
 export async function postExpiries(tx: Database, ctx: Context, memberIds: string[]): Promise<void> {
   await saveAccounts(tx, ctx, await openAccounts(tx, ctx, memberIds, ctx.now()));
+}
+
+export async function postLapsesUndone(tx: Database, ctx: Context, memberId: string, lapses: EarlyLapse[]): Promise<void> {
+  const at = ctx.now();
+  const account = single(await openAccounts(tx, ctx, [memberId], at, { txnIds: lapses.map(({ txnId }) => txnId) }));
+  const debts = await lockDebts(tx, { memberId });
+  for (const lapse of lapses) account.undoLapse(lapse, at, debts);
+  await saveAccounts(tx, ctx, [account]);
 }
 
 /** Tells these members, once, how many of their points are usable only through that day. */

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { HOUR_MS } from '../../../domain/common/time';
 import type { NoteCode } from '../../../domain/claims/rejection';
 import type { TxnRefType, TxnType } from '../../../domain/points/points';
 import { instant } from '../../platform/database/columns';
@@ -13,6 +14,12 @@ const memberId = () =>
 /** The `refPart` of an imported balance: the one `adjust` row that can count toward the tier, and have a lot of no points. */
 export const OPENING = 'opening';
 
+/** How the `refPart` begins of a row that gives back what a wrong clock had expired. The id of that expiry follows. */
+export const GIVEN_BACK = 'given-back:';
+
+/** A row that lies further ahead than this was dated by a wrong clock, and later rows are not dated after it. */
+export const MAX_SKEW_MS = HOUR_MS;
+
 /** How the `refPart` of a bonus begins. Its promo's id follows. */
 export const BONUS = 'bonus:';
 
@@ -22,7 +29,7 @@ export const pointTxns = pgTable(
   {
     id: uuid().primaryKey(),
     memberId: memberId(),
-    /** Counts the member's rows from 1. `createdAt` never runs backwards along it. */
+    /** Counts the member's rows from 1. `createdAt` runs backwards along it only after a wrong clock. */
     seq: integer().notNull(),
     type: text().$type<TxnType>().notNull(),
     points: integer().notNull(),

@@ -2,7 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { TierThresholds } from '../../../domain/programme/limits';
 import type { Context } from '../../platform/context/Context';
 import { disagreementsIn } from '../../platform/database/disagreements';
-import { tierThresholds } from './tables';
+import { MAX_SKEW_MS, tierThresholds } from './tables';
 import { tierUnder } from './thresholds';
 
 const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
@@ -33,7 +33,7 @@ const checksUnder = (thresholds: TierThresholds[]): SQL[] => [
   select format('Member %s: row %s (%s) does not follow from the row before it.', member_id, seq, id) as problem from (
     select id, member_id, seq,
       seq = lag(seq, 1, 0) over ledger + 1 and balance_after = lag(balance_after, 1, 0) over ledger + points
-        and created_at >= lag(created_at, 1, created_at) over ledger as follows
+        and extract(epoch from lag(created_at, 1, created_at) over ledger - created_at) * 1000 not between 1 and ${MAX_SKEW_MS} as follows
     from point_txns window ledger as (partition by member_id order by seq)
   ) chain where not follows`,
 

@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { rowsOf } from '../../platform/database/Database';
+import { members } from '../members/tables';
+import { systemFeature } from '../system/feature';
 
 const server = setUpServer();
 const code = '000000';
@@ -92,6 +94,33 @@ describe('deletion', () => {
     const retyped = (await again.upload('/receipts', { ...CLAIM, receiptNo: 'DEL-2' }, photo)).body;
     await server.runJobs();
     expect((await again.get(`/me/receipts/${retyped.id}`)).body.status).toBe('in_review');
+  });
+
+  test('neither a photo that cannot be removed nor a member who cannot be erased holds up the others, and both are tried again', async () => {
+    const keys: string[] = [];
+    for (const receiptNo of ['STUCK-1', 'STUCK-2', 'STUCK-3']) {
+      const member = await server.addMember({ name: `Leaver ${receiptNo}` });
+      keys.push((await member.upload('/receipts', { ...CLAIM, receiptNo }, await anyPhoto())).body.imageKey);
+      await member.post('/me/deletion');
+    }
+    const { media } = server.ctx;
+    const photosLeft = () => Promise.all(keys.map(async photo => (await media.get(photo)) !== null));
+    server.ctx.media = { ...media, remove: photo => (photo === keys[0] ? Promise.reject(new Error('EPERM')) : media.remove(photo)) };
+    const erase = jest.spyOn(systemFeature, 'erase');
+    erase.mockImplementation(async (tx, id) => {
+      if (await tx.$count(members, sql`id = ${id} and name = 'Leaver STUCK-2'`)) throw new Error('Cannot erase');
+      return [];
+    });
+
+    await expect(server.runNightly()).rejects.toThrow('Cannot erase');
+    expect((await everythingStored()).match(/Leaver STUCK-\d/g)).toEqual(['Leaver STUCK-2']);
+    expect(await photosLeft()).toEqual([true, true, false]);
+
+    erase.mockRestore();
+    server.ctx.media = media;
+    await server.runNightly();
+    expect(await everythingStored()).not.toContain('Leaver');
+    expect(await photosLeft()).toEqual([false, false, false]);
   });
 
   test('a sign-in that was under way gets no access afterwards', async () => {

@@ -4,6 +4,7 @@ import type { Feature } from '../../platform/host/Feature';
 import { Refusal } from '../../platform/refusals/Refusal';
 import { eraseReceipts } from './erase';
 import { removeOldPhotos } from './photoLife';
+import { claimMetrics } from './metrics';
 import { photoAudience, removeOrphanPhotos } from './photos';
 import { presentReceipt } from './present';
 import { correctClaim, withdrawClaim } from './putRight';
@@ -51,5 +52,6 @@ export const receiptsFeature: Feature = {
   },
   media: { receipt: photoAudience },
   erase: eraseReceipts,
+  metrics: claimMetrics,
   verify: verifyReceipts,
 };

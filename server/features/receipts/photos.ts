@@ -5,6 +5,7 @@ import { Staff } from '../../platform/access/Staff';
 import { type Context, todayOf } from '../../platform/context/Context';
 import type { MediaAudience } from '../../platform/host/Feature';
 import { newMediaKey } from '../../platform/media/images';
+import { removeImages } from '../../platform/media/removeImages';
 import { receipts } from './tables';
 
 const BATCH_SIZE = 1_000;
@@ -16,7 +17,10 @@ export const newPhotoKey = (ctx: Context) => newMediaKey(`receipt-${todayOf(ctx)
 export async function removeUnclaimedPhotos(ctx: Context, keys: string[]): Promise<void> {
   const rows = await ctx.db.select({ key: receipts.imageKey }).from(receipts).where(inArray(receipts.imageKey, keys));
   const claimed = new Set(rows.map(row => row.key));
-  for (const key of keys) if (!claimed.has(key)) await ctx.media.remove(key);
+  await removeImages(
+    ctx,
+    keys.filter(key => !claimed.has(key))
+  );
 }
 
 /** Only of days on which this database took claims: a new database, started beside an earlier one's photos, must leave them alone. */

@@ -5,6 +5,7 @@ import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
+import { READING_JOB_SECONDS } from '../../platform/reading/ReceiptReader';
 import { requireMall } from '../malls/queries';
 import { tenants } from '../malls/tables';
 import { doubtAboutBonuses } from '../promos/bonuses';
@@ -69,7 +70,7 @@ export async function readClaim(ctx: Context, receiptId: string, attempt = 1): P
 
 export const readClaimJob: Job<{ receiptId: string }> = {
   name: 'read-claim',
-  timeoutSeconds: 30,
+  timeoutSeconds: READING_JOB_SECONDS,
   concurrency: ctx => ctx.reader.capacity,
   run: (ctx, { receiptId }, attempt) => readClaim(ctx, receiptId, attempt),
 };

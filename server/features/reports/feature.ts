@@ -2,7 +2,7 @@ import { reportsApi, todayApi } from '../../../domain/api/reports';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { auditPage } from './audit';
-import { sumFinishedDays, verifyDaySums } from './ledgerDays';
+import { forgetUnfinishedDays, sumFinishedDays, verifyDaySums } from './ledgerDays';
 import { pointsReport } from './points';
 import { scopeOf } from './scope';
 import { auditSheet, pointsSheet, tenantsSheet, vouchersSheet } from './sheets';
@@ -25,5 +25,6 @@ export const reportsFeature: Feature = {
     router.handle(todayApi.get, ({ caller }) => today(ctx, caller));
   },
   nightly: sumFinishedDays,
+  rewind: forgetUnfinishedDays,
   verify: verifyDaySums,
 };

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { addDays } from '../../../domain/common/time';
 import type { TxnType } from '../../../domain/points/points';
 import type { Days } from '../../../domain/reports/reports';
@@ -76,6 +76,10 @@ export async function sumFinishedDays(ctx: Context): Promise<void> {
       insert into report_days (day, mall_id, type, points, time_zone)
       select *, ${ctx.programme.timeZone}::text from (${sumsOf(ctx, step)}) sums on conflict do nothing`);
   }
+}
+
+export async function forgetUnfinishedDays(ctx: Context): Promise<void> {
+  await ctx.db.delete(reportDays).where(gt(reportDays.day, addDays(todayOf(ctx), -OPEN_DAYS)));
 }
 
 export async function verifyDaySums(ctx: Context): Promise<string[]> {

@@ -4,6 +4,7 @@ import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
+import { READING_JOB_SECONDS } from '../../platform/reading/ReceiptReader';
 import { tenants } from '../malls/tables';
 import { checkStoredPhoto } from './checkStoredPhoto';
 import { exampleFrom, saleTranscriptOf } from './examples';
@@ -36,7 +37,7 @@ async function concludeReading(tx: Database, ctx: Context, { id, tenantId }: Exa
 
 export const readExampleJob: Job<{ exampleId: string }> = {
   name: 'read-example',
-  timeoutSeconds: 30,
+  timeoutSeconds: READING_JOB_SECONDS,
   async run(ctx, { exampleId }, attempt) {
     const [unread] = await ctx.db
       .select({ row: tillExamples, tenant: tenants })

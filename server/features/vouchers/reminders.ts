@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { REMINDER_LEAD_MS } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
 import type { Job } from '../../platform/jobs/Job';
 import { malls } from '../malls/tables';
@@ -50,4 +51,12 @@ export async function enqueueReminders(ctx: Context): Promise<void> {
     return voucherIds.length;
   });
   if (taken > 0) ctx.jobs.wake(remindJob);
+}
+
+/** Lists the active vouchers again that a clock which ran ahead took off the list. Nobody is reminded twice. */
+export async function relistReminders({ db, now }: Context): Promise<void> {
+  await db
+    .update(vouchers)
+    .set({ remindAt: sql`${vouchers.validUntil} - ${REMINDER_LEAD_MS} * interval '1 millisecond'` })
+    .where(and(isNull(vouchers.remindAt), inStatus('active', now())));
 }

@@ -149,6 +149,19 @@ describe('reminders', () => {
     ]);
   });
 
+  it('still go out after a wrong clock had the voucher expire', async () => {
+    const voucher = await voucherOf(member);
+    await server.travelDays(30);
+    await server.runJobs();
+    await server.travelTo(START);
+    await vouchersFeature.rewind?.(server.ctx, addMs(START, 30 * DAY_MS));
+    await server.runJobs();
+    expect(await remindersOf(voucher)).toEqual([]);
+    await server.travelDays(4);
+    await server.runJobs();
+    expect(await remindersOf(voucher)).toHaveLength(1);
+  });
+
   it('skip a used voucher, one that expired while the server was down, and a member who turned them off', async () => {
     const quiet = await server.addMember({ notifPrefs: { promos: true, events: true, voucherExpiry: false, news: true } });
     const skipped = [await voucherOf(member), await voucherOf(member, { validDays: 4 }), await voucherOf(quiet)];

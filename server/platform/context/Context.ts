@@ -6,6 +6,7 @@ import type { MediaStore } from '../media/MediaStore';
 import type { ReceiptReader } from '../reading/ReceiptReader';
 import type { JobQueue } from './JobQueue';
 import type { Programme } from './programme';
+import type { Vitals } from './Vitals';
 
 /** Everything outside itself that a route or a job may use. */
 export interface Context {
@@ -18,6 +19,7 @@ export interface Context {
   extraRedirectUris: string[];
   programme: Programme;
   log: Logger;
+  vitals: Vitals;
   now(): Date;
 }
 

@@ -10,6 +10,10 @@ export interface DatabaseConnection {
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Runs set-up work while no other node runs any: nodes that start together would deadlock on creating tables. */
   withSetUpLock(work: () => Promise<void>): Promise<void>;
+  /** From now on a query fails when it has waited this long. The embedded database has no such wait. */
+  limitQueries?(ms: number): void;
+  /** Why the embedded database has stopped, until it is running again. */
+  failure?(): Error | undefined;
   close(): Promise<void>;
 }
 

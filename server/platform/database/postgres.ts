@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './Database';
 import { migrateOnOpening, type Migration } from './migrations';
+import { SHARE_SERVING_LOCK } from './servingLock';
 
 const SET_UP_LOCK = 7_201;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -17,15 +18,69 @@ async function holdingSetUpLock(pool: pg.Pool, work: () => Promise<void>): Promi
   }
 }
 
-export function openPostgres(connectionString: string, log: Logger, migrations?: Migration[]): Promise<DatabaseConnection> {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+/** pg's own `query_timeout` would hand the connection back to the pool in the middle of its transaction, so it is ended instead. */
+function clientWithDeadline(deadlineMs: () => number | undefined) {
+  return class extends pg.Client {
+    private deadline?: NodeJS.Timeout;
+
+    constructor(config?: pg.ClientConfig) {
+      super(config);
+      const relax = () => (this.deadline = void clearTimeout(this.deadline));
+      this.on('drain', relax).on('end', relax);
+    }
+
+    override query(...args: unknown[]): never {
+      const ms = deadlineMs();
+      const giveUp = () => this.connection.stream.destroy(new Error(`PostgreSQL gave no answer in ${ms} ms`));
+      if (ms) this.deadline ??= setTimeout(giveUp, ms).unref();
+      return Reflect.apply(super.query, this, args) as never;
+    }
+  };
+}
+
+/** Drizzle never gives back a connection whose `begin` failed, and ten such would use up the pool. */
+function releaseLostConnections(pool: pg.Pool, log: Logger): void {
+  const inUse = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', client => inUse.add(client)).on('release', (_error, client) => inUse.delete(client));
   // A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process.
   pool.on('error', () => undefined);
-  pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
+  pool.on('connect', client =>
+    client.on('error', err => {
+      log.warn({ err }, 'database connection lost');
+      if (!inUse.has(client)) return;
+      client.release(err);
+      client.release = () => undefined;
+    })
+  );
+}
+
+async function joinAsServer(client: pg.ClientBase): Promise<void> {
+  await client.query(SHARE_SERVING_LOCK);
+  // Lets PostgreSQL end a query that was given up. It cannot on Windows.
+  await client.query("set client_connection_check_interval = '5s'").catch(() => undefined);
+}
+
+export function openPostgres(
+  connectionString: string,
+  log: Logger,
+  { migrations, isServer }: { migrations?: Migration[]; isServer?: boolean } = {}
+): Promise<DatabaseConnection> {
+  let deadlineMs: number | undefined;
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    Client: clientWithDeadline(() => deadlineMs),
+    ...(isServer && { onConnect: joinAsServer }),
+  });
+  releaseLostConnections(pool, log);
   const connection: DatabaseConnection = {
     db: drizzle(pool, { casing: 'snake_case' }),
     executeSql: (text, values) => pool.query(text, values),
     withSetUpLock: work => holdingSetUpLock(pool, work),
+    limitQueries(ms) {
+      deadlineMs = ms;
+      pool.options.connectionTimeoutMillis = Math.min(ms, CONNECT_TIMEOUT_MS);
+    },
     close: () => pool.end(),
   };
   return migrateOnOpening(connection, migrations);

@@ -6,10 +6,12 @@ import { ignoreTypeOfEmptyBody } from '../http/emptyBodies';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from '../http/errors';
 import { setUpSchemas } from '../http/openApi';
 import { setUpSecurityHeaders } from '../http/securityHeaders';
+import { refusal } from '../refusals/Refusal';
 import type { Application } from './Feature';
 
 /** Long enough for a photo on one bar of signal. */
 const REQUEST_TIMEOUT_MS = 180_000;
+const READS = ['GET', 'HEAD'];
 
 export async function buildApp(ctx: Context, { features, identify }: Application, trustedProxies = 0): Promise<FastifyInstance> {
   const app = Fastify({
@@ -24,6 +26,11 @@ export async function buildApp(ctx: Context, { features, identify }: Application
   await setUpSecurityHeaders(app);
   await setUpSchemas(app);
   app.addHook('onRequest', limitUnderWay(MAX_REQUESTS_UNDER_WAY));
+  app.addHook('onRequest', async ({ method }, reply) => {
+    // The app sets its own clock by this.
+    if (ctx.vitals.clockJumpMs() !== 0) reply.header('date', ctx.now().toUTCString());
+    if (!READS.includes(method) && ctx.vitals.isDiskFull()) throw refusal(503, 'disk_full');
+  });
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
   // The route's pattern and not its address, whose query may hold a phone number or a code.
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {

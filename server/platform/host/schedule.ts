@@ -1,25 +1,16 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { gt } from 'drizzle-orm';
 import { type Context, todayOf } from '../context/Context';
 import type { JobKind } from '../context/JobQueue';
+import { every } from '../every';
 import type { Job } from '../jobs/Job';
+import { tryEach } from '../tryEach';
 import type { Feature } from './Feature';
 import { nightlyRuns } from './tables';
 
 const SWEEP_INTERVAL_MS = 2_000;
 
-type Step = (ctx: Context, all: Feature[]) => Promise<void>;
-
-/** One failing step does not hold up the others. */
-async function runEach(ctx: Context, features: Feature[], steps: (Step | undefined)[]): Promise<void> {
-  const failures: unknown[] = [];
-  for (const step of steps) await step?.(ctx, features).catch((error: unknown) => failures.push(error));
-  if (failures.length > 0) throw failures[0];
-}
-
-function runHook(hook: 'start' | 'sweep' | 'nightly'): Step {
-  const stepOf = (feature: Feature) => feature[hook];
-  return (ctx, features) => runEach(ctx, features, features.map(stepOf));
-}
+const runHook = (hook: 'start' | 'sweep' | 'nightly') => (ctx: Context, features: Feature[]) =>
+  tryEach(features, async feature => feature[hook]?.(ctx, features));
 
 export const runStarts = runHook('start');
 export const runSweeps = runHook('sweep');
@@ -41,17 +32,16 @@ export async function enqueueNightlyIfDue(ctx: Context): Promise<void> {
   });
 }
 
-/** Returns the function that stops it. */
-export function startSchedule(ctx: Context, features: Feature[]): () => Promise<void> {
-  const stopping = new AbortController();
-  const running = (async () => {
-    while (!stopping.signal.aborted) {
-      await runEach(ctx, features, [enqueueNightlyIfDue, runSweeps]).catch((err: unknown) => ctx.log.error({ err }, 'sweep failed'));
-      await sleep(SWEEP_INTERVAL_MS, undefined, { signal: stopping.signal }).catch(() => undefined);
-    }
-  })();
-  return () => {
-    stopping.abort();
-    return running;
-  };
+/** After the clock was put back. The nights that are to come again must run again. */
+export async function runRewinds(ctx: Context, features: Feature[], believed: Date): Promise<void> {
+  await ctx.db.delete(nightlyRuns).where(gt(nightlyRuns.day, todayOf(ctx)));
+  await tryEach(features, async feature => feature.rewind?.(ctx, believed));
 }
+
+/** Returns the function that stops it. */
+export const startSchedule = (ctx: Context, features: Feature[]) =>
+  every(
+    SWEEP_INTERVAL_MS,
+    () => tryEach([enqueueNightlyIfDue, runSweeps], step => step(ctx, features)),
+    err => ctx.log.error({ err }, 'sweep failed')
+  );

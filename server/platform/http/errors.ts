@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { imageTooLarge } from '../media/images';
+import { isOutOfSpace } from '../diskSpace';
 import { notFound, refusal, Refusal } from '../refusals/Refusal';
 import { languageOf } from './language';
 import { refusalOfIssue } from './schemaIssues';
@@ -10,6 +11,7 @@ const RETRY_SECONDS = 5;
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | null {
   if (error instanceof Refusal) return error;
+  if (isOutOfSpace(error)) return refusal(503, 'disk_full').causedBy(error);
   const { code, statusCode = 500, message, validationContext } = error;
   if (hasZodFastifySchemaValidationErrors(error) && error.validation[0])
     return refusalOfIssue(error.validation[0], request, validationContext);

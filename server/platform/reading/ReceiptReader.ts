@@ -8,3 +8,8 @@ export interface ReceiptReader {
   check(photo: Buffer, claim: ClaimToCheck): Promise<Verdict>;
   close(): Promise<void>;
 }
+
+/** The most that the reader may spend on one photo. */
+export const READING_TIMEOUT_SECONDS = 60;
+/** A job may first wait for the reader to finish another photo. */
+export const READING_JOB_SECONDS = 2 * READING_TIMEOUT_SECONDS + 30;

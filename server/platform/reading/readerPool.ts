@@ -1,6 +1,6 @@
 import { packagePath } from '../paths';
 import { ReaderProcess } from './ReaderProcess';
-import type { ReceiptReader } from './ReceiptReader';
+import { READING_TIMEOUT_SECONDS, type ReceiptReader } from './ReceiptReader';
 
 export interface ReaderPoolOptions {
   processes: number;
@@ -15,7 +15,7 @@ const CLOSED = 'The receipt reader is closed.';
 
 /** Reads receipts in child processes, first come first served. A process that crashes or hangs fails one check and is replaced. */
 export function startReaderPool(options: ReaderPoolOptions): ReceiptReader {
-  const { processes, threads, timeoutMs = 60_000, script = packagePath('dist/reader.cjs') } = options;
+  const { processes, threads, timeoutMs = READING_TIMEOUT_SECONDS * 1_000, script = packagePath('dist/reader.cjs') } = options;
   const readers = Array.from({ length: processes }, () => new ReaderProcess(script, threads));
   const freeSlots = readers.map((_, slot) => slot);
   const waiting: ((slot: number) => void)[] = [];

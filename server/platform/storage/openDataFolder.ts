@@ -20,8 +20,12 @@ const RETRY_MS = 100;
 export interface OpeningOptions {
   /** Opening brings the database to the newest schema, unless this names fewer. */
   migrations?: Migration[];
+  /** It stays open for requests or jobs, so that nothing may be restored under it. */
+  isServer?: boolean;
   /** How to work while a server has the data folder open. Left out, the folder is refused. */
   besideServer?: 'throughIt' | 'onCopy';
+  /** What a copy must leave free. */
+  reserveBytes?: number;
   /** Called once, when the data folder must be waited for. */
   onWait?(): void;
 }
@@ -48,7 +52,8 @@ async function claimOrFindServer(folder: string, onWait?: () => void): Promise<{
   throw inUse(folder);
 }
 
-async function openBesideServer(folder: string, server: Socket, how: OpeningOptions['besideServer']): Promise<DatabaseConnection> {
+async function openBesideServer(folder: string, server: Socket, options: OpeningOptions): Promise<DatabaseConnection> {
+  const { besideServer: how, reserveBytes } = options;
   if (!how) {
     server.destroy();
     throw inUse(folder);
@@ -57,12 +62,12 @@ async function openBesideServer(folder: string, server: Socket, how: OpeningOpti
   const connection = await connectThroughServer(server);
   if (how === 'throughIt') return connection;
   await connection.close();
-  return explaining(`Cannot make a working copy of the database in ${folder}`, () => openPrivateCopy(folder));
+  return explaining(`Cannot make a working copy of the database in ${folder}`, () => openPrivateCopy(folder, reserveBytes));
 }
 
 export async function openDataFolder(folder: string, log: Logger, options: OpeningOptions): Promise<OpenDatabase> {
   const found = await claimOrFindServer(folder, options.onWait);
-  if ('server' in found) return { connection: await openBesideServer(folder, found.server, options.besideServer) };
+  if ('server' in found) return { connection: await openBesideServer(folder, found.server, options) };
   await removeAbandonedCopies(folder);
   const { client, ...connection } = await openDurableEmbedded(databaseIn(folder), log, options.migrations);
   return {

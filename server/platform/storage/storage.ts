@@ -1,6 +1,7 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import type { Logger } from 'pino';
+import { MEGABYTE } from '../diskSpace';
 import { folderMediaStore } from '../media/folderMediaStore';
 import { type MediaStore, memoryMediaStore } from '../media/MediaStore';
 import type { Settings } from '../settings';
@@ -9,6 +10,8 @@ import type { OpenDatabase, OpeningOptions } from './openDataFolder';
 
 export interface Storage extends OpenDatabase {
   media: MediaStore;
+  /** Where it writes on this machine. */
+  folders?: string[];
 }
 
 export async function openStorage(settings: Settings, log: Logger, options: OpeningOptions = {}): Promise<Storage> {
@@ -16,10 +19,10 @@ export async function openStorage(settings: Settings, log: Logger, options: Open
   const folder = resolve(DATA_DIR);
   const database = DATABASE_URL
     ? await explaining('Cannot use the database at DATABASE_URL', async () => ({
-        connection: await (await import('../database/postgres')).openPostgres(DATABASE_URL, log, options.migrations),
+        connection: await (await import('../database/postgres')).openPostgres(DATABASE_URL, log, options),
       }))
     : await explaining(`Cannot open the data in ${folder}. If it is damaged, \`restore\` a backup into a new folder. The cause`, async () =>
-        (await import('./openDataFolder')).openDataFolder(folder, log, options)
+        (await import('./openDataFolder')).openDataFolder(folder, log, { ...options, reserveBytes: settings.DISK_RESERVE_MB * MEGABYTE })
       );
 
   const photos = resolve(PHOTO_DIR ?? join(folder, 'photos'));
@@ -27,7 +30,7 @@ export async function openStorage(settings: Settings, log: Logger, options: Open
     mkdirSync(photos, { recursive: true, mode: 0o700 });
     accessSync(photos, constants.W_OK);
   });
-  return { ...database, media: folderMediaStore(photos) };
+  return { ...database, media: folderMediaStore(photos), folders: DATABASE_URL ? [photos] : [folder, photos] };
 }
 
 export async function openMemoryStorage(): Promise<Storage> {

@@ -125,3 +125,7 @@ test('a server that stops takes no new command, and lets one under way finish', 
   await command.close();
   expect(await stopped).toEqual([1]);
 });
+
+test("a copy that would use up the disk's reserve is not begun", async () => {
+  await expect(openPrivateCopy(folder, Number.MAX_SAFE_INTEGER)).rejects.toThrow(/MB free.*stop the server first/);
+});
