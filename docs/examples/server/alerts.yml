@@ -1,0 +1,25 @@
+groups:
+  - name: loyalty
+    rules:
+      - alert: ServerDown
+        expr: up{job="loyalty"} == 0
+        for: 2m
+      - alert: DatabaseDown
+        expr: loyalty_database_up == 0
+        for: 2m
+      - alert: Unhealthy
+        expr: loyalty_healthy == 0
+        for: 2m
+        annotations:
+          summary: GET /health says why
+      - alert: DiskLow
+        expr: loyalty_disk_free_bytes < 5e9
+      - alert: QueueSlow
+        expr: loyalty_queue_age_seconds > 300
+      - alert: FewAutomaticApprovals
+        expr: loyalty_claims_auto_approved_ratio < 0.5 and loyalty_claims_checked > 50
+      - alert: ImagesNotRemoved
+        expr: loyalty_images_to_remove > 0
+        for: 1d
+      - alert: BackupFailed
+        expr: node_systemd_unit_state{name="mall-loyalty-backup.service",state="failed"} == 1
