@@ -16,9 +16,13 @@ const server = setUpServer();
 let records: Records;
 let operations: Operation[];
 let faults: string[];
+/** Looking a token up would be a third of this file's time, and only an accepted write can change the answer. */
+const callers = new Map<string, ReturnType<typeof server.identify>>();
 
 beforeAll(async () => {
   records = await Records.add(server);
+  const { identify } = server;
+  server.identify = (ctx, token, isUnattended) => callers.get(token) ?? callers.set(token, identify(ctx, token, isUnattended)).get(token)!;
   operations = operationsOf((await server.guest.get('/openapi.json')).body);
 });
 beforeEach(() => {
@@ -26,6 +30,7 @@ beforeEach(() => {
 });
 
 function note(name: string, input: unknown, { status }: { status: number }): void {
+  if (status < 300 && !name.startsWith('GET')) callers.clear();
   if (status >= 500)
     faults.push(
       `${name} answered ${status} to ${JSON.stringify(input)
@@ -39,7 +44,9 @@ async function sendEach(changesOf: (operation: Operation, valid: Call) => Partia
   for (const operation of operations) {
     const start = async () => {
       const valid = await records.validCall(operation);
-      return { valid, caller: await records.rightfulCaller(operation), changes: await changesOf(operation, valid) };
+      const state = { valid, caller: await records.rightfulCaller(operation), changes: await changesOf(operation, valid) };
+      callers.clear();
+      return state;
     };
     let state = await start();
     for (let i = 0; i < state.changes.length; i++) {
