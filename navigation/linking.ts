@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { SIGNED_IN_PATH } from '../domain/api/auth';
+import { SIGNED_IN_PATH } from '../domain/api/webApp';
 import { BRAND } from '../domain/brand/brand';
 import { stackRoutes, tabRoutes } from './allRoutes';
 import { linkSource } from './linkSource';

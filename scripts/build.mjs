@@ -7,6 +7,8 @@ import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Each of Metro's workers warms up by itself, which pays only where cores are idle.
+const WEB_WORKERS = process.env.CI ? ['--max-workers', '2'] : [];
 const APP_FOLDERS = ['components', 'contexts', 'hooks', 'locales', 'navigation', 'repositories', 'screens', 'services', 'utils'];
 const MODEL_SOURCES = ['scripts/models', 'reader/pixels/photo.ts', 'server/demo/receipt/printRows.ts'];
 
@@ -33,7 +35,7 @@ async function bundleServer() {
 
 function exportWebApp() {
   runScript('scripts/buildFonts.ts', ...APP_FOLDERS, 'domain');
-  runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_OFFLINE);
+  runNode(['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', 'dist/web', ...WEB_WORKERS], EXPO_OFFLINE);
   runScript('scripts/compressWeb.ts');
 }
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { doneSchema, text } from './schemas';
 
-export { SIGNED_IN_PATH } from './webApp';
 export const AUTHORIZE_PATH = '/auth/authorize';
 export const CODE_LIFE_MINUTES = 10;
 

@@ -1,6 +1,6 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { SIGNED_IN_PATH } from '../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../domain/api/webApp';
 import { BRAND } from '../../domain/brand/brand';
 import { secretStorage } from '../../repositories/secretStorage';
 import { makeSignInRequest, resumingUrl, type SignInCode, signInCodeFrom, type SignInRequest, stateOf } from './signInRequest';

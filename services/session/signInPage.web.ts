@@ -1,4 +1,4 @@
-import { SIGNED_IN_PATH } from '../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../domain/api/webApp';
 import { jsonStorage } from '../../repositories/jsonStorage';
 import { makeSignInRequest, type SignInCode, signInCodeFrom, type SignInRequest } from './signInRequest';
 

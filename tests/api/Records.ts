@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { AUTHORIZE_PATH, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { AUTHORIZE_PATH } from '../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../domain/api/webApp';
 import { BRAND } from '../../domain/brand/brand';
 import { duplicateKey } from '../../domain/claims/claim';
 import { addMs, DAY_MS } from '../../domain/common/time';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { AUTHORIZE_PATH, SIGNED_IN_PATH } from '../../domain/api/auth';
+import { AUTHORIZE_PATH } from '../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../domain/api/webApp';
 import { MAX_IMAGE_BYTES } from '../../domain/api/media';
 import { BRAND } from '../../domain/brand/brand';
 import { MAX_BODY_BYTES } from '../../server/platform/http/errors';

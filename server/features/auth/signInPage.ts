@@ -1,4 +1,5 @@
-import { authApi, AUTHORIZE_PATH, SIGNED_IN_PATH, type SignInLink } from '../../../domain/api/auth';
+import { authApi, AUTHORIZE_PATH, type SignInLink } from '../../../domain/api/auth';
+import { SIGNED_IN_PATH } from '../../../domain/api/webApp';
 import { BRAND } from '../../../domain/brand/brand';
 import type { Language } from '../../../domain/common/language';
 import type { Context } from '../../platform/context/Context';
