@@ -11,7 +11,7 @@ export function asOneConnection(connection: DatabaseConnection): DatabaseConnect
 
   db.transaction = (work, config) => {
     // A test's own transaction may hold others up on purpose. Its function is the sandbox's, and the server's are not.
-    if (work instanceof Function) return transaction(work, config);
+    if ((work as unknown) instanceof Function) return transaction(work, config);
     const state = { isOpen: true };
     return transaction(tx => holding.run(state, () => Promise.resolve(work(tx)).finally(() => (state.isOpen = false))), config);
   };

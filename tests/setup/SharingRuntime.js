@@ -23,8 +23,8 @@ module.exports = class SharingRuntime extends Runtime {
     super(config, environment, resolver, transformer, cacheFS, coverage, testPath, globalConfig);
     loadTypeScriptWith(this);
     this.isSharing = !NEEDS_SANDBOX.test(readFileSync(testPath, 'utf8'));
-    // So that `instanceof` agrees on both sides.
-    if (this.isSharing) Object.assign(environment.global, { Array, Date, Error, Float32Array, Map, RangeError, Set, TypeError });
+    // So that `instanceof` agrees on both sides. Array and Object stay, since their literals would not follow.
+    if (this.isSharing) Object.assign(environment.global, { Date, Error, Float32Array, Map, RangeError, Set, TypeError });
   }
 
   requireModule(from, name, options, isActual) {
