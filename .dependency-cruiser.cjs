@@ -19,6 +19,7 @@ const FOLDERS = {
   features: [
     'malls',
     'members',
+    'policies',
     'auth',
     'team',
     'notifications',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { useSession } from '../hooks/account/useSession';
+import { About } from './account/About';
 import { DisplaySettings } from './account/DisplaySettings';
 import { GuestCard } from './account/GuestCard';
 import { MenuGroup } from './menu/MenuGroup';
@@ -18,6 +19,7 @@ export function MoreScreen() {
       <MenuGroup title={t('account.menu.visit')} destinations={['Directory', 'FloorPlan', 'Events', 'MallPicker']} />
       <MenuGroup title={t('account.menu.settings')} destinations={['Tickets']} />
       <DisplaySettings />
+      <About />
     </Screen>
   );
 }

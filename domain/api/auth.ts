@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { doneSchema, text } from './schemas';
+import { dateSchema, doneSchema, text } from './schemas';
 
 export const AUTHORIZE_PATH = '/auth/authorize';
 export const CODE_LIFE_MINUTES = 10;
@@ -10,6 +10,10 @@ export const contactSchema = z.object({ email: text(254).optional(), phone: text
 export const contactOf = (typed: string) => (typed.includes('@') ? { email: typed } : { phone: typed });
 export const codeSchema = z.object({ requestId: z.guid(), code: text(16) });
 export const codeRequestSchema = z.object({ requestId: z.string() });
+/** A page's form. One that can't be read counts as a wrong code, and is shown again. */
+export const codeFormSchema = z
+  .object({ address: z.string().optional(), code: z.string().default(''), birthDate: z.string().optional() })
+  .catch({ code: '' });
 const sessionSchema = z.object({ token: z.string(), memberId: z.string() });
 
 /** The sign-in page's whole state is in its address, so it survives a reload after a switch to the mail app. */
@@ -37,8 +41,7 @@ export const authApi = {
     ...signInPage,
     method: 'POST',
     summary: "The sign-in page's form: an address to send a code to, or the code",
-    // A form that can't be read counts as a wrong code, and is shown again.
-    body: z.object({ address: z.string().optional(), code: z.string().default('') }).catch({ code: '' }),
+    body: codeFormSchema,
     isForm: true,
   }),
   requestCode: endpoint({
@@ -53,8 +56,8 @@ export const authApi = {
     method: 'POST',
     path: '/auth/otp/verify',
     access: 'public',
-    summary: 'Sign in, or register, with a one-time code',
-    body: codeSchema,
+    summary: 'Sign in, or register, with a one-time code. After `birth_date_needed`, send it again with `birthDate`',
+    body: codeSchema.extend({ birthDate: dateSchema.optional() }),
     response: sessionSchema,
   }),
   exchangeCode: endpoint({

@@ -32,8 +32,13 @@ export type Endpoint = Route & {
 
 export type WaitingOf<E extends Endpoint> = E['mayWait'] extends true ? Waiting : never;
 
-/** A route that answers with a page or an image. */
-export type DocumentEndpoint = Route & { produces: 'text/html' | 'image/*' };
+/** A route that answers with a page, an image or a file. */
+export type DocumentEndpoint = Route & { produces: 'text/html' | 'image/*' | 'application/zip' };
+
+/** A route whose answer the app saves as a file. */
+export type Download = Route & ({ hasCsv: true } | { produces: 'application/zip' });
+
+export const typeOfDownload = (route: Download) => ('produces' in route ? route.produces : 'text/csv');
 
 export const endpoint = <const E extends Endpoint | DocumentEndpoint>(definition: E): E => definition;
 

@@ -16,9 +16,16 @@ export const profileApi = {
     method: 'POST',
     path: '/me/contact/verify',
     access: 'member',
-    summary: 'Confirm the new address with its code, which replaces the old one',
+    summary: 'Confirm the new address with its code, which replaces the old one and signs out other devices',
     body: codeSchema,
     response: memberSchema,
+  }),
+  download: endpoint({
+    method: 'GET',
+    path: '/me/data',
+    access: 'member',
+    summary: "The member's own data, as a ZIP of `data.json` and their receipts' photos",
+    produces: 'application/zip',
   }),
   deletionLosses: endpoint({
     method: 'GET',

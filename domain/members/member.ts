@@ -8,6 +8,9 @@ import { grantSchema } from './grant';
 /** For this long after a deletion, an account on the same mailbox or phone number still counts as that person's. */
 export const PERSON_LINK_MONTHS = 12;
 
+/** After this long unused, an account's phone number may have gone to a stranger. */
+export const UNUSED_MONTHS = 6;
+
 export const notifPrefsSchema = z.object({ promos: z.boolean(), events: z.boolean(), voucherExpiry: z.boolean(), news: z.boolean() });
 export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
 

@@ -1,12 +1,22 @@
 import { profileApi } from '../../domain/api/profile';
 import { staleAfter } from '../../services/cache/changes';
 import { forgetClaimsOf } from '../../services/claims/startClaims';
+import { registerDevice } from '../../services/push/feed';
 import { endSession } from '../../services/session/session';
+import { log } from '../../utils/log';
 import { useAction } from '../data/useAction';
 import { useResource } from '../data/useResource';
+import { useSaveDownload } from '../data/useSaveDownload';
 
 export const useRequestContactCode = () => useAction(profileApi.requestContactCode);
-export const useConfirmContact = () => useAction(profileApi.confirmContact, { invalidates: staleAfter('profile') });
+// The change drops every device's push token, this one's too.
+export const useConfirmContact = () =>
+  useAction(profileApi.confirmContact, {
+    invalidates: staleAfter('profile'),
+    onSuccess: () => void registerDevice().catch(error => log.warn('This device was not registered again', error)),
+  });
+
+export const useDataDownload = (name: string) => useSaveDownload(profileApi.download, {}, `${name}.zip`);
 
 export const useDeletionLosses = () => useResource(profileApi.deletionLosses, {}, { isStored: false });
 export const useRequestDeletion = () =>

@@ -32,6 +32,7 @@ export const account = {
     intro: 'One short step, and you can start earning points.',
     name: 'Full name',
     birthDate: 'Birth date',
+    birthDateHint: 'It helps you back in after a long time away.',
     interests: 'Interests',
     interestsHint: 'We use these to recommend events.',
     submit: 'Save and continue',
@@ -52,6 +53,13 @@ export const account = {
     desk: 'Service desk',
     content: 'Content',
     office: 'Office',
+  },
+  about: {
+    title: 'About {{name}}',
+    privacy: 'Privacy notice',
+    terms: 'Terms of membership',
+    contact: 'Contact {{company}}',
+    notOpened: 'No app on this phone can open that.',
   },
   suspended: {
     title: 'Your account is suspended',

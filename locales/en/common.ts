@@ -8,6 +8,8 @@ export const common = {
   back: 'Back',
   save: 'Save',
   saved: 'Saved',
+  savedAs: 'Saved as {{name}}',
+  fileNotSaved: 'The file could not be saved. Try another folder.',
   done: 'Done',
   continue: 'Continue',
   edit: 'Edit',

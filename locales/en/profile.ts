@@ -6,7 +6,7 @@ export const profile = {
   contact: {
     email: 'New e-mail address',
     phone: 'New phone number',
-    hint: 'We will send a code to confirm it.',
+    hint: 'We will send a code to confirm it. Your other devices are then signed out.',
     send: 'Send code',
     code: 'Six-digit code',
     sentTo: 'Sent to {{address}}.',
@@ -16,6 +16,8 @@ export const profile = {
   notifications: 'Notifications',
   alwaysSent: 'Receipt decisions and support replies always arrive.',
   prefs: { promos: 'New promos', events: 'Events', voucherExpiry: 'Voucher expiry', news: 'Program news' },
+  download: 'Download my data',
+  downloadName: 'my-data',
   deletion: {
     action: 'Request data deletion',
     title: 'Delete your data?',

@@ -2,8 +2,6 @@ export const reports = {
   names: { points: 'Points', tenants: 'Tenants', vouchers: 'Vouchers', audit: 'Audit' },
   period: { from: 'First day', to: 'Last day', apply: 'Show' },
   download: 'Download CSV',
-  saved: 'Saved as {{name}}',
-  notSaved: 'The file could not be saved. Try another folder.',
   sections: { months: 'By month', malls: 'By mall', expiring: 'Still to expire', tenants: 'By tenant', vouchers: 'By voucher' },
   figures: {
     opening: 'Opening',

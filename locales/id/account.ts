@@ -33,6 +33,7 @@ export const account: typeof en = {
     intro: 'Satu langkah lagi, dan Anda bisa mulai mengumpulkan poin.',
     name: 'Nama lengkap',
     birthDate: 'Tanggal lahir',
+    birthDateHint: 'Membantu Anda masuk kembali setelah lama tidak aktif.',
     interests: 'Minat',
     interestsHint: 'Kami memakainya untuk merekomendasikan acara.',
     submit: 'Simpan dan lanjut',
@@ -53,6 +54,13 @@ export const account: typeof en = {
     desk: 'Layanan pelanggan',
     content: 'Konten',
     office: 'Kantor',
+  },
+  about: {
+    title: 'Tentang {{name}}',
+    privacy: 'Pemberitahuan privasi',
+    terms: 'Ketentuan keanggotaan',
+    contact: 'Hubungi {{company}}',
+    notOpened: 'Tidak ada aplikasi di ponsel ini yang dapat membukanya.',
   },
   suspended: {
     title: 'Akun Anda ditangguhkan',

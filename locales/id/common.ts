@@ -9,6 +9,8 @@ export const common: typeof en.common = {
   back: 'Kembali',
   save: 'Simpan',
   saved: 'Tersimpan',
+  savedAs: 'Disimpan sebagai {{name}}',
+  fileNotSaved: 'File tidak dapat disimpan. Coba folder lain.',
   done: 'Selesai',
   continue: 'Lanjut',
   edit: 'Ubah',

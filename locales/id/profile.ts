@@ -8,7 +8,7 @@ export const profile: typeof en = {
   contact: {
     email: 'Alamat email baru',
     phone: 'Nomor telepon baru',
-    hint: 'Kami akan mengirim kode untuk mengonfirmasinya.',
+    hint: 'Kami akan mengirim kode untuk mengonfirmasinya. Perangkat Anda yang lain lalu dikeluarkan.',
     send: 'Kirim kode',
     code: 'Kode enam digit',
     sentTo: 'Dikirim ke {{address}}.',
@@ -18,6 +18,8 @@ export const profile: typeof en = {
   notifications: 'Notifikasi',
   alwaysSent: 'Keputusan struk dan balasan tim bantuan selalu dikirim.',
   prefs: { promos: 'Promo baru', events: 'Acara', voucherExpiry: 'Masa berlaku voucher', news: 'Kabar program' },
+  download: 'Unduh data saya',
+  downloadName: 'data-saya',
   deletion: {
     action: 'Minta penghapusan data',
     title: 'Hapus data Anda?',

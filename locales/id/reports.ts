@@ -4,8 +4,6 @@ export const reports: typeof en = {
   names: { points: 'Poin', tenants: 'Tenant', vouchers: 'Voucher', audit: 'Audit' },
   period: { from: 'Tanggal awal', to: 'Tanggal akhir', apply: 'Tampilkan' },
   download: 'Unduh CSV',
-  saved: 'Disimpan sebagai {{name}}',
-  notSaved: 'File tidak dapat disimpan. Coba folder lain.',
   sections: { months: 'Per bulan', malls: 'Per mal', expiring: 'Akan hangus', tenants: 'Per tenant', vouchers: 'Per voucher' },
   figures: {
     opening: 'Saldo awal',

@@ -20,6 +20,8 @@ const en = {
 
   'staff.grant': 'Gave a staff role',
   'staff.revoke': 'Revoked a staff role',
+  'reviewer.code': 'Made a sign-in code for a store’s reviewer',
+  'reviewer.revoke': 'Revoked a reviewer’s code',
 
   'ticket.answer': 'Answered a ticket',
   'ticket.close': 'Closed a ticket',
@@ -81,6 +83,8 @@ const id: Record<AuditAction, string> = {
 
   'staff.grant': 'Memberikan peran staf',
   'staff.revoke': 'Mencabut peran staf',
+  'reviewer.code': 'Membuat kode masuk untuk peninjau toko aplikasi',
+  'reviewer.revoke': 'Mencabut kode peninjau',
 
   'ticket.answer': 'Menjawab tiket',
   'ticket.close': 'Menutup tiket',

@@ -6,6 +6,8 @@ import { common as en } from '../en/common';
 import { FORMATS } from '../format';
 import { common as id } from '../id/common';
 
+export { FORMATS };
+
 export const TIER_NAMES: InLanguages<Record<Tier, string>> = { en: en.tier, id: id.tier };
 export const ROLE_NAMES: InLanguages<Record<StaffRole, string>> = { en: en.staffRole, id: id.staffRole };
 

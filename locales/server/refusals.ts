@@ -1,3 +1,4 @@
+import { BRAND } from '../../domain/brand/brand';
 import { formatRupiah } from '../../domain/common/money';
 import type { Instant, TimeZone } from '../../domain/common/time';
 import type { Tier } from '../../domain/points/tiers';
@@ -50,6 +51,10 @@ const en = {
   wrong_code: 'wrong code, please try again',
   code_expired: 'this code is no longer valid, ask for a new one',
   address_taken: 'this address belongs to another account',
+  birth_date_needed: 'this account has not been used for a long time, so please give its birth date too',
+  wrong_birth_date: 'that is not the birth date on this account',
+  ask_the_desk: `we cannot tell that the account on this number is yours. Please take your ID to a mall's service desk, or write to ${BRAND.support.email}`,
+  review_account: "a reviewer's account cannot change its address",
 
   too_many_tenants: (most: number) => `a mall may have up to ${FORMATS.en.count(most)} tenants`,
   id_taken: 'another tenant has this id',
@@ -168,6 +173,10 @@ const id: typeof en = {
   wrong_code: 'kode salah, silakan coba lagi',
   code_expired: 'kode ini sudah tidak berlaku, minta kode baru',
   address_taken: 'alamat ini sudah dipakai akun lain',
+  birth_date_needed: 'akun ini sudah lama tidak dipakai, jadi sertakan juga tanggal lahirnya',
+  wrong_birth_date: 'tanggal lahir tidak sesuai dengan akun ini',
+  ask_the_desk: `kami tidak dapat memastikan akun pada nomor ini milik Anda. Silakan bawa kartu identitas ke meja layanan mal, atau hubungi ${BRAND.support.email}`,
+  review_account: 'akun peninjau tidak dapat mengganti alamatnya',
 
   too_many_tenants: most => `satu mal maksimal memiliki ${FORMATS.id.count(most)} tenant`,
   id_taken: 'id ini sudah dipakai tenant lain',

@@ -18,7 +18,14 @@ export function ProfileFields({ control }: { control: Control<Profile, unknown, 
   return (
     <>
       <TextField control={control} name="name" label={t('account.firstProfile.name')} autoComplete="name" autoCapitalize="words" />
-      <DateField control={control} name="birthDate" label={t('account.firstProfile.birthDate')} isOptional max={today} />
+      <DateField
+        control={control}
+        name="birthDate"
+        label={t('account.firstProfile.birthDate')}
+        hint={t('account.firstProfile.birthDateHint')}
+        isOptional
+        max={today}
+      />
       <ChipsField
         control={control}
         name="interests"

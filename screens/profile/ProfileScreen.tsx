@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
 import { useMemberResource } from '../../hooks/account/useMember';
+import { useDataDownload } from '../../hooks/account/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 import { DisplaySettings } from '../account/DisplaySettings';
 import { SignOutButton } from '../account/SignOutButton';
@@ -17,6 +18,7 @@ import { NotificationPreferences } from './NotificationPreferences';
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const resource = useMemberResource();
+  const download = useDataDownload(t('profile.downloadName'));
   const [dialog, setDialog] = useState<'email' | 'phone' | 'deletion' | null>(null);
   const close = () => setDialog(null);
   return (
@@ -37,6 +39,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       </ResourceView>
       <DisplaySettings />
       <SignOutButton />
+      <Button variant="text" label={t('profile.download')} isLoading={download.isPending} onPress={download.run} />
       <Button variant="text" label={t('profile.deletion.action')} onPress={() => setDialog('deletion')} />
       {dialog === 'deletion' ? <DeletionDialog onClose={close} /> : dialog && <ContactDialog channel={dialog} onClose={close} />}
     </Screen>

@@ -8,6 +8,7 @@ import { membersFeature } from './members/feature';
 import { notificationsFeature } from './notifications/feature';
 import { oversightFeature } from './oversight/feature';
 import { pointsFeature } from './points/feature';
+import { policiesFeature } from './policies/feature';
 import { profileFeature } from './profile/feature';
 import { promosFeature } from './promos/feature';
 import { receiptsFeature } from './receipts/feature';
@@ -23,6 +24,7 @@ import { vouchersFeature } from './vouchers/feature';
 export const FEATURES: Feature[] = [
   mallsFeature,
   membersFeature,
+  policiesFeature,
   authFeature,
   teamFeature,
   notificationsFeature,

@@ -10,6 +10,7 @@ import { MAX_BALANCE } from '../../domain/points/points';
 import { DEFAULT_LIMITS } from '../../domain/programme/limits';
 import { DEFAULT_POINT_VALUE_IDR } from '../../domain/reports/reports';
 import { OperatorError } from './OperatorError';
+import { packagePath } from './paths';
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -30,6 +31,7 @@ const settingsSchema = z
     PORT: wholeNumber(0, 65_535).default(3000),
     DATA_DIR: z.string().default('data'),
     PHOTO_DIR: z.string().optional(),
+    PAGES_DIR: z.string().default(packagePath('brand/pages')),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/database')

@@ -1,5 +1,12 @@
 import axios, { type AxiosResponse } from 'axios';
-import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
+import {
+  type Download,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type Route,
+  typeOfDownload,
+} from '../../domain/api/endpoint';
 import { DEVICE_HEADER, refusalSchema, UNATTENDED_HEADER, waitingSchema } from '../../domain/api/schemas';
 import { currentLanguage } from '../../locales/i18n';
 import { expireSession, session } from '../session/session';
@@ -25,7 +32,7 @@ export interface CallOptions {
   signal?: AbortSignal;
 }
 
-type SendOptions = CallOptions & { asCsv?: boolean };
+type SendOptions = CallOptions & { downloadType?: string };
 
 type Fields = Record<string, unknown>;
 interface Parts {
@@ -37,7 +44,7 @@ interface Parts {
 const presentFields = (fields: Fields = {}) => Object.entries(fields).filter(([, value]) => value != null);
 
 /** The path and query of a call. Equal inputs give equal text. */
-export function pathFor(endpoint: Endpoint, input: unknown): string {
+export function pathFor(endpoint: Route, input: unknown): string {
   const { params, query } = input as Parts;
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params?.[name])));
   const pairs = presentFields(query).map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
@@ -53,11 +60,11 @@ function multipart(fields: Fields | undefined, image: CallOptions['image']): For
   return form;
 }
 
-async function send(endpoint: Endpoint, input: unknown, token: string | null, options: SendOptions): Promise<AxiosResponse<unknown>> {
+async function send(endpoint: Route, input: unknown, token: string | null, options: SendOptions): Promise<AxiosResponse<unknown>> {
   const { body } = input as Parts;
   const { onUploadProgress } = options;
   const baseURL = baseUrl();
-  const timeout = options.asCsv ? DOWNLOAD_TIMEOUT_MS : endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+  const timeout = options.downloadType ? DOWNLOAD_TIMEOUT_MS : endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
   const startedAt = Date.now();
   try {
     return await axios.request({
@@ -68,7 +75,7 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
       headers: {
         'Accept-Language': currentLanguage(),
         ...(endpoint.hasImage && { 'Content-Type': 'multipart/form-data' }),
-        ...(options.asCsv && { Accept: 'text/csv' }),
+        ...(options.downloadType && { Accept: options.downloadType }),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(options.idempotencyKey && { 'Idempotency-Key': options.idempotencyKey }),
         ...(options.deviceId && { [DEVICE_HEADER]: options.deviceId }),
@@ -79,7 +86,7 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
       signal: options.signal,
       onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
       validateStatus: null,
-      ...(options.asCsv && { responseType: 'blob' }),
+      ...(options.downloadType && { responseType: 'blob' }),
     });
   } catch (error) {
     if (axios.isCancel(error)) throw new ApiError('cancelled');
@@ -89,13 +96,13 @@ async function send(endpoint: Endpoint, input: unknown, token: string | null, op
   }
 }
 
-async function sendOrRefuse(endpoint: Endpoint, input: unknown, options: SendOptions): Promise<AxiosResponse<unknown>> {
+async function sendOrRefuse(endpoint: Route, input: unknown, options: SendOptions): Promise<AxiosResponse<unknown>> {
   const token = endpoint.access === 'public' ? null : (options.token ?? session.getState().token);
   const response = await send(endpoint, input, token, options);
   const { status, data } = response;
   if (status < 400) return response;
   if (status >= 500) throw new ApiError('server', status);
-  const body: unknown = options.asCsv ? await new Response(data as Blob).json().catch(() => null) : data;
+  const body: unknown = options.downloadType ? await new Response(data as Blob).json().catch(() => null) : data;
   const refusal = refusalSchema.safeParse(body).data;
   if (refusal && status === 401 && token) expireSession(token);
   throw new ApiError(refusal ?? 'unexpected', status);
@@ -116,8 +123,9 @@ export async function callApi<E extends Endpoint>(
 }
 
 /** For a browser, which keeps a large Blob on disk. It rejects with an ApiError. */
-export async function fetchCsv(endpoint: Endpoint, input: object): Promise<Blob> {
-  const { status, data } = await sendOrRefuse(endpoint, input, { asCsv: true });
-  if (!(data instanceof Blob && data.type.startsWith('text/csv'))) throw new ApiError('unexpected', status);
+export async function fetchDownload(endpoint: Download, input: object): Promise<Blob> {
+  const downloadType = typeOfDownload(endpoint);
+  const { status, data } = await sendOrRefuse(endpoint, input, { downloadType });
+  if (!(data instanceof Blob && data.type.startsWith(downloadType))) throw new ApiError('unexpected', status);
   return data;
 }

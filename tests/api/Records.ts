@@ -196,6 +196,7 @@ export class Records {
     const [codeVerifier, redirectUri] = [randomUUID(), `${BRAND.linkScheme}://${SIGNED_IN_PATH}`];
     const codeChallenge = sha256(codeVerifier);
     if (path === AUTHORIZE_PATH) return { redirect_uri: redirectUri, code_challenge: codeChallenge, address: anyAddress() };
+    if (path === '/deletion') return { address: anyAddress() };
     if (path !== '/auth/token') return {};
     const memberId = (await this.server.addMember()).id;
     return { codeVerifier, redirectUri, code: await issueAuthorizationCode(this.server.ctx, { memberId, codeChallenge, redirectUri }) };

@@ -60,6 +60,10 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /programme': ANYONE,
   'GET /.well-known/apple-app-site-association': ANYONE,
   'GET /.well-known/assetlinks.json': ANYONE,
+  'GET /privacy': ANYONE,
+  'GET /terms': ANYONE,
+  'GET /deletion': ANYONE,
+  'POST /deletion': ANYONE_REDIRECTED,
   'GET /auth/authorize': ANYONE,
   'POST /auth/authorize': ANYONE_REDIRECTED,
   'POST /auth/otp/request': ANYONE,
@@ -99,6 +103,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'PATCH /me': ANY_MEMBER,
   'POST /me/contact/request': ANY_MEMBER,
   'POST /me/contact/verify': ANY_MEMBER,
+  'GET /me/data': ANY_MEMBER,
   'GET /me/deletion': ANY_MEMBER,
   'POST /me/deletion': ANY_MEMBER,
 

@@ -20,6 +20,8 @@ export function clientOf(app: FastifyInstance, token?: string) {
     get: (url: string, headers?: Headers) => send('GET', url, undefined, headers),
     post: (url: string, body?: object, headers?: Headers) => send('POST', url, body, headers),
     patch: (url: string, body: object) => send('PATCH', url, body),
+    submit: (url: string, fields: Record<string, string>) =>
+      send('POST', url, String(new URLSearchParams(fields)), { 'content-type': 'application/x-www-form-urlencoded' }),
     upload: (url: string, fields: FormFields, image: Buffer, headers?: Headers) => send('POST', url, formWithImage(fields, image), headers),
   };
 }

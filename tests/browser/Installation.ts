@@ -7,7 +7,7 @@ import { packagePath } from '../../server/platform/paths';
 import { scratchFolder } from '../support/program';
 
 const COPIED = ['package.json', 'dist/cli.cjs', 'dist/reader.cjs', 'dist/web'];
-const LINKED = ['node_modules', 'server', 'dist/models', 'dist/reading'];
+const LINKED = ['node_modules', 'server', 'brand', 'dist/models', 'dist/reading'];
 
 /** A copy of the built program, whose web app a test may replace while it is served. */
 export class Installation {

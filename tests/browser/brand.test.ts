@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import sharp from 'sharp';
+import { PUBLIC_PAGES } from '../../domain/api/policies';
 import { BRAND } from '../../domain/brand/brand';
 import { filesUnder } from '../../scripts/filesUnder';
 import { packagePath } from '../../server/platform/paths';
@@ -17,12 +18,13 @@ const APP_FOLDERS = ['components', 'contexts', 'domain', 'hooks', 'locales', 'na
 const project = new RebrandedProject();
 const gateways = new Gateways();
 const site = new Site();
+const readingScripts = () => filesUnder(packagePath('dist/reading')).filter(file => file.endsWith('.js'));
 const runScript = (script: string) => project.runNode(['--import', 'tsx', `scripts/${script}.ts`]);
 
 // All that `npm run build` does after a change of brand. Metro's output is no part of that, and is searched below like the rest.
 beforeAll(async () => {
   await project.fill({
-    copied: ['server', 'domain', 'reader', 'locales', 'scripts', 'services/offline', 'dist/web'],
+    copied: ['brand/pages', 'server', 'domain', 'reader', 'locales', 'scripts', 'services/offline', 'dist/web'],
     linked: ['dist/models', 'dist/reading'],
   });
   const webBuilt = runScript('buildBrand').then(() => runScript('buildOffline'));
@@ -39,7 +41,11 @@ afterAll(async () => {
 });
 
 test("no file of the web app or the server, and no source of the phone's, holds anything of our brand", () => {
-  const built = [...filesUnder(project.pathOf('dist/web')), project.pathOf('dist/cli.cjs')];
+  const built = [
+    ...['dist/web', 'brand/pages'].flatMap(folder => filesUnder(project.pathOf(folder))),
+    ...readingScripts(),
+    project.pathOf('dist/cli.cjs'),
+  ];
   const sources = APP_FOLDERS.flatMap(folder => filesUnder(packagePath(folder))).filter(file => !file.includes('.test.'));
   expect(built.filter(file => file.endsWith('.js')).length).toBeGreaterThan(20);
   const found = [...built, ...sources].flatMap(file => {
@@ -49,7 +55,7 @@ test("no file of the web app or the server, and no source of the phone's, holds 
   expect(found).toEqual([]);
 });
 
-test('the app and the sign-in page have its name, colours and logo', async () => {
+test("the app and the server's pages have its name, colours and logo", async () => {
   const page = await site.open('/', { mallId: null, language: 'id' });
   await expectText(page, `Selamat datang di ${name}`);
   expect(await page.title()).toContain(name);
@@ -61,6 +67,11 @@ test('the app and the sign-in page have its name, colours and logo', async () =>
   await page.goto(`/auth/authorize?redirect_uri=kenanga://signed-in&code_challenge=${'c'.repeat(43)}&code_challenge_method=S256`);
   expect(await page.locator('header').innerText()).toBe(name);
   expect(await colorsShown()).toContain('rgb(179, 18, 79)');
+  for (const path of PUBLIC_PAGES) {
+    await page.goto(`/${path}`);
+    const text = await page.locator('article').innerText();
+    for (const shown of [name, OTHER_BRAND.company, OTHER_BRAND.support.email]) expect(text).toContain(shown);
+  }
   expect(await site.closePages()).toEqual([]);
 
   const manifest = (await site.guest.get('/manifest.webmanifest')).body;

@@ -9,6 +9,7 @@ import { addDrawCommands } from './drawCommands';
 import { addImportCommands } from './importCommands';
 import { addLedgerCommands } from './ledgerCommands';
 import { addReceiptCommands } from './receiptCommands';
+import { addReviewerCommands } from './reviewerCommands';
 import { addServeCommands } from './serveCommands';
 import { addStaffCommands } from './staffCommands';
 
@@ -39,6 +40,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   );
   addServeCommands(program);
   addStaffCommands(program);
+  addReviewerCommands(program);
   addImportCommands(program);
   addDrawCommands(program);
   addBackupCommands(program);

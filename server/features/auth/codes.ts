@@ -18,7 +18,7 @@ export const codeExpired = () => refusal(422, 'code_expired');
 
 const hashOf = (requestId: string, code: string) => sha256(`${requestId.toLowerCase()} ${code}`);
 
-interface CodeRequest {
+export interface CodeRequest {
   contact: Contact;
   ip: string;
   language: Language;
@@ -84,14 +84,16 @@ const lockedAmong = (ctx: Context, codes: { id: string }[]) =>
       .for('update')
   );
 
-const isUsable = (ctx: Context) => and(gt(oneTimeCodes.triesLeft, 0), gt(oneTimeCodes.expiresAt, ctx.now()));
+export const digitsOf = (typed: string) => typed.replace(/[\s-]/g, '');
+
+export const isUsable = (ctx: Context) => and(gt(oneTimeCodes.triesLeft, 0), gt(oneTimeCodes.expiresAt, ctx.now()));
 
 /**
- * Uses up a right code and returns the address that it proves. A try of each code is spent before the comparison, so neither parallel
+ * The address that a right code proves, and the way to use the code up. A try of each code is spent before the comparison, so neither parallel
  * guesses nor more codes gain anything.
  */
-export async function useCode(ctx: Context, { requestId, code }: { requestId: string; code: string }, memberId?: string): Promise<Contact> {
-  const isTyped = ({ id, codeHash }: { id: string; codeHash: string }) => codeHash === hashOf(id, code.replace(/[\s-]/g, ''));
+export async function checkCode(ctx: Context, { requestId, code }: { requestId: string; code: string }, memberId?: string) {
+  const isTyped = ({ id, codeHash }: { id: string; codeHash: string }) => codeHash === hashOf(id, digitsOf(code));
   const sent = await codesAnswering(ctx, requestId, memberId);
   const tried = await ctx.db
     .update(oneTimeCodes)
@@ -101,11 +103,13 @@ export async function useCode(ctx: Context, { requestId, code }: { requestId: st
   const right = tried.find(isTyped);
   if (!right) throw tried.some(({ triesLeft }) => triesLeft > 0) && !sent.some(isTyped) ? refusal(422, 'wrong_code') : codeExpired();
 
-  const used = await ctx.db.delete(oneTimeCodes).where(lockedAmong(ctx, sent)).returning();
-  if (!used.some(isTyped)) throw codeExpired();
-  await resetCounts(ctx, limitsOfAddress(right.address));
-  await uncount(ctx, right.countedUntilUsed);
-  return { channel: right.channel, address: right.address };
+  const useUp = async () => {
+    const used = await ctx.db.delete(oneTimeCodes).where(lockedAmong(ctx, sent)).returning();
+    if (!used.some(isTyped)) throw codeExpired();
+    await resetCounts(ctx, limitsOfAddress(right.address));
+    await uncount(ctx, right.countedUntilUsed);
+  };
+  return { contact: { channel: right.channel, address: right.address }, useUp };
 }
 
 /** The latest request of this sign-in whose code can still be entered. */

@@ -1,13 +1,18 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { BRAND } from '../../../domain/brand/brand';
 import { addMs, DAY_MS, MINUTE_MS } from '../../../domain/common/time';
 import { clientOf } from '../../../tests/api/client';
-import { setUpServer } from '../../../tests/api/testServer';
+import { WIB_MALL } from '../../../tests/api/fixtures';
+import { setUpServer, START } from '../../../tests/api/testServer';
 import { rowsOf } from '../../platform/database/Database';
 import { printedDelivery } from '../../platform/delivery/codeDelivery';
 import { networkOf } from '../../platform/http/network';
 import { sha256 } from '../../platform/secrets';
-import { rateCounters } from './tables';
+import { consents } from '../policies/tables';
+import { grantStaff } from '../team/asOperator';
+import { authFeature } from './feature';
+import { makeReviewerCode, revokeReviewerCode } from './reviewers';
+import { lastUses, rateCounters } from './tables';
 
 const server = setUpServer();
 let lastCode = '';
@@ -20,6 +25,14 @@ const requestCode = (contact: object) => server.guest.post('/auth/otp/request', 
 const verify = (requestId: string, code = lastCode) => server.guest.post('/auth/otp/verify', { requestId, code });
 const signIn = async (contact: object) => (await verify((await requestCode(contact)).body.requestId)).body;
 const wrongCode = () => (lastCode === '000000' ? '000001' : '000000');
+
+const codeVerifier = 'v'.repeat(64);
+const redirectUri = `${BRAND.linkScheme}://signed-in`;
+const link = (changes = {}) =>
+  `/auth/authorize?${new URLSearchParams({ redirect_uri: redirectUri, state: 'a&b', code_challenge: sha256(codeVerifier), code_challenge_method: 'S256', ...changes })}`;
+const submit = (url: string, fields: Record<string, string>) => server.guest.submit(url, fields);
+const follow = async (url: string, fields: Record<string, string>) => String((await submit(url, fields)).headers.location);
+const textOf = async (answer: Promise<{ body: unknown }>) => String((await answer).body);
 
 describe('one-time codes', () => {
   test.each([
@@ -204,13 +217,6 @@ describe('tokens', () => {
 });
 
 describe('the sign-in page', () => {
-  const codeVerifier = 'v'.repeat(64);
-  const redirectUri = `${BRAND.linkScheme}://signed-in`;
-  const link = (changes = {}) =>
-    `/auth/authorize?${new URLSearchParams({ redirect_uri: redirectUri, state: 'a&b', code_challenge: sha256(codeVerifier), code_challenge_method: 'S256', ...changes })}`;
-  const submit = (url: string, fields: Record<string, string>) =>
-    server.guest.send('POST', url, String(new URLSearchParams(fields)), { 'content-type': 'application/x-www-form-urlencoded' });
-
   async function authorize(): Promise<URL> {
     const codeStep = String((await submit(link(), { address: 'page@example.org' })).headers.location);
     expect(String((await server.guest.get(codeStep)).body)).toContain('page@example.org');
@@ -226,9 +232,6 @@ describe('the sign-in page', () => {
   });
 
   describe('with a second code', () => {
-    const follow = async (url: string, fields: Record<string, string>) => String((await submit(url, fields)).headers.location);
-    const textOf = async (answer: Promise<{ body: unknown }>) => String((await answer).body);
-
     async function askTwice(address: string, minutesApart = 1) {
       const firstStep = await follow(link(), { address });
       const first = lastCode;
@@ -314,5 +317,185 @@ describe('the sign-in page', () => {
     delete server.ctx.codes.senders.phone;
     expect(String((await server.guest.get(link())).body)).not.toMatch(/phone/i);
     expect((await requestCode({ phone: '081234567890' })).body.code).toBe('channel_unavailable');
+  });
+});
+
+describe('consent', () => {
+  const consentsOf = (memberId: string) =>
+    server.ctx.db.select().from(consents).where(eq(consents.memberId, memberId)).orderBy(consents.acceptedAt, consents.policy);
+  const versionOn = async (path: string) => /Version (\w+)</.exec(await textOf(server.guest.get(path)))![1];
+  afterEach(() => server.changeSettings({}));
+
+  test('the sign-in page links to the notice and the terms, and registering there records their versions', async () => {
+    const page = link({ ui_locales: 'id' });
+    expect(await textOf(server.guest.get(page))).toMatch(/menyetujui <a href="\/terms\?lang=id">.*<a href="\/privacy\?lang=id">/);
+    const back = new URL(await follow(await follow(page, { address: 'consents@example.org' }), { code: lastCode }));
+    const { memberId } = (await server.guest.post('/auth/token', { code: back.searchParams.get('code'), codeVerifier, redirectUri })).body;
+    expect(await consentsOf(memberId)).toMatchObject([
+      { policy: 'privacy', version: await versionOn('/privacy'), language: 'id', via: 'page', acceptedAt: server.now },
+      { policy: 'terms', version: await versionOn('/terms') },
+    ]);
+  });
+
+  test('a changed text is recorded at the next sign-in, and the one that was accepted stays readable', async () => {
+    const earlier = await versionOn('/terms');
+    const { memberId } = await signIn({ email: 'again@example.org' });
+    await server.changeSettings({ POINT_LIFE_MONTHS: '24' });
+    server.now = addMs(server.now, DAY_MS);
+    await signIn({ email: 'again@example.org' });
+    expect(await consentsOf(memberId)).toMatchObject([
+      { policy: 'privacy', via: 'api' },
+      { policy: 'terms', version: earlier },
+      { policy: 'terms', version: await versionOn('/terms'), acceptedAt: server.now },
+    ]);
+    expect(await textOf(server.guest.get('/terms'))).toContain('expire 24 months');
+    expect(await textOf(server.guest.get(`/terms?version=${earlier}`))).toMatch(/since been replaced.*expire 12 months/s);
+    expect((await server.guest.get('/terms?version=none')).status).toBe(404);
+  });
+});
+
+describe('a number that may have been recycled', () => {
+  const birthDate = '1980-05-17';
+  const SIX_MONTHS_ON = new Date('2027-07-06T16:00:00Z');
+  let numbers = 0;
+  async function unused(fields: Parameters<typeof server.addMember>[0] = { birthDate }) {
+    const phone = `+62817${String(++numbers).padStart(8, '0')}`;
+    server.now = START;
+    const { id } = await server.addMember({ phone, ...fields });
+    server.now = addMs(SIX_MONTHS_ON, DAY_MS);
+    return { id, phone };
+  }
+  async function outcome(phone: string, given?: string): Promise<string> {
+    const { requestId } = (await requestCode({ phone })).body;
+    const { body } = await server.guest.post('/auth/otp/verify', { requestId, code: lastCode, birthDate: given });
+    return body.memberId ?? body.code;
+  }
+
+  test('needs the birth date after six months, with the same code, and then not again', async () => {
+    const { id, phone } = await unused();
+    const { requestId } = (await requestCode({ phone })).body;
+    const answer = async (more: object) => (await server.guest.post('/auth/otp/verify', { requestId, code: lastCode, ...more })).body;
+    expect((await answer({ code: wrongCode(), birthDate })).code).toBe('wrong_code');
+    expect((await answer({})).code).toBe('birth_date_needed');
+    expect((await answer({ birthDate: '1980-05-18' })).code).toBe('wrong_birth_date');
+    expect((await answer({ birthDate })).memberId).toBe(id);
+    expect(await outcome(phone)).toBe(id);
+  });
+
+  test('needs none on the last day, by e-mail, or while a signed-in app is being used', async () => {
+    const [early, mailed] = [await unused(), await unused({ birthDate, email: 'unused@example.org' })];
+    expect((await signIn({ email: 'unused@example.org' })).memberId).toBe(mailed.id);
+    server.now = SIX_MONTHS_ON;
+    expect(await outcome(early.phone)).toBe(early.id);
+
+    const active = await server.addMember({ phone: '+6281799999999', birthDate });
+    for (let visits = 0; visits < 3; visits++) {
+      server.now = addMs(server.now, 80 * DAY_MS);
+      await active.get('/me');
+    }
+    expect(await outcome('+6281799999999')).toBe(active.id);
+  });
+
+  test('allows three guesses in all, however many codes or guesses come at once, until the desk has seen the member', async () => {
+    const { id, phone } = await unused();
+    const { requestId } = (await requestCode({ phone })).body;
+    const guess = (day: number) => server.guest.post('/auth/otp/verify', { requestId, code: lastCode, birthDate: `1990-01-0${day}` });
+    await Promise.all([1, 2, 3, 4, 5].map(guess));
+    expect(await server.ctx.db.select().from(lastUses).where(eq(lastUses.memberId, id))).toMatchObject([{ birthDateTries: 3 }]);
+    server.now = addMs(server.now, 400 * DAY_MS);
+    expect(await outcome(phone, birthDate)).toBe('ask_the_desk');
+    await (await server.addStaff(WIB_MALL)).patch(`/staff/members/${id}`, { name: 'Test Member', birthDate });
+    expect([await outcome(phone), await outcome(phone, birthDate)]).toEqual(['birth_date_needed', id]);
+  });
+
+  test('with no birth date to ask for goes to the desk, which can enter one or move the account', async () => {
+    const [dated, moved] = [await unused({}), await unused({})];
+    expect([await outcome(dated.phone), await outcome(dated.phone, birthDate)]).toEqual(['ask_the_desk', 'ask_the_desk']);
+    const [desk, colleague] = [await server.addStaff(WIB_MALL), await server.addStaff(WIB_MALL)];
+    await desk.patch(`/staff/members/${dated.id}`, { name: 'Test Member', birthDate });
+    expect(await outcome(dated.phone, birthDate)).toBe(dated.id);
+
+    const asked = await desk.post(`/staff/members/${moved.id}/move`, { phone: '+6281788888888', reason: 'Showed an ID' });
+    await colleague.post(`/staff/confirmations/${asked.body.id}/confirm`);
+    expect(await outcome('+6281788888888')).toBe(moved.id);
+    expect(await outcome(moved.phone)).toMatch(new RegExp(`^(?!${moved.id})[\\da-f-]{36}$`));
+  });
+
+  test('opens a registration that was never finished, unless it has a role', async () => {
+    const [blank, hired] = [await unused({ name: '' }), await unused({ name: '' })];
+    await grantStaff(server.ctx, hired.phone, [WIB_MALL]);
+    expect([await outcome(blank.phone), await outcome(hired.phone)]).toEqual([blank.id, 'ask_the_desk']);
+  });
+
+  test('is asked about on the sign-in page, which shows nothing of the account', async () => {
+    const { phone } = await unused({ birthDate, name: 'Former Owner' });
+    const step = await follow(link(), { address: phone });
+    const asked = await textOf(submit(step, { code: lastCode }));
+    expect(asked).toMatch(new RegExp(`name="code" value="${lastCode}".*name="birthDate"`, 's'));
+    expect(asked).not.toMatch(/Former|1980|role="alert"/);
+    expect(await textOf(submit(step, { code: lastCode, birthDate: '2000-01-01' }))).toMatch(/name="birthDate".*not the birth date/s);
+    expect(await follow(step, { code: lastCode, birthDate })).toContain(`${redirectUri}?code=`);
+  });
+});
+
+describe("a reviewer's code", () => {
+  const codeFor = async (address: string, days = 14) => /code (\d{12})\./.exec(await makeReviewerCode(server.ctx, address, days))![1]!;
+  const enter = async (email: string, code: string) => (await verify((await requestCode({ email })).body.requestId, code)).body;
+  const statusOf = async ({ token }: { token: string }) => (await clientOf(server.app, token).get('/me')).status;
+
+  test('signs that one member in again and again, with nothing sent, until it lapses with its sessions', async () => {
+    lastCode = 'none';
+    const code = await codeFor('review@example.org', 2);
+    const [first, second] = [await enter('review@example.org', code), await enter('review@example.org', code)];
+    expect([lastCode, await statusOf(first), second.memberId]).toEqual(['none', 200, first.memberId]);
+    await server.addMember({ email: 'bystander@example.org' });
+    expect((await enter('bystander@example.org', code)).code).toBe('wrong_code');
+    server.now = addMs(server.now, 2 * DAY_MS);
+    expect([await statusOf(first), (await enter('review@example.org', code)).code]).toEqual([401, 'wrong_code']);
+    expect((await signIn({ email: 'review@example.org' })).memberId).toBe(first.memberId);
+  });
+
+  test('that a wrong clock made to last for years ends once the clock is right, and no last use stays in the future', async () => {
+    server.now = addMs(START, 1_000 * DAY_MS);
+    const session = await enter('ahead@example.org', await codeFor('ahead@example.org'));
+    server.now = START;
+    await authFeature.rewind?.(server.ctx, addMs(START, 1_000 * DAY_MS));
+    expect(await statusOf(session)).toBe(401);
+    expect(await server.ctx.db.select().from(lastUses).where(eq(lastUses.memberId, session.memberId))).toMatchObject([{ usedAt: START }]);
+  });
+
+  test('has five tries, like any code', async () => {
+    const code = await codeFor('guess@example.org');
+    const { requestId } = (await requestCode({ email: 'guess@example.org' })).body;
+    for (let tries = 0; tries < 5; tries++) await verify(requestId, '1'.repeat(12));
+    expect((await verify(requestId, code)).body.code).toBe('code_expired');
+  });
+
+  test.each([
+    ['is replaced', 'replaced@example.org', (address: string) => codeFor(address)],
+    ['is revoked', 'revoked@example.org', (address: string) => revokeReviewerCode(server.ctx, address)],
+    ['is on an account that becomes staff', 'hired@example.org', (address: string) => grantStaff(server.ctx, address, [WIB_MALL])],
+  ])('that %s opens nothing, by a session or a sign-in under way either', async (_what, address, end) => {
+    const code = await codeFor(address);
+    const session = await enter(address, code);
+    const back = new URL(await follow(await follow(link(), { address }), { code }));
+    await end(address);
+    const late = (await server.guest.post('/auth/token', { code: back.searchParams.get('code'), codeVerifier, redirectUri })).body;
+    expect([await statusOf(session), await statusOf(late), (await enter(address, code)).code]).toEqual([401, 401, 'wrong_code']);
+  });
+
+  test("is not made for staff, for another account of a staff member's, or without an end", async () => {
+    await grantStaff(server.ctx, 'boss@example.org', [WIB_MALL]);
+    for (const address of ['boss@example.org', 'boss+review@example.org']) await expect(codeFor(address)).rejects.toThrow('staff member');
+    for (const days of [0, 91, NaN]) await expect(codeFor('days@example.org', days)).rejects.toThrow('--days');
+  });
+
+  test('lets the reviewer delete the account, but not put an address of their own on it', async () => {
+    const code = await codeFor('kept@example.org');
+    const reviewer = clientOf(server.app, (await enter('kept@example.org', code)).token);
+    const { requestId } = (await reviewer.post('/me/contact/request', { email: 'own@example.org' })).body;
+    expect((await reviewer.post('/me/contact/verify', { requestId, code: lastCode })).body.code).toBe('review_account');
+    expect((await reviewer.post('/me/deletion')).status).toBe(200);
+    expect((await enter('kept@example.org', code)).code).toBe('wrong_code');
   });
 });

@@ -4,13 +4,13 @@ import { BRAND } from '../../../domain/brand/brand';
 import type { Language } from '../../../domain/common/language';
 import type { Context } from '../../platform/context/Context';
 import { firstLanguageIn } from '../../platform/http/language';
-import { html } from '../../platform/http/page';
+import { html, redirect } from '../../platform/http/page';
 import type { Call, Document, Router } from '../../platform/http/Router';
-import { Refusal } from '../../platform/refusals/Refusal';
 import { contactFromAddress } from '../members/contact';
-import { findOrRegister } from '../members/register';
 import { issueAuthorizationCode } from './authorization';
-import { addressAwaitingSignIn, codeExpired, requestAwaitingCode, sendCode, useCode } from './codes';
+import { failureOf } from './codeForms';
+import { addressAwaitingSignIn, codeExpired, requestAwaitingCode } from './codes';
+import { sendSignInCode, signIn } from './signIn';
 import { addressPage, badLinkPage, codePage, type PageView } from './signInMarkup';
 
 type FormCall = Call<typeof authApi.pageForm>;
@@ -32,9 +32,9 @@ function viewOf(link: SignInLink, asked: Language): PageView {
   };
 }
 
-async function currentStep(ctx: Context, link: SignInLink, view: PageView, typedAddress?: string): Promise<string> {
+async function currentStep(ctx: Context, link: SignInLink, view: PageView): Promise<string> {
   const address = link.request && (await addressAwaitingSignIn(ctx, link.request));
-  return address ? codePage(ctx, view, address) : addressPage(ctx, view, typedAddress);
+  return address ? codePage(ctx, view, address) : addressPage(ctx, view);
 }
 
 /** Takes a form, and returns where the browser goes next. */
@@ -42,20 +42,23 @@ async function submit(
   ctx: Context,
   link: SignInLink,
   { language, linkTo, timesResent }: PageView,
-  { body: { address, code }, ip }: FormCall
+  { body: { address, ...typed }, ip }: FormCall
 ) {
   if (address !== undefined) {
     const isResent = link.request && (await addressAwaitingSignIn(ctx, link.request));
-    const { requestId } = await sendCode(ctx, { contact: contactFromAddress(address), ip, language, codeChallenge: link.code_challenge });
+    const { requestId } = await sendSignInCode(ctx, {
+      contact: contactFromAddress(address),
+      ip,
+      language,
+      codeChallenge: link.code_challenge,
+    });
     return linkTo({ request: requestId, resent: isResent ? String(timesResent + 1) : undefined });
   }
   if (!link.request) throw codeExpired();
-  const member = await findOrRegister(ctx, await useCode(ctx, { requestId: link.request, code }), language);
-  const proof = { memberId: member.id, codeChallenge: link.code_challenge, redirectUri: link.redirect_uri };
+  const holder = await signIn(ctx, { ...typed, requestId: link.request }, { language, via: 'page' });
+  const proof = { ...holder, codeChallenge: link.code_challenge, redirectUri: link.redirect_uri };
   return backToApp(link, { code: await issueAuthorizationCode(ctx, proof) });
 }
-
-const redirect = (location: string): Document => ({ status: 303, headers: { location } });
 
 const badLink = (language: Language) => html(badLinkPage(language), 400);
 
@@ -70,10 +73,8 @@ async function answerForm(ctx: Context, call: FormCall): Promise<Document> {
   try {
     return redirect(await submit(ctx, link, view, call));
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    if (error.cause) ctx.log.error({ err: error }, 'sign-in failed');
-    const failed = { ...view, error: error.reasons[view.language] };
-    return html(await currentStep(ctx, link, failed, form.address), error.status);
+    const failure = failureOf(ctx, error, form);
+    return html(await currentStep(ctx, link, { ...view, failure }), failure.refusal.status);
   }
 }
 

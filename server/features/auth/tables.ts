@@ -2,6 +2,30 @@ import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, textList } from '../../platform/database/columns';
 import { members } from '../members/tables';
 
+/** Lets a store's reviewer in as one plain member, again and again until it lapses. */
+export const reviewerCodes = pgTable('reviewer_codes', {
+  id: uuid().primaryKey().defaultRandom(),
+  memberId: uuid()
+    .notNull()
+    .unique()
+    .references(() => members.id),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** What was opened with a reviewer's code ends with it. */
+const reviewerCodeId = () => uuid().references(() => reviewerCodes.id, { onDelete: 'cascade' });
+
+/** To within a day. An account with no row has not been used since it was made. */
+export const lastUses = pgTable('last_uses', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id),
+  usedAt: instant().notNull(),
+  /** Since then, by whoever holds its phone number. */
+  birthDateTries: integer().notNull().default(0),
+});
+
 export const sessions = pgTable(
   'sessions',
   {
@@ -10,6 +34,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => members.id),
     lastUsedAt: instant().notNull(),
+    reviewerCodeId: reviewerCodeId(),
   },
   table => [index().on(table.memberId)]
 );
@@ -41,6 +66,7 @@ export const authorizationCodes = pgTable('authorization_codes', {
     .references(() => members.id),
   codeChallenge: text().notNull(),
   redirectUri: text().notNull(),
+  reviewerCodeId: reviewerCodeId(),
   expiresAt: instant().notNull(),
 });
 

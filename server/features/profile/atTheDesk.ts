@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
+import { resetBirthDateTries } from '../auth/lastUse';
 import { endAllSessions } from '../auth/sessions';
 import type { Contact } from '../members/contact';
 import { lockMember } from '../members/members';
@@ -47,6 +48,7 @@ export async function correctMember(tx: Database, ctx: Context, staff: Staff, id
   const { name, birthDate } = await requireMember(tx, memberId);
   refuseIfStale({ name, birthDate }, memberDetailsSchema.keyof().options, body);
   await changeMember({ ...ctx, db: tx }, memberId, changes);
+  if (changes.birthDate) await resetBirthDateTries(tx, memberId);
   const details = { fields: changedFields({ name, birthDate }, changes) };
   await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.correct', details });
 }
@@ -54,7 +56,7 @@ export async function correctMember(tx: Database, ctx: Context, staff: Staff, id
 /** Whoever holds the old number or mailbox, or a phone that was signed in with it, loses the account. */
 export async function moveMember(tx: Database, ctx: Context, staff: Staff, id: string, contact: Contact): Promise<string> {
   const memberId = await takePlainMember(tx, staff, id);
-  await setContact(tx, ctx, memberId, contact, { email: null, phone: null, pushTokens: [] });
+  await setContact(tx, ctx, memberId, contact, { email: null, phone: null });
   await endAllSessions(tx, memberId);
   await audit(tx, { ...byTheDesk(ctx, staff, memberId), action: 'member.move', details: { fields: [contact.channel] } });
   return memberId;

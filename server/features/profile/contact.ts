@@ -1,8 +1,12 @@
 import { and, eq, ne } from 'drizzle-orm';
+import type { Caller } from '../../platform/access/Caller';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
-import { useCode } from '../auth/codes';
+import { checkCode } from '../auth/codes';
+import { noteUse } from '../auth/lastUse';
+import { refuseReviewer } from '../auth/reviewers';
+import { endAllSessions } from '../auth/sessions';
 import type { Contact } from '../members/contact';
 import { lockMember } from '../members/members';
 import { linkAccounts, notePhoneChange } from '../members/personLinks';
@@ -22,15 +26,21 @@ export async function setContact(
   if (await tx.$count(members, and(eq(members[channel], address), ne(members.id, memberId)))) throw refusal(409, 'address_taken');
   const changed = await tx
     .update(members)
-    .set({ ...cleared, [channel]: address })
+    .set({ ...cleared, pushTokens: [], [channel]: address })
     .where(eq(members.id, memberId))
     .returning();
   await linkAccounts(tx, changed);
   await notePhoneChange(tx, memberId, { from: phone, to: single(changed).phone }, ctx.now());
+  await noteUse(tx, memberId, ctx.now());
 }
 
 /** Whether an address is taken is told only to someone who has proved that it is theirs. */
-export async function confirmContact(ctx: Context, memberId: string, code: { requestId: string; code: string }): Promise<void> {
-  const contact = await useCode(ctx, code, memberId);
-  await ctx.db.transaction(tx => setContact(tx, ctx, memberId, contact));
+export async function confirmContact(ctx: Context, caller: Caller, code: { requestId: string; code: string }): Promise<void> {
+  await refuseReviewer(ctx.db, caller);
+  const { contact, useUp } = await checkCode(ctx, code, caller.id);
+  await useUp();
+  await ctx.db.transaction(async tx => {
+    await setContact(tx, ctx, caller.id, contact);
+    await endAllSessions(tx, caller.id, caller);
+  });
 }

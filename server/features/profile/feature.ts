@@ -11,6 +11,8 @@ import { countActiveVouchers } from '../vouchers/wallet';
 import { correctMember } from './atTheDesk';
 import { confirmContact } from './contact';
 import { eraseRequested, requestDeletion } from './deletion';
+import { addDeletionPage } from './deletionPage';
+import { downloadOf } from './download/download';
 import { changeMember, memberProfile } from './me';
 
 export const profileFeature: Feature = {
@@ -24,12 +26,14 @@ export const profileFeature: Feature = {
       sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id })
     );
     router.handle(profileApi.confirmContact, async ({ caller, body }) => {
-      await confirmContact(ctx, caller.id, body);
+      await confirmContact(ctx, caller, body);
       return memberProfile(ctx, caller);
     });
     router.handle(memberDeskApi.correct, ({ caller, params, body, transact }) =>
       transact(tx => correctMember(tx, ctx, caller, params.id, body).then(done))
     );
+    router.serve(profileApi.download, ({ caller, language }) => downloadOf(ctx, caller.id, language));
+    addDeletionPage(router, ctx);
     router.handle(profileApi.deletionLosses, async ({ caller }) => ({
       points: (await standingOf(ctx.db, ctx, caller.id)).balance,
       vouchers: await countActiveVouchers(ctx.db, ctx, caller.id),

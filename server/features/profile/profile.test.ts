@@ -1,9 +1,23 @@
-import { sql } from 'drizzle-orm';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { and, eq, getTableColumns, getTableName, isNull, sql } from 'drizzle-orm';
+import { unzipSync } from 'fflate';
+import { PUBLIC_PAGES } from '../../../domain/api/policies';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
+import { PRIVATE, Records } from '../../../tests/api/Records';
 import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
+import { scratchFolder } from '../../../tests/support/program';
+import { listTables } from '../../commands/backup/catalog';
+import { APPLICATION } from '../../commands/serving/application';
 import { rowsOf } from '../../platform/database/Database';
+import { buildApp } from '../../platform/host/buildApp';
+import { packagePath } from '../../platform/paths';
+import { sha256 } from '../../platform/secrets';
+import { issueAuthorizationCode } from '../auth/authorization';
 import { members } from '../members/tables';
+import { receipts } from '../receipts/tables';
 import { systemFeature } from '../system/feature';
+import { LEFT_OUT, SECTIONS } from './download/inventory';
 
 const server = setUpServer();
 const code = '000000';
@@ -34,6 +48,22 @@ describe('a new address', () => {
     const requestId = await request(member, { email: 'twice@example.org' });
     server.ctx.codes = codes;
     expect((await member.post('/me/contact/verify', { requestId, code })).body.email).toBe('twice@example.org');
+  });
+
+  test('signs out every other device, with its push token and a sign-in that is under way', async () => {
+    const member = await server.addMember();
+    const lost = await server.clientFor(member.id);
+    await lost.post('/me/push-token', { token: 'lost-phone' });
+    const proof = { codeVerifier: 'v'.repeat(64), redirectUri: 'app://signed-in' };
+    const underWay = await issueAuthorizationCode(server.ctx, { ...proof, memberId: member.id, codeChallenge: sha256(proof.codeVerifier) });
+    const requestId = await request(member, { email: 'moved@example.org' });
+    await member.post('/me/contact/verify', { requestId, code: '999999' });
+    expect((await lost.get('/me')).status).toBe(200);
+
+    await member.post('/me/contact/verify', { requestId, code });
+    expect((await member.get('/me')).body).toMatchObject({ email: 'moved@example.org', pushTokens: [] });
+    expect((await lost.get('/me')).status).toBe(401);
+    expect((await server.guest.post('/auth/token', { ...proof, code: underWay })).status).toBe(422);
   });
 
   test("cannot be another member's", async () => {
@@ -141,5 +171,147 @@ describe('deletion', () => {
     await server.runNightly();
     expect(newId).not.toBe(member.id);
     expect(await signIn('early@example.org')).toBe(newId);
+  });
+});
+
+describe('the public pages', () => {
+  const textOf = async (path: string, headers?: Record<string, string>) => String((await server.guest.get(path, headers)).body);
+  afterEach(() => server.changeSettings({}));
+
+  test.each(PUBLIC_PAGES)('the draft of /%s is whole in both languages, and quotes the same settings in each', async page => {
+    expect(await textOf(`/${page}`)).toMatch(/<html lang="en">.*mailto:/s);
+    expect(await textOf(`/${page}`, { 'accept-language': 'id-ID' })).toMatch(/<html lang="id">.*mailto:/s);
+    expect(await textOf(`/${page}?lang=en`, { 'accept-language': 'id-ID' })).toContain('<html lang="en">');
+    const quoted = (language: string) =>
+      readFileSync(packagePath(`brand/pages/${page}.${language}.md`), 'utf8')
+        .match(/\{\{\w+\}\}|^#+|^- /gm)
+        ?.sort();
+    expect(quoted('id')).toEqual(quoted('en'));
+  });
+
+  test('the notice follows the settings', async () => {
+    await server.changeSettings({ APPROVED_PHOTO_DAYS: '1000' });
+    expect(await textOf('/privacy?lang=id')).toContain('disetujui: 1.000 hari');
+  });
+
+  test("carry the operator's text as text, and refuse one that is missing or names no setting", async () => {
+    const folder = scratchFolder();
+    cpSync(packagePath('brand/pages'), folder.path, { recursive: true });
+    const use = (text: string) => {
+      writeFileSync(join(folder.path, 'privacy.en.md'), text);
+      return server.changeSettings({ PAGES_DIR: folder.path });
+    };
+    await use('## Ours\n\n<script>alert(1)</script> at {{ rate }}');
+    expect(await textOf('/privacy')).toContain('<h2>Ours</h2>\n<p>&lt;script&gt;alert(1)&lt;/script&gt; at Rp10.000</p>');
+    const start = () => buildApp(server.ctx, APPLICATION);
+    await use('{{constructor}}');
+    await expect(start()).rejects.toThrow('privacy.en.md has {{constructor}}');
+    await use(' ');
+    await expect(start()).rejects.toThrow('privacy.en.md is missing or empty');
+    folder.remove();
+  });
+});
+
+describe('the deletion page', () => {
+  const stepFor = async (address: string) => String((await server.guest.submit('/deletion', { address })).headers.location);
+  const answerTo = async (step: string, fields: Record<string, string>) => String((await server.guest.submit(step, fields)).body);
+
+  test('deletes an account once its code is entered, and not before', async () => {
+    const member = await server.addMember({ email: 'leaving@example.org' });
+    const step = await stepFor('Leaving@example.org');
+    expect(String((await server.guest.get(step)).body)).toMatch(/leaving@example.org.*cannot be undone/s);
+    expect(await answerTo(step, { code: '999999' })).toContain('wrong code');
+    expect((await member.get('/me')).status).toBe(200);
+    expect(await answerTo(step, { code })).toContain('We have your request');
+    expect((await member.get('/me')).status).toBe(401);
+    expect(await answerTo(await stepFor('leaving@example.org'), { code })).toContain('If you have just asked');
+    await server.runNightly();
+    expect(await server.ctx.db.$count(members, eq(members.email, 'leaving@example.org'))).toBe(0);
+  });
+
+  test('registers nobody', async () => {
+    expect(await answerTo(await stepFor('stranger@example.org'), { code })).toContain('No account uses this address');
+    expect(await server.ctx.db.$count(members, eq(members.email, 'stranger@example.org'))).toBe(0);
+  });
+
+  test("is no way for a number's next owner to delete the account", async () => {
+    const { id } = await server.addMember({ phone: '+6281266660001', birthDate: '1975-03-02' });
+    server.now = new Date('2027-09-01');
+    const step = await stepFor('0812 6666 0001');
+    expect(await answerTo(step, { code })).toContain('name="birthDate"');
+    expect(await server.ctx.db.$count(members, and(eq(members.id, id), isNull(members.deletionRequestedAt)))).toBe(1);
+    expect(await answerTo(step, { code, birthDate: '1975-03-02' })).toContain('We have your request');
+  });
+});
+
+describe("a member's download", () => {
+  async function download(member: MemberClient) {
+    const { 'data.json': json, ...photos } = unzipSync((await member.get('/me/data')).body);
+    const text = Buffer.from(json!).toString();
+    return { text, data: JSON.parse(text), photos };
+  }
+
+  test('has a place for every table and column, given or withheld', async () => {
+    const tables = await listTables(server.ctx.db);
+    const sections = Object.values(SECTIONS);
+    const placed = [...sections.map(({ table }) => getTableName(table)), ...Object.values(LEFT_OUT).flat()];
+    // Decide in download/inventory.ts, and see that the privacy notice and the feature's `erase` still hold.
+    expect(placed.sort()).toEqual(tables.map(({ name }) => name).sort());
+    for (const { table, placed } of sections) expect(placed.sort()).toEqual(Object.keys(getTableColumns(table)).sort());
+    const naming = tables.filter(({ columns, references }) => columns.includes('member_id') || references.includes('members'));
+    expect(naming.filter(({ name }) => LEFT_OUT.aboutNobody.includes(name))).toEqual([]);
+  });
+
+  test("holds their records and photos, and nothing of anyone else's or of the checks", async () => {
+    const { owner, staff } = await Records.add(server);
+    const [alias, other] = await server.addPerson(2);
+    const claim = { tenantId: WIB_CAFE, receiptNo: '', purchaseDate: '2027-01-06', amountIdr: 70_000 };
+    const inReview = (await owner.upload('/receipts', claim, await anyPhoto(), { 'device-id': 'the-device-0123456789' })).body;
+    const others = (await other!.upload('/receipts', { ...claim, receiptNo: 'THEIRS-1' }, await anyPhoto())).body;
+    await server.runJobs();
+    await owner.post(`/me/receipts/${inReview.id}/correct`, { amountIdr: 80_000 });
+    await server.runJobs();
+    await staff.post(`/staff/receipts/${inReview.id}/reject`, { reason: 'Torn' });
+
+    const { text, data, photos } = await download(owner);
+    const idsIn = (rows: { id: string }[]) => rows.map(({ id }) => id).sort();
+    const listed = async (path: string) => idsIn((await owner.get(`${path}?limit=100`)).body.items);
+    expect(data.account).toMatchObject([{ id: owner.id, email: `${PRIVATE.toLowerCase()}@example.org` }]);
+    expect(data.today.balance).toBe((await owner.get('/me')).body.pointsBalance);
+    for (const [section, path] of Object.entries({
+      receipts: '/me/receipts',
+      pointTransactions: '/me/points',
+      vouchers: '/me/vouchers',
+      drawEntries: '/me/draw-entries',
+      tickets: '/me/tickets',
+    })) {
+      expect([section, idsIn(data[section])]).toEqual([section, await listed(path)]);
+    }
+    expect(data.receipts).toContainEqual(
+      expect.objectContaining({ rejectReason: 'Torn', earlierVersions: [expect.objectContaining({ amountIdr: 70_000 })] })
+    );
+    expect(data.notifications).toContainEqual(expect.objectContaining({ body: expect.stringContaining('Torn') }));
+    expect(data.tenantNames[WIB_CAFE]).toEqual(expect.any(String));
+
+    const stored = await server.ctx.db.select().from(receipts).where(eq(receipts.memberId, owner.id));
+    const kept = await Promise.all(
+      stored.map(async ({ imageKey }) => [`photos/${imageKey}`, imageKey && (await server.ctx.media.get(imageKey))] as const)
+    );
+    const hashed = (files: (readonly [string, Uint8Array | string | null])[]) =>
+      files.flatMap(([name, photo]) => (photo ? `${name} ${sha256(Buffer.from(photo))}` : [])).sort();
+    expect(hashed(Object.entries(photos))).toEqual(hashed(kept));
+    expect(Object.keys(photos)).toContain(`photos/${inReview.imageKey}`);
+
+    expect(stored).toContainEqual(expect.objectContaining({ deviceHash: sha256('the-device-0123456789'), decidedBy: staff.id }));
+    const notTheirs = [staff.id, other!.id, others.id, 'THEIRS-1', sha256(owner.token), sha256('the-device-0123456789')];
+    expect(notTheirs.filter(secret => text.includes(secret))).toEqual([]);
+    expect(text).not.toMatch(/no_number|reviewReasons|spotCheck|allowance|hash|"reading"|transcript/i);
+    expect(await download(alias!)).toMatchObject({ data: { receipts: [] }, photos: {} });
+  });
+
+  test('can be fetched ten times an hour', async () => {
+    const member = await server.addMember();
+    for (let count = 0; count < 10; count++) await download(member);
+    expect((await member.get('/me/data')).status).toBe(429);
   });
 });

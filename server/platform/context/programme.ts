@@ -20,6 +20,8 @@ export interface Programme {
   sms: { countries: string[]; perDay: number; memberPercent: number };
   /** What the books count a point as worth. */
   pointValueIdr: number;
+  /** Holds the operator's privacy notice, terms and deletion page. */
+  pagesDir: string;
   isDemo: boolean;
 }
 
@@ -48,5 +50,6 @@ export const programmeFrom = (settings: Settings, isDemo: boolean): Programme =>
   soloLimits: { pointsPerPerson: settings.SOLO_POINTS_PER_PERSON, days: settings.SOLO_DAYS, pointsPerDay: settings.SOLO_POINTS_PER_DAY },
   sms: { countries: settings.SMS_COUNTRIES, perDay: settings.SMS_PER_DAY, memberPercent: settings.SMS_MEMBER_PERCENT },
   pointValueIdr: settings.POINT_VALUE_IDR,
+  pagesDir: settings.PAGES_DIR,
   isDemo,
 });

@@ -23,3 +23,5 @@ export const html = (content: string, status = 200): Document => ({
   content,
   headers: { 'content-type': 'text/html; charset=utf-8' },
 });
+
+export const redirect = (location: string): Document => ({ status: 303, headers: { location } });

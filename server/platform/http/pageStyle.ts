@@ -34,5 +34,14 @@ button:active, a:active { opacity: 0.7; }
 .note { margin: 16px 0 0; padding: 12px 16px; border-radius: 8px; background: var(--note); color: var(--text); font-size: 0.875rem; }
 .resent { margin-bottom: 16px; }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 16px; margin-top: 8px; }
-a { padding: 12px 8px; color: var(--link); font-weight: 600; text-decoration: none; }
+a { color: var(--link); }
+nav a { padding: 12px 8px; font-weight: 600; text-decoration: none; }
+.small { margin: 16px 0 0; font-size: 0.875rem; }
+button.danger { background: var(--error); color: var(--card); }
+main:has(article) { max-width: 44rem; }
+article p, article ul, article ol { margin: 0 0 16px; color: var(--text); }
+article ul, article ol { padding-left: 20px; }
+article li { margin-bottom: 8px; }
+article h2 { margin: 24px 0 8px; font-size: 1.125rem; }
+.note + article { margin-top: 16px; }
 `;

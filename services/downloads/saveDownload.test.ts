@@ -1,7 +1,8 @@
 import { Directory, File } from 'expo-file-system';
+import { profileApi } from '../../domain/api/profile';
 import { reportsApi } from '../../domain/api/reports';
 import { startSession } from '../session/session';
-import { saveCsv } from './saveCsv';
+import { saveDownload } from './saveDownload';
 
 jest.mock('expo-file-system', () => {
   class MockFile {
@@ -19,7 +20,7 @@ jest.mock('expo-file-system', () => {
 const pick = jest.mocked(Directory.pickDirectoryAsync);
 const download = jest.mocked(File.downloadFileAsync);
 const FOLDER = { uri: 'content://documents' } as Directory;
-const save = () => saveCsv(reportsApi.points, { query: { from: '2027-01-01' } }, 'points.csv');
+const save = () => saveDownload(reportsApi.points, { query: { from: '2027-01-01' } }, 'points.csv');
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -35,6 +36,11 @@ test('the report is fetched with the token and copied into the chosen folder, an
   expect(options?.headers).toMatchObject({ Accept: 'text/csv', Authorization: 'Bearer token' });
   expect(File.prototype.copy).toHaveBeenCalledWith(FOLDER);
   expect(File.prototype.delete).toHaveBeenCalled();
+});
+
+test("a member's data is saved as a ZIP", async () => {
+  expect(await saveDownload(profileApi.download, {}, 'my-data.zip')).toMatch(/^my-data_\d{6}\.zip$/);
+  expect(download.mock.calls[0]![2]?.headers).toMatchObject({ Accept: 'application/zip' });
 });
 
 test('closing the folder picker downloads nothing', async () => {

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { Endpoint } from '../../domain/api/endpoint';
+import { type Download, typeOfDownload } from '../../domain/api/endpoint';
 import { currentLanguage } from '../../locales/i18n';
 import { ApiError } from '../api/ApiError';
 import { baseUrl } from '../api/baseUrl';
@@ -13,14 +13,18 @@ const WAS_ANSWERED = /status/i;
 const WAS_LATE = /timeout|timed out/i;
 
 /** Resolves with the file's name where the device doesn't show it by itself. A phone saves in a folder that its user picks. */
-export async function saveCsv(endpoint: Endpoint, input: object, name: string): Promise<string | null> {
+export async function saveDownload(endpoint: Download, input: object, name: string): Promise<string | null> {
   const folder = await Directory.pickDirectoryAsync().catch((error: Error) =>
     WAS_CANCELLED.test(error.message) ? null : Promise.reject(error)
   );
   if (!folder) return null;
   // The time keeps it from replacing an earlier download. It goes by way of the cache, so that half a file never reaches the folder.
-  const file = new File(Paths.cache, name.replace(/\.csv$/, `_${dayjs().format('HHmmss')}.csv`));
-  const headers = { Accept: 'text/csv', 'Accept-Language': currentLanguage(), Authorization: `Bearer ${session.getState().token}` };
+  const file = new File(Paths.cache, name.replace(/\.\w+$/, `_${dayjs().format('HHmmss')}$&`));
+  const headers = {
+    Accept: typeOfDownload(endpoint),
+    'Accept-Language': currentLanguage(),
+    Authorization: `Bearer ${session.getState().token}`,
+  };
   try {
     await File.downloadFileAsync(baseUrl() + pathFor(endpoint, input), file, { headers, idempotent: true }).catch((error: Error) => {
       throw new ApiError(WAS_ANSWERED.test(error.message) ? 'server' : WAS_LATE.test(error.message) ? 'timeout' : 'offline');
