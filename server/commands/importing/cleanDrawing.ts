@@ -24,7 +24,10 @@ const boundWork: CustomPlugin = {
   fn() {
     let [depth, rules] = [0, 0];
     const countRules = ({ value }: { value: string }, parent: { type: string; name?: string }) => {
-      if (parent.name === 'style') rules += value.split(/[{,]/).length - 1;
+      if (parent.name !== 'style') return;
+      // Each further one multiplies the work by the number of siblings.
+      if (/~[^{},]*~/.test(value)) throw new Problem('has a style rule with more than one ~; export it with presentation attributes');
+      rules += value.split(/[{,]/).length - 1;
       if (rules > MAX_STYLE_RULES)
         throw new Problem(`has more than ${MAX_STYLE_RULES} style rules; export it with presentation attributes`);
     };
@@ -75,7 +78,7 @@ const keepShapes = (size: { width: number; height: number }): CustomPlugin => ({
   }),
 });
 
-/** Rewrites a floor's drawing as shapes and text alone. */
+/** Rewrites a floor's drawing as shapes and text alone. Its time and memory are not bounded, so an import goes through `rewriteDrawing`. */
 export function cleanDrawing(source: Buffer, size: { width: number; height: number }): Buffer {
   const text = new TextDecoder().decode(source);
   if (text.includes('<!ENTITY')) throw new Problem('declares XML entities; save it as plain SVG');

@@ -7,10 +7,10 @@ import { storeArtwork } from '../../platform/artwork/artwork';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { cleanDrawing } from './cleanDrawing';
 import { contentKey, MAX_FILE_BYTES, readAttachment, readImportFile } from './files';
 import { type MallFile, parseMallFile } from './mallFile';
 import { Problems, quoted } from './problems';
+import { rewriteDrawing } from './rewriteDrawing';
 
 /** A phone keeps every floor's drawing for offline use. */
 const MAX_TOTAL_DRAWING_BYTES = 900 * 1024;
@@ -21,7 +21,8 @@ async function readDrawings(path: string, { floors }: MallFile) {
   for (const floor of floors) {
     if (!floor.drawing) continue;
     try {
-      const svg = cleanDrawing(await readAttachment(path, floor.drawing, MAX_FILE_BYTES / 2), floor);
+      const source = await readAttachment(path, floor.drawing, MAX_FILE_BYTES / 2);
+      const svg = await rewriteDrawing({ source, size: floor });
       drawings.push({ floor: floor.name, key: contentKey('plan', svg, 'svg'), svg });
     } catch (error) {
       problems.note(`Floor ${floor.name}, drawing ${quoted(floor.drawing)}`, error);

@@ -7,6 +7,7 @@ import { parseMallFile } from './mallFile';
 import { readMemberCells } from './memberCells';
 import { readMemberSheet } from './memberSheet';
 import { Problem } from './problems';
+import { rewriteDrawing } from './rewriteDrawing';
 import { readTenantCells } from './tenantCells';
 import { readTenantSheet } from './tenantSheet';
 
@@ -40,6 +41,29 @@ test.each([
 
 test('a drawing with entities is refused', () => {
   expect(() => clean('<text>&a;</text>', '<!DOCTYPE svg [<!ENTITY a "b">]>')).toThrow('entities');
+});
+
+describe('a small drawing that would take for ever', () => {
+  const rewrite = (inside: string, limits: { ms: number; megabytes: number }) =>
+    rewriteDrawing({ source: Buffer.from(`<svg>${inside}</svg>`), size: SIZE }, limits);
+  const siblings = '<g/>'.repeat(40);
+
+  test('by a chain of siblings is refused at once', () =>
+    expect(rewrite(`<style>a${'~g'.repeat(12)}{fill:red}</style>${siblings}`, { ms: 30_000, megabytes: 300 })).rejects.toThrow(
+      'more than one ~'
+    ));
+
+  test.each([
+    ['nested selectors', `<style>${':is('.repeat(12)}a${'~g,b)'.repeat(12)}{fill:red}</style>${siblings}`],
+    ['a style that a pattern backtracks on', `<g style="fill:(${'a'.repeat(60)}\\"/>`],
+  ])('by %s is stopped at its time', (_cause, inside) =>
+    expect(rewrite(inside, { ms: 1_000, megabytes: 300 })).rejects.toThrow('too much time')
+  );
+
+  test('by a long rule for many shapes is stopped at its memory', () => {
+    const inside = `<style>g{${'fill:red;'.repeat(20_000)}}</style>${siblings.repeat(500)}`;
+    return expect(rewrite(inside, { ms: 600_000, megabytes: 200 })).rejects.toThrow('too much time or memory');
+  });
 });
 
 const DATES = { lastYear: 2027, timeZone: 'Asia/Jakarta' } as const;
