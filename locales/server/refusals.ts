@@ -34,6 +34,7 @@ const en = {
   'sign_in_required.metrics': 'send METRICS_TOKEN as a bearer token',
 
   image_too_large: (megabytes: number, megapixels: number) => `an image may be up to ${megabytes} MB and ${megapixels} megapixels`,
+  'image_too_large.costly': 'this image takes too much time or memory to open, so save it as a smaller JPEG first',
   not_an_image: 'the file is not a complete JPEG, PNG or WebP image',
   'not_an_image.heic': 'HEIC photos are not accepted, so save it as a JPEG first',
   photo_storage_unavailable: 'photos cannot be stored right now, please try again shortly',
@@ -156,6 +157,7 @@ const id: typeof en = {
   'sign_in_required.metrics': 'kirim METRICS_TOKEN sebagai bearer token',
 
   image_too_large: (megabytes, megapixels) => `gambar maksimal ${megabytes} MB dan ${megapixels} megapiksel`,
+  'image_too_large.costly': 'gambar ini terlalu berat untuk dibuka, jadi simpan dulu sebagai JPEG yang lebih kecil',
   not_an_image: 'file bukan gambar JPEG, PNG, atau WebP yang utuh',
   'not_an_image.heic': 'foto HEIC tidak diterima, jadi simpan dulu sebagai JPEG',
   photo_storage_unavailable: 'foto belum dapat disimpan, coba lagi sebentar lagi',

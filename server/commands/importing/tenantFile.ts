@@ -11,7 +11,7 @@ export type TenantLine = ReturnType<typeof readTenantCells> & { row: number; log
 
 async function readLogo(path: string, name: string): Promise<TenantLine['logo']> {
   try {
-    const image = await reencodeImage(await readAttachment(path, name, MAX_IMAGE_BYTES), LOGO_LONG_EDGE);
+    const image = await reencodeImage(await readAttachment(path, name, MAX_IMAGE_BYTES), 'import', { longEdge: LOGO_LONG_EDGE });
     return { key: contentKey('logo', image, 'jpg'), image };
   } catch (error) {
     if (!(error instanceof Problem || error instanceof Refusal)) throw error;

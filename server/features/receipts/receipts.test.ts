@@ -221,6 +221,17 @@ it('offers no sample receipt outside the demo', async () => {
 });
 
 describe('a photo', () => {
+  it('is decoded only for a claim that the rules would keep it for', async () => {
+    const undecodable = (await anyPhoto()).subarray(0, 1_200);
+    const codeFor = async (fields = {}) => (await submit(member, fields, undecodable)).body.code;
+    expect([await codeFor(), await historyOf(member)]).toEqual(['not_an_image', []]);
+    const { receiptNo } = await settled(member);
+    await server.changeSettings({ CLAIMS_PER_DAY: '1' });
+    const codes = [await codeFor({ amountIdr: 1_000 }), await codeFor({ receiptNo }), await codeFor()];
+    await server.changeSettings({});
+    expect(codes).toEqual(['below_minimum', 'already_submitted', 'daily_limit']);
+  });
+
   async function keptAfter(days: number, claims: Record<string, { id: string }>): Promise<string[]> {
     await server.travelDays(days);
     await server.runNightly();

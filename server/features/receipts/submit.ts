@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import type { JsonCall } from '../../platform/http/Router';
 import { answerGivenTo } from '../../platform/idempotency/runIdempotently';
-import { reencodeImage } from '../../platform/media/images';
+import { reencodeImage, requireImageFormat } from '../../platform/media/images';
 import { firstOrNotFound, notFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { sha256 } from '../../platform/secrets';
 import { requireMall } from '../malls/queries';
@@ -73,19 +73,32 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null, bonuses: [] };
 }
 
-/** The photo is stored before the claim commits, and removed again unless this request's claim holds it. */
+/** Undoes a trial of a claim that would keep its photo. */
+class NeedsPhoto extends Error {}
+
+/**
+ * The claim is first tried without its photo, so that a refusal or a repeat decodes nothing. The photo is then stored before the claim
+ * commits, and removed again unless this request's claim holds it.
+ */
 export async function submitClaim(ctx: Context, call: JsonCall<typeof receiptsApi.submit>) {
   const { caller, body, image, language, transact } = call;
-  const photo = await reencodeImage(image);
+  requireImageFormat(image);
   const imageKey = newPhotoKey(ctx);
+  const submit = ({ isTrial }: { isTrial: boolean }) =>
+    transact(async tx => {
+      await lockActivePerson(tx, caller.id);
+      const stored = await storeClaim(tx, ctx, call, body, imageKey);
+      if (isTrial && (await tx.$count(receipts, eq(receipts.imageKey, imageKey))) > 0) throw new NeedsPhoto();
+      return stored instanceof Refusal ? stored : presentReceipt(ctx, stored, language);
+    });
+  const repeated = await submit({ isTrial: true }).catch((error: unknown) => (error instanceof NeedsPhoto ? null : Promise.reject(error)));
+  if (repeated) return repeated;
+
+  const photo = await reencodeImage(image, caller.id);
   let isHeld = false;
   try {
     await ctx.media.put(imageKey, photo);
-    const answer = await transact(async tx => {
-      await lockActivePerson(tx, caller.id);
-      const stored = await storeClaim(tx, ctx, call, body, imageKey);
-      return stored instanceof Refusal ? stored : presentReceipt(ctx, stored, language);
-    });
+    const answer = await submit({ isTrial: false });
     isHeld = answer.imageKey === imageKey;
     ctx.jobs.wake(readClaimJob);
     return answer;

@@ -3,8 +3,10 @@ import sharp from 'sharp';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { addPromo } from '../../../tests/api/promoFixtures';
 import { setUpServer } from '../../../tests/api/testServer';
+import { interlacedPng, jpegOfManyScans, pngOfLongComments, progressiveJpeg } from '../../../tests/support/costlyImages';
 import { heicHeader } from '../../../tests/support/heic';
 import { auditLog } from '../../platform/audit/tables';
+import { reencodeImage } from '../../platform/media/images';
 
 const server = setUpServer();
 const upload = async (image: Buffer) => (await server.addStaff(WIB_MALL)).upload('/staff/media', { kind: 'logo' }, image);
@@ -31,6 +33,33 @@ test.each([
   ['over 50 megapixels', () => blank(7200, 7000).jpeg().toBuffer(), 'image_too_large'],
 ])('%s is refused', async (_name, make, code) => {
   expect((await upload(await make())).body.code).toBe(code);
+});
+
+describe('an image that is no plain JPEG', () => {
+  test.each([
+    ['a progressive JPEG', () => progressiveJpeg(640)],
+    ['an interlaced PNG', () => interlacedPng(640)],
+    ['a WebP', () => blank(640, 640).webp().toBuffer()],
+  ])('is taken as %s', async (_name, make) => {
+    const { body } = await upload(await make());
+    expect(await sharp((await server.guest.get(`/media/${body.key}`)).body).metadata()).toMatchObject({ format: 'jpeg', width: 320 });
+  });
+
+  test.each([
+    ['time', jpegOfManyScans, { ms: 1_000, megabytes: 700 }],
+    ['memory', pngOfLongComments, { ms: 600_000, megabytes: 200 }],
+  ])('is refused at its limit of %s, and holds up no plain photo of another sender', async (_limit, make, limits) => {
+    const [costly, plain] = [await make(), await anyPhoto()];
+    const refusing = reencodeImage(costly, 'one', { limits });
+    expect(await Promise.race([refusing, reencodeImage(plain, 'another')])).toBeInstanceOf(Buffer);
+    await expect(refusing).rejects.toMatchObject({ status: 413, reasons: { en: expect.stringContaining('too much time or memory') } });
+  });
+
+  test("waits for one of another sender's, however many they have sent", async () => {
+    const [png, order] = [await interlacedPng(16), [] as string[]];
+    await Promise.all(['eager', 'eager', 'eager', 'other'].map(sender => reencodeImage(png, sender).then(() => order.push(sender))));
+    expect(order).toEqual(['eager', 'other', 'eager', 'eager']);
+  });
 });
 
 test('a HEIC photo is refused by name, and an AVIF is not taken for one', async () => {

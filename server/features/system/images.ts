@@ -47,7 +47,7 @@ export function addImageRoutes(router: Router, ctx: Context, features: Feature[]
   router.handle(mediaApi.upload, async ({ caller, body: { kind }, image }) => {
     await requireRoomForUpload(ctx, caller.id);
     const key = newMediaKey(kind);
-    await storeArtwork(ctx.db, ctx, key, await reencodeImage(image, LONG_EDGES[kind]));
+    await storeArtwork(ctx.db, ctx, key, await reencodeImage(image, caller.id, { longEdge: LONG_EDGES[kind] }));
     await audit(ctx.db, { staffId: caller.id, action: 'media.upload', targetId: key, mallIds: caller.mallIds, at: ctx.now() });
     return { key };
   });

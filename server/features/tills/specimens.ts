@@ -23,7 +23,7 @@ const newSpecimen = (paper: Paper) => ({ ...paper, id: randomUUID(), memberId: n
 /** A job reads it, since the node that takes the upload may have no reader. */
 export async function addSpecimen(ctx: Context, { caller, params, body, image, transact }: JsonCall<typeof tillsApi.addSpecimen>) {
   const tenant = await requireTenant(ctx.db, caller, params.id);
-  const photo = await reencodeImage(image);
+  const photo = await reencodeImage(image, caller.id);
   const answer = await transact(async tx => {
     const specimen = newSpecimen({ ...body, tenantId: tenant.id });
     if (!(await storeVouched(tx, ctx, specimen, { queuedAt: ctx.now() }))) throw refusal(409, 'already_an_example');

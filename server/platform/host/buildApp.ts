@@ -1,6 +1,6 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context/Context';
-import { limitUnderWay, MAX_REQUESTS_UNDER_WAY } from '../http/capacity';
+import { limitCapacity } from '../http/capacity';
 import { createRouter } from '../http/createRouter';
 import { ignoreTypeOfEmptyBody } from '../http/emptyBodies';
 import { answerError, MAX_BODY_BYTES, setUpErrors } from '../http/errors';
@@ -25,7 +25,7 @@ export async function buildApp(ctx: Context, { features, identify }: Application
   setUpErrors(app);
   await setUpSecurityHeaders(app);
   await setUpSchemas(app);
-  app.addHook('onRequest', limitUnderWay(MAX_REQUESTS_UNDER_WAY));
+  const capacity = limitCapacity(app);
   app.addHook('onRequest', async ({ method }, reply) => {
     // The app sets its own clock by this.
     if (ctx.vitals.clockJumpMs() !== 0) reply.header('date', ctx.now().toUTCString());
@@ -37,7 +37,7 @@ export async function buildApp(ctx: Context, { features, identify }: Application
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
   });
 
-  const router = createRouter(app, ctx, identify);
+  const router = createRouter(app, ctx, identify, capacity);
   for (const feature of features) feature.routes?.(router, ctx, features);
   return app;
 }

@@ -1,18 +1,78 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import { refusal } from '../refusals/Refusal';
+import type { Socket } from 'node:net';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { networkOf } from './network';
+import { Places, type Room } from './Places';
+import { busy, RequestUnderWay } from './RequestUnderWay';
 
-export const MAX_REQUESTS_UNDER_WAY = 2_000;
-/** Each is held in memory while it arrives. */
-export const MAX_UPLOADS_UNDER_WAY = 200;
+const KB = 1024;
+export const MAX_REQUESTS = 2_000;
+export const MAX_UPLOADS = 500;
+const MAX_PIPELINED = 10;
 
-/** A hook that refuses at once while that many requests are under way, instead of queueing without bound. */
-export function limitUnderWay(max: number) {
-  let underWay = 0;
-  return async (_request: FastifyRequest, reply: FastifyReply) => {
-    if (underWay >= max) throw refusal(503, 'busy');
-    // A client that has already left raises no further `close`.
-    if (reply.raw.destroyed) return;
-    underWay++;
-    reply.raw.once('close', () => underWay--);
+export type Rooms = Record<'connections' | 'requests' | 'uploads', Room>;
+
+const ROOMS: Rooms = {
+  connections: { capacity: 5_000, leastWeight: 1, patienceMs: 0 },
+  requests: { capacity: MAX_REQUESTS * 48 * KB, leastWeight: 48 * KB, patienceMs: 0 },
+  // An honest photo takes its time on one bar of signal.
+  uploads: { capacity: MAX_UPLOADS * 256 * KB, leastWeight: 256 * KB, patienceMs: 10_000 },
+};
+
+/** A whole mall may be one network, and a proxy is. */
+const NETWORK_SHARE = 0.9;
+const MEMBER_SHARE = 0.25;
+
+export interface Capacity {
+  /** Once its caller is known, a request counts as theirs and no longer as its network's. An upload moves to places of its own. */
+  assign(request: FastifyRequest, memberId: string, isUpload: boolean): void;
+  startHandling(request: FastifyRequest): void;
+}
+
+/** Returns each connection's open requests. */
+function limitConnections(app: FastifyInstance, room: Room): WeakMap<object, Set<RequestUnderWay>> {
+  const connections = new Places(room);
+  const openOn = new WeakMap<object, Set<RequestUnderWay>>();
+  app.server.on('connection', (socket: Socket) => {
+    const open = new Set<RequestUnderWay>();
+    const connection = { isStalled: () => open.size === 0, evict: () => void socket.destroy() };
+    openOn.set(socket, open);
+    socket.once('close', () => {
+      connections.release(connection);
+      // An answer that waits behind another on its connection is never closed itself.
+      for (const request of open) request.close();
+    });
+    if (!connections.hold(connection, { name: networkOf(socket.remoteAddress ?? ''), share: 1 })) socket.destroy();
+  });
+  return openOn;
+}
+
+/** Bounds the connections, requests and bytes that a node holds. What finds no room is refused at once, instead of queueing without bound. */
+export function limitCapacity(app: FastifyInstance, rooms = ROOMS): Capacity {
+  const [requests, uploads] = [new Places(rooms.requests), new Places(rooms.uploads)];
+  const openOn = limitConnections(app, rooms.connections);
+  const underWay = new WeakMap<FastifyRequest, RequestUnderWay>();
+
+  app.addHook('onRequest', async (request, reply) => {
+    const { socket } = request.raw;
+    const open = openOn.get(socket);
+    if (open?.size === MAX_PIPELINED) socket.destroy();
+    if (socket.destroyed) throw busy();
+    const entered = new RequestUnderWay(request, reply);
+    underWay.set(request, entered);
+    open?.add(entered);
+    reply.raw.once('close', () => {
+      open?.delete(entered);
+      entered.close();
+    });
+    entered.sitIn(requests, { name: networkOf(request.ip), share: NETWORK_SHARE });
+  });
+  app.addHook('onSend', (request, _reply, payload, done) => {
+    underWay.get(request)?.answer(payload);
+    done();
+  });
+
+  return {
+    assign: (request, name, isUpload) => underWay.get(request)?.sitIn(isUpload ? uploads : requests, { name, share: MEMBER_SHARE }),
+    startHandling: request => underWay.get(request)?.startHandling(),
   };
 }

@@ -8,7 +8,7 @@ import { type InMalls, Staff } from '../access/Staff';
 import type { Context } from '../context/Context';
 import { runIdempotently } from '../idempotency/runIdempotently';
 import { authorize, type Identify } from './authorize';
-import { limitUnderWay, MAX_UPLOADS_UNDER_WAY } from './capacity';
+import type { Capacity } from './capacity';
 import { csvOf, wantsCsv } from './csv';
 import { acceptImageForms } from './forms';
 import { languageOf } from './language';
@@ -17,9 +17,8 @@ import type { Call, Document, Router } from './Router';
 
 const send = (reply: FastifyReply, { status = 200, headers, content }: Document) => reply.status(status).headers(headers).send(content);
 
-export function createRouter(app: FastifyInstance, ctx: Context, identify: Identify): Router {
+export function createRouter(app: FastifyInstance, ctx: Context, identify: Identify, capacity: Capacity): Router {
   const callers = new WeakMap<FastifyRequest, Caller | Staff | null>();
-  const limitUploads = limitUnderWay(MAX_UPLOADS_UNDER_WAY);
 
   function callerOf(route: Route, request: FastifyRequest): Caller | Staff | null {
     const caller = callers.get(request) ?? null;
@@ -45,9 +44,11 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        callers.set(request, await authorize(ctx, identify, route, request));
-        if (route.hasImage) await limitUploads(request, reply);
+        const caller = await authorize(ctx, identify, route, request);
+        callers.set(request, caller);
+        if (caller) capacity.assign(request, caller.id, !!route.hasImage);
       },
+      preHandler: async request => capacity.startHandling(request),
     };
     if (!route.hasImage && !route.isForm) return void app.route(declared);
     // A scope keeps the body parser to this route. Each one slows the start.

@@ -1,0 +1,50 @@
+import { MAX_IMAGE_BYTES } from '../../domain/api/media';
+import { anyPhoto } from '../api/fixtures';
+import { progressiveJpeg } from '../support/costlyImages';
+import { Crowd } from '../support/Crowd';
+import { peakMemoryMb } from '../support/peakMemory';
+import { RunningProgram, scratchFolder } from '../support/program';
+import { withDemoSnapshot } from '../support/snapshots';
+
+jest.setTimeout(120_000);
+
+const CAP_MB = 1_000;
+
+// The embedded database lives in that same process, so it leaves the least room.
+(process.platform === 'linux' ? describe : describe.skip)('a server stays under 1 GB', () => {
+  const folder = scratchFolder();
+  let server: RunningProgram;
+  let crowd: Crowd;
+
+  beforeAll(async () => {
+    server = await RunningProgram.start(['serve', '--demo', '--data', withDemoSnapshot(folder.path)]);
+    crowd = new Crowd(server);
+    await crowd.signIn(8);
+  });
+  afterEach(() => crowd.hangUp());
+  afterAll(async () => {
+    await server.stop('SIGKILL');
+    folder.remove();
+  });
+
+  const underCap = async (work: () => Promise<void>) => expect(await peakMemoryMb(server, CAP_MB, work)).toBeLessThan(CAP_MB);
+
+  test('and serves a rush from the address of a client who has stalled more than it has places for', () =>
+    underCap(async () => expect(await crowd.rushPastStalls()).toEqual([200])));
+
+  test('and takes three 49-megapixel progressive JPEGs at once', async () => {
+    const image = await progressiveJpeg();
+    await underCap(async () => {
+      const answers = await Promise.all(crowd.members.slice(-3).map(member => crowd.claim(member, image)));
+      expect(answers.map(({ status }) => status)).toEqual([200, 200, 200]);
+    });
+  });
+
+  test('and takes a claim while 700 MB of uploads have stalled and as much in photos goes unread', () =>
+    underCap(async () => {
+      const [honest, ...stallers] = crowd.members;
+      await crowd.leavePhotosUnread(stallers[0]!, 400);
+      await Promise.all(stallers.map(member => crowd.stallUploads(member, 12, MAX_IMAGE_BYTES)));
+      expect((await crowd.claim(honest!, await anyPhoto())).status).toBe(200);
+    }));
+});
