@@ -12,12 +12,16 @@ import type { MallFile } from './mallFile';
 const server = setUpServer();
 let [root, folder, mallId, malls] = ['', '', '', 0];
 
+/** With no drawing unless `edit` names one, since each takes a process. */
 async function loadMall(edit: (file: MallFile) => unknown = () => undefined) {
   const file: MallFile = { ...JSON.parse(await readFile(join(folder, 'mall.json'), 'utf8')), id: mallId };
+  for (const floor of file.floors) delete floor.drawing;
   edit(file);
   await writeFile(join(folder, 'edited.json'), JSON.stringify(file));
   return importMall(server.ctx, join(folder, 'edited.json'));
 }
+
+const drawnAs = (name: string) => (file: MallFile) => (file.floors[0]!.drawing = name);
 
 async function loadTenants(csv?: string | Buffer, isDryRun = false) {
   if (csv) await writeFile(join(folder, 'edited.csv'), csv);
@@ -39,6 +43,7 @@ beforeEach(() => {
 afterAll(() => rm(root, { recursive: true }));
 
 test('the examples open a mall, and importing them again changes nothing', async () => {
+  await loadMall(drawnAs('floor.svg'));
   expect(await loadTenants()).toEqual(['Taman Kenanga Mall: 4 added, 0 updated, 0 unchanged.']);
   const tenants = await directory();
   expect(tenants[0]).toMatchObject({
@@ -50,7 +55,7 @@ test('the examples open a mall, and importing them again changes nothing', async
   expect((await server.guest.get(`/media/${tenants[0]!.logoKey}`)).status).toBe(200);
   expect((await server.guest.get(`/malls/${mallId}/drawing?floor=G`)).body.svg).toContain('stroke="#757575"');
 
-  await loadMall();
+  await loadMall(drawnAs('floor.svg'));
   expect(await loadTenants()).toEqual(['Taman Kenanga Mall: 0 added, 0 updated, 4 unchanged.']);
   expect(await directory()).toEqual(tenants);
 });
@@ -59,9 +64,9 @@ test('a drawing that an import replaced goes after a week, and its successor and
   const drawingKey = async (): Promise<string> =>
     (await server.guest.get('/malls')).body.items.find(({ id }: { id: string }) => id === mallId).planImageKeys.G;
   await writeFile(join(folder, 'draft.svg'), '<svg><circle r="1"/></svg>');
-  await loadMall(file => (file.floors[0]!.drawing = 'draft.svg'));
+  await loadMall(drawnAs('draft.svg'));
   const draft = await drawingKey();
-  await Promise.all([loadMall(), loadTenants()]);
+  await Promise.all([loadMall(drawnAs('floor.svg')), loadTenants()]);
   await server.travelDays(8);
   await server.runNightly();
   const images = await Promise.all(

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { removeImages } from '../../platform/media/removeImages';
+import { discardImages } from '../../platform/media/discard';
 import { detachPhotos } from '../tills/examples';
 import { receipts, receiptTranscripts } from './tables';
 
@@ -29,14 +29,13 @@ async function removePhotosOf(tx: Database, ctx: Context, ids: string[]): Promis
     .where(and(inArray(receipts.id, ids), isPastItsLife(ctx)))
     .for('update', { skipLocked: true });
   const keys = stillDue.flatMap(({ key }) => key ?? []);
-  // Before the commit: a crash in between would otherwise leave files that nothing points to.
-  const gone = await removeImages(ctx, keys);
-  const hadOne = inArray(receipts.imageKey, gone);
+  const hadOne = inArray(receipts.imageKey, keys);
   await tx
     .delete(receiptTranscripts)
     .where(inArray(receiptTranscripts.receiptId, tx.select({ id: receipts.id }).from(receipts).where(hadOne)));
   await tx.update(receipts).set({ imageKey: null }).where(hadOne);
-  await detachPhotos(tx, gone);
+  await detachPhotos(tx, keys);
+  await discardImages(tx, keys);
 }
 
 export async function removeOldPhotos(ctx: Context): Promise<void> {

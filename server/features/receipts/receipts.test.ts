@@ -232,10 +232,12 @@ describe('a photo', () => {
     expect(codes).toEqual(['below_minimum', 'already_submitted', 'daily_limit']);
   });
 
-  async function keptAfter(days: number, claims: Record<string, { id: string }>): Promise<string[]> {
+  async function keptAfter(days: number, claims: Record<string, { imageKey: string }>): Promise<string[]> {
     await server.travelDays(days);
     await server.runNightly();
-    const kept = await Promise.all(Object.entries(claims).map(async ([name, { id }]) => ((await rowOf(id)).imageKey ? [name] : [])));
+    const kept = await Promise.all(
+      Object.entries(claims).map(async ([name, { imageKey }]) => ((await server.ctx.media.get(imageKey)) ? [name] : []))
+    );
     return kept.flat();
   }
 
