@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { openDurableEmbedded } from '../../server/platform/database/durableEmbedded';
 import { createLog } from '../../server/platform/log';
-import { runProgram, scratchFolder } from '../support/program';
+import { runProgram, scratchFolder, until } from '../support/program';
 
 const folder = scratchFolder();
 afterAll(folder.remove);
@@ -17,6 +17,22 @@ test('the embedded database syncs to disk on every commit', async () => {
     expect(fsync).toHaveBeenCalled();
   }
   fsync.mockRestore();
+  await connection.close();
+}, 120_000);
+
+test('a write that fails halts it, and it comes back with what was committed', async () => {
+  const connection = await openDurableEmbedded(join(folder.path, 'database'), createLog('silent'));
+  await connection.executeSql('create table kept (n int); insert into kept values (1)');
+  for (const code of ['EIO', 'ENOSPC']) {
+    const failing = jest.spyOn(fs, code === 'EIO' ? 'fsyncSync' : 'writeSync').mockImplementation(() => {
+      throw Object.assign(new Error(code), { code });
+    });
+    await expect(
+      connection.executeSql('create table if not exists unsure (n int); insert into unsure values (1)').finally(() => failing.mockRestore())
+    ).rejects.toThrow(/has stopped/);
+    await until(() => !connection.failure?.(), 'the database to start again');
+    expect((await connection.executeSql('select n from kept')).rows).toEqual([{ n: 1 }]);
+  }
   await connection.close();
 }, 120_000);
 

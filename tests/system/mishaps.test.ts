@@ -62,6 +62,7 @@ test('on a full disk the server says so, carries on once there is room, and stop
   await until(async () => (await member.patch('/me', { name: `Name ${Date.now()}` })).status === 503, 'a write to fail');
   await untilHealth('disk_full');
   expect(await ask('Meanwhile')).toMatchObject({ status: 503, body: { code: 'disk_full' } });
+  expect(await runProgram(['staff', 'list'], env)).toMatchObject({ status: 1, stderr: expect.stringMatching(/^The disk is full/) });
 
   setMachine({});
   await untilHealth(undefined);

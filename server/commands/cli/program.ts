@@ -48,5 +48,7 @@ export async function runProgram(argv: string[]): Promise<void> {
   addClockCommands(program);
   addReceiptCommands(program);
   process.stdout.on('error', endWith);
+  // A log on a full disk must not end the server.
+  process.stderr.on('error', () => undefined);
   await program.parseAsync(argv).catch(endWith);
 }

@@ -1,4 +1,5 @@
 import type { EmbeddedClient, Queries } from '../../database/embedded';
+import { isOutOfSpace } from '../../diskSpace';
 import type { Channel } from './Channel';
 import { MAX_SILENT_SECONDS, ourEdition, type Reply, type Request } from './messages';
 
@@ -17,7 +18,7 @@ async function resultOf(queries: Queries, request: Request): Promise<unknown> {
 const replyTo = (work: Promise<unknown>): Promise<Reply> =>
   work.then(
     result => ({ result }),
-    ({ message, code }: Error & { code?: string }) => ({ failure: { message, code } })
+    (error: Error & { code?: string }) => ({ failure: { message: error.message, code: isOutOfSpace(error) ? 'ENOSPC' : error.code } })
   );
 
 /** Returns only when told to commit. Every other end throws, and so rolls back. */
