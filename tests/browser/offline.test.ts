@@ -89,7 +89,7 @@ test("it can be installed, leaves the server's own addresses to the server, and 
   const personal = new Set<string>();
   page.on('request', request => request.headers().authorization && personal.add(request.url()));
   await page.goto(`/app/receipts/${id}`);
-  await page.locator('img[src^="blob:"]').waitFor();
+  await page.getByRole('img', { name: 'Photo of the receipt' }).waitFor();
   await page.route('/reading/*', route => route.abort());
   await page.goto('/app/scan');
   await startClaim(page, 90_000);

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { TillStanding } from '../../domain/claims/tillTeaching';
 import { sum } from '../../domain/common/sum';
 import { restoreBackup } from '../../server/commands/backup/restore';
+import { lastUses, sessions } from '../../server/features/auth/tables';
 import { FEATURES } from '../../server/features/features';
 import { members } from '../../server/features/members/tables';
 import { knownMigrations } from '../../server/platform/database/migrations';
@@ -83,6 +84,13 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     const managers = ['mall-a', 'mall-b'].map(mallId => ({ mallId, role: 'manager' }));
     expect((await as('Staff A').get('/me')).body.grants).toMatchObject(managers);
     expect((await as('Staff B').get('/staff/grants')).body.items).toMatchObject([{ name: 'Staff A' }, { name: 'Staff B', ...managers[1] }]);
+  });
+
+  test('an account that was signed in counts as lately used', async () => {
+    const used = await server.ctx.db.select().from(lastUses);
+    const signedIn = await server.ctx.db.select().from(sessions);
+    expect(signedIn.length).toBeGreaterThan(0);
+    expect(used.map(({ memberId }) => memberId)).toEqual(expect.arrayContaining(signedIn.map(({ memberId }) => memberId)));
   });
 
   test('the ledger is in order', async () => {

@@ -13,7 +13,7 @@ jest.setTimeout(400_000);
 
 // npm always adds the app's `main` file, index.ts.
 const NEEDED =
-  /^(dist\/(\w+\.cjs$|models\/|reading\/|web\/)|server\/platform\/database\/migrations\/|docs\/(examples\/|rules\.md$)|(package\.json|index\.ts|README\.md|LICENSE|\.env\.example)$)/;
+  /^(dist\/(\w+\.cjs$|models\/|reading\/|web\/)|server\/platform\/database\/migrations\/|brand\/pages\/|docs\/(examples\/|rules\.md$)|(package\.json|index\.ts|README\.md|LICENSE|\.env\.example)$)/;
 
 const folder = scratchFolder();
 let tarball: { filename: string; files: { path: string }[] };
