@@ -3,7 +3,9 @@ const WINGS = ['platform', 'features', 'demo', 'commands'];
 const FOLDERS = {
   platform: [
     'refusals',
+    'confined',
     'database',
+    'clock',
     'access',
     'audit',
     'media',
@@ -11,6 +13,7 @@ const FOLDERS = {
     'reading',
     'delivery',
     'context',
+    'artwork',
     'idempotency',
     'jobs',
     'http',

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Context } from '../context/Context';
 import type { Database } from '../database/Database';
-import { removeImages } from './removeImages';
+import { type ImageRemover, removeImages } from './removeImages';
 import { discardedImages } from './tables';
 
 export const discardedKeys = async (db: Database) => (await db.select().from(discardedImages)).map(({ key }) => key);
@@ -16,7 +15,7 @@ export async function discardImages(tx: Database, keys: string[]): Promise<void>
 }
 
 /** A file that cannot be removed stays on the list for the next time. */
-export async function removeDiscardedImages(ctx: Context): Promise<void> {
+export async function removeDiscardedImages(ctx: ImageRemover & { db: Database }): Promise<void> {
   const keys = await discardedKeys(ctx.db);
   const gone = await removeImages(ctx, keys);
   await ctx.db.delete(discardedImages).where(sql`${discardedImages.key} = any(${sql.param(gone)}::text[])`);
