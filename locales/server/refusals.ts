@@ -62,8 +62,8 @@ const en = {
   already_an_example: 'this receipt is already an example, please use another one',
 
   daily_limit: (most: number) => `at most ${most} ${most === 1 ? 'receipt' : 'receipts'} can be submitted per day`,
-  too_many_refused: 'too many of your receipts were refused today, please try again tomorrow',
-  too_many_unapproved: 'too many of your receipts are waiting or were rejected, please write to support',
+  'daily_limit.refused': 'too many of your receipts were refused today, please try again tomorrow',
+  'daily_limit.unapproved': 'too many of your receipts are waiting or were rejected, please write to support',
   own_claim: 'staff cannot decide their own claim',
   already_decided: 'already decided',
   still_pending: 'this claim is still being checked',
@@ -185,8 +185,8 @@ const id: typeof en = {
   already_an_example: 'struk ini sudah menjadi contoh, silakan gunakan struk lain',
 
   daily_limit: most => `maksimal ${most} struk dapat dikirim per hari`,
-  too_many_refused: 'terlalu banyak struk Anda yang ditolak hari ini, silakan coba lagi besok',
-  too_many_unapproved: 'terlalu banyak struk Anda yang masih menunggu atau ditolak, silakan hubungi layanan bantuan',
+  'daily_limit.refused': 'terlalu banyak struk Anda yang ditolak hari ini, silakan coba lagi besok',
+  'daily_limit.unapproved': 'terlalu banyak struk Anda yang masih menunggu atau ditolak, silakan hubungi layanan bantuan',
   own_claim: 'staf tidak boleh memutuskan klaimnya sendiri',
   already_decided: 'klaim ini sudah diputuskan',
   still_pending: 'klaim ini masih diperiksa',

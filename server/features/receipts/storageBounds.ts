@@ -21,12 +21,12 @@ export async function requireRoomForRefusal(tx: Database, ctx: Context, memberId
   const { startsAt } = claimDay(ctx.now(), ctx.programme.timeZone);
   const refusedToday = and(ofPerson(receipts.memberId, memberId), eq(receipts.isRefused, true), gte(receipts.createdAt, startsAt));
   if ((await tx.$count(receipts, refusedToday)) >= refusalsPerDay(ctx.programme.limits.claimsPerDay))
-    throw untilTomorrow(ctx, refusal(429, 'too_many_refused'));
+    throw untilTomorrow(ctx, refusal(422, 'daily_limit.refused'));
 }
 
 /** Once the new photo's row is written. */
 export async function requireRoomForPhoto(tx: Database, ctx: Context, memberId: string): Promise<void> {
   const isUnapproved = notInArray(receipts.status, ['approved', 'auto_approved']);
   const kept = await tx.$count(receipts, and(ofPerson(receipts.memberId, memberId), isNotNull(receipts.imageKey), isUnapproved));
-  if (kept > unapprovedPhotos(ctx.programme.limits.claimsPerDay)) throw untilTomorrow(ctx, refusal(429, 'too_many_unapproved'));
+  if (kept > unapprovedPhotos(ctx.programme.limits.claimsPerDay)) throw untilTomorrow(ctx, refusal(422, 'daily_limit.unapproved'));
 }
