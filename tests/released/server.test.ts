@@ -40,11 +40,16 @@ async function openRestored(place: Place, migrations = knownMigrations()): Promi
   return openPlace(place);
 }
 
-/** The English reason for a total below the minimum has been reworded since, so its code stands for it. And every ledger row has a mall now. */
+/**
+ * Leaves out what is answered otherwise on purpose: a reworded reason, whose code stands for it, the mall that every ledger row now has,
+ * which of several vouchers a promo shows, and the words of a plain offer for a higher tier.
+ */
 const comparable = (body: object): object =>
   JSON.parse(JSON.stringify(body), (_key, value) => {
     if (value?.rejectCode === 'below_minimum') delete value.rejectReason;
     if (value?.balanceAfter !== undefined && value.mallId === null) delete value.mallId;
+    if (value?.collected > 1) delete value.voucherId;
+    if (value?.offer === null && value.minTier) delete value.body;
     return value;
   });
 
