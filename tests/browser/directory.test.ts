@@ -118,6 +118,8 @@ test('staff add a tenant, and archive it without undoing a change made meanwhile
   await page.getByRole('switch', { name: 'Archived' }).check();
   await staff.patch(`/staff/tenants/${added.id}`, { aliases: ['Learned'] });
   await tap(page, 'Save');
+  await expectText(page, 'Someone else has just changed');
+  await tap(page, 'Save');
   await page.getByRole('button', { name: /Aneka Layangan.*Archived/ }).waitFor();
   expect(await tenantNamed('Aneka Layangan')).toBeUndefined();
   expect((await staff.get('/staff/tenants')).body.items).toContainEqual(expect.objectContaining({ id: added.id, aliases: ['Learned'] }));

@@ -31,6 +31,8 @@ test('a manager hires a cashier, who opens on the scanner, uses a voucher, sees 
   await counter.getByPlaceholder('XXXX-XXXX-XXXX').fill(code);
   await counter.keyboard.press('Enter');
   await expectText(counter, 'Free coffee');
+  await tap(counter, 'Use voucher');
+  await expectText(counter, 'Redeemed at');
   expect((await member.get('/me/vouchers')).body.items).toMatchObject([{ status: 'used', usedAtTenantName: 'Kopi Lereng Senja' }]);
 
   await counter.goto('/app/staff');
