@@ -27,6 +27,7 @@ export interface Claim extends Required<Claimant>, Purchase, Pick<Sale, 'purchas
 
 type Candidate = Omit<PayingPromo, keyof Standing> & WonFrom & { tenantCategory: Category; zone: TimeZone };
 
+/** Leaves out the promos that are plainly of another tenant or category. `covers` decides on the rest. */
 const readCandidates = statement<{ tenantId: string; purchaseDate: string }, Candidate>(
   'promos_for_claim',
   sql`
@@ -36,6 +37,7 @@ const readCandidates = statement<{ tenantId: string; purchaseDate: string }, Can
     tenants.category as "tenantCategory", malls.time_zone as zone
   from promos, tenants join malls on malls.id = tenants.mall_id
   where tenants.id = ${value('tenantId')} and malls.id = any(mall_ids) and ${paysBetween(value('purchaseDate'), value('purchaseDate'))}
+    and (scope is not null or coalesce(promos.tenant_id = tenants.id, promos.category = tenants.category, true))
   order by promos.created_at, promos.id`
 );
 

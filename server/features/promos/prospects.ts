@@ -26,6 +26,9 @@ const memberId = value('memberId');
 const claim = { id: sql`${value('claimId')}::uuid`, createdAt: sql`${value('claimedAt')}::timestamptz` };
 const NO_CLAIM = '00000000-0000-0000-0000-000000000000';
 
+// Hidden from the planner, which would otherwise plan this long statement afresh for each list.
+const PROMO_IDS = sql`(select ${value('promoIds')}::text[])::text[]`;
+
 const readStandings = statement<
   { memberId: string; promoIds: string[]; today: string; now: Date; claimId: string; claimedAt: Date },
   { facts: ShopperFacts; standings: Record<string, Standing> }
@@ -49,7 +52,7 @@ const readStandings = statement<
           else least(total_limit - issued, per_member_limit - ${heldBy(memberId)}) end as places
       from voucher_templates where id = promos.voucher_template_id and earning ->> 'kind' = 'voucher' offset 0
     ) template on true
-    where promos.id = any(${value('promoIds')}::text[])
+    where promos.id = any(${PROMO_IDS})
   ) as standings
   from members where id = ${memberId}::uuid`
 );
