@@ -204,3 +204,21 @@ describeOnPostgres('the released backup, restored into PostgreSQL', () => {
 describeOnPostgres('a PostgreSQL database in the released schema, upgraded by a start', () => {
   opensWhole(async () => openRestored(await places.onPostgres(), knownMigrations().slice(0, RELEASED_MIGRATION_COUNT)));
 });
+
+describeOnPostgres("a tenant's released promo", () => {
+  test("binds its voucher to that tenant, unless the voucher is not valid in the tenant's mall", async () => {
+    const place = await places.onPostgres();
+    const released = await openPlace(place, []);
+    await restoreBackup(released, RELEASED_BACKUP, { migrations: knownMigrations().slice(0, RELEASED_MIGRATION_COUNT) });
+    await released.connection.executeSql(`
+      insert into voucher_templates (id, mall_ids, title, terms, per_member_limit, total_limit, valid_days, created_at)
+      select id, array[id], id, '', 1, 1, 1, now() from malls;
+      insert into promos (id, mall_ids, title, body, member_only, starts_at, ends_at, tenant_id, voucher_template_id, created_at)
+      select id, '{mall-a,mall-b}', id, '', true, now(), now() + '1 day', 'tenant-a', id, now() from malls`);
+    await released.connection.close();
+
+    const { connection } = await openPlace(place);
+    const { rows } = await connection.executeSql(`select id from promos where not binds_voucher`).finally(() => connection.close());
+    expect(rows).toEqual([{ id: 'mall-b' }]);
+  });
+});
