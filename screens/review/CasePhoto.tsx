@@ -3,24 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { MediaImage } from '../../components/MediaImage';
-import { ZoomView } from '../../components/zoom/ZoomView';
+import { ZoomPhoto } from '../../components/zoom/ZoomPhoto';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useShortcuts } from '../../hooks/device/useShortcuts';
-
-/** The photo's box before it is turned, such that afterwards it fills a parent of the turned shape. */
-function turnedBox(aspectRatio: number, quarterTurns: number): ViewStyle {
-  const stretch = quarterTurns % 2 === 1 ? aspectRatio : 1;
-  const [width, height] = [100 * stretch, 100 / stretch];
-  return {
-    position: 'absolute',
-    width: `${width}%`,
-    height: `${height}%`,
-    left: `${(100 - width) / 2}%`,
-    top: `${(100 - height) / 2}%`,
-    transform: [{ rotate: `${90 * quarterTurns}deg` }],
-  };
-}
 
 interface CasePhotoProps {
   imageKey: string | null;
@@ -32,7 +17,6 @@ interface CasePhotoProps {
 export function CasePhoto({ imageKey, hasShortcut = true, style }: CasePhotoProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [aspectRatio, setAspectRatio] = useState(3 / 4);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const turn = () => setQuarterTurns(turns => (turns + 1) % 4);
   useShortcuts(hasShortcut ? { t: turn } : {});
@@ -41,17 +25,7 @@ export function CasePhoto({ imageKey, hasShortcut = true, style }: CasePhotoProp
     <View style={[styles.frame, style]}>
       {imageKey ? (
         <>
-          <ZoomView aspectRatio={quarterTurns % 2 === 1 ? 1 / aspectRatio : aspectRatio}>
-            <MediaImage
-              isPrivate
-              mediaKey={imageKey}
-              label={t('review.photo')}
-              contentFit="contain"
-              allowDownscaling={false}
-              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-              style={turnedBox(aspectRatio, quarterTurns)}
-            />
-          </ZoomView>
+          <ZoomPhoto imageKey={imageKey} label={t('review.photo')} quarterTurns={quarterTurns} />
           <IconButton isRaised icon="rotate-right" label={t('review.rotate')} onPress={turn} style={styles.turn} />
         </>
       ) : (
