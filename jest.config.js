@@ -17,7 +17,7 @@ const ALSO_ON_POSTGRES = [
   ...['bonuses', 'confirmations', 'history', 'importMembers', 'inbox', 'person', 'promos', 'reversal'],
   ...['schedule', 'signIn', 'support', 'team', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
-  ...['badInput', 'events', 'images', 'importing', 'ledger', 'profile'],
+  ...['badInput', 'events', 'images', 'importing', 'ledger', 'malls', 'profile'],
   ...['audit', 'SteadyClock', 'health', 'pointsReport', 'reports', 'search'],
 ];
 

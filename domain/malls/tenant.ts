@@ -27,6 +27,7 @@ export const tenantSchema = z.object({
   category: categorySchema,
   description: z.string(),
   floor: z.string(),
+  /** One unit's number, several (`GF-03, GF-04`), or the landmark where a kiosk stands. */
   unit: z.string(),
   mapNodeId: z.string().nullable(),
   hours: hoursSchema,
@@ -51,7 +52,7 @@ export const tenantFieldsSchema = z.object({
   category: categorySchema,
   description: optionalText(1_000),
   floor: floorNameSchema,
-  unit: text(40),
+  unit: text(120),
   mapNodeId: idSchema.nullable(),
   hours: hoursSchema,
   logoKey: mediaKeySchema.startsWith('logo-').nullable(),
@@ -63,7 +64,7 @@ export type TenantFields = z.infer<typeof tenantFieldsSchema>;
 /** With what only staff set, and an import leaves as it is. */
 export const staffTenantFieldsSchema = tenantFieldsSchema.extend({ earnsOn: z.enum(EARNS_ON) });
 
-/** Without a `mapNodeId`, a tenant is put in the plan's unit that has its number. */
+/** Without a `mapNodeId`, a tenant is put in the units, or at the landmark, that its `unit` names. */
 export const newTenantSchema = staffTenantFieldsSchema
   .partial({ description: true, mapNodeId: true, hours: true, logoKey: true, aliases: true, outletText: true, earnsOn: true })
   .extend({ id: idSchema.optional(), mallId: idSchema });

@@ -59,6 +59,7 @@ const en = {
 
   too_many_tenants: (most: number) => `a mall may have up to ${FORMATS.en.count(most)} tenants`,
   id_taken: 'another tenant has this id',
+  unit_taken: (unit: string, tenant: string) => `${tenant} is in ${unit}: choose a free unit, or move or archive that tenant first`,
   already_an_example: 'this receipt is already an example, please use another one',
 
   daily_limit: (most: number) => `at most ${most} ${most === 1 ? 'receipt' : 'receipts'} can be submitted per day`,
@@ -182,6 +183,7 @@ const id: typeof en = {
 
   too_many_tenants: most => `satu mal maksimal memiliki ${FORMATS.id.count(most)} tenant`,
   id_taken: 'id ini sudah dipakai tenant lain',
+  unit_taken: (unit, tenant) => `${unit} sudah ditempati ${tenant}: pilih unit kosong, atau pindahkan atau arsipkan dulu tenant itu`,
   already_an_example: 'struk ini sudah menjadi contoh, silakan gunakan struk lain',
 
   daily_limit: most => `maksimal ${most} struk dapat dikirim per hari`,

@@ -111,7 +111,7 @@ export class Records {
   }
 
   private tenant() {
-    return this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'G-9' });
+    return this.create(this.staff, '/staff/tenants', { ...PLACE, name: randomUUID(), category: 'fashion', unit: 'Atrium' });
   }
 
   private async voucher() {

@@ -17,7 +17,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useToast } from '../../../contexts/ToastContext';
 import type { Mall } from '../../../domain/malls/mall';
 import { EARNS_ON, type StaffTenant } from '../../../domain/malls/tenant';
-import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import { createLocator } from '../../../domain/plan/locator';
 import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
 import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTenants';
 import { TillsLink } from '../../tills/TillsLink';
@@ -33,9 +33,9 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
   const { control, handleSubmit, formState } = form;
   const [create, update] = [useCreateTenant(), useUpdateTenant()];
   const nodes = useFloorPlan(mall).data?.nodes;
-  const findUnit = useMemo(() => createUnitFinder(nodes ?? []), [nodes]);
+  const locate = useMemo(() => createLocator(nodes ?? []), [nodes]);
   const [floor, unit, earnsOn] = useWatch({ control, name: ['floor', 'unit', 'earnsOn'] });
-  const unitHint = t(findUnit({ floor, unit }) ? 'directory.editor.unitOnPlan' : 'directory.editor.unitOffPlan');
+  const unitHint = t(locate({ floor, unit }).mapNodeId ? 'directory.editor.unitOnPlan' : 'directory.editor.unitOffPlan');
   const earningOptions = EARNS_ON.map(value => ({
     value,
     label: t(`directory.editor.earning.${value}`),

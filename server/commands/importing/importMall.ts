@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
-import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import { createLocator } from '../../../domain/plan/locator';
 import { listTenants, lockMall } from '../../features/malls/queries';
 import { floorPlans, malls, tenants } from '../../features/malls/tables';
 import { storeArtwork } from '../../platform/artwork/artwork';
@@ -38,14 +38,13 @@ async function readDrawings(path: string, { floors }: MallFile) {
 /** Points every tenant at its unit on the new plan, and returns the names of those that have none. */
 async function placeTenants(tx: Database, mallId: string, plan: FloorPlan): Promise<string[]> {
   const problems = new Problems();
-  const findUnit = createUnitFinder(plan.nodes);
-  const floorOfNode = new Map<string | null, string>(plan.nodes.map(node => [node.id, node.floor]));
+  const locate = createLocator(plan.nodes);
   const unplaced: string[] = [];
   for (const tenant of await listTenants(tx, mallId)) {
     if (!plan.floors.some(({ name }) => name === tenant.floor)) {
       problems.add(`Tenant ${quoted(tenant.name)}`, `is on floor ${tenant.floor}, which the file lacks; move or archive it first`);
     }
-    const mapNodeId = findUnit(tenant)?.id ?? (floorOfNode.get(tenant.mapNodeId) === tenant.floor ? tenant.mapNodeId : null);
+    const mapNodeId = locate({ ...tenant, mapNodeId: null }).mapNodeId ?? locate(tenant).mapNodeId;
     if (mapNodeId !== tenant.mapNodeId) await tx.update(tenants).set({ mapNodeId }).where(eq(tenants.id, tenant.id));
     if (mapNodeId === null) unplaced.push(tenant.name);
   }

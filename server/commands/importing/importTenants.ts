@@ -5,7 +5,7 @@ import { spellingKey } from '../../../domain/common/search';
 import { createNamesakeFinder } from '../../../domain/malls/aliases';
 import { MAX_ALIASES, MAX_TENANTS_PER_MALL, type TenantFields } from '../../../domain/malls/tenant';
 import type { MapNode } from '../../../domain/plan/floorPlan';
-import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import { createLocator } from '../../../domain/plan/locator';
 import { everyTenantOf, lockMall, planOf } from '../../features/malls/queries';
 import { type TenantRow, tenants } from '../../features/malls/tables';
 import { storeArtwork } from '../../platform/artwork/artwork';
@@ -46,7 +46,7 @@ function merge(line: TenantLine, before: TenantRow | undefined, unitNode: MapNod
 function planChanges(lines: TenantLine[], stored: TenantRow[], nodes: MapNode[]): Change[] {
   const problems = new Problems();
   const matches = matchTenants(lines, stored);
-  const findUnit = createUnitFinder(nodes);
+  const locate = createLocator(nodes);
   const findNamesake = createNamesakeFinder([...stored.filter(({ archivedAt }) => !archivedAt), ...lines]);
   const changes = lines.flatMap(line => {
     const before = matches.get(line);
@@ -57,7 +57,7 @@ function planChanges(lines: TenantLine[], stored: TenantRow[], nodes: MapNode[])
       );
       return [];
     }
-    const fields = merge(line, before, findUnit(line));
+    const fields = merge(line, before, locate(line).nodes[0]);
     if (fields.aliases.length > MAX_ALIASES)
       problems.add(`Row ${line.row}`, `with the stored ones it has more than ${MAX_ALIASES} aliases`);
     for (const alias of fields.aliases.slice(before?.aliases.length)) {

@@ -5,7 +5,7 @@ import { spellingKey } from '../../../domain/common/search';
 import { floorNameSchema, mallSchema } from '../../../domain/malls/mall';
 import { changesFloor, type FloorPlan, type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
 import { extentOf, pointOf } from '../../../domain/plan/geometry';
-import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import { createLocator } from '../../../domain/plan/locator';
 import { linkWalkways, strandedNodes } from '../../../domain/plan/walkways';
 import { causeOf, Problems, quoted, refuse } from './problems';
 
@@ -61,14 +61,14 @@ function checkPlan({ floors, nodes }: FloorPlan): void {
     if (floors.findIndex(other => spellingKey(other.name) === spellingKey(name)) < index) problems.add(`Floor ${name}`, 'is listed twice');
   });
   const walkways = linkWalkways(nodes);
-  const findUnit = createUnitFinder(nodes);
+  const locate = createLocator(nodes);
   const causesOf = function* (node: MapNode) {
     const { width = 0, height = 0 } = floors.find(({ name }) => name === node.floor) ?? {};
     if (walkways.get(node.id)?.node !== node) yield 'another node has this id';
     if ([pointOf(node), ...extentOf(node)].some(([x, y]) => x > width || y > height)) yield `lies outside the floor's ${width} × ${height}`;
     if (node.kind === 'unit' && !(node.label && node.outline)) yield 'a unit needs a label and an outline';
     if (node.kind === 'entrance' && !node.label) yield 'an entrance needs a label';
-    if (node.kind === 'unit' && node.label && findUnit({ floor: node.floor, unit: node.label }) !== node) {
+    if (node.kind === 'unit' && node.label && locate({ floor: node.floor, unit: node.label }).nodes[0] !== node) {
       yield `another unit of this floor is labelled ${quoted(node.label)}`;
     }
     for (const edge of node.edges) {

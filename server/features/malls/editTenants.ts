@@ -8,7 +8,8 @@ import {
   type TenantChanges,
   tenantChangesSchema,
 } from '../../../domain/malls/tenant';
-import { createUnitFinder } from '../../../domain/plan/unitFinder';
+import type { Site } from '../../../domain/plan/locator';
+import { createPlacer } from '../../../domain/plan/placement';
 import type { Staff } from '../../platform/access/Staff';
 import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
@@ -16,7 +17,7 @@ import { type Database, single } from '../../platform/database/Database';
 import { invalidField, refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
 import { requireOwnAliases } from './aliases';
-import { lockMall, planOf } from './queries';
+import { listTenants, lockMall, planOf } from './queries';
 import { type TenantRow, tenants } from './tables';
 
 const forStaff = (row: TenantRow): StaffTenant => ({ ...row, isArchived: row.archivedAt !== null });
@@ -25,14 +26,15 @@ export async function listForStaff(db: Database, staff: Staff): Promise<StaffTen
   return (await db.select().from(tenants).where(staff.reachedIn(tenants.mallId)).orderBy(tenants.name)).map(forStaff);
 }
 
-/** Checks the floor and the chosen node, and gives the node to store. */
-async function placeOnPlan(tx: Database, place: Pick<NewTenant, 'mallId' | 'floor' | 'unit' | 'mapNodeId'>): Promise<string | null> {
-  const floors = (await lockMall(tx, place.mallId))?.floors ?? [];
-  if (!floors.includes(place.floor)) throw invalidField('floor', 'no_such_floor');
-  const { nodes } = await planOf(tx, place.mallId);
-  if (!place.mapNodeId) return createUnitFinder(nodes)(place)?.id ?? null;
-  if (nodes.some(({ id, floor }) => id === place.mapNodeId && floor === place.floor)) return place.mapNodeId;
-  throw invalidField('mapNodeId', 'not_on_floor_plan');
+/** Checks the floor, the chosen node and that no other tenant has the units, and gives the node to store. The mall stays locked. */
+async function placeOnPlan(tx: Database, tenant: Site & Pick<TenantRow, 'id' | 'mallId'>, before?: Site): Promise<string | null> {
+  const floors = (await lockMall(tx, tenant.mallId))?.floors ?? [];
+  if (!floors.includes(tenant.floor)) throw invalidField('floor', 'no_such_floor');
+  const others = (await listTenants(tx, tenant.mallId)).filter(({ id }) => id !== tenant.id);
+  const { mapNodeId, taken } = createPlacer((await planOf(tx, tenant.mallId)).nodes, others)(tenant, before);
+  if (tenant.mapNodeId && tenant.mapNodeId !== mapNodeId) throw invalidField('mapNodeId', 'not_on_floor_plan');
+  if (taken[0]) throw refusal(409, 'unit_taken', taken[0].unit, taken[0].occupant.name).with({ field: 'unit' });
+  return mapNodeId;
 }
 
 async function requireLogo(ctx: Context, key: string | null | undefined): Promise<void> {
@@ -42,7 +44,7 @@ async function requireLogo(ctx: Context, key: string | null | undefined): Promis
 export async function createTenant(tx: Database, ctx: Context, staff: Staff, fields: NewTenant): Promise<StaffTenant> {
   const { id = randomUUID(), mallId } = fields;
   await requireLogo(ctx, fields.logoKey);
-  const mapNodeId = await placeOnPlan(tx, fields);
+  const mapNodeId = await placeOnPlan(tx, { ...fields, id });
   await requireOwnAliases(tx, { ...fields, id }, fields.aliases ?? []);
   if ((await tx.$count(tenants, eq(tenants.mallId, mallId))) >= MAX_TENANTS_PER_MALL) {
     throw refusal(409, 'too_many_tenants', MAX_TENANTS_PER_MALL);
@@ -74,7 +76,10 @@ export async function updateTenant(tx: Database, ctx: Context, staff: Staff, id:
   // The plan may have changed while a tenant was archived.
   const isRestored = before.archivedAt !== null && !isArchived;
   const needsPlacing = hasMoved || isRestored || changes.mapNodeId !== undefined;
-  const mapNodeId = needsPlacing ? await placeOnPlan(tx, { mallId, floor, unit, mapNodeId: changes.mapNodeId }) : before.mapNodeId;
+  const site = { id, mallId, floor, unit, mapNodeId: changes.mapNodeId };
+  // An archived tenant is in nobody's way, and gave up its units.
+  const held = isArchived ? site : isRestored ? undefined : before;
+  const mapNodeId = needsPlacing ? await placeOnPlan(tx, site, held) : before.mapNodeId;
 
   const archivedAt = isArchived ? (before.archivedAt ?? ctx.now()) : null;
   const row = single(

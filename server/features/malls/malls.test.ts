@@ -5,10 +5,11 @@ import type { MapNode } from '../../../domain/plan/floorPlan';
 import { anyPhoto } from '../../../tests/api/fixtures';
 import { setUpServer } from '../../../tests/api/testServer';
 import { auditLog } from '../../platform/audit/tables';
+import { tenants as tenantRows } from './tables';
 
 const server = setUpServer({ isDemo: true });
 const [MALL, OTHER_MALL] = ['griya-nusa', 'lontara-square'];
-const NEW_TENANT = { mallId: MALL, name: 'Toko Baru', category: 'kids', floor: 'G', unit: 'g 08' };
+const NEW_TENANT = { mallId: MALL, name: 'Toko Baru', category: 'kids', floor: 'G', unit: 'Atrium' };
 
 const directory = async (mallId = MALL): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
 
@@ -32,7 +33,7 @@ test('staff add a tenant, move it, archive it and restore it, and each step is a
   const staff = await server.addStaff(MALL);
   const logoKey = (await staff.upload('/staff/media', { kind: 'logo' }, await anyPhoto())).body.key;
   const kept = { logoKey, hours: { 1: { open: '10:00', close: '01:00' } }, aliases: ['PT Baru'], outletText: 'Griya', earnsOn: 'nothing' };
-  const { body: added } = await staff.post('/staff/tenants', { ...NEW_TENANT, ...kept });
+  const { body: added } = await staff.post('/staff/tenants', { ...NEW_TENANT, ...kept, unit: 'g 08' });
   const change = async (changes: object) => (await staff.patch(`/staff/tenants/${added.id}`, changes)).body;
   const listed = async () => (await directory()).find(tenant => tenant.id === added.id);
   expect(await listed()).toMatchObject({ ...kept, mapNodeId: 'griya-nusa-g-08' });
@@ -92,4 +93,50 @@ test('a tenant keeps its id and its mall', async () => {
   const staff = await server.addStaff(MALL, OTHER_MALL);
   expect((await staff.post('/staff/tenants', { ...NEW_TENANT, id: 'kopi-dermaga-timur' })).status).toBe(409);
   expect((await staff.patch('/staff/tenants/kopi-lereng-senja', { mallId: OTHER_MALL })).status).toBe(422);
+});
+
+describe('a unit has one tenant', () => {
+  let staff: Awaited<ReturnType<typeof server.addStaff>>;
+  const add = (unit: string, more = {}) => staff.post('/staff/tenants', { ...NEW_TENANT, floor: unit.charAt(0), unit, ...more });
+  const change = (id: string, changes: object) => staff.patch(`/staff/tenants/${id}`, changes);
+  const takenBy = (name: string) => ({ status: 409, body: { code: 'unit_taken', field: 'unit', reason: expect.stringContaining(name) } });
+  beforeAll(async () => void (staff = await server.addStaff(MALL)));
+
+  test('adding or moving into an occupied one is refused, naming the occupant', async () => {
+    const before = await directory();
+    expect(await add('G 02')).toMatchObject(takenBy('Kopi Lereng Senja is in G-02'));
+    expect(await add('G-15, G-02')).toMatchObject(takenBy('Kopi Lereng Senja'));
+    expect(await add('G-99', { mapNodeId: 'griya-nusa-g-02' })).toMatchObject(takenBy('Kopi Lereng Senja'));
+    expect(await change('batik-larasvati', { unit: 'G-02' })).toMatchObject(takenBy('Kopi Lereng Senja'));
+    expect(await directory()).toEqual(before);
+  });
+
+  test('a shop takes both of its units, kiosks share a landmark, and a unit that the plan lacks is kept as typed', async () => {
+    expect((await add('2-13, 2-16', { name: 'Toko Lebar' })).body).toMatchObject({ unit: '2-13, 2-16', mapNodeId: 'griya-nusa-2-13' });
+    expect(await add('2-16')).toMatchObject(takenBy('Toko Lebar'));
+    const kiosks = [await add('atrium', { floor: 'G' }), await add('Atrium', { floor: 'G' })];
+    expect(kiosks.map(({ body }) => body.mapNodeId)).toEqual(['griya-nusa-g-atrium', 'griya-nusa-g-atrium']);
+    expect((await add('G-99')).body).toMatchObject({ unit: 'G-99', mapNodeId: null });
+  });
+
+  test('of several saves at once, one gets it', async () => {
+    const answers = await Promise.all([add('1-13'), add('1-13'), change('linen-sore', { unit: '1-13' })]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+  });
+
+  test('an archived tenant frees its unit, and comes back only to a free one', async () => {
+    await change('tenun-arunika', { isArchived: true });
+    expect((await add('G-11', { name: 'Penerus' })).status).toBe(200);
+    expect((await change('tenun-arunika', { unit: 'G-11', description: 'Tutup', mapNodeId: null })).status).toBe(200);
+    expect(await change('tenun-arunika', { isArchived: false })).toMatchObject(takenBy('Penerus'));
+    expect((await change('tenun-arunika', { isArchived: false, unit: 'G-15' })).body.mapNodeId).toBe('griya-nusa-g-15');
+  });
+
+  test('two that were stored in one unit are both listed, and stay editable', async () => {
+    const shared = { unit: 'G-12', mapNodeId: 'griya-nusa-g-12' };
+    await server.ctx.db.update(tenantRows).set(shared).where(eq(tenantRows.id, 'wangi-cendani'));
+    expect((await directory()).filter(({ unit }) => unit === 'G-12')).toHaveLength(2);
+    for (const id of ['wangi-cendani', 'langkah-rimba']) expect((await change(id, { ...shared, description: 'Baru' })).status).toBe(200);
+    expect((await change('wangi-cendani', { unit: 'G-13' })).body.mapNodeId).toBe('griya-nusa-g-13');
+  });
 });

@@ -27,7 +27,7 @@ let opened: string[] = [];
 let sales = 0;
 
 async function addTenant(name: string): Promise<string> {
-  const { body } = await staff.post('/staff/tenants', { mallId: WIB_MALL, name, category: 'culinary', floor: 'G', unit: 'G-7' });
+  const { body } = await staff.post('/staff/tenants', { mallId: WIB_MALL, name, category: 'culinary', floor: 'G', unit: 'Atrium' });
   opened.push(body.id);
   return body.id;
 }
