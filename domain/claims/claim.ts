@@ -33,6 +33,10 @@ export type RefusalCode = (typeof REFUSAL_CODES)[number];
 /** The `code` of the answer to a claim past the daily limit, which carries `retryAfterSeconds` and leaves no row. */
 export const DAILY_LIMIT_CODE = 'daily_limit';
 
+/** That answer's `bound`, when what is used up is the room for a person's refused claims or unapproved photos. */
+export const STORAGE_BOUNDS = ['refused', 'unapproved'] as const;
+export type StorageBound = (typeof STORAGE_BOUNDS)[number];
+
 /** The last day, by the mall's clock, on which a purchase can be claimed. It counts to its end. */
 export const lastDayToClaim = (purchaseDate: string, terms: ClaimTerms) => addDays(purchaseDate, terms.claimWindowDays);
 

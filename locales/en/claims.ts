@@ -93,8 +93,11 @@ export const claims = {
     lastDayPassed: 'Its last day was {{date}}',
     because: {
       no_answer: 'Saved on this device. It uploads by itself once you’re connected, while the app is open.',
+      server_failed: 'Saved on this device. Our server can’t take it just now, so the app keeps trying while it is open.',
       asked_to_wait: 'Saved on this device. The server is busy, so it will be sent again shortly.',
       daily_limit: 'You have used today’s claims. It is saved, and uploads when you open the app tomorrow.',
+      too_many_refused: 'Too many of your receipts were refused today. This one is saved, and is sent when you open the app tomorrow.',
+      too_many_unapproved: 'Too many of your receipts are waiting or were not accepted. This one is saved. Please write to Support.',
       photo_lost: 'Its photo is no longer on this device. Discard it and scan the receipt again.',
     },
     retryOne: 'Retry the receipt from {{tenant}}',
@@ -186,7 +189,7 @@ export const claims = {
     total: 'Total',
     timeline: 'Timeline',
     refunded: 'Refunded',
-    noPhoto: 'The photo of this receipt was not kept.',
+    noPhoto: 'The photo of this receipt is no longer kept.',
     ask: 'Ask about this receipt',
     step: {
       submitted: 'Submitted',

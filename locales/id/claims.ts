@@ -95,8 +95,11 @@ export const claims: typeof en = {
     lastDayPassed: 'Batas unggahnya {{date}}, sudah lewat',
     because: {
       no_answer: 'Tersimpan di perangkat ini. Terunggah otomatis begitu ada koneksi, selama aplikasi terbuka.',
+      server_failed: 'Tersimpan di perangkat ini. Server kami belum dapat menerimanya, jadi aplikasi terus mencoba selama terbuka.',
       asked_to_wait: 'Tersimpan di perangkat ini. Server sedang sibuk, jadi akan dikirim ulang sebentar lagi.',
       daily_limit: 'Jatah klaim hari ini sudah habis. Struk tersimpan, dan terunggah saat Anda membuka aplikasi besok.',
+      too_many_refused: 'Terlalu banyak struk Anda yang ditolak hari ini. Struk ini tersimpan, dan dikirim saat Anda membuka aplikasi besok.',
+      too_many_unapproved: 'Terlalu banyak struk Anda yang masih menunggu atau ditolak. Struk ini tersimpan. Silakan hubungi Bantuan.',
       photo_lost: 'Fotonya sudah tidak ada di perangkat ini. Buang klaim ini, lalu pindai ulang struknya.',
     },
     retryOne: 'Coba lagi struk dari {{tenant}}',
@@ -185,7 +188,7 @@ export const claims: typeof en = {
     total: 'Total',
     timeline: 'Riwayat proses',
     refunded: 'Dikembalikan',
-    noPhoto: 'Foto struk ini tidak disimpan.',
+    noPhoto: 'Foto struk ini sudah tidak disimpan.',
     ask: 'Tanya tentang struk ini',
     step: {
       submitted: 'Dikirim',

@@ -1,6 +1,6 @@
 import EventEmitter from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
-import { DAILY_LIMIT_CODE } from '../../domain/claims/claim';
+import { DAILY_LIMIT_CODE, STORAGE_BOUNDS } from '../../domain/claims/claim';
 import type { Receipt } from '../../domain/claims/receipt';
 import { MINUTE_MS } from '../../domain/common/time';
 import type { QueuedClaim } from '../../repositories/claimRows';
@@ -69,13 +69,13 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
 
   /** Cuts the backoff short, because the connection may be back. A wait that the server asked for stands. */
   wake(): void {
-    this.makeDue(({ cause }) => cause === 'no_answer');
+    this.makeDue(isUnanswered);
   }
 
   /** Asks after each claim that was sent and not answered. The question is small, and gets through where the photo may not. */
   async lookForArrivals(): Promise<void> {
     const { claims, setbacks, upload } = this.store.getState();
-    const unanswered = claims.filter(({ id }) => setbacks[id]?.cause === 'no_answer' || upload?.id === id);
+    const unanswered = claims.filter(({ id }) => isUnanswered(setbacks[id]) || upload?.id === id);
     await (this.looking ??= Promise.allSettled(unanswered.map(claim => this.lookFor(claim))).finally(() => (this.looking = null)));
   }
 
@@ -178,15 +178,23 @@ export class ClaimQueue extends EventEmitter<{ settled: [claim: QueuedClaim, out
     const failures = (this.store.getState().setbacks[id]?.failures ?? 0) + 1;
     // Jitter keeps a mall's phones from all coming back in the same second.
     const backoffMs = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** (failures - 1)) * (1 - this.ports.random() / 4);
-    const askedMs = retryAfterMs(error);
-    const cause = error.code === DAILY_LIMIT_CODE ? 'daily_limit' : askedMs === null ? 'no_answer' : 'asked_to_wait';
-    return { cause, failures, dueAt: this.ports.now() + Math.max(backoffMs, askedMs ?? 0) };
+    return { cause: causeOf(error), failures, dueAt: this.ports.now() + Math.max(backoffMs, retryAfterMs(error) ?? 0) };
   }
 }
 
 function retryAfterMs({ refusal }: ApiError): number | null {
   return typeof refusal?.retryAfterSeconds === 'number' ? refusal.retryAfterSeconds * 1000 : null;
 }
+
+function causeOf(error: ApiError): Setback['cause'] {
+  const bound = STORAGE_BOUNDS.find(name => name === error.refusal?.bound);
+  if (error.code === DAILY_LIMIT_CODE) return bound ? `too_many_${bound}` : 'daily_limit';
+  if (retryAfterMs(error) !== null) return 'asked_to_wait';
+  return error.kind === 'server' ? 'server_failed' : 'no_answer';
+}
+
+/** A failure may be a proxy's, after the claim has arrived. */
+const isUnanswered = (setback?: Setback) => setback?.cause === 'no_answer' || setback?.cause === 'server_failed';
 
 const isLastWord = (error: ApiError) => error.isFinal && retryAfterMs(error) === null;
 

@@ -1,3 +1,4 @@
+import type { StorageBound } from '../../domain/claims/claim';
 import type { Receipt } from '../../domain/claims/receipt';
 import type { PhotoFile } from '../../repositories/claimPhotos';
 import type { QueuedClaim } from '../../repositories/claimRows';
@@ -14,7 +15,7 @@ export type Outcome = { receipt: Receipt } | { refusal: ApiError };
 
 /** Why a claim is still here. It is not stored, so every start of the app tries afresh. */
 export interface Setback {
-  cause: 'no_answer' | 'asked_to_wait' | 'daily_limit' | 'photo_lost';
+  cause: 'no_answer' | 'server_failed' | 'asked_to_wait' | 'daily_limit' | `too_many_${StorageBound}` | 'photo_lost';
   failures: number;
   dueAt: number;
 }

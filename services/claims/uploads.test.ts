@@ -161,6 +161,17 @@ test.each([409, 429])('the eleventh claim, refused with %i, waits for the next d
   expect(waiting()).toEqual([]);
 });
 
+test.each<[string, Reply]>([
+  ['no_answer', 'offline'],
+  ['server_failed', refusal(503, 'busy')],
+  ['too_many_refused', refusal(422, 'daily_limit', { retryAfterSeconds: 3600, bound: 'refused' })],
+  ['too_many_unapproved', refusal(422, 'daily_limit', { retryAfterSeconds: 3600, bound: 'unapproved' })],
+])('a claim that waits says why: %s', async (cause, answer) => {
+  reply = () => answer;
+  await submit();
+  expect(Object.values(uploads.store.getState().setbacks).at(-1)?.cause).toBe(cause);
+});
+
 test('an expired token asks for sign-in and keeps the claim', async () => {
   reply = () => refusal(401);
   await submit();
