@@ -4,6 +4,7 @@ const en = {
   earlier: 'This text has since been replaced.',
   current: 'Read the current one',
   toApp: 'Open the app',
+  unavailable: { title: 'That did not go through', retry: 'Try again' },
   deletion: {
     warning: 'Your points, vouchers and draw entries will be lost. This cannot be undone.',
     confirm: 'Delete my data',
@@ -18,6 +19,7 @@ const id: typeof en = {
   earlier: 'Teks ini sudah diganti.',
   current: 'Baca yang berlaku sekarang',
   toApp: 'Buka aplikasi',
+  unavailable: { title: 'Belum berhasil', retry: 'Coba lagi' },
   deletion: {
     warning: 'Poin, voucher, dan nomor undian Anda akan hangus. Tindakan ini tidak dapat dibatalkan.',
     confirm: 'Hapus data saya',

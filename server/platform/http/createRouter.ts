@@ -41,6 +41,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
+      config: { isPage: 'produces' in route && route.produces === 'text/html' },
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');

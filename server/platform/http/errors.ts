@@ -1,10 +1,19 @@
+import escapeHtml from 'escape-html';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { PUBLIC_PAGE_TEXTS } from '../../../locales/server/publicPages';
 import { imageTooLarge } from '../media/images';
 import { isOutOfSpace } from '../diskSpace';
 import { notFound, refusal, Refusal } from '../refusals/Refusal';
-import { languageOf } from './language';
+import { firstLanguageIn, languageOf } from './language';
+import { HTML, link, page } from './page';
 import { refusalOfIssue } from './schemaIssues';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    isPage?: boolean;
+  }
+}
 
 export const MAX_BODY_BYTES = 256 * 1024;
 const RETRY_SECONDS = 5;
@@ -20,8 +29,18 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | nul
   return statusCode >= 500 ? null : refusal(statusCode, 'bad_request').with({ detail: message });
 }
 
-function sendRefusal({ status, code, reasons, details }: Refusal, request: FastifyRequest, reply: FastifyReply) {
+/** A browser would show the JSON. The empty link leads back to the step that the page was at. */
+function unavailablePage({ reasons }: Refusal, request: FastifyRequest): string {
+  const { ui_locales, lang } = request.query as Record<string, string | undefined>;
+  const language = firstLanguageIn(ui_locales ?? lang) ?? languageOf(request);
+  const { title, retry } = PUBLIC_PAGE_TEXTS[language].unavailable;
+  return page(language, title, `<p class="error" role="alert">${escapeHtml(reasons[language])}.</p>`, [link('', retry)]);
+}
+
+function sendRefusal(refused: Refusal, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, reasons, details } = refused;
   if (status === 429 || status === 503) reply.header('retry-after', details.retryAfterSeconds ?? RETRY_SECONDS);
+  if (status === 503 && request.routeOptions.config.isPage) return reply.status(status).type(HTML).send(unavailablePage(refused, request));
   return reply.status(status).send({ ...details, code, reason: reasons[languageOf(request)] });
 }
 

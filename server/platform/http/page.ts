@@ -5,6 +5,7 @@ import type { Language } from '../../../domain/common/language';
 import { STYLE } from './pageStyle';
 import type { Document } from './Router';
 
+export const HTML = 'text/html; charset=utf-8';
 const NAME = escapeHtml(BRAND.name);
 
 export const link = (url: string, label: string) => `<a href="${escapeHtml(url)}">${label}</a>`;
@@ -21,7 +22,7 @@ export const page = (language: Language, title: string, content: string, links: 
 export const html = (content: string, status = 200): Document => ({
   status,
   content,
-  headers: { 'content-type': 'text/html; charset=utf-8' },
+  headers: { 'content-type': HTML },
 });
 
 export const redirect = (location: string): Document => ({ status: 303, headers: { location } });
