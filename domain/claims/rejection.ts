@@ -23,7 +23,7 @@ export const REJECT_CODES = [...REFUSAL_CODES, ...PRESETS, 'withdrawn', 'account
 export type RejectCode = (typeof REJECT_CODES)[number];
 
 /** What a note in the history can say. A partly refunded receipt stands, so that is no reason for a rejection. */
-export type NoteCode = Preset | 'partly_refunded' | 'brought_over';
+export type NoteCode = Preset | 'partly_refunded' | 'brought_over' | 'expired_early';
 
 /** What staff said of a claim or of points. It is stored, and worded for whoever reads it. */
 export interface StaffReason<Code extends NoteCode = Preset> {

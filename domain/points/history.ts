@@ -45,6 +45,8 @@ export const historyEntrySchema = pointTxnSchema.omit({ memberId: true }).extend
   reason: z.string().nullable(),
   /** Set on a balance that was imported from an earlier programme. */
   opening: z.object({ tierPoints: z.int() }).nullable().default(null),
+  /** It returns points that the server had expired under a wrong clock. */
+  isGivenBack: z.boolean().default(false),
   receipt: z
     .object({
       status: z.enum(RECEIPT_STATUSES),

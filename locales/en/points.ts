@@ -46,6 +46,7 @@ export const points = {
     elsewhere: 'At another mall',
     repayment: 'Paid off points owed',
     opening: 'Opening balance',
+    givenBack: 'Points given back',
   },
   filter: {
     type: 'Type',
@@ -91,6 +92,7 @@ export const points = {
       elsewhere: 'Only that mall’s staff can see more.',
       repayment: 'An earlier reversal took back points that were already spent. New points pay those off first.',
       opening: 'What was earned before this app carries on here.',
+      givenBack: 'Our server had the wrong date for a while. These points are back, with the last day that they had.',
     },
   },
   expiry: {

@@ -98,7 +98,8 @@ export const claims: typeof en = {
       server_failed: 'Tersimpan di perangkat ini. Server kami belum dapat menerimanya, jadi aplikasi terus mencoba selama terbuka.',
       asked_to_wait: 'Tersimpan di perangkat ini. Server sedang sibuk, jadi akan dikirim ulang sebentar lagi.',
       daily_limit: 'Jatah klaim hari ini sudah habis. Struk tersimpan, dan terunggah saat Anda membuka aplikasi besok.',
-      too_many_refused: 'Terlalu banyak struk Anda yang ditolak hari ini. Struk ini tersimpan, dan dikirim saat Anda membuka aplikasi besok.',
+      too_many_refused:
+        'Terlalu banyak struk Anda yang ditolak hari ini. Struk ini tersimpan, dan dikirim saat Anda membuka aplikasi besok.',
       too_many_unapproved: 'Terlalu banyak struk Anda yang masih menunggu atau ditolak. Struk ini tersimpan. Silakan hubungi Bantuan.',
       photo_lost: 'Fotonya sudah tidak ada di perangkat ini. Buang klaim ini, lalu pindai ulang struknya.',
     },

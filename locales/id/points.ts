@@ -48,6 +48,7 @@ export const points: typeof en = {
     elsewhere: 'Di mal lain',
     repayment: 'Pembayaran utang poin',
     opening: 'Saldo awal',
+    givenBack: 'Poin dikembalikan',
   },
   filter: {
     type: 'Jenis',
@@ -93,6 +94,7 @@ export const points: typeof en = {
       elsewhere: 'Hanya staf mal tersebut yang dapat melihat rinciannya.',
       repayment: 'Pembatalan sebelumnya menarik poin yang sudah terpakai. Poin baru lebih dulu dipakai untuk melunasinya.',
       opening: 'Poin yang terkumpul sebelum ada aplikasi ini tetap berlaku di sini.',
+      givenBack: 'Tanggal di server kami sempat keliru. Poin ini sudah kembali, dengan masa berlaku seperti semula.',
     },
   },
   expiry: {

@@ -19,6 +19,7 @@ export const PRESET_WORDS: InLanguages<Record<NoteCode, string>> = {
     not_genuine: 'the shop could not confirm this purchase',
     someone_elses: 'this receipt belongs to another shopper',
     brought_over: 'Brought over from the earlier member program',
+    expired_early: 'They expired too early, by our mistake',
   },
   id: {
     photo_unclear: 'foto struk kurang jelas sehingga tidak terbaca',
@@ -33,6 +34,7 @@ export const PRESET_WORDS: InLanguages<Record<NoteCode, string>> = {
     not_genuine: 'toko tidak dapat mengonfirmasi transaksi ini',
     someone_elses: 'struk ini milik pembeli lain',
     brought_over: 'Dipindahkan dari program member sebelumnya',
+    expired_early: 'Hangus terlalu cepat karena kesalahan kami',
   },
 };
 

@@ -22,6 +22,7 @@ const LOOKS = {
   adjust: { icon: 'tune', tone: 'neutral' },
   reversal: { icon: 'undo', tone: 'error' },
   opening: { icon: 'move-to-inbox', tone: 'info' },
+  givenBack: { icon: 'restore', tone: 'success' },
   elsewhere: { icon: 'place', tone: 'neutral' },
   repayment: { icon: 'done-all', tone: 'neutral' },
 } satisfies Record<ReturnType<typeof kindOf>, { icon: IconName; tone: Tone }>;

@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { TillStanding } from '../../domain/claims/tillTeaching';
 import { sum } from '../../domain/common/sum';
+import { addMs, DAY_MS } from '../../domain/common/time';
 import { restoreBackup } from '../../server/commands/backup/restore';
 import { lastUses, sessions } from '../../server/features/auth/tables';
 import { FEATURES } from '../../server/features/features';
 import { members } from '../../server/features/members/tables';
+import { receipts } from '../../server/features/receipts/tables';
 import { knownMigrations } from '../../server/platform/database/migrations';
 import type { Storage } from '../../server/platform/storage/storage';
 import { clientOf } from '../api/client';
@@ -186,6 +189,22 @@ function opensWhole(open: () => Promise<Storage>, { hasQueuedJobs = false } = {}
     await as('Staff A').post(`/staff/receipts/${waiting.id}/approve`);
     expect(await examplesAfterSweep()).toEqual({ 'tenant-a': 2, 'tenant-c': 3 });
     expect((await as('Staff A').get('/staff/tenants/tenant-c/tills')).body.tills).toMatchObject([{ isKnown: true }]);
+  });
+
+  test('photos count their life from the upgrade, however long ago their claims were rejected', async () => {
+    const { db } = server.ctx;
+    const isRejected = and(eq(receipts.status, 'rejected'), isNotNull(receipts.imageKey));
+    await db
+      .update(receipts)
+      .set({ decidedAt: new Date('2020-01-01') })
+      .where(isRejected);
+    async function keptIn(days: number): Promise<number> {
+      // The upgrade is dated by the database's own clock.
+      await server.travelTo(addMs(new Date(), days * DAY_MS));
+      await server.runNightly();
+      return db.$count(receipts, isRejected);
+    }
+    expect([(await keptIn(89)) > 0, await keptIn(91)]).toEqual([true, 0]);
   });
 }
 

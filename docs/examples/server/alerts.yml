@@ -18,8 +18,12 @@ groups:
         expr: loyalty_queue_age_seconds > 300
       - alert: FewAutomaticApprovals
         expr: loyalty_claims_auto_approved_ratio < 0.5 and loyalty_claims_checked > 50
+      - alert: SmsBudgetLow
+        expr: loyalty_sms_left < 100
+        annotations:
+          summary: At 0 nobody of this kind can sign in by phone until midnight. See SMS_PER_DAY
       - alert: ImagesNotRemoved
         expr: loyalty_images_to_remove > 0
-        for: 1d
+        for: 2d
       - alert: BackupFailed
         expr: node_systemd_unit_state{name="mall-loyalty-backup.service",state="failed"} == 1

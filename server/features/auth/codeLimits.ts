@@ -2,11 +2,12 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { claimDay } from '../../../domain/claims/claim';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/common/time';
 import { type Context, todayOf } from '../../platform/context/Context';
+import type { Metric } from '../../platform/host/Feature';
 import { networkOf } from '../../platform/http/network';
 import { refusal } from '../../platform/refusals/Refusal';
 import { type Contact, countryOfMobile } from '../members/contact';
 import { members } from '../members/tables';
-import type { RateLimit } from './rateLimit';
+import { type RateLimit, roomIn } from './rateLimit';
 
 /** Each kind is counted apart, so that a flood of codes to strangers leaves members signing in, also on the same Wi-Fi. */
 type Recipient = 'member' | 'newcomer';
@@ -55,6 +56,12 @@ function textBudgets(ctx: Context, recipient: Recipient): RateLimit[] {
   return [...(recipient === 'newcomer' ? [ofNewcomers] : []), budget('everyone', sms.perDay)];
 }
 
+export async function smsMetrics(ctx: Context): Promise<Metric[]> {
+  const recipients: Recipient[] = ctx.codes.senders.phone ? ['member', 'newcomer'] : [];
+  const leftFor = async (recipient: Recipient) => ({ value: await roomIn(ctx, textBudgets(ctx, recipient)), recipient });
+  return [{ name: 'sms_left', help: "What is left of today's SMS budget", samples: await Promise.all(recipients.map(leftFor)) }];
+}
+
 function requireAllowedMobile(ctx: Context, phone: string): void {
   const country = countryOfMobile(phone);
   if (!country) throw refusal(422, 'invalid_contact.mobile');
@@ -62,14 +69,14 @@ function requireAllowedMobile(ctx: Context, phone: string): void {
 }
 
 /** What a code for this contact counts against. Refuses a number that gets none. */
-export async function limitsOfCode(ctx: Context, { channel, address }: Contact, ip: string): Promise<CodeLimits> {
+export async function limitsOfCode(ctx: Context, { channel, address }: Contact, ip: string, isSilent = false): Promise<CodeLimits> {
   const accounts = await ctx.db.$count(members, and(eq(members[channel], address), isNull(members.deletionRequestedAt)));
   const recipient = accounts > 0 ? 'member' : 'newcomer';
   const sender = `${recipient} ${networkOf(ip)}`;
   const ofAddress = limitsOfAddress(address);
   // A whole mall shares one Wi-Fi.
   const ofNetwork = [{ key: `code ${channel} ${sender}`, max: 1_000, windowMs: 10 * MINUTE_MS, refuse: crowdedNetwork }];
-  if (channel === 'email') return { ofAddress, ofNetwork, whileUnused: [], budgets: [] };
+  if (channel === 'email' || isSilent) return { ofAddress, ofNetwork, whileUnused: [], budgets: [] };
 
   if (recipient === 'newcomer') requireAllowedMobile(ctx, address);
   // Used or not, or one member who signs in again and again would spend the budget. A demo's codes cost nothing.

@@ -25,12 +25,14 @@ export interface CodeRequest {
   /** The member who is confirming a new address. Such a code signs nobody in. */
   memberId?: string;
   codeChallenge?: string;
+  /** Nothing is sent, so it needs no channel and costs no SMS. */
+  isSilent?: boolean;
 }
 
-export async function sendCode(ctx: Context, { contact, ip, language, ...asker }: CodeRequest): Promise<{ requestId: string }> {
-  const send = ctx.codes.senders[contact.channel];
+export async function sendCode(ctx: Context, { contact, ip, language, isSilent, ...asker }: CodeRequest): Promise<{ requestId: string }> {
+  const send = isSilent ? async () => undefined : ctx.codes.senders[contact.channel];
   if (!send) throw refusal(422, `channel_unavailable.${contact.channel}`);
-  const { ofAddress, ofNetwork, whileUnused, budgets } = await limitsOfCode(ctx, contact, ip);
+  const { ofAddress, ofNetwork, whileUnused, budgets } = await limitsOfCode(ctx, contact, ip, isSilent);
   await countAgainst(ctx, ...ofAddress, ...ofNetwork, ...whileUnused, ...budgets);
 
   const id = randomUUID();

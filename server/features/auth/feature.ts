@@ -5,6 +5,7 @@ import type { Feature } from '../../platform/host/Feature';
 import { contactFrom } from '../members/contact';
 import { members } from '../members/tables';
 import { exchangeAuthorizationCode } from './authorization';
+import { smsMetrics } from './codeLimits';
 import { MAX_REVIEW_DAYS } from './reviewers';
 import { endAllSessions, endSession, SESSION_IDLE_MS, startSession } from './sessions';
 import { sendSignInCode, signIn } from './signIn';
@@ -26,7 +27,7 @@ export const authFeature: Feature = {
     });
   },
 
-  async nightly({ db, now }) {
+  async prune({ db, now }) {
     await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now()));
     await db.delete(authorizationCodes).where(lt(authorizationCodes.expiresAt, now()));
     await db.delete(rateCounters).where(lt(rateCounters.resetsAt, now()));
@@ -39,6 +40,8 @@ export const authFeature: Feature = {
     await db.update(lastUses).set({ usedAt: now() }).where(gt(lastUses.usedAt, now()));
     await db.delete(reviewerCodes).where(gt(reviewerCodes.expiresAt, addMs(now(), MAX_REVIEW_DAYS * DAY_MS)));
   },
+
+  metrics: smsMetrics,
 
   async erase(tx, memberId) {
     const sentTo = (channel: 'email' | 'phone') =>

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
@@ -47,6 +47,16 @@ export const countAgainst = (ctx: Context, ...limits: RateLimit[]): Promise<void
   ctx.db.transaction(async tx => {
     for (const limit of limits) await countOne(tx, ctx.now(), limit);
   });
+
+/** How many more requests all of these limits would take. */
+export async function roomIn({ db, now }: Context, limits: RateLimit[]): Promise<number> {
+  const rooms = limits.map(async limit => {
+    const isCounting = and(eq(rateCounters.keyHash, counterOf(limit)), gt(rateCounters.resetsAt, now()));
+    const [counted] = await db.select().from(rateCounters).where(isCounting);
+    return Math.max(0, limit.max - (counted?.count ?? 0));
+  });
+  return Math.min(...(await Promise.all(rooms)));
+}
 
 /** Takes back one request. Like `resetCounts` it locks one row at a time, so it can't deadlock with a count. */
 export async function uncount(ctx: Context, counters: string[]): Promise<void> {

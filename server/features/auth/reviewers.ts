@@ -13,7 +13,9 @@ import { contactFromAddress } from '../members/contact';
 import { ofPerson } from '../members/person';
 import { findOrRegister } from '../members/register';
 import { grants, members } from '../members/tables';
+import { limitsOfAddress } from './codeLimits';
 import { digitsOf, isUsable } from './codes';
+import { resetCounts } from './rateLimit';
 import { oneTimeCodes, reviewerCodes, sessions } from './tables';
 
 /** Longer than a one-time code, since it stays the same for days. */
@@ -34,15 +36,18 @@ export async function hasReviewerCode(ctx: Context, address: string): Promise<bo
   return (await ctx.db.select().from(reviewerCodes).innerJoin(members, isLive(ctx)).where(isAt(address))).length > 0;
 }
 
-/** It needs a request with a try left, as any code does. */
-export async function reviewerTyping(ctx: Context, { requestId, code }: { requestId: string; code: string }) {
+/** As with any code, it needs a request with a try left, and its address is then counted afresh. */
+export async function admitReviewer(ctx: Context, { requestId, code }: { requestId: string; code: string }) {
   const [reviewer] = await ctx.db
-    .select({ memberId: reviewerCodes.memberId, reviewerCodeId: reviewerCodes.id })
+    .select({ memberId: reviewerCodes.memberId, reviewerCodeId: reviewerCodes.id, address: oneTimeCodes.address })
     .from(reviewerCodes)
     .innerJoin(members, isLive(ctx))
     .innerJoin(oneTimeCodes, and(isAt(oneTimeCodes.address), isNull(oneTimeCodes.memberId), isUsable(ctx)))
     .where(and(eq(oneTimeCodes.id, requestId), eq(reviewerCodes.codeHash, sha256(digitsOf(code)))));
-  return reviewer;
+  if (!reviewer) return undefined;
+  const { address, ...holder } = reviewer;
+  await resetCounts(ctx, limitsOfAddress(address));
+  return holder;
 }
 
 /** An address of their own would keep a reviewer in after the code has lapsed. */
@@ -56,7 +61,8 @@ const byTheOperator = (ctx: Context, memberId: string) => ({ targetId: memberId,
 
 /** In place of any earlier code of that account. Returns what to tell the store. */
 export async function makeReviewerCode(ctx: Context, address: string, days: number): Promise<string> {
-  if (!Number.isInteger(days) || days < 1 || days > MAX_REVIEW_DAYS) throw new OperatorError(`--days must be from 1 to ${MAX_REVIEW_DAYS}.`);
+  if (!Number.isInteger(days) || days < 1 || days > MAX_REVIEW_DAYS)
+    throw new OperatorError(`--days must be from 1 to ${MAX_REVIEW_DAYS}.`);
   const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, '0');
   const expiresAt = addMs(ctx.now(), days * DAY_MS);
   await ctx.db.transaction(async tx => {

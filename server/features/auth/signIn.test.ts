@@ -455,6 +455,15 @@ describe("a reviewer's code", () => {
     expect((await signIn({ email: 'review@example.org' })).memberId).toBe(first.memberId);
   });
 
+  test('for a phone number works past the limits on codes, and spends no SMS', async () => {
+    const code = await codeFor('081355500001');
+    await server.changeSettings({ SMS_PER_DAY: '1' });
+    const statuses = new Set<number>();
+    for (let n = 0; n < 6; n++) statuses.add((await verify((await requestCode({ phone: '081355500001' })).body.requestId, code)).status);
+    await server.changeSettings({});
+    expect([...statuses]).toEqual([200]);
+  });
+
   test('that a wrong clock made to last for years ends once the clock is right, and no last use stays in the future', async () => {
     server.now = addMs(START, 1_000 * DAY_MS);
     const session = await enter('ahead@example.org', await codeFor('ahead@example.org'));

@@ -4,7 +4,7 @@ import { findOrRegister } from '../members/register';
 import { type Acceptance, recordConsent } from '../policies/consent';
 import { checkCode, type CodeRequest, sendCode } from './codes';
 import { refuseRecycledNumber } from './lastUse';
-import { hasReviewerCode, reviewerTyping } from './reviewers';
+import { admitReviewer, hasReviewerCode } from './reviewers';
 import type { Holder } from './sessions';
 
 interface Proof {
@@ -15,9 +15,7 @@ interface Proof {
 
 /** A reviewer has their code already, and their address may lead nowhere. */
 export async function sendSignInCode(ctx: Context, request: CodeRequest): Promise<{ requestId: string }> {
-  const { channel, address } = request.contact;
-  const codes = (await hasReviewerCode(ctx, address)) ? { senders: { [channel]: async () => undefined } } : ctx.codes;
-  return sendCode({ ...ctx, codes }, request);
+  return sendCode(ctx, { ...request, isSilent: await hasReviewerCode(ctx, request.contact.address) });
 }
 
 /** The address whose account, if it has one, the caller may act for. While a birth date is wanted, the code stays usable. */
@@ -30,7 +28,7 @@ export async function proveAddress(ctx: Context, proof: Proof): Promise<Contact>
 
 /** Registers whoever is new. */
 export async function signIn(ctx: Context, proof: Proof, acceptance: Acceptance): Promise<Holder> {
-  const reviewer = await reviewerTyping(ctx, proof);
+  const reviewer = await admitReviewer(ctx, proof);
   const holder = reviewer ?? { memberId: (await findOrRegister(ctx, await proveAddress(ctx, proof), acceptance.language)).id };
   await recordConsent(ctx, holder.memberId, acceptance);
   return holder;

@@ -40,7 +40,7 @@ export const confirmationsFeature: Feature = {
       transact(tx => declineChange(tx, ctx, caller, params.id).then(done))
     );
   },
-  async nightly(ctx) {
+  async prune(ctx) {
     await ctx.db.delete(soloChanges).where(lt(soloChanges.at, soloSince(ctx)));
     await ctx.db.delete(confirmations).where(sql`${lt(confirmations.askedAt, soloSince(ctx))} and not ${IS_WAITING}`);
   },

@@ -11,11 +11,12 @@ import { staffReasonIn } from '../../../locales/server/rejections';
 import type { Context } from '../../platform/context/Context';
 import { pageOf, readCursor } from '../../platform/http/cursor';
 import { tenants } from '../malls/tables';
-import { BONUS, OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
+import { BONUS, GIVEN_BACK, OPENING, pointLots, pointNotes, pointTxns } from '../points/tables';
 import { IS_WITHDRAWN, PURCHASE_COLUMNS, receipts } from '../receipts/tables';
 import { bringUpToDate, seqSchema } from './summary';
 
 const BROUGHT_OVER = { preset: 'brought_over', typed: null } as const;
+const EXPIRED_EARLY = { preset: 'expired_early', typed: null } as const;
 
 /** The last entry of a page: a ledger row's `seq`, which tells no time, or a receipt's instant and id. Within an instant the rows come first. */
 const positionSchema = z.union([seqSchema, z.tuple([instantInputSchema, z.guid()])]);
@@ -58,7 +59,16 @@ function txnsMatching(ctx: Context, { memberId, mallIds }: HistoryOf, { type, st
   );
 }
 
-const NO_DETAILS = { shortfall: 0, debtChange: 0, repaid: 0, expiresAt: null, reason: null, opening: null, bonus: null };
+const NO_DETAILS = {
+  shortfall: 0,
+  debtChange: 0,
+  repaid: 0,
+  expiresAt: null,
+  reason: null,
+  opening: null,
+  bonus: null,
+  isGivenBack: false,
+};
 const NOT_POSTED = { ...NO_DETAILS, isElsewhere: false, type: 'earn', refType: 'receipt', balanceAfter: null } as const;
 const ELSEWHERE = {
   ...NO_DETAILS,
@@ -90,14 +100,19 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
     .where(and(txnsMatching(ctx, of, filter), isOlder))
     .orderBy(desc(pointTxns.seq))
     .limit(limit);
+  let latest = Infinity;
   return rows.map(({ txn, receipt, tenant, opening, ...note }): Placed => {
-    const createdAt = txn.createdAt.toISOString();
+    // A row that a wrong clock dated ahead is shown no later than those that were posted after it.
+    latest = Math.min(latest, +txn.createdAt);
+    const at = new Date(latest);
+    const createdAt = at.toISOString();
     const { id, points, balanceAfter } = txn;
     const date = dateIn(createdAt, ctx.programme.timeZone);
-    const placed = { id, points, balanceAfter, date, position: txn.seq, at: txn.createdAt };
+    const placed = { id, points, balanceAfter, date, position: txn.seq, at };
     if (of.mallIds?.includes(txn.mallId) === false) {
       return { ...ELSEWHERE, ...placed, createdAt: instantAt(date, '00:00', ctx.programme.timeZone).toISOString() };
     }
+    const isGivenBack = txn.refPart.startsWith(GIVEN_BACK);
     return {
       ...txn,
       ...placed,
@@ -105,8 +120,9 @@ async function postedEntries(ctx: Context, of: HistoryOf, filter: HistoryFilter,
       isElsewhere: false,
       title: txn.title ?? tenant?.name ?? null,
       bonus: tenant && txn.refPart.startsWith(BONUS) ? { tenantName: tenant.name } : null,
-      reason: staffReasonIn(of.language, opening ? BROUGHT_OVER : note) || null,
+      reason: staffReasonIn(of.language, opening ? BROUGHT_OVER : isGivenBack ? EXPIRED_EARLY : note) || null,
       opening,
+      isGivenBack,
       receipt: receipt && tenant && { ...receipt, isWithdrawn: false, category: tenant.category },
     };
   });

@@ -2,4 +2,4 @@ import type { Feature } from '../../platform/host/Feature';
 import { forgetOldLinks, linkEarlierAccounts } from './personLinks';
 import { eraseSuspensionReason } from './suspension';
 
-export const membersFeature: Feature = { start: linkEarlierAccounts, nightly: forgetOldLinks, erase: eraseSuspensionReason };
+export const membersFeature: Feature = { start: linkEarlierAccounts, prune: forgetOldLinks, erase: eraseSuspensionReason };

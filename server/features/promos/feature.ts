@@ -45,7 +45,7 @@ export const promosFeature: Feature = {
   },
   jobs: [announceJob],
   sweep: enqueueAnnouncements,
-  nightly: forgetOldTreats,
+  prune: forgetOldTreats,
   verify: verifyBonuses,
   media: { promo: artworkAudience },
   artwork: async db => (await db.selectDistinct({ key: promos.imageKey }).from(promos)).map(({ key }) => key),

@@ -46,8 +46,8 @@ export const receiptsFeature: Feature = {
     await rescueStuckClaims(ctx);
     await catchUpOnExamples(ctx);
   },
-  async nightly(ctx) {
-    await removeOldPhotos(ctx);
+  async prune(ctx, all) {
+    await removeOldPhotos(ctx, all);
     await removeOrphanPhotos(ctx);
   },
   media: { receipt: photoAudience },

@@ -2,16 +2,17 @@ import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
+import type { Feature } from '../../platform/host/Feature';
 import { discardImages } from '../../platform/media/discard';
 import { detachPhotos } from '../tills/examples';
-import { receipts, receiptTranscripts } from './tables';
+import { photoLivesSince, receipts, receiptTranscripts } from './tables';
 
 const BATCH_SIZE = 500;
 
 /** An undecided claim's photo never is. */
 function isPastItsLife({ now, programme: { photoDays } }: Context) {
-  const endedAt = sql`coalesce(${receipts.reversedAt}, ${receipts.decidedAt})`;
-  const endedOver = (days: number) => lt(endedAt, addMs(now(), -days * DAY_MS).toISOString());
+  const countedFrom = sql`greatest(${receipts.reversedAt}, ${receipts.decidedAt}, (select ${photoLivesSince.at} from ${photoLivesSince}))`;
+  const endedOver = (days: number) => lt(countedFrom, addMs(now(), -days * DAY_MS).toISOString());
   return and(
     isNotNull(receipts.imageKey),
     or(
@@ -38,7 +39,9 @@ async function removePhotosOf(tx: Database, ctx: Context, ids: string[]): Promis
   await discardImages(tx, keys);
 }
 
-export async function removeOldPhotos(ctx: Context): Promise<void> {
-  const due = (await ctx.db.select({ id: receipts.id }).from(receipts).where(isPastItsLife(ctx))).map(({ id }) => id);
+export async function removeOldPhotos(ctx: Context, features: Feature[]): Promise<void> {
+  const held = new Set((await Promise.all(features.map(feature => feature.heldPhotos?.(ctx) ?? []))).flat());
+  const old = await ctx.db.select({ id: receipts.id, key: receipts.imageKey }).from(receipts).where(isPastItsLife(ctx));
+  const due = old.flatMap(({ id, key }) => (held.has(key) ? [] : id));
   while (due.length > 0) await ctx.db.transaction(tx => removePhotosOf(tx, ctx, due.splice(-BATCH_SIZE)));
 }

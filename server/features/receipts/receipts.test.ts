@@ -261,6 +261,21 @@ describe('a photo', () => {
     expect(await historyOf(member)).toHaveLength(5);
   });
 
+  it('stays while a ticket about it waits for staff, and for 30 days after their answer', async () => {
+    const staff = await server.addStaff(WIB_MALL);
+    const claims = { waiting: await inReview(member), answered: await inReview(member), closed: await inReview(member) };
+    const ask = async ({ id }: { id: string }) => {
+      await withdraw(member, id);
+      return (await member.post('/tickets', { topic: 'receipt', message: 'Why?', refId: id })).body.id;
+    };
+    const [, answered, closed] = [await ask(claims.waiting), await ask(claims.answered), await ask(claims.closed)];
+    expect(await keptAfter(91, claims)).toEqual(Object.keys(claims));
+    await staff.post(`/staff/tickets/${answered}/messages`, { message: 'It was torn' });
+    await staff.post(`/staff/tickets/${closed}/close`);
+    expect(await keptAfter(29, claims)).toEqual(['waiting', 'answered']);
+    expect(await keptAfter(2, claims)).toEqual(['waiting']);
+  });
+
   it('that cannot be removed holds up no other, and goes on a later night', async () => {
     const claims = { stuck: await inReview(member), next: await inReview(member) };
     for (const { id } of Object.values(claims)) await withdraw(member, id);
@@ -282,7 +297,7 @@ describe('what one person stores', () => {
     expect(over).toMatchObject(
       Array(4).fill({
         status: 422,
-        body: { code: 'daily_limit', reason: expect.stringContaining('refused today'), retryAfterSeconds: 12 * 3_600 },
+        body: { code: 'daily_limit', bound: 'refused', reason: expect.stringContaining('refused today'), retryAfterSeconds: 12 * 3_600 },
       })
     );
     expect((await Promise.all(accounts.map(historyOf))).flat()).toHaveLength(30);
@@ -305,7 +320,7 @@ describe('what one person stores', () => {
     for (const fields of [{ receiptNo: freshNumber() }, { receiptNo }])
       expect(await submit(second, fields)).toMatchObject({
         status: 422,
-        body: { code: 'daily_limit', reason: expect.stringContaining('waiting or were rejected') },
+        body: { code: 'daily_limit', bound: 'unapproved', reason: expect.stringContaining('waiting or were rejected') },
       });
     await (await server.addStaff(WIB_MALL)).post(`/staff/receipts/${id}/approve`, {});
     expect((await submit(second)).status).toBe(200);

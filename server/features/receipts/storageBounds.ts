@@ -22,8 +22,7 @@ const pastBound = (ctx: Context, bound: StorageBound) => untilTomorrow(ctx, refu
 export async function requireRoomForRefusal(tx: Database, ctx: Context, memberId: string): Promise<void> {
   const { startsAt } = claimDay(ctx.now(), ctx.programme.timeZone);
   const refusedToday = and(ofPerson(receipts.memberId, memberId), eq(receipts.isRefused, true), gte(receipts.createdAt, startsAt));
-  if ((await tx.$count(receipts, refusedToday)) >= refusalsPerDay(ctx.programme.limits.claimsPerDay))
-    throw pastBound(ctx, 'refused');
+  if ((await tx.$count(receipts, refusedToday)) >= refusalsPerDay(ctx.programme.limits.claimsPerDay)) throw pastBound(ctx, 'refused');
 }
 
 /** Once the new photo's row is written. */

@@ -27,9 +27,18 @@ interface Sender {
   deviceId: string | undefined;
 }
 
+interface Photo {
+  imageKey: string;
+  isStored: boolean;
+}
+
+/** Undoes a claim that would keep a photo which is not stored yet. */
+class NeedsPhoto extends Error {}
+
 /** A Refusal that is returned has left a rejected row, and one that is thrown leaves nothing. The caller holds the person's lock. */
-async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Claim, imageKey: string): Promise<NamedReceipt | Refusal> {
+async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Claim, photo: Photo): Promise<NamedReceipt | Refusal> {
   const memberId = sender.caller.id;
+  const { imageKey } = photo;
   const { tenantId, purchaseDate, amountIdr } = claim;
   const terms = termsOf(ctx.programme.limits);
   const shop = await tenantAndMall(tx, tenantId);
@@ -45,13 +54,18 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   const origin = { createdAt, firstSubmittedAt: first?.createdAt, deviceHash: sender.deviceId ? sha256(sender.deviceId) : null };
   const row = { mallId: mall.id, ...claimed, ...termsOf(first ?? terms), ...origin };
 
+  async function keepPhoto(): Promise<void> {
+    await requireRoomForPhoto(tx, ctx, memberId);
+    if (!photo.isStored) throw new NeedsPhoto();
+  }
+
   async function refuse(rejectCode: RefusalCode, keepsPhoto = false): Promise<Refusal> {
     await requireRoomForRefusal(tx, ctx, memberId);
     const answer = rejectCode === 'already_submitted' ? duplicateRefusal(row, await holderOf(tx, row)) : claimRefusal(rejectCode, row);
     const outcome = { status: 'rejected' as const, isRefused: true, rejectCode, decidedAt: createdAt };
     const refused = { ...row, ...outcome, imageKey: keepsPhoto ? imageKey : null };
     answer.with(single(await tx.insert(receipts).values(refused).returning({ receiptId: receipts.id })));
-    if (keepsPhoto) await requireRoomForPhoto(tx, ctx, memberId);
+    if (keepsPhoto) await keepPhoto();
     return answer;
   }
 
@@ -67,14 +81,11 @@ async function storeClaim(tx: Database, ctx: Context, sender: Sender, claim: Cla
   if (!receipt) return refuse('already_submitted', await mayKeepPhoto(tx, ctx, row));
   // Checked last, so that nobody keeps a claim for tomorrow that could never be accepted.
   if (claimsLeft === 0) throw untilTomorrow(ctx, refusal(422, DAILY_LIMIT_CODE, ctx.programme.limits.claimsPerDay));
-  await requireRoomForPhoto(tx, ctx, memberId);
+  await keepPhoto();
 
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId: receipt.id });
   return { receipt, tenantName: shop.tenant.name, mallName: mall.name, canTakeUp: false, ownClaim: null, bonuses: [] };
 }
-
-/** Undoes a trial of a claim that would keep its photo. */
-class NeedsPhoto extends Error {}
 
 /**
  * The claim is first tried without its photo, so that a refusal or a repeat decodes nothing. The photo is then stored before the claim
@@ -84,21 +95,22 @@ export async function submitClaim(ctx: Context, call: JsonCall<typeof receiptsAp
   const { caller, body, image, language, transact } = call;
   requireImageFormat(image);
   const imageKey = newPhotoKey(ctx);
-  const submit = ({ isTrial }: { isTrial: boolean }) =>
+  const submit = ({ isStored }: { isStored: boolean }) =>
     transact(async tx => {
       await lockActivePerson(tx, caller.id);
-      const stored = await storeClaim(tx, ctx, call, body, imageKey);
-      if (isTrial && (await tx.$count(receipts, eq(receipts.imageKey, imageKey))) > 0) throw new NeedsPhoto();
+      const stored = await storeClaim(tx, ctx, call, body, { imageKey, isStored });
       return stored instanceof Refusal ? stored : presentReceipt(ctx, stored, language);
     });
-  const repeated = await submit({ isTrial: true }).catch((error: unknown) => (error instanceof NeedsPhoto ? null : Promise.reject(error)));
+  const repeated = await submit({ isStored: false }).catch((error: unknown) =>
+    error instanceof NeedsPhoto ? null : Promise.reject(error)
+  );
   if (repeated) return repeated;
 
   const photo = await reencodeImage(image, caller.id);
   let isHeld = false;
   try {
     await ctx.media.put(imageKey, photo);
-    const answer = await submit({ isTrial: false });
+    const answer = await submit({ isStored: true });
     isHeld = answer.imageKey === imageKey;
     ctx.jobs.wake(readClaimJob);
     return answer;
@@ -125,7 +137,7 @@ export async function takeUpClaim(ctx: Context, call: JsonCall<typeof receiptsAp
     const isThatClaim = and(eq(receipts.id, params.id), eq(receipts.memberId, caller.id));
     const { imageKey, receiptNo, ...refused } = firstOrNotFound(await tx.select().from(receipts).where(isThatClaim).for('update'));
     if (!refused.isRefused || !imageKey) throw refusal(409, 'nothing_to_take_up');
-    const stored = await storeClaim(tx, ctx, call, { ...refused, receiptNo: receiptNo ?? '' }, imageKey);
+    const stored = await storeClaim(tx, ctx, call, { ...refused, receiptNo: receiptNo ?? '' }, { imageKey, isStored: true });
     if (stored instanceof Refusal) throw stored.with({ receiptId: refused.id });
     return presentReceipt(ctx, stored, language);
   });

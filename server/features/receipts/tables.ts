@@ -164,3 +164,6 @@ export const receiptTranscripts = pgTable('receipt_transcripts', {
   /** Null when the photo is unreadable, or shows no sale. */
   transcript: jsonb().$type<Transcript>(),
 });
+
+/** One row, where claims were stored before photos had a life: the upgrade, from which theirs counts. */
+export const photoLivesSince = pgTable('photo_lives_since', { at: instant().primaryKey() });

@@ -94,7 +94,7 @@ export async function reverseClaim(tx: Database, ctx: Context, staff: Staff, id:
   const { isDeleted } = await lockPerson(tx, receipt.memberId);
   const { txn, named } = await takeBack(tx, ctx, receipt, { ...reversal, ...(isDeleted && { reason: '' }) });
   const details = { preset: reversal.preset, refundIdr: reversal.refundIdr, points: txn.points, shortfall: txn.shortfall };
-  if (named.receipt.reversedAt) await unlearn(tx, ctx, receipt);
+  if (named.receipt.reversedAt) await unlearn(tx, receipt);
   await audit(tx, { staffId: staff.id, action: 'receipt.reverse', ...aboutClaim(receipt), details, at: ctx.now() });
   return named;
 }

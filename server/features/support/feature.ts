@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { supportApi } from '../../../domain/api/support';
 import type { Feature } from '../../platform/host/Feature';
+import { disputedPhotos } from './disputedPhotos';
 import { ownTicket, ticketForStaff, ticketsForStaff, ticketsOfMember } from './queries';
 import { tickets } from './tables';
 import { answerTicket, closeTicket, openTicket, replyAsMember } from './tickets';
@@ -20,6 +21,8 @@ export const supportFeature: Feature = {
     );
     router.handle(supportApi.close, ({ caller, params, transact }) => transact(tx => closeTicket(tx, caller, params.id, now())));
   },
+
+  heldPhotos: disputedPhotos,
 
   async erase(tx, memberId) {
     await tx.delete(tickets).where(eq(tickets.memberId, memberId));

@@ -17,7 +17,7 @@ export const systemFeature: Feature = {
     addAppLinks(router);
     addImageRoutes(router, ctx, all);
   },
-  async nightly(ctx, all) {
+  async prune(ctx, all) {
     // This feature is the last, so these include all that the night has discarded.
     await removeDiscardedImages(ctx);
     await forgetOldKeys(ctx);

@@ -63,10 +63,14 @@ describe('sending codes', () => {
     await once(mailServer.close(), 'close');
   });
 
-  test('to mailboxes that do not exist leaves it healthy', async () => {
-    send.mockRejectedValue(Object.assign(new Error('Refused'), { response: '550 5.1.1 No such user' }));
+  test.each([
+    ['550 5.1.1 No such user', undefined],
+    ['450 4.1.2 Domain not found', undefined],
+    ['554 5.7.1 Relay access denied', 'codes_failing'],
+  ])('that gets "%s" leaves its health as %s', async (response, code) => {
+    send.mockRejectedValue(Object.assign(new Error('Refused'), { response }));
     for (let n = 0; n < 3; n++) await askForCode();
-    expect(await health()).toEqual({ ok: true });
+    expect((await health()).code).toBe(code);
   });
 });
 
@@ -84,6 +88,10 @@ test("within the disk's reserve changes are refused and reads go on", async () =
   expect(await submit(member)).toMatchObject({ status: 503, headers: { 'retry-after': '5' }, body: { code: 'disk_full' } });
   expect(await health()).toMatchObject({ code: 'disk_full' });
   expect((await member.get('/me/points')).status).toBe(200);
+  for (const form of ['/deletion?lang=id', '/auth/authorize?ui_locales=id']) {
+    const { status, body } = await server.guest.submit(form, { address: 'ani@example.org' });
+    expect([status, String(body)]).toEqual([503, expect.stringMatching(/^<!doctype html>.*penyimpanan server penuh.*Coba lagi/s)]);
+  }
 
   await reserve(0);
   expect((await member.patch('/me', { name: 'Roomy' })).status).toBe(200);
@@ -127,6 +135,16 @@ describe('metrics', () => {
         'loyalty_disk_free_bytes 123',
       ])
     );
+  });
+
+  test('say what is left of the SMS budget', async () => {
+    server.ctx.codes = { senders: { phone: send } };
+    await server.addMember({ phone: '+6281200000001' });
+    for (const phone of ['081200000001', '081200000002']) await server.guest.post('/auth/otp/request', { phone });
+    expect((await scrape(TOKEN, TOKEN)).lines.filter(line => line.startsWith('loyalty_sms_left'))).toEqual([
+      'loyalty_sms_left{recipient="member"} 3998',
+      'loyalty_sms_left{recipient="newcomer"} 1999',
+    ]);
   });
 });
 

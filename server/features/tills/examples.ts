@@ -26,13 +26,13 @@ export async function exampleFrom(db: Database, receipt: VouchedReceipt, transcr
 /** Without an `example`, its photo waits to be read. False when the tenant already has this paper. */
 export async function storeVouched(
   tx: Database,
-  ctx: Pick<Context, 'media' | 'now'>,
+  ctx: Pick<Context, 'now'>,
   { id, tenantId, memberId, imageKey, receiptNo, purchaseDate }: VouchedReceipt,
   state: Partial<Pick<ExampleRow, 'example' | 'queuedAt'>> = {}
 ): Promise<boolean> {
   await lockTills(tx, tenantId);
   // A specimen that could not be used is shown to staff until the next receipt comes, which may be the same paper.
-  await dropExamples(tx, ctx, and(eq(tillExamples.tenantId, tenantId), isNotNull(tillExamples.problem)));
+  await dropExamples(tx, and(eq(tillExamples.tenantId, tenantId), isNotNull(tillExamples.problem)));
   const paper = { receiptNo, numberKey: duplicateKey(receiptNo), purchaseDate };
   const stored = await tx
     .insert(tillExamples)
@@ -45,22 +45,22 @@ export async function storeVouched(
 /** Returns how many examples the receipt's till has with this one, or null when it taught nothing. */
 export async function learnFrom(
   tx: Database,
-  ctx: Pick<Context, 'media' | 'now'>,
+  ctx: Pick<Context, 'now'>,
   receipt: VouchedReceipt,
   transcript: Transcript
 ): Promise<number | null> {
   const example = await exampleFrom(tx, receipt, transcript);
   if (!example || !(await storeVouched(tx, ctx, receipt, { example }))) return null;
-  const tills = await relearn(tx, ctx, receipt.tenantId);
+  const tills = await relearn(tx, receipt.tenantId);
   return tills.find(exampleIds => exampleIds.includes(receipt.id))?.length ?? null;
 }
 
 /** For a locked claim, which can't become an example meanwhile. */
-export async function unlearn(tx: Database, ctx: Context, { id, tenantId }: Pick<VouchedReceipt, 'id' | 'tenantId'>): Promise<void> {
+export async function unlearn(tx: Database, { id, tenantId }: Pick<VouchedReceipt, 'id' | 'tenantId'>): Promise<void> {
   if ((await tx.$count(tillExamples, eq(tillExamples.id, id))) === 0) return;
   await lockTills(tx, tenantId);
-  await dropExamples(tx, ctx, eq(tillExamples.id, id));
-  await relearn(tx, ctx, tenantId);
+  await dropExamples(tx, eq(tillExamples.id, id));
+  await relearn(tx, tenantId);
 }
 
 /** What was learnt stays, since it says nothing of the shopper. The photos are the receipts' to remove. */

@@ -4,6 +4,7 @@ import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
+import { discardImages } from '../../platform/media/discard';
 import { READING_JOB_SECONDS } from '../../platform/reading/ReceiptReader';
 import { tenants } from '../malls/tables';
 import { checkStoredPhoto } from './checkStoredPhoto';
@@ -16,7 +17,7 @@ const LOST_AFTER_MS = 2 * MINUTE_MS;
 
 const IS_UNREAD = and(isNull(tillExamples.example), isNull(tillExamples.problem));
 
-async function concludeReading(tx: Database, ctx: Context, { id, tenantId }: ExampleRow, verdict: Verdict | null): Promise<unknown> {
+async function concludeReading(tx: Database, { id, tenantId }: ExampleRow, verdict: Verdict | null): Promise<unknown> {
   await lockTills(tx, tenantId);
   const isThisOne = eq(tillExamples.id, id);
   // It may have been reversed or erased meanwhile.
@@ -27,10 +28,10 @@ async function concludeReading(tx: Database, ctx: Context, { id, tenantId }: Exa
   const example = transcript && (await exampleFrom(tx, row, transcript));
   if (example) {
     await tx.update(tillExamples).set({ example }).where(isThisOne);
-    return relearn(tx, ctx, tenantId);
+    return relearn(tx, tenantId);
   }
-  if (!row.isSpecimen) return dropExamples(tx, ctx, isThisOne);
-  if (row.imageKey) await ctx.media.remove(row.imageKey);
+  if (!row.isSpecimen) return dropExamples(tx, isThisOne);
+  if (row.imageKey) await discardImages(tx, [row.imageKey]);
   const problem = verdict?.transcript && !transcript ? 'no_sale' : 'unreadable';
   return tx.update(tillExamples).set({ problem, imageKey: null }).where(isThisOne);
 }
@@ -47,7 +48,7 @@ export const readExampleJob: Job<{ exampleId: string }> = {
     if (!unread) return;
     // No total is learnt.
     const { verdict } = await checkStoredPhoto(ctx, unread.tenant, { ...unread.row, amountIdr: 0 }, attempt);
-    await ctx.db.transaction(tx => concludeReading(tx, ctx, unread.row, verdict));
+    await ctx.db.transaction(tx => concludeReading(tx, unread.row, verdict));
   },
 };
 

@@ -1,8 +1,8 @@
 import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { LearntTill } from '../../../domain/claims/till';
 import { learnTills } from '../../../reader/tills/learn';
-import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
+import { discardImages } from '../../platform/media/discard';
 import { tenantTills, tillExamples } from './tables';
 
 export const MAX_EXAMPLES_A_TILL = 10;
@@ -20,10 +20,11 @@ export async function lockTills(tx: Database, tenantId: string): Promise<{ examp
   );
 }
 
-/** Photos go before the commit: a crash in between would otherwise leave files that nothing points to. */
-export async function dropExamples(tx: Database, ctx: Pick<Context, 'media'>, which: SQL | undefined): Promise<void> {
+/** A claim's photo is the claim's to remove. */
+export async function dropExamples(tx: Database, which: SQL | undefined): Promise<void> {
   const dropped = await tx.delete(tillExamples).where(which).returning();
-  for (const { isSpecimen, imageKey } of dropped) if (isSpecimen && imageKey) await ctx.media.remove(imageKey);
+  const specimenPhotos = dropped.flatMap(({ isSpecimen, imageKey }) => (isSpecimen && imageKey ? imageKey : []));
+  await discardImages(tx, specimenPhotos);
 }
 
 /** Known tills first. Tills, and the examples of each, go newest first. */
@@ -35,7 +36,7 @@ export function withinBounds(learnt: LearntTill[]): LearntTill[] {
 }
 
 /** Learns a locked tenant's tills afresh, and returns the ids of each one's examples. */
-export async function relearn(tx: Database, ctx: Pick<Context, 'media'>, tenantId: string): Promise<string[][]> {
+export async function relearn(tx: Database, tenantId: string): Promise<string[][]> {
   const rows = await tx
     .select({ id: tillExamples.id, example: tillExamples.example })
     .from(tillExamples)
@@ -47,8 +48,8 @@ export async function relearn(tx: Database, ctx: Pick<Context, 'media'>, tenantI
   const kept = new Set(exampleIds.flat());
   const surplus = rows.flatMap(({ id }) => (kept.has(id) ? [] : [id]));
   if (surplus.length > 0) {
-    await dropExamples(tx, ctx, inArray(tillExamples.id, surplus));
-    return relearn(tx, ctx, tenantId);
+    await dropExamples(tx, inArray(tillExamples.id, surplus));
+    return relearn(tx, tenantId);
   }
 
   const profiles = tills.flatMap(({ profile }) => profile ?? []);

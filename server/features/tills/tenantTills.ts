@@ -63,7 +63,7 @@ export async function forgetTill(tx: Database, ctx: Context, staff: Staff, id: s
     details: { examples: forgotten.length },
     at: ctx.now(),
   });
-  await dropExamples(tx, ctx, inArray(tillExamples.id, forgotten));
-  await relearn(tx, ctx, tenant.id);
+  await dropExamples(tx, inArray(tillExamples.id, forgotten));
+  await relearn(tx, tenant.id);
   return { ok: true as const };
 }

@@ -9,6 +9,7 @@ import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
 import { printedBy, profileFor, type Sale, TILLS, verdictOn } from '../../../tests/api/tillFixtures';
 import type { TillPrint } from '../../demo/receipt/demoTill';
 import { rowsOf } from '../../platform/database/Database';
+import { removeDiscardedImages } from '../../platform/media/discard';
 import { receiptTranscripts } from '../receipts/tables';
 import { catchUpOnExamples } from '../receipts/teachTills';
 import { lockTills, MAX_EXAMPLES_A_TILL, MAX_TILLS, withinBounds } from './relearn';
@@ -79,6 +80,7 @@ async function addSpecimen(printer: Printer): Promise<void> {
 }
 
 async function specimenPhotos(): Promise<number> {
+  await removeDiscardedImages(server.ctx);
   let photos = 0;
   for await (const key of server.ctx.media.keys()) if (key.startsWith('specimen-')) photos++;
   return photos;
@@ -268,6 +270,15 @@ describe('specimens', () => {
     await server.runJobs();
     expect(await shown()).toMatchObject({ tills: [{ examples: 1 }], specimens: [] });
   });
+});
+
+test("a specimen's photo that cannot be removed holds up nobody, and goes later", async () => {
+  const before = await specimenPhotos();
+  await addSpecimen(TILLS.first);
+  const failing = jest.spyOn(server.ctx.media, 'remove').mockRejectedValue(new Error('EPERM'));
+  const { status } = await staff.send('DELETE', `/staff/tills/${(await shown()).tills[0].id}`);
+  failing.mockRestore();
+  expect([status, await specimenPhotos()]).toEqual([200, before]);
 });
 
 test("forgetting a till removes its specimens' photos, and leaves claims and other tills alone", async () => {

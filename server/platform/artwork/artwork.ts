@@ -20,6 +20,7 @@ export async function storeArtwork(db: Database, ctx: Pick<Context, 'media' | 'n
   await ctx.media.put(key, image);
 }
 
+/** Under their rows' locks, and not by the list of discarded images: an import names a file by its content, so the same key may come back. */
 export async function removeUnusedArtwork(ctx: Context, keysInUse: string[]): Promise<void> {
   const now = ctx.now();
   await markNeeded(ctx.db, keysInUse, now);

@@ -1,9 +1,13 @@
+import { eq } from 'drizzle-orm';
+import { claimsOn } from '../../../tests/api/claims';
 import { pointsDesk } from '../../../tests/api/pointsDesk';
 import { setUpServer, START } from '../../../tests/api/testServer';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/common/time';
 import { APPLICATION } from '../../commands/serving/application';
+import { sessions } from '../../features/auth/tables';
 import { enqueueNightlyIfDue, runRewinds } from '../host/schedule';
 import { nightlyRuns } from '../host/tables';
+import { idempotencyKeys } from '../idempotency/tables';
 import { SETTLING_MS, SteadyClock } from './SteadyClock';
 import { clockRecord } from './tables';
 
@@ -41,7 +45,8 @@ async function goldMember() {
   const lastYear = { ...server.ctx, now: () => new Date(machine.time - 355 * DAY_MS) };
   await pointsDesk(lastYear, id).earn(2_211);
   const client = await server.clientFor(id);
-  return { ...pointsDesk(server.ctx, id), id, points: async () => (await client.get('/me/points')).body };
+  const history = async () => (await client.get('/me/history')).body.items;
+  return { ...pointsDesk(server.ctx, id), id, points: async () => (await client.get('/me/points')).body, history };
 }
 
 beforeEach(async () => {
@@ -121,6 +126,30 @@ describe('a start', () => {
     expect(await member.points()).toMatchObject({ balance: 0, tier: 'silver', items: [{ type: 'expire' }, { type: 'earn' }] });
   });
 
+  test('after a long gap deletes nothing for its age, until that gap has stood for a week', async () => {
+    const { inReview, withdraw } = claimsOn(server);
+    const [member, owner] = [await server.addMember(), await server.addMember()];
+    const { id, imageKey } = await inReview(owner);
+    await withdraw(owner, id);
+    await member.post('/tickets', { topic: 'technical', message: 'Hello' }, { 'idempotency-key': 'once' });
+    async function keptAfter(ms: number) {
+      machine.time += ms;
+      await startOn();
+      await server.runNightly();
+      const rowsIn = (table: typeof sessions | typeof idempotencyKeys) => server.ctx.db.$count(table, eq(table.memberId, member.id));
+      return {
+        photo: (await server.ctx.media.get(imageKey)) !== null,
+        sessions: await rowsIn(sessions),
+        keys: await rowsIn(idempotencyKeys),
+      };
+    }
+    expect(await keptAfter(40 * DAY_MS)).toEqual({ photo: true, sessions: 1, keys: 1 });
+    expect(await keptAfter(2 * HOUR_MS)).toEqual({ photo: true, sessions: 1, keys: 1 });
+    expect(await keptAfter(7 * DAY_MS)).toEqual({ photo: true, sessions: 1, keys: 0 });
+    expect(await keptAfter(44 * DAY_MS)).toEqual({ photo: true, sessions: 1, keys: 0 });
+    expect(await keptAfter(7 * DAY_MS)).toEqual({ photo: false, sessions: 0, keys: 0 });
+  });
+
   test('gives a time service the chance to put the clock right', async () => {
     machine.wrongBy = MONTH;
     machine.whileWaiting = async () => void (machine.wrongBy = 0);
@@ -154,6 +183,12 @@ describe('a start', () => {
     await member.spend(11);
     const { balance, tier, items } = await member.points();
     expect([balance, tier, items[0].createdAt]).toEqual([2_200, 'gold', new Date(machine.time).toISOString()]);
+    expect(await member.history()).toMatchObject([
+      { points: -11 },
+      { points: 2_211, isGivenBack: true, reason: expect.stringMatching(/too early/) },
+      { type: 'expire', date: '2027-01-06' },
+      { type: 'earn' },
+    ]);
     expect((await askForCode()).status).toBe(200);
     expect(await server.ctx.db.$count(nightlyRuns)).toBe(0);
     expect(await server.verify()).toEqual([]);

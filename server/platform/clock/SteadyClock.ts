@@ -28,8 +28,21 @@ export interface TimeSource {
 
 const MACHINE: TimeSource = { wall: () => Date.now(), elapsed: () => performance.now(), wait: ms => sleep(ms) };
 
-const isBackFromLeap = ({ seenAt, leaptFrom, leaptTo }: ClockRecord, time: number) =>
-  leaptFrom !== null && leaptTo !== null && +seenAt - +leaptTo < UNDOABLE_MS && time >= +leaptFrom && time < +seenAt;
+/** The gap that was believed, unless it was long enough before `at` to be trusted. */
+function openLeap({ leaptFrom, leaptTo }: ClockRecord, at: Date): { from: number; ms: number } | null {
+  return leaptFrom && leaptTo && +at - +leaptTo < UNDOABLE_MS ? { from: +leaptFrom, ms: +leaptTo - +leaptFrom } : null;
+}
+
+const isBackFromLeap = (record: ClockRecord, time: number) =>
+  time >= (openLeap(record, record.seenAt)?.from ?? Infinity) && time < +record.seenAt;
+
+const readRecord = async (db: Database): Promise<ClockRecord | undefined> => (await db.select().from(clockRecord))[0];
+
+/** How much of the time up to `now` may yet turn out not to have passed. */
+export async function unprovenMs(db: Database, now: Date): Promise<number> {
+  const record = await readRecord(db);
+  return (record && openLeap(record, now)?.ms) ?? 0;
+}
 
 const notBelieved = (time: number, { seenAt }: ClockRecord) =>
   new OperatorError(
@@ -71,14 +84,14 @@ export class SteadyClock {
 
   /** Before anything is dated. Refuses a time that the last one recorded makes unlikely. */
   async start(settlingMs: number): Promise<void> {
-    const record = await this.read();
+    const record = await readRecord(this.db);
     const time = this.source.wall();
     if (!record || Math.abs(time - +record.seenAt) <= RESTART_MS || isBackFromLeap(record, time)) return this.follow(record);
 
     this.requirePlausible(record);
     if (settlingMs > 0) this.log.warn({ lastUsedAt: record.seenAt }, `giving the clock ${settlingMs / 1_000} seconds to be put right`);
     await this.source.wait(settlingMs);
-    const latest = (await this.read()) ?? record;
+    const latest = (await readRecord(this.db)) ?? record;
     const isKeptElsewhere = +latest.seenAt !== +record.seenAt;
     if (isKeptElsewhere && Math.abs(this.source.wall() - +latest.seenAt) > RESTART_MS) throw notBelieved(this.source.wall(), latest);
     this.requirePlausible(latest);
@@ -87,7 +100,7 @@ export class SteadyClock {
 
   /** The operator's word that the machine's clock is right. Running servers whose clocks agree then follow. */
   async accept(): Promise<void> {
-    await this.follow(await this.read());
+    await this.follow(await readRecord(this.db));
   }
 
   /** Records the time, or decides on a jump. */
@@ -102,7 +115,7 @@ export class SteadyClock {
       this.log.error({ jumpMs, keptTime: this.now() }, "the machine's clock has jumped, and the server keeps its own time");
     }
     this.doubtedSince ??= this.source.elapsed();
-    const [record, time] = [await this.read(), this.source.wall()];
+    const [record, time] = [await readRecord(this.db), this.source.wall()];
     const hasLasted = Math.abs(jumpMs) <= DAY_MS && this.source.elapsed() - this.doubtedSince >= LASTING_MS;
     const isVouchedFor = record && Math.abs(time - +record.seenAt) <= DRIFT_MS;
     if (hasLasted || isVouchedFor || (record && isBackFromLeap(record, time))) return this.follow(record);
@@ -120,7 +133,8 @@ export class SteadyClock {
     const [from, to] = [record?.seenAt ?? this.now(), this.now()];
     if (+to - +from > RESTART_MS) {
       this.log.info({ from, to }, 'catching up with the clock');
-      return this.write({ leaptFrom: from, leaptTo: to });
+      const followsLongerLeap = ((record && openLeap(record, to)?.ms) ?? 0) > +to - +from;
+      return this.write(followsLongerLeap ? undefined : { leaptFrom: from, leaptTo: to });
     }
     if (+from - +to <= DRIFT_MS) return this.write();
     this.log.warn({ from, to }, 'the clock was put back, so what it had dated ahead is undone');
@@ -134,10 +148,6 @@ export class SteadyClock {
     await this.onRewind(this.toRewindFrom);
     this.toRewindFrom = undefined;
     await this.write({ leaptFrom: null, leaptTo: null });
-  }
-
-  private async read(): Promise<ClockRecord | undefined> {
-    return (await this.db.select().from(clockRecord))[0];
   }
 
   private async write(leap?: Pick<ClockRecord, 'leaptFrom' | 'leaptTo'>): Promise<void> {

@@ -4,8 +4,8 @@ const FAILURES_IN_A_ROW = 3;
 /** Or a node that gets no requests while it is unhealthy would stay so. */
 const FAILING_FOR_MS = 15 * MINUTE_MS;
 
-/** A mail server that knows no such mailbox is working. */
-const isUnknownMailbox = (error: unknown) => /^55\d[ -]5\.1\.[13]\b/.test((error as { response?: string }).response ?? '');
+/** A mail server that knows no such mailbox or domain is working. */
+const isUnknownMailbox = (error: unknown) => /^[45]5\d[ -][45]\.1\.([123]|10)\b/.test((error as { response?: string }).response ?? '');
 
 /** How one channel's sending has gone in this process. */
 export class SendRecord {
@@ -32,4 +32,3 @@ export class SendRecord {
     this.inARow = 0;
   }
 }
-

@@ -26,12 +26,16 @@ export interface Feature {
   sweep?(ctx: Context): Promise<void>;
   /** Runs once a day, after midnight in the programme's zone, and at start when that was missed. */
   nightly?(ctx: Context, all: Feature[]): Promise<void>;
+  /** Ends each night, by deleting what is too old to keep. No rewind brings that back, so its `ctx.now()` leaves out a gap that is still in doubt. */
+  prune?(ctx: Context, all: Feature[]): Promise<void>;
   /** Runs when the clock has been put back from `believed`, to undo what was done for a time that has not come after all. */
   rewind?(ctx: Context, believed: Date): Promise<void>;
   /** The rule for the images whose key starts with this kind and a hyphen. A kind without a rule is shown to nobody. */
   media?: Record<string, (ctx: Context, key: string, caller: Caller | null) => Promise<MediaAudience>>;
   /** The keys of the artwork that its records name. Other artwork is removed in time. */
   artwork?(db: Database): Promise<(string | null)[]>;
+  /** The keys of the claims' photos that it still needs, however old they are. */
+  heldPhotos?(ctx: Context): Promise<(string | null)[]>;
   /** Erases a member's personal data, and returns the keys of the images to remove. */
   erase?(tx: Database, memberId: string): Promise<string[]>;
   /** Its figures for `/metrics`. */

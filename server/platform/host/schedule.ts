@@ -1,4 +1,6 @@
 import { gt } from 'drizzle-orm';
+import { addMs } from '../../../domain/common/time';
+import { unprovenMs } from '../clock/SteadyClock';
 import { type Context, todayOf } from '../context/Context';
 import type { JobKind } from '../context/JobQueue';
 import { every } from '../every';
@@ -9,12 +11,18 @@ import { nightlyRuns } from './tables';
 
 const SWEEP_INTERVAL_MS = 2_000;
 
-const runHook = (hook: 'start' | 'sweep' | 'nightly') => (ctx: Context, features: Feature[]) =>
+const runHook = (hook: 'start' | 'sweep' | 'nightly' | 'prune') => (ctx: Context, features: Feature[]) =>
   tryEach(features, async feature => feature[hook]?.(ctx, features));
 
 export const runStarts = runHook('start');
 export const runSweeps = runHook('sweep');
-export const runNightly = runHook('nightly');
+
+async function runPrunes(ctx: Context, features: Feature[]): Promise<void> {
+  const doubtMs = await unprovenMs(ctx.db, ctx.now());
+  await runHook('prune')({ ...ctx, now: () => addMs(ctx.now(), -doubtMs) }, features);
+}
+
+export const runNightly = (ctx: Context, features: Feature[]) => tryEach([runHook('nightly'), runPrunes], step => step(ctx, features));
 
 const NIGHTLY: JobKind<object> = { name: 'nightly', timeoutSeconds: 3_600 };
 

@@ -217,7 +217,14 @@ export const SECTIONS = {
 export const LEFT_OUT = {
   fraudChecks: ['person_links', 'receipt_fingerprints', 'receipt_transcripts', 'till_examples', 'looks', 'rate_counters'],
   staffsWork: ['audit_log', 'confirmations', 'solo_changes', 'shown_versions'],
-  secretsAndWorkUnderWay: ['one_time_codes', 'authorization_codes', 'reviewer_codes', 'idempotency_keys', 'carried_jobs', 'discarded_images'],
+  secretsAndWorkUnderWay: [
+    'one_time_codes',
+    'authorization_codes',
+    'reviewer_codes',
+    'idempotency_keys',
+    'carried_jobs',
+    'discarded_images',
+  ],
   aboutNobody: [
     'malls',
     'floor_plans',
@@ -230,6 +237,7 @@ export const LEFT_OUT = {
     'draws',
     'redemptions',
     'artwork',
+    'photo_lives_since',
     'policy_texts',
     'tier_thresholds',
     'report_days',
