@@ -1,6 +1,7 @@
 import { usePreferenceSync } from '../hooks/account/usePreferences';
 import { useClaimUploads } from '../hooks/claims/useClaimUploads';
 import { useLeftPhotos } from '../hooks/claims/useLeftPhotos';
+import { useLateAnswers } from '../hooks/data/useLateAnswers';
 import { useNewRelease } from '../hooks/device/useNewRelease';
 import { useOfflineMall } from '../hooks/malls/useOfflineMall';
 import { usePushes } from '../hooks/notifications/usePushes';
@@ -12,6 +13,7 @@ import { useCashierStart } from './useCashierStart';
 /** What runs whichever screen is shown. Each feature adds one hook. */
 export function BackgroundWork() {
   usePreferenceSync();
+  useLateAnswers();
   useClaimUploads();
   useLeftPhotos();
   useOfflineMall(OFFLINE_CODE);

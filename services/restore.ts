@@ -1,5 +1,6 @@
 import { secretStorage } from '../repositories/secretStorage';
 import { log } from '../utils/log';
+import { restoreOpenWrites } from './api/openWrites';
 import { restoreServerClock } from './api/serverClock';
 import { isFirstRun, restorePreferences } from './preferences';
 import { restoreSession } from './session/session';
@@ -12,7 +13,7 @@ async function load(): Promise<void> {
   } catch (error) {
     log.warn("An earlier installation's secrets could not be removed", error);
   }
-  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession()]);
+  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession(), restoreOpenWrites()]);
 }
 
 /** Loads the session and preferences, once. The app awaits it at start-up, and so must a background task. */

@@ -5,7 +5,7 @@ type Fields = Record<string, unknown>;
 
 interface Answered {
   data?: Fields;
-  error?: { code: string | null; refusal: Fields | null; isFinal: boolean };
+  error?: { code: string | null; refusal: Fields | null; isFinal: boolean; mayBeDone: boolean };
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
@@ -13,7 +13,7 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.st
 /**
  * Keeps an editor from undoing a colleague's change. Its save says what the record `was`, and when the server answers that it has
  * changed, the form takes the new values in wherever nothing was typed. The refusal names them, and the next save goes through.
- * A save that got no answer is sent again before the next one, which then changes what it made instead of making it twice.
+ * A save that may have gone through is sent again before the next one, which then changes what it made instead of making it twice.
  */
 export function useStaleGuard<Stored extends Fields, Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
@@ -48,8 +48,8 @@ export function useStaleGuard<Stored extends Fields, Values extends FieldValues,
     setKnown(was);
 
     const outcome = await write(was);
-    const { code, refusal, isFinal = true } = outcome.error ?? {};
-    unanswered.current = isFinal ? null : () => write(was);
+    const { code, refusal, mayBeDone } = outcome.error ?? {};
+    unanswered.current = mayBeDone ? () => write(was) : null;
     if (was && code === 'changed_meanwhile') takeIn({ ...was, ...(refusal?.current as Fields) }, typedOver(was));
     return outcome;
   }

@@ -68,5 +68,12 @@ export const authApi = {
     body: z.object({ code: text(128), codeVerifier: text(128), redirectUri: text(500) }),
     response: sessionSchema,
   }),
-  signOut: endpoint({ method: 'POST', path: '/auth/sign-out', access: 'member', summary: 'Revoke this token', response: doneSchema }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/sign-out',
+    access: 'member',
+    summary: 'Revoke this token',
+    isRepeatable: true,
+    response: doneSchema,
+  }),
 };

@@ -21,6 +21,8 @@ export type Route = Guard & {
   isForm?: true;
   /** It answers `Accept: text/csv` with the whole of its table. */
   hasCsv?: true;
+  /** A write that does no harm when it is repeated, and so takes no `Idempotency-Key`. */
+  isRepeatable?: true;
 };
 
 /** A route that answers with JSON, which the app can call. */

@@ -27,6 +27,7 @@ export const mediaApi = {
     summary: "Upload a tenant's logo or a promo's artwork",
     body: z.object({ kind: z.enum(['logo', 'promo']) }),
     hasImage: true,
+    isRepeatable: true,
     response: z.object({ key: z.string() }),
   }),
 };

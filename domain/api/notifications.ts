@@ -18,6 +18,7 @@ export const notificationsApi = {
     access: 'member',
     summary: 'Mark one notification as read',
     params: uuidParams,
+    isRepeatable: true,
     response: notificationSchema,
   }),
   readAll: endpoint({
@@ -25,6 +26,7 @@ export const notificationsApi = {
     path: '/me/notifications/read',
     access: 'member',
     summary: 'Mark all as read',
+    isRepeatable: true,
     response: doneSchema,
   }),
   addPushToken: endpoint({
@@ -33,6 +35,7 @@ export const notificationsApi = {
     access: 'member',
     summary: "Record this device's push token",
     body: z.object({ token: text(300) }),
+    isRepeatable: true,
     response: doneSchema,
   }),
   sendNews: endpoint({

@@ -36,6 +36,7 @@ export const promosApi = {
     access: 'member',
     summary: 'Count the member, once, among those who opened this promo',
     params: idParams,
+    isRepeatable: true,
     response: doneSchema,
   }),
   collect: endpoint({
@@ -76,6 +77,7 @@ export const staffPromosApi = {
     needs: 'promos.edit',
     summary: "The size of a promo's audience, and what it would have given on the last 30 days of claims. It changes nothing",
     body: estimateInputSchema,
+    isRepeatable: true,
     response: estimateSchema,
   }),
   get: endpoint({ ...onePromo, method: 'GET', path: '/staff/promos/:id', summary: 'A promo, for editing' }),

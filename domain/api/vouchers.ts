@@ -44,6 +44,7 @@ export const vouchersApi = {
     needs: 'vouchers.use',
     summary: 'Answer as using the voucher would, and change nothing',
     body: redemptionSchema,
+    isRepeatable: true,
     response: voucherSchema,
   }),
   undo: endpoint({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, text } from '../api/schemas';
+import { dateSchema, idSchema, instantSchema, STALE_GUARD, text } from '../api/schemas';
 import { CATEGORIES, categorySchema } from '../common/category';
 import { LANGUAGES } from '../common/language';
 import { TIERS } from '../points/tiers';
@@ -46,9 +46,11 @@ export const profileSchema = z.object({
   interests: z.array(categorySchema).max(CATEGORIES.length),
 });
 
+export const profileOf = ({ name, birthDate, interests }: z.infer<typeof profileSchema>) => ({ name, birthDate, interests });
+
 /** All that members may set about themselves. Any other field is ignored. */
 export const memberChangesSchema = profileSchema
-  .extend({ notifPrefs: notifPrefsSchema.partial(), language: z.enum(LANGUAGES), mallId: idSchema.nullable() })
+  .extend({ notifPrefs: notifPrefsSchema.partial(), language: z.enum(LANGUAGES), mallId: idSchema.nullable(), ...STALE_GUARD })
   .partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
 

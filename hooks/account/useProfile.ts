@@ -2,7 +2,7 @@ import { profileApi } from '../../domain/api/profile';
 import { staleAfter } from '../../services/cache/changes';
 import { forgetClaimsOf } from '../../services/claims/startClaims';
 import { registerDevice } from '../../services/push/feed';
-import { endSession } from '../../services/session/session';
+import { endSession, session } from '../../services/session/session';
 import { log } from '../../utils/log';
 import { useAction } from '../data/useAction';
 import { useResource } from '../data/useResource';
@@ -19,5 +19,17 @@ export const useConfirmContact = () =>
 export const useDataDownload = (name: string) => useSaveDownload(profileApi.download, {}, `${name}.zip`);
 
 export const useDeletionLosses = () => useResource(profileApi.deletionLosses, {}, { isStored: false });
-export const useRequestDeletion = () =>
-  useAction(profileApi.requestDeletion, { onSuccess: member => void Promise.all([endSession(), forgetClaimsOf(member.id)]) });
+export const forgetAccount = (memberId: string) => void Promise.all([endSession(), forgetClaimsOf(memberId)]);
+
+/** `run` says whether the account is gone. Its result can't be fetched after a lost answer, since the token goes with it. */
+export function useRequestDeletion() {
+  const { run, isPending, error } = useAction(profileApi.requestDeletion);
+  async function request(): Promise<boolean> {
+    const { memberId } = session.getState();
+    const outcome = await run({});
+    const isGone = outcome.ok || outcome.error.kind === 'done';
+    if (isGone && memberId) forgetAccount(memberId);
+    return isGone;
+  }
+  return { run: request, isPending, error };
+}

@@ -22,12 +22,11 @@ export function useReceipt(id: string) {
 export const useLatestReceipts = (isWanted: boolean) =>
   usePagedResource(receiptsApi.list, isWanted ? { query: { limit: MAX_PAGE_SIZE } } : null, { isStored: false });
 
-export const useTakeUp = () => useAction(receiptsApi.takeUp, { isIdempotent: true, invalidates: staleAfter('claims') });
+export const useTakeUp = () => useAction(receiptsApi.takeUp, { invalidates: staleAfter('claims') });
 
 /** A failure may mean that staff have decided meanwhile, or that only the answer was lost, so the claim is fetched again. */
 export const usePutRight = <Kind extends 'correct' | 'withdraw'>(kind: Kind) =>
   useAction(receiptsApi[kind], {
-    isIdempotent: true,
     invalidates: [receiptsApi.get, ...staleAfter('claims')],
     onSuccess: receipt => void followReceipt(receipt as Receipt),
   });

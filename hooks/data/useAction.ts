@@ -1,8 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
 import { type ApiError, asApiError } from '../../services/api/ApiError';
-import { callApi, type CallOptions } from '../../services/api/callApi';
-import { callOnce } from '../../services/api/callOnce';
+import { callOnce, type LastTry, type WriteOptions } from '../../services/api/callOnce';
 import { invalidate } from '../../services/cache/resources';
 
 export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error: ApiError };
@@ -10,22 +9,24 @@ export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: 
 interface ActionOptions<E extends Endpoint> {
   /** Fetched again afterwards, also after a failure: a refusal often means that the screen was out of date. */
   invalidates?: Endpoint[];
-  /** Sends an Idempotency-Key, so that a retry after a lost reply does not repeat the write. */
-  isIdempotent?: boolean;
   onSuccess?: (data: EndpointResponse<E>, input: EndpointInput<E>) => void;
 }
 
-/** A write. `run` never rejects, and a double tap shares the first tap's request. */
-export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], isIdempotent, onSuccess }: ActionOptions<E> = {}) {
+/**
+ * A write. `run` never rejects, and a double tap shares the first tap's request. After an outcome that stayed unknown, the same
+ * input is a retry for as long as the hook is mounted, so it belongs in the sheet or form that shows its error.
+ */
+export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], onSuccess }: ActionOptions<E> = {}) {
   type Result = Outcome<EndpointResponse<E>>;
   const running = useRef(new Map<string, Promise<Result>>()).current;
+  const lastTry = useRef<LastTry>({}).current;
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
 
-  async function perform(id: string, input: EndpointInput<E>, options?: CallOptions): Promise<Result> {
+  async function perform(id: string, input: EndpointInput<E>, options?: WriteOptions): Promise<Result> {
     setIsPending(true);
     setError(null);
-    const outcome = await (isIdempotent ? callOnce : callApi)(endpoint, input, options).then(
+    const outcome = await callOnce(endpoint, input, options, lastTry).then(
       (data): Result => ({ ok: true, data }),
       (failure): Result => ({ ok: false, error: asApiError(failure) })
     );
@@ -37,7 +38,7 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], i
     return outcome;
   }
 
-  function run(input: EndpointInput<E>, options?: CallOptions): Promise<Result> {
+  function run(input: EndpointInput<E>, options?: WriteOptions): Promise<Result> {
     const id = JSON.stringify(input);
     const outcome = running.get(id) ?? perform(id, input, options);
     running.set(id, outcome);

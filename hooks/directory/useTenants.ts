@@ -20,5 +20,5 @@ export function useTenant(id: string) {
 }
 
 export const useStaffTenants = (mallId?: string) => usePagedResource(staffTenantsApi.list, mallId ? { query: { mallId } } : null);
-export const useCreateTenant = () => useAction(staffTenantsApi.create, { isIdempotent: true, invalidates });
+export const useCreateTenant = () => useAction(staffTenantsApi.create, { invalidates });
 export const useUpdateTenant = () => useAction(staffTenantsApi.update, { invalidates });

@@ -12,7 +12,7 @@ export const useEvent = (id: string) => withListedCopy(useResource(eventsApi.get
 export function useEventWrites() {
   const invalidates = staleAfter('events');
   return {
-    create: useAction(staffEventsApi.create, { invalidates, isIdempotent: true }).run,
+    create: useAction(staffEventsApi.create, { invalidates }).run,
     update: useAction(staffEventsApi.update, { invalidates }).run,
     archive: useAction(staffEventsApi.archive, { invalidates }).run,
   };

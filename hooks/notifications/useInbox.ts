@@ -18,7 +18,7 @@ const DETAILS = {
 
 export const useInbox = () => usePagedResource(notificationsApi.inbox, INBOX_INPUT);
 export const useReadWholeInbox = () => useAction(notificationsApi.readAll, { invalidates });
-export const useSendNews = () => useAction(notificationsApi.sendNews, { isIdempotent: true });
+export const useSendNews = () => useAction(notificationsApi.sendNews);
 
 /** Marks a notification as read and goes to what it is about. News is read in the inbox itself. */
 export function useOpenNotification(): (push: Push) => void {

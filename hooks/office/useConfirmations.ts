@@ -7,4 +7,4 @@ import { usePagedResource } from '../data/useResource';
 export const useConfirmations = () => usePagedResource(confirmationsApi.list, { query: { limit: MAX_PAGE_SIZE } }, { isStored: false });
 
 export const useConfirmationDecision = (decision: 'confirm' | 'decline') =>
-  useAction(confirmationsApi[decision], { isIdempotent: true, invalidates: staleAfter('confirmations', 'memberLedgers', 'reviews') });
+  useAction(confirmationsApi[decision], { invalidates: staleAfter('confirmations', 'memberLedgers', 'reviews') });

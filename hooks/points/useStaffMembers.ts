@@ -18,8 +18,7 @@ export const useStaffMember = (id: string) => useResource(pointsApi.member, { pa
 export const useMemberHistory = (id: string, filter: HistoryFilter) =>
   usePagedResource(pointsApi.memberHistory, { params: { id }, query: { ...filter, limit: HISTORY_PAGE } });
 
-export const useAdjustPoints = () =>
-  useAction(pointsApi.adjust, { isIdempotent: true, invalidates: staleAfter('memberLedgers', 'confirmations') });
+export const useAdjustPoints = () => useAction(pointsApi.adjust, { invalidates: staleAfter('memberLedgers', 'confirmations') });
 
 export const useMemberChange = <Kind extends keyof typeof memberDeskApi>(kind: Kind) =>
   useAction(memberDeskApi[kind], { invalidates: staleAfter('memberLedgers', 'confirmations') });

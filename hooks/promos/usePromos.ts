@@ -28,7 +28,6 @@ export const useProspects = () => useResource(promosApi.prospects, {});
 
 export const useCollect = () =>
   useAction(promosApi.collect, {
-    isIdempotent: true,
     invalidates: staleAfter('vouchers'),
     onSuccess: voucher => setResource(vouchersApi.get, { params: { id: voucher.id } }, voucher),
   });

@@ -22,7 +22,7 @@ export function useEstimate(promo: EstimateInput) {
   return useResource(staffPromosApi.estimate, { body }, { freshForMs: MINUTE_MS });
 }
 
-export const useCreatePromo = () => useAction(staffPromosApi.create, { ...promoWrite, isIdempotent: true });
+export const useCreatePromo = () => useAction(staffPromosApi.create, promoWrite);
 export const useUpdatePromo = () => useAction(staffPromosApi.update, promoWrite);
 export const useEndPromo = () => useAction(staffPromosApi.end, promoWrite);
 export const useArchivePromo = () => useAction(staffPromosApi.archive, { invalidates });

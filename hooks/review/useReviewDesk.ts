@@ -30,4 +30,4 @@ export function useClaimCase(id: string, nextId?: string) {
 }
 
 export const useDecision = <Kind extends 'approve' | 'reject' | 'reverse' | 'confirm'>(kind: Kind) =>
-  useAction(reviewApi[kind], { isIdempotent: true, invalidates: staleAfter('reviews', 'memberLedgers', 'confirmations', 'tills') });
+  useAction(reviewApi[kind], { invalidates: staleAfter('reviews', 'memberLedgers', 'confirmations', 'tills') });

@@ -7,12 +7,12 @@ export const useRewards = (mallId: string) => usePagedResource(rewardsApi.list, 
 export const useDrawEntries = () => usePagedResource(rewardsApi.entries, { query: {} });
 
 export const useRedeemReward = () =>
-  useAction(rewardsApi.redeem, { isIdempotent: true, invalidates: staleAfter('points', 'rewards', 'vouchers', 'drawEntries') });
+  useAction(rewardsApi.redeem, { invalidates: staleAfter('points', 'rewards', 'vouchers', 'drawEntries') });
 
 export const useStaffRewards = () => usePagedResource(staffRewardsApi.list, {});
 
 export function useRewardWrites() {
-  const write = { isIdempotent: true, invalidates: staleAfter('rewards', 'voucherTemplates') };
+  const write = { invalidates: staleAfter('rewards', 'voucherTemplates') };
   return {
     create: useAction(staffRewardsApi.create, write).run,
     update: useAction(staffRewardsApi.update, write).run,

@@ -9,10 +9,10 @@ const invalidates = staleAfter('tickets');
 
 export const useTickets = () => usePagedResource(supportApi.mine, { query: {} });
 export const useTicket = (id: string) => useResource(supportApi.get, { params: { id } }, { pollMs: POLL_MS });
-export const useOpenTicket = () => useAction(supportApi.create, { isIdempotent: true, invalidates });
-export const useReply = () => useAction(supportApi.reply, { isIdempotent: true, invalidates });
+export const useOpenTicket = () => useAction(supportApi.create, { invalidates });
+export const useReply = () => useAction(supportApi.reply, { invalidates });
 
 export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });
 export const useStaffTicket = (id: string) => useResource(supportApi.getAsStaff, { params: { id } }, { pollMs: POLL_MS });
-export const useAnswer = () => useAction(supportApi.answer, { isIdempotent: true, invalidates });
+export const useAnswer = () => useAction(supportApi.answer, { invalidates });
 export const useCloseTicket = () => useAction(supportApi.close, { invalidates });

@@ -10,7 +10,7 @@ import { usePagedResource, useResource } from '../data/useResource';
 const WHILE_READING_MS = 1_000;
 const MISFITS: ReviewReason[] = ['tenant_mismatch', 'unknown_till', 'till_rows_missing'];
 
-const write = { isIdempotent: true, invalidates: staleAfter('tills') };
+const write = { invalidates: staleAfter('tills') };
 
 /** There are none for staff who don't review that mall's claims. */
 export function useTillStandings(mallId: string | undefined) {

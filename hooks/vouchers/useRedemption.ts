@@ -9,13 +9,13 @@ import { type Outcome, useAction } from '../data/useAction';
 interface Scanned {
   code: string;
   /** One for each scan, so that a retry is the same use, and a use after an undo is a new one. */
-  idempotencyKey: string;
+  occasion: string;
   step: 'check' | 'use';
 }
 
 const invalidates = staleAfter('voucherCounts');
 
-export const useUndoUse = () => useAction(vouchersApi.undo, { isIdempotent: true, invalidates });
+export const useUndoUse = () => useAction(vouchersApi.undo, { invalidates });
 
 /** One voucher at a time: it is checked, then used, and nothing more is scanned until its result has been dismissed. */
 export function useRedemption(tenantId: string) {
@@ -25,12 +25,12 @@ export function useRedemption(tenantId: string) {
   const isBusy = useRef(false);
 
   async function send(scanned: Scanned) {
-    const { code, step, idempotencyKey } = scanned;
+    const { code, step, occasion } = scanned;
     isBusy.current = true;
-    setResult({ ...(await actions[step].run({ body: { code, tenantId } }, { idempotencyKey })), scanned });
+    setResult({ ...(await actions[step].run({ body: { code, tenantId } }, { occasion })), scanned });
   }
 
-  const check = (code: string) => send({ code, idempotencyKey: randomUUID(), step: 'check' });
+  const check = (code: string) => send({ code, occasion: randomUUID(), step: 'check' });
 
   /** Uses a voucher that passed its check, or repeats the step that got no answer. */
   const proceed = () => void (result && send(result.ok ? { ...result.scanned, step: 'use' } : result.scanned));

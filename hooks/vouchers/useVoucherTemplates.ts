@@ -6,5 +6,5 @@ import { usePagedResource } from '../data/useResource';
 const invalidates = staleAfter('voucherTemplates');
 
 export const useVoucherTemplates = () => usePagedResource(vouchersApi.templates, {});
-export const useCreateTemplate = () => useAction(vouchersApi.createTemplate, { invalidates, isIdempotent: true });
+export const useCreateTemplate = () => useAction(vouchersApi.createTemplate, { invalidates });
 export const useUpdateTemplate = () => useAction(vouchersApi.updateTemplate, { invalidates });

@@ -18,6 +18,7 @@ const en = {
   bad_request: 'the request could not be read',
   body_too_large: (kilobytes: number) => `the request is over ${kilobytes} kB`,
   idempotency_key_reused: 'this Idempotency-Key was already used for a different request',
+  dropped: 'this did not arrive in time, so nothing was done',
   changed_meanwhile: (fields: string[], contested: string[]) =>
     `someone else has just changed the ${labelsOf('en', fields)}. What you typed is kept, so check it and save again` +
     (contested.length > 0 ? `, which replaces their ${labelsOf('en', contested)}` : ''),
@@ -142,6 +143,7 @@ const id: typeof en = {
   bad_request: 'permintaan tidak dapat dibaca',
   body_too_large: kilobytes => `permintaan melebihi ${kilobytes} kB`,
   idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain',
+  dropped: 'permintaan ini terlambat sampai, jadi tidak diproses',
   changed_meanwhile: (fields, contested) =>
     `orang lain baru saja mengubah ${labelsOf('id', fields)}. Isian Anda tetap ada, periksa lalu simpan lagi` +
     (contested.length > 0 ? `, dan itu akan mengganti perubahannya pada ${labelsOf('id', contested)}` : ''),

@@ -16,7 +16,7 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
   const deletion = useRequestDeletion();
 
   async function confirm() {
-    if (!(await deletion.run({})).ok) return;
+    if (!(await deletion.run())) return;
     toast({ message: t('profile.deletion.done') });
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
+import { useStaleGuard } from '../../components/form/useStaleGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../contexts/ToastContext';
-import { profileSchema } from '../../domain/members/member';
+import { profileOf, profileSchema } from '../../domain/members/member';
 import { useUpdateMember } from '../../hooks/account/useMember';
 import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,8 +18,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { member } = useSession();
   const update = useUpdateMember();
   const form = useZodForm(profileSchema, { name: member?.name, birthDate: member?.birthDate, interests: member?.interests });
-  const save = form.handleSubmit(async body => {
-    if (!(await update.run({ body })).ok) return;
+  const { guard } = useStaleGuard(form, member && profileOf(member), profileOf);
+  const save = form.handleSubmit(async profile => {
+    if (!(await guard(was => update.run({ body: { ...profile, was } }))).ok) return;
     toast({ message: t('common.saved'), tone: 'success' });
     navigation.goBack();
   });

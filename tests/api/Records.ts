@@ -159,7 +159,7 @@ export class Records {
     [/receipts\/.*\/reverse/, async () => pointsDesk(this.server.ctx, this.owner.id).earn(100, await this.receiptFields())],
     [/receipts\/.*\/confirm/, () => this.unseenClaim()],
     [/receipts\/.*\/take-up/, () => this.refusedClaim()],
-    [/uploads\//, () => this.uploadKey()],
+    [/uploads\/|writes\//, () => this.uploadKey()],
     [/receipts\//, async () => (await this.claim()).id],
     [/media\//, async () => (await this.claim()).imageKey],
     [

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { type Permission, PERMISSIONS, STAFF_ROLES, type StaffRole } from '../../domain/members/permissions';
 import { type Operation, operationsOf } from '../support/openApi';
 import { ACCESS_TABLE, type CallerKind, CALLERS, HELD_BY, type Rule } from './accessTable';
@@ -183,5 +184,26 @@ test("a record can't be pulled into the caller's mall by naming that mall in the
   for (const operation of changes) {
     const call = { ...(await records.validCall(operation)), body: { mallId: WITA_MALL, mallIds: [WITA_MALL] } };
     expect([operation.name, (await records.send(elsewhere, operation, call)).status]).toEqual([operation.name, 403]);
+  }
+});
+
+test('every write is done once under its Idempotency-Key, unless it says that a repeat is harmless', async () => {
+  const writes = operations.filter(({ method, access, isRepeatable }) => method !== 'GET' && access !== 'public' && !isRepeatable);
+  expect(writes.length).toBeGreaterThan(40);
+  for (const operation of writes) {
+    const { name } = operation;
+    const caller = await records.rightfulCaller(operation);
+    if (name.endsWith('/redeem')) await pointsDesk(server.ctx, caller.id).adjust(1);
+    const key = randomUUID();
+    const call = { ...(await records.validCall(operation, caller)), headers: { 'idempotency-key': key } };
+    const { status, body } = await records.send(caller, operation, call);
+    if (name === 'POST /me/deletion') {
+      expect(await caller.post(`/me/writes/${key}/settle`)).toMatchObject({ status: 401, body: { code: 'sign_in_required' } });
+      continue;
+    }
+    await takeChangedRows();
+    const repeat = await records.send(caller, operation, call);
+    const fate = (await caller.post(`/me/writes/${key}/settle`)).body;
+    expect([name, fate, repeat.status, repeat.body, await takeChangedRows()]).toEqual([name, { outcome: 'done' }, status, body, []]);
   }
 });

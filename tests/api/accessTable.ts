@@ -111,6 +111,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'POST /me/notifications/{id}/read': OWNER,
   'POST /me/notifications/read': ANY_MEMBER,
   'POST /me/push-token': ANY_MEMBER,
+  'POST /me/writes/{key}/settle': ANY_MEMBER,
   'POST /staff/news': staffOfItsMall('news.send'),
 
   'GET /events': ANYONE,

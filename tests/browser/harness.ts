@@ -150,6 +150,17 @@ export async function expectText(page: Page, text: string | RegExp): Promise<voi
 export const tap = (page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') =>
   page.getByRole(role, { name }).filter({ visible: true }).first().click();
 
+/** The next such request reaches the server, and its answer never comes back. */
+export const loseNextAnswer = (page: Page, url: string | RegExp) =>
+  page.route(url, route => route.fetch().then(() => route.abort()), { times: 1 });
+
+/** As `loseNextAnswer`, and the app can't ask what became of it until the returned function is called. */
+export async function loseTouchAfter(page: Page, url: string | RegExp): Promise<() => Promise<void>> {
+  await loseNextAnswer(page, url);
+  await page.route('**/settle', route => route.abort());
+  return () => page.unroute('**/settle');
+}
+
 /** Saves a picture to look at, in tests/browser/output. */
 export async function screenshot(page: Page, name: string): Promise<string> {
   mkdirSync(OUTPUT, { recursive: true });

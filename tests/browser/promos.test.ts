@@ -9,7 +9,7 @@ import { publishOffer } from '../support/offers';
 import { scratchFolder, until } from '../support/program';
 import { decisionOn } from '../support/sampleClaim';
 import { freshReceipt, pickFromGallery } from './claiming';
-import { DEMO_MALL, DESKTOP, expectText, setUpSite, shownText, tap } from './harness';
+import { DEMO_MALL, DESKTOP, expectText, loseTouchAfter, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
 const folder = scratchFolder();
@@ -240,9 +240,10 @@ test('a save whose answer was lost makes one promo, and a stop or a cap by a col
   await tap(desk, 'Publish');
   await expectText(desk, 'Fill this in');
   await desk.getByLabel('Days without a receipt').fill('900');
-  await desk.route('**/staff/promos', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const reconnect = await loseTouchAfter(desk, '**/staff/promos');
   await tap(desk, 'Publish');
-  await expectText(desk, 'connection');
+  await expectText(desk, 'may have gone through');
+  await reconnect();
   await desk.getByLabel('Title', { exact: true }).fill('Lost answer');
   await tap(desk, 'Publish');
   await expectText(desk, 'Lost answer');

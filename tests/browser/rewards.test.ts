@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { HttpMember } from '../support/httpClient';
-import { DEMO_MALL, expectText, setUpSite, shownText, tap } from './harness';
+import { DEMO_MALL, expectText, loseTouchAfter, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
 let staff: HttpMember;
@@ -63,9 +63,11 @@ test('a draw entry needs a connection, and is bought once though its first reply
   await expectText(page, 'needs connection');
   await page.context().setOffline(false);
 
-  await page.route('**/redeem*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const reconnect = await loseTouchAfter(page, '**/redeem*');
   await tap(page, 'Redeem for 50 points');
-  await expectText(page, /^0 points$/);
+  await expectText(page, 'may have gone through');
+  await reconnect();
+  await expectText(page, /Your redemption .* went through/);
   await tap(page, 'Redeem for 50 points');
   await expectText(page, 'Your entry number is 000001');
   await page.getByRole('dialog').getByRole('button', { name: 'My draw entries' }).click();
@@ -84,9 +86,10 @@ test('staff add a reward, restock it while one is redeemed and the answer is los
 
   await (await memberWith(40)).post(`/rewards/${(await rewardNamed('Picnic mat'))?.id}/redeem`);
   await page.getByLabel('Stock').fill('15');
-  await page.route('**/staff/rewards/*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const reconnect = await loseTouchAfter(page, '**/staff/rewards/*');
   await tap(page, 'Save');
-  await expectText(page, 'connection');
+  await expectText(page, 'may have gone through');
+  await reconnect();
   await page.getByLabel('Description').fill('For two');
   await tap(page, 'Save');
   await tap(page, /Picnic mat\s*14 left/);

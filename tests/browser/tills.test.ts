@@ -7,7 +7,7 @@ import type { HttpMember } from '../support/httpClient';
 import { until } from '../support/program';
 import { decisionOn } from '../support/sampleClaim';
 import { pickFromGallery } from './claiming';
-import { expectText, setUpSite, tap } from './harness';
+import { expectText, loseNextAnswer, setUpSite, tap } from './harness';
 
 const site = setUpSite();
 let staff: HttpMember;
@@ -75,9 +75,7 @@ test('staff photograph a specimen, though its answer is lost, and then forget it
   await tap(page, 'Photograph a specimen');
   await expectPrefilled(page, await receiptFrom(TILLS.second));
 
-  await page.route('**/specimens', route => route.fetch().then(() => route.abort()), { times: 1 });
-  await tap(page, 'Add specimen');
-  await expectText(page, 'This needs a connection.');
+  await loseNextAnswer(page, '**/specimens');
   await tap(page, 'Add specimen');
   await expectText(page, '2 more receipts from this till make it known.');
   const [{ imageKey }] = (await staff.get('/staff/tenants/batik-larasvati/tills')).body.tills;

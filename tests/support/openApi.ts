@@ -20,6 +20,7 @@ export interface JsonSchema {
 interface DocumentedOperation {
   'x-access'?: Access;
   'x-permission'?: Permission;
+  'x-repeatable'?: true;
   parameters?: { name: string; in: string; required?: boolean; schema: JsonSchema }[];
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
@@ -28,7 +29,7 @@ export type Fields = Record<string, unknown>;
 
 export function operationsOf({ paths }: { paths: Record<string, Record<string, DocumentedOperation>> }) {
   return Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, { 'x-access': access, 'x-permission': permission, parameters = [], requestBody }]) => {
+    Object.entries(methods).map(([method, { 'x-access': access, 'x-permission': permission, parameters = [], requestBody, ...rest }]) => {
       const [contentType, content] = Object.entries(requestBody?.content ?? {})[0] ?? [];
       const inQuery = parameters.filter(parameter => parameter.in === 'query');
       const query: JsonSchema = {
@@ -42,6 +43,7 @@ export function operationsOf({ paths }: { paths: Record<string, Record<string, D
         path,
         access,
         permission,
+        isRepeatable: 'x-repeatable' in rest,
         query,
         body: content?.schema,
         isMultipart: contentType === 'multipart/form-data',

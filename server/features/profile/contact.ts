@@ -34,13 +34,16 @@ export async function setContact(
   await noteUse(tx, memberId, ctx.now());
 }
 
-/** Whether an address is taken is told only to someone who has proved that it is theirs. */
-export async function confirmContact(ctx: Context, caller: Caller, code: { requestId: string; code: string }): Promise<void> {
+/** Uses the code up, and gives the address that it was sent to. */
+export async function proveContact(ctx: Context, caller: Caller, code: { requestId: string; code: string }): Promise<Contact> {
   await refuseReviewer(ctx.db, caller);
   const { contact, useUp } = await checkCode(ctx, code, caller.id);
   await useUp();
-  await ctx.db.transaction(async tx => {
-    await setContact(tx, ctx, caller.id, contact);
-    await endAllSessions(tx, caller.id, caller);
-  });
+  return contact;
+}
+
+/** Whether an address is taken is told only to someone who has proved that it is theirs. */
+export async function adoptContact(tx: Database, ctx: Context, caller: Caller, proved: Contact): Promise<void> {
+  await setContact(tx, ctx, caller.id, proved);
+  await endAllSessions(tx, caller.id, caller);
 }

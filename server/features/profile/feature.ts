@@ -9,7 +9,7 @@ import { standingOf } from '../points/standing';
 import { countOpenEntries } from '../rewards/entries';
 import { countActiveVouchers } from '../vouchers/wallet';
 import { correctMember } from './atTheDesk';
-import { confirmContact } from './contact';
+import { adoptContact, proveContact } from './contact';
 import { eraseRequested, requestDeletion } from './deletion';
 import { addDeletionPage } from './deletionPage';
 import { downloadOf } from './download/download';
@@ -18,17 +18,27 @@ import { changeMember, memberProfile } from './me';
 export const profileFeature: Feature = {
   routes(router, ctx) {
     router.handle(membersApi.me, ({ caller }) => memberProfile(ctx, caller));
-    router.handle(membersApi.update, async ({ caller, body }) => {
-      await changeMember(ctx, caller.id, body);
-      return memberProfile(ctx, caller);
-    });
-    router.handle(profileApi.requestContactCode, ({ caller, body, ip, language }) =>
-      sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id })
+    router.handle(membersApi.update, ({ caller, body, transact }) =>
+      transact(async db => {
+        await changeMember({ ...ctx, db }, caller.id, body);
+        return memberProfile({ ...ctx, db }, caller);
+      })
     );
-    router.handle(profileApi.confirmContact, async ({ caller, body }) => {
-      await confirmContact(ctx, caller, body);
-      return memberProfile(ctx, caller);
-    });
+    router.handle(profileApi.requestContactCode, ({ caller, body, ip, language, transactAfter }) =>
+      transactAfter(
+        () => sendCode(ctx, { contact: contactFrom(body), ip, language, memberId: caller.id }),
+        async (_tx, request) => request
+      )
+    );
+    router.handle(profileApi.confirmContact, ({ caller, body, transactAfter }) =>
+      transactAfter(
+        () => proveContact(ctx, caller, body),
+        async (db, contact) => {
+          await adoptContact(db, ctx, caller, contact);
+          return memberProfile({ ...ctx, db }, caller);
+        }
+      )
+    );
     router.handle(memberDeskApi.correct, ({ caller, params, body, transact }) =>
       transact(tx => correctMember(tx, ctx, caller, params.id, body).then(done))
     );
@@ -39,10 +49,12 @@ export const profileFeature: Feature = {
       vouchers: await countActiveVouchers(ctx.db, ctx, caller.id),
       drawEntries: await countOpenEntries(ctx, caller.id),
     }));
-    router.handle(profileApi.requestDeletion, async ({ caller }) => {
-      await ctx.db.transaction(tx => requestDeletion(tx, ctx, caller.id));
-      return memberProfile(ctx, { id: caller.id, grants: [] });
-    });
+    router.handle(profileApi.requestDeletion, ({ caller, transact }) =>
+      transact(async db => {
+        await requestDeletion(db, ctx, caller.id);
+        return memberProfile({ ...ctx, db }, { id: caller.id, grants: [] });
+      })
+    );
   },
   nightly: eraseRequested,
 };

@@ -1,10 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
-import type { MemberChanges } from '../../../domain/members/member';
+import { type MemberChanges, profileOf, profileSchema } from '../../../domain/members/member';
 import type { Caller } from '../../platform/access/Caller';
 import { type Context, todayOf } from '../../platform/context/Context';
 import { single } from '../../platform/database/Database';
 import { invalidField } from '../../platform/refusals/Refusal';
+import { refuseIfStale } from '../../platform/refusals/stale';
 import { requireMall } from '../malls/queries';
+import { lockMember } from '../members/members';
 import { suspensionOf } from '../members/suspension';
 import { members } from '../members/tables';
 import { standingOf } from '../points/standing';
@@ -17,7 +19,9 @@ export async function memberProfile(ctx: Context, { id: memberId, grants }: Pick
   return { ...member, ...standing, pointsBalance, role, grants, staffMallIds, suspension: await suspensionOf(ctx.db, memberId) };
 }
 
-export async function changeMember(ctx: Context, memberId: string, { notifPrefs = {}, ...fields }: MemberChanges): Promise<void> {
+export async function changeMember(ctx: Context, memberId: string, changes: MemberChanges): Promise<void> {
+  const { notifPrefs = {}, was, ...fields } = changes;
+  if (was) refuseIfStale(profileOf(await lockMember(ctx.db, memberId)), profileSchema.keyof().options, changes);
   if (fields.mallId) await requireMall(ctx.db, fields.mallId);
   if (fields.birthDate && fields.birthDate > todayOf(ctx)) throw invalidField('birthDate', 'born_in_future');
   await ctx.db

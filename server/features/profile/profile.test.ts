@@ -27,6 +27,41 @@ async function signIn(email: string): Promise<string> {
   return (await server.guest.post('/auth/otp/verify', { requestId, code })).body.memberId;
 }
 
+describe('a write whose answer was lost', () => {
+  const rename = (member: MemberClient, key: string, fields = {}) =>
+    member.patch('/me', { name: key, ...fields }, { 'idempotency-key': key });
+  const settle = async (member: MemberClient, key: string) => (await member.post(`/me/writes/${key}/settle`)).body;
+
+  test('is reported as done or refused, to its sender alone', async () => {
+    const [member, other] = [await server.addMember(), await server.addMember()];
+    await rename(member, 'good');
+    const { reason } = (await rename(member, 'bad', { birthDate: '2199-01-01' })).body;
+    expect(await settle(other, 'good')).toEqual({ outcome: 'dropped' });
+    expect(await settle(member, 'good')).toEqual({ outcome: 'done' });
+    expect(await settle(member, 'bad')).toEqual({ outcome: 'refused', reason });
+  });
+
+  test('that is reported as dropped is never carried out, however the two requests race', async () => {
+    const member = await server.addMember();
+    expect([await settle(member, 'late'), await settle(member, 'late')]).toEqual([{ outcome: 'dropped' }, { outcome: 'dropped' }]);
+    expect((await rename(member, 'late')).status).toBe(422);
+    for (const key of ['a', 'b', 'c', 'd']) {
+      const [, { outcome }] = await Promise.all([rename(member, key), settle(member, key)]);
+      expect(outcome).toBe((await member.get('/me')).body.name === key ? 'done' : 'dropped');
+    }
+  });
+});
+
+test("a member's save does not undo the desk's correction", async () => {
+  const [member, staff] = [await server.addMember({ name: 'Ani' }), await server.addStaff(WIB_MALL)];
+  const was = { name: 'Ani', birthDate: null, interests: [] };
+  await staff.patch(`/staff/members/${member.id}`, { name: 'Ani Lestari' });
+  const { body } = await member.patch('/me', { ...was, interests: ['kids'], was });
+  expect(body).toMatchObject({ code: 'changed_meanwhile', fields: ['name'], current: { name: 'Ani Lestari' } });
+  const saved = await member.patch('/me', { ...body.current, interests: ['kids'], was: body.current });
+  expect(saved.body).toMatchObject({ name: 'Ani Lestari', interests: ['kids'] });
+});
+
 describe('a new address', () => {
   const request = async (member: MemberClient, contact: object) => (await member.post('/me/contact/request', contact)).body.requestId;
 

@@ -2,7 +2,7 @@ import { done } from '../../../domain/api/schemas';
 import { systemApi } from '../../../domain/api/system';
 import { removeUnusedArtwork } from '../../platform/artwork/artwork';
 import type { Feature } from '../../platform/host/Feature';
-import { forgetKeysOf, forgetOldKeys } from '../../platform/idempotency/keys';
+import { forgetKeysOf, forgetOldKeys, settleKey } from '../../platform/idempotency/keys';
 import { removeDiscardedImages } from '../../platform/media/discard';
 import { addAppLinks } from './appLinks';
 import { requireHealthy } from './health';
@@ -14,6 +14,7 @@ export const systemFeature: Feature = {
     router.handle(systemApi.programme, async () => ctx.programme);
     router.handle(systemApi.openApi, async () => router.openApiDocument());
     router.handle(systemApi.health, () => requireHealthy(ctx).then(done));
+    router.handle(systemApi.settle, ({ caller, params, language }) => settleKey(ctx, caller.id, params.key, language));
     addAppLinks(router);
     addImageRoutes(router, ctx, all);
   },

@@ -37,6 +37,8 @@ export type JsonCall<E extends Endpoint> = Call<E> & {
    * A Refusal that is thrown undoes the work's writes, and one that is returned keeps them.
    */
   transact(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
+  /** As `transact`, after a step that can't be inside a transaction, such as sending a code. A repeat skips that step too. */
+  transactAfter<Ready>(prepare: () => Promise<Ready>, work: (tx: Database, ready: Ready) => Promise<Answer<E>>): Promise<Answer<E>>;
 };
 
 /** A page, an image, a download or a redirect. */

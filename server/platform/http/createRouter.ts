@@ -6,7 +6,7 @@ import { PERMISSIONS } from '../../../domain/members/permissions';
 import type { Caller } from '../access/Caller';
 import { type InMalls, Staff } from '../access/Staff';
 import type { Context } from '../context/Context';
-import { runIdempotently } from '../idempotency/runIdempotently';
+import { answerGivenTo, runIdempotently } from '../idempotency/runIdempotently';
 import { authorize, type Identify } from './authorize';
 import type { Capacity } from './capacity';
 import { csvOf, wantsCsv } from './csv';
@@ -69,7 +69,15 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
             key: headers['idempotency-key'],
             request: [endpoint.path, params, query, body],
           };
-          const answer = await handler({ ...callOf(endpoint, request), transact: work => runIdempotently(ctx, keyed, work) });
+          const answer = await handler({
+            ...callOf(endpoint, request),
+            transact: work => runIdempotently(ctx, keyed, work),
+            async transactAfter(prepare, work) {
+              const isRepeat = keyed.memberId && keyed.key && (await answerGivenTo(ctx.db, keyed.memberId, String(keyed.key)));
+              const ready = isRepeat ? undefined : await prepare();
+              return runIdempotently(ctx, keyed, tx => work(tx, ready!));
+            },
+          });
           if (endpoint.mayWait && isWaiting(answer)) reply.status(202);
           return answer;
         },

@@ -26,6 +26,7 @@ export function schemaOf(route: Endpoint | DocumentEndpoint): FastifySchema {
     ...('response' in route
       ? { response: { 200: route.response, ...(route.mayWait && { 202: waitingSchema }), default: refusalSchema } }
       : { 'x-produces': route.produces }),
+    ...(route.isRepeatable && { 'x-repeatable': true }),
     ...(route.hasCsv && { 'x-also-produces': 'text/csv' }),
   };
 }
