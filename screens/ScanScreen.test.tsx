@@ -321,10 +321,10 @@ describe('a claim in review', () => {
     expect(screen.getByText('The photo shows a total of Rp235.000.')).toBeOnTheScreen();
     answer = 'offline';
     await press('Use Rp235.000');
-    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
-    const lost = lastWrite();
+    expect(screen.getByText(/may have gone through/)).toBeOnTheScreen();
+    const lost = requests.find(({ url }) => url?.endsWith('/correct'))!;
 
-    answerWith({ version: 2 });
+    requests = fakeApi(({ url }) => ({ data: url?.endsWith('/settle') ? { outcome: 'done' } : receiptOf({ id: 'r1', version: 2 }) }));
     await press('Use Rp235.000');
     expect(lastWrite()).toMatchObject({ url: '/me/receipts/r1/correct', data: '{"amountIdr":235000}', headers: { ...lost.headers } });
     expect(screen.getByText('+23 points')).toBeOnTheScreen();

@@ -1,8 +1,10 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { ToastHost } from '../../components/ToastHost';
 import { ToastProvider } from '../../contexts/ToastContext';
-import { memberDeskApi } from '../../domain/api/memberDesk';
+import { endpoint } from '../../domain/api/endpoint';
+import { requestReasonSchema } from '../../domain/api/memberDesk';
 import { notificationsApi } from '../../domain/api/notifications';
+import { doneSchema } from '../../domain/api/schemas';
 import { DAY_MS } from '../../domain/common/time';
 import { i18n } from '../../locales/i18n';
 import { openWrites, restoreOpenWrites } from '../../services/api/openWrites';
@@ -13,9 +15,11 @@ import { useRequestDeletion } from '../account/useProfile';
 import { useAction } from './useAction';
 import { useLateAnswers } from './useLateAnswers';
 
+jest.mock('../../services/push/feed', () => ({}));
 jest.mock('../malls/useMall', () => ({ useMall: () => ({ mall: { timeZone: 'Asia/Jakarta' } }) }));
 jest.mock('../../services/claims/startClaims', () => ({ forgetClaimsOf: jest.fn() }));
 
+const write = endpoint({ method: 'POST', path: '/things', access: 'member', summary: '', body: requestReasonSchema, response: doneSchema });
 const DONE = { data: { ok: true } };
 const PROXY_PAGE = { status: 504, data: '<html>Gateway Time-out</html>' };
 
@@ -51,9 +55,9 @@ function serve() {
 
 /** A newly opened form. Sending gives "ok" or the kind of error. */
 function openForm() {
-  const { result } = renderHook(() => useAction(memberDeskApi.recordDeletion));
+  const { result } = renderHook(() => useAction(write));
   return async (reason = 'a', occasion?: string) => {
-    const { error } = await act(() => result.current.run({ params: { id: 'budi' }, body: { reason } }, { occasion }));
+    const { error } = await act(() => result.current.run({ body: { reason } }, { occasion }));
     return error?.kind ?? 'ok';
   };
 }

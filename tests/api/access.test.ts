@@ -106,6 +106,27 @@ test('the watch sees a row before and after its change', async () => {
   expect(await takeChangedRows()).toEqual([expect.stringMatching(/^members .*Before/), expect.stringMatching(/^members .*After/)]);
 });
 
+test('every write is done once under its Idempotency-Key, unless it says that a repeat is harmless', async () => {
+  const writes = operations.filter(({ method, access, isRepeatable }) => method !== 'GET' && access !== 'public' && !isRepeatable);
+  expect(writes.length).toBeGreaterThan(40);
+  for (const operation of writes) {
+    const { name } = operation;
+    const caller = await records.rightfulCaller(operation);
+    if (name.endsWith('/redeem')) await pointsDesk(server.ctx, caller.id).adjust(1);
+    const key = randomUUID();
+    const call = { ...(await records.validCall(operation, caller)), headers: { 'idempotency-key': key } };
+    const { status, body } = await records.send(caller, operation, call);
+    if (name === 'POST /me/deletion') {
+      expect(await caller.post(`/me/writes/${key}/settle`)).toMatchObject({ status: 401, body: { code: 'sign_in_required' } });
+      continue;
+    }
+    await takeChangedRows();
+    const repeat = await records.send(caller, operation, call);
+    const fate = (await caller.post(`/me/writes/${key}/settle`)).body;
+    expect([name, fate, repeat.status, repeat.body, await takeChangedRows()]).toEqual([name, { outcome: 'done' }, status, body, []]);
+  }
+});
+
 test.each(Object.entries(ACCESS_TABLE))('%s answers each kind of caller as the table says', async (row, rule) => {
   const operation = operationOf(row);
   expect(operation).toMatchObject({ access: rule.access, permission: rule.access === 'staff' ? rule.permission : undefined });
@@ -184,26 +205,5 @@ test("a record can't be pulled into the caller's mall by naming that mall in the
   for (const operation of changes) {
     const call = { ...(await records.validCall(operation)), body: { mallId: WITA_MALL, mallIds: [WITA_MALL] } };
     expect([operation.name, (await records.send(elsewhere, operation, call)).status]).toEqual([operation.name, 403]);
-  }
-});
-
-test('every write is done once under its Idempotency-Key, unless it says that a repeat is harmless', async () => {
-  const writes = operations.filter(({ method, access, isRepeatable }) => method !== 'GET' && access !== 'public' && !isRepeatable);
-  expect(writes.length).toBeGreaterThan(40);
-  for (const operation of writes) {
-    const { name } = operation;
-    const caller = await records.rightfulCaller(operation);
-    if (name.endsWith('/redeem')) await pointsDesk(server.ctx, caller.id).adjust(1);
-    const key = randomUUID();
-    const call = { ...(await records.validCall(operation, caller)), headers: { 'idempotency-key': key } };
-    const { status, body } = await records.send(caller, operation, call);
-    if (name === 'POST /me/deletion') {
-      expect(await caller.post(`/me/writes/${key}/settle`)).toMatchObject({ status: 401, body: { code: 'sign_in_required' } });
-      continue;
-    }
-    await takeChangedRows();
-    const repeat = await records.send(caller, operation, call);
-    const fate = (await caller.post(`/me/writes/${key}/settle`)).body;
-    expect([name, fate, repeat.status, repeat.body, await takeChangedRows()]).toEqual([name, { outcome: 'done' }, status, body, []]);
   }
 });

@@ -1,4 +1,3 @@
-import type { Page } from 'playwright-core';
 import type { HttpMember } from '../support/httpClient';
 import { DEMO_MALL, expectText, loseNextAnswer, setUpSite, tap } from './harness';
 

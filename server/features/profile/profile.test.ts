@@ -29,7 +29,7 @@ async function signIn(email: string): Promise<string> {
 
 describe('a write whose answer was lost', () => {
   const rename = (member: MemberClient, key: string, fields = {}) =>
-    member.patch('/me', { name: key, ...fields }, { 'idempotency-key': key });
+    member.send('PATCH', '/me', { name: key, ...fields }, { 'idempotency-key': key });
   const settle = async (member: MemberClient, key: string) => (await member.post(`/me/writes/${key}/settle`)).body;
 
   test('is reported as done or refused, to its sender alone', async () => {

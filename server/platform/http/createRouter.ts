@@ -7,6 +7,7 @@ import type { Caller } from '../access/Caller';
 import { type InMalls, Staff } from '../access/Staff';
 import type { Context } from '../context/Context';
 import { answerGivenTo, runIdempotently } from '../idempotency/runIdempotently';
+import { refusal } from '../refusals/Refusal';
 import { authorize, type Identify } from './authorize';
 import type { Capacity } from './capacity';
 import { csvOf, wantsCsv } from './csv';
@@ -74,8 +75,9 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
             transact: work => runIdempotently(ctx, keyed, work),
             async transactAfter(prepare, work) {
               const isRepeat = keyed.memberId && keyed.key && (await answerGivenTo(ctx.db, keyed.memberId, String(keyed.key)));
-              const ready = isRepeat ? undefined : await prepare();
-              return runIdempotently(ctx, keyed, tx => work(tx, ready!));
+              if (isRepeat) return runIdempotently(ctx, keyed, async () => refusal(422, 'idempotency_key_reused'));
+              const ready = await prepare();
+              return runIdempotently(ctx, keyed, tx => work(tx, ready));
             },
           });
           if (endpoint.mayWait && isWaiting(answer)) reply.status(202);
