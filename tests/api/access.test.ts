@@ -111,7 +111,7 @@ test('every write is done once under its Idempotency-Key, unless it says that a 
   expect(writes.length).toBeGreaterThan(40);
   for (const operation of writes) {
     const { name } = operation;
-    const caller = await records.rightfulCaller(operation);
+    const caller = await (name.includes('confirmations') ? server.addStaff(WIB_MALL) : records.rightfulCaller(operation));
     if (name.endsWith('/redeem')) await pointsDesk(server.ctx, caller.id).adjust(1);
     const key = randomUUID();
     const call = { ...(await records.validCall(operation, caller)), headers: { 'idempotency-key': key } };

@@ -75,7 +75,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
             transact: work => runIdempotently(ctx, keyed, work),
             async transactAfter(prepare, work) {
               const isRepeat = keyed.memberId && keyed.key && (await answerGivenTo(ctx.db, keyed.memberId, String(keyed.key)));
-              if (isRepeat) return runIdempotently(ctx, keyed, async () => refusal(422, 'idempotency_key_reused'));
+              if (isRepeat) return runIdempotently(ctx, keyed, () => Promise.reject(refusal(422, 'idempotency_key_reused')));
               const ready = await prepare();
               return runIdempotently(ctx, keyed, tx => work(tx, ready));
             },
