@@ -3,6 +3,7 @@ import { useClaimUploads } from '../hooks/claims/useClaimUploads';
 import { useLeftPhotos } from '../hooks/claims/useLeftPhotos';
 import { useLateAnswers } from '../hooks/data/useLateAnswers';
 import { useNewRelease } from '../hooks/device/useNewRelease';
+import { useFollowedEvents } from '../hooks/events/useFollowedEvents';
 import { useOfflineMall } from '../hooks/malls/useOfflineMall';
 import { usePushes } from '../hooks/notifications/usePushes';
 import { useOfflineTillHints } from '../hooks/tills/useTillHints';
@@ -21,6 +22,7 @@ export function BackgroundWork() {
   useOfflineWallet();
   useOfflineTillHints();
   usePushes();
+  useFollowedEvents();
   useCashierStart();
   return null;
 }

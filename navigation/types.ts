@@ -74,6 +74,7 @@ export type SupportParams = {
   TicketDetail: { id: string };
   NewTicket: { topic?: TicketTopic; refId?: string; message?: string } | undefined;
   StaffTickets: undefined;
+  StaffTicket: { id: string };
 };
 
 /** Each id is a tenant's. */

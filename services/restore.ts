@@ -4,6 +4,7 @@ import { restoreOpenWrites } from './api/openWrites';
 import { restoreServerClock } from './api/serverClock';
 import { isFirstRun, restorePreferences } from './preferences';
 import { restoreSession } from './session/session';
+import { restoreReplyDrafts } from './support/replyDrafts';
 
 let restored: Promise<void> | undefined;
 
@@ -13,7 +14,7 @@ async function load(): Promise<void> {
   } catch (error) {
     log.warn("An earlier installation's secrets could not be removed", error);
   }
-  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession(), restoreOpenWrites()]);
+  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession(), restoreOpenWrites(), restoreReplyDrafts()]);
 }
 
 /** Loads the session and preferences, once. The app awaits it at start-up, and so must a background task. */

@@ -12,6 +12,15 @@ export const eventsApi = {
     response: listOf(eventSchema),
   }),
   get: endpoint({ method: 'GET', path: '/events/:id', access: 'public', summary: 'An event', params: idParams, response: eventSchema }),
+  follow: endpoint({
+    method: 'PUT',
+    path: '/me/event-reminders/:id',
+    access: 'member',
+    summary: 'Record that the member set a reminder for this event, so that they hear if it is moved or cancelled',
+    params: idParams,
+    isRepeatable: true,
+    response: doneSchema,
+  }),
 };
 
 export const staffEventsApi = {
@@ -29,7 +38,7 @@ export const staffEventsApi = {
     path: '/staff/events/:id',
     access: 'staff',
     needs: 'events.edit',
-    summary: 'Change an event',
+    summary: 'Change an event. Those who know of it hear of a new time or place',
     params: idParams,
     body: eventChangesSchema,
     response: eventSchema,
@@ -39,7 +48,7 @@ export const staffEventsApi = {
     path: '/staff/events/:id',
     access: 'staff',
     needs: 'events.edit',
-    summary: 'Archive an event, which hides it from everyone',
+    summary: 'Archive an event, which hides it from everyone. Those who know of a coming one hear that it is cancelled',
     params: idParams,
     response: doneSchema,
   }),

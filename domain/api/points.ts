@@ -36,7 +36,9 @@ const historySchema = listOf(historyEntrySchema).extend({
 const dashboardSchema = standingSchema.extend({
   activeVouchers: z.int(),
   recent: z.array(historyEntrySchema),
-  /** Twelve calendar months, oldest first: earned from receipts that stand, and spent on rewards. */
+  /** The first day of the last twelve months. */
+  from: z.string().nullable().default(null),
+  /** The calendar months since then, oldest first, the outer two in part: earned from receipts that stand, with bonuses, and spent on rewards. */
   months: z.array(z.object({ month: z.string(), earned: z.int(), spent: z.int() })),
   /** Over the same twelve months as `pointsEarned12m`, as are the categories. */
   totals: z.object({ receipts: z.int(), amountIdr: z.int(), pointsSpent: z.int(), pointsExpired: z.int() }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newTicketSchema, TICKET_STATUSES, ticketReplySchema, ticketSchema } from '../support/ticket';
+import { closingSchema, newTicketSchema, TICKET_STATUSES, ticketReplySchema, ticketSchema } from '../support/ticket';
 import { endpoint } from './endpoint';
 import { listOf, pageQuery, uuidParams } from './schemas';
 
@@ -24,7 +24,7 @@ export const supportApi = {
     response: listOf(ticketSchema),
   }),
   get: endpoint({ ...oneTicket, method: 'GET', path: '/tickets/:id', access: 'member', summary: "One of the member's tickets" }),
-  reply: endpoint({ ...reply, path: '/tickets/:id/messages', access: 'member', summary: 'Add to a ticket that is not closed' }),
+  reply: endpoint({ ...reply, path: '/tickets/:id/messages', access: 'member', summary: 'Add to a ticket, which reopens a closed one' }),
 
   queue: endpoint({
     method: 'GET',
@@ -56,6 +56,7 @@ export const supportApi = {
     path: '/staff/tickets/:id/close',
     access: 'staff',
     needs: 'tickets.answer',
-    summary: 'Close a ticket',
+    summary: 'Close a ticket, which notifies its member',
+    body: closingSchema.nullish(),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  counterSchema,
   redemptionSchema,
   templateChangesSchema,
   undoSchema,
@@ -9,7 +10,7 @@ import {
   voucherTemplateSchema,
 } from '../vouchers/voucher';
 import { endpoint } from './endpoint';
-import { idParams, idSchema, instantSchema, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
+import { idParams, instantSchema, listOf, MAX_PAGE_SIZE, pageQuery, uuidParams } from './schemas';
 
 export const vouchersApi = {
   mine: endpoint({
@@ -33,7 +34,7 @@ export const vouchersApi = {
     path: '/staff/vouchers/redeem',
     access: 'staff',
     needs: 'vouchers.use',
-    summary: 'Use a voucher at a tenant, by its scanned or typed code',
+    summary: 'Use a voucher by its scanned or typed code: at a tenant, or with no `tenantId` at the customer service of `mallId`',
     body: redemptionSchema,
     response: voucherSchema,
   }),
@@ -52,7 +53,7 @@ export const vouchersApi = {
     path: '/staff/vouchers/undo',
     access: 'staff',
     needs: 'vouchers.use',
-    summary: 'Undo the use of a voucher at that tenant, within ten minutes',
+    summary: 'Undo the use of a voucher at that counter, within ten minutes',
     body: undoSchema,
     response: voucherSchema,
   }),
@@ -61,8 +62,8 @@ export const vouchersApi = {
     path: '/staff/vouchers/uses',
     access: 'staff',
     needs: 'vouchers.use',
-    summary: 'The vouchers that were used at a tenant, newest first, with nothing of their holders',
-    query: pageQuery.extend({ tenantId: idSchema }),
+    summary: 'The vouchers that were used at a counter, newest first, with nothing of their holders',
+    query: pageQuery.extend(counterSchema.shape),
     response: listOf(voucherSchema.pick({ id: true, title: true, code: true, valueIdr: true }).extend({ usedAt: instantSchema })),
   }),
   templates: endpoint({

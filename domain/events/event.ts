@@ -19,6 +19,8 @@ export const eventSchema = z.object({
   tags: z.array(categorySchema),
   /** Announced to every member of its mall, whatever their interests. */
   major: z.boolean(),
+  /** Rises with each change of its time or place. */
+  revision: z.int().default(0),
 });
 export type MallEvent = z.infer<typeof eventSchema>;
 

@@ -26,6 +26,6 @@ export const mallsWith = (grants: Grant[], permission: Permission) =>
 
 export const isOnlyCashier = (grants: Grant[]) => grants.length > 0 && grants.every(({ role }) => role === 'cashier');
 
-/** False for a cashier of another tenant of that mall. */
-export const mayStandAt = (grants: Grant[], tenant: { id: string; mallId: string }) =>
-  !grants.some(({ mallId, tenantId }) => mallId === tenant.mallId && tenantId !== null && tenantId !== tenant.id);
+/** False for a cashier of another tenant of that mall. Customer service has no id, so no cashier stands there. */
+export const mayStandAt = (grants: Grant[], counter: { id: string | null; mallId: string }) =>
+  !grants.some(({ mallId, tenantId }) => mallId === counter.mallId && tenantId !== null && tenantId !== counter.id);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantSchema, text } from '../api/schemas';
+import { instantSchema, optionalText } from '../api/schemas';
+import { type Language, LANGUAGES } from '../common/language';
 import { mallIdsSchema } from '../malls/mall';
 import type { NotifPrefs } from '../members/member';
 
@@ -30,7 +31,16 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
-const inBothLanguages = (max: number) => z.object({ en: text(max), id: text(max) });
+const inAnyLanguage = (max: number) => z.object({ en: optionalText(max).optional(), id: optionalText(max).optional() });
+const newsFields = z.object({ mallIds: mallIdsSchema, title: inAnyLanguage(120), body: inAnyLanguage(1_000) });
+export type News = z.infer<typeof newsFields>;
 
-export const newsSchema = z.object({ mallIds: mallIdsSchema, title: inBothLanguages(120), body: inBothLanguages(1_000) });
-export type News = z.infer<typeof newsSchema>;
+export const languagesOf = ({ title, body }: News): Language[] => LANGUAGES.filter(language => title[language] || body[language]);
+
+/** One language is enough, and each that is begun needs its title and its message. */
+export const newsSchema = newsFields.superRefine((news, { addIssue }) => {
+  const begun = languagesOf(news);
+  for (const language of begun.length > 0 ? begun : (['id'] as const))
+    for (const part of ['title', 'body'] as const)
+      if (!news[part][language]) addIssue({ code: 'too_small', origin: 'string', minimum: 1, input: '', path: [part, language] });
+});

@@ -57,10 +57,13 @@ export type TenantFigures = z.infer<typeof tenantFiguresSchema>;
 /** Vouchers that were issued with the same template, title and value. */
 const ofVoucher = { templateId: z.string().nullable(), title: z.string(), valueIdr: z.int().nullable() };
 const uses = { used: z.int(), usedValueIdr: z.number() };
+const taken = { ...uses, vouchers: z.array(z.object({ ...ofVoucher, ...uses })) };
 
 export const vouchersReportSchema = listOf(z.object({ ...ofVoucher, issued: z.int(), expired: z.int(), ...uses })).extend({
   /** What each tenant took, to settle from. */
-  tenants: z.array(z.object({ ...ofTenant, ...uses, vouchers: z.array(z.object({ ...ofVoucher, ...uses })) })),
+  tenants: z.array(z.object({ ...ofTenant, ...taken })),
+  /** What each mall's customer service took, which is owed to no tenant. */
+  desks: z.array(z.object({ mallId: z.string(), mallName: z.string(), ...taken })).default([]),
 });
 export type VouchersReport = z.infer<typeof vouchersReportSchema>;
 

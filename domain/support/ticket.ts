@@ -17,6 +17,9 @@ export const newTicketSchema = ticketReplySchema.extend({
   refId: z.guid().nullish(),
 });
 
+/** With `knownMessages`, a ticket that has gained a message since then stays open. */
+export const closingSchema = z.object({ knownMessages: z.int().optional() });
+
 const messageSchema = z.object({ from: z.enum(['member', 'staff']), text: z.string(), at: instantSchema });
 export type TicketMessage = z.infer<typeof messageSchema>;
 

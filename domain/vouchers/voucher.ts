@@ -70,6 +70,7 @@ export const voucherSchema = z.object({
   issuedAt: instantSchema,
   validUntil: instantSchema,
   usedAt: instantSchema.nullable(),
+  /** Null for one that was used at customer service. */
   usedAtTenantId: z.string().nullable(),
   usedAtTenantName: z.string().nullable(),
   usedAtMallId: z.string().nullable(),
@@ -114,7 +115,11 @@ export const offerTermsSchema = voucherTemplateSchema
   .extend({ mallIds: promised.mallIds.default([]), tenantNames });
 export type OfferTerms = z.infer<typeof offerTermsSchema>;
 
-export const redemptionSchema = z.object({ code: text(200), tenantId: idSchema });
+/** A tenant, or without one a mall's customer service. Staff of a single mall can leave that out too. */
+export const counterSchema = z.object({ tenantId: idSchema.nullish(), mallId: idSchema.optional() });
+export type Counter = z.infer<typeof counterSchema>;
+
+export const redemptionSchema = counterSchema.extend({ code: text(200) });
 
 /** With `usedAt`, only that use is undone, and not a later one. */
 export const undoSchema = redemptionSchema.extend({ usedAt: instantInputSchema.optional() });

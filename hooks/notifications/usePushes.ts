@@ -46,6 +46,7 @@ export function usePushes(): void {
   useVoucherReminders(isAllowed);
   // A guest can have an event's reminder.
   useEffect(() => tray.onOpen(push => open(push)), []);
+  useEffect(() => localGateway.onReceive(push => show(push)), []);
 
   useEffect(() => {
     if (memberId && isAllowed) registerDevice().catch(warn);
@@ -53,7 +54,7 @@ export function usePushes(): void {
 
   useEffect(() => {
     if (!memberId) return;
-    const stops = [localGateway.onReceive(push => show(push)), onForeground(checkInbox), onReconnect(checkInbox)];
+    const stops = [onForeground(checkInbox), onReconnect(checkInbox)];
     const timer = setInterval(checkInbox, CHECK_INTERVAL_MS);
     Promise.all([checkInbox(), keepCheckingInBackground()]).catch(warn);
     return () => {

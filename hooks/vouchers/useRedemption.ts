@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { vouchersApi } from '../../domain/api/vouchers';
-import type { Voucher } from '../../domain/vouchers/voucher';
+import type { Counter, Voucher } from '../../domain/vouchers/voucher';
 import { staleAfter } from '../../services/cache/changes';
 import { createScanGate } from '../../services/vouchers/scanGate';
 import { type Outcome, useAction } from '../data/useAction';
@@ -18,7 +18,7 @@ const invalidates = staleAfter('voucherCounts');
 export const useUndoUse = () => useAction(vouchersApi.undo, { invalidates });
 
 /** One voucher at a time: it is checked, then used, and nothing more is scanned until its result has been dismissed. */
-export function useRedemption(tenantId: string) {
+export function useRedemption(counter: Counter) {
   const actions = { check: useAction(vouchersApi.check), use: useAction(vouchersApi.redeem, { invalidates }) };
   const [result, setResult] = useState<(Outcome<Voucher> & { scanned: Scanned }) | null>(null);
   const [isNewScan] = useState(() => createScanGate());
@@ -27,7 +27,7 @@ export function useRedemption(tenantId: string) {
   async function send(scanned: Scanned) {
     const { code, step, occasion } = scanned;
     isBusy.current = true;
-    setResult({ ...(await actions[step].run({ body: { code, tenantId } }, { occasion })), scanned });
+    setResult({ ...(await actions[step].run({ body: { code, ...counter } }, { occasion })), scanned });
   }
 
   const check = (code: string) => send({ code, occasion: randomUUID(), step: 'check' });

@@ -25,12 +25,18 @@ export const events = {
     denied: 'Allow calendar access in Settings to add a reminder.',
     failed: 'Your calendar could not be opened. Check that a calendar app is installed.',
   },
+  changed: {
+    moved: { title: 'New time or place: {{title}}', body: 'If it is in your calendar, change it there.' },
+    cancelled: { title: 'Cancelled: {{title}}', body: 'If it is in your calendar, remove it there.' },
+  },
   staff: {
     create: 'New event',
     edit: 'Edit event',
     empty: 'No events yet',
     emptyMessage: 'Add one, and interested members hear of it at once.',
     archive: 'This event will be taken off the schedule for everyone.',
+    cancel: 'It is taken off the schedule, and members who know of it are told that it is cancelled.',
+    moved: 'When you save, members who know of this event are told its new time or place.',
     title: 'Title',
     description: 'Description',
     location: 'Location',

@@ -19,7 +19,9 @@ export const notifications = {
   voucherExpiring: 'Your voucher expires soon',
   news: {
     malls: 'Malls',
-    mallsHint: 'It goes to the members of these malls and to those who have chosen none, each in their language.',
+    mallsHint: 'It goes to the members of these malls and to those who have chosen none.',
+    languagesHint: 'One language is enough. With both, each member reads their own.',
+    onlyIn: { en: 'Everyone gets it in English.', id: 'Everyone gets it in Indonesian.' },
     title: 'Title ({{language}})',
     body: 'Message ({{language}})',
     send: 'Send news',

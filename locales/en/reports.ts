@@ -2,7 +2,14 @@ export const reports = {
   names: { points: 'Points', tenants: 'Tenants', vouchers: 'Vouchers', audit: 'Audit' },
   period: { from: 'First day', to: 'Last day', apply: 'Show' },
   download: 'Download CSV',
-  sections: { months: 'By month', malls: 'By mall', expiring: 'Still to expire', tenants: 'By tenant', vouchers: 'By voucher' },
+  sections: {
+    months: 'By month',
+    malls: 'By mall',
+    expiring: 'Still to expire',
+    tenants: 'By tenant',
+    desks: 'At customer service',
+    vouchers: 'By voucher',
+  },
   figures: {
     opening: 'Opening',
     earned: 'Earned',

@@ -27,12 +27,18 @@ export const events: typeof en = {
     denied: 'Izinkan akses kalender di Pengaturan untuk menambah pengingat.',
     failed: 'Kalender tidak dapat dibuka. Pastikan aplikasi kalender sudah terpasang.',
   },
+  changed: {
+    moved: { title: 'Waktu atau tempat berubah: {{title}}', body: 'Jika ada di kalender Anda, ubah juga di sana.' },
+    cancelled: { title: 'Dibatalkan: {{title}}', body: 'Jika ada di kalender Anda, hapus juga di sana.' },
+  },
   staff: {
     create: 'Acara baru',
     edit: 'Ubah acara',
     empty: 'Belum ada acara',
     emptyMessage: 'Tambahkan acara, dan member yang berminat langsung dikabari.',
     archive: 'Acara ini akan dihapus dari jadwal untuk semua orang.',
+    cancel: 'Acara dihapus dari jadwal, dan member yang sudah tahu dikabari bahwa acara dibatalkan.',
+    moved: 'Saat disimpan, member yang sudah tahu acara ini dikabari waktu atau tempat barunya.',
     title: 'Judul',
     description: 'Deskripsi',
     location: 'Lokasi',

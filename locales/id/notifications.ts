@@ -21,7 +21,9 @@ export const notifications: typeof en = {
   voucherExpiring: 'Voucher Anda segera berakhir',
   news: {
     malls: 'Mal',
-    mallsHint: 'Dikirim ke member mal ini dan member yang belum memilih mal, sesuai bahasa masing-masing.',
+    mallsHint: 'Dikirim ke member mal ini dan member yang belum memilih mal.',
+    languagesHint: 'Satu bahasa saja cukup. Jika keduanya diisi, member membaca sesuai bahasanya.',
+    onlyIn: { en: 'Semua member menerimanya dalam bahasa Inggris.', id: 'Semua member menerimanya dalam bahasa Indonesia.' },
     title: 'Judul ({{language}})',
     body: 'Pesan ({{language}})',
     send: 'Kirim kabar',

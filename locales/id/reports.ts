@@ -4,7 +4,14 @@ export const reports: typeof en = {
   names: { points: 'Poin', tenants: 'Tenant', vouchers: 'Voucher', audit: 'Audit' },
   period: { from: 'Tanggal awal', to: 'Tanggal akhir', apply: 'Tampilkan' },
   download: 'Unduh CSV',
-  sections: { months: 'Per bulan', malls: 'Per mal', expiring: 'Akan hangus', tenants: 'Per tenant', vouchers: 'Per voucher' },
+  sections: {
+    months: 'Per bulan',
+    malls: 'Per mal',
+    expiring: 'Akan hangus',
+    tenants: 'Per tenant',
+    desks: 'Di layanan pelanggan',
+    vouchers: 'Per voucher',
+  },
   figures: {
     opening: 'Saldo awal',
     earned: 'Diperoleh',

@@ -12,6 +12,7 @@ import { PRESET_WORDS } from './rejections';
 export interface AuditFacts {
   role: StaffRole;
   tenantName: string | null;
+  isAtDesk: boolean;
   points: number;
   shortfall: number;
   refundIdr: number;
@@ -54,6 +55,7 @@ type Wordings = { [Name in keyof AuditFacts]: InLanguages & { write(value: NonNu
 const WORDINGS: Wordings = {
   role: { en: 'Role', id: 'Peran', write: (role, language) => ROLE_NAMES[language][role] },
   tenantName: { en: 'Tenant', id: 'Tenant', write: name => name },
+  isAtDesk: { en: 'Place', id: 'Tempat', write: (_, language) => ({ en: 'Customer service', id: 'Layanan pelanggan' })[language] },
   points: { en: 'Points', id: 'Poin', write: signed },
   shortfall: { en: 'Points owed', id: 'Utang poin', write: count },
   refundIdr: { en: 'Refund', id: 'Refund', write: formatRupiah },

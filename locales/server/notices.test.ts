@@ -10,6 +10,12 @@ const STORED: { [Code in keyof NoticeValues]: [values: NoticeValues[Code], en: s
   promo_ending: [promo, 'Limited time: Kopi / Gratis', 'Waktu terbatas: Kopi / Gratis'],
   event_major: [event, 'Don’t miss: Bazar / 9 Jan 2027, 15:00 WITA · Atrium, East Mall', 'Jangan lewatkan: Bazar / 9 Jan 2027, 15.00 WITA'],
   event_of_interest: [event, 'For you: Bazar / 9 Jan 2027', 'Untuk Anda: Bazar / 9 Jan 2027'],
+  event_moved: [
+    { ...event, endsAt: '2027-01-09T09:00:00.000Z', revision: 1 },
+    'Bazar / Now 9 Jan 2027, 15:00 – 17:00 WITA · Atrium',
+    'Bazar / Menjadi 9 Jan 2027, 15.00 – 17.00 WITA',
+  ],
+  event_cancelled: [event, 'Cancelled: Bazar / East Mall has cancelled', 'Dibatalkan: Bazar / East Mall membatalkan'],
   voucher_expiring: [
     { title: 'Kopi', validUntil: '2027-01-09T07:00:00.000Z', zone: 'Asia/Jakarta' },
     'Use “Kopi” by 09/01/2027 14:00 WIB.',
@@ -51,6 +57,7 @@ const STORED: { [Code in keyof NoticeValues]: [values: NoticeValues[Code], en: s
   account_suspended: [{ reason: 'Palsu' }, 'Your account is suspended / Palsu', 'Akun Anda ditangguhkan / Palsu'],
   account_reinstated: [{}, 'Your account is active again', 'Akun Anda aktif kembali'],
   change_declined: [{ kind: 'adjustment', points: 5_000 }, 'The adjustment of +5,000 points was not', 'Penyesuaian +5.000 poin tidak'],
+  ticket_closed: [{}, 'Your ticket was closed', 'Tiket Anda ditutup'],
   ticket_answered: [{ text: 'Sudah' }, 'Support replied to your ticket / Sudah', 'Tiket Anda sudah dibalas / Sudah'],
 };
 

@@ -19,7 +19,11 @@ interface AboutEvent {
   zone: TimeZone;
   place: string;
   mall: string;
+  /** The event's as it was told, and 0 where it is missing. */
+  revision?: number;
 }
+
+type AboutChangedEvent = AboutEvent & { endsAt: string };
 
 interface AboutReceipt {
   amountIdr: number;
@@ -36,6 +40,8 @@ export interface NoticeValues {
   promo_ending: AboutPromo;
   event_major: AboutEvent;
   event_of_interest: AboutEvent;
+  event_moved: AboutChangedEvent;
+  event_cancelled: AboutEvent;
   voucher_expiring: { title: string; validUntil: string; zone: TimeZone };
   news: { title: InLanguages; body: InLanguages };
   tier_gained: { tier: Tier; threshold: number };
@@ -53,6 +59,7 @@ export interface NoticeValues {
   account_reinstated: { reason?: string };
   change_declined: Pick<Confirmation, 'kind' | 'points'>;
   ticket_answered: { text: string };
+  ticket_closed: object;
 }
 
 type Code = keyof NoticeValues;
@@ -61,6 +68,9 @@ type Wordings = { [C in Code]: (values: NoticeValues[C]) => [title: string, body
 
 const whenAndWhere = (language: Language, { startsAt, zone, place, mall }: AboutEvent) =>
   `${FORMATS[language].dateTime(startsAt, zone)} · ${place}, ${mall}`;
+
+const newWhenAndWhere = (language: Language, { startsAt, endsAt, zone, place, mall }: AboutChangedEvent) =>
+  `${FORMATS[language].range(startsAt, endsAt, zone)} · ${place}, ${mall}`;
 
 const yourReceipt = ({ amountIdr, tenant }: AboutReceipt) => `Your ${formatRupiah(amountIdr)} receipt from ${tenant}`;
 const strukDari = ({ amountIdr, tenant }: AboutReceipt) => `Struk ${formatRupiah(amountIdr)} dari ${tenant}`;
@@ -83,6 +93,14 @@ const en: Wordings = {
   promo_ending: ({ title, excerpt }) => [`Limited time: ${title}`, excerpt],
   event_major: event => [`Don’t miss: ${event.title}`, whenAndWhere('en', event)],
   event_of_interest: event => [`For you: ${event.title}`, whenAndWhere('en', event)],
+  event_moved: event => [
+    `New time or place: ${event.title}`,
+    `Now ${newWhenAndWhere('en', event)}. If it is in your calendar, change it there.`,
+  ],
+  event_cancelled: ({ title, mall }) => [
+    `Cancelled: ${title}`,
+    `${mall} has cancelled this event. If it is in your calendar, remove it there.`,
+  ],
   voucher_expiring: ({ title, validUntil, zone }) => ['Your voucher expires soon', `Use “${title}” by ${writtenTime(validUntil, zone)}.`],
   news: ({ title, body }) => [title.en, body.en],
   tier_gained: ({ tier, threshold }) => [
@@ -127,6 +145,7 @@ const en: Wordings = {
     points === 0 ? 'The member’s account stays as it was.' : `The ${kind} of ${FORMATS.en.signed(points)} points was not posted.`,
   ],
   ticket_answered: ({ text }) => ['Support replied to your ticket', text],
+  ticket_closed: () => ['Your ticket was closed', 'If you still need help, reply to reopen it.'],
 };
 
 const id: Wordings = {
@@ -134,6 +153,14 @@ const id: Wordings = {
   promo_ending: ({ title, excerpt }) => [`Waktu terbatas: ${title}`, excerpt],
   event_major: event => [`Jangan lewatkan: ${event.title}`, whenAndWhere('id', event)],
   event_of_interest: event => [`Untuk Anda: ${event.title}`, whenAndWhere('id', event)],
+  event_moved: event => [
+    `Waktu atau tempat berubah: ${event.title}`,
+    `Menjadi ${newWhenAndWhere('id', event)}. Jika ada di kalender Anda, ubah juga di sana.`,
+  ],
+  event_cancelled: ({ title, mall }) => [
+    `Dibatalkan: ${title}`,
+    `${mall} membatalkan acara ini. Jika ada di kalender Anda, hapus juga di sana.`,
+  ],
   voucher_expiring: ({ title, validUntil, zone }) => [
     'Voucher Anda segera berakhir',
     `Pakai “${title}” sebelum ${writtenTime(validUntil, zone)}.`,
@@ -190,6 +217,7 @@ const id: Wordings = {
       : `${kind === 'approval' ? 'Persetujuan' : 'Penyesuaian'} ${FORMATS.id.signed(points)} poin tidak dibukukan.`,
   ],
   ticket_answered: ({ text }) => ['Tiket Anda sudah dibalas', text],
+  ticket_closed: () => ['Tiket Anda ditutup', 'Jika masih perlu bantuan, balas untuk membukanya lagi.'],
 };
 
 export function noticeIn<C extends Code>(language: Language, { code, values }: Notice<C>): { title: string; body: string } {

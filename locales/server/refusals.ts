@@ -13,6 +13,7 @@ const en = {
   'staff_only.role': 'your role does not allow this',
   other_mall: 'you are not staff of this mall',
   other_tenant: 'you are not a cashier of this tenant',
+  'other_tenant.desk': 'a cashier uses vouchers at their own tenant, not at customer service',
   last_manager: "this is the mall's last manager, so make someone else a manager first",
   not_found: 'not found',
   bad_request: 'the request could not be read',
@@ -112,14 +113,16 @@ const en = {
   below_issued: (issued: number) => `the total cannot be below the ${FORMATS.en.count(issued)} already issued`,
   unknown_code: 'no voucher has this code',
   own_voucher: 'you cannot redeem your own voucher',
-  already_used: (tenant: string, at: Instant, zone: TimeZone) => `already used at ${tenant} on ${writtenTime(at, zone)}`,
+  already_used: (tenant: string | null, at: Instant, zone: TimeZone) =>
+    `already used at ${tenant ?? 'customer service'} on ${writtenTime(at, zone)}`,
   expired: 'voucher expired',
   voided: 'this voucher is void, as its holder has deleted their account',
   'voided.reversal': 'this voucher is void, as the purchase that won it was reversed',
   wrong_mall: 'not for this mall',
   wrong_tenant: (tenants: string[]) => `not for this tenant: valid at ${FORMATS.en.list(tenants)}`,
+  'wrong_tenant.desk': (tenants: string[]) => `not for customer service: valid at ${FORMATS.en.list(tenants)}`,
   'ended.voucher': 'this voucher is no longer offered',
-  not_used_here: 'that use at this tenant is no longer on record',
+  not_used_here: 'that use at this counter is no longer on record',
   too_late_to_undo: `a use can be undone for ${UNDO_MINUTES} minutes only`,
 
   not_started: 'this reward is not available yet',
@@ -128,7 +131,7 @@ const en = {
   cost_changed: (points: number) => `this reward now costs ${pointsInEnglish(points)}`,
 
   too_many_tickets: (most: number) => `you already have ${most} tickets that are not closed`,
-  ticket_closed: 'this ticket is closed, please open a new one',
+  ticket_changed: 'a new message has just arrived, so read it before you close the ticket',
   ticket_full: (most: number) => `a ticket holds ${most} messages, please open a new one`,
 };
 
@@ -138,6 +141,7 @@ const id: typeof en = {
   'staff_only.role': 'peran Anda tidak mengizinkan tindakan ini',
   other_mall: 'Anda bukan staf mal ini',
   other_tenant: 'Anda bukan kasir tenant ini',
+  'other_tenant.desk': 'kasir memakai voucher di tenantnya sendiri, bukan di layanan pelanggan',
   last_manager: 'ini manajer terakhir mal ini, jadikan orang lain manajer terlebih dahulu',
   not_found: 'tidak ditemukan',
   bad_request: 'permintaan tidak dapat dibaca',
@@ -236,14 +240,15 @@ const id: typeof en = {
   below_issued: issued => `jumlah total tidak boleh kurang dari ${FORMATS.id.count(issued)} yang sudah diterbitkan`,
   unknown_code: 'kode voucher tidak dikenal',
   own_voucher: 'Anda tidak dapat menukarkan voucher milik sendiri',
-  already_used: (tenant, at, zone) => `sudah dipakai di ${tenant} pada ${writtenTime(at, zone)}`,
+  already_used: (tenant, at, zone) => `sudah dipakai di ${tenant ?? 'layanan pelanggan'} pada ${writtenTime(at, zone)}`,
   expired: 'voucher kedaluwarsa',
   voided: 'voucher ini tidak berlaku karena pemiliknya telah menghapus akun',
   'voided.reversal': 'voucher ini tidak berlaku karena belanja yang menghasilkannya dibatalkan',
   wrong_mall: 'tidak berlaku di mal ini',
   wrong_tenant: tenants => `tidak berlaku di tenant ini: berlaku di ${FORMATS.id.list(tenants)}`,
+  'wrong_tenant.desk': tenants => `tidak berlaku di layanan pelanggan: berlaku di ${FORMATS.id.list(tenants)}`,
   'ended.voucher': 'voucher ini tidak lagi ditawarkan',
-  not_used_here: 'pemakaian di tenant ini sudah tidak tercatat',
+  not_used_here: 'pemakaian di tempat ini sudah tidak tercatat',
   too_late_to_undo: `pemakaian hanya dapat dibatalkan dalam ${UNDO_MINUTES} menit`,
 
   not_started: 'hadiah ini belum tersedia',
@@ -252,7 +257,7 @@ const id: typeof en = {
   cost_changed: points => `hadiah ini sekarang seharga ${FORMATS.id.count(points)} poin`,
 
   too_many_tickets: most => `Anda sudah punya ${most} tiket yang belum ditutup`,
-  ticket_closed: 'tiket ini sudah ditutup, silakan buat tiket baru',
+  ticket_changed: 'ada pesan baru yang masuk, baca dulu sebelum menutup tiket',
   ticket_full: most => `satu tiket memuat ${most} pesan, silakan buat tiket baru`,
 };
 

@@ -26,4 +26,10 @@ export const supportRoutes: Routes<SupportParams> = {
     path: 'staff/tickets',
     needs: 'staff',
   },
+  StaffTicket: {
+    load: async () => (await import('../../screens/support/StaffTicketScreen')).StaffTicketScreen,
+    title: t => t('nav.ticket'),
+    path: 'staff/tickets/:id',
+    needs: 'staff',
+  },
 };

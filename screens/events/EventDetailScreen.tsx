@@ -95,7 +95,10 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   const event = resource.data;
   const mall = malls.find(({ id }) => id === event?.mallId) ?? chosenMall;
   return (
-    <Screen resource={resource} footer={event && !hasEnded(event, now) && <ReminderBar key={event.id} event={event} mall={mall} />}>
+    <Screen
+      resource={resource}
+      footer={event && !hasEnded(event, now) && <ReminderBar key={`${event.id} ${event.revision}`} event={event} mall={mall} />}
+    >
       <ResourceView resource={resource}>{data => <EventView event={data} mall={mall} now={now} />}</ResourceView>
     </Screen>
   );

@@ -11,6 +11,7 @@ export const PERMISSION_FOR: Partial<Record<string, Permission>> = {
   StaffMember: 'members.view',
   StaffMemberAccount: 'members.edit',
   StaffTickets: 'tickets.answer',
+  StaffTicket: 'tickets.answer',
   StaffRedeem: 'vouchers.use',
   StaffVoucherUses: 'vouchers.use',
   StaffPromos: 'promos.edit',

@@ -7,8 +7,9 @@ import { TextField } from '../../components/form/TextField';
 import { UnsavedGuard } from '../../components/form/UnsavedGuard';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
-import { type News, newsSchema } from '../../domain/notifications/notification';
+import { languagesOf, type News, newsSchema } from '../../domain/notifications/notification';
 import { useStaffMalls } from '../../hooks/malls/useMall';
 import { useSendNews } from '../../hooks/notifications/useInbox';
 
@@ -21,6 +22,13 @@ export function StaffNewsScreen() {
   const sending = useSendNews();
   const [unconfirmed, setUnconfirmed] = useState<News | null>(null);
   const form = useZodForm(newsSchema, { mallIds: malls.map(mall => mall.id), title: BLANK, body: BLANK });
+
+  const [language, otherLanguage] = unconfirmed ? languagesOf(unconfirmed) : [];
+
+  function close() {
+    setUnconfirmed(null);
+    sending.reset();
+  }
 
   async function send() {
     if (!unconfirmed || !(await sending.run({ body: unconfirmed })).ok) return;
@@ -38,6 +46,9 @@ export function StaffNewsScreen() {
         hint={t('notifications.news.mallsHint')}
         options={malls.map(({ id, name }) => ({ value: id, label: name }))}
       />
+      <Text variant="small" color="textSecondary">
+        {t('notifications.news.languagesHint')}
+      </Text>
       {(['id', 'en'] as const).map(language => (
         <Fragment key={language}>
           <TextField
@@ -60,8 +71,10 @@ export function StaffNewsScreen() {
         message={t('notifications.news.confirmMessage')}
         confirm={{ label: t('notifications.news.confirm'), isLoading: sending.isPending, onPress: send }}
         error={sending.error}
-        onClose={() => setUnconfirmed(null)}
-      />
+        onClose={close}
+      >
+        {language && !otherLanguage && <Text>{t(`notifications.news.onlyIn.${language}`)}</Text>}
+      </ConfirmDialog>
     </Screen>
   );
 }

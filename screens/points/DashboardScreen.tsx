@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../contexts/useFormat';
 import type { Dashboard } from '../../domain/api/points';
 import { formatRupiah } from '../../domain/common/money';
+import { sum } from '../../domain/common/sum';
 import { TIER_MONTHS } from '../../domain/points/tiers';
 import { useRefreshAll } from '../../hooks/data/useRefreshAll';
 import { useDashboard } from '../../hooks/points/usePoints';
@@ -25,16 +26,19 @@ import { MonthChart } from './MonthChart';
 import { MyPointsCard } from './MyPointsCard';
 import { useOpenEntry } from './useOpenEntry';
 
-function Totals({ dashboard: { totals, pointsEarned12m } }: { dashboard: Dashboard }) {
+function Totals({ dashboard: { totals, months, pointsEarned12m } }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const earned = sum(months.map(month => month.earned));
   return (
     <Card>
       <SectionHeader title={t('points.dashboard.totals', { months: TIER_MONTHS })} />
       <DetailRow label={t('points.dashboard.shopping')}>{formatRupiah(totals.amountIdr)}</DetailRow>
       <DetailRow label={t('points.dashboard.receipts')}>{format.count(totals.receipts)}</DetailRow>
       <Divider />
-      <DetailRow label={t('points.dashboard.earned')}>{format.count(pointsEarned12m)}</DetailRow>
+      <DetailRow label={t('points.dashboard.earned')}>{format.count(earned)}</DetailRow>
+      {/* Bonuses don't count toward the tier, and imported tier points were not earned here. */}
+      {pointsEarned12m !== earned && <DetailRow label={t('points.dashboard.towardTier')}>{format.count(pointsEarned12m)}</DetailRow>}
       <DetailRow label={t('points.dashboard.spent')}>{format.count(totals.pointsSpent)}</DetailRow>
       <DetailRow label={t('points.dashboard.expired')}>{format.count(totals.pointsExpired)}</DetailRow>
     </Card>
@@ -98,7 +102,7 @@ export function DashboardScreen() {
               />
             ) : (
               <>
-                <MonthChart months={data.months} />
+                {data.months.some(({ earned, spent }) => earned > 0 || spent > 0) && <MonthChart months={data.months} from={data.from} />}
                 <Totals dashboard={data} />
                 {data.categories.length > 0 && <Categories dashboard={data} />}
                 <SectionHeader title={t('points.dashboard.recent')} action={{ label: t('common.seeAll'), onPress: () => goTo('Points') }} />

@@ -20,14 +20,14 @@ function Bars({ months }: { months: Months }) {
   const format = useFormat();
   const groups = months.map((row, index) => ({
     key: row.month,
-    label: index % 2 === 1 ? format.date(`${row.month}-01`, 'MMM') : '',
+    label: (months.length - index) % 3 === 1 ? format.date(`${row.month}-01`, 'MMM') : '',
     values: SERIES.map(name => row[name]),
   }));
   const description = months.map(row => t('points.chart.month', { ...row, month: format.month(row.month) })).join('. ');
   return <BarChart groups={groups} colors={['primary', 'accent']} height={PLOT_HEIGHT} description={description} />;
 }
 
-export function MonthChart({ months }: { months: Months }) {
+export function MonthChart({ months, from }: Pick<Dashboard, 'months' | 'from'>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -36,6 +36,11 @@ export function MonthChart({ months }: { months: Months }) {
   return (
     <Card>
       <SectionHeader title={t('points.chart.title')} action={toggle} />
+      {from && (
+        <Text variant="caption" color="textSecondary">
+          {t('points.chart.since', { date: format.date(from) })}
+        </Text>
+      )}
       {isTable ? (
         <Stack gap="sm" role="table">
           <Row role="row">

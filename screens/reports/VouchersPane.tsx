@@ -13,18 +13,17 @@ export function VouchersPane({ header, filter }: PaneProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const report = useVouchersReport(filter);
-  const { items: vouchers, data: { tenants = [] } = {} } = report;
+  const { items: vouchers, data: { tenants = [], desks = [] } = {} } = report;
   const worth = (valueIdr: number | null) => (valueIdr ? formatRupiah(valueIdr) : t('reports.vouchers.noValue'));
 
+  const takings = (counter: (typeof desks)[number]) => ({
+    figure: formatRupiah(counter.usedValueIdr),
+    lines: counter.vouchers.map(({ title, used, valueIdr }): [string, string] => [title, `${format.count(used)} × ${worth(valueIdr)}`]),
+  });
   const byTenant = tenants.map(tenant => (
-    <FigureCard
-      key={`tenant ${tenant.tenantId}`}
-      title={tenant.tenantName}
-      subtitle={tenant.mallName}
-      figure={formatRupiah(tenant.usedValueIdr)}
-      lines={tenant.vouchers.map(({ title, used, valueIdr }) => [title, `${format.count(used)} × ${worth(valueIdr)}`])}
-    />
+    <FigureCard key={`tenant ${tenant.tenantId}`} title={tenant.tenantName} subtitle={tenant.mallName} {...takings(tenant)} />
   ));
+  const byDesk = desks.map(desk => <FigureCard key={`desk ${desk.mallId}`} title={desk.mallName} {...takings(desk)} />);
   const byVoucher = vouchers.map((voucher, index) => (
     <FigureCard
       key={`voucher ${index}`}
@@ -37,10 +36,10 @@ export function VouchersPane({ header, filter }: PaneProps) {
       ]}
     />
   ));
-  const section = (name: 'tenants' | 'vouchers', cards: typeof byTenant) =>
+  const section = (name: 'tenants' | 'desks' | 'vouchers', cards: typeof byTenant) =>
     cards.length > 0 ? [<SectionHeader key={name} title={t(`reports.sections.${name}`)} />, ...cards] : [];
 
-  const usedWithoutValue = sum(vouchers.map(({ valueIdr, used }) => (valueIdr ? 0 : used)));
+  const usedWithoutValue = sum(tenants.flatMap(tenant => tenant.vouchers).map(({ valueIdr, used }) => (valueIdr ? 0 : used)));
   const headline = (
     <Headline
       title={t('reports.vouchers.valueUsed')}
@@ -56,7 +55,7 @@ export function VouchersPane({ header, filter }: PaneProps) {
       header={header}
       isReadOnly
       resource={report}
-      items={[...section('tenants', byTenant), ...section('vouchers', byVoucher)]}
+      items={[...section('tenants', byTenant), ...section('desks', byDesk), ...section('vouchers', byVoucher)]}
       keyOf={row => String(row.key)}
       intro={vouchers.length > 0 && headline}
       empty={{ icon: 'confirmation-number', title: t('reports.vouchers.empty'), message: t('reports.emptyMessage') }}

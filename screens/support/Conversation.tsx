@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -24,11 +23,9 @@ interface ConversationProps {
   /** Whose messages stand on the right. */
   side: TicketMessage['from'];
   memberName: string;
-  /** Shown until the ticket is closed. */
-  children: ReactNode;
 }
 
-export function Conversation({ ticket, side, memberName, children }: ConversationProps) {
+export function Conversation({ ticket, side, memberName }: ConversationProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -40,12 +37,10 @@ export function Conversation({ ticket, side, memberName, children }: Conversatio
           isOwn={message.from === side}
         />
       ))}
-      {ticket.status === 'closed' ? (
+      {ticket.status === 'closed' && (
         <Text color="textSecondary" align="center">
           {t('support.closedNote')}
         </Text>
-      ) : (
-        children
       )}
     </>
   );

@@ -1,41 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useAnswer, useCloseTicket, useStaffTicket } from '../../hooks/support/useTickets';
+import { useAnswer, useStaffTicket } from '../../hooks/support/useTickets';
+import { CloseTicket } from './CloseTicket';
 import { Conversation } from './Conversation';
 import { LinkedRecord } from './LinkedRecord';
 import { ReplyForm } from './ReplyForm';
 import { TicketHeading } from './TicketCard';
 
-function CloseTicket({ id }: { id: string }) {
+export function StaffTicketPane({ id }: { id: string }) {
   const { t } = useTranslation();
-  const close = useCloseTicket();
-  return (
-    <>
-      <ErrorBanner error={close.error} />
-      <Button variant="text" label={t('support.close')} isLoading={close.isPending} onPress={() => close.run({ params: { id } })} />
-    </>
-  );
-}
-
-export function StaffTicketPane({ id, header }: { id: string; header: ReactNode }) {
   const navigation = useNavigation();
   const resource = useStaffTicket(id);
   const answer = useAnswer();
   return (
-    <Screen resource={resource} header={header}>
+    <Screen resource={resource}>
       <ResourceView resource={resource}>
         {ticket => (
           <>
             <TicketHeading ticket={ticket} isStaff />
+            <Card isFlush>
+              <ListRow
+                icon="person"
+                title={ticket.memberName || t('points.staff.unnamed')}
+                subtitle={t('points.staff.member')}
+                onPress={() => navigation.navigate('StaffMember', { id: ticket.memberId })}
+              />
+            </Card>
             <LinkedRecord ticket={ticket} onOpen={{ receipt: receiptId => navigation.navigate('ReviewDesk', { id: receiptId }) }} />
-            <Conversation ticket={ticket} side="staff" memberName={ticket.memberName}>
-              <ReplyForm id={id} reply={answer} whileEmpty={<CloseTicket id={id} />} />
-            </Conversation>
+            <Conversation ticket={ticket} side="staff" memberName={ticket.memberName} />
+            <ReplyForm id={id} side="staff" reply={answer} whileEmpty={ticket.status !== 'closed' && <CloseTicket ticket={ticket} />} />
           </>
         )}
       </ResourceView>

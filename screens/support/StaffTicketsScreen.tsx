@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceList } from '../../components/ResourceList';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
@@ -8,18 +7,17 @@ import { TwoPane } from '../../components/TwoPane';
 import { useScreenSize } from '../../contexts/useScreenSize';
 import { TICKET_STATUSES, type TicketStatus } from '../../domain/support/ticket';
 import { useTicketQueue } from '../../hooks/support/useTickets';
+import type { ScreenProps } from '../../navigation/types';
 import { StaffTicketPane } from './StaffTicketPane';
 import { TicketCard } from './TicketCard';
 
-export function StaffTicketsScreen() {
+export function StaffTicketsScreen({ navigation }: ScreenProps<'StaffTickets'>) {
   const { t } = useTranslation();
   const { fitsTwoPanes } = useScreenSize();
   const [status, setStatus] = useState<TicketStatus>('open');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const tickets = useTicketQueue(status);
-  const back = !fitsTwoPanes && (
-    <Button variant="text" icon="arrow-back" label={t('support.backToList')} onPress={() => setSelectedId(null)} />
-  );
+  const open = (id: string) => (fitsTwoPanes ? setSelectedId(id) : navigation.navigate('StaffTicket', { id }));
   return (
     <TwoPane
       list={
@@ -28,7 +26,7 @@ export function StaffTicketsScreen() {
           items={tickets.items}
           keyOf={ticket => ticket.id}
           renderItem={ticket => (
-            <TicketCard ticket={ticket} isStaff isSelected={ticket.id === selectedId} onPress={() => setSelectedId(ticket.id)} />
+            <TicketCard ticket={ticket} isStaff isSelected={fitsTwoPanes && ticket.id === selectedId} onPress={() => open(ticket.id)} />
           )}
           header={
             <SegmentedTabs
@@ -40,7 +38,7 @@ export function StaffTicketsScreen() {
           empty={{ icon: 'support-agent', title: t('support.queueEmptyTitle'), message: t('support.queueEmptyMessage') }}
         />
       }
-      detail={selectedId && <StaffTicketPane key={selectedId} id={selectedId} header={back} />}
+      detail={fitsTwoPanes && selectedId && <StaffTicketPane key={selectedId} id={selectedId} />}
       placeholder={<EmptyState icon="forum" title={t('nav.staffTickets')} message={t('support.choose')} />}
     />
   );

@@ -25,9 +25,8 @@ export function TicketDetailScreen({ route, navigation }: ScreenProps<'TicketDet
                 voucher: id => navigation.navigate('VoucherDetail', { id }),
               }}
             />
-            <Conversation ticket={ticket} side="member" memberName={t('support.you')}>
-              <ReplyForm id={ticket.id} reply={reply} />
-            </Conversation>
+            <Conversation ticket={ticket} side="member" memberName={t('support.you')} />
+            <ReplyForm key={ticket.id} id={ticket.id} side="member" reply={reply} />
           </>
         )}
       </ResourceView>

@@ -33,7 +33,7 @@ export function VoucherCard({ voucher, now, onPress }: { voucher: Voucher; now: 
       <Stack grow gap="xs" style={styles.text}>
         <Text variant="strong">{voucher.title}</Text>
         <Text variant="small" color="textSecondary" numberOfLines={2}>
-          {voucher.usedAtTenantName ?? places}
+          {voucher.usedAt ? (voucher.usedAtTenantName ?? t('vouchers.desk')) : places}
         </Text>
         {isExpiringSoon ? <StatusBadge tone="error" icon="schedule" label={when} /> : <Text variant="tag">{when}</Text>}
       </Stack>

@@ -22,7 +22,7 @@ import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Conditions } from './Conditions';
 import { Terms } from './Terms';
 
-function Code({ code }: { code: string }) {
+function Code({ voucher: { code, tenantIds, minSpendIdr } }: { voucher: Voucher }) {
   const styles = useStyles();
   const { t } = useTranslation();
   useLitScreen();
@@ -35,7 +35,7 @@ function Code({ code }: { code: string }) {
         {formatCode(code)}
       </Text>
       <Text variant="small" color="textSecondary" align="center">
-        {t('vouchers.showToStaff')}
+        {t(tenantIds.length > 0 || minSpendIdr ? 'vouchers.showToCashier' : 'vouchers.showToStaff')}
       </Text>
     </>
   );
@@ -56,7 +56,7 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
           {voucher.title}
         </Text>
         {status === 'active' ? (
-          <Code code={voucher.code} />
+          <Code voucher={voucher} />
         ) : (
           <Stack role="status" aria-live="polite" align="center" gap="sm" style={styles.stamp}>
             <IconTile name={usedAt ? 'check' : 'history'} tone={usedAt ? 'success' : 'neutral'} size={96} />
@@ -65,7 +65,10 @@ function VoucherView({ voucher }: { voucher: Voucher }) {
             </Text>
             <Text color="textSecondary" align="center">
               {usedAt
-                ? t('vouchers.usedAt', { tenant: usedAtTenantName, time: format.dateTime(usedAt, zoneOf(usedAtMallId)) })
+                ? t('vouchers.usedAt', {
+                    place: usedAtTenantName ?? t('vouchers.desk'),
+                    time: format.dateTime(usedAt, zoneOf(usedAtMallId)),
+                  })
                 : t(voucher.voidedAt ? 'vouchers.voidedNote' : 'vouchers.expiredNote')}
             </Text>
           </Stack>

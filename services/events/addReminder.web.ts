@@ -8,6 +8,8 @@ export const addReminder: AddReminder = async (event, mall) => {
   const calendar = ical({ prodId: { company: BRAND.company, product: 'Events' } });
   calendar.createEvent({
     id: `${event.id}@${mall.id}`,
+    // A calendar takes a higher sequence of the same id as a change to its entry.
+    sequence: event.revision,
     summary: event.title,
     description: event.description,
     location: addressOf(event, mall),

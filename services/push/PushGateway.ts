@@ -26,6 +26,8 @@ export interface Tray {
   schedule(reminders: Reminder[]): Promise<void>;
   /** A reminder that the member asked for. `schedule` leaves it alone, and it shows over the open app too. */
   remind(reminder: Reminder): Promise<void>;
+  /** Drops the reminder that the member asked for. */
+  forget(target: Pick<Push, 'targetType' | 'targetId'>): Promise<void>;
   /** Removes all that is shown or scheduled. */
   clear(): Promise<void>;
   onOpen(handler: (push: Push) => void): () => void;

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { checkFollowedEvents } from '../events/followedEvents';
 import { restore } from '../restore';
 import { checkInbox, showInTray } from './feed';
 import { localGateway } from './localGateway';
@@ -13,7 +14,7 @@ defineTask(TASK, async () => {
   await restore();
   const showing: Promise<void>[] = [];
   const stop = localGateway.onReceive(push => showing.push(showInTray(push)));
-  await checkInbox();
+  await Promise.all([checkInbox(), checkFollowedEvents()]);
   stop();
   await Promise.all(showing);
   return BackgroundTaskResult.Success;

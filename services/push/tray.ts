@@ -19,9 +19,11 @@ const ensureChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, { name: i18n.t('nav.inbox'), importance: Notifications.AndroidImportance.DEFAULT });
 
 /** Named after its target, so that the server's voucher reminder replaces the one scheduled here. */
+const nameOf = ({ targetType, targetId }: Pick<Push, 'targetType' | 'targetId'>, prefix: string) => `${prefix}${targetType}-${targetId}`;
+
 const post = (push: Push, trigger: Notifications.NotificationTriggerInput, prefix = '') =>
   Notifications.scheduleNotificationAsync({
-    identifier: `${prefix}${push.targetType}-${push.targetId}`,
+    identifier: nameOf(push, prefix),
     content: { title: push.title, body: push.body, data: { push } },
     trigger,
   });
@@ -62,6 +64,7 @@ export const tray: Tray = {
     await ensureChannel();
     await postAt(reminder, ASKED);
   },
+  forget: target => Notifications.cancelScheduledNotificationAsync(nameOf(target, ASKED)),
   clear: () =>
     inTurn(() => Promise.all([Notifications.cancelAllScheduledNotificationsAsync(), Notifications.dismissAllNotificationsAsync()])),
   onOpen(handler) {

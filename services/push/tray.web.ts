@@ -21,6 +21,7 @@ export const tray: Tray = {
   },
   schedule: async () => undefined,
   remind: async () => undefined,
+  forget: async () => undefined,
   clear: async () => shown.forEach(notification => notification.close()),
   onOpen(handler) {
     events.on('open', handler);

@@ -3,6 +3,6 @@ import { jsonStorage } from '../../repositories/jsonStorage';
 /** Phones already hold the row under this name. */
 const ROW = 'tillTenantId';
 
-/** The tenant at which this device last redeemed vouchers. */
-export const readCounterTenant = () => jsonStorage.read<string>(ROW);
-export const rememberCounterTenant = (tenantId: string) => jsonStorage.write(ROW, tenantId);
+/** The counter at which this device last used vouchers. */
+export const readCounterId = () => jsonStorage.read<string>(ROW);
+export const rememberCounterId = (id: string) => jsonStorage.write(ROW, id);

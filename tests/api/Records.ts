@@ -181,7 +181,7 @@ export class Records {
     [/rewards\//, () => this.reward()],
     [/draws\//, () => this.draw()],
     [
-      /events\//,
+      /event(s|-reminders)\//,
       () => this.create(this.staff, '/staff/events', { ...PLACE, ...PERIOD, title: 'Fair', description: '', locationText: 'Atrium' }),
     ],
     [/tickets\//, () => this.ticket()],
@@ -217,6 +217,7 @@ export class Records {
       ...(await this.secretsFor(path, caller)),
       ...(/reject|reverse/.test(path) && { reason: 'Refunded' }),
       ...(path.includes('receipts') && { version: 1 }),
+      ...(path === '/staff/news' && { title: { id: 'Kabar' }, body: { id: 'Baik' } }),
       ...(path.includes('members') && { q: PRIVATE }),
       ...(/vouchers\/undo/.test(path) && { code: await this.usedVoucher() }),
       ...(/vouchers\/(redeem|check)/.test(path) && { code: (await this.voucher()).code }),

@@ -116,6 +116,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
 
   'GET /events': ANYONE,
   'GET /events/{id}': ANYONE,
+  'PUT /me/event-reminders/{id}': ANY_MEMBER,
   'POST /staff/events': staffOfItsMall('events.edit'),
   'PATCH /staff/events/{id}': staffOfItsMall('events.edit'),
   'DELETE /staff/events/{id}': staffOfItsMall('events.edit'),

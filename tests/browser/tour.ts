@@ -39,6 +39,7 @@ const LISTS: Record<string, string> = {
   'promos/:id': `/promos?mallId=${DEMO_MALL}`,
   'vouchers/:id': '/me/vouchers?status=active',
   'tickets/:id': '/me/tickets',
+  'staff/tickets/:id': '/staff/tickets',
   'staff/people/:id': '/staff/worth-a-look',
   'staff/members/:id/account': `/staff/members?q=${DEMO_MEMBER.email}`,
   'staff/members/:id': `/staff/members?q=${DEMO_MEMBER.email}`,

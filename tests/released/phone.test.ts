@@ -19,7 +19,7 @@ import { localGateway } from '../../services/push/localGateway';
 import { restore } from '../../services/restore';
 import { session } from '../../services/session/session';
 import { resumeSignIn } from '../../services/session/signIn';
-import { readCounterTenant } from '../../services/vouchers/counter';
+import { readCounterId } from '../../services/vouchers/counter';
 import { clientOf } from '../api/client';
 import { TestServer } from '../api/testServer';
 import { fakeApi } from '../app/fakeApi';
@@ -82,7 +82,7 @@ test('the member is still signed in, with their settings', async () => {
   const member = await get('Member A', '/me');
   expect(session.getState()).toMatchObject({ token: frozenServer.tokens['Member A'], memberId: member.id });
   expect(preferences.getState()).toMatchObject({ themeMode: 'dark', language: 'id', mallId: 'mall-a' });
-  expect(await readCounterTenant()).toBe('tenant-a');
+  expect(await readCounterId()).toBe('tenant-a');
   expect([await localGateway.register()]).toEqual(member.pushTokens);
 });
 

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
 import { ChipsField, useCategoryOptions } from '../../../components/form/ChipsField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EditorSheet } from '../../../components/form/EditorSheet';
@@ -9,6 +10,7 @@ import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
 import { useStaleGuard } from '../../../components/form/useStaleGuard';
 import { useZodForm } from '../../../components/form/useZodForm';
+import { hasEnded } from '../../../domain/common/period';
 import { eventInputSchema, type MallEvent } from '../../../domain/events/event';
 import type { Mall } from '../../../domain/malls/mall';
 import { useNow } from '../../../hooks/device/useNow';
@@ -27,20 +29,26 @@ export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: Mall
   const { control } = form;
   const places = usePlaces(useFloorPlan(mall).data?.nodes ?? [], useTenants(mall.id).items).options;
   const categories = useCategoryOptions();
+  const now = useNow();
+  const isComing = event !== undefined && !hasEnded(event, now);
+  const { startsAt, endsAt, locationText } = form.formState.dirtyFields;
   return (
     <EditorSheet
       title={t(event ? 'events.staff.edit' : 'events.staff.create')}
       form={form}
       onSave={body => guard(was => (was ? update({ params: { id: was.id }, body: { ...body, was } }) : create({ body })))}
-      archive={event && { message: t('events.staff.archive'), run: () => archive({ params: { id: event.id } }) }}
+      archive={
+        event && { message: t(isComing ? 'events.staff.cancel' : 'events.staff.archive'), run: () => archive({ params: { id: event.id } }) }
+      }
       onClose={onClose}
     >
       <TextField control={control} name="title" label={t('events.staff.title')} />
       <TextField control={control} name="description" label={t('events.staff.description')} multiline isOptional />
       <DateTimeField control={control} name="startsAt" label={t('promos.editor.starts')} zone={mall.timeZone} />
       <DateTimeField control={control} name="endsAt" label={t('promos.editor.ends')} zone={mall.timeZone} />
-      <PeriodOverNotice endsAt={useWatch({ control, name: 'endsAt' })} now={useNow()} />
+      <PeriodOverNotice endsAt={useWatch({ control, name: 'endsAt' })} now={now} />
       <TextField control={control} name="locationText" label={t('events.staff.location')} hint={t('events.staff.locationHint')} />
+      {isComing && (startsAt || endsAt || locationText) && <Banner message={t('events.staff.moved')} />}
       <SelectField control={control} name="mapNodeId" label={t('events.staff.place')} options={places} isOptional />
       <ChipsField
         control={control}

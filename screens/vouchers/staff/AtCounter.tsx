@@ -5,36 +5,35 @@ import { Select } from '../../../components/form/Select';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useMall } from '../../../hooks/malls/useMall';
+import type { Counter } from '../../../domain/vouchers/voucher';
 import { useCounter } from '../../../hooks/vouchers/useCounter';
 
-/** Asks which tenant this device stands at, and shows what belongs to it. */
-export function AtCounter({ children }: { children: (tenantId: string) => ReactNode }) {
+/** Asks which counter this device stands at, and shows what belongs to it. */
+export function AtCounter({ children }: { children: (counter: Counter) => ReactNode }) {
   const { t } = useTranslation();
-  const { malls } = useMall();
-  const { resource, tenants, tenant, choose } = useCounter();
-  const options = tenants.map(({ id, name, mallId, unit }) => ({
-    value: id,
-    label: name,
-    detail: `${malls.find(mall => mall.id === mallId)?.name} · ${unit}`,
-  }));
+  const { resource, counters, counter, choose } = useCounter();
+  const options = counters.map(({ id, mall, tenant }) =>
+    tenant
+      ? { value: id, label: tenant.name, detail: `${mall.name} · ${tenant.unit}` }
+      : { value: id, label: `${t('vouchers.desk')} · ${mall.name}` }
+  );
   return (
     <Screen>
       <ResourceView resource={resource}>
         {() => (
           <>
-            {tenants.length === 1 ? (
-              <SectionHeader title={tenant?.name ?? ''} />
+            {options.length === 1 ? (
+              <SectionHeader title={options[0]?.label ?? ''} />
             ) : (
-              <Select label={t('nav.tenant')} options={options} value={tenant?.id} onChange={choose} />
+              <Select label={t('vouchers.redeem.counter')} options={options} value={counter?.id} onChange={choose} />
             )}
-            {tenant ? (
-              children(tenant.id)
+            {counter ? (
+              children({ tenantId: counter.tenant?.id, mallId: counter.mall.id })
             ) : (
               <EmptyState
                 icon="qr-code-scanner"
-                title={t('vouchers.redeem.chooseTenant')}
-                message={t('vouchers.redeem.chooseTenantMessage')}
+                title={t('vouchers.redeem.chooseCounter')}
+                message={t('vouchers.redeem.chooseCounterMessage')}
               />
             )}
           </>

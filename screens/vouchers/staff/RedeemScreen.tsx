@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { useIsShown } from '../../../contexts/useIsShown';
-import { redemptionSchema } from '../../../domain/vouchers/voucher';
+import { type Counter, redemptionSchema } from '../../../domain/vouchers/voucher';
 import { useRedemption } from '../../../hooks/vouchers/useRedemption';
 import { AtCounter } from './AtCounter';
 import { QrScanner } from './QrScanner';
@@ -11,10 +11,10 @@ import { RedemptionResult } from './RedemptionResult';
 
 const typedCodeSchema = redemptionSchema.pick({ code: true });
 
-function Counter({ tenantId }: { tenantId: string }) {
+function Scanning({ counter }: { counter: Counter }) {
   const { t } = useTranslation();
   const isShown = useIsShown();
-  const { check, proceed, onScan, result, dismiss, isPending } = useRedemption(tenantId);
+  const { check, proceed, onScan, result, dismiss, isPending } = useRedemption(counter);
   const form = useZodForm(typedCodeSchema, { code: '' });
   const submit = form.handleSubmit(({ code }) => check(code));
 
@@ -39,9 +39,9 @@ function Counter({ tenantId }: { tenantId: string }) {
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('vouchers.redeem.check')} isLoading={isPending} onPress={submit} />
-      {result && <RedemptionResult result={result} isPending={isPending} onProceed={proceed} onClose={close} />}
+      {result && <RedemptionResult counter={counter} result={result} isPending={isPending} onProceed={proceed} onClose={close} />}
     </>
   );
 }
 
-export const RedeemScreen = () => <AtCounter>{tenantId => <Counter tenantId={tenantId} />}</AtCounter>;
+export const RedeemScreen = () => <AtCounter>{counter => <Scanning counter={counter} />}</AtCounter>;

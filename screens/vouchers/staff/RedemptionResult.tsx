@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { useFormat } from '../../../contexts/useFormat';
 import { formatRupiah } from '../../../domain/common/money';
-import { refusedVoucherSchema, type Voucher } from '../../../domain/vouchers/voucher';
+import { type Counter, refusedVoucherSchema, type Voucher } from '../../../domain/vouchers/voucher';
 import type { Outcome } from '../../../hooks/data/useAction';
 import { useMall } from '../../../hooks/malls/useMall';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
@@ -50,6 +50,7 @@ function WhatToGive({ voucher: { valueIdr, minSpendIdr, terms } }: { voucher: Vo
 }
 
 interface RedemptionResultProps {
+  counter: Counter;
   result: Outcome<Voucher>;
   isPending: boolean;
   /** Uses a voucher that passed its check, or retries. */
@@ -57,7 +58,7 @@ interface RedemptionResultProps {
   onClose: () => void;
 }
 
-export function RedemptionResult({ result, isPending, onProceed, onClose }: RedemptionResultProps) {
+export function RedemptionResult({ counter, result, isPending, onProceed, onClose }: RedemptionResultProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -72,7 +73,7 @@ export function RedemptionResult({ result, isPending, onProceed, onClose }: Rede
     voucher && (voucher.usedAt ? format.dateTime(voucher.usedAt, zoneOf(voucher.usedAtMallId)) : format.dateTime(voucher.validUntil, zone));
   const isUnanswered = verdict === 'unanswered';
   const isOpenEnded = isUnanswered || verdict === 'usable';
-  const { usedAt, usedAtTenantId: tenantId } = result.data ?? {};
+  const usedAt = result.data?.usedAt;
 
   const footer = (
     <TapGuard resetKey={verdict}>
@@ -85,8 +86,8 @@ export function RedemptionResult({ result, isPending, onProceed, onClose }: Rede
         isDisabled={isPending}
         onPress={onClose}
       />
-      {result.data && usedAt && tenantId && (
-        <UndoButton use={{ code: result.data.code, title: result.data.title, tenantId, usedAt }} onUndone={onClose} />
+      {result.data && usedAt && (
+        <UndoButton use={{ code: result.data.code, title: result.data.title, ...counter, usedAt }} onUndone={onClose} />
       )}
     </TapGuard>
   );
@@ -98,7 +99,7 @@ export function RedemptionResult({ result, isPending, onProceed, onClose }: Rede
           {t(`vouchers.verdict.${verdict}.title`)}
         </Text>
         <Text color="surface" align="center">
-          {t(`vouchers.verdict.${verdict}.message`, { tenant: voucher?.usedAtTenantName, time, places })}
+          {t(`vouchers.verdict.${verdict}.message`, { place: voucher?.usedAtTenantName ?? t('vouchers.desk'), time, places })}
         </Text>
       </Stack>
       {(verdict === 'refused' || isUnanswered) && <ErrorBanner error={result.error} />}

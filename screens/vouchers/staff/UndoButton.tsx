@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useToast } from '../../../contexts/ToastContext';
-import { canUndoUse } from '../../../domain/vouchers/voucher';
+import { canUndoUse, type Counter } from '../../../domain/vouchers/voucher';
 import { useNow } from '../../../hooks/device/useNow';
 import { useUndoUse } from '../../../hooks/vouchers/useRedemption';
 
 interface UndoButtonProps {
-  use: { code: string; title: string; tenantId: string; usedAt: string };
+  use: Counter & { code: string; title: string; usedAt: string };
   onUndone?: () => void;
 }
 
@@ -40,7 +40,7 @@ export function UndoButton({ use: { title, ...use }, onUndone }: UndoButtonProps
       <ConfirmDialog
         isOpen={isAsking}
         title={t('vouchers.undo.question')}
-        message={t('vouchers.undo.message', { title })}
+        message={t(use.tenantId ? 'vouchers.undo.message' : 'vouchers.undo.messageAtDesk', { title })}
         confirm={{ label: t('vouchers.undo.confirm'), variant: 'danger', isLoading: isPending, onPress: undo }}
         error={error}
         onClose={close}

@@ -7,18 +7,17 @@ import { ResourceView } from '../../../components/ResourceView';
 import { Row } from '../../../components/Stack';
 import { useFormat } from '../../../contexts/useFormat';
 import { formatRupiah } from '../../../domain/common/money';
-import { formatCode } from '../../../domain/vouchers/voucher';
-import { useTenants } from '../../../hooks/directory/useTenants';
+import { type Counter, formatCode } from '../../../domain/vouchers/voucher';
 import { useMall } from '../../../hooks/malls/useMall';
 import { useVoucherUses } from '../../../hooks/vouchers/useCounter';
 import { AtCounter } from './AtCounter';
 import { UndoButton } from './UndoButton';
 
-function Uses({ tenantId }: { tenantId: string }) {
+function Uses({ counter }: { counter: Counter }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const uses = useVoucherUses(tenantId);
-  const zone = useMall().zoneOf(useTenants().items.find(({ id }) => id === tenantId)?.mallId);
+  const uses = useVoucherUses(counter);
+  const zone = useMall().zoneOf(counter.mallId);
   return (
     <ResourceView resource={uses}>
       {() =>
@@ -36,7 +35,7 @@ function Uses({ tenantId }: { tenantId: string }) {
                     .join(' · ')}
                 >
                   <Row>
-                    <UndoButton use={{ code, title, tenantId, usedAt }} />
+                    <UndoButton use={{ code, title, ...counter, usedAt }} />
                   </Row>
                 </ListRow>
               ))}
@@ -49,4 +48,4 @@ function Uses({ tenantId }: { tenantId: string }) {
   );
 }
 
-export const VoucherUsesScreen = () => <AtCounter>{tenantId => <Uses tenantId={tenantId} />}</AtCounter>;
+export const VoucherUsesScreen = () => <AtCounter>{counter => <Uses counter={counter} />}</AtCounter>;

@@ -23,14 +23,17 @@ async function checkedRow(tx: Database, draft: Draft, before?: EventRow): Promis
     throw invalidField('mapNodeId', 'not_on_mall_plan');
   }
   const period = { startsAt: new Date(draft.startsAt), endsAt: new Date(draft.endsAt) };
-  return { ...draft, ...period, mapNodeId, major, tags: [...new Set(draft.tags)], archivedAt: null };
+  return { ...draft, ...period, mapNodeId, major, tags: [...new Set(draft.tags)], revision: before?.revision ?? 0, archivedAt: null };
 }
 
 async function lockEvent(tx: Database, staff: Staff, id: string): Promise<EventRow> {
   return staff.requireFirst(await selectEvents(tx, eq(events.id, id)).for('no key update'));
 }
 
-const audienceOf = ({ mallId, tags, major }: EventRow) => [mallId, major, ...[...tags].sort()].join();
+const whenAndWhere = ({ startsAt, endsAt, mallId, locationText }: EventRow) => JSON.stringify([startsAt, endsAt, mallId, locationText]);
+
+/** What decides who hears of an event, and what their inbox says. */
+const announcementOf = ({ title, revision, tags, major }: EventRow) => JSON.stringify([title, revision, major, [...tags].sort()]);
 
 export async function createEvent(tx: Database, ctx: Context, staff: Staff, input: EventInput): Promise<EventRow> {
   const event = await checkedRow(tx, { ...input, id: randomUUID() });
@@ -44,16 +47,22 @@ export async function updateEvent(tx: Database, ctx: Context, staff: Staff, id: 
   const before = await lockEvent(tx, staff, id);
   refuseIfStale(eventSchema.parse(before), eventChangesSchema.keyof().options, changes);
   const event = await checkedRow(tx, { ...before, ...changes }, before);
+  const staysPast = before.endsAt < ctx.now() && event.endsAt < ctx.now();
+  if (whenAndWhere(event) !== whenAndWhere(before) && !staysPast) event.revision += 1;
   await tx.update(events).set(event).where(eq(events.id, id));
   await audit(tx, { staffId: staff.id, action: 'event.update', targetId: id, mallIds: [before.mallId, event.mallId], at: ctx.now() });
-  // One that had ended may have been saved with a wrong date, and never announced.
-  if (audienceOf(event) !== audienceOf(before) || before.endsAt < ctx.now()) await ctx.jobs.enqueue(tx, announceEventJob, { eventId: id });
+  if (announcementOf(event) !== announcementOf(before)) await ctx.jobs.enqueue(tx, announceEventJob, { eventId: id });
   return event;
 }
 
 export async function archiveEvent(tx: Database, ctx: Context, staff: Staff, id: string) {
-  const { mallId } = await lockEvent(tx, staff, id);
-  await tx.update(events).set({ archivedAt: ctx.now() }).where(eq(events.id, id));
+  const { mallId, endsAt, revision } = await lockEvent(tx, staff, id);
+  const isCancelled = endsAt >= ctx.now();
+  await tx
+    .update(events)
+    .set({ archivedAt: ctx.now(), revision: isCancelled ? revision + 1 : revision })
+    .where(eq(events.id, id));
+  if (isCancelled) await ctx.jobs.enqueue(tx, announceEventJob, { eventId: id });
   await audit(tx, { staffId: staff.id, action: 'event.archive', targetId: id, mallIds: [mallId], at: ctx.now() });
   return { ok: true as const };
 }

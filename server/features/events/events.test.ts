@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { WIB_MALL, WITA_MALL } from '../../../tests/api/fixtures';
 import { notificationsSent } from '../../../tests/api/notificationsSent';
-import { type MemberClient, setUpServer } from '../../../tests/api/testServer';
+import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
 import { floorPlans } from '../malls/tables';
 import { members } from '../members/tables';
 import { notifications } from '../notifications/tables';
@@ -82,6 +82,65 @@ test('an event that has ended is announced only when its date is put right', asy
   await staff.patch(`/staff/events/${event.id}`, { startsAt: EVENT.startsAt, endsAt: EVENT.endsAt });
   await server.runJobs();
   expect(await heardBy(member, event)).toHaveLength(1);
+});
+
+describe('a change', () => {
+  const MOVED = { startsAt: '2027-01-16T06:00:00.000Z', endsAt: '2027-01-16T08:00:00.000Z' };
+  const EVENTS_OFF = { promos: true, events: false, voucherExpiry: true, news: true };
+  const remind = (member: MemberClient, { id }: { id: string }) => member.send('PUT', `/me/event-reminders/${id}`);
+
+  async function change(event: { id: string }, changes: object | null) {
+    await (changes ? staff.patch(`/staff/events/${event.id}`, changes) : staff.send('DELETE', `/staff/events/${event.id}`));
+    await server.runJobs();
+  }
+
+  test.each([
+    ['date', MOVED, 'New time or place: Story hour', 'Now 16 Jan 2027, 14:00 – 16:00 WITA · Atrium, East Mall.'],
+    ['place', { locationText: 'Roof' }, 'New time or place: Story hour', '· Roof, East Mall.'],
+    ['heart', null, 'Cancelled: Story hour', 'East Mall has cancelled'],
+  ])('of %s is heard once by those who were told or set a reminder, in place of the old word', async (_name, changes, title, body) => {
+    const fan = () => server.addMember({ interests: ['kids'] });
+    const [told, both, optedOut] = [await fan(), await fan(), await fan()];
+    const [reminded, stranger] = [await server.addMember({ notifPrefs: EVENTS_OFF }), await server.addMember()];
+    const event = await addEvent();
+    for (const member of [both, reminded, reminded]) await remind(member, event);
+    await told.patch('/me', { interests: [] });
+    await optedOut.patch('/me', { notifPrefs: EVENTS_OFF });
+    await told.post('/me/notifications/read');
+    const [earlier] = await heardBy(told, event);
+
+    await change(event, changes);
+    const heard = await Promise.all([told, both, reminded].map(member => heardBy(member, event)));
+    expect(heard).toMatchObject(heard.map(() => [{ title, body: expect.stringContaining(body), readAt: null }]));
+    expect(heard[0]![0]!.id).not.toBe(earlier!.id);
+    await announceEvent(server.ctx, event.id);
+    expect([await heardBy(told, event), await timesHeard([optedOut, stranger], event)]).toEqual([heard[0], [0, 0]]);
+  });
+
+  test('of words alone wakes nobody, and neither does archiving what is over', async () => {
+    const [told, reminded] = [await server.addMember({ interests: ['kids'] }), await server.addMember()];
+    const event = await addEvent();
+    await change(event, MOVED);
+    await remind(reminded, event);
+    const [earlier] = await heardBy(told, event);
+    await change(event, { ...EVENT, ...MOVED, title: 'Puppet hour', description: 'Tales.' });
+    await server.travelDays(30);
+    await change(event, null);
+    await server.travelTo(START);
+    expect(await heardBy(told, event)).toMatchObject([{ id: earlier!.id, title: 'New time or place: Puppet hour' }]);
+    expect(await heardBy(reminded, event)).toEqual([]);
+  });
+
+  test('also replaces an announcement that the first release worded', async () => {
+    const member = await server.addMember({ interests: ['kids'] });
+    const event = await addEvent();
+    await server.ctx.db
+      .update(notifications)
+      .set({ notice: null, title: 'For you', body: '9 Jan' })
+      .where(eq(notifications.targetId, event.id));
+    await change(event, MOVED);
+    expect(await heardBy(member, event)).toMatchObject([{ body: expect.stringContaining('16 Jan') }]);
+  });
 });
 
 test("staff edit only their own malls' events", async () => {

@@ -13,7 +13,6 @@ import { type HistoryOf, historyPage, isReceiptOfTxn, monthOfTxn, sumWhere, with
 import { bringUpToDate } from './summary';
 
 const RECENT_ENTRIES = 4;
-const CHART_MONTHS = 12;
 
 const isStandingEarning = and(eq(pointTxns.type, 'earn'), isNull(receipts.reversedAt));
 const refundedOnce = sql`case when ${pointTxns.refPart} = '' then ${receipts.refundedPoints} else 0 end`;
@@ -49,19 +48,21 @@ function spendingByCategory(ctx: Context, memberId: string, today: string) {
 export async function dashboard(ctx: Context, of: HistoryOf): Promise<Dashboard> {
   const { memberId } = of;
   const today = todayOf(ctx);
+  const from = addMonths(today, -TIER_MONTHS);
   await bringUpToDate(ctx, memberId);
   const [standing, activeVouchers, recent, byMonth, categories] = await Promise.all([
     standingOf(ctx.db, ctx, memberId),
     countActiveVouchers(ctx.db, ctx, memberId),
     historyPage(ctx, of, {}, undefined, RECENT_ENTRIES),
-    pointsByMonth(ctx, memberId, addMonths(today, -TIER_MONTHS)),
+    pointsByMonth(ctx, memberId, from),
     spendingByCategory(ctx, memberId, today),
   ]);
-  const months = Array.from({ length: CHART_MONTHS }, (_, index) => monthOf(addMonths(today, index + 1 - CHART_MONTHS)));
+  const months = Array.from({ length: TIER_MONTHS + 1 }, (_, index) => monthOf(addMonths(from, index)));
   return {
     ...standing,
     activeVouchers,
     recent: recent.items,
+    from,
     months: months.map(month => byMonth.find(row => row.month === month) ?? { month, earned: 0, spent: 0 }),
     totals: {
       receipts: total(categories, 'receipts'),

@@ -21,6 +21,22 @@ test("news reaches the mall's members and those of none, once, in their language
   expect((await staff.post('/staff/news', { ...NEWS, mallIds: [WIB_MALL, WITA_MALL] })).status).toBe(403);
 });
 
+test('news in one language, either one, reaches everyone in that language, but half a text is refused', async () => {
+  const staff = await server.addStaff(WIB_MALL);
+  const readers = [await server.addMember({ language: 'id' }), await server.addMember({ language: 'en' })];
+  const send = async (title: object, body: object) => (await staff.post('/staff/news', { ...NEWS, title, body })).body;
+  await send({ id: 'Kabar', en: ' ' }, { id: 'Baik', en: '' });
+  await send({ en: 'News' }, { en: 'Good' });
+  const refused = [
+    await send({}, {}),
+    await send({ id: 'Kabar', en: 'News' }, { id: 'Baik' }),
+    await send({ id: 'Kabar' }, { en: 'Good' }),
+  ];
+  expect(refused).toMatchObject([{ field: 'title.id' }, { field: 'body.en', reason: 'please provide the text' }, { field: 'title.en' }]);
+  await server.runJobs();
+  for (const reader of readers) expect((await titlesOf(reader)).sort()).toEqual(['Kabar', 'News']);
+});
+
 test("reading lowers the unread count, and only the owner's", async () => {
   const [staff, member, other] = [await server.addStaff(WIB_MALL), await server.addMember(), await server.addMember()];
   for (let i = 0; i < 3; i++) await staff.post('/staff/news', NEWS);

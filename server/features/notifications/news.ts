@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and } from 'drizzle-orm';
+import { inLanguages } from '../../../domain/common/language';
 import type { News } from '../../../domain/notifications/notification';
 import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
@@ -10,11 +11,14 @@ import { followsAnyOf, memberSteps } from '../members/audience';
 import { members } from '../members/tables';
 import { type Message, notifyAll } from './notify';
 
+/** Those who read a language that was left out get the other. */
+const forEveryone = (text: News['title']) => inLanguages(language => text[language] || text.id || text.en || '');
+
 export const newsJob: Job<News & { id: string }> = {
   name: 'send-news',
   timeoutSeconds: 300,
   async run({ db, now }, { id, mallIds, title, body }) {
-    const notice = { code: 'news', values: { title, body } } as const;
+    const notice = { code: 'news', values: { title: forEveryone(title), body: forEveryone(body) } } as const;
     const message: Message = { kind: 'news', occasion: `news:${id}`, notice, targetType: 'news', targetId: id, sentAt: now() };
     for await (const inStep of memberSteps(db)) await notifyAll(db, and(inStep(members.id), followsAnyOf(mallIds)), message);
   },

@@ -13,6 +13,8 @@ export interface Message {
   targetType: NotificationTarget;
   targetId: string;
   sentAt: Date;
+  /** The member asked for it, so it arrives whatever their preferences. */
+  isAskedFor?: boolean;
 }
 
 type Envelope = Omit<Message, 'notice'>;
@@ -21,7 +23,7 @@ const asJson = (value: unknown) => sql`${JSON.stringify(value)}::text::jsonb`;
 
 async function deliver(db: Database, audience: SQL | undefined, envelope: Envelope, notice: SQL): Promise<void> {
   const { kind, occasion, targetType, targetId, sentAt } = envelope;
-  const preference = PREFERENCE_FOR[kind];
+  const preference = envelope.isAskedFor ? undefined : PREFERENCE_FOR[kind];
   const wantsIt = preference && sql`(${members.notifPrefs} ->> ${preference}::text)::boolean`;
   await db.execute(sql`
     insert into ${notifications} (member_id, kind, occasion, notice, target_type, target_id, sent_at)

@@ -46,19 +46,15 @@ export async function tenantsSheet(ctx: Context, call: ReportCall): Promise<Shee
 
 export async function vouchersSheet(ctx: Context, call: ReportCall): Promise<Sheet> {
   const { sections } = REPORT_WORDS[call.caller.language];
-  const { items, tenants } = await vouchersReport(ctx, scopeOf(ctx, call));
+  const { items, tenants, desks } = await vouchersReport(ctx, scopeOf(ctx, call));
+  const takenAt = (counters: typeof desks, section: string) =>
+    counters.flatMap(counter =>
+      counter.vouchers.map(({ title, valueIdr, used, usedValueIdr }) => ({ section, ...counter, title, valueIdr, used, usedValueIdr }))
+    );
   const rows = [
     ...tenants.map(tenant => ({ section: sections.tenants, ...tenant })),
-    ...tenants.flatMap(tenant =>
-      tenant.vouchers.map(({ title, valueIdr, used, usedValueIdr }) => ({
-        section: sections.uses,
-        ...tenant,
-        title,
-        valueIdr,
-        used,
-        usedValueIdr,
-      }))
-    ),
+    ...takenAt(tenants, sections.uses),
+    ...takenAt(desks, sections.desks),
     ...items.map(voucher => ({ section: sections.vouchers, ...voucher, expiredUnused: voucher.expired })),
   ];
   const figures: Column[] = ['valueIdr', 'issued', 'used', 'expiredUnused', 'usedValueIdr'];

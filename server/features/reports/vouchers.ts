@@ -1,9 +1,10 @@
-import { and, arrayOverlaps, count, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, count, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import { sum } from '../../../domain/common/sum';
 import type { VouchersReport } from '../../../domain/reports/reports';
 import type { Context } from '../../platform/context/Context';
 import { wholeList } from '../../platform/http/cursor';
 import { withinDays } from '../history/history';
+import { listMalls } from '../malls/queries';
 import { vouchers } from '../vouchers/tables';
 import { inStatus } from '../vouchers/wallet';
 import type { Scope } from './scope';
@@ -16,6 +17,7 @@ type Happening = 'issued' | 'used' | 'expired';
 interface Count extends Pick<Figures, 'templateId' | 'title' | 'valueIdr'> {
   happening: Happening;
   tenantId?: string | null;
+  deskMallId?: string | null;
   vouchers: number;
 }
 
@@ -26,8 +28,8 @@ const DATED_BY: Record<Happening, Dated> = {
 };
 
 async function countsOf(ctx: Context, scope: Scope, happening: Happening, condition: SQL | undefined): Promise<Count[]> {
-  const { templateId, title, valueIdr, usedAtTenantId } = vouchers;
-  const group = { templateId, title, valueIdr, ...(happening === 'used' && { tenantId: usedAtTenantId }) };
+  const { templateId, title, valueIdr, usedAtTenantId, usedAtDeskMallId } = vouchers;
+  const group = { templateId, title, valueIdr, ...(happening === 'used' && { tenantId: usedAtTenantId, deskMallId: usedAtDeskMallId }) };
   const steps = [];
   for await (const days of daySteps(ctx, DATED_BY[happening], scope)) {
     steps.push(
@@ -55,6 +57,15 @@ function byVoucher(counts: Count[]): Figures[] {
   return [...rows.values()].sort((a, b) => byValueUsed(a, b) || a.title.localeCompare(b.title));
 }
 
+/** The counters that took any voucher, each with what it took. */
+function takings<Counter>(counters: Counter[], usesAt: (counter: Counter) => Count[]) {
+  const rows = counters.map(counter => {
+    const taken = byVoucher(usesAt(counter));
+    return { ...counter, used: sum(taken.map(row => row.used)), usedValueIdr: sum(taken.map(row => row.usedValueIdr)), vouchers: taken };
+  });
+  return rows.filter(row => row.used > 0).sort(byValueUsed);
+}
+
 /** A voucher is issued and expires in every mall where it is valid, and is used in one. */
 export async function vouchersReport(ctx: Context, scope: Scope): Promise<VouchersReport> {
   const tenants = await tenantsOf(ctx.db, scope.mallIds);
@@ -62,12 +73,13 @@ export async function vouchersReport(ctx: Context, scope: Scope): Promise<Vouche
   const isValidHere = arrayOverlaps(vouchers.mallIds, scope.mallIds);
   const [issued, used, expired] = await Promise.all([
     countsOf(ctx, scope, 'issued', isValidHere),
-    countsOf(ctx, scope, 'used', inArray(vouchers.usedAtTenantId, tenantIds)),
+    countsOf(ctx, scope, 'used', or(inArray(vouchers.usedAtTenantId, tenantIds), inArray(vouchers.usedAtDeskMallId, scope.mallIds))),
     countsOf(ctx, scope, 'expired', and(isValidHere, inStatus('expired', ctx.now()))),
   ]);
-  const settlements = tenants.map(tenant => {
-    const taken = byVoucher(used.filter(({ tenantId }) => tenantId === tenant.tenantId));
-    return { ...tenant, used: sum(taken.map(row => row.used)), usedValueIdr: sum(taken.map(row => row.usedValueIdr)), vouchers: taken };
-  });
-  return { ...wholeList(byVoucher([...issued, ...used, ...expired])), tenants: settlements.filter(row => row.used > 0).sort(byValueUsed) };
+  const desks = (await listMalls(ctx.db)).map(({ id, name }) => ({ mallId: id, mallName: name }));
+  return {
+    ...wholeList(byVoucher([...issued, ...used, ...expired])),
+    tenants: takings(tenants, tenant => used.filter(({ tenantId }) => tenantId === tenant.tenantId)),
+    desks: takings(desks, desk => used.filter(({ deskMallId }) => deskMallId === desk.mallId)),
+  };
 }

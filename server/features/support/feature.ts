@@ -19,7 +19,9 @@ export const supportFeature: Feature = {
     router.handle(supportApi.answer, ({ caller, params, body, transact }) =>
       transact(tx => answerTicket(tx, caller, params.id, body.message, now()))
     );
-    router.handle(supportApi.close, ({ caller, params, transact }) => transact(tx => closeTicket(tx, caller, params.id, now())));
+    router.handle(supportApi.close, ({ caller, params, body, transact }) =>
+      transact(tx => closeTicket(tx, caller, params.id, body?.knownMessages, now()))
+    );
   },
 
   heldPhotos: disputedPhotos,

@@ -53,7 +53,17 @@ export function draftVoucher(wording: Wording, issuedAt: Date) {
 
 function newVoucher(now: Date, wording: Wording, origin: Partial<Origin> & Pick<Origin, 'source'>): VoucherRow {
   const { id = randomUUID(), templateId = null, promoId = null, source } = origin;
-  return { ...draftVoucher(wording, now), id, templateId, promoId, source, usedAt: null, usedAtTenantId: null, voidedAt: null };
+  return {
+    ...draftVoucher(wording, now),
+    id,
+    templateId,
+    promoId,
+    source,
+    usedAt: null,
+    usedAtTenantId: null,
+    usedAtDeskMallId: null,
+    voidedAt: null,
+  };
 }
 
 const INSERT = sql`

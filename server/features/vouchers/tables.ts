@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { VoucherSource } from '../../../domain/vouchers/voucher';
 import { instant, textList } from '../../platform/database/columns';
-import { tenants } from '../malls/tables';
+import { malls, tenants } from '../malls/tables';
 import { members } from '../members/tables';
 
 export const voucherTemplates = pgTable(
@@ -51,6 +51,8 @@ export const vouchers = pgTable(
     remindAt: instant(),
     usedAt: instant(),
     usedAtTenantId: text().references(() => tenants.id),
+    /** In place of a tenant: the mall whose customer service took it. */
+    usedAtDeskMallId: text().references(() => malls.id),
     /** A voucher that was taken back has ended, and counts toward none of its template's limits. */
     voidedAt: instant(),
   },
@@ -71,7 +73,10 @@ export const vouchers = pgTable(
     index('vouchers_used_at_tenant')
       .on(table.usedAtTenantId, table.usedAt)
       .where(sql`${table.usedAtTenantId} is not null`),
-    check('vouchers_used_somewhere', sql`(${table.usedAt} is null) = (${table.usedAtTenantId} is null)`),
+    index('vouchers_used_at_desk')
+      .on(table.usedAtDeskMallId, table.usedAt)
+      .where(sql`${table.usedAtDeskMallId} is not null`),
+    check('vouchers_used_somewhere', sql`num_nonnulls(${table.usedAt}) = num_nonnulls(${table.usedAtTenantId}, ${table.usedAtDeskMallId})`),
   ]
 );
 

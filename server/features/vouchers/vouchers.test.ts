@@ -224,3 +224,64 @@ describe('at the till', () => {
     expect((await undo(code)).body.code).toBe('too_late_to_undo');
   });
 });
+
+describe('at customer service', () => {
+  const atDesk = (step: string, code: string, desk = staff, mallId?: string) => desk.post(`/staff/vouchers/${step}`, { code, mallId });
+
+  it('a voucher is checked, handed over once, listed and undone with no tenant', async () => {
+    const { id, code } = await voucherOf(member);
+    expect((await atDesk('check', code)).body.status).toBe('active');
+    const used = { id, status: 'used', usedAtTenantId: null, usedAtTenantName: null, usedAtMallId: WIB_MALL };
+    expect([(await atDesk('redeem', code)).body, ...(await wallet()).items]).toMatchObject([used, used]);
+    expect((await redeem(code)).body.reason).toMatch(/^already used at customer service on .* WIB$/);
+
+    const listed = async (query: string) => (await staff.get(`/staff/vouchers/uses?${query}`)).body.items;
+    expect(await listed(`mallId=${WIB_MALL}`)).toContainEqual(expect.objectContaining({ id }));
+    expect(await listed(`tenantId=${WIB_CAFE}`)).not.toContainEqual(expect.objectContaining({ id }));
+
+    expect((await staff.post('/staff/vouchers/undo', { code, tenantId: WIB_CAFE })).body.code).toBe('not_used_here');
+    expect((await atDesk('undo', code, await server.addStaff(WITA_MALL))).body.code).toBe('not_used_here');
+    expect((await atDesk('undo', code)).body).toMatchObject({ status: 'active', usedAtMallId: null });
+    await redeem(code);
+    expect((await atDesk('undo', code)).body.code).toBe('not_used_here');
+  });
+
+  it("is closed to a cashier, to another mall's staff, and to a voucher of another mall or of one tenant", async () => {
+    const [{ code }, bound] = [await voucherOf(member), await voucherOf(member, { tenantIds: [WIB_CAFE] })];
+    const cashier = await server.addMember({ email: 'cashier@example.org' });
+    await staff.post('/staff/grants', { email: 'cashier@example.org', mallId: WIB_MALL, role: 'cashier', tenantId: WIB_CAFE });
+    const ofBoth = await server.addStaff(WIB_MALL, WITA_MALL);
+    const answers = [
+      await atDesk('redeem', code, cashier),
+      await cashier.get(`/staff/vouchers/uses?mallId=${WIB_MALL}`),
+      await atDesk('redeem', code, await server.addStaff(WITA_MALL), WIB_MALL),
+      await atDesk('redeem', code, ofBoth, WITA_MALL),
+      await atDesk('redeem', code, ofBoth),
+      await atDesk('redeem', bound.code),
+    ];
+    expect(answers.map(({ body }) => body)).toMatchObject([
+      { code: 'other_tenant' },
+      { code: 'other_tenant' },
+      { code: 'other_mall' },
+      { code: 'wrong_mall' },
+      { field: 'mallId' },
+      { reason: 'not for customer service: valid at Kedai Barat' },
+    ]);
+    expect((await wallet('?status=active')).items).toHaveLength(2);
+  });
+
+  it('counts in the reports of its mall, and is owed to no tenant', async () => {
+    await server.travelTo('2027-01-09T05:00:00Z');
+    await atDesk('redeem', (await voucherOf(member, { title: 'Parking', valueIdr: 5_000 })).code);
+    const report = async (name: string, reader = staff, headers = {}) =>
+      (await reader.get(`/staff/reports/${name}?from=2027-01-09&to=2027-01-09`, headers)).body;
+    expect(await report('vouchers')).toMatchObject({
+      items: [{ title: 'Parking', used: 1 }],
+      tenants: [],
+      desks: [{ mallId: WIB_MALL, used: 1, usedValueIdr: 5_000 }],
+    });
+    expect(await report('vouchers', staff, { accept: 'text/csv' })).toMatch(/At customer service.*West Mall.*Parking/);
+    expect((await report('vouchers', await server.addStaff(WITA_MALL))).desks).toEqual([]);
+    expect((await report('audit')).items).toContainEqual(expect.objectContaining({ facts: ['Place: Customer service'] }));
+  });
+});

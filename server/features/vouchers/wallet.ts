@@ -17,9 +17,11 @@ export function inStatus(status: VoucherStatus, now: Date): SQL | undefined {
 
 const tenantNames = sql<string[]>`array(select shop.name from tenants shop where shop.id = any(vouchers.tenant_ids) order by shop.name)`;
 
+const usedAtMallId = sql<string | null>`coalesce(${tenants.mallId}, ${vouchers.usedAtDeskMallId})`;
+
 export const selectVouchers = (db: Database) =>
   db
-    .select({ ...getTableColumns(vouchers), tenantNames, usedAtTenantName: tenants.name, usedAtMallId: tenants.mallId })
+    .select({ ...getTableColumns(vouchers), tenantNames, usedAtTenantName: tenants.name, usedAtMallId })
     .from(vouchers)
     .leftJoin(tenants, eq(tenants.id, vouchers.usedAtTenantId));
 

@@ -59,10 +59,10 @@ export class Staff {
     return this.require(firstOrNotFound(rows));
   }
 
-  /** The tenant, or a 403 when it is out of reach, or the caller is another tenant's cashier. */
-  requireCounter<Tenant extends { id: string; mallId: string }>(tenant: Tenant): Tenant {
-    if (!mayStandAt(this.caller.grants, this.require(tenant))) throw refusal(403, 'other_tenant');
-    return tenant;
+  /** The counter, or a 403 when it is out of reach, or the caller is a cashier elsewhere. */
+  requireCounter<Counter extends { id: string | null; mallId: string }>(counter: Counter): Counter {
+    if (!mayStandAt(this.caller.grants, this.require(counter))) throw refusal(403, counter.id ? 'other_tenant' : 'other_tenant.desk');
+    return counter;
   }
 
   /** `reaches`, as a condition on a column that holds a mall's id or a list of them. */

@@ -64,7 +64,7 @@ export async function downloadOf(ctx: Context, memberId: string, language: Langu
     madeAt: ctx.now(),
     today: { balance, tier },
     ...sections,
-    mallNames: await namesOf(ctx.db, malls, valuesIn(sections, 'mallId', 'mallIds')),
+    mallNames: await namesOf(ctx.db, malls, valuesIn(sections, 'mallId', 'mallIds', 'usedAtDeskMallId')),
     tenantNames: await namesOf(ctx.db, tenants, valuesIn(sections, 'tenantId', 'tenantIds', 'usedAtTenantId')),
   };
   return {

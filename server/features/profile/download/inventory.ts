@@ -5,6 +5,7 @@ import type { Language } from '../../../../domain/common/language';
 import type { Database } from '../../../platform/database/Database';
 import { lastUses, sessions } from '../../auth/tables';
 import { grants, members, suspensions } from '../../members/tables';
+import { eventReminders } from '../../events/tables';
 import { worded } from '../../notifications/inbox';
 import { notifications } from '../../notifications/tables';
 import { pointDebts, pointLots, pointNotes, pointTxns } from '../../points/tables';
@@ -183,6 +184,7 @@ export const SECTIONS = {
       'remindAt',
       'usedAt',
       'usedAtTenantId',
+      'usedAtDeskMallId',
       'voidedAt',
     ],
     orderBy: vouchers.issuedAt,
@@ -198,6 +200,7 @@ export const SECTIONS = {
   }),
   birthdayTreats: section(birthdayTreats, birthdayTreats.memberId, { given: ['month'] }),
   promosOpened: section(promoOpenings, promoOpenings.memberId, { given: ['promoId', 'openedAt'], orderBy: promoOpenings.openedAt }),
+  eventReminders: section(eventReminders, eventReminders.memberId, { given: ['eventId'], withheld: ['revision'] }),
   notifications: section(notifications, notifications.memberId, {
     given: ['kind', 'targetType', 'targetId', 'readAt', 'sentAt'],
     withheld: ['id', 'notice', 'title', 'body', 'occasion'],

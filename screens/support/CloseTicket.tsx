@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import type { Ticket } from '../../domain/support/ticket';
+import { useCloseTicket } from '../../hooks/support/useTickets';
+
+export function CloseTicket({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const closing = useCloseTicket();
+  // As it stood when they were asked: a message that arrives behind the question is not one that they have seen.
+  const [asked, setAsked] = useState<Ticket | null>(null);
+
+  async function close() {
+    await closing.run({ params: { id: ticket.id }, body: { knownMessages: asked?.messages.length } });
+    setAsked(null);
+  }
+
+  return (
+    <>
+      <ErrorBanner error={closing.error} />
+      <Button variant="text" label={t('support.close')} onPress={() => setAsked(ticket)} />
+      <ConfirmDialog
+        isOpen={asked !== null}
+        title={t(asked?.status === 'open' ? 'support.closeUnansweredQuestion' : 'support.closeQuestion')}
+        message={t('support.closeMessage')}
+        confirm={{ label: t('support.closeConfirm'), isLoading: closing.isPending, onPress: close }}
+        onClose={() => setAsked(null)}
+      />
+    </>
+  );
+}
