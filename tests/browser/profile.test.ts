@@ -1,7 +1,7 @@
 import { watchForCode } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { until } from '../support/program';
-import { DEMO_MALL, DESKTOP, expectText, setUpSite, tap } from './harness';
+import { DEMO_MALL, expectText, setUpSite, tap } from './harness';
 
 const site = setUpSite();
 

@@ -280,7 +280,7 @@ describe('at customer service', () => {
       tenants: [],
       desks: [{ mallId: WIB_MALL, used: 1, usedValueIdr: 5_000 }],
     });
-    expect(await report('vouchers', staff, { accept: 'text/csv' })).toMatch(/At customer service.*West Mall.*Parking/);
+    expect(String(await report('vouchers', staff, { accept: 'text/csv' }))).toMatch(/At customer service.*West Mall.*Parking/);
     expect((await report('vouchers', await server.addStaff(WITA_MALL))).desks).toEqual([]);
     expect((await report('audit')).items).toContainEqual(expect.objectContaining({ facts: ['Place: Customer service'] }));
   });
