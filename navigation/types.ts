@@ -10,8 +10,9 @@ export type ClaimsParams = {
 export type DirectoryParams = {
   Directory: undefined;
   TenantDetail: { id: string };
-  /** The node is one of the chosen mall's, unless another mall is named. */
-  FloorPlan: { nodeId?: string; mallId?: string } | undefined;
+  /** The node or the tenant is one of the chosen mall's, unless another mall is named. */
+  FloorPlan: { nodeId?: string; tenantId?: string; mallId?: string } | undefined;
+  MallInfo: undefined;
   StaffTenants: undefined;
   /** Without an id it adds a tenant. */
   StaffTenant: { mallId: string; id?: string };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { floorNameSchema, mallSchema } from '../malls/mall';
+import { mallSchema } from '../malls/mall';
 import { newTenantSchema, staffTenantSchema, tenantChangesSchema, tenantSchema } from '../malls/tenant';
-import { floorPlanSchema } from '../plan/floorPlan';
+import { floorNameSchema, floorPlanSchema } from '../plan/floorPlan';
 import { endpoint } from './endpoint';
 import { idParams, listOf, mallQuery } from './schemas';
 
@@ -19,7 +19,7 @@ export const mallsApi = {
     method: 'GET',
     path: '/malls/:id/plan',
     access: 'public',
-    summary: "A mall's units and walkways",
+    summary: "A mall's units, facilities and walkways, for the floors that have a plan",
     params: idParams,
     response: floorPlanSchema,
   }),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { mediaKeySchema } from '../api/media';
 import { clockTimeSchema, idSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { categorySchema } from '../common/category';
-import { floorNameSchema } from './mall';
+import { floorNameSchema } from '../plan/floorPlan';
 
 /** A closing time earlier than the opening time falls after midnight. */
 const dayHoursSchema = z.union([z.object({ open: clockTimeSchema, close: clockTimeSchema }), z.literal('closed')]);
@@ -10,7 +10,7 @@ export type DayHours = z.infer<typeof dayHoursSchema>;
 
 /** Day 0 is Sunday. A day that is left out is closed. */
 export const WEEKDAYS = ['0', '1', '2', '3', '4', '5', '6'] as const;
-const hoursSchema = z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema);
+export const hoursSchema = z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema);
 export type Hours = z.infer<typeof hoursSchema>;
 
 /** An arcade or a food court earns on top-ups too. A bank is listed, and earns on nothing. */

@@ -28,6 +28,9 @@ function encloses(outline: readonly Point[], [x, y]: Point): boolean {
   return crossed.length % 2 === 1;
 }
 
-/** The last drawn wins, so a kiosk inside a larger unit can be tapped. */
-export const unitAt = (nodes: readonly MapNode[], point: Point) =>
-  nodes.filter(node => node.outline && encloses(node.outline, point)).at(-1);
+/** The room around a point, or else the nearest node without walls within `reach`. The last drawn wins, so a room inside another can be tapped. */
+export function nodeAt(nodes: readonly MapNode[], point: Point, reach: number): MapNode | undefined {
+  const distanceTo = ({ x, y }: MapNode) => Math.hypot(x - point[0], y - point[1]);
+  const room = nodes.filter(node => node.outline && encloses(node.outline, point)).at(-1);
+  return room ?? nodes.filter(node => !node.outline && distanceTo(node) <= reach).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+}

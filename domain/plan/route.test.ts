@@ -1,33 +1,34 @@
 import { DEMO_FLOORS } from './demoLayout';
 import { bundledPlan, demoDrawingKey } from './demoPlans';
-import { changesFloor, type FloorPlan, type MapNode } from './floorPlan';
-import { boundsOf, centreOf, unitAt } from './geometry';
+import { type FloorPlan, isFacility, type MapNode } from './floorPlan';
+import { boundsOf, centreOf, extentOf, nodeAt } from './geometry';
 import { createRouter } from './route';
 
 describe.each(['griya-nusa', 'lontara-square'])('%s', id => {
   const { plan } = bundledPlan({ id, planImageKeys: Object.fromEntries(DEMO_FLOORS.map(floor => [floor, demoDrawingKey(id, floor)])) })!;
-  const units = plan.nodes.filter(node => node.kind === 'unit');
+  const units = plan.nodes.filter(node => node.kind === 'unit' || isFacility(node));
 
-  test('a route leads from every unit to every other, along edges, changing floor only by lift or escalator', () => {
+  test('a route leads from every unit and facility to every other, along edges, changing floor only by lift or escalator', () => {
     const route = createRouter(plan);
     const isEdge = (a: MapNode, b: MapNode) => a.edges.includes(b.id) || b.edges.includes(a.id);
+    const isRide = ({ kind }: MapNode) => kind === 'lift' || kind === 'escalator';
     const isSound = (from: MapNode, to: MapNode) => {
       const legs = route(from.id, to.id) ?? [];
       return (
         legs[0]?.nodes[0] === from &&
         legs.at(-1)!.nodes.at(-1) === to &&
         legs.every(({ nodes }) => nodes.slice(1).every((node, index) => isEdge(nodes[index]!, node))) &&
-        legs.slice(1).every((leg, index) => changesFloor(leg.nodes[0]!) && changesFloor(legs[index]!.nodes.at(-1)!))
+        legs.slice(1).every((leg, index) => isRide(leg.nodes[0]!) && isRide(legs[index]!.nodes.at(-1)!))
       );
     };
-    expect(units).toHaveLength(54);
+    expect(units).toHaveLength(57);
     expect(units.flatMap(from => units.filter(to => !isSound(from, to)).map(to => `${from.id} to ${to.id}`))).toEqual([]);
   });
 
-  test('a tap in the middle of a unit finds it, and one in the atrium finds none', () => {
+  test('a tap finds the room or the symbol under it, and nothing in a corridor', () => {
     const onFloor = units.filter(unit => unit.floor === 'G');
-    expect(onFloor.map(unit => unitAt(onFloor, centreOf(boundsOf(unit.outline!))))).toEqual(onFloor);
-    expect(unitAt(onFloor, [360, 540])).toBeUndefined();
+    expect(onFloor.map(unit => nodeAt(onFloor, centreOf(boundsOf(extentOf(unit))), 30))).toEqual(onFloor);
+    expect(nodeAt(onFloor, [360, 540], 30)).toBeUndefined();
   });
 
   test('an imported plan replaces the bundled one', () => {
@@ -42,13 +43,13 @@ function walk(rows: Row[], from: string, to: string) {
   return createRouter(plan)(from, to)?.map(leg => leg.nodes.map(node => node.id).join(' '));
 }
 
-test('the shortest walk wins over the fewest steps, and never cuts through a shop', () => {
+test.each(['unit', 'toilet', 'prayer_room'] as const)('the shortest walk wins over the fewest steps, and never cuts through a %s', room => {
   const rows: Row[] = [
     ['a', 'walkway', 'G', 0, 0, 'far', 'near1', 'shop'],
     ['far', 'walkway', 'G', 15, 90, 'b'],
     ['near1', 'walkway', 'G', 10, 5, 'near2'],
     ['near2', 'walkway', 'G', 20, 5, 'b'],
-    ['shop', 'unit', 'G', 15, 0, 'b'],
+    ['shop', room, 'G', 15, 0, 'b'],
     ['b', 'walkway', 'G', 30, 0],
     ['island', 'walkway', 'G', 50, 50],
   ];
@@ -65,7 +66,7 @@ test('floors change at the nearest lift or escalator, and one that is ridden thr
   const rows: Row[] = [
     ['a', 'unit', 'G', 0, 0],
     ['b', 'unit', '2', 0, 0],
-    ...shaft('stairs', 'escalator', 80),
+    ...shaft('escalator', 'escalator', 80),
     ...shaft('lift', 'lift', 10),
   ];
   expect(walk(rows, 'a', 'b')).toEqual(['a liftG', 'lift2 b']);
@@ -84,4 +85,19 @@ test('between equally long routes, floors change at the nearer lift', () => {
     ['a nearG', 'near1 b'],
     ['b far1', 'farG a'],
   ]);
+});
+
+test('a route takes the stairs only where no lift or escalator goes', () => {
+  const rows: Row[] = [
+    ['a', 'walkway', 'G', 0, 0, 'stairsG', 'liftG'],
+    ['stairsG', 'stairs', 'G', 1, 0, 'stairs1'],
+    ['stairs1', 'stairs', '1', 1, 0, 'b', 'stairsRoof'],
+    ['stairsRoof', 'stairs', 'R', 1, 0, 'garden'],
+    ['liftG', 'lift', 'G', 100, 100, 'lift1'],
+    ['lift1', 'lift', '1', 100, 100, 'b'],
+    ['b', 'walkway', '1', 0, 0],
+    ['garden', 'unit', 'R', 0, 0],
+  ];
+  expect(walk(rows, 'a', 'b')).toEqual(['a liftG', 'lift1 b']);
+  expect(walk(rows, 'a', 'garden')).toEqual(['a liftG', 'lift1 b stairs1', 'stairsRoof garden']);
 });

@@ -2,7 +2,7 @@ import { Heap } from 'heap-js';
 import type { FloorPlan, MapNode } from './floorPlan';
 import { isPassable, type Junction, linkWalkways } from './walkways';
 
-/** The part of a route that is walked on one floor. Each leg but the last ends at a lift or an escalator. */
+/** The part of a route that is walked on one floor. Each leg but the last ends at a lift, an escalator or stairs. */
 export interface Leg {
   floor: string;
   nodes: MapNode[];
@@ -10,6 +10,8 @@ export interface Leg {
 
 /** Plans have no scale, so riding one floor counts as walking this share of the plan's long side. */
 const FLOOR_CHANGE_SHARE = 0.1;
+/** More than any detour, so that a route takes the stairs only where no lift or escalator goes. */
+const STAIRS_WEIGHT = 10_000;
 /** Between equally long routes, this makes the one with the nearest lift or escalator win. */
 const FIRST_FLOOR_WEIGHT = 1.01;
 
@@ -28,7 +30,8 @@ function splitIntoLegs(path: MapNode[]): Leg[] {
 export function createRouter({ floors, nodes }: FloorPlan): (fromId: string, toId: string) => Leg[] | null {
   const walkways = linkWalkways(nodes);
   const floorChange = FLOOR_CHANGE_SHARE * Math.max(...floors.flatMap(({ width, height }) => [width, height]));
-  const lengthOf = (from: MapNode, to: MapNode) => (from.floor === to.floor ? Math.hypot(to.x - from.x, to.y - from.y) : floorChange);
+  const lengthOf = (from: MapNode, to: MapNode) =>
+    from.floor === to.floor ? Math.hypot(to.x - from.x, to.y - from.y) : floorChange * (to.kind === 'stairs' ? STAIRS_WEIGHT : 1);
 
   interface Step {
     junction: Junction;

@@ -19,8 +19,10 @@ export function linkWalkways(nodes: readonly MapNode[]): Walkways {
   return junctions;
 }
 
-/** A route may start or end in a unit, but never cuts through someone's shop. */
-export const isPassable = ({ node }: Junction) => node.kind !== 'unit';
+const ROOMS: MapNode['kind'][] = ['unit', 'toilet', 'prayer_room'];
+
+/** A route may start or end in a room, but never cuts through one. */
+export const isPassable = ({ node }: Junction) => !ROOMS.includes(node.kind);
 
 /** The nodes that are cut off from the largest network of walkways. When there are none, every two nodes have a route. */
 export function strandedNodes(walkways: Walkways): MapNode[] {

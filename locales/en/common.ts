@@ -116,6 +116,7 @@ export const nav = {
   directory: 'Directory',
   tenant: 'Tenant',
   floorPlan: 'Floor plan',
+  mallInfo: 'Mall information',
   staffTenants: 'Tenants',
   tills: 'Tills',
   specimen: 'New specimen',

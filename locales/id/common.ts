@@ -117,6 +117,7 @@ export const nav: typeof en.nav = {
   directory: 'Direktori',
   tenant: 'Tenant',
   floorPlan: 'Denah',
+  mallInfo: 'Info mal',
   staffTenants: 'Tenant',
   tills: 'Mesin kasir',
   specimen: 'Struk sampel baru',

@@ -17,6 +17,11 @@ export const directoryRoutes: Routes<DirectoryParams> = {
     title: t => t('nav.floorPlan'),
     path: 'floor-plan',
   },
+  MallInfo: {
+    load: async () => (await import('../../screens/directory/MallInfoScreen')).MallInfoScreen,
+    title: t => t('nav.mallInfo'),
+    path: 'mall',
+  },
   StaffTenants: {
     load: async () => (await import('../../screens/directory/staff/StaffTenantsScreen')).StaffTenantsScreen,
     title: t => t('nav.staffTenants'),

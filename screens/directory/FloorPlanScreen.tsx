@@ -20,7 +20,7 @@ export function FloorPlanScreen({ navigation, route }: ScreenProps<'FloorPlan'>)
         mall={mall}
         plan={plan.data}
         request={route.params}
-        onChooseGoal={nodeId => navigation.setParams({ nodeId })}
+        onChooseGoal={({ node, tenant }) => navigation.setParams({ nodeId: node.id, tenantId: tenant?.id })}
         onOpenTenant={({ id }) => navigation.push('TenantDetail', { id })}
       />
     );

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,8 +12,11 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useScreenSize } from '../../contexts/useScreenSize';
+import type { Mall } from '../../domain/malls/mall';
 import { isEarning, type Tenant } from '../../domain/malls/tenant';
+import { createLocator } from '../../domain/plan/locator';
 import { useNow } from '../../hooks/device/useNow';
+import { useFloorPlan } from '../../hooks/directory/useFloorPlan';
 import { useTenant } from '../../hooks/directory/useTenants';
 import { useMall } from '../../hooks/malls/useMall';
 import type { ScreenProps } from '../../navigation/types';
@@ -61,25 +66,30 @@ function TenantFacts({ tenant }: { tenant: Tenant }) {
   );
 }
 
+function ShowOnMap({ tenant, mall }: { tenant: Tenant; mall: Mall }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nodes = useFloorPlan(mall).data?.nodes;
+  const { mapNodeId } = useMemo(() => (nodes ? createLocator(nodes)(tenant) : tenant), [nodes, tenant]);
+  // Going back to a plan that is already open keeps its "I am near".
+  const show = () => navigation.navigate('FloorPlan', { tenantId: tenant.id, mallId: mall.id }, { pop: true });
+  return mapNodeId ? (
+    <Button icon="map" label={t('directory.showOnMap')} onPress={show} />
+  ) : (
+    <Text variant="small" color="textSecondary" align="center">
+      {t('directory.notOnPlan')}
+    </Text>
+  );
+}
+
 export function TenantDetailScreen({ navigation, route }: ScreenProps<'TenantDetail'>) {
   const { t } = useTranslation();
   const { resource, tenant } = useTenant(route.params.id);
-  const nodeId = tenant?.mapNodeId;
-  // Going back to a plan that is already open keeps its "I am near".
-  const showOnMap = () => nodeId && navigation.navigate('FloorPlan', { nodeId, mallId: tenant.mallId }, { pop: true });
-  const footer = tenant && (
-    <>
-      {!nodeId && (
-        <Text variant="small" color="textSecondary" align="center">
-          {t('directory.notOnPlan')}
-        </Text>
-      )}
-      <Button icon="map" label={t('directory.showOnMap')} isDisabled={!nodeId} onPress={showOnMap} />
-    </>
-  );
+  const { mall: chosenMall, malls } = useMall();
+  const mall = malls.find(({ id }) => id === tenant?.mallId) ?? chosenMall;
   const toDirectory = { label: t('nav.directory'), onPress: () => navigation.popTo('Directory') };
   return (
-    <Screen resource={resource} footer={footer}>
+    <Screen resource={resource} footer={tenant && mall.hasPlan && <ShowOnMap tenant={tenant} mall={mall} />}>
       <ResourceView resource={resource}>
         {() =>
           tenant ? (

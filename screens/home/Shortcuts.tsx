@@ -6,18 +6,18 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useScreenSize } from '../../contexts/useScreenSize';
+import { useMall } from '../../hooks/malls/useMall';
 import { DESTINATIONS } from '../menu/destinations';
-
-const SHORTCUTS = ['Rewards', 'Vouchers', 'Directory', 'FloorPlan', 'Events'] as const;
 
 export function Shortcuts() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCramped, isTextHuge } = useScreenSize();
+  const shortcuts = ['Rewards', 'Vouchers', 'Directory', useMall().mall.hasPlan ? 'FloorPlan' : 'MallInfo', 'Events'] as const;
   return (
     <Card isFlush style={styles.card}>
-      {SHORTCUTS.map(name => (
+      {shortcuts.map(name => (
         <Touchable
           key={name}
           onPress={() => navigation.navigate(name)}

@@ -11,6 +11,7 @@ export const DESTINATIONS = {
   Inbox: { icon: 'notifications-none', title: 'inbox' },
   Directory: { icon: 'storefront', title: 'directory' },
   FloorPlan: { icon: 'map', title: 'floorPlan' },
+  MallInfo: { icon: 'info-outline', title: 'mallInfo' },
   Events: { icon: 'event', title: 'events' },
   MallPicker: { icon: 'place', title: 'mallPicker' },
   Profile: { icon: 'person-outline', title: 'profile' },

@@ -13,7 +13,7 @@ const FRESH_FOR_MS = 10 * MINUTE_MS;
 const LOGOS_AT_ONCE = 4;
 
 async function keepPlan(mall: Mall): Promise<void> {
-  if (bundledPlan(mall)) return;
+  if (!mall.hasPlan || bundledPlan(mall)) return;
   const params = { id: mall.id };
   await prefetch(mallsApi.plan, { params }, FRESH_FOR_MS);
   for (const floor of Object.keys(mall.planImageKeys)) await prefetch(mallsApi.drawing, { params, query: { floor } }, FRESH_FOR_MS);

@@ -7,7 +7,7 @@ import { ZoomView } from '../../../components/zoom/ZoomView';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import type { Mall } from '../../../domain/malls/mall';
 import type { PlanFloor, Point } from '../../../domain/plan/floorPlan';
-import { boundsOf, centreOf, extentOf, unitAt } from '../../../domain/plan/geometry';
+import { boundsOf, centreOf, extentOf, nodeAt } from '../../../domain/plan/geometry';
 import { useFloorDrawing } from '../../../hooks/directory/useFloorPlan';
 import { lightTheme } from '../../../utils/theme';
 import { Fixtures } from './Fixtures';
@@ -20,16 +20,19 @@ import { viewBoxOf } from './viewBox';
 
 /** Markers and lines are sized for a plan whose long side is this long. */
 const PEN_REFERENCE = 1080;
+/** How far from a symbol or a landmark a tap still hits it, on such a plan. */
+const TAP_REACH = 70;
 const WHOLE_FLOOR: Part = { x: 0, y: 0, width: 1, height: 1 };
 
 interface FloorMapProps {
   mall: Mall;
   floor: PlanFloor;
-  places: Map<string, Place>;
+  /** The plan's own, on every floor. */
+  places: Place[];
   start: Place | undefined;
   goal: Place | undefined;
   steps: Step[];
-  onTapUnit: (place: Place) => void;
+  onTap: (place: Place) => void;
 }
 
 const Drawing = memo(SvgXml);
@@ -43,7 +46,7 @@ function focusOn(points: Point[], share: number, { width, height }: PlanFloor) {
   return { x: x / width, y: y / height, scale: Math.min(Math.max(scale, 1), 2.5) };
 }
 
-export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }: FloorMapProps) {
+export function FloorMap({ mall, floor, places, start, goal, steps, onTap }: FloorMapProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const appTheme = useTheme();
@@ -52,20 +55,18 @@ export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }:
   // A drawing with colours of its own was made for white paper.
   const theme = drawing === null || drawing.includes('currentColor') ? appTheme : lightTheme;
   const pen: Pen = useMemo(() => ({ theme, scale: Math.max(width, height) / PEN_REFERENCE }), [theme, width, height]);
-  const here = useMemo(() => [...places.values()].filter(({ node }) => node.floor === name), [places, name]);
+  const here = useMemo(() => places.filter(({ node }) => node.floor === name), [places, name]);
   const [startHere, goalHere] = [start, goal].map(place => (place?.node.floor === name ? place : undefined));
   const stepsHere = steps.filter(step => step.floor === name);
   const walked = stepsHere.flatMap(step => step.nodes.flatMap(extentOf));
-  const focus = walked.length > 0 ? focusOn(walked, 0.6, floor) : focusOn(goalHere ? extentOf(goalHere.node) : [], 0.35, floor);
+  const focus = walked.length > 0 ? focusOn(walked, 0.6, floor) : focusOn(goalHere?.nodes.flatMap(extentOf) ?? [], 0.35, floor);
   const label = t(goalHere ? 'directory.plan.labelWithPlace' : 'directory.plan.label', { floor: name, place: goalHere?.name });
 
   function tap({ x, y }: { x: number; y: number }) {
-    const unit = unitAt(
-      here.map(({ node }) => node),
-      [x * width, y * height]
-    );
-    const place = places.get(unit?.id ?? '');
-    if (place) onTapUnit(place);
+    const nodes = here.map(({ node }) => node);
+    const node = nodeAt(nodes, [x * width, y * height], TAP_REACH * pen.scale);
+    const place = here.find(candidate => candidate.node === node);
+    if (place) onTap(place);
   }
 
   const isOnPaper = theme !== appTheme;
@@ -82,7 +83,12 @@ export function FloorMap({ mall, floor, places, start, goal, steps, onTapUnit }:
         />
       )}
       <Svg width="100%" height="100%" viewBox={viewBoxOf(part, floor)} style={StyleSheet.absoluteFill}>
-        {here.map(place => place.node.outline && <Unit key={place.node.id} place={place} pen={pen} isHighlighted={place === goalHere} />)}
+        {here.map(
+          place =>
+            place.node.outline && (
+              <Unit key={place.node.id} place={place} pen={pen} isHighlighted={Boolean(goalHere?.nodes.includes(place.node))} />
+            )
+        )}
         <RouteLines steps={stepsHere} pen={pen} />
         <Fixtures places={here} pen={pen} width={width} />
         <RouteEnds steps={stepsHere} start={startHere?.node} goal={goalHere?.node} pen={pen} />

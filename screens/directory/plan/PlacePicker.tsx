@@ -9,7 +9,7 @@ interface PlacePickerProps {
   purpose: 'near' | 'goingTo';
   options: Option<string>[];
   place: Place | undefined;
-  onChange: (nodeId: string) => void;
+  onChange: (placeId: string) => void;
 }
 
 export function PlacePicker({ purpose, options, place, onChange }: PlacePickerProps) {
@@ -28,7 +28,7 @@ export function PlacePicker({ purpose, options, place, onChange }: PlacePickerPr
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <OptionSheet isOpen title={label} options={options} value={place?.node.id} onChange={onChange} onClose={() => setIsOpen(false)} />
+        <OptionSheet isOpen title={label} options={options} value={place?.id} onChange={onChange} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function RouteLines({ steps, pen: { theme, scale } }: { steps: Step[]; pe
   });
 }
 
-/** A tag over the lift or escalator, with the floor to ride to. */
+/** A tag over the lift, escalator or stairs, with the floor to go to. */
 function FloorChange({ step: { nodes, ride }, pen }: { step: Step; pen: Pen }) {
   const { t } = useTranslation();
   const { colors } = pen.theme;

@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import type { Step } from './steps';
-import type { Place } from './usePlaces';
+import { KIND_ICONS, type Place } from './usePlaces';
 
 interface RouteStepsProps {
   steps: Step[];
@@ -25,7 +25,7 @@ export function RouteSteps({ steps, goal, floor, onShowFloor }: RouteStepsProps)
     if (steps[0]?.nodes[0] === goal.node) return <Banner tone="success" message={t('directory.plan.alreadyThere')} />;
     return steps.map(({ ride, floor: stepFloor }, index) => (
       <Touchable key={index} onPress={() => onShowFloor(stepFloor)} style={[styles.step, stepFloor === floor && styles.shown]}>
-        <Icon name={!ride ? 'directions-walk' : ride.by === 'lift' ? 'elevator' : 'escalator'} color="info" />
+        <Icon name={ride ? KIND_ICONS[ride.by] : 'directions-walk'} color="info" />
         <Text variant="small" style={styles.text}>
           {ride
             ? t(`directory.plan.${ride.direction}_${ride.by}`, { floor: ride.toFloor })

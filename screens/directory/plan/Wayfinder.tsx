@@ -4,18 +4,20 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { ChipRow } from '../../../components/Chip';
 import { Screen } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import type { Mall } from '../../../domain/malls/mall';
 import type { Tenant } from '../../../domain/malls/tenant';
 import type { FloorPlan } from '../../../domain/plan/floorPlan';
 import { createRouter } from '../../../domain/plan/route';
 import { useTenants } from '../../../hooks/directory/useTenants';
+import { TenantCard } from '../TenantCard';
 import { useFloorOptions } from '../useFloorOptions';
 import { FloorMap } from './FloorMap';
 import { PlacePicker } from './PlacePicker';
 import { RouteSteps } from './RouteSteps';
 import { describeLegs } from './steps';
-import { usePlaces } from './usePlaces';
+import { type Place, placeIdOf, usePlaces } from './usePlaces';
 
 /** The most of the screen's height that the panel may take from the plan. */
 const PANEL_SHARE = 0.36;
@@ -24,8 +26,8 @@ interface WayfinderProps {
   mall: Mall;
   plan: FloorPlan;
   /** A new object each time a place is asked for, even the same place. */
-  request: { nodeId?: string } | undefined;
-  onChooseGoal: (nodeId: string) => void;
+  request: { nodeId?: string; tenantId?: string } | undefined;
+  onChooseGoal: (place: Place) => void;
   onOpenTenant: (tenant: Tenant) => void;
 }
 
@@ -33,11 +35,14 @@ export function Wayfinder({ mall, plan, request, onChooseGoal, onOpenTenant }: W
   const styles = useStyles();
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * PANEL_SHARE;
-  const { places, options } = usePlaces(plan.nodes, useTenants(mall.id).items);
+  const tenants = useTenants(mall.id);
+  const { places, drawn, destinations } = usePlaces(plan.nodes, tenants.items);
   const floorNames = useMemo(() => plan.floors.map(({ name }) => name), [plan]);
   const floorOptions = useFloorOptions(floorNames);
   const [startId, setStartId] = useState('');
-  const [start, goal] = [places.get(startId), places.get(request?.nodeId ?? '')];
+  const goalId = request?.tenantId ? placeIdOf({ id: request.tenantId }) : request?.nodeId;
+  const [start, goal] = [places.get(startId), places.get(goalId ?? '')];
+  const [shared, setShared] = useState<Place | null>(null);
   const router = useMemo(() => createRouter(plan), [plan]);
   const steps = useMemo(
     () => start && goal && describeLegs(router(start.node.id, goal.node.id) ?? [], floorNames),
@@ -57,24 +62,44 @@ export function Wayfinder({ mall, plan, request, onChooseGoal, onOpenTenant }: W
     switchTo(places.get(id)?.node.floor ?? '');
   }
 
+  function chooseGoal(id: string) {
+    const place = places.get(id);
+    if (place) onChooseGoal(place);
+  }
+
+  function tap(place: Place) {
+    const [tenant, ...others] = place.tenants;
+    if (!tenant) onChooseGoal(place);
+    else if (others.length === 0) onOpenTenant(tenant);
+    else setShared(place);
+  }
+
+  function openShared(tenant: Tenant) {
+    setShared(null);
+    onOpenTenant(tenant);
+  }
+
   return (
     <Screen
       isFixed
       header={<ChipRow label={t('directory.floor')} options={floorOptions} value={floor.name} onChange={switchTo} />}
       footer={
         <ScrollView style={[styles.panel, { maxHeight }]}>
-          {request?.nodeId && !goal ? <Banner tone="neutral" message={t('directory.notOnPlan')} /> : null}
-          <PlacePicker purpose="near" options={options} place={start} onChange={chooseStart} />
-          <PlacePicker purpose="goingTo" options={options} place={goal} onChange={onChooseGoal} />
+          {goalId && !goal && !tenants.isLoading ? <Banner tone="neutral" message={t('directory.notOnPlan')} /> : null}
+          <PlacePicker purpose="near" options={destinations} place={start} onChange={chooseStart} />
+          <PlacePicker purpose="goingTo" options={destinations} place={goal} onChange={chooseGoal} />
           {steps && goal && <RouteSteps steps={steps} goal={goal} floor={floor.name} onShowFloor={switchTo} />}
         </ScrollView>
       }
     >
-      <FloorMap
-        {...{ mall, floor, places, start, goal }}
-        steps={steps ?? []}
-        onTapUnit={({ tenant, node }) => (tenant ? onOpenTenant(tenant) : onChooseGoal(node.id))}
-      />
+      <FloorMap {...{ mall, floor, start, goal }} places={drawn} steps={steps ?? []} onTap={tap} />
+      {shared && (
+        <Sheet isOpen title={shared.node.label ?? shared.name} onClose={() => setShared(null)}>
+          {shared.tenants.map(tenant => (
+            <TenantCard key={tenant.id} tenant={tenant} onPress={() => openShared(tenant)} />
+          ))}
+        </Sheet>
+      )}
     </Screen>
   );
 }

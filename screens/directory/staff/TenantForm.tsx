@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
@@ -17,25 +16,21 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useToast } from '../../../contexts/ToastContext';
 import type { Mall } from '../../../domain/malls/mall';
 import { EARNS_ON, type StaffTenant } from '../../../domain/malls/tenant';
-import { createLocator } from '../../../domain/plan/locator';
-import { useFloorPlan } from '../../../hooks/directory/useFloorPlan';
 import { useCreateTenant, useUpdateTenant } from '../../../hooks/directory/useTenants';
 import { TillsLink } from '../../tills/TillsLink';
 import { useFloorOptions } from '../useFloorOptions';
 import { HoursField } from './HoursField';
 import { formValuesOf, tenantFormSchema } from './tenantFormValues';
+import { UnitField } from './UnitField';
 
 export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: StaffTenant | undefined; onSaved: () => void }) {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useZodForm(tenantFormSchema, formValuesOf(tenant));
-  const { guard } = useStaleGuard(form, tenant, formValuesOf);
+  const { known, guard } = useStaleGuard(form, tenant, formValuesOf);
   const { control, handleSubmit, formState } = form;
   const [create, update] = [useCreateTenant(), useUpdateTenant()];
-  const nodes = useFloorPlan(mall).data?.nodes;
-  const locate = useMemo(() => createLocator(nodes ?? []), [nodes]);
-  const [floor, unit, earnsOn] = useWatch({ control, name: ['floor', 'unit', 'earnsOn'] });
-  const unitHint = t(locate({ floor, unit }).mapNodeId ? 'directory.editor.unitOnPlan' : 'directory.editor.unitOffPlan');
+  const earnsOn = useWatch({ control, name: 'earnsOn' });
   const earningOptions = EARNS_ON.map(value => ({
     value,
     label: t(`directory.editor.earning.${value}`),
@@ -67,14 +62,7 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
       <TextField control={control} name="name" label={t('directory.editor.name')} autoCapitalize="words" />
       <SelectField control={control} name="category" label={t('directory.category')} options={useCategoryOptions()} />
       <SelectField control={control} name="floor" label={t('directory.floor')} options={useFloorOptions(mall.floors)} />
-      <TextField
-        control={control}
-        name="unit"
-        label={t('directory.editor.unit')}
-        hint={unitHint}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <UnitField control={control} mall={mall} tenant={known} />
       <TextField control={control} name="description" label={t('directory.editor.description')} isOptional multiline />
       <ImageField control={control} name="logoKey" kind="logo" label={t('directory.editor.logo')} isOptional />
       <HoursField control={control} zone={mall.timeZone} />

@@ -1,7 +1,9 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DAY_MS } from '../../../domain/common/time';
 import type { Tenant } from '../../../domain/malls/tenant';
+import { anyPhoto } from '../../../tests/api/fixtures';
 import { setUpServer } from '../../../tests/api/testServer';
 import { workbookOf } from '../../../tests/support/workbook';
 import { packagePath } from '../../platform/paths';
@@ -29,6 +31,11 @@ async function loadTenants(csv?: string | Buffer, isDryRun = false) {
 }
 
 const directory = async (): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
+async function addEvent(mapNodeId: string | null) {
+  const [startsAt, endsAt] = [1, 2].map(days => new Date(server.now.getTime() + days * DAY_MS));
+  const event = { mallId, title: 'Bazar', description: '', locationText: 'Lobi', tags: [], startsAt, endsAt, mapNodeId };
+  return (await server.addStaff(mallId)).post('/staff/events', event);
+}
 const HEADER = 'name,category,floor,unit';
 
 beforeAll(async () => {
@@ -155,6 +162,74 @@ test('tenants follow their unit numbers onto a new plan, which may not drop thei
   expect((await server.guest.get(`/malls/${mallId}/plan`)).body.floors).toHaveLength(2);
 });
 
+describe('a mall with only floor names', () => {
+  const namesOnly = (more = {}) => loadMall(file => Object.assign(file, { floors: ['G', { name: '1' }, 2], ...more }));
+  const withPlan = () => loadMall(file => file.floors.push({ name: '2', nodes: [] }));
+  const listed = async () => (await server.guest.get('/malls')).body.items.find(({ id }: { id: string }) => id === mallId);
+  beforeEach(() => void (mallId += '-new'));
+
+  test('takes tenants, events and claims, and places the tenants once its plan arrives', async () => {
+    expect(await namesOnly()).toEqual([expect.stringMatching(/^Added .* Floors: G, 1, 2\. No plan yet\.$/)]);
+    expect(await listed()).toMatchObject({ floors: ['G', '1', '2'], hasPlan: false });
+    expect((await server.guest.get(`/malls/${mallId}/plan`)).body).toEqual({ floors: [], nodes: [] });
+
+    await loadTenants(`${HEADER}\nA,kids,G,"G-01, G-02"\nB,kids,G,Pintu Utama\nC,kids,1,1-03 & 04\nD,kids,1,1-09\nE,kids,2,2-01`);
+    const staff = await server.addStaff(mallId);
+    const add = (name: string, unit: string) => staff.post('/staff/tenants', { mallId, name, category: 'kids', floor: 'G', unit });
+    expect((await add('F', 'g 02')).body.reason).toContain('A is in g 02');
+    const { id: tenantId } = (await add('F', 'G-03')).body;
+    expect((await addEvent(null)).status).toBe(200);
+    const claim = { tenantId, receiptNo: 'A-1', purchaseDate: server.now.toISOString().slice(0, 10), amountIdr: 235_000 };
+    expect((await (await server.addMember()).upload('/receipts', claim, await anyPhoto())).body.status).toBe('pending');
+
+    expect(await withPlan()).toEqual([
+      expect.stringMatching(/Units: 6\. Floors with no plan yet: 2\.$/),
+      'Tenants on the plan: 4 of 6.',
+      'Partly on the plan: C. Floor 1 has no "1-04".',
+      'Not on the plan: D. Floor 1 has no "1-09".',
+    ]);
+    expect((await directory()).map(({ mapNodeId }) => mapNodeId)).toEqual(['g-01', 'main-entrance', '1-03', null, null, 'g-03']);
+    expect(await listed()).toMatchObject({ hasPlan: true });
+  });
+
+  test('keeps a plan that it has meanwhile, and the details that a file leaves out', async () => {
+    await loadMall(drawnAs('floor.svg'));
+    const before = await listed();
+    expect(before).toMatchObject({ address: expect.stringContaining('Bandung'), phone: '022-5550100', hours: { 6: { close: '23:00' } } });
+    expect(await namesOnly({ address: undefined, hours: undefined, phone: null })).toContain(
+      'The file has no plan, so the stored one stays.'
+    );
+    expect(await listed()).toEqual({ ...before, floors: ['G', '1', '2'], phone: null });
+    await expect(namesOnly({ floors: ['G'] })).rejects.toThrow('Floor 1: is on the stored plan');
+  });
+
+  test.each<[object, string]>([
+    [{ floors: ['G', 'g'] }, 'Floor g: is listed twice'],
+    [{ floors: [{ name: 'G', drawing: 'floor.svg' }] }, 'needs a width and a height'],
+    [{ phone: '021-5550100 / 5550101' }, 'phone: expected one phone number'],
+  ])('is refused with %j', (fields, cause) => expect(namesOnly(fields)).rejects.toThrow(cause));
+});
+
+test('a new plan hands no unit to two tenants, and leaves no event at a place that is gone', async () => {
+  await loadTenants(`${HEADER}\nA,kids,G,G-01\nB,kids,G,G-02\nC,kids,G,G-03`);
+  const [gone, kept] = [await addEvent('main-entrance'), await addEvent('g-north')];
+  const report = await loadMall(({ floors: [ground] }) => {
+    const change = (id: string, fields: object) =>
+      Object.assign(
+        ground!.nodes.find(node => node.id === id)!,
+        fields
+      );
+    change('g-01', { label: 'G-02' });
+    change('g-02', { label: 'G-12' });
+    change('g-03', { label: 'G-13' });
+    change('main-entrance', { id: 'lobby' });
+  });
+  expect((await directory()).map(({ mapNodeId }) => mapNodeId)).toEqual([null, 'g-01', 'g-03']);
+  expect(report.slice(2)).toEqual([expect.stringMatching(/^Not on the plan: A\./), expect.stringContaining('the event "Bazar"')]);
+  const places = await Promise.all([gone, kept].map(async ({ body }) => (await server.guest.get(`/events/${body.id}`)).body.mapNodeId));
+  expect(places).toEqual([null, 'g-north']);
+});
+
 test.each<[object, string]>([
   [{ edges: [] }, 'node g-01: no walkway leads here'],
   [{ edges: ['g-02'] }, 'node g-01: no walkway leads here'],
@@ -164,7 +239,7 @@ test.each<[object, string]>([
   [{ label: 'g 02' }, 'another unit of this floor'],
   [{ x: 401 }, 'lies outside'],
   [{ outline: undefined }, 'needs a label and an outline'],
-  [{ kind: 'stairs' }, 'floors[0].nodes[2].kind'],
+  [{ kind: 'ladder' }, 'floors[0].nodes[2].kind'],
 ])('a unit with %j is refused', (fields, cause) =>
   expect(loadMall(file => Object.assign(file.floors[0]!.nodes[2]!, fields))).rejects.toThrow(cause)
 );

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { idSchema, text } from '../../../domain/api/schemas';
 import { amountSchema } from '../../../domain/claims/claim';
 import { spellingKey } from '../../../domain/common/search';
-import { floorNameSchema, mallSchema } from '../../../domain/malls/mall';
-import { changesFloor, type FloorPlan, type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
+import { mallSchema } from '../../../domain/malls/mall';
+import { hoursSchema } from '../../../domain/malls/tenant';
+import { changesFloor, floorNameSchema, type FloorPlan, type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
 import { extentOf, pointOf } from '../../../domain/plan/geometry';
 import { createLocator } from '../../../domain/plan/locator';
 import { linkWalkways, strandedNodes } from '../../../domain/plan/walkways';
@@ -12,6 +13,8 @@ import { causeOf, Problems, quoted, refuse } from './problems';
 const MAX_FLOORS = 12;
 /** A phone stores the plan as one record. */
 const MAX_PLAN_BYTES = 512 * 1024;
+
+const hasPlan = ({ nodes, drawing }: { nodes: unknown[]; drawing?: string }) => nodes.length > 0 || drawing !== undefined;
 
 const coordinate = z.number().min(0).max(100_000);
 const nodeSchema = z.strictObject({
@@ -27,13 +30,17 @@ const nodeSchema = z.strictObject({
     .optional(),
   edges: z.array(idSchema).max(100).default([]),
 });
-const floorSchema = z.strictObject({
-  name: floorNameSchema,
-  width: coordinate.positive(),
-  height: coordinate.positive(),
-  drawing: text(255).optional(),
-  nodes: z.array(nodeSchema).max(5_000).default([]),
-});
+const floorSchema = z
+  .strictObject({
+    name: floorNameSchema,
+    width: coordinate.positive().optional(),
+    height: coordinate.positive().optional(),
+    drawing: text(255).optional(),
+    nodes: z.array(nodeSchema).max(5_000).default([]),
+  })
+  .refine(floor => !hasPlan(floor) || (floor.width && floor.height), 'a floor with nodes or a drawing needs a width and a height');
+const namedFloor = (floor: unknown) => (typeof floor === 'string' || typeof floor === 'number' ? { name: String(floor) } : floor);
+const phoneSchema = text(30).regex(/^[+(]*\d[\d ().-]{4,}$/, 'expected one phone number, such as "021-5550100"');
 const fileSchema = z.strictObject({
   id: idSchema,
   name: text(120),
@@ -42,8 +49,11 @@ const fileSchema = z.strictObject({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   timeZone: mallSchema.shape.timeZone,
+  address: text(300).nullable().optional(),
+  phone: phoneSchema.nullable().optional(),
+  hours: hoursSchema.optional(),
   allowanceFirstIdr: amountSchema.nullable().optional(),
-  floors: z.array(floorSchema).min(1).max(MAX_FLOORS),
+  floors: z.array(z.preprocess(namedFloor, floorSchema)).min(1).max(MAX_FLOORS),
 });
 export type MallFile = z.infer<typeof fileSchema>;
 
@@ -55,10 +65,13 @@ function parseJson(source: Buffer): unknown {
   }
 }
 
-function checkPlan({ floors, nodes }: FloorPlan): void {
+/** A minus sign counts: floor -1 is not floor 1. */
+const floorKey = (name: string) => (name.startsWith('-') ? '-' : '') + spellingKey(name);
+
+function checkPlan(floorNames: string[], { floors, nodes }: FloorPlan): void {
   const problems = new Problems();
-  floors.forEach(({ name }, index) => {
-    if (floors.findIndex(other => spellingKey(other.name) === spellingKey(name)) < index) problems.add(`Floor ${name}`, 'is listed twice');
+  floorNames.forEach((name, index) => {
+    if (floorNames.findIndex(other => floorKey(other) === floorKey(name)) < index) problems.add(`Floor ${name}`, 'is listed twice');
   });
   const walkways = linkWalkways(nodes);
   const locate = createLocator(nodes);
@@ -75,7 +88,7 @@ function checkPlan({ floors, nodes }: FloorPlan): void {
       const other = walkways.get(edge)?.node;
       if (!other) yield `its edge leads to ${quoted(edge)}, which is not a node`;
       else if (other.floor !== node.floor && !(changesFloor(node) && other.kind === node.kind)) {
-        yield `its edge to ${quoted(edge)} changes floor, which only two lifts or two escalators can`;
+        yield `its edge to ${quoted(edge)} changes floor, which only two lifts, two escalators or two stairs can`;
       }
     }
   };
@@ -86,15 +99,19 @@ function checkPlan({ floors, nodes }: FloorPlan): void {
   problems.refuseIfAny();
 }
 
-export function parseMallFile(source: Buffer): { file: MallFile; plan: FloorPlan } {
+/** The plan is null when the file gives only its floors' names. */
+export function parseMallFile(source: Buffer): { file: MallFile; plan: FloorPlan | null } {
   const { data: file, error } = fileSchema.safeParse(parseJson(source));
   if (error) refuse(error.issues.map(issue => `${z.core.toDotPath(issue.path) || 'The file'}: ${causeOf(issue)}`));
   const plan: FloorPlan = {
-    floors: file.floors.map(({ name, width, height }) => ({ name, width, height })),
+    floors: file.floors.filter(hasPlan).map(({ name, width = 0, height = 0 }) => ({ name, width, height })),
     nodes: file.floors.flatMap(floor => floor.nodes.map(node => ({ ...node, mallId: file.id, floor: floor.name }))),
   };
   if (JSON.stringify(plan).length > MAX_PLAN_BYTES)
     refuse([`The nodes take more than ${MAX_PLAN_BYTES / 1024} KB. Use fewer nodes, or simpler outlines.`]);
-  checkPlan(plan);
-  return { file, plan };
+  checkPlan(
+    file.floors.map(({ name }) => name),
+    plan
+  );
+  return { file, plan: file.floors.some(({ width }) => width) ? plan : null };
 }

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { CATEGORIES } from '../../../domain/common/category';
 import type { Tenant } from '../../../domain/malls/tenant';
-import type { MapNode } from '../../../domain/plan/floorPlan';
+import { type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
+import { createPlacer } from '../../../domain/plan/placement';
 import { anyPhoto } from '../../../tests/api/fixtures';
 import { setUpServer } from '../../../tests/api/testServer';
 import { auditLog } from '../../platform/audit/tables';
@@ -13,14 +14,24 @@ const NEW_TENANT = { mallId: MALL, name: 'Toko Baru', category: 'kids', floor: '
 
 const directory = async (mallId = MALL): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
 
-test.each([MALL, OTHER_MALL])('every tenant of %s has a logo and its own unit on the plan', async mallId => {
+test.each([MALL, OTHER_MALL])('every tenant of %s has a logo and its own place on the plan, and units are left free', async mallId => {
   const tenants = await directory(mallId);
   const nodes: MapNode[] = (await server.guest.get(`/malls/${mallId}/plan`)).body.nodes;
+  const place = createPlacer(nodes, tenants);
   expect(new Set(tenants.map(tenant => tenant.category))).toEqual(new Set(CATEGORIES));
-  for (const { mapNodeId, floor, unit, logoKey } of tenants) {
-    expect(nodes.find(node => node.id === mapNodeId)).toMatchObject({ kind: 'unit', floor, label: unit });
-    expect((await server.guest.get(`/media/${logoKey}`)).status).toBe(200);
+  for (const tenant of tenants) {
+    expect(place(tenant)).toMatchObject({ mapNodeId: tenant.mapNodeId, unknown: [], taken: [] });
+    expect(
+      place(tenant)
+        .nodes.map(({ label }) => label)
+        .join(', ')
+    ).toBe(tenant.unit);
+    expect((await server.guest.get(`/media/${tenant.logoKey}`)).status).toBe(200);
   }
+  const held = tenants.flatMap(tenant => place(tenant).nodes);
+  const free = nodes.filter(node => node.kind === 'unit' && !held.includes(node));
+  expect(new Set(free.map(({ floor }) => floor)).size).toBe(3);
+  expect(new Set(nodes.map(({ kind }) => kind))).toEqual(new Set(NODE_KINDS));
 });
 
 test('a drawing is served by floor, and an unknown floor or mall has none', async () => {
@@ -120,7 +131,7 @@ describe('a unit has one tenant', () => {
   });
 
   test('of several saves at once, one gets it', async () => {
-    const answers = await Promise.all([add('1-13'), add('1-13'), change('linen-sore', { unit: '1-13' })]);
+    const answers = await Promise.all([add('1-16'), add('1-16'), change('linen-sore', { unit: '1-16' })]);
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
   });
 

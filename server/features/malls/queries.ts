@@ -1,10 +1,15 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
-import type { FloorPlan } from '../../../domain/plan/floorPlan';
+import { and, eq, getTableColumns, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { type FloorPlan, NO_PLAN } from '../../../domain/plan/floorPlan';
 import type { Database } from '../../platform/database/Database';
 import { invalidField } from '../../platform/refusals/Refusal';
 import { floorPlans, type MallRow, malls, tenants } from './tables';
 
-export const listMalls = (db: Database) => db.select().from(malls).orderBy(malls.name);
+export const listMalls = (db: Database) =>
+  db
+    .select({ ...getTableColumns(malls), hasPlan: isNotNull(floorPlans.mallId).mapWith(Boolean) })
+    .from(malls)
+    .leftJoin(floorPlans, eq(floorPlans.mallId, malls.id))
+    .orderBy(malls.name);
 
 export async function requireMall(db: Database, mallId: string): Promise<MallRow> {
   const [mall] = await db.select().from(malls).where(eq(malls.id, mallId));
@@ -32,7 +37,7 @@ export async function lockMall(tx: Database, mallId: string): Promise<MallRow | 
 
 export async function planOf(db: Database, mallId: string): Promise<FloorPlan> {
   const [row] = await db.select().from(floorPlans).where(eq(floorPlans.mallId, mallId));
-  return row?.plan ?? { floors: [], nodes: [] };
+  return row?.plan ?? NO_PLAN;
 }
 
 /** The archived ones too. */

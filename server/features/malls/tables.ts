@@ -16,11 +16,14 @@ export const malls = pgTable('malls', {
   floors: textList(),
   planImageKeys: jsonb().$type<Mall['planImageKeys']>().notNull().default({}),
   timeZone: text().$type<TimeZone>().notNull(),
+  address: text(),
+  phone: text(),
+  hours: jsonb().$type<Hours>().notNull().default({}),
   /** In place of the programme's first figure, for claims at this mall. */
   allowanceFirstIdr: integer(),
 });
 
-/** A plan is always read and replaced whole. */
+/** A plan is always read and replaced whole. A mall without one has no row. */
 export const floorPlans = pgTable('floor_plans', {
   mallId: text()
     .primaryKey()
