@@ -101,8 +101,14 @@ test('staff add a tenant, and archive it without undoing a change made meanwhile
   await page.getByLabel('Name', { exact: true }).fill('Aneka Layangan');
   await choose(page, /^Category:/, 'Kids');
   await choose(page, /^Floor:/, 'Floor G');
-  await page.getByLabel('Unit', { exact: true }).fill('G-08');
-  await expectText(page, 'This unit is on the floor plan.');
+  await page.getByLabel('Unit', { exact: true }).fill('G-02');
+  await expectText(page, 'Kopi Lereng Senja is in G-02.');
+  await tap(page, 'Choose a free unit');
+  await tap(page, 'G-15', 'checkbox');
+  await tap(page, 'G-08', 'checkbox');
+  expect(await page.getByRole('checkbox', { name: 'G-02' }).count()).toBe(0);
+  await tap(page, 'Done');
+  await expectText(page, 'On the floor plan: G-08, G-15.');
   await page.getByLabel('Saturday: closes').fill('01:00');
   await tap(page, 'Sunday', 'checkbox');
   await page.getByLabel('Other names on receipts').fill('PT Aneka\n\nAneka Kite');
@@ -110,6 +116,7 @@ test('staff add a tenant, and archive it without undoing a change made meanwhile
   await tap(page, /Aneka Layangan/);
   const added = (await tenantNamed('Aneka Layangan'))!;
   expect(added).toMatchObject({
+    unit: 'G-08, G-15',
     mapNodeId: 'griya-nusa-g-08',
     aliases: ['PT Aneka', 'Aneka Kite'],
     hours: { 0: 'closed', 6: { close: '01:00' } },

@@ -62,7 +62,7 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
       <TextField control={control} name="name" label={t('directory.editor.name')} autoCapitalize="words" />
       <SelectField control={control} name="category" label={t('directory.category')} options={useCategoryOptions()} />
       <SelectField control={control} name="floor" label={t('directory.floor')} options={useFloorOptions(mall.floors)} />
-      <UnitField control={control} mall={mall} tenant={known} />
+      <UnitField control={control} mall={mall} tenant={known} mayBeSaved={Boolean(create.error?.mayBeDone)} />
       <TextField control={control} name="description" label={t('directory.editor.description')} isOptional multiline />
       <ImageField control={control} name="logoKey" kind="logo" label={t('directory.editor.logo')} isOptional />
       <HoursField control={control} zone={mall.timeZone} />

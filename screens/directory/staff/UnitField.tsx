@@ -21,15 +21,17 @@ interface UnitFieldProps {
   mall: Mall;
   /** As it is stored. */
   tenant: StaffTenant | undefined;
+  /** A new tenant's save got no answer, so the one in its unit may be itself. */
+  mayBeSaved: boolean;
 }
 
 const labelsOf = (nodes: MapNode[]) => nodes.flatMap(({ label }) => label ?? []).join(', ');
 
 /** A unit is typed, or chosen among the free ones. Its note says what the plan makes of it, and who is already there. */
-export function UnitField({ control, mall, tenant }: UnitFieldProps) {
+export function UnitField({ control, mall, tenant, mayBeSaved }: UnitFieldProps) {
   const { t } = useTranslation();
   const { field, labelling } = useField({ control, name: 'unit', label: t('directory.editor.unit') });
-  const [floor, unit, isArchived] = useWatch({ control, name: ['floor', 'unit', 'isArchived'] });
+  const [floor = '', unit, isArchived] = useWatch({ control, name: ['floor', 'unit', 'isArchived'] });
   const [isChoosing, setIsChoosing] = useState(false);
   const plan = useFloorPlan(mall).data?.nodes;
   const tenants = useStaffTenants(mall.id).items;
@@ -45,15 +47,12 @@ export function UnitField({ control, mall, tenant }: UnitFieldProps) {
 
   const hasStayed = tenant?.floor === floor && tenant.unit === unit;
   const site = hasStayed ? tenant : { floor, unit };
-  const {
-    nodes,
-    unknown,
-    taken: [shared],
-  } = place(site);
-  const [taken] = isArchived ? [] : place(site, tenant?.isArchived ? undefined : tenant).taken;
+  const { nodes, unknown, taken: clashes } = place(site);
+  const [shared] = isArchived || mayBeSaved ? [] : clashes;
+  const [taken] = shared ? place(site, tenant?.isArchived ? undefined : tenant).taken : [];
 
   function hint() {
-    if (shared && !isArchived) return t('directory.editor.unitShared', { unit: shared.unit, tenant: shared.occupant.name });
+    if (shared) return t('directory.editor.unitShared', { unit: shared.unit, tenant: shared.occupant.name });
     if (unknown.length > 0) return t('directory.editor.unitOffPlan', { names: unknown.join(', ') });
     return labelsOf(nodes) ? t('directory.editor.unitOnPlan', { places: labelsOf(nodes) }) : t('directory.editor.unitHint');
   }
