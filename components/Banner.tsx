@@ -52,9 +52,14 @@ export function Banner({ message, title, tone = 'info', icon = TONE_ICONS[tone],
   );
 }
 
-/** Why a write failed. Nothing while there is no error. */
-export function ErrorBanner({ error }: { error: { message: string } | null | undefined }) {
-  return error ? <Banner tone="error" message={error.message.charAt(0).toUpperCase() + error.message.slice(1)} /> : null;
+/** The API words its reasons in lower case. */
+export const asSentence = (reason: string) => reason.charAt(0).toUpperCase() + reason.slice(1);
+
+const LOSS_TONES: Partial<Record<string, Tone>> = { unknown: 'warning', done: 'success', doneEarlier: 'warning' };
+
+/** Why a write failed, or what is known of one whose answer was lost. Nothing while there is no error. */
+export function ErrorBanner({ error }: { error: { message: string; kind?: string } | null | undefined }) {
+  return error ? <Banner tone={LOSS_TONES[error.kind ?? ''] ?? 'error'} message={asSentence(error.message)} /> : null;
 }
 
 const useStyles = makeStyles(({ spacing, radius }) => ({

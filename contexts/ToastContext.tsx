@@ -1,34 +1,36 @@
-import { createContext, useContext, useEffect, useReducer, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 
 export interface Toast {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };
-  /** For bad news that nothing on screen tells. Later toasts wait for it. */
+  /** For news that nothing on screen tells. It stays its full time, though others wait. */
   mustBeRead?: boolean;
 }
 
-const SHOWN_MS = 4_000;
+export type QueuedToast = Toast & { id: number };
 
-const ShowContext = createContext<(toast: Toast | null) => void>(() => undefined);
-const ShownContext = createContext<Toast | null>(null);
-
-const lineUp = (toasts: Toast[], next: Toast | null) => (next ? [...toasts.filter(({ mustBeRead }) => mustBeRead), next] : toasts.slice(1));
+const ShowContext = createContext<(toast: Toast) => void>(() => undefined);
+const QueueContext = createContext<{ toasts: QueuedToast[]; remove: (id: number) => void }>({ toasts: [], remove: () => undefined });
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [[toast = null], show] = useReducer(lineUp, []);
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => show(null), toast.action || toast.tone === 'error' ? 2 * SHOWN_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const [toasts, setToasts] = useState<QueuedToast[]>([]);
+  const lastId = useRef(0);
+  const [{ show, remove }] = useState(() => ({
+    show(toast: Toast) {
+      const id = ++lastId.current;
+      setToasts(others => [...others.filter(({ message, action }) => action || message !== toast.message), { ...toast, id }]);
+    },
+    remove: (id: number) => setToasts(all => all.filter(toast => toast.id !== id)),
+  }));
+  const queue = useMemo(() => ({ toasts, remove }), [toasts, remove]);
   return (
     <ShowContext value={show}>
-      <ShownContext value={toast}>{children}</ShownContext>
+      <QueueContext value={queue}>{children}</QueueContext>
     </ShowContext>
   );
 }
 
-/** Returns the function that shows a toast in place of the last one. `null` hides it. */
+/** Returns the function that adds a toast. One that only repeats another takes its place. */
 export const useToast = () => useContext(ShowContext);
-export const useShownToast = () => useContext(ShownContext);
+export const useToastQueue = () => useContext(QueueContext);

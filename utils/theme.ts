@@ -22,7 +22,8 @@ export type TextVariant = keyof typeof type;
 const tokens = {
   spacing: { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 },
   radius: { control: 8, card: 16, pill: 999 },
-  size: { touch: 44, control: 48, content: 720, dialog: 480 },
+  /** `topBar` reaches past a screen's header, Home's bell and a tall sheet's Close. */
+  size: { touch: 44, control: 48, content: 720, dialog: 480, topBar: 76 },
   /** Cards in a tier's colour, the same in both themes. White text has a contrast of 4.5 on each. */
   tiers: { silver: '#546475', gold: '#8F6400', platinum: '#2B2F4A' },
   /** Washed over a plan's units, the same in both themes. */

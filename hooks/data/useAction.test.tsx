@@ -161,6 +161,16 @@ test('once that is told, only the form that still shows the error retries', asyn
   expect(carriedOut).toEqual(['a', 'b', 'b', 'b']);
 });
 
+test('a form that is still open says that its write went through, and holds back an edited retry', async () => {
+  const { result } = renderHook(() => useAction(write));
+  const send = (reason: string) => act(() => result.current.run({ body: { reason } }));
+  mishaps = ['timeout', 'never arrives'];
+  await send('a');
+  await restart();
+  expect(result.current.error?.kind).toBe('done');
+  expect([(await send('b')).error?.kind, (await send('b')).ok, carriedOut]).toEqual(['doneEarlier', true, ['a', 'b']]);
+});
+
 test('nothing is said of a write that is older than the server remembers', async () => {
   mishaps = ['timeout', 'never arrives'];
   await openForm()();

@@ -1,7 +1,8 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
-import { type ApiError, asApiError } from '../../services/api/ApiError';
+import { ApiError, asApiError } from '../../services/api/ApiError';
 import { callOnce, type LastTry, type WriteOptions } from '../../services/api/callOnce';
+import { onLateAnswer } from '../../services/api/openWrites';
 import { invalidate } from '../../services/cache/resources';
 
 export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error: ApiError };
@@ -22,6 +23,14 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
   const lastTry = useRef<LastTry>({}).current;
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
+
+  useEffect(
+    () =>
+      onLateAnswer(({ key }, { outcome }) => {
+        if (key === lastTry.write?.key) setError(outcome === 'done' ? new ApiError('done') : null);
+      }),
+    [lastTry]
+  );
 
   async function perform(id: string, input: EndpointInput<E>, options?: WriteOptions): Promise<Result> {
     setIsPending(true);

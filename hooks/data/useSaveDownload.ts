@@ -14,7 +14,7 @@ export function useSaveDownload(endpoint: Download, input: object, fileName: str
     setIsPending(true);
     try {
       const name = await saveDownload(endpoint, input, fileName);
-      toast(name ? { tone: 'success', message: t('common.savedAs', { name }) } : null);
+      if (name) toast({ tone: 'success', message: t('common.savedAs', { name }) });
     } catch (error) {
       toast({ tone: 'error', message: error instanceof ApiError ? error.message : t('common.fileNotSaved') });
     }

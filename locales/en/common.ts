@@ -5,6 +5,7 @@ export const common = {
   retry: 'Retry',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   back: 'Back',
   save: 'Save',
   saved: 'Saved',
@@ -51,7 +52,7 @@ export const common = {
     unexpected: 'The server could not be reached. If this Wi-Fi has a login page, open it first.',
     cancelled: 'Cancelled.',
     unknown: 'No answer came, so this may have gone through. Check your connection and try again. It won’t be done twice.',
-    done: 'This went through, but its result could not be loaded. Try again to see it. It won’t be done twice.',
+    done: 'This went through. Press the button again to see the result. It won’t be done twice.',
     doneEarlier: 'Your earlier attempt went through after all, so this one was not sent.',
   },
   late: {

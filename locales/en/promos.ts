@@ -213,6 +213,7 @@ export const promos = {
       question: 'Publish this promo?',
       message: 'It appears at its start time, and members are notified then.',
       done: 'Promo published',
+      changed: 'A colleague has just changed this promo. Look it over before you publish it.',
     },
     withdraw: {
       action: 'Back to draft',

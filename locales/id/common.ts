@@ -6,6 +6,7 @@ export const common: typeof en.common = {
   retry: 'Coba lagi',
   cancel: 'Batal',
   close: 'Tutup',
+  dismiss: 'Sembunyikan',
   back: 'Kembali',
   save: 'Simpan',
   saved: 'Tersimpan',
@@ -52,7 +53,7 @@ export const common: typeof en.common = {
     unexpected: 'Server tidak dapat dihubungi. Jika Wi-Fi ini punya halaman login, buka dulu halaman itu.',
     cancelled: 'Dibatalkan.',
     unknown: 'Belum ada jawaban, jadi ini mungkin sudah berhasil. Periksa koneksi, lalu coba lagi. Tidak akan diproses dua kali.',
-    done: 'Sudah berhasil, tetapi hasilnya gagal dimuat. Coba lagi untuk melihatnya. Tidak akan diproses dua kali.',
+    done: 'Ini sudah berhasil. Tekan tombolnya lagi untuk melihat hasilnya. Tidak akan diproses dua kali.',
     doneEarlier: 'Percobaan sebelumnya ternyata berhasil, jadi yang ini tidak dikirim.',
   },
   late: {

@@ -215,6 +215,7 @@ export const promos: typeof english = {
       question: 'Terbitkan promo ini?',
       message: 'Promo tampil pada waktu mulainya, dan member diberi tahu saat itu.',
       done: 'Promo diterbitkan',
+      changed: 'Rekan Anda baru saja mengubah promo ini. Periksa dulu sebelum menerbitkannya.',
     },
     withdraw: {
       action: 'Jadikan draf',

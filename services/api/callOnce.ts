@@ -66,9 +66,11 @@ export async function callOnce<E extends Endpoint>(
 
   // Earlier writes are settled first, so that none can overtake this one.
   const target = pathFor(endpoint, input);
-  const isDoneEarlier = (await settleWrites()).some(write => write.target === target);
+  const doneEarlier = await settleWrites();
+  const edited = occasion === undefined && lastTry.write?.target === target ? lastTry.write : undefined;
+  if (edited && (await fateOf(edited)).outcome === 'done') doneEarlier.push(edited);
   lastTry.write = undefined;
-  if (isDoneEarlier && endpoint.method === 'POST') throw new ApiError('doneEarlier');
+  if (endpoint.method === 'POST' && doneEarlier.some(write => write.target === target)) throw new ApiError('doneEarlier');
 
   const wasOffline = !connectivity.getState().isOnline;
   const write = { key: randomUUID(), memberId, route: endpoint.path, target, request, sentAt: serverNow().getTime(), wasOffline };

@@ -40,7 +40,7 @@ export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo;
     const params = { id };
     const { ok } = await (step === 'end' || step === 'archive'
       ? actions[step].run({ params })
-      : update.run({ params, body: { status: step === 'publish' ? 'published' : 'draft' } }));
+      : update.run({ params, body: step === 'publish' ? { status: 'published', was: promo } : { status: 'draft' } }));
     if (!ok) return;
     setAsked(null);
     toast({ message: t(`promos.steps.${step}.done`), tone: 'success' });
@@ -75,7 +75,7 @@ export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo;
             isLoading: actions[asked].isPending,
             onPress: () => take(asked),
           }}
-          error={actions[asked].error}
+          error={actions[asked].error?.code === 'changed_meanwhile' ? { message: t('promos.steps.publish.changed') } : actions[asked].error}
           onClose={() => setAsked(null)}
         />
       )}
