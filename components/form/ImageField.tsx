@@ -35,4 +35,5 @@ const useStyles = makeStyles(({ radius }) => ({
   preview: { height: 72, borderRadius: radius.control },
   logo: { width: 72 },
   promo: { width: 128 },
+  reward: { width: 72 },
 }));

@@ -6,6 +6,7 @@ export const MAX_IMAGE_PIXELS = 50_000_000;
 /** Photos are kept, and sent by the app, at no more than this on the long edge. */
 export const IMAGE_LONG_EDGE = 1600;
 export const LOGO_LONG_EDGE = 320;
+export const REWARD_LONG_EDGE = 800;
 
 export const mediaKeySchema = z.string().regex(/^[\w-]{1,100}\.(jpg|png|webp|svg)$/);
 export const mediaPath = (key: string) => `/media/${key}`;
@@ -24,8 +25,8 @@ export const mediaApi = {
     path: '/staff/media',
     access: 'staff',
     needs: 'images.upload',
-    summary: "Upload a tenant's logo or a promo's artwork",
-    body: z.object({ kind: z.enum(['logo', 'promo']) }),
+    summary: "Upload a tenant's logo, a promo's artwork or a reward's picture",
+    body: z.object({ kind: z.enum(['logo', 'promo', 'reward']) }),
     hasImage: true,
     isRepeatable: true,
     response: z.object({ key: z.string() }),

@@ -7,8 +7,8 @@ export const rewardsApi = {
   list: endpoint({
     method: 'GET',
     path: '/rewards',
-    access: 'public',
-    summary: 'The rewards on offer now, sold out or not, cheapest first, in one page',
+    access: 'optional',
+    summary: 'The rewards on offer now, sold out or not, cheapest first, in one page, with the limits that the caller has reached',
     query: mallQuery,
     response: listOf(rewardSchema),
   }),

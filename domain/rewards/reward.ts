@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { mediaKeySchema } from '../api/media';
 import { idSchema, instantInputSchema, instantSchema, optionalText, STALE_GUARD, text } from '../api/schemas';
 import { endsAfterStart, hasEnded } from '../common/period';
 import type { Instant } from '../common/time';
 import { mallIdsSchema } from '../malls/mall';
-import { offerTermsSchema, voucherSchema } from '../vouchers/voucher';
+import { TIERS } from '../points/tiers';
+import { offerTermsSchema, voucherSchema, voucherTemplateInputSchema, voucherTemplateSchema } from '../vouchers/voucher';
 
 export const REWARD_KINDS = ['gift', 'voucher', 'draw_entry'] as const;
 export type RewardKind = (typeof REWARD_KINDS)[number];
@@ -20,14 +22,21 @@ export const rewardSchema = z.object({
   kind: z.enum(REWARD_KINDS),
   title: z.string(),
   description: z.string(),
+  imageKey: z.string().nullable().default(null),
   costPoints: z.int(),
+  perMemberLimit: z.int().nullable().default(null),
+  minTier: z.enum(TIERS).nullable().default(null),
+  /** The limit per member that the caller has reached: the reward's, or its voucher template's. */
+  reachedLimit: z.int().nullable().default(null),
+  /** Points that the caller must still earn to reach `minTier`. */
+  pointsNeeded: z.int().default(0),
   stock: z.int(),
   /** The stock, or what is left of its voucher template where that is less. */
   available: z.int(),
   startsAt: instantSchema,
   endsAt: instantSchema,
   voucherTemplateId: z.string().nullable(),
-  template: offerTermsSchema.nullable(),
+  template: offerTermsSchema.extend({ title: z.string().default(''), rewardId: voucherTemplateSchema.shape.rewardId }).nullable(),
   drawId: z.string().nullable(),
   draw: drawSchema.nullable(),
 });
@@ -58,13 +67,17 @@ const rewardInputFields = z.object({
   kind: z.enum(REWARD_KINDS),
   title: text(120),
   description: optionalText(2_000).optional(),
+  imageKey: mediaKeySchema.nullish(),
   costPoints: z.int().min(1).max(10_000_000),
+  /** Over the reward's whole life, and for all of a person's accounts together. */
+  perMemberLimit: voucherTemplateInputSchema.shape.perMemberLimit.nullish(),
+  minTier: z.enum(TIERS).nullish(),
   stock: stockSchema,
   startsAt: instantInputSchema,
   endsAt: instantInputSchema,
-  /** A voucher reward without one gets a template with its own title and description. */
+  /** A voucher reward without one gets a template that follows its title, description and malls. */
   voucherTemplateId: idSchema.nullish(),
-  /** An id that is new, or none, starts a draw. By default it has the reward's title and closes at the reward's end. */
+  /** An id that is new, or none, starts a draw. By default its name follows the reward's title, and its closing time the reward's end. */
   drawId: idSchema.nullish(),
   drawName: optionalText(120).nullish(),
   drawClosesAt: instantInputSchema.nullish(),
@@ -72,6 +85,12 @@ const rewardInputFields = z.object({
 
 export const rewardInputSchema = rewardInputFields.refine(endsAfterStart, { path: ['endsAt'], message: 'endsBeforeStart' });
 export type RewardInput = z.infer<typeof rewardInputSchema>;
+
+/** For the editor, where an end that the draw would cut short is always a slip. */
+export const rewardFormSchema = rewardInputSchema.refine(
+  ({ kind, endsAt, drawClosesAt }) => kind !== 'draw_entry' || !drawClosesAt || new Date(endsAt) <= new Date(drawClosesAt),
+  { path: ['endsAt'], message: 'endsAfterDraw' }
+);
 
 export const rewardChangesSchema = rewardInputFields.partial().extend({
   /** The stock that the editor saw. With it the stock moves by the difference, so what was redeemed meanwhile stays redeemed. */

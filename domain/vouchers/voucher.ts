@@ -106,6 +106,8 @@ export const voucherTemplateSchema = z.object({
   issued: z.int(),
   validDays: z.int(),
   lastDay: z.string().nullable().default(null),
+  /** The reward that came without a template, and that this one was made for. It is edited through that reward. */
+  rewardId: z.string().nullable().default(null),
 });
 export type VoucherTemplate = z.infer<typeof voucherTemplateSchema>;
 

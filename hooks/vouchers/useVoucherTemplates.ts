@@ -5,6 +5,11 @@ import { usePagedResource } from '../data/useResource';
 
 const invalidates = staleAfter('voucherTemplates');
 
-export const useVoucherTemplates = () => usePagedResource(vouchersApi.templates, {});
+/** Without those that a reward made for itself, which staff never chose. */
+export function useVoucherTemplates() {
+  const templates = usePagedResource(vouchersApi.templates, {});
+  return { ...templates, items: templates.items.filter(({ rewardId }) => rewardId === null) };
+}
+
 export const useCreateTemplate = () => useAction(vouchersApi.createTemplate, { invalidates });
 export const useUpdateTemplate = () => useAction(vouchersApi.updateTemplate, { invalidates });

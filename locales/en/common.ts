@@ -146,5 +146,6 @@ export const validation = {
   time: 'Enter a time such as 10:00.',
   email: 'Enter a valid e-mail address.',
   characters: 'This has characters that can’t be saved.',
+  endsAfterDraw: 'The draw closes before this. Choose an earlier end, or move the draw’s closing time below.',
   endsBeforeStart: 'The end must come after the start.',
 };

@@ -147,5 +147,6 @@ export const validation: typeof en.validation = {
   time: 'Isi jam, misalnya 10:00.',
   email: 'Isi alamat email yang benar.',
   characters: 'Ada karakter yang tidak dapat disimpan.',
+  endsAfterDraw: 'Undian sudah ditutup sebelum ini. Pilih waktu yang lebih awal, atau ubah waktu tutup undian di bawah.',
   endsBeforeStart: 'Waktu selesai harus setelah waktu mulai.',
 };

@@ -128,6 +128,8 @@ const en = {
   not_started: 'this reward is not available yet',
   'ended.reward': 'this reward has ended',
   out_of_stock: 'out of stock',
+  'member_limit.reward': (most: number) => `you have reached this reward’s limit of ${FORMATS.en.count(most)} per member`,
+  'other_mall.draw': 'another mall offers this draw too, so only staff of all its malls can add to it, rename it or move its closing time',
   cost_changed: (points: number) => `this reward now costs ${pointsInEnglish(points)}`,
 
   too_many_tickets: (most: number) => `you already have ${most} tickets that are not closed`,
@@ -252,6 +254,9 @@ const id: typeof en = {
   too_late_to_undo: `pemakaian hanya dapat dibatalkan dalam ${UNDO_MINUTES} menit`,
 
   not_started: 'hadiah ini belum tersedia',
+  'member_limit.reward': most => `Anda sudah mencapai batas hadiah ini, yaitu ${FORMATS.id.count(most)} per member`,
+  'other_mall.draw':
+    'undian ini juga ada di mal lain, jadi hanya staf semua malnya yang dapat menambah kupon, mengganti nama, atau mengubah waktu tutupnya',
   'ended.reward': 'masa penukaran hadiah ini sudah berakhir',
   out_of_stock: 'stok habis',
   cost_changed: points => `hadiah ini sekarang seharga ${FORMATS.id.count(points)} poin`,

@@ -14,6 +14,7 @@ import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useRedeemReward } from '../../hooks/rewards/useRewards';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Conditions } from '../vouchers/Conditions';
+import { obstacleTo } from './obstacle';
 import { RewardSummary } from './RewardSummary';
 
 interface RedeemSheetProps {
@@ -48,7 +49,7 @@ function RedeemedSheet({ reward, redeemed, onClose }: Omit<RedeemSheetProps, 'ba
       cancelLabel={t('common.done')}
       onClose={onClose}
     >
-      <Banner tone="success" title={reward.title} message={message} />
+      <Banner tone="success" title={isEntry ? reward.title : redeemed.title} message={message} />
       <PointsRow label={t('rewards.balance')} count={redeemed.balance} />
       {!isEntry && <NotificationOffer after="voucher" />}
     </ConfirmDialog>
@@ -67,6 +68,7 @@ export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
 
   const { id, costPoints, draw, template } = reward;
   const redeem = async () => setRedeemed((await run({ params: { id }, query: { costPoints } })).data);
+  const obstacle = obstacleTo(t, reward, balance);
   const terms = [...new Set([reward.description, template?.terms])].filter(Boolean).join('\n');
   const note = draw
     ? t('rewards.confirm.draw_entry', { name: draw.name, time: format.dateTime(draw.closesAt, zone) })
@@ -85,15 +87,18 @@ export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
       <RewardSummary reward={reward} />
       {terms ? <Text variant="small">{terms}</Text> : null}
       <Stack gap="sm">
+        {template?.title && template.title !== reward.title ? (
+          <DetailRow label={t('rewards.confirm.youGet')}>{template.title}</DetailRow>
+        ) : null}
         {template && <Conditions of={template} />}
         <PointsRow label={t('rewards.balance')} count={balance} />
         <PointsRow label={t('rewards.confirm.cost')} count={costPoints} />
         <Divider />
-        {balance >= costPoints ? (
+        {obstacle === null ? (
           <PointsRow label={t('rewards.confirm.after')} count={balance - costPoints} />
         ) : (
           <Text variant="label" color="warning">
-            {t('rewards.shortfall', { count: costPoints - balance })}
+            {obstacle}
           </Text>
         )}
       </Stack>

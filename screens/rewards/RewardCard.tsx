@@ -5,6 +5,7 @@ import { Divider } from '../../components/Divider';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Reward } from '../../domain/rewards/reward';
+import { obstacleTo } from './obstacle';
 import { RewardSummary } from './RewardSummary';
 
 interface RewardCardProps {
@@ -19,7 +20,7 @@ interface RewardCardProps {
 export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardProps) {
   const { t } = useTranslation();
   const isSoldOut = reward.available === 0;
-  const shortfall = isSoldOut || balance === undefined ? 0 : reward.costPoints - balance;
+  const obstacle = isSoldOut || balance === undefined ? null : obstacleTo(t, reward, balance);
   return (
     <Card>
       <RewardSummary reward={reward} />
@@ -32,9 +33,9 @@ export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardP
       <Row wrap justify="space-between">
         <Stack gap="none" style={FITS}>
           <Text variant="heading">{t('common.points', { count: reward.costPoints })}</Text>
-          {shortfall > 0 && (
+          {obstacle !== null && (
             <Text variant="tag" color="warning">
-              {t('rewards.shortfall', { count: shortfall })}
+              {obstacle}
             </Text>
           )}
         </Stack>
@@ -42,7 +43,7 @@ export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardP
           size="small"
           label={t('rewards.redeem')}
           accessibilityLabel={`${t('rewards.redeem')}: ${reward.title}`}
-          isDisabled={isBlocked || isSoldOut || shortfall > 0}
+          isDisabled={isBlocked || isSoldOut || obstacle !== null}
           onPress={onRedeem}
         />
       </Row>

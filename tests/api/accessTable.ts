@@ -193,7 +193,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /staff/reports/vouchers': staffOfItsMall('reports.read'),
   'GET /staff/reports/audit': staffOfItsMall('audit.read'),
 
-  'GET /rewards': ANYONE,
+  'GET /rewards': GUESTS_TOO,
   'POST /rewards/{id}/redeem': ANY_MEMBER,
   'GET /me/draw-entries': ANY_MEMBER,
   'GET /staff/rewards': staffOfAnyMall('rewards.edit'),

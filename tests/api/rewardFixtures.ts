@@ -20,10 +20,12 @@ export async function addReward(staff: Client, fields: object = {}) {
 export const redeem = (member: Client, reward: { id: string }, key?: string) =>
   member.post(`/rewards/${reward.id}/redeem`, undefined, key ? { 'idempotency-key': key } : {});
 
+export const give = (server: TestServer, { id: memberId }: { id: string }, points: number) =>
+  server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, { memberId, mallId: WIB_MALL, points, reason: 'Welcome' }));
+
 export async function memberWith(server: TestServer, points: number, fields?: Parameters<TestServer['addMember']>[0]) {
   const member = await server.addMember(fields);
-  const welcome = { memberId: member.id, mallId: WIB_MALL, points, reason: 'Welcome' };
-  await server.ctx.db.transaction(tx => postAdjustment(tx, server.ctx, welcome));
+  await give(server, member, points);
   return member;
 }
 

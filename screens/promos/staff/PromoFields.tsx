@@ -7,12 +7,12 @@ import { PeriodOverNotice } from '../../../components/form/PeriodOverNotice';
 import { SelectField } from '../../../components/form/Select';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/Toggle';
-import { TIERS } from '../../../domain/points/tiers';
 import { limitingParts } from '../../../domain/promos/terms';
 import { useNow } from '../../../hooks/device/useNow';
 import { useStaffMalls } from '../../../hooks/malls/useMall';
 import { useMallsOf } from '../../../hooks/malls/useMallsOf';
 import { useTenantOptions } from '../../directory/useTenantOptions';
+import { MinTierField } from './MinTierField';
 import type { PromoForm } from './promoForm';
 import { Section } from './Section';
 
@@ -71,15 +71,7 @@ export function AudienceFields({ form: { control } }: { form: PromoForm }) {
       {!hasAudience && (
         <ToggleField control={control} name="memberOnly" label={t('promos.membersOnly')} hint={t('promos.editor.memberOnlyHint')} />
       )}
-      <SelectField
-        control={control}
-        name="minTier"
-        label={t('promos.editor.minTier')}
-        hint={t('promos.editor.minTierHint')}
-        placeholder={t('promos.tiers.silver')}
-        options={TIERS.slice(1).map(tier => ({ value: tier, label: t(`promos.tiers.${tier}`) }))}
-        isOptional
-      />
+      <MinTierField control={control} name="minTier" hint={t('promos.editor.minTierHint')} />
       <ChipsField
         control={control}
         name="audience.interests"

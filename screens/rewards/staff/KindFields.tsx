@@ -23,7 +23,7 @@ export function TemplateField({ form, mallIds }: { form: RewardForm; mallIds: st
       control={form.control}
       name="voucherTemplateId"
       label={t('promos.editor.template')}
-      hint={chosenId ? undefined : t('rewards.staff.templateHint', { days: PICK_UP_DAYS })}
+      hint={chosenId ? t('rewards.staff.chosenTemplateHint') : t('rewards.staff.templateHint', { days: PICK_UP_DAYS })}
       options={options}
       isOptional
     />
@@ -49,8 +49,22 @@ export function DrawFields({ form: { control, setValue }, zone }: { form: Reward
   return (
     <>
       <Select label={t('rewards.staff.draw')} hint={hint} options={options} value={drawId} onChange={choose} />
-      <TextField control={control} name="drawName" label={t('rewards.staff.drawName')} isOptional />
-      <DateTimeField control={control} name="drawClosesAt" label={t('rewards.staff.drawCloses')} zone={zone} isEnd isOptional />
+      <TextField
+        control={control}
+        name="drawName"
+        label={t('rewards.staff.drawName')}
+        placeholder={draws.get(drawId ?? '')?.name}
+        isOptional
+      />
+      <DateTimeField
+        control={control}
+        name="drawClosesAt"
+        label={t('rewards.staff.drawCloses')}
+        hint={t('rewards.staff.drawClosesHint')}
+        zone={zone}
+        isEnd
+        isOptional
+      />
     </>
   );
 }

@@ -76,8 +76,8 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
 /** Locks the members until the transaction ends, and gives their accounts with what lapsed before `at` already taken off. */
 export async function openAccounts(tx: Database, ctx: Context, memberIds: string[], at: Date, needs: Needs = {}): Promise<Account[]> {
   const today = dateIn(at, ctx.programme.timeZone);
-  await lockMembers(tx, { memberIds });
-  const states = await readStates(tx, { memberIds, today, points: needs.points ?? 0, txnIds: needs.txnIds ?? [] });
+  const wanted = { memberIds, today, points: needs.points ?? 0, txnIds: needs.txnIds ?? [] };
+  const [, states] = await Promise.all([lockMembers(tx, { memberIds }), readStates(tx, wanted)]);
   return states.map(state => {
     const account = new Account(state, ctx.programme);
     account.expire(at);

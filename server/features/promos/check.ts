@@ -49,8 +49,3 @@ export async function checkPromo(tx: Database, ctx: Context, staff: Staff, promo
   const isSameOffer = wasHeld && voucherTemplateId === before.voucherTemplateId && mallIds.join() === before.mallIds.join();
   if (voucherTemplateId && !isSameOffer) await requireTemplateFor(tx, staff, voucherTemplateId, mallIds);
 }
-
-/** Asks the media store, so it comes before `lockOffers`. `kept` is the promo's own, which may stay whatever has become of it. */
-export async function checkArtwork(ctx: Context, key: string | null | undefined, kept?: string | null): Promise<void> {
-  if (key && key !== kept && !(key.startsWith('promo-') && (await ctx.media.get(key)))) throw invalidField('imageKey', 'no_such_artwork');
-}

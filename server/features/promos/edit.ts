@@ -13,13 +13,14 @@ import {
 import { limitingParts } from '../../../domain/promos/terms';
 import type { AuditAction } from '../../../locales/server/auditActions';
 import type { Staff } from '../../platform/access/Staff';
+import { requireUploaded } from '../../platform/artwork/requireUploaded';
 import { audit, changedFields } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
 import { lockOffers } from '../vouchers/offers';
-import { checkArtwork, checkPromo } from './check';
+import { checkPromo } from './check';
 import { getStaffPromo } from './staffList';
 import { type PromoRow, promos } from './tables';
 
@@ -59,7 +60,7 @@ const asColumns = ({ mallIds, startsAt, endsAt, scope, audience }: Shaped) => ({
 
 export async function createPromo(tx: Database, ctx: Context, staff: Staff, input: PromoInput) {
   const promo = { ...input, ...asColumns(input), id: randomUUID(), createdAt: ctx.now() };
-  await checkArtwork(ctx, input.imageKey);
+  await requireUploaded(ctx, 'promo', input.imageKey);
   await lockOffers(tx);
   await checkPromo(tx, ctx, staff, promo);
   await tx.insert(promos).values(promo);
@@ -69,7 +70,7 @@ export async function createPromo(tx: Database, ctx: Context, staff: Staff, inpu
 }
 
 export async function updatePromo(tx: Database, ctx: Context, staff: Staff, id: string, changes: PromoChanges) {
-  await checkArtwork(ctx, changes.imageKey, (await getStaffPromo(tx, staff, id)).imageKey);
+  await requireUploaded(ctx, 'promo', changes.imageKey, (await getStaffPromo(tx, staff, id)).imageKey);
   const before = await lockPromo(tx, staff, id);
   refuseIfStale(staffPromoSchema.parse(await getStaffPromo(tx, staff, id)), promoChangesSchema.keyof().options, changes);
   const changed = { ...before, ...changes };

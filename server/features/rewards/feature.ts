@@ -4,14 +4,15 @@ import { wholeList } from '../../platform/http/cursor';
 import { listRewards, listStaffRewards } from './catalog';
 import { archiveReward, createReward, updateReward } from './edit';
 import { listEntries, voidEntries } from './entries';
-import { redeemReward } from './redeem';
+import { numbered, redeemReward } from './redeem';
+import { rewards } from './tables';
 import { verifyRewards } from './verify';
 
 export const rewardsFeature: Feature = {
   routes(router, ctx) {
-    router.handle(rewardsApi.list, async ({ query }) => wholeList(await listRewards(ctx, query.mallId)));
-    router.handle(rewardsApi.redeem, ({ caller, params, query, transact }) =>
-      transact(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints))
+    router.handle(rewardsApi.list, async ({ caller, query }) => wholeList(await listRewards(ctx, caller?.id, query.mallId)));
+    router.handle(rewardsApi.redeem, async ({ caller, params, query, transact }) =>
+      numbered(ctx.db, await transact(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints)))
     );
     router.handle(rewardsApi.entries, ({ caller, query }) => listEntries(ctx.db, caller.id, query));
 
@@ -27,4 +28,6 @@ export const rewardsFeature: Feature = {
     return [];
   },
   verify: verifyRewards,
+  media: { reward: async () => 'public' },
+  artwork: async db => (await db.selectDistinct({ key: rewards.imageKey }).from(rewards)).map(({ key }) => key),
 };

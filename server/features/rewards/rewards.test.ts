@@ -1,10 +1,14 @@
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
 import { addMs, DAY_MS } from '../../../domain/common/time';
 import { WIB_CAFE, WIB_MALL, WITA_MALL } from '../../../tests/api/fixtures';
-import { addTemplate } from '../../../tests/api/promoFixtures';
-import { addReward, exportedEntries, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
+import { addPromo, addTemplate } from '../../../tests/api/promoFixtures';
+import { addReward, exportedEntries, give, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
 import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
+import type { Database } from '../../platform/database/Database';
+import { inTransaction, onViolationOf, withCommit } from '../../platform/database/withCommit';
 import { members } from '../members/tables';
+import { postEarning } from '../points/ledger';
 import { pointTxns } from '../points/tables';
 import { rewardsFeature } from './feature';
 import { draws, rewards } from './tables';
@@ -105,6 +109,28 @@ describe('redeeming', () => {
     expect(await balanceOf(member)).toBe(100);
   });
 
+  test("members who rush a template's last vouchers lose no point and no stock", async () => {
+    const template = await addTemplate(staff, { totalLimit: 3 });
+    const reward = await addReward(staff, { kind: 'voucher', voucherTemplateId: template.id });
+    const crowd = await Promise.all(Array.from({ length: 10 }, () => memberWith(server, 300)));
+    const answers = await Promise.all(crowd.map(member => redeem(member, reward, 'rush')));
+    expect(answers.filter(({ body }) => body.code === 'all_gone')).toHaveLength(7);
+    expect(await Promise.all(crowd.map(balanceOf))).toEqual(answers.map(({ status }) => (status === 200 ? 0 : 300)));
+    expect((await listed(reward.id)).stock).toBe(7);
+  });
+
+  test('a statement that fails on its way with the commit undoes the transaction', async () => {
+    const { id } = await addReward(staff);
+    const add = (tx: Database, count: number) => tx.execute(sql`update rewards set stock = stock + ${count} where id = ${id}`).execute();
+    const attempt = inTransaction(server.ctx.db, async tx => {
+      await withCommit(tx, add(tx, -1));
+      await withCommit(tx, add(tx, -20).catch(onViolationOf('rewards_stock_within_supply', () => new Error('none left'))));
+      await withCommit(tx, add(tx, -1));
+    });
+    await expect(attempt).rejects.toThrow('none left');
+    expect((await listed(id)).stock).toBe(10);
+  });
+
   test('200 members rushing 20 in stock get exactly 20 of each kind, and nobody else loses a point', async () => {
     const crowd = await Promise.all(Array.from({ length: 200 }, () => memberWith(server, 900)));
     const won = crowd.map(() => 0);
@@ -118,6 +144,74 @@ describe('redeeming', () => {
     }
     expect(await Promise.all(crowd.map(balanceOf))).toEqual(won.map(count => 900 - 300 * count));
   }, 120_000);
+});
+
+describe('limits', () => {
+  const seenBy = async (member: MemberClient, reward: { id: string }) =>
+    (await member.get('/rewards')).body.items.find(({ id }: { id: string }) => id === reward.id);
+
+  test.each(KINDS)('a person gets no more of a %s than its limit, over all their accounts and at once', async kind => {
+    const reward = await addReward(staff, { kind, perMemberLimit: 2, costPoints: 10 });
+    const [member, alias] = (await server.addPerson(2)) as [MemberClient, MemberClient];
+    await Promise.all([member, alias].map(account => give(server, account, 100)));
+    expect((await redeem(member, await addReward(staff, { kind, costPoints: 10 }))).status).toBe(200);
+    expect(await seenBy(member, reward)).toMatchObject({ perMemberLimit: 2, reachedLimit: null });
+
+    const answers = await Promise.all([member, alias, member, alias].map(account => redeem(account, reward)));
+    expect(answers.filter(({ status }) => status !== 200)).toMatchObject([refusal('member_limit'), refusal('member_limit')]);
+    expect((await balanceOf(member)) + (await balanceOf(alias))).toBe(170);
+    expect(await seenBy(alias, reward)).toMatchObject({ reachedLimit: 2, stock: 8 });
+    expect((await listed(reward.id)).reachedLimit).toBeNull();
+    expect((await redeem(await memberWith(server, 10), reward)).status).toBe(200);
+
+    await edit(reward, { perMemberLimit: null });
+    expect((await redeem(member, reward)).status).toBe(200);
+  });
+
+  test("the list tells a member who has reached the template's limit", async () => {
+    const template = await addTemplate(staff, { perMemberLimit: 1 });
+    const [member, reward] = [await memberWith(server, 600), await addReward(staff, { kind: 'voucher', voucherTemplateId: template.id })];
+    await redeem(member, reward);
+    expect((await seenBy(member, reward)).reachedLimit).toBe(1);
+    expect(await redeem(member, reward)).toMatchObject(refusal('member_limit'));
+    expect(await balanceOf(member)).toBe(300);
+  });
+
+  test('a reward for Gold says what is missing, and is open while the tier lasts', async () => {
+    const [member, reward] = [await memberWith(server, 600), await addReward(staff, { minTier: 'gold', endsAt: inDays(400) })];
+    const earn = (points: number) =>
+      server.ctx.db.transaction(tx =>
+        postEarning(tx, server.ctx, { memberId: member.id, mallId: WIB_MALL, receiptId: randomUUID(), points, tierPoints: points })
+      );
+    await earn(990);
+    expect(await seenBy(member, reward)).toMatchObject({ minTier: 'gold', pointsNeeded: 10 });
+    expect(await redeem(member, reward)).toMatchObject({ status: 409, body: { code: 'tier_locked', pointsNeeded: 10 } });
+    await earn(10);
+    expect([(await seenBy(member, reward)).pointsNeeded, (await redeem(member, reward)).status]).toEqual([0, 200]);
+    await server.travelDays(367);
+    expect(await redeem(member, reward)).toMatchObject(refusal('tier_locked'));
+  });
+});
+
+describe('a voucher reward without a template', () => {
+  const bought = async (reward: { id: string }) => (await redeem(await memberWith(server, 300), reward)).body;
+
+  test.each([{}, { voucherTemplateId: null }])('gives what it says after each edit, also one with %j', async fields => {
+    const reward = await addReward(staff, { kind: 'voucher', title: 'Rp10.000' });
+    const changes = { title: 'Rp75.000', description: 'Food only.', mallIds: [WIB_MALL, WITA_MALL] };
+    expect((await edit(reward, { ...changes, ...fields })).body.voucherTemplateId).toBe(reward.voucherTemplateId);
+    expect(await bought(reward)).toMatchObject({ title: 'Rp75.000', terms: 'Food only.', mallIds: changes.mallIds });
+    await edit(reward, { mallIds: [WITA_MALL], voucherTemplateId: reward.voucherTemplateId });
+    expect((await bought(reward)).mallIds).toEqual([WITA_MALL]);
+  });
+
+  test('leaves its template alone once staff have changed it or offered it elsewhere, and shows its title', async () => {
+    const [changed, shared] = [await addReward(staff, { kind: 'voucher' }), await addReward(staff, { kind: 'voucher' })];
+    await staff.patch(`/staff/voucher-templates/${changed.voucherTemplateId}`, { validDays: 5 });
+    await addPromo(staff, { voucherTemplateId: shared.voucherTemplateId });
+    for (const reward of [changed, shared])
+      expect((await edit(reward, { title: 'Other' })).body.template).toMatchObject({ title: REWARD.title, rewardId: null });
+  });
 });
 
 describe('draws', () => {
@@ -144,6 +238,37 @@ describe('draws', () => {
     const reward = await addReward(staff, { kind: 'draw_entry' });
     expect(reward.draw).toEqual({ id: reward.drawId, name: REWARD.title, closesAt: REWARD.endsAt });
     expect((await edit(reward, { endsAt: inDays(20) })).body.draw).toMatchObject({ id: reward.drawId, closesAt: inDays(20) });
+  });
+
+  test('a draw follows its reward’s title, unless it has a name of its own', async () => {
+    const [plain, named] = [
+      await addReward(staff, { kind: 'draw_entry' }),
+      await addReward(staff, { kind: 'draw_entry', drawName: 'Car' }),
+    ];
+    const names = await Promise.all([plain, named].map(async reward => (await edit(reward, { title: 'Bike' })).body.draw.name));
+    expect(names).toEqual(['Bike', 'Car']);
+  });
+
+  test('a shared draw closes with the last of its rewards, and a later closing time of its own stays', async () => {
+    const entry = { kind: 'draw_entry', drawId: 'shared', endsAt: inDays(10) };
+    const [first, second] = [await addReward(staff, entry), await addReward(staff, entry)];
+    const closing = async (reward: { id: string }, changes: object) => (await edit(reward, changes)).body.draw.closesAt;
+    expect(await closing(first, { endsAt: inDays(20) })).toBe(inDays(20));
+    expect(await closing(first, { endsAt: inDays(5) })).toBe(inDays(10));
+    expect(await closing(second, { drawClosesAt: inDays(30) })).toBe(inDays(30));
+    expect(await closing(second, { endsAt: inDays(12) })).toBe(inDays(30));
+    expect(await closing(second, { drawClosesAt: null })).toBe(inDays(12));
+  });
+
+  test("one mall's staff are told why they cannot move a draw that another mall offers", async () => {
+    const entry = { kind: 'draw_entry', drawId: 'both' };
+    await addReward(staff, entry);
+    const [own, east] = [await addReward(staff, { ...entry, mallIds: [WITA_MALL] }), await server.addStaff(WITA_MALL)];
+    expect(await edit(own, { endsAt: inDays(200) }, east)).toMatchObject({
+      status: 403,
+      body: { reason: expect.stringMatching(/another mall offers/) },
+    });
+    expect((await edit(own, { endsAt: inDays(1), title: 'Short', drawClosesAt: null }, east)).status).toBe(200);
   });
 
   test('the export keeps text as text, voids those who left, and names the draws for an unknown id', async () => {
@@ -194,16 +319,22 @@ describe('staff', () => {
       await (await server.addMember()).post('/staff/rewards', own),
     ];
     expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 403));
-    expect((await east.get('/staff/rewards')).body.items).toEqual([]);
+    const reached: { mallIds: string[] }[] = (await east.get('/staff/rewards')).body.items;
+    expect(reached.flatMap(({ mallIds }) => mallIds)).not.toContain(WIB_MALL);
   });
 
-  test.each([{ costPoints: 0 }, { stock: -1 }, { stock: 2 ** 31 }, { endsAt: inDays(-5) }, { kind: 'voucher', voucherTemplateId: 'none' }])(
-    '%j is refused',
-    async fields => {
-      expect((await staff.post('/staff/rewards', { ...REWARD, ...fields })).status).toBe(422);
-      expect((await edit(await addReward(staff), fields)).status).toBe(422);
-    }
-  );
+  test.each([
+    { costPoints: 0 },
+    { stock: -1 },
+    { stock: 2 ** 31 },
+    { endsAt: inDays(-5) },
+    { perMemberLimit: 0 },
+    { imageKey: 'reward-none.jpg' },
+    { kind: 'voucher', voucherTemplateId: 'none' },
+  ])('%j is refused', async fields => {
+    expect((await staff.post('/staff/rewards', { ...REWARD, ...fields })).status).toBe(422);
+    expect((await edit(await addReward(staff), fields)).status).toBe(422);
+  });
 });
 
 test('verify names a stock and a run of numbers that disagree with their rows', async () => {

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { Tier } from '../../../domain/points/tiers';
 import type { RewardKind } from '../../../domain/rewards/reward';
 import { instant, textList } from '../../platform/database/columns';
 import { members } from '../members/tables';
@@ -23,7 +24,10 @@ export const rewards = pgTable(
     mallIds: textList(),
     title: text().notNull(),
     description: text().notNull().default(''),
+    imageKey: text(),
     costPoints: integer().notNull(),
+    perMemberLimit: integer(),
+    minTier: text().$type<Tier>(),
     stock: integer().notNull(),
     /** All that staff have put in: the stock and what has been redeemed. */
     supplied: integer().notNull(),

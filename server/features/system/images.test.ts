@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { anyPhoto, WIB_CAFE, WIB_MALL } from '../../../tests/api/fixtures';
 import { addPromo } from '../../../tests/api/promoFixtures';
+import { addReward } from '../../../tests/api/rewardFixtures';
 import { setUpServer } from '../../../tests/api/testServer';
 import { interlacedPng, jpegOfManyScans, pngOfLongComments, progressiveJpeg } from '../../../tests/support/costlyImages';
 import { heicHeader } from '../../../tests/support/heic';
@@ -76,9 +77,17 @@ test('an image of a kind without a rule is shown to nobody', async () => {
 test('artwork goes a week after its last use, and an image that this database never knew stays', async () => {
   const staff = await server.addStaff(WIB_MALL);
   const stored = async (kind: string): Promise<string> => (await staff.upload('/staff/media', { kind }, await anyPhoto())).body.key;
-  const keys = { logo: await stored('logo'), replaced: await stored('logo'), promo: await stored('promo'), unused: await stored('promo') };
+  const keys = {
+    logo: await stored('logo'),
+    replaced: await stored('logo'),
+    promo: await stored('promo'),
+    reward: await stored('reward'),
+    unused: await stored('promo'),
+  };
   await server.ctx.media.put('logo-of-another-database.jpg', await anyPhoto());
   await addPromo(staff, { imageKey: keys.promo });
+  await addReward(staff, { imageKey: keys.reward });
+  expect((await server.guest.get(`/media/${keys.reward}`)).status).toBe(200);
   await staff.patch(`/staff/tenants/${WIB_CAFE}`, { logoKey: keys.replaced });
 
   async function keptAfter(days: number): Promise<string[]> {
@@ -88,8 +97,8 @@ test('artwork goes a week after its last use, and an image that this database ne
   }
   expect(await keptAfter(6)).toEqual(Object.keys(keys));
   await staff.patch(`/staff/tenants/${WIB_CAFE}`, { logoKey: keys.logo });
-  expect(await keptAfter(2)).toEqual(['logo', 'replaced', 'promo']);
-  expect(await keptAfter(400)).toEqual(['logo', 'promo']);
+  expect(await keptAfter(2)).toEqual(['logo', 'replaced', 'promo', 'reward']);
+  expect(await keptAfter(400)).toEqual(['logo', 'promo', 'reward']);
   expect(await server.ctx.media.get('logo-of-another-database.jpg')).not.toBeNull();
 });
 

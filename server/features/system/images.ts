@@ -1,5 +1,5 @@
 import { and, eq, gt } from 'drizzle-orm';
-import { IMAGE_LONG_EDGE, LOGO_LONG_EDGE, mediaApi } from '../../../domain/api/media';
+import { IMAGE_LONG_EDGE, LOGO_LONG_EDGE, mediaApi, REWARD_LONG_EDGE } from '../../../domain/api/media';
 import { addMs, DAY_MS, HOUR_MS } from '../../../domain/common/time';
 import { storeArtwork } from '../../platform/artwork/artwork';
 import { audit } from '../../platform/audit/audit';
@@ -18,7 +18,7 @@ const CACHE_CONTROL = {
 };
 /** An SVG that is opened by itself runs no script. */
 const INERT = "default-src 'none'; style-src 'unsafe-inline'; sandbox";
-const LONG_EDGES = { logo: LOGO_LONG_EDGE, promo: IMAGE_LONG_EDGE };
+const LONG_EDGES = { logo: LOGO_LONG_EDGE, promo: IMAGE_LONG_EDGE, reward: REWARD_LONG_EDGE };
 const UPLOADS_PER_DAY = 300;
 
 async function requireRoomForUpload({ db, now }: Context, staffId: string): Promise<void> {

@@ -1,12 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { addMs, DAY_MS, type Instant } from '../../../domain/common/time';
 import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
+import { onViolationOf, withCommit } from '../../platform/database/withCommit';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
-import { lockActivePerson } from '../members/person';
 import { heldBy, offerColumns } from './offers';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
@@ -77,14 +77,14 @@ const INSERT = sql`
 const insertVoucher = statement<VoucherRow>('voucher_insert', INSERT);
 
 // Everyone in a rush waits for the template's row until its holder commits, so it is counted last, and in the same trip.
-const insertCounted = statement<VoucherRow, { id: string }>(
-  'voucher_insert_counted',
-  sql`
+const countedIf = (condition: SQL) => sql`
   with counted as (
-    update voucher_templates set issued = issued + 1 where id = ${value('templateId')} and issued < total_limit returning id
+    update voucher_templates set issued = issued + 1 where id = ${value('templateId')} and ${condition} returning id
   )
-  ${INSERT} from counted returning id`
-);
+  ${INSERT} from counted returning id`;
+
+const insertIfLeft = statement<VoucherRow, { id: string }>('voucher_insert_if_left', countedIf(sql`issued < total_limit`));
+const insertOrFail = statement<VoucherRow>('voucher_insert_or_fail', countedIf(sql`true`));
 
 const offer = offerColumns(value('now'), value('boundTenantId'));
 
@@ -106,30 +106,30 @@ export interface VoucherOrder extends Origin {
   boundTenantId?: string | null;
 }
 
-/** Issues one of a template's vouchers within its limits, to a person who is locked. A refusal is returned, with nothing written. */
-export async function tryIssueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher | Refusal> {
+/** The voucher that a template would give a person who is locked, or why it would not. Nothing is written. */
+export async function draftFromTemplate(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher | Refusal> {
   const { memberId, boundTenantId = null, ...origin } = order;
   const now = ctx.now();
   const template = firstOrNotFound(await readTemplate(tx, { memberId, templateId: origin.templateId, now, boundTenantId }));
   if (template.isAtLimit) return atMemberLimit(origin.source);
   if (template.isClosed) return refusal(409, 'ended.voucher');
   if (template.isGone) return allGone();
-
-  const voucher = newVoucher(now, { ...template, memberId }, origin);
-  return (await insertCounted(tx, voucher)).length > 0 ? presentVoucher({ ...voucher, tenantNames: template.tenantNames }, now) : allGone();
+  return presentVoucher({ ...newVoucher(now, { ...template, memberId }, origin), tenantNames: template.tenantNames }, now);
 }
 
-/** The same for a member who buys one. The refusal is thrown, which undoes what the transaction wrote before, such as spent points. */
-export async function issueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher> {
-  await lockActivePerson(tx, order.memberId);
-  const outcome = await tryIssueVoucher(tx, ctx, order);
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+/** Issues one of a template's vouchers within its limits, to a person who is locked. A refusal is returned, with nothing written. */
+export async function tryIssueVoucher(tx: Database, ctx: Context, order: VoucherOrder): Promise<PresentedVoucher | Refusal> {
+  const draft = await draftFromTemplate(tx, ctx, order);
+  return draft instanceof Refusal || (await insertIfLeft(tx, draft)).length > 0 ? draft : allGone();
 }
+
+/** For a voucher that was paid for: if the last one has just gone, the whole transaction fails. */
+export const issueDrafted = (tx: Database, draft: VoucherRow) =>
+  withCommit(tx, insertOrFail(tx, draft).catch(onViolationOf('voucher_templates_within_limit', allGone)));
 
 /** The voucher with which a gift is picked up. It has no template: the reward's stock is its limit. */
 export async function issuePickUpVoucher(tx: Database, ctx: Context, order: Wording & Pick<Origin, 'id'>): Promise<PresentedVoucher> {
   const voucher = newVoucher(ctx.now(), order, { id: order.id, source: 'redeemed' });
-  await insertVoucher(tx, voucher);
+  await withCommit(tx, insertVoucher(tx, voucher));
   return presentVoucher(voucher, voucher.issuedAt);
 }

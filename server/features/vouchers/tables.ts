@@ -22,6 +22,8 @@ export const voucherTemplates = pgTable(
     lastDay: date(),
     /** The end of `lastDay`. */
     validUntil: instant(),
+    /** The reward that it was made for, and whose words and malls it follows until staff change it or choose it for another offer. */
+    rewardId: text(),
     createdAt: instant().notNull(),
   },
   table => [check('voucher_templates_within_limit', sql`${table.issued} between 0 and ${table.totalLimit}`)]

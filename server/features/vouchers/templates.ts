@@ -6,6 +6,7 @@ import {
   type TemplateChanges,
   templateChangesSchema,
   type VoucherTemplateInput,
+  voucherTemplateInputSchema,
   voucherTemplateSchema,
 } from '../../../domain/vouchers/voucher';
 import type { Staff } from '../../platform/access/Staff';
@@ -40,6 +41,7 @@ export async function requireTemplateFor(tx: Database, staff: Staff, id: string,
   const template = staff.require(await findTemplate(tx, id));
   const lacking = mallIds.find(mallId => !template.mallIds.includes(mallId));
   if (lacking) throw invalidField('voucherTemplateId', 'template_not_valid_at', (await requireMall(tx, lacking)).name);
+  if (template.rewardId) await tx.update(voucherTemplates).set({ rewardId: null }).where(eq(voucherTemplates.id, id));
   return template;
 }
 
@@ -68,12 +70,24 @@ async function checkedPlaces(tx: Database, template: Pick<VoucherTemplateInput, 
   return { mallIds, tenantIds, validUntil };
 }
 
-export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput) {
+export async function createTemplate(tx: Database, ctx: Context, staff: Staff, input: VoucherTemplateInput & { rewardId?: string }) {
   const places = await checkedPlaces(tx, { ...input, mallIds: input.mallIds ?? staff.mallIds });
   const template = { ...input, ...places, id: randomUUID(), createdAt: ctx.now() };
   const about = { targetId: template.id, mallIds: places.mallIds, details: { valueIdr: input.valueIdr } };
   await audit(tx, { staffId: staff.id, action: 'voucher_template.create', ...about, at: ctx.now() });
   return single(await tx.insert(voucherTemplates).values(template).returning());
+}
+
+const { perMemberLimit, totalLimit } = voucherTemplateInputSchema.shape;
+/** So that the reward's own limits are the only ones. */
+const UNLIMITED = { perMemberLimit: perMemberLimit.maxValue ?? 1, totalLimit: totalLimit.maxValue ?? 1 };
+
+type OwnTerms = Pick<VoucherTemplateRow, 'title' | 'terms' | 'mallIds' | 'validDays'>;
+
+/** Makes, or brings up to date, the template of a reward for which staff chose none, and gives its id. */
+export async function saveOwnTemplate(tx: Database, ctx: Context, staff: Staff, rewardId: string, terms: OwnTerms): Promise<string> {
+  const [own] = await tx.update(voucherTemplates).set(terms).where(eq(voucherTemplates.rewardId, rewardId)).returning();
+  return (own ?? (await createTemplate(tx, ctx, staff, { ...UNLIMITED, ...terms, rewardId }))).id;
 }
 
 export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, id: string, body: TemplateChanges) {
@@ -90,7 +104,7 @@ export async function updateTemplate(tx: Database, ctx: Context, staff: Staff, i
   const about = { targetId: id, mallIds: [...before.mallIds, ...places.mallIds] };
   const details = { fields: changedFields(before, changes), valueIdr: changes.valueIdr };
   await audit(tx, { staffId: staff.id, action: 'voucher_template.update', ...about, details, at: ctx.now() });
-  const columns = { ...changes, ...places };
+  const columns = { ...changes, ...places, rewardId: null };
   return single(await tx.update(voucherTemplates).set(columns).where(thisTemplate).returning());
 }
 

@@ -33,6 +33,10 @@ function clientWithDeadline(deadlineMs: () => number | undefined) {
       const ms = deadlineMs();
       const giveUp = () => this.connection.stream.destroy(new Error(`PostgreSQL gave no answer in ${ms} ms`));
       if (ms) this.deadline ??= setTimeout(giveUp, ms).unref();
+      // Statements that are sent without waiting for one another leave in one packet.
+      const { stream } = this.connection;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
       return Reflect.apply(super.query, this, args) as never;
     }
   };
@@ -68,6 +72,7 @@ export function openPostgres(
   let deadlineMs: number | undefined;
   const pool = new pg.Pool({
     connectionString,
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     Client: clientWithDeadline(() => deadlineMs),
     ...(isServer && { onConnect: joinAsServer }),

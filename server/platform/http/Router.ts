@@ -36,7 +36,7 @@ export type JsonCall<E extends Endpoint> = Call<E> & {
    * Does the work in a transaction, once per `Idempotency-Key`; a repeat gets the first answer.
    * A Refusal that is thrown undoes the work's writes, and one that is returned keeps them.
    */
-  transact(work: (tx: Database) => Promise<Answer<E> | Refusal>): Promise<Answer<E>>;
+  transact<Done = Answer<E>>(work: (tx: Database) => Promise<Done | Refusal>): Promise<Done>;
   /** As `transact`, after a step that can't be inside a transaction, such as sending a code. A repeat skips that step too. */
   transactAfter<Ready>(prepare: () => Promise<Ready>, work: (tx: Database, ready: Ready) => Promise<Answer<E>>): Promise<Answer<E>>;
 };

@@ -3,6 +3,7 @@ import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../context/Context';
 import { type Database, single } from '../database/Database';
 import { statement } from '../database/statement';
+import { inTransaction, withCommit } from '../database/withCommit';
 import { invalidField, refusal, Refusal } from '../refusals/Refusal';
 import { sha256 } from '../secrets';
 import { idempotencyKeys, type StoredAnswer } from './tables';
@@ -73,7 +74,7 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
   const requestHash = sha256(JSON.stringify(hashable(request)));
 
   const attempt = (produce: typeof work) =>
-    ctx.db.transaction(async tx => {
+    inTransaction(ctx.db, async tx => {
       // A concurrent repeat waits here until the first one commits.
       const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
       if (claimed.length === 0) {
@@ -81,7 +82,7 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
         return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : refusal(422, 'idempotency_key_reused');
       }
       const outcome = await produce(tx);
-      await storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) });
+      await withCommit(tx, storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) }));
       return outcome;
     });
 
@@ -96,7 +97,7 @@ export async function runIdempotently<Value>(
   work: (tx: Database) => Promise<Value | Refusal>
 ): Promise<Value> {
   if (key && key.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'key_too_long', MAX_KEY_LENGTH);
-  const outcome = memberId && key ? await firstOutcome(ctx, memberId, String(key), request, work) : await ctx.db.transaction(work);
+  const outcome = memberId && key ? await firstOutcome(ctx, memberId, String(key), request, work) : await inTransaction(ctx.db, work);
   if (outcome instanceof Refusal) throw outcome;
   return outcome as Value;
 }

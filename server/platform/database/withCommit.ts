@@ -1,0 +1,32 @@
+import type { Database } from './Database';
+
+const sentIn = new WeakMap<Database, Promise<unknown>[]>();
+
+/** A transaction whose last statements may travel `withCommit`. If one of them fails, all is undone and its error is thrown. */
+export async function inTransaction<Result>(db: Database, work: (tx: Database) => Promise<Result>): Promise<Result> {
+  const sent: Promise<unknown>[] = [];
+  try {
+    return await db.transaction(tx => {
+      sentIn.set(tx, sent);
+      return work(tx);
+    });
+  } finally {
+    // After an error the database takes a commit for a rollback, and says nothing.
+    for (const answer of sent) await answer;
+  }
+}
+
+/**
+ * Lets an `inTransaction` go on without the answer to a statement that has just been sent, so that the rows it locks are free again
+ * within the same round trip. Such a statement says no by failing. Any other transaction waits for it.
+ */
+export async function withCommit(tx: Database, answer: Promise<unknown>): Promise<void> {
+  const sent = sentIn.get(tx);
+  if (!sent) return void (await answer);
+  sent.push(answer);
+  answer.catch(() => undefined);
+}
+
+/** For `catch`: turns the violation of this constraint into that error. */
+export const onViolationOf = (constraint: string, instead: () => Error) => (error: { cause?: { constraint?: string } }) =>
+  Promise.reject(error.cause?.constraint === constraint ? instead() : error);
