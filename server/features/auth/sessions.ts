@@ -32,7 +32,7 @@ interface Session extends Pick<Caller, 'id' | 'language' | 'personAccountIds' | 
 }
 
 // A sign-in that was under way can still start a session after a deletion request has ended the others.
-const sessionByToken = statement<{ tokenHash: string }, Session>(
+export const sessionByToken = statement<{ tokenHash: string }, Session>(
   'session_by_token',
   sql`
   select m.id, m.language, coalesce(held.grants, '[]') as grants, to_json(s.last_used_at) as "lastUsedAt",

@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { dateIn } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
 import { type Database, rowsOf } from '../../platform/database/Database';
-import { statement } from '../../platform/database/statement';
+import { together, withCommit } from '../../platform/database/pipelining';
+import { listValue, statement } from '../../platform/database/statement';
 import { ofPerson } from '../members/person';
 import { Account, type AccountState } from './Account';
 import { announceTiers } from './notices';
@@ -21,7 +22,7 @@ export interface Needs {
 // A statement of its own: one that waits for a lock still reads the other tables as they were before the wait.
 const lockMembers = statement<{ memberIds: string[] }>(
   'points_lock',
-  sql`select from members where id = any(${value('memberIds')}::uuid[]) order by id for no key update`
+  sql`select from members where id = any(${listValue('memberIds', 'uuid')}) order by id for no key update`
 );
 
 const readStates = statement<{ memberIds: string[]; today: string; points: number; txnIds: string[] }, AccountState>(
@@ -42,12 +43,12 @@ const readStates = statement<{ memberIds: string[]; today: string; points: numbe
           where member_id = m.id and is_open and expires_at >= ${value('today')}::date and remaining > 0 and ${value('points')}::int > 0
         ) usable where before < ${value('points')}::int
         union
-        select * from point_lots where txn_id = any(${value('txnIds')}::uuid[])
+        select * from point_lots where txn_id = any(${listValue('txnIds', 'uuid')})
       ) needed
     ) lot) as lots
   from members m
   left join lateral (select seq, created_at from point_txns where member_id = m.id order by seq desc limit 1) last on true
-  where m.id = any(${value('memberIds')}::uuid[])`
+  where m.id = any(${listValue('memberIds', 'uuid')})`
 );
 
 const writeChanges = statement<{ rows: string; lots: string; standings: string; memberIds: string[] }>(
@@ -69,7 +70,7 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
   )
   update members set points_balance = s.balance, points_earned_12m = s."pointsEarned12m", tier = s.tier
   from json_to_recordset(${value('standings')}::text::json) as s(id uuid, balance int, "pointsEarned12m" int, tier text)
-  where members.id = s.id and members.id = any(${value('memberIds')}::uuid[])
+  where members.id = s.id and members.id = any(${listValue('memberIds', 'uuid')})
     and (points_balance, points_earned_12m, members.tier) <> (s.balance, s."pointsEarned12m", s.tier)`
 );
 
@@ -77,7 +78,7 @@ const writeChanges = statement<{ rows: string; lots: string; standings: string; 
 export async function openAccounts(tx: Database, ctx: Context, memberIds: string[], at: Date, needs: Needs = {}): Promise<Account[]> {
   const today = dateIn(at, ctx.programme.timeZone);
   const wanted = { memberIds, today, points: needs.points ?? 0, txnIds: needs.txnIds ?? [] };
-  const [, states] = await Promise.all([lockMembers(tx, { memberIds }), readStates(tx, wanted)]);
+  const [, states] = await together(lockMembers(tx, { memberIds }), readStates(tx, wanted));
   return states.map(state => {
     const account = new Account(state, ctx.programme);
     account.expire(at);
@@ -104,12 +105,13 @@ async function moveDebt(tx: Database, memberId: string, change: number): Promise
 export async function writeAccounts(tx: Database, accounts: Account[], { isStandingStored = false } = {}): Promise<void> {
   const toUpdate = isStandingStored ? [] : accounts;
   const rows = accounts.flatMap(account => account.newRows);
-  await writeChanges(tx, {
+  const written = writeChanges(tx, {
     rows: JSON.stringify(rows),
     lots: JSON.stringify(accounts.flatMap(account => [...account.touchedLots])),
     standings: JSON.stringify(toUpdate.map(account => ({ id: account.memberId, ...account.standing }))),
     memberIds: toUpdate.map(account => account.memberId),
   });
+  await withCommit(tx, written);
   for (const { debtorId, debtChange } of rows) if (debtorId) await moveDebt(tx, debtorId, debtChange);
 }
 

@@ -6,7 +6,7 @@ import type { Prospects } from '../../../domain/promos/prospects';
 import { daysOf } from '../../../domain/promos/scope';
 import { type Context, todayOf } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { statement } from '../../platform/database/statement';
+import { listValue, statement } from '../../platform/database/statement';
 import { ofPerson } from '../members/person';
 import { heldBy, offerColumns } from '../vouchers/offers';
 import { factsOfMember, type ShopperFacts, shopperFrom } from './shoppers';
@@ -26,8 +26,7 @@ const memberId = value('memberId');
 const claim = { id: sql`${value('claimId')}::uuid`, createdAt: sql`${value('claimedAt')}::timestamptz` };
 const NO_CLAIM = '00000000-0000-0000-0000-000000000000';
 
-// Hidden from the planner, which would otherwise plan this long statement afresh for each list.
-const PROMO_IDS = sql`(select ${value('promoIds')}::text[])::text[]`;
+const PROMO_IDS = listValue('promoIds', 'text');
 
 const readStandings = statement<
   { memberId: string; promoIds: string[]; today: string; now: Date; claimId: string; claimedAt: Date },

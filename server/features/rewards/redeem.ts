@@ -5,7 +5,7 @@ import { type Draw, isOver, PICK_UP_DAYS, type Reward } from '../../../domain/re
 import { type Context, todayOf } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { onViolationOf, withCommit } from '../../platform/database/withCommit';
+import { onViolationOf, together, withCommit } from '../../platform/database/pipelining';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { lockActivePerson } from '../members/person';
 import { postSpending } from '../points/ledger';
@@ -44,7 +44,7 @@ const TAKE_ONE = sql`
 
 const takeStock = statement<{ rewardId: string; id: string }>('reward_take', sql`${TAKE_ONE} select from redeemed`);
 
-const takeEntry = statement<{ rewardId: string; id: string; drawId: string; memberId: string; createdAt: string }>(
+const takeEntry = statement<{ rewardId: string; id: string; drawId: string; memberId: string; createdAt: string }, { serial: number }>(
   'reward_take_entry',
   sql`
   ${TAKE_ONE}, numbered as (
@@ -52,7 +52,8 @@ const takeEntry = statement<{ rewardId: string; id: string; drawId: string; memb
     returning redeemed.id as entry_id, draws.id as draw_id, last_serial
   )
   insert into draw_entries (id, draw_id, serial, member_id, created_at)
-  select entry_id, draw_id, last_serial, ${value('memberId')}::uuid, ${value('createdAt')}::timestamptz from numbered`
+  select entry_id, draw_id, last_serial, ${value('memberId')}::uuid, ${value('createdAt')}::timestamptz from numbered
+  returning serial`
 );
 
 const readSerial = statement<{ id: string }, { serial: number }>(
@@ -92,15 +93,21 @@ async function enterDraw(tx: Database, ctx: Context, purchase: Purchase, draw: D
   const { id, memberId, reward } = purchase;
   const balance = await pay(tx, ctx, purchase);
   const entry = { id, memberId, drawId: draw.id, createdAt: ctx.now().toISOString() };
-  await withCommit(tx, takeEntry(tx, { ...entry, rewardId: reward.id }).catch(whenSoldOut));
-  return { ...entry, draw: { ...draw, closesAt: new Date(draw.closesAt).toISOString() }, kind: 'draw_entry' as const, balance };
+  const closesAt = new Date(draw.closesAt).toISOString();
+  const entered = { ...entry, draw: { ...draw, closesAt }, kind: 'draw_entry' as const, balance, serial: undefined as number | undefined };
+  const taking = takeEntry(tx, { ...entry, rewardId: reward.id });
+  await withCommit(
+    tx,
+    taking.then(rows => Object.assign(entered, single(rows)), whenSoldOut)
+  );
+  return entered;
 }
 
 async function buyVoucher(tx: Database, ctx: Context, purchase: Purchase, templateId: string) {
   const { id, memberId } = purchase;
-  const draft = await draftFromTemplate(tx, ctx, { id, memberId, templateId, source: 'redeemed' });
+  const order = { id, memberId, templateId, source: 'redeemed' } as const;
+  const [draft, balance] = await together(draftFromTemplate(tx, ctx, order), pay(tx, ctx, purchase));
   if (draft instanceof Refusal) throw draft;
-  const balance = await pay(tx, ctx, purchase);
   await take(tx, purchase);
   await issueDrafted(tx, draft);
   return { ...draft, kind: 'voucher' as const, balance };
@@ -117,8 +124,8 @@ async function buyGift(tx: Database, ctx: Context, purchase: Purchase) {
 
 /** Every refusal is thrown, which undoes the whole transaction. */
 export async function redeemReward(tx: Database, ctx: Context, memberId: string, rewardId: string, agreedCost?: number) {
-  // Statements run in the order in which they are sent, so the person's redemptions are counted under their lock.
-  const [, found] = await Promise.all([lockActivePerson(tx, memberId), readReward(tx, { id: rewardId, memberId, today: todayOf(ctx) })]);
+  // In this order, so that the person's redemptions are counted under their lock.
+  const [, found] = await together(lockActivePerson(tx, memberId), readReward(tx, { id: rewardId, memberId, today: todayOf(ctx) }));
   const reward = firstOrNotFound(found);
   requireOnOffer(ctx, reward, agreedCost);
   const purchase = { id: randomUUID(), memberId, reward };
@@ -126,7 +133,8 @@ export async function redeemReward(tx: Database, ctx: Context, memberId: string,
   return reward.voucherTemplateId ? buyVoucher(tx, ctx, purchase, reward.voucherTemplateId) : buyGift(tx, ctx, purchase);
 }
 
-/** An entry gets its number as it is committed, so that is read afterwards. */
+/** An entry gets its number as it is committed, too late for the answer that is kept for a repeat. */
 export async function numbered(db: Database, redeemed: Awaited<ReturnType<typeof redeemReward>>) {
-  return redeemed.kind === 'draw_entry' ? { ...redeemed, ...single(await readSerial(db, { id: redeemed.id })) } : redeemed;
+  if (redeemed.kind !== 'draw_entry') return redeemed;
+  return { ...redeemed, serial: redeemed.serial ?? single(await readSerial(db, { id: redeemed.id })).serial };
 }

@@ -6,7 +6,7 @@ import { addPromo, addTemplate } from '../../../tests/api/promoFixtures';
 import { addReward, exportedEntries, give, memberWith, redeem, REWARD } from '../../../tests/api/rewardFixtures';
 import { type MemberClient, setUpServer, START } from '../../../tests/api/testServer';
 import type { Database } from '../../platform/database/Database';
-import { inTransaction, onViolationOf, withCommit } from '../../platform/database/withCommit';
+import { inTransaction, onViolationOf, withCommit } from '../../platform/database/pipelining';
 import { members } from '../members/tables';
 import { postEarning } from '../points/ledger';
 import { pointTxns } from '../points/tables';

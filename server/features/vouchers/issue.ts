@@ -5,7 +5,7 @@ import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
 import { statement } from '../../platform/database/statement';
-import { onViolationOf, withCommit } from '../../platform/database/withCommit';
+import { onViolationOf, withCommit } from '../../platform/database/pipelining';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { heldBy, offerColumns } from './offers';
 import type { VoucherRow } from './tables';

@@ -18,7 +18,6 @@ async function holdingSetUpLock(pool: pg.Pool, work: () => Promise<void>): Promi
   }
 }
 
-/** pg's own `query_timeout` would hand the connection back to the pool in the middle of its transaction, so it is ended instead. */
 function clientWithDeadline(deadlineMs: () => number | undefined) {
   return class extends pg.Client {
     private deadline?: NodeJS.Timeout;
@@ -30,32 +29,26 @@ function clientWithDeadline(deadlineMs: () => number | undefined) {
     }
 
     override query(...args: unknown[]): never {
-      const ms = deadlineMs();
-      const giveUp = () => this.connection.stream.destroy(new Error(`PostgreSQL gave no answer in ${ms} ms`));
-      if (ms) this.deadline ??= setTimeout(giveUp, ms).unref();
-      // Statements that are sent without waiting for one another leave in one packet.
       const { stream } = this.connection;
+      // pg's own `query_timeout` would start anew for each statement.
+      const ms = deadlineMs();
+      if (ms) this.deadline ??= setTimeout(() => stream.destroy(new Error(`PostgreSQL gave no answer in ${ms} ms`)), ms).unref();
+      // Statements that are sent without waiting for one another leave in one packet.
       stream.cork();
       process.nextTick(() => stream.uncork());
-      return Reflect.apply(super.query, this, args) as never;
+      const answer = Reflect.apply(super.query, this, args) as Promise<unknown>;
+      if (!(args[0] as Partial<pg.QueryConfig>).text?.startsWith('begin')) return answer as never;
+      // It travels with the transaction's first statement. Drizzle would also keep a connection whose `begin` failed for ever.
+      answer.catch((error: Error) => stream.destroy(error));
+      return Promise.resolve() as never;
     }
   };
 }
 
-/** Drizzle never gives back a connection whose `begin` failed, and ten such would use up the pool. */
-function releaseLostConnections(pool: pg.Pool, log: Logger): void {
-  const inUse = new WeakSet<pg.PoolClient>();
-  pool.on('acquire', client => inUse.add(client)).on('release', (_error, client) => inUse.delete(client));
-  // A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process.
+/** A restart of PostgreSQL raises these on idle and busy connections alike. Unheard, they would end the process. */
+function outliveLostConnections(pool: pg.Pool, log: Logger): void {
   pool.on('error', () => undefined);
-  pool.on('connect', client =>
-    client.on('error', err => {
-      log.warn({ err }, 'database connection lost');
-      if (!inUse.has(client)) return;
-      client.release(err);
-      client.release = () => undefined;
-    })
-  );
+  pool.on('connect', client => client.on('error', err => log.warn({ err }, 'database connection lost')));
 }
 
 async function joinAsServer(client: pg.ClientBase): Promise<void> {
@@ -77,7 +70,7 @@ export function openPostgres(
     Client: clientWithDeadline(() => deadlineMs),
     ...(isServer && { onConnect: joinAsServer }),
   });
-  releaseLostConnections(pool, log);
+  outliveLostConnections(pool, log);
   const connection: DatabaseConnection = {
     db: drizzle(pool, { casing: 'snake_case' }),
     executeSql: (text, values) => pool.query(text, values),

@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database } from './Database';
 
@@ -13,3 +13,7 @@ export function statement<Values extends Record<string, unknown>, Row = never>(n
   };
   return Object.assign(run, { query: built });
 }
+
+/** A placeholder for a list. The subquery hides its length, for each of which PostgreSQL would plan the statement anew. */
+export const listValue = (name: string, type: 'text' | 'uuid') =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)}[])::${sql.raw(type)}[]`;

@@ -23,7 +23,7 @@ export async function buildApp(ctx: Context, { features, identify }: Application
     frameworkErrors: answerError,
   });
   setUpErrors(app);
-  await setUpSecurityHeaders(app);
+  setUpSecurityHeaders(app);
   await setUpSchemas(app);
   const capacity = limitCapacity(app);
   app.addHook('onRequest', async ({ method }, reply) => {

@@ -1,8 +1,9 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
-export async function setUpSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+/** Without Fastify's plugin, which works the policy out anew for each request. */
+export function setUpSecurityHeaders(app: FastifyInstance): void {
+  const addHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       // No form-action: it would block the sign-in page's redirect to the app.
@@ -21,4 +22,5 @@ export async function setUpSecurityHeaders(app: FastifyInstance): Promise<void> 
     // Left to the proxy that holds the certificate.
     strictTransportSecurity: false,
   });
+  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, error => done(error as Error | undefined)));
 }

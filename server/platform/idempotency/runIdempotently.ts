@@ -3,7 +3,7 @@ import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../context/Context';
 import { type Database, single } from '../database/Database';
 import { statement } from '../database/statement';
-import { inTransaction, withCommit } from '../database/withCommit';
+import { inTransaction, withCommit } from '../database/pipelining';
 import { invalidField, refusal, Refusal } from '../refusals/Refusal';
 import { sha256 } from '../secrets';
 import { idempotencyKeys, type StoredAnswer } from './tables';

@@ -1,5 +1,7 @@
 import type { Database } from './Database';
 
+// A transaction's statements run in the order in which they are sent, whether or not each waits for the one before.
+
 const sentIn = new WeakMap<Database, Promise<unknown>[]>();
 
 /** A transaction whose last statements may travel `withCommit`. If one of them fails, all is undone and its error is thrown. */
@@ -30,3 +32,9 @@ export async function withCommit(tx: Database, answer: Promise<unknown>): Promis
 /** For `catch`: turns the violation of this constraint into that error. */
 export const onViolationOf = (constraint: string, instead: () => Error) => (error: { cause?: { constraint?: string } }) =>
   Promise.reject(error.cause?.constraint === constraint ? instead() : error);
+
+/** Two steps that share their round trips. Unlike `Promise.all` it outwaits both, so that neither goes on after the transaction has ended. */
+export async function together<First, Second>(first: Promise<First>, second: Promise<Second>): Promise<[First, Second]> {
+  await Promise.allSettled([first, second]);
+  return [await first, await second];
+}
