@@ -11,9 +11,10 @@ import { type MemberLine, readMemberFile } from './memberFile';
 import { remarksOn, summaryOf, totalsOf } from './memberReport';
 import { MemberPlan, planMembers } from './planMembers';
 import { saveMembers } from './saveMembers';
+import type { SheetOptions } from './sheet';
 import type { OnProgress } from './steps';
 
-export interface MemberImport {
+export interface MemberImport extends SheetOptions {
   /** The mall in whose books the balances stand. */
   mallId?: string;
   dateOrder?: DateOrder;

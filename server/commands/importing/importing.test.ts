@@ -5,10 +5,10 @@ import { DAY_MS } from '../../../domain/common/time';
 import type { Tenant } from '../../../domain/malls/tenant';
 import { anyPhoto } from '../../../tests/api/fixtures';
 import { setUpServer } from '../../../tests/api/testServer';
-import { workbookOf } from '../../../tests/support/workbook';
+import { workbookTypedFrom } from '../../../tests/support/workbook';
 import { packagePath } from '../../platform/paths';
 import { importMall } from './importMall';
-import { importTenants } from './importTenants';
+import { importTenants, type TenantImport } from './importTenants';
 import type { MallFile } from './mallFile';
 
 const server = setUpServer();
@@ -25,9 +25,9 @@ async function loadMall(edit: (file: MallFile) => unknown = () => undefined) {
 
 const drawnAs = (name: string) => (file: MallFile) => (file.floors[0]!.drawing = name);
 
-async function loadTenants(csv?: string | Buffer, isDryRun = false) {
+async function loadTenants(csv?: string | Buffer, options?: Partial<TenantImport>) {
   if (csv) await writeFile(join(folder, 'edited.csv'), csv);
-  return importTenants(server.ctx, join(folder, csv ? 'edited.csv' : 'tenants.csv'), { mallId, isDryRun });
+  return importTenants(server.ctx, join(folder, csv ? 'edited.csv' : 'tenants.csv'), { mallId, ...options });
 }
 
 const directory = async (): Promise<Tenant[]> => (await server.guest.get(`/tenants?mallId=${mallId}`)).body.items;
@@ -51,7 +51,13 @@ afterAll(() => rm(root, { recursive: true }));
 
 test('the examples open a mall, and importing them again changes nothing', async () => {
   await loadMall(drawnAs('floor.svg'));
-  expect(await loadTenants()).toEqual(['Taman Kenanga Mall: 4 added, 0 updated, 0 unchanged.']);
+  expect(await loadTenants()).toEqual([
+    'Taman Kenanga Mall: 4 added, 0 updated, 0 unchanged.',
+    'Added Kafé Daun Jatuh: G-01 on floor G',
+    'Added Sepatu Lima Langkah: G-02 on floor G',
+    'Added Mebel Kayu Manis: 1-01 on floor 1',
+    'Added Kebun Main Pelangi: 1-02 on floor 1',
+  ]);
   const tenants = await directory();
   expect(tenants[0]).toMatchObject({
     name: 'Kafé Daun Jatuh',
@@ -86,14 +92,11 @@ test('a file as an Indonesian spreadsheet saves it reads like a clean one', asyn
   await loadTenants(`${HEADER},open,close,monday\n"Kopi; Teh",home_living,1,1-01,09:00,00:00,closed`);
   const saved =
     '\uFEFFDaftar tenant, 2027;;\r\n;;\r\nNAMA;Kategori;Lantai;Unit;Jam Buka;Jam Tutup;Senin;PIC\r\n\r\n"Kopi; Teh";HOME LIVING;Lt. 1;1-01;9.00;24.00;Tutup;A\r\n;;;\r\n';
-  expect(await loadTenants(saved)).toEqual(['Taman Kenanga Mall: 0 added, 0 updated, 1 unchanged.', 'Ignored columns: "PIC"']);
-});
-
-test('a workbook reads like its CSV, with numbers for floors and real times for hours', async () => {
-  await loadTenants(`${HEADER},open,close\nKafé,kids,1,1-01,09:30,22:00`);
-  const time = (hours: number) => ({ value: hours / 24, format: 'hh:mm' });
-  const workbook = await workbookOf({ Tenant: [`${HEADER},open,close`.split(','), ['Kafé', 'kids', 1, '1-01', time(9.5), time(22)]] });
-  expect(await loadTenants(workbook)).toEqual(['Taman Kenanga Mall: 0 added, 0 updated, 1 unchanged.']);
+  expect(await loadTenants(saved)).toEqual([
+    'Taman Kenanga Mall: 0 added, 0 updated, 1 unchanged.',
+    'Ignored columns: "PIC"',
+    'Read as floor 1: "Lt. 1"',
+  ]);
 });
 
 test('a bad file names every row and cause, and changes nothing', async () => {
@@ -101,16 +104,18 @@ test('a bad file names every row and cause, and changes nothing', async () => {
   const rows = [
     'Baik,kids,G,G-01',
     '',
-    'Salah,toys,-1,G-02',
-    ',kids,G,G-03,10.3,22',
+    'Salah,pets,-1,G-02',
+    ',kids,G,G-03,10.5,22',
     'BAIK,kids,G,g01',
     'Luar,kids,G,G-04,,,../outside.png',
     'A,kids,G,1,,,,x',
   ];
   const failure = await loadTenants([`${HEADER},open,close,logo`, ...rows].join('\n')).catch((error: Error) => error.message.split('\n'));
   expect(failure).toEqual([
-    expect.stringMatching(/^Row 4: category "toys".*; floor "-1"/),
-    expect.stringMatching(/^Row 5: open "10.3" is not a time.*; name is empty/),
+    expect.stringMatching(/^Row 4: unknown category "pets"/),
+    expect.stringMatching(/^Row 4: unknown floor "-1"/),
+    expect.stringMatching(/^Row 5: unknown hours "10.5 - 22"/),
+    'Row 5: name is empty',
     'Row 6: repeats the name and unit of row 2',
     expect.stringMatching(/^Row 7: logo .* must be inside/),
     expect.stringMatching(/^Row 8: has more cells/),
@@ -126,14 +131,19 @@ test.each([
 ])('unreadable file %# is refused with its cause', (csv, cause) => expect(loadTenants(csv)).rejects.toThrow(cause));
 
 test('a dry run reports and saves nothing', async () => {
-  expect((await loadTenants(undefined, true))[0]).toContain('would have 4 added');
+  expect((await loadTenants(undefined, { isDryRun: true }))[0]).toContain('would have 4 added');
   expect(await directory()).toEqual([]);
 });
 
 test('a tenant that moved keeps its id, and what the file leaves out', async () => {
   await loadTenants();
   const [before] = await directory();
-  await loadTenants(`${HEADER},aliases,description\nKafé Daun Jatuh,culinary,1,1-03,KDJ|pt daun jatuh rasa,`);
+  const list = `${HEADER},aliases,description\nKafé Daun Jatuh,culinary,1,1-03,KDJ|pt daun jatuh rasa,`;
+  expect(await loadTenants(list, { sameName: 'moved' })).toEqual([
+    'Taman Kenanga Mall: 0 added, 1 updated, 0 unchanged.',
+    'Moved Kafé Daun Jatuh: from G-01 on floor G to 1-03 on floor 1',
+    'Updated Kafé Daun Jatuh, 1-03 on floor 1: aliases',
+  ]);
   expect((await directory())[0]).toEqual({ ...before, floor: '1', unit: '1-03', mapNodeId: '1-03', aliases: [...before!.aliases, 'KDJ'] });
 });
 
@@ -147,9 +157,66 @@ test('an import keeps what staff set a tenant to earn on', async () => {
 
 test("a chain's outlets stay apart, and an unclear move is refused", async () => {
   await loadTenants(`${HEADER}\nRoti,culinary,G,G-01\nRoti,culinary,1,1-01`);
-  await expect(loadTenants(`${HEADER}\nRoti,culinary,G,G-03`)).rejects.toThrow('unclear which "Roti"');
+  await expect(loadTenants(`${HEADER}\nRoti,culinary,G,G-03`, { sameName: 'moved' })).rejects.toThrow('If one has moved, change its unit');
   await loadTenants(`${HEADER}\nRoti,culinary,G,G-03\nRoti,culinary,1,1-01`);
   expect((await directory()).map(tenant => tenant.unit).sort()).toEqual(['1-01', 'G-03']);
+});
+
+const unitsByName = async () => (await directory()).map(({ name, unit }) => `${name} ${unit}`).sort();
+const listOf = (...shops: string[]) => ['name;unit;category', ...shops.map(shop => `${shop};kids`)].join('\n');
+
+test("a row for a chain's second outlet never moves the first", async () => {
+  await loadTenants(listOf('Roti;G-01', 'Teh;G-02'));
+  await expect(loadTenants(listOf('Roti;1-01'))).rejects.toThrow(
+    'Row 2: "Roti" is already in G-01 on floor G. If it has moved, add --same-name'
+  );
+  expect(await loadTenants(listOf('Roti;1-01'), { sameName: 'outlet' })).toContain('Added Roti: 1-01 on floor 1');
+  expect((await loadTenants(listOf('Roti;1-01')))[0]).toContain('0 added, 0 updated, 1 unchanged');
+  await loadTenants(listOf('Teh;1-02', 'Teh;G-02'));
+  expect(await unitsByName()).toEqual(['Roti 1-01', 'Roti G-01', 'Teh 1-02', 'Teh G-02']);
+});
+
+test("a shop moves in the mall's whole list, by a swap, and by taking one more unit", async () => {
+  await loadTenants(listOf('Roti;G-01', 'Soto;G-03', 'Teh;G-02'));
+  const ids = (await directory()).map(({ id }) => id);
+  expect(await loadTenants(listOf('Roti;1-01', 'Soto;G-03', 'Teh;G-02'))).toContain('Moved Roti: from G-01 on floor G to 1-01 on floor 1');
+  await loadTenants(listOf('Roti;G-02', 'Teh;1-01'));
+  await loadTenants(listOf('Soto;G-01, G-03'));
+  expect(await unitsByName()).toEqual(['Roti G-02', 'Soto G-01, G-03', 'Teh 1-01']);
+  expect(await directory()).toMatchObject(['g-02', 'g-01', '1-01'].map((mapNodeId, index) => ({ id: ids[index], mapNodeId })));
+});
+
+test('a unit takes one tenant, stored or in the file, until that one is archived', async () => {
+  await loadTenants(listOf('Roti;G-01 & 02'));
+  await expect(loadTenants(listOf('Teh;g 02', 'Soto;1-01', 'Mi;1-01'))).rejects.toThrow(
+    /^Row 2: unit G-02 is taken by "Roti"\. .*\nRow 3: unit 1-01 is taken by "Mi", in row 4\nRow 4: .*"Soto", in row 3\nNothing/
+  );
+  await (await server.addStaff(mallId)).patch(`/staff/tenants/${(await directory())[0]!.id}`, { isArchived: true });
+  expect(await loadTenants(listOf('Teh;G-02', 'Roti;G-01 & 02'))).toContain('Row 3: Roti stays archived');
+  await loadTenants(listOf('Roti;1-01'));
+  expect(await unitsByName()).toEqual(['Roti 1-01', 'Teh G-02']);
+});
+
+test('kiosks share a landmark, and the report names what the plan lacks and the days without hours', async () => {
+  await loadMall(file => (file.floors[0]!.nodes[0]!.label = 'Atrium'));
+  const report = await loadTenants(`${HEADER},Jam\nJus,kids,G,atrium,Senin-Jumat 10-22\nGulali,kids,G,Atrium,\nTeh,kids,G,G-77,`);
+  expect(report.slice(4)).toEqual([
+    'Row 2: closed on Sunday, Saturday, for which the file has no hours',
+    'Rows 3, 4: no opening hours',
+    'Row 4: unit "G-77" is not on the plan of floor G',
+  ]);
+  expect((await directory()).map(({ mapNodeId }) => mapNodeId)).toEqual(['g-north', 'g-north', null]);
+});
+
+test("a mall with no plan takes an office's list, the same in either format, and one tenant a unit", async () => {
+  await loadMall(file => Object.assign(file, { floors: ['LG', 'GF', '1', '2', '3'] }));
+  const office = await readFile(packagePath('tests/support/tenantLists/office.csv'), 'utf8');
+  const options = { map: ['Jasa=lifestyle'] };
+  const report = await loadTenants(await workbookTypedFrom(office), options);
+  expect(report[0]).toContain('54 added');
+  expect(report.join()).not.toContain('not on the plan');
+  expect((await loadTenants(office, options))[0]).toContain('0 added, 0 updated, 54 unchanged');
+  await expect(loadTenants(listOf('Teh;GF-04'))).rejects.toThrow('unit GF-04 is taken by "Mebel Jati Lestari"');
 });
 
 test('tenants follow their unit numbers onto a new plan, which may not drop their floor', async () => {

@@ -8,7 +8,7 @@ const dates = { order: 'day-first', timeZone: 'Asia/Jakarta' } as const;
 const RULES: MemberRules = { today: '2027-01-06', birthDates: { ...dates, lastYear: 2027 }, expiryDates: { ...dates, lastYear: 2107 } };
 
 const readRow = (cells: MemberSheetRow['cells'], firstText = '') =>
-  readMemberCells({ number: 2, cells, firstText, isShifted: false }, RULES);
+  readMemberCells({ number: 2, cells, texts: [firstText], isShifted: false }, RULES);
 const read = (cells: MemberSheetRow['cells']) => readRow({ email: 'a@example.org', ...cells })!;
 
 test.each([

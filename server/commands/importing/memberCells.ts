@@ -5,15 +5,11 @@ import { type DateRules, readDate } from './dateCells';
 import type { MemberColumn, MemberSheetRow } from './memberSheet';
 import { digitsOf, ROUNDED } from './numberCells';
 import { causeOf, Causes, counted, Problem } from './problems';
-import { cellsOf } from './sheet';
+import { cellsOf, firstTextOf } from './sheet';
+import { NOTHING, plain, TOTAL } from './words';
 
-/** What people and exports write for "none". */
-const NOTHING = /^([-–—]*|null|0000-00-00( 00:00:00)?)$/i;
 /** These can't stand for points, whose number they leave open. */
 const NOT_KNOWN = /^(0|n\/a|none|kosong|tidak ada)$/i;
-const TOTAL = /^((grand|sub) ?)?(total|jumlah)\b/i;
-/** Text that was copied from a chat or a web page brings invisible marks along. */
-const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** `'0812…` and `="0812…"` keep Excel from dropping the zero. */
 const KEPT_AS_TEXT = /^'|^="(.*)"$/;
 /** `6,28126E+12` after Excel has opened it again: six digits, and then zeros. */
@@ -61,8 +57,6 @@ function readBirthDate(cell: string, { today, birthDates }: MemberRules): string
   return date;
 }
 
-const plain = (cell = '') => cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
-
 /** A member's fields from one row, or null for a row of totals or of dashes. It throws every cause that it finds as one Problem. */
 export function readMemberCells(row: MemberSheetRow, rules: MemberRules) {
   const cells = cellsOf(row);
@@ -81,7 +75,7 @@ export function readMemberCells(row: MemberSheetRow, rules: MemberRules) {
     expiresAt: read('expires', cell => readDate(cell, rules.expiryDates)) ?? null,
     tierPoints: read('tier points', readPoints) ?? 0,
   };
-  if (!fields.email && !fields.phone && TOTAL.test(row.firstText)) return null;
+  if (!fields.email && !fields.phone && TOTAL.test(firstTextOf(row))) return null;
   if (!causes.isEmpty) throw causes.asProblem();
   if (fields.email || fields.phone) return fields;
   if (Object.values(cells).every(cell => NOTHING.test(cell))) return null;

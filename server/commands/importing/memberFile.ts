@@ -3,8 +3,9 @@ import { type Context, todayOf } from '../../platform/context/Context';
 import { type DateOrder, ordersIn } from './dateCells';
 import { readImportFile } from './files';
 import { type MemberRules, readMemberCells } from './memberCells';
-import { type MemberColumn, type MemberSheetRow, readMemberSheet } from './memberSheet';
+import { MEMBER_COLUMNS, type MemberColumn, type MemberSheetRow, readMemberSheet } from './memberSheet';
 import { Problem, Problems, refuse, remarkOnRows } from './problems';
+import type { SheetOptions } from './sheet';
 import { inSteps, type OnProgress } from './steps';
 
 const MAX_FILE_BYTES = 32 * 1024 * 1024;
@@ -29,9 +30,9 @@ function rulesFor(ctx: Context, rows: MemberSheetRow[], chosen?: DateOrder): Mem
 export async function readMemberFile(
   ctx: Context,
   path: string,
-  { dateOrder, onProgress }: { dateOrder?: DateOrder; onProgress?: OnProgress }
+  { dateOrder, onProgress, ...options }: SheetOptions & { dateOrder?: DateOrder; onProgress?: OnProgress }
 ): Promise<{ lines: MemberLine[]; remarks: string[] }> {
-  const { rows, absent, remarks } = await readMemberSheet(await readImportFile(path, MAX_FILE_BYTES));
+  const { rows, remarks } = await readMemberSheet(await readImportFile(path, MAX_FILE_BYTES), options);
   const rules = rulesFor(ctx, rows, dateOrder);
   const problems = new Problems();
   const lines: MemberLine[] = [];
@@ -57,6 +58,7 @@ export async function readMemberFile(
   }
   problems.refuseIfAny();
   if (lines.length === 0) refuse(['The file has no members under its header.']);
+  const absent = MEMBER_COLUMNS.filter(column => rows[0]?.cells[column] === undefined);
   if (absent.length > 0) remarks.push(`Columns not found: ${absent.join(', ')}`);
   return { lines, remarks: [...remarks, ...remarkOnRows('No points, since the cell is empty', withoutPoints)] };
 }

@@ -1,10 +1,7 @@
-import { readSheet, type SheetRow } from './sheet';
+import { readSheet, type SheetOptions, type SheetRow } from './sheet';
+import { createLookup, joined } from './words';
 
 const MAX_MEMBERS_PER_FILE = 200_000;
-
-/** Every heading that takes one word, or none for '', from each list in turn. */
-const joined = (...lists: string[][]) =>
-  lists.reduce((headings, words) => headings.flatMap(start => words.map(word => `${start} ${word}`)));
 
 const MEMBER = ['', 'member', 'anggota', 'pelanggan', 'customer'];
 const DATE = ['', 'tanggal', 'tgl'];
@@ -34,7 +31,8 @@ const HEADINGS = {
   ],
 };
 export type MemberColumn = keyof typeof HEADINGS;
+export const MEMBER_COLUMNS = Object.keys(HEADINGS) as MemberColumn[];
 export type MemberSheetRow = SheetRow<MemberColumn>;
 
-export const readMemberSheet = (source: Buffer) =>
-  readSheet(source, { headings: HEADINGS, required: [['email', 'phone']], maxRows: MAX_MEMBERS_PER_FILE });
+export const readMemberSheet = (source: Buffer, options?: SheetOptions) =>
+  readSheet(source, { columnOf: createLookup(HEADINGS), required: [['email', 'phone']], maxRows: MAX_MEMBERS_PER_FILE }, options);

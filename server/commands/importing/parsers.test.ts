@@ -8,7 +8,8 @@ import { readMemberCells } from './memberCells';
 import { readMemberSheet } from './memberSheet';
 import { Problem } from './problems';
 import { rewriteDrawing } from './rewriteDrawing';
-import { readTenantCells } from './tenantCells';
+import { createTenantReader } from './tenantCells';
+import { sortRows } from './tenantRows';
 import { readTenantSheet } from './tenantSheet';
 
 const SIZE = { width: 10, height: 10 };
@@ -69,6 +70,11 @@ describe('a small drawing that would take for ever', () => {
 const DATES = { lastYear: 2027, timeZone: 'Asia/Jakarta' } as const;
 const MEMBER_RULES = { today: '2027-01-06', birthDates: DATES, expiryDates: DATES };
 
+async function readTenants(source: Buffer) {
+  const { rows, words } = await readTenantSheet(source);
+  return sortRows(rows, words, () => undefined).shops.map(createTenantReader({ floors: ['G', '1'], nodes: [] }, words));
+}
+
 const noise = fc.oneof(
   fc.constantFrom('"', ',', ';', '\n', '\r', '\0', '<', '/>', '-1', '1e99', 'null', '[]', '__proto__'),
   fc.string({ unit: 'binary' })
@@ -76,7 +82,7 @@ const noise = fc.oneof(
 const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), noise), { minLength: 1, maxLength: 4 });
 
 test.each<[string, (source: Buffer) => unknown]>([
-  ['tenants.csv', async source => (await readTenantSheet(source)).rows.map(row => readTenantCells(row, ['G', '1']))],
+  ['tenants.csv', readTenants],
   ['members.csv', async source => (await readMemberSheet(source)).rows.map(row => readMemberCells(row, MEMBER_RULES))],
   ['mall.json', parseMallFile],
   ['floor.svg', source => cleanDrawing(source, SIZE)],

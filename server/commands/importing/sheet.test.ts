@@ -2,10 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { workbookOf } from '../../../tests/support/workbook';
-import { readSheet } from './sheet';
+import { readSheet, type SheetOptions } from './sheet';
+import { createLookup } from './words';
 
-const read = (source: string | Uint8Array) =>
-  readSheet(Buffer.from(source), { headings: { name: ['nama'], points: ['poin'], note: [] }, required: [['name']], maxRows: 10 });
+const columnOf = createLookup({ name: ['nama'], points: ['poin'], note: [] });
+const read = (source: string | Uint8Array, options?: SheetOptions) =>
+  readSheet(Buffer.from(source), { columnOf, required: [['name']], maxRows: 10 }, options);
 const cellsIn = async (source: string | Uint8Array) => (await read(source)).rows.map(({ cells }) => cells);
 
 const SHEET = 'xl/worksheets/sheet1.xml';
@@ -42,6 +44,25 @@ describe('CSV', () => {
   });
 });
 
+describe('a header', () => {
+  test('may take two rows, and come again further down', async () => {
+    const header = 'Nama;Saldo;\n;Poin;Note\n';
+    expect(await cellsIn(`Daftar\n${header}A;1;x\n${header}B;2;y`)).toEqual([
+      { name: 'A', points: '1', note: 'x' },
+      { name: 'B', points: '2', note: 'y' },
+    ]);
+  });
+
+  test('can have its headings mapped, also one that is known or empty', async () => {
+    const source = 'Nama,Pemegang,\nA,B,7';
+    expect((await read(source)).remarks).toEqual(['Ignored columns: "Pemegang", "column 3"']);
+    const { rows, remarks } = await read(source, { map: ['nama=ignore', 'PEMEGANG=name', 'column 3=poin'] });
+    expect([rows[0]!.cells, remarks]).toEqual([{ name: 'B', points: '7' }, ['Ignored columns: "Nama"']]);
+    await expect(read(source, { map: ['Pemegang=nmae'] })).rejects.toThrow('the meaning "nmae" is not known');
+    await expect(read(source, { map: ['Pemegang'] })).rejects.toThrow('not of the form "Word=meaning"');
+  });
+});
+
 describe('a workbook', () => {
   test('gives the sheet with the header, by its own row numbers, and names what it leaves out', async () => {
     const rows = [
@@ -58,6 +79,22 @@ describe('a workbook', () => {
         { number: 6, cells: { name: 'B', points: '8.1250', note: '6281255500011' } },
       ],
       remarks: ['Ignored sheets: "Sampul"', 'Ignored columns: "No"'],
+    });
+  });
+
+  test('with two lists asks which one to read', async () => {
+    const workbook = await workbookOf({
+      2026: [
+        ['nama', 'poin'],
+        ['A', 1],
+      ],
+      2027: [['nama'], ['B']],
+    });
+    await expect(read(workbook)).rejects.toThrow('The sheets "2026", "2027" each hold a list. Choose one with --sheet.');
+    await expect(read(workbook, { sheet: '2028' })).rejects.toThrow('no sheet "2028". Its sheets: "2026", "2027"');
+    expect(await read(workbook, { sheet: '2027' })).toMatchObject({
+      rows: [{ cells: { name: 'B' } }],
+      remarks: ['Ignored sheets: "2026"'],
     });
   });
 

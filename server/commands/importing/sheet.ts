@@ -1,21 +1,23 @@
 import { spellingKey } from '../../../domain/common/search';
 import { csvGrids } from './csvGrids';
 import type { Grid } from './Grid';
-import { counted, Problem, quoted, refuse } from './problems';
+import { findHeader, type HeaderForm, IGNORE } from './header';
+import { counted, Problem, quoted, refuse, remarkOnList } from './problems';
+import { WordMap } from './WordMap';
 import { workbookGrids } from './workbookGrids';
 
-const MAX_TITLE_ROWS = 20;
-/** As in `Tgl Lahir (dd/mm/yyyy)`. Other words in brackets can change what a heading means. */
-const FORMAT_HINT = /\(([dmyhbt]+[-/.:][-/.:dmyhbt]+|wajib|opsional|required|optional)\)/i;
-
 /** What one kind of list looks like. */
-export interface SheetForm<Column extends string> {
-  /** Each column, and its other headings. */
-  headings: Record<Column, string[]>;
-  /** The file needs one column of each group. */
-  required: NoInfer<Column>[][];
+interface SheetForm<Column extends string> extends HeaderForm<Column> {
   /** Under the header. As many empty ones may lie in between. */
   maxRows: number;
+  /** Whether `--map` can give a cell this meaning. */
+  isMeaning?(meaning: string): boolean;
+}
+
+/** What the operator said of the file. */
+export interface SheetOptions {
+  sheet?: string;
+  map?: string[];
 }
 
 export interface SheetRow<Column extends string> {
@@ -23,15 +25,17 @@ export interface SheetRow<Column extends string> {
   number: number;
   /** A column that the file lacks is absent, and an empty cell is ''. */
   cells: Partial<Record<Column, string>>;
-  /** Of any column, also an ignored one. A row of totals says so here. */
-  firstText: string;
+  /** Of every column, also the ignored ones. */
+  texts: string[];
   /** A separator inside a value has pushed the cells to the right. */
   isShifted: boolean;
 }
 
 export interface Sheet<Column extends string> {
   rows: SheetRow<Column>[];
-  absent: Column[];
+  /** The columns that hold something, and that neither the form nor the operator named. */
+  unknown: { heading: string; position: number }[];
+  words: WordMap;
   /** For the report: what was left unread. */
   remarks: string[];
 }
@@ -42,45 +46,32 @@ function gridsOf(source: Buffer): Grid[] | Promise<Grid[]> {
   return signature === '504b0304' ? workbookGrids(source) : csvGrids(source);
 }
 
-/** The header is the row near the top, of any grid, that names the most columns. */
-function findHeader<Column extends string>(grids: Grid[], columnOf: (heading: string) => Column | undefined, required: Column[][]) {
-  const candidates = grids.flatMap(grid =>
-    grid.top(MAX_TITLE_ROWS).map((headings, index) => ({ grid, index, headings, columns: headings.map(columnOf) }))
-  );
-  const named = ({ columns }: (typeof candidates)[number]) => [...new Set(columns.filter(Boolean))];
-  const [header] = candidates.sort((a, b) => named(b).length - named(a).length);
-  if (!header || named(header).length === 0)
-    refuse([`No header row was found. It needs the columns ${required.map(group => group.join(' or ')).join(', ')}.`]);
-  const missing = required.filter(group => !group.some(column => header.columns.includes(column)));
-  const doubled = named(header)
-    .map(column => header.headings.filter(heading => columnOf(heading) === column))
-    .filter(headings => headings.length > 1);
-  const problems = [
-    ...missing.map(group => `the column ${group.map(quoted).join(' or ')} is missing`),
-    ...doubled.map(headings => `${headings.map(quoted).join(' and ')} name the same column; keep one`),
-  ];
-  if (problems.length > 0) refuse(problems.map(problem => `Row ${header.index + 1}: ${problem}`));
-  return header;
+function chosenAmong(grids: Grid[], sheet?: string): Grid[] {
+  const chosen = grids.filter(({ name }) => sheet === undefined || name?.trim().toLowerCase() === sheet.trim().toLowerCase());
+  const names = grids.flatMap(({ name }) => (name ? quoted(name) : [])).join(', ') || 'none';
+  return chosen.length > 0 ? chosen : refuse([`The file has no sheet ${quoted(sheet ?? '')}. Its sheets: ${names}.`]);
 }
 
 const tidy = (text: string) => text.normalize().replace(/\r\n?/g, '\n').trim();
-const listing = (label: string, names: string[]) => (names.length > 0 ? [`${label}: ${names.map(quoted).join(', ')}`] : []);
 
 /** The rows of an .xlsx or CSV file as an office saves it. */
-export async function readSheet<Column extends string>(source: Buffer, form: SheetForm<Column>): Promise<Sheet<Column>> {
-  const allColumns = Object.keys(form.headings) as Column[];
-  const byHeading = new Map(allColumns.flatMap(column => [column, ...form.headings[column]].map(name => [spellingKey(name), column])));
-  const columnOf = (heading = '') => byHeading.get(spellingKey(heading)) ?? byHeading.get(spellingKey(heading.replace(FORMAT_HINT, '')));
-
+export async function readSheet<Column extends string>(
+  source: Buffer,
+  form: SheetForm<Column>,
+  { sheet, map }: SheetOptions = {}
+): Promise<Sheet<Column>> {
+  const words = new WordMap(map);
+  words.requireMeanings(meaning => meaning === IGNORE || form.columnOf(meaning) || form.isMeaning?.(meaning));
   const grids = await gridsOf(source);
-  const { grid, index: headerIndex, headings, columns } = findHeader(grids, columnOf, form.required);
-  const firstRow = headerIndex + 2;
-  const records = grid.below(headerIndex, 2 * form.maxRows + 2).slice(1);
+  const { grid, rows: headerRows, lastRow, headings, columns } = findHeader(chosenAmong(grids, sheet), form, words);
+  const records = grid.below(lastRow - 1, 2 * form.maxRows + 2).slice(1);
 
-  const positions = columns.flatMap((column, position) => (column ? [{ column, position }] : []));
-  const isHeaderAgain = (texts: string[]) => positions.every(({ column, position }) => columnOf(texts[position]) === column);
+  const positions = columns.flatMap((column, position) => (column && column !== IGNORE ? [{ column, position }] : []));
+  const headerKeys = headerRows.map(row => row.map(spellingKey));
+  const isHeaderAgain = (texts: string[]) =>
+    headerKeys.some(keys => positions.every(({ position }) => spellingKey(texts[position] ?? '') === (keys[position] ?? '')));
   const filled = records
-    .map((record, index) => ({ number: firstRow + index, texts: record.map(tidy) }))
+    .map((record, index) => ({ number: lastRow + 1 + index, texts: record.map(tidy) }))
     .filter(({ texts }) => texts.some(Boolean) && !isHeaderAgain(texts));
   if (filled.length === 0) refuse(['The file has no rows under its header.']);
   if (filled.length > form.maxRows || records.length > 2 * form.maxRows)
@@ -91,17 +82,24 @@ export async function readSheet<Column extends string>(source: Buffer, form: She
   const rows = filled.map(({ number, texts }) => ({
     number,
     cells: Object.fromEntries(positions.map(({ column, position }) => [column, texts[position] ?? ''])) as SheetRow<Column>['cells'],
-    firstText: texts.find(Boolean) ?? '',
+    texts,
     isShifted: isEveryRowLonger ? texts.slice(columns.length).some(Boolean) : texts.length > columns.length,
   }));
-  const otherSheets = grids.flatMap(other => (other.name && other !== grid && other.top(1).length > 0 ? [other.name] : []));
-  const otherColumns = headings.filter((heading, position) => heading.trim() && !columns[position]);
+  const otherSheets = grids.flatMap(other => (other.name && other !== grid && other.top(1).length > 0 ? [quoted(other.name)] : []));
+  const ignored = headings
+    .map((heading, position) => ({ heading, position }))
+    .filter(({ position }) => (columns[position] ?? IGNORE) === IGNORE && rows.some(({ texts }) => texts[position]));
+  const otherColumns = ignored.map(({ heading }) => quoted(heading));
   return {
     rows,
-    absent: allColumns.filter(column => !columns.includes(column)),
-    remarks: [...listing('Ignored sheets', otherSheets), ...listing('Ignored columns', otherColumns)],
+    unknown: ignored.filter(({ position }) => !columns[position]),
+    words,
+    remarks: [...remarkOnList('Ignored sheets', otherSheets), ...remarkOnList('Ignored columns', otherColumns)],
   };
 }
+
+/** A row of totals, or a section's title, says so here. */
+export const firstTextOf = ({ texts }: SheetRow<string>) => texts.find(Boolean) ?? '';
 
 export function cellsOf<Column extends string>({ cells, isShifted }: SheetRow<Column>): SheetRow<Column>['cells'] {
   if (isShifted) throw new Problem('has more cells than the header; put quotes around a value that holds the separator');

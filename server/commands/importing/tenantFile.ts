@@ -1,15 +1,27 @@
 import { LOGO_LONG_EDGE, MAX_IMAGE_BYTES } from '../../../domain/api/media';
+import { spellingKey } from '../../../domain/common/search';
 import { reencodeImage } from '../../platform/media/images';
 import { Refusal } from '../../platform/refusals/Refusal';
+import { categoryIn } from './categoryCells';
+import { daysIn } from './dayCells';
 import { contentKey, readAttachment, readImportFile } from './files';
+import { createFloorFinder } from './floorCells';
+import { IGNORE } from './header';
+import { rulesIn, ZONE } from './hoursCells';
 import { outletKey } from './matchTenants';
-import { Problem, Problems, quoted } from './problems';
-import { readTenantCells } from './tenantCells';
+import { Problem, quoted, refuse, remarkOnList, remarkOnRows, RowNotes } from './problems';
+import type { Sheet, SheetOptions } from './sheet';
+import type { MallLayout } from './siteCells';
+import { createTenantReader, filled } from './tenantCells';
+import { sortRows, statusIn, type ShopRow } from './tenantRows';
 import { readTenantSheet } from './tenantSheet';
+import { mapOption } from './WordMap';
+import { plain } from './words';
 
-export type TenantLine = ReturnType<typeof readTenantCells> & { row: number; logo?: { key: string; image: Buffer } };
+export type TenantLine = ReturnType<ReturnType<typeof createTenantReader>> & { row: number; logo?: { key: string; image: Buffer } };
 
-async function readLogo(path: string, name: string): Promise<TenantLine['logo']> {
+async function readLogo(path: string, name?: string): Promise<TenantLine['logo']> {
+  if (!name) return undefined;
   try {
     const image = await reencodeImage(await readAttachment(path, name, MAX_IMAGE_BYTES), 'import', { longEdge: LOGO_LONG_EDGE });
     return { key: contentKey('logo', image, 'jpg'), image };
@@ -19,20 +31,83 @@ async function readLogo(path: string, name: string): Promise<TenantLine['logo']>
   }
 }
 
-export async function readTenantFile(path: string, floors: string[]): Promise<{ lines: TenantLine[]; remarks: string[] }> {
-  const { rows, remarks } = await readTenantSheet(await readImportFile(path));
-  const problems = new Problems();
-  const lines = new Map<string, TenantLine>();
-  for (const row of rows) {
+/** Hours have words or minutes, unlike the `1-12` of a unit. */
+const tellsWhenOpen = (cell: string) =>
+  statusIn(cell) === 'inactive' || /^\d\d?:\d\d$/.test(cell) || (/[a-z]|\d[:.]\d\d/i.test(cell) && rulesIn(cell) !== undefined);
+
+/** To pass over a column that says when a shop is open would give shoppers a wrong answer. */
+function noteUnreadHours(problems: RowNotes, unknown: Sheet<string>['unknown'], rows: ShopRow[]): void {
+  for (const { heading, position } of unknown) {
+    const isAboutHours = /\b(jam|hours?)\b/i.test(heading);
+    const telling = rows.filter(({ texts }) => (isAboutHours ? filled(texts[position]) : tellsWhenOpen(plain(texts[position]))));
+    const options = `${mapOption(heading, 'COLUMN')}, with hours | Sat-Sun | open | close | status | ${IGNORE} for COLUMN`;
+    const cause = `the column ${quoted(heading)} is unknown, but holds ${quoted(telling[0]?.texts[position] ?? '')}. Add ${options}`;
+    for (const { number } of telling) problems.add(number, cause);
+  }
+}
+
+/** So that the operator can check what was made of the file's own words. */
+function remarkOnReadings(kind: 'floor' | 'category', lines: Map<ShopRow, TenantLine>): string[] {
+  const readings = new Map<string, Set<string>>();
+  for (const [{ cells }, { [kind]: meaning }] of lines) {
+    const text = plain(cells[kind]);
+    if (spellingKey(text) === spellingKey(meaning)) continue;
+    readings.set(meaning, (readings.get(meaning) ?? new Set<string>()).add(text ? quoted(text) : 'none, going by the unit'));
+  }
+  return [...readings].flatMap(([meaning, texts]) => remarkOnList(`Read as ${kind} ${meaning}`, [...texts]));
+}
+
+/** One line for each tenant, or a refusal that names every cause once, with its rows. */
+export async function readTenantFile(path: string, mall: MallLayout & { zoneLabel: string }, options?: SheetOptions) {
+  const findFloor = createFloorFinder(mall.floors);
+  const readers = [categoryIn, findFloor, rulesIn, daysIn, statusIn];
+  const isMeaning = (meaning: string) => readers.some(read => read(meaning));
+  const { rows, unknown, words, remarks } = await readTenantSheet(await readImportFile(path), options, isMeaning);
+  const { shops, titles, vacant, totals } = sortRows(rows, words, findFloor);
+  const readTenant = createTenantReader(mall, words);
+  const problems = new RowNotes();
+  const lines = new Map<ShopRow, TenantLine>();
+  const rowWith = new Map<string, number>();
+  const inactive = new Set<number>();
+  for (const row of shops) {
     try {
-      const fields = readTenantCells(row, floors);
-      const earlier = lines.get(outletKey(fields));
-      if (earlier) throw new Problem(`repeats the name and unit of row ${earlier.row}`);
-      lines.set(outletKey(fields), { ...fields, row: row.number, logo: row.cells.logo ? await readLogo(path, row.cells.logo) : undefined });
+      const status = filled(plain(row.cells.status));
+      if (status && words.require('status', status, statusIn, ['active', 'inactive']) === 'inactive') {
+        inactive.add(row.number);
+        continue;
+      }
+      const fields = readTenant(row);
+      if (rowWith.has(outletKey(fields))) throw new Problem(`repeats the name and unit of row ${rowWith.get(outletKey(fields))}`);
+      rowWith.set(outletKey(fields), row.number);
+      lines.set(row, { ...fields, row: row.number, logo: await readLogo(path, filled(row.cells.logo)) });
     } catch (error) {
-      problems.note(`Row ${row.number}`, error);
+      problems.note(row.number, error);
     }
   }
+  const active = shops.filter(({ number }) => !inactive.has(number));
+  noteUnreadHours(problems, unknown, active);
   problems.refuseIfAny();
-  return { lines: [...lines.values()], remarks };
+  if (lines.size === 0) refuse(['The file has no tenants under its header.']);
+
+  const hasOtherZone = ({ cells }: ShopRow) =>
+    Object.entries(cells).some(
+      ([column, cell]) => /\d/.test(column) && cell?.match(ZONE)?.some(zone => zone.toUpperCase() !== mall.zoneLabel)
+    );
+  const inOtherZone = active.filter(hasOtherZone).map(({ number }) => number);
+  return {
+    lines: [...lines.values()],
+    remarks: [
+      ...remarks,
+      ...remarkOnList(
+        'Passed over as titles',
+        titles.map(({ number, text }) => `${quoted(text)} in row ${number}`)
+      ),
+      ...remarkOnRows('Passed over as totals', totals),
+      ...remarkOnRows('Passed over, since they name no shop', vacant),
+      ...remarkOnRows('Passed over, since they are not active', [...inactive]),
+      ...remarkOnReadings('floor', lines),
+      ...remarkOnReadings('category', lines),
+      ...remarkOnRows(`Read the hours as the mall's own time, ${mall.zoneLabel}, though they name another`, inOtherZone),
+    ],
+  };
 }

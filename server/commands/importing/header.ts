@@ -1,0 +1,82 @@
+import type { Grid } from './Grid';
+import { quoted, refuse } from './problems';
+import { mapOption, missingColumn, type WordMap } from './WordMap';
+import { plain } from './words';
+
+const MAX_TITLE_ROWS = 20;
+/** As in `Tgl Lahir (dd/mm/yyyy)`. Other words in brackets can change what a heading means. */
+const FORMAT_HINT = /\(([dmyhbt]+[-/.:][-/.:dmyhbt]+|wajib|opsional|required|optional)\)/i;
+/** The meaning, for `--map`, of a column that is not to be read. */
+export const IGNORE = 'ignore';
+
+export interface HeaderForm<Column extends string> {
+  columnOf(heading: string): Column | undefined;
+  /** A heading that gives way to any other for its column, as `Jenis Usaha` does to `Kategori`. */
+  isSpare?(heading: string): boolean;
+  /** The file needs one column of each group. */
+  required: NoInfer<Column>[][];
+}
+
+export interface Header<Column extends string> {
+  grid: Grid;
+  /** Its one or two rows, and the number of the last. */
+  rows: string[][];
+  lastRow: number;
+  headings: string[];
+  columns: (Column | typeof IGNORE | undefined)[];
+}
+
+/** `Jam Operasional`, merged over `Buka` and `Tutup`, is in the first of its cells only. */
+function stacked(upper: string[], lower: string[]): string[] {
+  let group = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, position) => {
+    group = plain(upper[position]) || (plain(lower[position]) ? group : '');
+    return plain(`${group} ${lower[position] ?? ''}`);
+  });
+}
+
+/** Each row near the top, alone and under the row above it, unless that is a title. */
+function candidatesIn<Column extends string>(grid: Grid, form: HeaderForm<Column>, words: WordMap): Header<Column>[] {
+  const read = (heading: string) => form.columnOf(heading) ?? form.columnOf(heading.replace(FORMAT_HINT, ''));
+  const given = (heading = '') => words.given(heading, meaning => (meaning === IGNORE ? IGNORE : read(meaning)));
+  const headerOf = (rows: string[][], lastRow: number, texts: string[]): Header<Column> => {
+    const headings = texts.map((text, position) => plain(text) || `column ${position + 1}`);
+    const lower = rows[1] ?? [];
+    const named = headings.map((heading, position) => given(heading) ?? read(heading) ?? read(lower[position] ?? ''));
+    const isSpare = headings.map(heading => !given(heading) && form.isSpare?.(heading));
+    const settled = new Set(named.filter((_, position) => !isSpare[position]));
+    const columns = named.map((column, position) => (isSpare[position] && settled.has(column) ? undefined : column));
+    return { grid, rows, lastRow, headings, columns };
+  };
+  return grid.top(MAX_TITLE_ROWS).flatMap((row, index, top) => {
+    const [single, upper = []] = [headerOf([row], index + 1, row), top[index - 1]];
+    return upper.filter(plain).length > 1 ? [single, headerOf([upper, row], index + 1, stacked(upper, row))] : [single];
+  });
+}
+
+const namedBy = ({ columns }: Header<string>) => [...new Set(columns.filter(column => column && column !== IGNORE))];
+
+/** The header is the candidate, of any grid, that names the most columns. */
+export function findHeader<Column extends string>(grids: Grid[], form: HeaderForm<Column>, words: WordMap): Header<Column> {
+  const candidates = grids.flatMap(grid => candidatesIn(grid, form, words));
+  const [header] = [...candidates].sort((a, b) => namedBy(b).length - namedBy(a).length || a.rows.length - b.rows.length);
+  if (!header || namedBy(header).length === 0)
+    refuse([`No header row was found. It needs the columns ${form.required.map(group => group.join(' or ')).join(', ')}.`]);
+
+  const missingIn = ({ columns }: Header<Column>) => form.required.filter(group => !group.some(column => columns.includes(column)));
+  const lists = [...new Set(candidates.flatMap(candidate => (missingIn(candidate).length === 0 && candidate.grid.name) || []))];
+  if (lists.length > 1) refuse([`The sheets ${lists.map(quoted).join(', ')} each hold a list. Choose one with --sheet.`]);
+
+  const doubled = namedBy(header)
+    .map(column => header.headings.filter((_, position) => header.columns[position] === column))
+    .filter(headings => headings.length > 1);
+  const problems = [
+    ...missingIn(header).map(missingColumn),
+    ...doubled.map(
+      headings =>
+        `${headings.map(quoted).join(' and ')} name the same column. Keep one, or add ${mapOption('HEADING', IGNORE)} for the other`
+    ),
+  ];
+  if (problems.length > 0) refuse(problems.map(problem => `Row ${header.lastRow}: ${problem}`));
+  return header;
+}

@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type Hours, WEEKDAYS } from '../../../domain/malls/tenant';
+import { daysIn, EVERY_DAY } from './dayCells';
+import { type HoursRule, rulesIn } from './hoursCells';
+import { Problem, quoted } from './problems';
+import type { TenantCells } from './tenantSheet';
+import type { WordMap } from './WordMap';
+import { NOTHING, plain } from './words';
+
+const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const HOURS_EXAMPLES = ['10:00-22:00', 'Mon-Sat 10:00-22:00', '24 hours', 'closed'];
+
+const textOf = (cell?: string) => (NOTHING.test(plain(cell)) ? '' : plain(cell));
+
+/** What each column of hours says for its days. An opening and a closing time are one text, and either cell may hold all of it. */
+function hoursTexts(cells: TenantCells): { days: string; text: string; isDash: boolean }[] {
+  return Object.entries(cells).flatMap(([column, cell = '']) => {
+    const [, part, days] = /^(hours|open|close) (\d+)$/.exec(column) ?? [];
+    if (!days || (part === 'close' && `open ${days}` in cells)) return [];
+    const [own, close] = [textOf(cell), part === 'open' ? textOf(cells[`close ${days}`]) : ''];
+    const text = own === close && rulesIn(own) ? own : [own, close].filter(Boolean).join(' - ');
+    return [{ days, text, isDash: cell !== '' && !text }];
+  });
+}
+
+function readRules(cells: TenantCells, words: WordMap): HoursRule[] {
+  const texts = hoursTexts(cells);
+  if (!texts.some(({ text }) => text)) return [];
+  const hasUsual = texts.some(({ days, text }) => text && days === EVERY_DAY);
+  const ownDays = texts.filter(({ days }) => days !== EVERY_DAY);
+  if (!hasUsual && ownDays.some(({ days }) => days.length > 1) && ownDays.some(({ text, isDash }) => !text && !isDash))
+    throw new Problem('a cell of hours is empty, which may mean closed or merged. Write "closed" or the hours in it');
+
+  return texts.flatMap(({ days, text, isDash }) => {
+    // Beside usual hours, a dash may mean "as usual" as well.
+    const said = isDash && days !== EVERY_DAY ? (hasUsual ? '-' : 'closed') : text;
+    return (said ? words.require('hours', said, rulesIn, HOURS_EXAMPLES) : []).map(rule => {
+      if (rule.days === EVERY_DAY) return { ...rule, days };
+      if ([...rule.days].every(day => days.includes(day))) return rule;
+      throw new Problem(`hours ${quoted(text)} name a day that their column is not for`);
+    });
+  });
+}
+
+/** The days on which the columns `open days` and `closed days` keep it shut. */
+function readClosedDays(cells: TenantCells, words: WordMap): string[] {
+  const read = (cell?: string) => textOf(cell) && words.require('days', cell, daysIn, ['Monday', 'Mon-Sat', 'daily']);
+  const [open, closed] = [read(cells['open days']) || EVERY_DAY, read(cells['closed days'])];
+  return WEEKDAYS.filter(day => !open.includes(day) || closed.includes(day));
+}
+
+/** A row's week, or nothing when it has no hours. Of two rules for a day, the one for fewer days holds. A day with none is closed. */
+export function readHours(cells: TenantCells, words: WordMap): { hours: Hours; unstatedDays: string[] } | undefined {
+  const rules = readRules(cells, words).sort((a, b) => a.days.length - b.days.length);
+  const closedDays = readClosedDays(cells, words);
+  if (rules.length === 0 && closedDays.length > 0) throw new Problem('has closed days, but no hours for the others');
+  if (rules.length === 0) return undefined;
+  const hours: Hours = {};
+  const unstatedDays = [];
+  for (const day of WEEKDAYS) {
+    const name = DAY_NAMES[Number(day)] ?? day;
+    const [rule, ...others] = closedDays.includes(day) ? [] : rules.filter(({ days }) => days.includes(day));
+    if (others.some(other => other.days.length === rule?.days.length && !isDeepStrictEqual(other.hours, rule.hours)))
+      throw new Problem(`has two different hours for ${name}`);
+    if (!rule && !closedDays.includes(day)) unstatedDays.push(name);
+    hours[day] = rule?.hours ?? 'closed';
+  }
+  return { hours, unstatedDays };
+}
