@@ -30,8 +30,9 @@ export interface Header<Column extends string> {
 function stacked(upper: string[], lower: string[]): string[] {
   let group = '';
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, position) => {
-    group = plain(upper[position]) || (plain(lower[position]) ? group : '');
-    return plain(`${group} ${lower[position] ?? ''}`);
+    const [above, below] = [plain(upper[position]), plain(lower[position])];
+    group = below && (above || group);
+    return below ? plain(`${group} ${below}`) : above;
   });
 }
 
@@ -66,6 +67,15 @@ export function findHeader<Column extends string>(grids: Grid[], form: HeaderFor
   const missingIn = ({ columns }: Header<Column>) => form.required.filter(group => !group.some(column => columns.includes(column)));
   const lists = [...new Set(candidates.flatMap(candidate => (missingIn(candidate).length === 0 && candidate.grid.name) || []))];
   if (lists.length > 1) refuse([`The sheets ${lists.map(quoted).join(', ')} each hold a list. Choose one with --sheet.`]);
+
+  // Else the rows between the two would pass for titles.
+  const earlier = candidates.find(
+    other =>
+      other.grid === header.grid &&
+      other.lastRow < header.lastRow - header.rows.length &&
+      namedBy(other).length > Math.max(1, namedBy(header).length / 2)
+  );
+  if (earlier) refuse([`Rows ${earlier.lastRow} and ${header.lastRow} are both headers, and differ. Give the list one header.`]);
 
   const doubled = namedBy(header)
     .map(column => header.headings.filter((_, position) => header.columns[position] === column))

@@ -42,7 +42,7 @@ function daysOfEach(hours: DayHours[], around: string[]): string[] | undefined {
 
 /** The rules of `10.00 – 22.00 WIB`, `24 jam` or `Senin-Sabtu 10-22, Minggu tutup`, or nothing unless every word is understood. */
 export function rulesIn(cell: string): HoursRule[] | undefined {
-  const parts = cell.replace(ZONE, '').replace(UNTIL, '-').replace(HOLIDAYS_BEFORE_HOURS, '').split(ANY_HOURS);
+  const parts = cell.normalize('NFKC').replace(ZONE, '').replace(UNTIL, '-').replace(HOLIDAYS_BEFORE_HOURS, '').split(ANY_HOURS);
   const hours = parts.filter((_, index) => index % 2 === 1).map(hoursOf);
   const around = parts.filter((_, index) => index % 2 === 0).map(daysIn);
   if (hours.length === 0 || !hours.every(value => value !== undefined) || !around.every(days => days !== undefined)) return undefined;

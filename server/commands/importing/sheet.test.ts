@@ -128,6 +128,7 @@ test.each([
   ['points\n1', 'Row 1: the column "name" is missing'],
   ['name,Nama\nA,B', '"name" and "Nama" name the same column'],
   ['Dáftar\n\nname\nA\n"B', 'Row 5: Quote Not Closed'],
+  ['name,poin,x\nA,1,\n\nname,poin,note\nB,2,', 'Rows 1 and 4 are both headers'],
   ['name,points\n,', 'no rows under its header'],
   [`name${'\nA'.repeat(11)}`, 'more than 10 rows'],
   [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old .xls workbook, or has a password'],

@@ -40,7 +40,7 @@ export function createSiteReader({ floors, nodes }: MallLayout, words: WordMap):
   }
 
   return row => {
-    const unit = plain(row.cells.unit?.replace(/\s*\n\s*/g, ', '));
+    const unit = plain(row.cells.unit?.split('\n').map(plain).filter(Boolean).join(', '));
     if (NOTHING.test(unit)) throw new Problem('unit is empty. A kiosk can have the name of a landmark there');
     if (DATE.test(unit)) throw new Problem('Excel has turned the unit into a date. Format the column as text, and enter it again');
     const floor = readFloor(row, unit);

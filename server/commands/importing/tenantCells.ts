@@ -7,9 +7,10 @@ import { createSiteReader, type MallLayout } from './siteCells';
 import { readHours } from './tenantHours';
 import type { ShopRow } from './tenantRows';
 import type { WordMap } from './WordMap';
-import { NOTHING, plain } from './words';
+import { createLookup, NOTHING, plain } from './words';
 
-const NO_COMPANY = /^(per(se)?orangan|pribadi|individu(al)?|n\/a|tidak ada)$/i;
+const isNoCompany = createLookup({ none: ['perorangan', 'perseorangan', 'pribadi', 'individu', 'individual', 'n/a', 'tidak ada'] });
+const DAMAGED = /\ufffd|(?!\s)\p{Control}/u;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 const rowSchema = tenantFieldsSchema
@@ -26,12 +27,12 @@ export function createTenantReader(layout: MallLayout, words: WordMap) {
     const causes = new Causes();
     for (const [column, cell = ''] of Object.entries(cells)) {
       if (FORMULA_ERROR.test(cell)) causes.add(column, `a cell holds the formula error ${cell}`);
-      if (cell.includes('\ufffd')) causes.add(column, 'a cell has damaged characters');
+      if (DAMAGED.test(cell)) causes.add(column, 'a cell has damaged characters');
     }
     const category = causes.attempt('category', () => words.require('category', cells.category, categoryIn, CATEGORIES));
     const site = causes.attempt('site', () => readSite(row));
     const week = causes.attempt('hours', () => readHours(cells, words));
-    const companies = cells.company?.split('\n').filter(name => !NO_COMPANY.test(name)) ?? [];
+    const companies = cells.company?.split('\n').filter(name => !isNoCompany(name)) ?? [];
     const { data, error } = rowSchema.safeParse({
       name: plain(cells.name),
       category,

@@ -95,6 +95,7 @@ describe('hours', () => {
     ['Jam Operasional', 'Senin - Jumat 10-22, Sabtu, Minggu & Libur 9-23', '10-22 . . . . 09-23 .'],
     ['Jam Operasional', '10.00-22.00, Sabtu 10.00-23.00, libur Senin', 'closed 10-22 . . . 10-23 10-22'],
     ['Jam Operasional|Jumat', '10.00-22.00|13.00-22.00', '10-22 . . . 13-22 10-22 .'],
+    ['Jam Operasional|Tutup', '10.00|22.00', '10-22 . . . . . .'],
     ['Jam Buka', '10.00-22.00', '10-22 . . . . . .'],
     ['Jam Buka - Tutup|Hari Operasional', '10-22|Senin-Sabtu', '10-22 . . . . . closed'],
     ['Opening hours|Hari Libur', '10-22|Setiap hari Senin', 'closed 10-22 . . . . .'],
@@ -203,5 +204,6 @@ test.each([
   ['A;;1;102', 'category is empty'],
   ['Toko Baru;;;', 'unit is empty'],
   [';kids;1;102', 'name is empty'],
+  ['Caf\ufffd;kids;1;102', 'damaged characters'],
   ['#REF!;kids;1;102', 'formula error #REF!'],
 ])('the row %s is refused: %s', (row, cause) => expect(read(`name;category;floor;unit\nB;kids;1;101\n${row}`)).rejects.toThrow(cause));

@@ -16,8 +16,9 @@ const textOf = (cell?: string) => (NOTHING.test(plain(cell)) ? '' : plain(cell))
 function hoursTexts(cells: TenantCells): { days: string; text: string; isDash: boolean }[] {
   return Object.entries(cells).flatMap(([column, cell = '']) => {
     const [, part, days] = /^(hours|open|close) (\d+)$/.exec(column) ?? [];
-    if (!days || (part === 'close' && `open ${days}` in cells)) return [];
-    const [own, close] = [textOf(cell), part === 'open' ? textOf(cells[`close ${days}`]) : ''];
+    const opening = `open ${days}` in cells ? 'open' : 'hours';
+    if (!days || (part === 'close' && `${opening} ${days}` in cells)) return [];
+    const [own, close] = [textOf(cell), part === opening ? textOf(cells[`close ${days}`]) : ''];
     const text = own === close && rulesIn(own) ? own : [own, close].filter(Boolean).join(' - ');
     return [{ days, text, isDash: cell !== '' && !text }];
   });

@@ -13,7 +13,7 @@ export const statusIn = createLookup({
 });
 
 const DITTO = /^(["”〃]|s\.?d\.?a\.?|idem)$/i;
-const COUNT = /^(\d[\d.,]* ?[a-z]*)?$/i;
+const COUNT = /^(\d[\d.,]* ?[a-z²]*2?|-)?$/i;
 /** Unlike the `B1` of an empty unit. */
 const HAS_WORD = /[a-z]{4}|^lt/i;
 
@@ -22,10 +22,9 @@ export interface ShopRow extends TenantSheetRow {
   isFloorFromAbove: boolean;
 }
 
-/** A shop may be called `Total Buah`, but it has a trade or a unit where a sum has a count. */
-const isTotal = (row: TenantSheetRow) =>
-  [firstTextOf(row), row.cells.name ?? ''].some(text => TOTAL.test(text)) &&
-  [row.cells.category, row.cells.unit].every((cell = '') => COUNT.test(cell) || TOTAL.test(cell));
+/** A shop may be called `Total Buah`, but it has a trade, a unit or hours where a sum has only counts. */
+const isTotal = ({ texts, cells: { floor: _floor, ...cells } }: TenantSheetRow) =>
+  texts.some(text => TOTAL.test(text)) && Object.values(cells).every((cell = '') => COUNT.test(cell) || TOTAL.test(cell));
 
 /** The one text of a row that only heads those below it. */
 function sectionTitleOf(row: TenantSheetRow): string | undefined {
