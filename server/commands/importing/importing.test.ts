@@ -209,7 +209,7 @@ test('kiosks share a landmark, and the report names what the plan lacks and the 
 });
 
 test("a mall with no plan takes an office's list, the same in either format, and one tenant a unit", async () => {
-  await loadMall(file => (file.floors = ['LG', 'GF', '1', '2', '3'].map(name => ({ name, width: 1, height: 1, nodes: [] }))));
+  await loadMall(file => Object.assign(file, { floors: ['LG', 'GF', '1', '2', '3'] }));
   const office = await readFile(packagePath('tests/support/tenantLists/office.csv'), 'utf8');
   const options = { map: ['Jasa=lifestyle'] };
   const report = await loadTenants(await workbookTypedFrom(office), options);

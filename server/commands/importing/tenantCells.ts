@@ -5,9 +5,9 @@ import { causeOf, Causes } from './problems';
 import { cellsOf } from './sheet';
 import { createSiteReader, type MallLayout } from './siteCells';
 import { readHours } from './tenantHours';
-import type { ShopRow } from './tenantRows';
+import { type ShopRow, statusIn } from './tenantRows';
 import type { WordMap } from './WordMap';
-import { createLookup, NOTHING, plain } from './words';
+import { createLookup, filled, plain } from './words';
 
 const isNoCompany = createLookup({ none: ['perorangan', 'perseorangan', 'pribadi', 'individu', 'individual', 'n/a', 'tidak ada'] });
 const DAMAGED = /\ufffd|(?!\s)\p{Control}/u;
@@ -16,8 +16,6 @@ const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const rowSchema = tenantFieldsSchema
   .omit({ mapNodeId: true, logoKey: true })
   .partial({ description: true, hours: true, aliases: true, outletText: true });
-
-export const filled = (cell = '') => (NOTHING.test(cell) ? undefined : cell);
 
 /** Reads a tenant's fields from one row, without those whose cell is empty. It throws every cause that it finds as one Problem. */
 export function createTenantReader(layout: MallLayout, words: WordMap) {
@@ -29,6 +27,7 @@ export function createTenantReader(layout: MallLayout, words: WordMap) {
       if (FORMULA_ERROR.test(cell)) causes.add(column, `a cell holds the formula error ${cell}`);
       if (DAMAGED.test(cell)) causes.add(column, 'a cell has damaged characters');
     }
+    if (filled(cells.status)) causes.attempt('status', () => words.require('status', cells.status, statusIn, ['active', 'inactive']));
     const category = causes.attempt('category', () => words.require('category', cells.category, categoryIn, CATEGORIES));
     const site = causes.attempt('site', () => readSite(row));
     const week = causes.attempt('hours', () => readHours(cells, words));

@@ -118,6 +118,7 @@ describe('hours', () => {
     ['Senin-Jumat|Sabtu|Minggu', '10-22||', 'may mean closed or merged'],
     ['Jam|Buka|Tutup', '10-22|9|22', 'two different hours for Sunday'],
     ['Sabtu', 'Minggu 10-22', 'a day that their column is not for'],
+    ['Jam|Hari Libur', '10-22|9-23', 'holidays cannot have hours of their own'],
     ['Jam Ramadan', '12', 'the column "Jam Ramadan" is unknown'],
     ['Jadwal', '10.00-22.00', 'the column "Jadwal" is unknown, but holds "10.00-22.00". Add --map "Jadwal=COLUMN"'],
     ['Mulai|Selesai', '10:00|22:00', 'the column "Mulai" is unknown'],

@@ -6,17 +6,16 @@ import { categoryIn } from './categoryCells';
 import { daysIn } from './dayCells';
 import { contentKey, readAttachment, readImportFile } from './files';
 import { createFloorFinder } from './floorCells';
-import { IGNORE } from './header';
 import { rulesIn, ZONE } from './hoursCells';
 import { outletKey } from './matchTenants';
 import { Problem, quoted, refuse, remarkOnList, remarkOnRows, RowNotes } from './problems';
-import type { Sheet, SheetOptions } from './sheet';
+import type { SheetOptions } from './sheet';
 import type { MallLayout } from './siteCells';
-import { createTenantReader, filled } from './tenantCells';
+import { createTenantReader } from './tenantCells';
 import { sortRows, statusIn, type ShopRow } from './tenantRows';
 import { readTenantSheet } from './tenantSheet';
-import { mapOption } from './WordMap';
-import { plain } from './words';
+import { noteUnreadHours } from './unreadHours';
+import { filled, plain } from './words';
 
 export type TenantLine = ReturnType<ReturnType<typeof createTenantReader>> & { row: number; logo?: { key: string; image: Buffer } };
 
@@ -28,21 +27,6 @@ async function readLogo(path: string, name?: string): Promise<TenantLine['logo']
   } catch (error) {
     if (!(error instanceof Problem || error instanceof Refusal)) throw error;
     throw new Problem(`logo ${quoted(name)}: ${error instanceof Refusal ? error.reasons.en : error.message}`);
-  }
-}
-
-/** Hours have words or minutes, unlike the `1-12` of a unit. */
-const tellsWhenOpen = (cell: string) =>
-  statusIn(cell) === 'inactive' || /^\d\d?:\d\d$/.test(cell) || (/[a-z]|\d[:.]\d\d/i.test(cell) && rulesIn(cell) !== undefined);
-
-/** To pass over a column that says when a shop is open would give shoppers a wrong answer. */
-function noteUnreadHours(problems: RowNotes, unknown: Sheet<string>['unknown'], rows: ShopRow[]): void {
-  for (const { heading, position } of unknown) {
-    const isAboutHours = /\b(jam|hours?)\b/i.test(heading);
-    const telling = rows.filter(({ texts }) => (isAboutHours ? filled(texts[position]) : tellsWhenOpen(plain(texts[position]))));
-    const options = `${mapOption(heading, 'COLUMN')}, with hours | Sat-Sun | open | close | status | ${IGNORE} for COLUMN`;
-    const cause = `the column ${quoted(heading)} is unknown, but holds ${quoted(telling[0]?.texts[position] ?? '')}. Add ${options}`;
-    for (const { number } of telling) problems.add(number, cause);
   }
 }
 
@@ -68,14 +52,11 @@ export async function readTenantFile(path: string, mall: MallLayout & { zoneLabe
   const problems = new RowNotes();
   const lines = new Map<ShopRow, TenantLine>();
   const rowWith = new Map<string, number>();
-  const inactive = new Set<number>();
-  for (const row of shops) {
+  const isInactive = ({ cells }: ShopRow) => words.find(plain(cells.status), statusIn) === 'inactive';
+  const active = shops.filter(row => !isInactive(row));
+  noteUnreadHours(problems, unknown, active);
+  for (const row of active) {
     try {
-      const status = filled(plain(row.cells.status));
-      if (status && words.require('status', status, statusIn, ['active', 'inactive']) === 'inactive') {
-        inactive.add(row.number);
-        continue;
-      }
       const fields = readTenant(row);
       if (rowWith.has(outletKey(fields))) throw new Problem(`repeats the name and unit of row ${rowWith.get(outletKey(fields))}`);
       rowWith.set(outletKey(fields), row.number);
@@ -84,8 +65,6 @@ export async function readTenantFile(path: string, mall: MallLayout & { zoneLabe
       problems.note(row.number, error);
     }
   }
-  const active = shops.filter(({ number }) => !inactive.has(number));
-  noteUnreadHours(problems, unknown, active);
   problems.refuseIfAny();
   if (lines.size === 0) refuse(['The file has no tenants under its header.']);
 
@@ -93,6 +72,7 @@ export async function readTenantFile(path: string, mall: MallLayout & { zoneLabe
     Object.entries(cells).some(
       ([column, cell]) => /\d/.test(column) && cell?.match(ZONE)?.some(zone => zone.toUpperCase() !== mall.zoneLabel)
     );
+  const inactive = shops.filter(isInactive).map(({ number }) => number);
   const inOtherZone = active.filter(hasOtherZone).map(({ number }) => number);
   return {
     lines: [...lines.values()],
@@ -104,7 +84,7 @@ export async function readTenantFile(path: string, mall: MallLayout & { zoneLabe
       ),
       ...remarkOnRows('Passed over as totals', totals),
       ...remarkOnRows('Passed over, since they name no shop', vacant),
-      ...remarkOnRows('Passed over, since they are not active', [...inactive]),
+      ...remarkOnRows('Passed over, since they are not active', inactive),
       ...remarkOnReadings('floor', lines),
       ...remarkOnReadings('category', lines),
       ...remarkOnRows(`Read the hours as the mall's own time, ${mall.zoneLabel}, though they name another`, inOtherZone),

@@ -1,16 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Hours, WEEKDAYS } from '../../../domain/malls/tenant';
 import { daysIn, EVERY_DAY } from './dayCells';
+import { IGNORE } from './header';
 import { type HoursRule, rulesIn } from './hoursCells';
 import { Problem, quoted } from './problems';
 import type { TenantCells } from './tenantSheet';
-import type { WordMap } from './WordMap';
-import { NOTHING, plain } from './words';
+import { mapOption, type WordMap } from './WordMap';
+import { filled, plain } from './words';
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const HOURS_EXAMPLES = ['10:00-22:00', 'Mon-Sat 10:00-22:00', '24 hours', 'closed'];
 
-const textOf = (cell?: string) => (NOTHING.test(plain(cell)) ? '' : plain(cell));
+const textOf = (cell?: string) => filled(plain(cell)) ?? '';
 
 /** What each column of hours says for its days. An opening and a closing time are one text, and either cell may hold all of it. */
 function hoursTexts(cells: TenantCells): { days: string; text: string; isDash: boolean }[] {
@@ -45,6 +46,8 @@ function readRules(cells: TenantCells, words: WordMap): HoursRule[] {
 
 /** The days on which the columns `open days` and `closed days` keep it shut. */
 function readClosedDays(cells: TenantCells, words: WordMap): string[] {
+  if (rulesIn(textOf(cells['closed days'])))
+    throw new Problem(`holidays cannot have hours of their own. Add ${mapOption('HEADING', IGNORE)} for their column`);
   const read = (cell?: string) => textOf(cell) && words.require('days', cell, daysIn, ['Monday', 'Mon-Sat', 'daily']);
   const [open, closed] = [read(cells['open days']) || EVERY_DAY, read(cells['closed days'])];
   return WEEKDAYS.filter(day => !open.includes(day) || closed.includes(day));

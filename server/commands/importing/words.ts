@@ -8,6 +8,8 @@ const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export const plain = (cell = '') => cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
+export const filled = (cell = '') => (NOTHING.test(cell) ? undefined : cell);
+
 /** Every phrase that takes one word, or none for '', from each list in turn. */
 export const joined = (...lists: string[][]) =>
   lists.reduce((phrases, words) => phrases.flatMap(start => words.map(word => `${start} ${word}`)));
