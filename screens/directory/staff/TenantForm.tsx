@@ -40,9 +40,13 @@ export function TenantForm({ mall, tenant, onSaved }: { mall: Mall; tenant: Staf
 
   const save = handleSubmit(async values => {
     const { isArchived: _isArchived, ...fields } = values;
-    const { ok } = await guard(was =>
+    const { ok, error } = await guard(was =>
       was ? update.run({ params: { id: was.id }, body: { ...values, was } }) : create.run({ body: { ...fields, mallId: mall.id } })
     );
+    if (error?.code === 'unit_taken') {
+      [create, update].forEach(action => action.reset());
+      form.setError('unit', { message: error.message }, { shouldFocus: true });
+    }
     if (!ok) return;
     toast({ message: t('common.saved'), tone: 'success' });
     onSaved();

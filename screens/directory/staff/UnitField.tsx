@@ -64,9 +64,14 @@ export function UnitField({ control, mall, tenant, mayBeSaved }: UnitFieldProps)
     field.onChange(labelsOf(offered.filter(isChosen)));
   }
 
+  function finishChoosing() {
+    if (chosen.length > 0 && (taken || unknown.length > 0)) field.onChange(labelsOf(chosen));
+    setIsChoosing(false);
+  }
+
   const hasPlan = plan?.some(node => node.floor === floor);
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Input
         {...labelling}
         ref={field.ref}
@@ -95,7 +100,7 @@ export function UnitField({ control, mall, tenant, mayBeSaved }: UnitFieldProps)
         chosen={chosen.map(({ id }) => id)}
         onChoose={toggle}
         onClose={() => setIsChoosing(false)}
-        footer={<Button label={t('common.done')} onPress={() => setIsChoosing(false)} />}
+        footer={<Button label={t('common.done')} onPress={finishChoosing} />}
       />
     </Stack>
   );

@@ -49,7 +49,7 @@ export function EventEditor({ mall, event, onClose }: { mall: Mall; event?: Mall
       <PeriodOverNotice endsAt={useWatch({ control, name: 'endsAt' })} now={now} />
       <TextField control={control} name="locationText" label={t('events.staff.location')} hint={t('events.staff.locationHint')} />
       {isComing && (startsAt || endsAt || locationText) && <Banner message={t('events.staff.moved')} />}
-      <SelectField control={control} name="mapNodeId" label={t('events.staff.place')} options={places} isOptional />
+      {mall.hasPlan && <SelectField control={control} name="mapNodeId" label={t('events.staff.place')} options={places} isOptional />}
       <ChipsField
         control={control}
         name="tags"
