@@ -63,6 +63,7 @@ export const directory = {
     unitTaken: '{{tenant}} is in {{unit}}. Choose a free unit.',
     unitShared: '{{tenant}} is also listed in {{unit}}. If one of them has left, move or archive it.',
     chooseUnit: 'Choose a free unit',
+    chooseLandmark: 'Choose a landmark',
     freeUnits: 'Free on floor {{floor}}',
     noFreeUnit: 'Every unit on this floor has a tenant.',
     landmark: 'Landmark, for a kiosk',

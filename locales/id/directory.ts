@@ -65,6 +65,7 @@ export const directory: typeof en = {
     unitTaken: '{{unit}} sudah ditempati {{tenant}}. Pilih unit kosong.',
     unitShared: '{{tenant}} juga tercatat di {{unit}}. Jika salah satunya sudah keluar, pindahkan atau arsipkan.',
     chooseUnit: 'Pilih unit kosong',
+    chooseLandmark: 'Pilih area kios',
     freeUnits: 'Unit kosong di lantai {{floor}}',
     noFreeUnit: 'Semua unit di lantai ini sudah terisi.',
     landmark: 'Area untuk kios',

@@ -62,7 +62,7 @@ export function usePlaces(nodes: MapNode[], tenants: Tenant[]) {
       kind === 'unit' || kind === 'walkway' || kind === 'entrance' ? undefined : t(`directory.plan.kinds.${kind}`);
     const spots = nodes.map((node): Place => {
       const there = tenantsAt.get(node) ?? [];
-      const isLet = there.length > 0 && (node.kind === 'unit' || !node.label);
+      const isLet = there.length > 0 && (node.kind === 'unit' || (node.kind === 'walkway' && !node.label));
       const name = isLet ? there.map(tenant => tenant.name).join(' / ') : (node.label ?? kindOf(node) ?? t('directory.plan.spot'));
       return { id: node.id, name, node, nodes: [node], tenants: there };
     });

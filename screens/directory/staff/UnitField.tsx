@@ -69,6 +69,8 @@ export function UnitField({ control, mall, tenant, mayBeSaved }: UnitFieldProps)
     setIsChoosing(false);
   }
 
+  const hasFreeUnit = offered.some(({ kind }) => kind === 'unit');
+  const chooseLabel = t(hasFreeUnit ? 'directory.editor.chooseUnit' : 'directory.editor.chooseLandmark');
   const hasPlan = plan?.some(node => node.floor === floor);
   return (
     <Stack gap="sm">
@@ -83,14 +85,12 @@ export function UnitField({ control, mall, tenant, mayBeSaved }: UnitFieldProps)
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {offered.length > 0 && (
-        <Button variant="secondary" icon="meeting-room" label={t('directory.editor.chooseUnit')} onPress={() => setIsChoosing(true)} />
-      )}
-      {hasPlan && !offered.some(({ kind }) => kind === 'unit') && <FieldNote hint={t('directory.editor.noFreeUnit')} />}
+      {offered.length > 0 && <Button variant="secondary" icon="meeting-room" label={chooseLabel} onPress={() => setIsChoosing(true)} />}
+      {hasPlan && !hasFreeUnit && <FieldNote hint={t('directory.editor.noFreeUnit')} />}
       <OptionsSheet
         isMultiple
         isOpen={isChoosing}
-        title={t('directory.editor.freeUnits', { floor })}
+        title={hasFreeUnit ? t('directory.editor.freeUnits', { floor }) : chooseLabel}
         options={offered.map(node => ({
           value: node.id,
           label: labelsOf([node]),

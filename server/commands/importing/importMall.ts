@@ -9,6 +9,7 @@ import type { Database } from '../../platform/database/Database';
 import { contentKey, MAX_FILE_BYTES, readAttachment, readImportFile } from './files';
 import { placeTenants, unlinkEvents } from './followPlan';
 import { type MallFile, parseMallFile } from './mallFile';
+import { readMallHours } from './mallHours';
 import { Problems, quoted } from './problems';
 import { rewriteDrawing } from './rewriteDrawing';
 
@@ -61,9 +62,10 @@ function describePlan(floors: string[], { floors: planned, nodes }: FloorPlan): 
 /** Adds a mall, or replaces its details and any plan that the file has. Returns the lines of a report. */
 export async function importMall({ db, media, now }: Context, path: string): Promise<string[]> {
   const { file, plan: newPlan } = parseMallFile(await readImportFile(path));
+  const hours = readMallHours(file);
   const drawings = await readDrawings(path, file);
   const planImageKeys = Object.fromEntries(drawings.map(({ floor, key }) => [floor, key]));
-  const mall = { ...file, floors: file.floors.map(({ name }) => name), ...(newPlan && { planImageKeys }) };
+  const mall = { ...file, hours, floors: file.floors.map(({ name }) => name), ...(newPlan && { planImageKeys }) };
 
   return db.transaction(async tx => {
     const isKnown = (await lockMall(tx, mall.id)) !== undefined;

@@ -273,6 +273,9 @@ describe('a mall with only floor names', () => {
   test.each<[object, string]>([
     [{ floors: ['G', 'g'] }, 'Floor g: is listed twice'],
     [{ floors: [{ name: 'G', drawing: 'floor.svg' }] }, 'needs a width and a height'],
+    [{ hours: 'Senin-Sabtu 10.00-22.00' }, 'add the hours of Sunday'],
+    [{ hours: '10.00-22.00 WITA' }, "the mall's time zone is WIB"],
+    [{ hours: 'sampai malam' }, 'expected hours such as'],
     [{ phone: '021-5550100 / 5550101' }, 'phone: expected one phone number'],
   ])('is refused with %j', (fields, cause) => expect(namesOnly(fields)).rejects.toThrow(cause));
 });

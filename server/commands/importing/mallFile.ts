@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { idSchema, text } from '../../../domain/api/schemas';
 import { amountSchema } from '../../../domain/claims/claim';
-import { spellingKey } from '../../../domain/common/search';
 import { mallSchema } from '../../../domain/malls/mall';
-import { hoursSchema } from '../../../domain/malls/tenant';
 import { changesFloor, floorNameSchema, type FloorPlan, type MapNode, NODE_KINDS } from '../../../domain/plan/floorPlan';
 import { extentOf, pointOf } from '../../../domain/plan/geometry';
 import { createLocator } from '../../../domain/plan/locator';
@@ -51,7 +49,7 @@ const fileSchema = z.strictObject({
   timeZone: mallSchema.shape.timeZone,
   address: text(300).nullable().optional(),
   phone: phoneSchema.nullable().optional(),
-  hours: hoursSchema.optional(),
+  hours: text(300).nullable().optional(),
   allowanceFirstIdr: amountSchema.nullable().optional(),
   floors: z.array(z.preprocess(namedFloor, floorSchema)).min(1).max(MAX_FLOORS),
 });
@@ -65,13 +63,10 @@ function parseJson(source: Buffer): unknown {
   }
 }
 
-/** A minus sign counts: floor -1 is not floor 1. */
-const floorKey = (name: string) => (name.startsWith('-') ? '-' : '') + spellingKey(name);
-
 function checkPlan(floorNames: string[], { floors, nodes }: FloorPlan): void {
   const problems = new Problems();
   floorNames.forEach((name, index) => {
-    if (floorNames.findIndex(other => floorKey(other) === floorKey(name)) < index) problems.add(`Floor ${name}`, 'is listed twice');
+    if (floorNames.findIndex(other => other.toLowerCase() === name.toLowerCase()) < index) problems.add(`Floor ${name}`, 'is listed twice');
   });
   const walkways = linkWalkways(nodes);
   const locate = createLocator(nodes);
