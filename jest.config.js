@@ -14,7 +14,7 @@ const inNode = {
 // The API test files that run a second time, on PostgreSQL. Name a file here when its result can differ there.
 const ALSO_ON_POSTGRES = [
   // Races and locks, which the embedded database's one connection hides.
-  ...['bonuses', 'confirmations', 'history', 'importMembers', 'inbox', 'person', 'promos', 'reversal'],
+  ...['bonuses', 'changes', 'confirmations', 'history', 'importMembers', 'inbox', 'person', 'promos', 'reversal'],
   ...['schedule', 'signIn', 'support', 'team', 'vouchers'],
   // The driver's handling of values: odd ones, and each raw or prepared statement that no file above runs.
   ...['badInput', 'events', 'images', 'importing', 'ledger', 'malls', 'profile'],

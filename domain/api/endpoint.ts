@@ -23,6 +23,8 @@ export type Route = Guard & {
   hasCsv?: true;
   /** A write that does no harm when it is repeated, and so takes no `Idempotency-Key`. */
   isRepeatable?: true;
+  /** Its answer holds a token or a voucher's code, and is never compressed. */
+  holdsSecrets?: true;
 };
 
 /** A route that answers with JSON, which the app can call. */
@@ -30,6 +32,8 @@ export type Endpoint = Route & {
   response: z.ZodType;
   /** It answers `Waiting` instead, with status 202, when a colleague must confirm. */
   mayWait?: true;
+  /** Its answer may be held for minutes, and line breaks come ahead of it meanwhile. */
+  hasPulse?: true;
 };
 
 export type WaitingOf<E extends Endpoint> = E['mayWait'] extends true ? Waiting : never;

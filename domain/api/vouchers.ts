@@ -19,6 +19,7 @@ export const vouchersApi = {
     access: 'member',
     summary: "The member's vouchers: the active ones, then the others by when they were used or expired",
     query: pageQuery.extend({ status: z.enum(VOUCHER_STATUSES).optional(), limit: pageQuery.shape.limit.unwrap().default(MAX_PAGE_SIZE) }),
+    holdsSecrets: true,
     response: listOf(voucherSchema),
   }),
   get: endpoint({
@@ -27,6 +28,7 @@ export const vouchersApi = {
     access: 'member',
     summary: "One of the member's vouchers",
     params: uuidParams,
+    holdsSecrets: true,
     response: voucherSchema,
   }),
   redeem: endpoint({
@@ -64,6 +66,7 @@ export const vouchersApi = {
     needs: 'vouchers.use',
     summary: 'The vouchers that were used at a counter, newest first, with nothing of their holders',
     query: pageQuery.extend(counterSchema.shape),
+    holdsSecrets: true,
     response: listOf(voucherSchema.pick({ id: true, title: true, code: true, valueIdr: true }).extend({ usedAt: instantSchema })),
   }),
   templates: endpoint({

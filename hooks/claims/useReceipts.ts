@@ -10,11 +10,14 @@ import { usePagedResource, useResource } from '../data/useResource';
 import { useLimits } from '../programme/useProgramme';
 import { useWaitingCount } from './useClaimQueue';
 
-const POLL_MS: Partial<Record<ReceiptStatus, number>> = { pending: 2_000, in_review: 10_000 };
+const WITHIN_MS: Partial<Record<ReceiptStatus, number>> = { pending: 2_000, in_review: 10_000 };
 
 /** An undecided receipt turns into its result by itself. */
 export function useReceipt(id: string) {
-  const receipt = useResource(receiptsApi.get, receiptInput(id), { pollMs: data => (data && POLL_MS[data.status]) ?? false });
+  const receipt = useResource(receiptsApi.get, receiptInput(id), {
+    follows: 'claims',
+    withinMs: data => (data && WITHIN_MS[data.status]) ?? false,
+  });
   useRenewOnChange(receipt.data?.status, 'claims', 'points');
   return receipt;
 }

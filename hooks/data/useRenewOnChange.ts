@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { type Change, renewAfter } from '../../services/cache/changes';
 
-/** Takes a new value of something polled as news of these changes. Its first value is no news. */
+/** Takes a new value of something followed as news of these changes. Its first value is no news. */
 export function useRenewOnChange(value: string | undefined, ...changes: Change[]): void {
   const seen = useRef(value);
   useEffect(() => {

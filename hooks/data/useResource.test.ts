@@ -115,3 +115,35 @@ test('what staff see is not stored on the device', async () => {
   expect(await prefetch({ ...list, access: 'staff', needs: 'claims.review' }, {})).toMatchObject({ items: ['a shopper'] });
   expect(await storedText()).not.toContain('a shopper');
 });
+
+test('an answer that has not changed is not sent again', async () => {
+  const requests = fakeApi(({ headers }) =>
+    headers['If-None-Match'] === 'first'
+      ? { status: 304, data: '' }
+      : { data: { items: ['a'], nextCursor: null }, headers: { etag: 'first' } }
+  );
+  const things = renderList();
+  await waitFor(() => expect(things.current.items).toEqual(['a']));
+  await act(() => things.current.refresh());
+  expect([things.current.items, things.current.error, requests[1]!.headers['If-None-Match']]).toEqual([['a'], null, 'first']);
+});
+
+test('what is followed is fetched when it has changed, again if that fails, and otherwise never', async () => {
+  jest.useFakeTimers();
+  const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const changes = [heldReply(), heldReply()];
+  const changeReplies = changes.map(({ reply }) => reply);
+  const pages = [page(['a']), 'offline', page(['b'])] as Reply[];
+  const requests = fakeApi(({ url }) => (url!.startsWith('/me/changes') ? changeReplies.shift()! : pages.shift()!));
+  const { result, unmount } = renderHook(() => usePagedResource(list, {}, { follows: 'claims', withinMs: 1_000 }));
+  await pass(5_000);
+  changes[0]!.release({ data: { changed: ['claims'], cursor: 'next' } });
+  await pass(0);
+  expect(result.current).toMatchObject({ items: ['a'], error: { kind: 'offline' } });
+  await pass(1_000);
+  await pass(5_000);
+  expect(result.current).toMatchObject({ items: ['b'], error: null });
+  expect(requests.filter(({ url }) => url === '/things').map(({ headers }) => headers.unattended)).toEqual([undefined, '1', '1']);
+  unmount();
+  jest.useRealTimers();
+});

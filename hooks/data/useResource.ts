@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useIsShown } from '../../contexts/useIsShown';
+import type { Topic } from '../../domain/api/changes';
 import type { Endpoint, EndpointInput, EndpointResponse } from '../../domain/api/endpoint';
 import type { List } from '../../domain/api/schemas';
 import type { ApiError } from '../../services/api/ApiError';
 import { EMPTY_ENTRY, entries, keyFor } from '../../services/cache/entries';
-import { load, loadNextPage, reload, requestFor, watch } from '../../services/cache/resources';
+import { load, loadNextPage, reload, renew, requestFor, watch } from '../../services/cache/resources';
+import { follow, USUAL_WITHIN_MS } from '../../services/changes/follow';
 import { isInForeground, onForeground, onReconnect } from '../../services/device/connectivity';
 import { session } from '../../services/session/session';
 
@@ -28,16 +30,24 @@ export interface PagedResource<Item, Page = unknown> extends Resource<Page> {
   loadMore: () => Promise<void>;
 }
 
+type ByData<Data> = number | ((data: Data | undefined) => number | false);
+
 export interface ResourceOptions<Data> {
-  /** Fetches this often while the screen is shown. */
-  pollMs?: number | false | ((data: Data | undefined) => number | false);
+  /** Fetches again whenever the server says that this has changed, while the screen is shown. */
+  follows?: Topic;
+  /** How late a change may show while the server can't say so, or after a fetch has failed. */
+  withinMs?: ByData<Data>;
+  /** Fetches this often while the screen is shown, for what no topic tells of. */
+  pollMs?: ByData<Data>;
   /** An answer this young is not fetched again on focus. */
   freshForMs?: number;
   /** False keeps it off the disk, as for search results. */
   isStored?: boolean;
 }
 
-function useEntry<Data>(endpoint: Endpoint, input: object | null, { pollMs, freshForMs = 1_000, isStored }: ResourceOptions<Data>) {
+function useEntry<Data>(endpoint: Endpoint, input: object | null, options: ResourceOptions<Data>) {
+  // What changed while the screen was not shown has gone unheard.
+  const { follows, freshForMs = follows ? 0 : 1_000, isStored } = options;
   const memberId = useStore(session, state => state.memberId);
   const key = input && keyFor(endpoint, input, memberId);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the input, which is a new object in every render
@@ -45,7 +55,9 @@ function useEntry<Data>(endpoint: Endpoint, input: object | null, { pollMs, fres
   const { pages, error, updatedAt } = useStore(entries, all => (key && all[key]) || EMPTY_ENTRY);
   const data = pages[0] as Data | undefined;
   const isShown = useIsShown();
-  const interval = typeof pollMs === 'function' ? pollMs(data) : pollMs;
+  const msOf = (option?: ByData<Data>) => (typeof option === 'function' ? option(data) : option);
+  const withinMs = msOf(options.withinMs) || USUAL_WITHIN_MS;
+  const interval = follows && error && !error.isFinal ? withinMs : msOf(options.pollMs);
 
   useEffect(() => (request ? watch(request) : undefined), [request]);
 
@@ -56,6 +68,10 @@ function useEntry<Data>(endpoint: Endpoint, input: object | null, { pollMs, fres
     const stops = [onReconnect(() => void load(request)), onForeground(update)];
     return () => stops.forEach(stop => stop());
   }, [request, isShown, freshForMs]);
+
+  useEffect(() => {
+    if (request && isShown && follows) return follow({ topic: follows, withinMs, onChange: () => void renew(request) });
+  }, [request, isShown, follows, withinMs]);
 
   useEffect(() => {
     if (!request || !isShown || !interval) return;

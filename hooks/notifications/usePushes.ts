@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { invalidateWatched } from '../../services/cache/resources';
-import { isInForeground, onForeground, onReconnect } from '../../services/device/connectivity';
-import { keepCheckingInBackground } from '../../services/push/backgroundCheck';
-import { checkInbox, registerDevice, showInTray } from '../../services/push/feed';
+import { isInForeground } from '../../services/device/connectivity';
+import { keepCheckingInBackground, RUNS_WHILE_HIDDEN } from '../../services/push/backgroundCheck';
+import { followInbox, registerDevice, showInTray } from '../../services/push/feed';
 import { localGateway } from '../../services/push/localGateway';
 import type { Push } from '../../services/push/PushGateway';
 import { tray } from '../../services/push/tray';
@@ -14,8 +14,6 @@ import { useSession } from '../account/useSession';
 import { useVouchers } from '../vouchers/useVouchers';
 import { useOpenNotification } from './useInbox';
 import { useNotificationPermission } from './useNotificationPermission';
-
-const CHECK_INTERVAL_MS = 15_000;
 
 const warn = (error: unknown) => log.warn('Notifications could not be set up', error);
 
@@ -36,10 +34,10 @@ export function usePushes(): void {
   const toast = useToast();
   const open = useEffectEvent(useOpenNotification());
   const show = useEffectEvent((push: Push) => {
+    if (!isInForeground()) return void showInTray(push);
     void invalidateWatched();
-    if (!isInForeground()) void showInTray(push);
     // The claim screens tell of a receipt's decision themselves.
-    else if (push.targetType !== 'receipt')
+    if (push.targetType !== 'receipt')
       toast({ message: push.title, action: { label: t('notifications.open'), onPress: () => open(push) } });
   });
   const isAllowed = useNotificationPermission().permission === 'granted';
@@ -53,13 +51,8 @@ export function usePushes(): void {
   }, [memberId, isAllowed]);
 
   useEffect(() => {
-    if (!memberId) return;
-    const stops = [onForeground(checkInbox), onReconnect(checkInbox)];
-    const timer = setInterval(checkInbox, CHECK_INTERVAL_MS);
-    Promise.all([checkInbox(), keepCheckingInBackground()]).catch(warn);
-    return () => {
-      clearInterval(timer);
-      stops.forEach(stop => stop());
-    };
+    if (memberId) keepCheckingInBackground().catch(warn);
   }, [memberId]);
+
+  useEffect(() => (memberId ? followInbox({ isKeptHidden: RUNS_WHILE_HIDDEN && isAllowed }) : undefined), [memberId, isAllowed]);
 }

@@ -4,15 +4,14 @@ import { useRenewOnChange } from '../data/useRenewOnChange';
 import { usePagedResource, useResource } from '../data/useResource';
 
 const WHILE_CHECKING_MS = 1_500;
-const WHILE_IN_REVIEW_MS = 15_000;
 export const HISTORY_PAGE = 50;
 
-/** The card's figures. They are polled while a receipt is undecided, and a change in them renews whatever else shows points. */
+/** The card's figures. They follow the member's claims, and a change in them renews whatever else shows points. */
 export function usePointsSummary() {
   const summary = useResource(
     pointsApi.summary,
     { query: { limit: 1 } },
-    { pollMs: data => (data?.awaiting.checking ? WHILE_CHECKING_MS : Boolean(data?.awaiting.receipts) && WHILE_IN_REVIEW_MS) }
+    { follows: 'claims', withinMs: data => Boolean(data?.awaiting.checking) && WHILE_CHECKING_MS }
   );
   useRenewOnChange(summary.data && JSON.stringify([summary.data.items[0]?.id, summary.data.awaiting]), 'claims', 'points');
   return summary;
@@ -26,7 +25,8 @@ export const useHistory = (filter: HistoryFilter) =>
     { query: { ...filter, limit: HISTORY_PAGE } },
     {
       isStored: !isFiltered(filter),
-      pollMs: page => Boolean(page?.items.some(entry => entry.receipt?.status === 'pending')) && WHILE_CHECKING_MS,
+      follows: 'claims',
+      withinMs: page => Boolean(page?.items.some(entry => entry.receipt?.status === 'pending')) && WHILE_CHECKING_MS,
     }
   );
 

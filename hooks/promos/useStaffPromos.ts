@@ -7,7 +7,7 @@ import { useAction } from '../data/useAction';
 import { useDebouncedText } from '../data/useDebouncedText';
 import { usePagedResource, useResource } from '../data/useResource';
 
-const RESULTS_POLL_MS = 5_000;
+const RESULTS_WITHIN_MS = 5_000;
 const ESTIMATE_PAUSE_MS = 600;
 
 const invalidates = staleAfter('promos');
@@ -15,7 +15,8 @@ const promoWrite = { invalidates, onSuccess: (promo: StaffPromo) => setResource(
 
 export const useStaffPromos = () => usePagedResource(staffPromosApi.list, { query: {} });
 export const useStaffPromo = (id: string | undefined) => useResource(staffPromosApi.get, id ? { params: { id } } : null);
-export const usePromoResults = (id: string) => useResource(staffPromosApi.results, { params: { id } }, { pollMs: RESULTS_POLL_MS });
+export const usePromoResults = (id: string) =>
+  useResource(staffPromosApi.results, { params: { id } }, { follows: 'results', withinMs: RESULTS_WITHIN_MS });
 
 export function useEstimate(promo: EstimateInput) {
   const body = JSON.parse(useDebouncedText(JSON.stringify(estimateInputSchema.parse(promo)), ESTIMATE_PAUSE_MS)) as EstimateInput;

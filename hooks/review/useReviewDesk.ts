@@ -7,12 +7,10 @@ import { useAction } from '../data/useAction';
 import { useDebouncedText } from '../data/useDebouncedText';
 import { usePagedResource, useResource } from '../data/useResource';
 
-const POLL_MS = 15_000;
-
 export type QueueFilter = EndpointInput<typeof reviewApi.queue>['query'];
 export type DecidedFilter = EndpointInput<typeof reviewApi.decided>['query'];
 
-export const useReviewQueue = (query: QueueFilter) => usePagedResource(reviewApi.queue, { query }, { pollMs: POLL_MS });
+export const useReviewQueue = (query: QueueFilter) => usePagedResource(reviewApi.queue, { query }, { follows: 'reviews' });
 
 export function useDecidedClaims(filter: DecidedFilter | null) {
   const q = useDebouncedText(filter?.q ?? '');
@@ -26,7 +24,7 @@ export function useClaimCase(id: string, nextId?: string) {
   useEffect(() => {
     if (nextId) void prefetch(reviewApi.get, { params: { id: nextId } });
   }, [nextId]);
-  return useResource(reviewApi.get, { params: { id } }, { pollMs: POLL_MS });
+  return useResource(reviewApi.get, { params: { id } }, { follows: 'reviews' });
 }
 
 export const useDecision = <Kind extends 'approve' | 'reject' | 'reverse' | 'confirm'>(kind: Kind) =>

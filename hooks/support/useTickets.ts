@@ -4,15 +4,14 @@ import { staleAfter } from '../../services/cache/changes';
 import { useAction } from '../data/useAction';
 import { usePagedResource, useResource } from '../data/useResource';
 
-const POLL_MS = 15_000;
 const invalidates = staleAfter('tickets');
 
 export const useTickets = () => usePagedResource(supportApi.mine, { query: {} });
-export const useTicket = (id: string) => useResource(supportApi.get, { params: { id } }, { pollMs: POLL_MS });
+export const useTicket = (id: string) => useResource(supportApi.get, { params: { id } }, { follows: 'tickets' });
 export const useOpenTicket = () => useAction(supportApi.create, { invalidates });
 export const useReply = () => useAction(supportApi.reply, { invalidates });
 
-export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { pollMs: POLL_MS });
-export const useStaffTicket = (id: string) => useResource(supportApi.getAsStaff, { params: { id } }, { pollMs: POLL_MS });
+export const useTicketQueue = (status: TicketStatus) => usePagedResource(supportApi.queue, { query: { status } }, { follows: 'support' });
+export const useStaffTicket = (id: string) => useResource(supportApi.getAsStaff, { params: { id } }, { follows: 'support' });
 export const useAnswer = () => useAction(supportApi.answer, { invalidates });
 export const useCloseTicket = () => useAction(supportApi.close, { invalidates });

@@ -8,7 +8,8 @@ import { withListedCopy } from '../data/withListedCopy';
 
 /** While a code is held up at the counter, so that it turns to Used as staff scan it, and back if they undo that. */
 const AT_THE_COUNTER = {
-  pollMs: (voucher: Voucher | undefined) =>
+  follows: 'vouchers' as const,
+  withinMs: (voucher: Voucher | undefined) =>
     voucher?.usedAt ? canUndoUse(voucher.usedAt, serverNow()) && 5_000 : voucher?.status === 'active' && 1_500,
 };
 

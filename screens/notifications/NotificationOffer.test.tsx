@@ -17,7 +17,7 @@ jest.mock('../../components/Icon', () => ({ Icon: () => null }));
 jest.mock('../../hooks/account/useSession', () => ({ useSession: () => ({ memberId: 'ani', member: { notifPrefs: mockPrefs } }) }));
 jest.mock('../../hooks/vouchers/useVouchers', () => ({ useVouchers: () => mockWallet }));
 jest.mock('../../hooks/notifications/useInbox', () => ({ useOpenNotification: () => jest.fn() }));
-jest.mock('../../services/push/backgroundCheck', () => ({ keepCheckingInBackground: jest.fn() }));
+jest.mock('../../services/push/backgroundCheck', () => ({ keepCheckingInBackground: async () => undefined }));
 
 let requests: ReturnType<typeof fakeApi>;
 

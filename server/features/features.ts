@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/host/Feature';
 import { authFeature } from './auth/feature';
+import { changesFeature } from './changes/feature';
 import { confirmationsFeature } from './confirmations/feature';
 import { eventsFeature } from './events/feature';
 import { historyFeature } from './history/feature';
@@ -42,5 +43,6 @@ export const FEATURES: Feature[] = [
   profileFeature,
   confirmationsFeature,
   reportsFeature,
+  changesFeature,
   systemFeature,
 ];

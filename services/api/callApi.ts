@@ -30,7 +30,15 @@ export interface CallOptions {
   /** In place of the session's. */
   token?: string;
   signal?: AbortSignal;
+  /** An earlier answer to the same call, which is returned if the server says that it still holds. */
+  known?: unknown;
+  /** For an endpoint that has a pulse. Its call has no time limit of its own. */
+  onPulse?: () => void;
 }
+
+/** Not kept on disk: a later release of the app may read more of an answer than this one kept. */
+const etags = new WeakMap<object, string>();
+const etagOf = (answer: unknown) => etags.get(answer as object);
 
 type SendOptions = CallOptions & { downloadType?: string };
 
@@ -65,6 +73,7 @@ async function send(endpoint: Route, input: unknown, token: string | null, optio
   const { onUploadProgress } = options;
   const baseURL = baseUrl();
   const timeout = options.downloadType ? DOWNLOAD_TIMEOUT_MS : endpoint.hasImage ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+  const etag = etagOf(options.known);
   const startedAt = Date.now();
   try {
     return await axios.request({
@@ -80,8 +89,9 @@ async function send(endpoint: Route, input: unknown, token: string | null, optio
         ...(options.idempotencyKey && { 'Idempotency-Key': options.idempotencyKey }),
         ...(options.deviceId && { [DEVICE_HEADER]: options.deviceId }),
         ...(options.isUnattended && { [UNATTENDED_HEADER]: '1' }),
+        ...(etag && { 'If-None-Match': etag }),
       },
-      timeout,
+      ...(options.onPulse ? { onDownloadProgress: options.onPulse } : { timeout }),
       transitional: { clarifyTimeoutError: true },
       signal: options.signal,
       onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
@@ -116,9 +126,12 @@ export async function callApi<E extends Endpoint>(
 ): Promise<EndpointResponse<E>> {
   const askedAt = Date.now();
   const { status, data, headers } = await sendOrRefuse(endpoint, input, options);
+  if (status === 304 && etagOf(options.known)) return options.known as EndpointResponse<E>;
   const answer = (status === 202 ? waitingSchema : endpoint.response).safeParse(data);
   if (!answer.success) throw new ApiError('unexpected', status);
-  hearServerTime(headers.date, askedAt);
+  // A held answer is dated when its first pulse left.
+  if (!options.onPulse) hearServerTime(headers.date, askedAt);
+  if (typeof headers.etag === 'string') etags.set(answer.data as object, headers.etag);
   return answer.data as EndpointResponse<E>;
 }
 

@@ -43,9 +43,9 @@ export function requestFor(endpoint: Endpoint, input: object, isStored = true): 
 
 const cursorAfter = (pages: unknown[]) => (pages[pages.length - 1] as Partial<List<unknown>> | undefined)?.nextCursor ?? null;
 
-function fetchPage({ endpoint, input, isUnattended }: Request, cursor: string | null): Promise<unknown> {
+function fetchPage({ endpoint, input, isUnattended }: Request, cursor: string | null, known?: unknown): Promise<unknown> {
   const first = input as EndpointInput<Endpoint>;
-  return callApi(endpoint, cursor ? { ...first, query: { ...(first.query as object), cursor } } : first, { isUnattended });
+  return callApi(endpoint, cursor ? { ...first, query: { ...(first.query as object), cursor } } : first, { isUnattended, known });
 }
 
 function accept({ key, endpoint, isStored }: Request, pages: unknown[]): void {
@@ -82,8 +82,9 @@ function run(request: Request, fetchPages: () => Promise<unknown[]>): Promise<vo
 /** Fetches anew, by default as many pages as are shown, so that a list keeps its place. */
 export function reload(request: Request, pageCount = entryAt(request.key).pages.length): Promise<void> {
   return run(request, async () => {
-    const pages = [await fetchPage(request, null)];
-    while (pages.length < pageCount && cursorAfter(pages)) pages.push(await fetchPage(request, cursorAfter(pages)));
+    const known = entryAt(request.key).pages;
+    const pages = [await fetchPage(request, null, known[0])];
+    while (pages.length < pageCount && cursorAfter(pages)) pages.push(await fetchPage(request, cursorAfter(pages), known[pages.length]));
     return pages;
   });
 }
@@ -110,6 +111,12 @@ export async function load(request: Request, freshForMs = 0): Promise<void> {
   const { isStale, updatedAt } = entryAt(request.key);
   const isFresh = !isStale && Math.abs(Date.now() - (updatedAt ?? 0)) < freshForMs;
   await Promise.all([readStored(request), running.get(request.key) ?? (isFresh || reload(request))]);
+}
+
+/** After a change on the server, which a fetch that is under way may have missed. */
+export async function renew(request: Request): Promise<void> {
+  await running.get(request.key);
+  if (!isForeign(request.key, session.getState().memberId)) await load({ ...request, isUnattended: true });
 }
 
 /** Marks a request as on screen, so that `invalidate` fetches it again. Returns the function that ends this. */

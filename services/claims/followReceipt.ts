@@ -10,7 +10,7 @@ const MAX_WAITS = 9;
 
 export const receiptInput = (id: string) => ({ params: { id }, query: {} });
 
-/** Waits for the automatic check of a claim that was just accepted. Null if its result was not learned; screens then poll for it. */
+/** Waits for the automatic check of a claim that was just accepted. Null if its result was not learned; screens then follow it. */
 export async function followReceipt(accepted: Receipt): Promise<Receipt | null> {
   let receipt: Receipt | null = accepted;
   for (let waits = 0; receipt?.memberId === session.getState().memberId; waits++) {

@@ -6,7 +6,7 @@ import { watchNetwork } from './watchNetwork';
 /** A hint only: the API may answer when this says offline, and the other way round. */
 export const connectivity = createStore(() => ({ isOnline: true }));
 
-type Moment = 'reconnect' | 'foreground';
+type Moment = 'reconnect' | 'foreground' | 'background';
 const events = new EventEmitter<Moment>();
 
 watchNetwork(isOnline => {
@@ -17,6 +17,7 @@ watchNetwork(isOnline => {
 
 AppState.addEventListener('change', state => {
   if (state === 'active') events.emit('foreground');
+  if (state === 'background') events.emit('background');
 });
 
 const subscriber = (moment: Moment) => (listener: () => void) => {
@@ -26,4 +27,5 @@ const subscriber = (moment: Moment) => (listener: () => void) => {
 
 export const onReconnect = subscriber('reconnect');
 export const onForeground = subscriber('foreground');
+export const onBackground = subscriber('background');
 export const isInForeground = () => AppState.currentState !== 'background';

@@ -20,4 +20,7 @@ defineTask(TASK, async () => {
   return BackgroundTaskResult.Success;
 });
 
+/** The system suspends a hidden app, so this check is all that it has. */
+export const RUNS_WHILE_HIDDEN: boolean = false;
+
 export const keepCheckingInBackground = () => registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });

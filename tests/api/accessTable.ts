@@ -107,6 +107,7 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /me/deletion': ANY_MEMBER,
   'POST /me/deletion': ANY_MEMBER,
 
+  'GET /me/changes': ANY_MEMBER,
   'GET /me/notifications': ANY_MEMBER,
   'POST /me/notifications/{id}/read': OWNER,
   'POST /me/notifications/read': ANY_MEMBER,

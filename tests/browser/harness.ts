@@ -72,7 +72,7 @@ export class Site {
     path: string,
     { as, mallId = DEMO_MALL, language = 'en', themeMode = 'light', cameraFile, ...options }: Visit = {}
   ): Promise<Page> {
-    const origin = this.server.url;
+    const origin = options.baseURL ?? this.server.url;
     const stored = {
       preferences: { mallId, language, themeMode },
       ...(as && { session: { token: as.token, memberId: as.id, expiredMemberId: null } }),
@@ -160,6 +160,12 @@ export async function loseTouchAfter(page: Page, url: string | RegExp): Promise<
   await page.route('**/settle', route => route.abort());
   return () => page.unroute('**/settle');
 }
+/** Headless Chromium shows every tab, so the page is only told that it is hidden. */
+export const hide = (page: Page, isHidden = true) =>
+  page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, isHidden ? 'hidden' : 'visible');
 
 /** Saves a picture to look at, in tests/browser/output. */
 export async function screenshot(page: Page, name: string): Promise<string> {

@@ -1,7 +1,8 @@
+import type { Page } from 'playwright-core';
 import { watchForCode } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { until } from '../support/program';
-import { DEMO_MALL, expectText, setUpSite, tap } from './harness';
+import { DEMO_MALL, expectText, hide, setUpSite, tap } from './harness';
 
 const site = setUpSite();
 
@@ -21,6 +22,27 @@ test('acceptance check 12: Preferences', async () => {
   expect((await quiet.get('/me/notifications')).body.items).not.toContainEqual(expect.objectContaining({ targetId: promoId }));
   await quietPage.goto('/app/promos');
   await expectText(quietPage, /^Diskon kilat$/);
+});
+
+test('many tabs leave connections free and all hear of news, and hidden ones hold no request', async () => {
+  const [staff, member] = [await site.signIn('staff@example.com'), await site.newMember()];
+  const first = await site.open('/', { as: member });
+  const tabs = [first];
+  while (tabs.length < 4) {
+    tabs.push(await first.context().newPage());
+    await tabs.at(-1)!.goto('/');
+    await expectText(tabs.at(-1)!, 'Scan receipt');
+  }
+  const holding = (count: number) =>
+    until(async () => (await first.evaluate(() => navigator.locks.query())).held?.length === count, `${count} held requests`);
+  await holding(3);
+  await Promise.all(tabs.slice(0, 3).map(tab => hide(tab)));
+  await publishOffer(staff, DEMO_MALL, 'Diskon malam');
+  const unread = (tab: Page) => tab.getByRole('button', { name: /Notifications, \d+ unread/ }).waitFor();
+  await unread(tabs[3]!);
+  await holding(1);
+  await hide(first, false);
+  await unread(first);
 });
 
 test('a member opens a ticket, staff answer and close it, a reply reopens it, and no typed text is lost', async () => {

@@ -89,7 +89,7 @@ const hasContent = (page: Page) =>
 /** Follows links within a running app, and knows when a screen has all its code, data and pictures. */
 export function driverOf(page: Page) {
   const underWay = new Set<Request>();
-  page.on('request', request => /\/(models|reading)\//.test(request.url()) || underWay.add(request));
+  page.on('request', request => /\/(models\/|reading\/|me\/changes)/.test(request.url()) || underWay.add(request));
   page.on('requestfinished', request => underWay.delete(request));
   page.on('requestfailed', request => underWay.delete(request));
 

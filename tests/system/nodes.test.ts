@@ -93,4 +93,29 @@ jest.setTimeout(240_000);
     await crowd.signIn(2);
     expect(await crowd.rushPastStalls().finally(() => crowd.hangUp())).toEqual([200]);
   });
+
+  test("a held request hears of a worker's news, also after the database has crashed, and does not keep its node from stopping", async () => {
+    const [member, staff] = [await signInOverHttp(nodes[0]!, 'idle@example.org'), await signInOverHttp(nodes[1]!, 'staff@example.com')];
+    const words = { en: 'Open late', id: 'Buka malam' };
+    async function hold() {
+      const { cursor } = (await member.get('/me/changes')).body;
+      const changed = member.get(`/me/changes?topics=inbox&wait=600&since=${cursor}`).then(({ body }) => body.changed);
+      // Gives the request time to arrive.
+      await member.get('/me/dashboard');
+      return { changed };
+    }
+
+    const forNews = await hold();
+    await staff.post('/staff/news', { mallIds: (await staff.get('/me')).body.staffMallIds, title: words, body: words });
+    expect(await forNews.changed).toEqual(['inbox']);
+
+    const throughCrash = await hold();
+    await postgres.crash();
+    await until(() => nodes[0]!.output.includes('changes cannot be read'), 'the node to notice');
+    await postgres.start();
+    expect(await throughCrash.changed).toEqual(['inbox']);
+
+    const atStop = await hold();
+    expect([await nodes[0]!.stop(), await atStop.changed]).toEqual([0, []]);
+  });
 });

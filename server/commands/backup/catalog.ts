@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
+import { changeLog } from '../../platform/changes/tables';
 import { type Database, rowsOf } from '../../platform/database/Database';
 
 export interface Table {
@@ -9,7 +10,7 @@ export interface Table {
   references: string[];
 }
 
-/** Our tables, each after those it refers to. The job queue's are not among them. */
+/** Our tables, each after those it refers to. The job queue's and the change log are not among them. */
 export async function listTables(db: Database): Promise<Table[]> {
   const tables = await rowsOf<Table>(
     db,
@@ -18,7 +19,7 @@ export async function listTables(db: Database): Promise<Table[]> {
           coalesce(array_agg(a.attname::text) filter (where pg_get_serial_sequence(c.oid::regclass::text, a.attname) is not null), '{}') as counters,
           array(select confrelid::regclass::text from pg_constraint where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as references
         from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
-        where c.relnamespace = 'public'::regnamespace and c.relkind = 'r'
+        where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' and c.relname <> ${getTableName(changeLog)}
         group by c.oid, c.relname order by 1`
   );
   const ordered = new Set<Table>();

@@ -3,6 +3,7 @@ import { instantAt } from '../../../domain/common/time';
 import { isInAudience } from '../../../domain/promos/audience';
 import { isBudgetGone, isEndingSoon } from '../../../domain/promos/promo';
 import { type Context, todayOf } from '../../platform/context/Context';
+import { anyRow } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { followsAnyOf, type MemberStep, memberSteps } from '../members/audience';
 import { members } from '../members/tables';
@@ -90,6 +91,10 @@ function isDue(ctx: Context): SQL | undefined {
   );
 }
 
+const toAnnounce = (ctx: Context) => and(isDue(ctx), runningFor('member', ctx.now()));
+
+export const hasAnnouncements = (ctx: Context) => anyRow(promos, toAnnounce(ctx));
+
 /** Marks the promos that have begun, and enqueues their jobs in the same transaction. */
 export async function enqueueAnnouncements(ctx: Context): Promise<void> {
   const now = ctx.now();
@@ -98,7 +103,7 @@ export async function enqueueAnnouncements(ctx: Context): Promise<void> {
     const due = tx
       .select({ id: promos.id })
       .from(promos)
-      .where(and(isDue(ctx), runningFor('member', now)))
+      .where(toAnnounce(ctx))
       .for('no key update', { skipLocked: true });
     const marked = await tx.update(promos).set({ announcedAt: now }).where(inArray(promos.id, due)).returning({ promoId: promos.id });
     for (const data of marked) await ctx.jobs.enqueue(tx, announceJob, data);

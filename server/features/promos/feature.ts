@@ -4,7 +4,7 @@ import { vouchersApi } from '../../../domain/api/vouchers';
 import { todayOf } from '../../platform/context/Context';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { announceJob, enqueueAnnouncements } from './announce';
+import { announceJob, enqueueAnnouncements, hasAnnouncements } from './announce';
 import { getPromo, listPromos, markOpened } from './browse';
 import { collectVoucher } from './collect';
 import { archivePromo, createPromo, endPromo, updatePromo } from './edit';
@@ -44,7 +44,7 @@ export const promosFeature: Feature = {
     router.handle(vouchersApi.undo, ({ caller, body, transact }) => transact(tx => undoUseIfEarned(tx, ctx, caller, body)));
   },
   jobs: [announceJob],
-  sweep: enqueueAnnouncements,
+  sweeps: [{ hasWork: hasAnnouncements, run: enqueueAnnouncements }],
   prune: forgetOldTreats,
   verify: verifyBonuses,
   media: { promo: artworkAudience },

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { receiptsApi } from '../../../domain/api/receipts';
 import type { Feature } from '../../platform/host/Feature';
 import { Refusal } from '../../platform/refusals/Refusal';
+import { hasUnreadExamples } from '../tills/readExample';
 import { eraseReceipts } from './erase';
 import { removeOldPhotos } from './photoLife';
 import { claimMetrics } from './metrics';
@@ -9,7 +10,7 @@ import { photoAudience, removeOrphanPhotos } from './photos';
 import { presentReceipt } from './present';
 import { correctClaim, withdrawClaim } from './putRight';
 import { awaitOwnReceipt, dailyQuota, receiptPage } from './queries';
-import { readClaimJob, rescueStuckClaims } from './readClaim';
+import { hasStuckClaims, readClaimJob, rescueStuckClaims } from './readClaim';
 import { findUpload, submitClaim, takeUpClaim } from './submit';
 import { receipts } from './tables';
 import { catchUpOnExamples } from './teachTills';
@@ -36,16 +37,14 @@ export const receiptsFeature: Feature = {
       const page = await receiptPage(ctx.db, eq(receipts.memberId, caller.id), query);
       return { ...page, items: page.items.map(named => presentReceipt(ctx, named, language)) };
     });
-    router.handle(receiptsApi.get, async ({ caller, params, query, language }) =>
-      presentReceipt(ctx, await awaitOwnReceipt(ctx.db, caller.id, params.id, query.wait), language)
-    );
+    router.handle(receiptsApi.get, async call => presentReceipt(ctx, await awaitOwnReceipt(ctx.db, call), call.language));
     router.handle(receiptsApi.dailyQuota, ({ caller }) => dailyQuota(ctx.db, ctx, caller.id));
   },
   jobs: [readClaimJob],
-  async sweep(ctx) {
-    await rescueStuckClaims(ctx);
-    await catchUpOnExamples(ctx);
-  },
+  sweeps: [
+    { hasWork: hasStuckClaims, run: rescueStuckClaims },
+    { hasWork: hasUnreadExamples, run: catchUpOnExamples },
+  ],
   async prune(ctx, all) {
     await removeOldPhotos(ctx, all);
     await removeOrphanPhotos(ctx);

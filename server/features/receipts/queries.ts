@@ -1,11 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { and, count, desc, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import type { receiptsApi } from '../../../domain/api/receipts';
 import { claimDay } from '../../../domain/claims/claim';
 import type { OwnClaim } from '../../../domain/claims/receipt';
+import { memberKey } from '../../platform/changes/changeLog';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { pageOf, pastCursor } from '../../platform/http/cursor';
+import type { JsonCall } from '../../platform/http/Router';
 import { firstOrNotFound } from '../../platform/refusals/Refusal';
 import { malls, tenants } from '../malls/tables';
 import { ofPerson } from '../members/person';
@@ -61,16 +63,17 @@ export async function receiptPage(
   return pageOf(rows, limit, ({ receipt }) => [receipt.createdAt, receipt.id]);
 }
 
-/** Asks the database, since any node may be the one that reads the photo: often at first, and less as the wait grows. */
-export async function awaitOwnReceipt(db: Database, memberId: string, id: string, waitSeconds: number): Promise<NamedReceipt> {
-  const startedAt = performance.now();
-  for (;;) {
-    const named = firstOrNotFound(await selectReceipts(db).where(and(eq(receipts.id, id), eq(receipts.memberId, memberId))));
-    const waitedMs = performance.now() - startedAt;
-    if (named.receipt.status !== 'pending' || waitedMs >= waitSeconds * 1000) return named;
-    await sleep(Math.max(40, waitedMs / 10));
-  }
-}
+export const ownReceipt = async (db: Database, memberId: string, id: string): Promise<NamedReceipt> =>
+  firstOrNotFound(await selectReceipts(db).where(and(eq(receipts.id, id), eq(receipts.memberId, memberId))));
+
+/** Waits while it is pending. */
+export const awaitOwnReceipt = (db: Database, { caller, params, query, watching }: JsonCall<typeof receiptsApi.get>) =>
+  watching({ keys: [memberKey(receipts, caller.id)], seconds: query.wait, isUrgent: true }, async watch => {
+    for (;;) {
+      const named = await ownReceipt(db, caller.id, params.id);
+      if (named.receipt.status !== 'pending' || (await watch.next()).length === 0) return named;
+    }
+  });
 
 export async function dailyQuota(db: Database, ctx: Context, memberId: string) {
   const { startsAt, endsAt } = claimDay(ctx.now(), ctx.programme.timeZone);

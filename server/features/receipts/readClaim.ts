@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { type Reading, REVIEW_REASONS, type ReviewReason, type Verdict } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { anyRow, type Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { READING_JOB_SECONDS } from '../../platform/reading/ReceiptReader';
 import { requireMall } from '../malls/queries';
@@ -81,14 +81,20 @@ export async function checkAgain(tx: Database, ctx: Context, receiptId: string):
   await ctx.jobs.enqueue(tx, readClaimJob, { receiptId });
 }
 
-/** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
-export async function rescueStuckClaims(ctx: Context): Promise<void> {
+function isStuck(ctx: Context) {
   const longAgo = addMs(ctx.now(), -STUCK_AFTER_MS);
   const isWaitingLong = sql`greatest(${receipts.createdAt}, ${receipts.recheckedAt}, ${receipts.requeuedAt}) < ${longAgo.toISOString()}`;
+  return and(sql`${receipts.status} = 'pending'`, isWaitingLong);
+}
+
+export const hasStuckClaims = (ctx: Context) => anyRow(receipts, isStuck(ctx));
+
+/** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
+export async function rescueStuckClaims(ctx: Context): Promise<void> {
   const stuck = await ctx.db
     .select()
     .from(receipts)
-    .where(and(sql`${receipts.status} = 'pending'`, isWaitingLong))
+    .where(isStuck(ctx))
     .limit(100);
   for (const receipt of stuck) {
     if (receipt.requeuedAt) {

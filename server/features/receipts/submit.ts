@@ -15,7 +15,7 @@ import { lockActivePerson } from '../members/person';
 import { changeClaim } from './decisions';
 import { newPhotoKey, removeUnclaimedPhotos } from './photos';
 import { presentReceipt } from './present';
-import { awaitOwnReceipt, dailyQuota, type NamedReceipt, tenantAndMall } from './queries';
+import { dailyQuota, type NamedReceipt, ownReceipt, tenantAndMall } from './queries';
 import { readClaimJob } from './readClaim';
 import { firstRefusalOf, mayKeepPhoto } from './refusedDuplicates';
 import { brokenRule, claimRefusal, duplicateRefusal, holderOf } from './rules';
@@ -126,7 +126,7 @@ export async function findUpload(ctx: Context, memberId: string, key: string): P
   // The key may be that of another kind of request.
   const claim = uuidParams.safeParse(answer).data;
   if (!claim) throw notFound();
-  return awaitOwnReceipt(ctx.db, memberId, claim.id, 0);
+  return ownReceipt(ctx.db, memberId, claim.id);
 }
 
 /** The refused claim hands its photo to a new one, which is checked like any other. A refusal leaves the first as it was. */

@@ -2,7 +2,7 @@ import { and, desc, eq, gt, inArray, isNull, notExists } from 'drizzle-orm';
 import type { Verdict } from '../../../domain/claims/reading';
 import { addMs, MINUTE_MS } from '../../../domain/common/time';
 import type { Context } from '../../platform/context/Context';
-import type { Database } from '../../platform/database/Database';
+import { anyRow, type Database } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { discardImages } from '../../platform/media/discard';
 import { READING_JOB_SECONDS } from '../../platform/reading/ReceiptReader';
@@ -16,6 +16,8 @@ import { type ExampleRow, tillExamples } from './tables';
 const LOST_AFTER_MS = 2 * MINUTE_MS;
 
 const IS_UNREAD = and(isNull(tillExamples.example), isNull(tillExamples.problem));
+
+export const hasUnreadExamples = () => anyRow(tillExamples, IS_UNREAD);
 
 async function concludeReading(tx: Database, { id, tenantId }: ExampleRow, verdict: Verdict | null): Promise<unknown> {
   await lockTills(tx, tenantId);

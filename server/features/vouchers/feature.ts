@@ -2,7 +2,7 @@ import { vouchersApi } from '../../../domain/api/vouchers';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
 import { checkVoucher, redeemVoucher } from './redeem';
-import { enqueueReminders, relistReminders, remindJob } from './reminders';
+import { enqueueReminders, hasReminders, relistReminders, remindJob } from './reminders';
 import { createTemplate, listTemplates, updateTemplate, verifyIssuedCounts } from './templates';
 import { usesAt } from './uses';
 import { getVoucher, listVouchers, voidVouchers } from './wallet';
@@ -21,7 +21,7 @@ export const vouchersFeature: Feature = {
     );
   },
   jobs: [remindJob],
-  sweep: enqueueReminders,
+  sweeps: [{ hasWork: hasReminders, run: enqueueReminders }],
   rewind: relistReminders,
   async erase(tx, memberId) {
     await voidVouchers(tx, memberId);

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { REMINDER_LEAD_MS } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
+import { anyRow } from '../../platform/database/Database';
 import type { Job } from '../../platform/jobs/Job';
 import { malls } from '../malls/tables';
 import { notify } from '../notifications/notify';
@@ -34,14 +35,17 @@ export const remindJob: Job<{ voucherIds: string[] }> = {
   },
 };
 
+const isDue = (ctx: Context) => lte(vouchers.remindAt, ctx.now());
+
+export const hasReminders = (ctx: Context) => anyRow(vouchers, isDue(ctx));
+
 /** Hands the vouchers whose reminder is due to a job, in the transaction that takes them off the list. */
 export async function enqueueReminders(ctx: Context): Promise<void> {
-  const isDue = lte(vouchers.remindAt, ctx.now());
   const taken = await ctx.db.transaction(async tx => {
     const due = await tx
       .select({ id: vouchers.id })
       .from(vouchers)
-      .where(isDue)
+      .where(isDue(ctx))
       .limit(PER_SWEEP)
       .for('no key update', { skipLocked: true });
     const voucherIds = due.map(voucher => voucher.id);

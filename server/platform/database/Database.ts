@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql, type Table } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database or an open transaction. Inside a transaction always use the latter: the embedded database has one connection. */
@@ -21,6 +21,8 @@ export interface DatabaseConnection {
 export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
+
+export const anyRow = (table: Table, condition: SQL | undefined): SQL => sql`exists (select from ${table} where ${condition})`;
 
 /** The one row that an insert, an aggregate or a look-up by foreign key is sure to give. */
 export function single<Row>([row]: Row[]): Row {

@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { Caller } from '../access/Caller';
 import type { Context } from '../context/Context';
 import type { Database } from '../database/Database';
@@ -15,6 +16,12 @@ export interface Metric {
   samples: { value: number; [label: string]: string | number }[];
 }
 
+/** Work whose time may come at any moment. One query every two seconds asks `hasWork` of all of them. */
+export interface Sweep {
+  hasWork(ctx: Context): SQL;
+  run(ctx: Context): Promise<unknown>;
+}
+
 /** What one feature adds to the server. Every job, sweep and nightly step can run twice, or on two workers, without harm. */
 export interface Feature {
   /** `all` is every feature, for one whose work is to call the others' hooks. */
@@ -22,8 +29,7 @@ export interface Feature {
   jobs?: Job<never>[];
   /** Runs as each process that takes jobs starts. */
   start?(ctx: Context): Promise<void>;
-  /** Looks, every few seconds, for work whose time has come. */
-  sweep?(ctx: Context): Promise<void>;
+  sweeps?: Sweep[];
   /** Runs once a day, after midnight in the programme's zone, and at start when that was missed. */
   nightly?(ctx: Context, all: Feature[]): Promise<void>;
   /** Ends each night, by deleting what is too old to keep. No rewind brings that back, so its `ctx.now()` leaves out a gap that is still in doubt. */

@@ -1,21 +1,21 @@
-import { gt } from 'drizzle-orm';
+import { eq, gt, not, sql } from 'drizzle-orm';
 import { addMs } from '../../../domain/common/time';
 import { unprovenMs } from '../clock/SteadyClock';
 import { type Context, todayOf } from '../context/Context';
 import type { JobKind } from '../context/JobQueue';
+import { anyRow, rowsOf, single } from '../database/Database';
 import { every } from '../every';
 import type { Job } from '../jobs/Job';
 import { tryEach } from '../tryEach';
-import type { Feature } from './Feature';
+import type { Feature, Sweep } from './Feature';
 import { nightlyRuns } from './tables';
 
 const SWEEP_INTERVAL_MS = 2_000;
 
-const runHook = (hook: 'start' | 'sweep' | 'nightly' | 'prune') => (ctx: Context, features: Feature[]) =>
+const runHook = (hook: 'start' | 'nightly' | 'prune') => (ctx: Context, features: Feature[]) =>
   tryEach(features, async feature => feature[hook]?.(ctx, features));
 
 export const runStarts = runHook('start');
-export const runSweeps = runHook('sweep');
 
 async function runPrunes(ctx: Context, features: Feature[]): Promise<void> {
   const doubtMs = await unprovenMs(ctx.db, ctx.now());
@@ -46,10 +46,20 @@ export async function runRewinds(ctx: Context, features: Feature[], believed: Da
   await tryEach(features, async feature => feature.rewind?.(ctx, believed));
 }
 
+const nightlySweep: Sweep = { hasWork: ctx => not(anyRow(nightlyRuns, eq(nightlyRuns.day, todayOf(ctx)))), run: enqueueNightlyIfDue };
+
+export async function runSweeps(ctx: Context, features: Pick<Feature, 'sweeps'>[]): Promise<void> {
+  const sweeps = features.flatMap(feature => feature.sweeps ?? []);
+  const questions = sweeps.map(sweep => sweep.hasWork(ctx));
+  const { answers } = single(await rowsOf<{ answers: boolean[] }>(ctx.db, sql`select array[${sql.join(questions, sql`, `)}] as answers`));
+  const due = sweeps.filter((_, index) => answers[index]);
+  await tryEach(due, sweep => sweep.run(ctx));
+}
+
 /** Returns the function that stops it. */
 export const startSchedule = (ctx: Context, features: Feature[]) =>
   every(
     SWEEP_INTERVAL_MS,
-    () => tryEach([enqueueNightlyIfDue, runSweeps], step => step(ctx, features)),
+    () => runSweeps(ctx, [{ sweeps: [nightlySweep] }, ...features]),
     err => ctx.log.error({ err }, 'sweep failed')
   );

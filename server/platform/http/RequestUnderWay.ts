@@ -14,6 +14,7 @@ export class RequestUnderWay implements Occupant {
   private seat: { places: Places; holder: Holder } | undefined;
   private bytes = 0;
   private hasClientLeft = false;
+  private endWait?: () => void;
 
   constructor(
     private readonly request: FastifyRequest,
@@ -37,6 +38,19 @@ export class RequestUnderWay implements Occupant {
     this.phase = 'handled';
   }
 
+  /** Moves to the places of those who wait for a change. When there is none for it, or another needs it, the wait ends. */
+  waitIn(places: Places, share: number, endWait: () => void): boolean {
+    if (!this.seat || this.hasClientLeft) return false;
+    const holder = { ...this.seat.holder, share };
+    if (!places.hold(this, holder)) {
+      places.release(this);
+      return false;
+    }
+    if (this.seat.places !== places) this.leave();
+    [this.seat, this.endWait] = [{ places, holder }, endWait];
+    return true;
+  }
+
   answer(payload: unknown): void {
     this.phase = 'answered';
     if (this.hasClientLeft) this.leave();
@@ -46,10 +60,12 @@ export class RequestUnderWay implements Occupant {
 
   close(): void {
     this.hasClientLeft = true;
+    this.endWait?.();
     if (this.phase !== 'handled') this.leave();
   }
 
   isStalled(): boolean {
+    if (this.endWait) return true;
     if (this.phase === 'arriving') return hasBody(this.request) && !this.request.raw.complete;
     return this.phase === 'answered' && this.reply.raw.headersSent;
   }
@@ -57,6 +73,7 @@ export class RequestUnderWay implements Occupant {
   evict(): void {
     const { raw } = this.request;
     this.leave();
+    if (this.endWait && !this.reply.raw.writableEnded) return this.endWait();
     // A parser that is reading the body lets go of it on an error, which is then answered. The rest of the body is thrown away.
     if (this.phase === 'arriving' && raw.listenerCount('error') > 0) {
       raw.emit('error', busy());

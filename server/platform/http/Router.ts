@@ -7,6 +7,7 @@ import type { Staff } from '../access/Staff';
 import type { Database } from '../database/Database';
 import type { Refusal } from '../refusals/Refusal';
 import type { Sheet } from './csv';
+import type { Watching } from './holding';
 
 /** An answer before it is written: fields that the response's schema lacks are dropped, and Dates become text. */
 export type Answer<E extends Endpoint> = z.input<E['response']> | WaitingOf<E>;
@@ -39,6 +40,8 @@ export type JsonCall<E extends Endpoint> = Call<E> & {
   transact<Done = Answer<E>>(work: (tx: Database) => Promise<Done | Refusal>): Promise<Done>;
   /** As `transact`, after a step that can't be inside a transaction, such as sending a code. A repeat skips that step too. */
   transactAfter<Ready>(prepare: () => Promise<Ready>, work: (tx: Database, ready: Ready) => Promise<Answer<E>>): Promise<Answer<E>>;
+  /** Does work that may wait for changes, made on any node. Whenever it is woken, the caller's access is checked again. */
+  watching: Watching;
 };
 
 /** A page, an image, a download or a redirect. */

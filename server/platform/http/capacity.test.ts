@@ -58,6 +58,7 @@ describe('a node', () => {
     connections: { capacity: 40, leastWeight: 1, patienceMs: 0 },
     requests: { capacity: 20 * LEAST, leastWeight: LEAST, patienceMs: 0 },
     uploads: { capacity: 8 * LEAST, leastWeight: LEAST, patienceMs: 0 },
+    held: { capacity: 50 * LEAST, leastWeight: LEAST, patienceMs: Infinity },
   };
   const sockets: Socket[] = [];
   const atWork: (() => void)[] = [];
@@ -78,6 +79,11 @@ describe('a node', () => {
     app.addHook('preHandler', async request => capacity.startHandling(request));
     app.all('/quick', async () => 'done');
     app.all('/slow', () => new Promise(resolve => atWork.push(() => resolve('done'))));
+    app.get(
+      '/held',
+      request =>
+        new Promise(resolve => (capacity.hold(request, () => resolve('ended')) ? atWork.push(() => resolve('done')) : resolve('no room')))
+    );
     app.get('/large', async () => Buffer.alloc(32_000_000));
     url = await app.listen({ host: '127.0.0.1', port: 0 });
   });
@@ -148,6 +154,23 @@ describe('a node', () => {
     await until(() => atWork.length === 5, 'every place to be free again');
     finishWork();
     await Promise.all(again);
+  });
+
+  test('holds requests in places of their own, which members share out, and which stalled connections cannot take', async () => {
+    const holdAs = (member: string) =>
+      httpClient(url, member)
+        .get('/held')
+        .then(({ body }) => String(body));
+    const answers = [];
+    for (const member of ['a', 'a', ...Array.from({ length: 49 }, (_, n) => `member${n}`)]) {
+      answers.push(holdAs(member));
+      await until(() => atWork.length === answers.length, 'the request to be held');
+    }
+    expect([await answers[0], await holdAs('late')]).toEqual(['ended', 'no room']);
+    await closed(await open(45, 'GET /qui'));
+    expect((await httpClient(url).get('/quick')).status).toBe(200);
+    finishWork();
+    expect(await Promise.all(answers.slice(1))).toEqual(Array(50).fill('done'));
   });
 
   test('closes a connection that sends more than ten requests ahead of their answers', async () => {

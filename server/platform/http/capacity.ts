@@ -7,15 +7,20 @@ import { busy, RequestUnderWay } from './RequestUnderWay';
 const KB = 1024;
 export const MAX_REQUESTS = 2_000;
 export const MAX_UPLOADS = 500;
+export const MAX_HELD = 4_000;
+/** A few devices, and a day's claims that went up at once. */
+export const MAX_HELD_BY_MEMBER = 16;
+const HELD_WEIGHT = 16 * KB;
 const MAX_PIPELINED = 10;
 
-export type Rooms = Record<'connections' | 'requests' | 'uploads', Room>;
+export type Rooms = Record<'connections' | 'requests' | 'uploads' | 'held', Room>;
 
 const ROOMS: Rooms = {
   connections: { capacity: 5_000, leastWeight: 1, patienceMs: 0 },
   requests: { capacity: MAX_REQUESTS * 48 * KB, leastWeight: 48 * KB, patienceMs: 0 },
   // An honest photo takes its time on one bar of signal.
   uploads: { capacity: MAX_UPLOADS * 256 * KB, leastWeight: 256 * KB, patienceMs: 10_000 },
+  held: { capacity: MAX_HELD * HELD_WEIGHT, leastWeight: HELD_WEIGHT, patienceMs: Infinity },
 };
 
 /** A whole mall may be one network, and a proxy is. */
@@ -26,35 +31,46 @@ export interface Capacity {
   /** Once its caller is known, a request counts as theirs and no longer as its network's. An upload moves to places of its own. */
   assign(request: FastifyRequest, memberId: string, isUpload: boolean): void;
   startHandling(request: FastifyRequest): void;
+  /** While a member's request waits for a change, it has a place of that kind alone. False when there is none for it. */
+  hold(request: FastifyRequest, endWait: () => void): boolean;
 }
 
-/** Returns each connection's open requests. */
-function limitConnections(app: FastifyInstance, room: Room): WeakMap<object, Set<RequestUnderWay>> {
+interface Connection {
+  open: Set<RequestUnderWay>;
+  /** Gives up its place for as long as a held request, which has a place of its own, stands for it. */
+  stepOut(): void;
+  stepIn(): void;
+}
+
+function limitConnections(app: FastifyInstance, room: Room): WeakMap<object, Connection> {
   const connections = new Places(room);
-  const openOn = new WeakMap<object, Set<RequestUnderWay>>();
+  const bySocket = new WeakMap<object, Connection>();
   app.server.on('connection', (socket: Socket) => {
     const open = new Set<RequestUnderWay>();
     const connection = { isStalled: () => open.size === 0, evict: () => void socket.destroy() };
-    openOn.set(socket, open);
+    const holder = { name: networkOf(socket.remoteAddress ?? ''), share: 1 };
+    const stepIn = () => void (socket.destroyed || connections.hold(connection, holder) || socket.destroy());
+    const stepOut = () => connections.release(connection);
+    bySocket.set(socket, { open, stepIn, stepOut });
     socket.once('close', () => {
-      connections.release(connection);
+      stepOut();
       // An answer that waits behind another on its connection is never closed itself.
       for (const request of open) request.close();
     });
-    if (!connections.hold(connection, { name: networkOf(socket.remoteAddress ?? ''), share: 1 })) socket.destroy();
+    stepIn();
   });
-  return openOn;
+  return bySocket;
 }
 
 /** Bounds the connections, requests and bytes that a node holds. What finds no room is refused at once, instead of queueing without bound. */
 export function limitCapacity(app: FastifyInstance, rooms = ROOMS): Capacity {
-  const [requests, uploads] = [new Places(rooms.requests), new Places(rooms.uploads)];
-  const openOn = limitConnections(app, rooms.connections);
+  const [requests, uploads, held] = [new Places(rooms.requests), new Places(rooms.uploads), new Places(rooms.held)];
+  const connections = limitConnections(app, rooms.connections);
   const underWay = new WeakMap<FastifyRequest, RequestUnderWay>();
 
   app.addHook('onRequest', async (request, reply) => {
     const { socket } = request.raw;
-    const open = openOn.get(socket);
+    const open = connections.get(socket)?.open;
     if (open?.size === MAX_PIPELINED) socket.destroy();
     if (socket.destroyed) throw busy();
     const entered = new RequestUnderWay(request, reply);
@@ -74,5 +90,12 @@ export function limitCapacity(app: FastifyInstance, rooms = ROOMS): Capacity {
   return {
     assign: (request, name, isUpload) => underWay.get(request)?.sitIn(isUpload ? uploads : requests, { name, share: MEMBER_SHARE }),
     startHandling: request => underWay.get(request)?.startHandling(),
+    hold(request, endWait) {
+      const connection = connections.get(request.raw.socket);
+      const share = (MAX_HELD_BY_MEMBER * rooms.held.leastWeight) / rooms.held.capacity;
+      const isHeld = underWay.get(request)?.waitIn(held, share, () => (connection?.stepIn(), endWait())) ?? false;
+      if (isHeld) connection?.stepOut();
+      return isHeld;
+    },
   };
 }

@@ -12,14 +12,18 @@ import { authorize, type Identify } from './authorize';
 import type { Capacity } from './capacity';
 import { csvOf, wantsCsv } from './csv';
 import { acceptImageForms } from './forms';
+import { setUpHolding } from './holding';
 import { languageOf } from './language';
 import { schemaOf } from './openApi';
+import { withPulse } from './pulse';
 import type { Call, Document, Router } from './Router';
+import { spareBytes } from './sparing';
 
 const send = (reply: FastifyReply, { status = 200, headers, content }: Document) => reply.status(status).headers(headers).send(content);
 
 export function createRouter(app: FastifyInstance, ctx: Context, identify: Identify, capacity: Capacity): Router {
   const callers = new WeakMap<FastifyRequest, Caller | Staff | null>();
+  const watchingFor = setUpHolding(app, ctx, capacity);
 
   function callerOf(route: Route, request: FastifyRequest): Caller | Staff | null {
     const caller = callers.get(request) ?? null;
@@ -52,6 +56,8 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
       },
       preHandler: async request => capacity.startHandling(request),
     };
+    if (route.method === 'GET' && 'response' in route)
+      declared.onSend = (request, reply, payload, done) => done(null, spareBytes(route, request, reply, payload));
     if (!route.hasImage && !route.isForm) return void app.route(declared);
     // A scope keeps the body parser to this route. Each one slows the start.
     void app.register(async scope => {
@@ -70,7 +76,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
             key: headers['idempotency-key'],
             request: [endpoint.path, params, query, body],
           };
-          const answer = await handler({
+          const answering = handler({
             ...callOf(endpoint, request),
             transact: work => runIdempotently(ctx, keyed, work),
             async transactAfter(prepare, work) {
@@ -79,7 +85,10 @@ export function createRouter(app: FastifyInstance, ctx: Context, identify: Ident
               const ready = await prepare();
               return runIdempotently(ctx, keyed, tx => work(tx, ready));
             },
+            watching: watchingFor(request, () => authorize(ctx, identify, endpoint, request)),
           });
+          if (endpoint.hasPulse) return withPulse(reply, answering);
+          const answer = await answering;
           if (endpoint.mayWait && isWaiting(answer)) reply.status(202);
           return answer;
         },

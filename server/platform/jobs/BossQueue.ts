@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Context } from '../context/Context';
 import type { Backlog, JobKind, JobQueue } from '../context/JobQueue';
 import { type Database, type DatabaseConnection, rowsOf } from '../database/Database';
+import { statement } from '../database/statement';
 import { every } from '../every';
 import type { Job } from './Job';
 import { carriedJobs } from './tables';
@@ -26,6 +27,12 @@ const UNDO_FUTURE_DATES = sql`
     started_on = case when started_on > now() then now() else started_on end,
     completed_on = case when completed_on > now() then now() else completed_on end
   where greatest(created_on, started_on, completed_on) > now() + interval '1 minute' or start_after > now() + interval '1 day'`;
+
+const dueQueues = statement<Record<string, never>, { name: string }>(
+  'due_queues',
+  sql`select name from pgboss.queue
+      where exists (select from pgboss.job where job.name = queue.name and state < 'active' and start_after < now())`
+);
 
 /** Lets pg-boss write inside our transaction, by turning its `$1` placeholders back into Drizzle parameters. */
 const within = (tx: Database): PgBoss.Db => ({
@@ -124,12 +131,7 @@ export class BossQueue implements JobQueue {
 
   /** Finds retries and other nodes' jobs. One query serves every worker, which keeps an idle server cheap. */
   private async wakeForDueJobs(): Promise<void> {
-    const due = await rowsOf<{ name: string }>(
-      this.db,
-      sql`select name from pgboss.queue
-          where exists (select from pgboss.job where job.name = queue.name and state < 'active' and start_after < now())`
-    );
-    for (const { name } of due) this.wakeUps.emit(name);
+    for (const { name } of await dueQueues(this.db, {})) this.wakeUps.emit(name);
   }
 
   /** Renews this process's runs, and frees the jobs of those that died. */

@@ -1,0 +1,45 @@
+import { changesApi, MAX_HOLD_SECONDS, PULSE_MS, type Topic } from '../../domain/api/changes';
+import { callApi } from '../api/callApi';
+
+const SILENCE_MS = PULSE_MS + 4_000;
+
+export interface Question {
+  topics: Topic[];
+  since: string | undefined;
+  mayHold: boolean;
+  signal: AbortSignal;
+}
+
+export interface Outcome {
+  changed: Topic[];
+  /** Left out after a failure, so that the next answer names every topic. */
+  cursor?: string;
+  /** It has taken its time or brought news, so asking again at once is no burden. */
+  canRepeat: boolean;
+}
+
+/** It never rejects. A connection that has lost its pulse is given up, since a network may drop one without a word. */
+export async function askForChanges({ topics, since, mayHold, signal }: Question): Promise<Outcome> {
+  const request = new AbortController();
+  const giveUp = () => request.abort();
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  function onPulse() {
+    clearTimeout(silence);
+    if (!request.signal.aborted) silence = setTimeout(giveUp, SILENCE_MS);
+  }
+  signal.addEventListener('abort', giveUp);
+  if (signal.aborted) giveUp();
+  onPulse();
+  const wait = mayHold ? MAX_HOLD_SECONDS : 0;
+  const askedAt = Date.now();
+  try {
+    const query = { topics: topics.join(), since, wait };
+    const answer = await callApi(changesApi.since, { query }, { isUnattended: true, signal: request.signal, onPulse });
+    return { ...answer, canRepeat: mayHold && (answer.changed.length > 0 || Date.now() - askedAt > wait * 1_000 - PULSE_MS) };
+  } catch {
+    return { changed: [], canRepeat: request.signal.aborted };
+  } finally {
+    signal.removeEventListener('abort', giveUp);
+    clearTimeout(silence);
+  }
+}
