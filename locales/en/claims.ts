@@ -189,7 +189,7 @@ export const claims = {
     total: 'Total',
     timeline: 'Timeline',
     refunded: 'Refunded',
-    noPhoto: 'The photo of this receipt is no longer kept.',
+    noPhoto: 'No photo is kept for this receipt.',
     ask: 'Ask about this receipt',
     step: {
       submitted: 'Submitted',

@@ -189,7 +189,7 @@ export const claims: typeof en = {
     total: 'Total',
     timeline: 'Riwayat proses',
     refunded: 'Dikembalikan',
-    noPhoto: 'Foto struk ini sudah tidak disimpan.',
+    noPhoto: 'Tidak ada foto yang tersimpan untuk struk ini.',
     ask: 'Tanya tentang struk ini',
     step: {
       submitted: 'Dikirim',

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS, MINUTE_MS } from '../../domain/common/time';
 import { openDurableEmbedded } from '../../server/platform/database/durableEmbedded';
 import { createLog } from '../../server/platform/log';
 import { runProgram, scratchFolder, until } from '../support/program';
@@ -34,6 +35,20 @@ test('a write that fails halts it, and it comes back with what was committed', a
     expect((await connection.executeSql('select n from kept')).rows).toEqual([{ n: 1 }]);
   }
   await connection.close();
+}, 120_000);
+
+test('its timers stay at rest after the clock has been put back by years', async () => {
+  jest.useFakeTimers({ now: Date.now() + 1_000 * DAY_MS, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const connection = await openDurableEmbedded(join(folder.path, 'database'), createLog('silent'));
+  await connection.executeSql('select from pg_class');
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  jest.setSystemTime(Date.now() - 1_000 * DAY_MS);
+  jest.advanceTimersByTime(10_000);
+  const delays = timers.mock.calls.map(([, ms]) => ms);
+  timers.mockRestore();
+  jest.useRealTimers();
+  await connection.close();
+  expect(delays.slice(0, 3)).toEqual([MINUTE_MS]);
 }, 120_000);
 
 test('a data folder of another format is left untouched, with what to do', async () => {
