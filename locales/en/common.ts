@@ -49,6 +49,7 @@ export const common = {
     offline: 'This needs a connection. Check yours and try again.',
     timeout: 'The server is taking too long. Try again.',
     server: 'The server has a problem. Try again in a moment.',
+    no_room: 'The server is out of storage, so nothing was saved. Try again later.',
     unexpected: 'The server could not be reached. If this Wi-Fi has a login page, open it first.',
     cancelled: 'Cancelled.',
     unknown: 'No answer came, so this may have gone through. Check your connection and try again. It won’t be done twice.',

@@ -50,6 +50,7 @@ export const common: typeof en.common = {
     offline: 'Perlu koneksi internet. Periksa koneksi Anda, lalu coba lagi.',
     timeout: 'Server terlalu lama menjawab. Coba lagi.',
     server: 'Server sedang bermasalah. Coba beberapa saat lagi.',
+    no_room: 'Penyimpanan server penuh, jadi tidak ada yang tersimpan. Coba lagi nanti.',
     unexpected: 'Server tidak dapat dihubungi. Jika Wi-Fi ini punya halaman login, buka dulu halaman itu.',
     cancelled: 'Dibatalkan.',
     unknown: 'Belum ada jawaban, jadi ini mungkin sudah berhasil. Periksa koneksi, lalu coba lagi. Tidak akan diproses dua kali.',

@@ -1,7 +1,7 @@
 import { i18n } from '../../locales/i18n';
 
-/** Why the API gave no answer. `unexpected` is a reply that is not the API's, such as a Wi-Fi login page. */
-export type Silence = 'offline' | 'timeout' | 'server' | 'unexpected' | 'cancelled';
+/** Why the API gave no answer. `unexpected` is a reply that is not the API's, such as a Wi-Fi login page. With `no_room` it did not begin. */
+export type Silence = 'offline' | 'timeout' | 'server' | 'no_room' | 'unexpected' | 'cancelled';
 
 /**
  * A write's answer was lost. It is `unknown` while the API can't be asked either, `done` when only its result is missing,

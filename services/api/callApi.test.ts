@@ -6,6 +6,7 @@ import { i18n } from '../../locales/i18n';
 import { fakeApi, refusal, type Reply } from '../../tests/app/fakeApi';
 import { endSession, onSignOut, session, startSession } from '../session/session';
 import { callApi } from './callApi';
+import { callOnce } from './callOnce';
 
 const write = endpoint({
   method: 'POST',
@@ -69,6 +70,12 @@ test.each<[string, Reply, string]>([
   fakeApi(() => reply);
   await expect(callApi(write, input)).rejects.toMatchObject({ kind, isFinal: false });
   expect(session.getState().token).toBe('token');
+});
+
+test('a write that a full disk turned away is known not to be done, without asking', async () => {
+  const sent = fakeApi(() => refusal(503, 'disk_full', { isUntouched: true }));
+  await expect(callOnce(write, input)).rejects.toMatchObject({ kind: 'no_room', mayBeDone: false, isFinal: false });
+  expect(sent).toHaveLength(1);
 });
 
 test('a 401 expires the session, which counts as a sign-out only when another member signs in', async () => {

@@ -111,7 +111,7 @@ async function sendOrRefuse(endpoint: Route, input: unknown, options: SendOption
   const response = await send(endpoint, input, token, options);
   const { status, data } = response;
   if (status < 400) return response;
-  if (status >= 500) throw new ApiError('server', status);
+  if (status >= 500) throw new ApiError(refusalSchema.safeParse(data).data?.isUntouched ? 'no_room' : 'server', status);
   const body: unknown = options.downloadType ? await new Response(data as Blob).json().catch(() => null) : data;
   const refusal = refusalSchema.safeParse(body).data;
   if (refusal && status === 401 && token) expireSession(token);

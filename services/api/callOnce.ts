@@ -17,7 +17,7 @@ export interface LastTry {
   write?: OpenWrite;
 }
 
-const isLost = (error: unknown) => !asApiError(error).isRefusal;
+const isLost = (error: unknown) => !['refused', 'no_room'].includes(asApiError(error).kind);
 
 async function holding<Answer>({ key }: OpenWrite, work: () => Promise<Answer>): Promise<Answer> {
   keysInHand.add(key);

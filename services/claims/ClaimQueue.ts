@@ -190,7 +190,7 @@ function causeOf(error: ApiError): Setback['cause'] {
   const bound = STORAGE_BOUNDS.find(name => name === error.refusal?.bound);
   if (error.code === DAILY_LIMIT_CODE) return bound ? `too_many_${bound}` : 'daily_limit';
   if (retryAfterMs(error) !== null) return 'asked_to_wait';
-  return error.kind === 'server' ? 'server_failed' : 'no_answer';
+  return error.kind === 'server' || error.kind === 'no_room' ? 'server_failed' : 'no_answer';
 }
 
 /** A failure may be a proxy's, after the claim has arrived. */

@@ -85,7 +85,11 @@ test("within the disk's reserve changes are refused and reads go on", async () =
   };
 
   await reserve(Number.MAX_SAFE_INTEGER);
-  expect(await submit(member)).toMatchObject({ status: 503, headers: { 'retry-after': '5' }, body: { code: 'disk_full' } });
+  expect(await submit(member)).toMatchObject({
+    status: 503,
+    headers: { 'retry-after': '5' },
+    body: { code: 'disk_full', isUntouched: true },
+  });
   expect(await health()).toMatchObject({ code: 'disk_full' });
   expect((await member.get('/me/points')).status).toBe(200);
   for (const form of ['/deletion?lang=id', '/auth/authorize?ui_locales=id']) {

@@ -29,7 +29,7 @@ export async function buildApp(ctx: Context, { features, identify }: Application
   app.addHook('onRequest', async ({ method }, reply) => {
     // The app sets its own clock by this.
     if (ctx.vitals.clockJumpMs() !== 0) reply.header('date', ctx.now().toUTCString());
-    if (!READS.includes(method) && ctx.vitals.isDiskFull()) throw refusal(503, 'disk_full');
+    if (!READS.includes(method) && ctx.vitals.isDiskFull()) throw refusal(503, 'disk_full').with({ isUntouched: true });
   });
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
   // The route's pattern and not its address, whose query may hold a phone number or a code.
