@@ -98,6 +98,7 @@ test('shuts down cleanly, having logged JSON with no code, token or address', as
   expect(await server.stop()).toBe(0);
   const logged = server.output.split('\n').filter(line => line && !line.startsWith(BRAND.name));
   expect(logged.map(line => JSON.parse(line))).toContainEqual(expect.objectContaining({ route: '/auth/otp/verify', status: 200 }));
+  expect(server.output.includes('sample support address')).toBe(BRAND.support.email.endsWith('@example.com'));
   expect(secrets.filter(secret => server.output.includes(secret))).toEqual([]);
 });
 

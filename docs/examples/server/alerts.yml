@@ -4,6 +4,12 @@ groups:
       - alert: ServerDown
         expr: up{job="loyalty"} == 0
         for: 2m
+      # Without the node exporter, BackupFailed would stay silent.
+      - alert: MachineUnwatched
+        expr: absent(node_systemd_unit_state{name="mall-loyalty-backup.timer",state="active"} == 1)
+        for: 10m
+        annotations:
+          summary: The node exporter or the backup timer is not running
       - alert: DatabaseDown
         expr: loyalty_database_up == 0
         for: 2m

@@ -66,6 +66,7 @@ export async function serve(mode: Mode, options: SettingOptions): Promise<void> 
   closeOnSignal(log, () => Promise.all([app.close(), stopTakingCommands?.()]).then(close));
   print(`${BRAND.name} is running at ${url}`);
   if (isDemo) print(demoWelcome(mode));
+  else if (BRAND.support.email.endsWith('@example.com')) log.warn('members are shown a sample support address, see docs/brand.md');
 }
 
 export async function work(options: SettingOptions): Promise<void> {
@@ -74,7 +75,13 @@ export async function work(options: SettingOptions): Promise<void> {
     throw new OperatorError('A worker needs DATABASE_URL. With the embedded database, `serve` runs the jobs itself.');
   if (settings.READERS === 0) throw new OperatorError('A worker needs READERS to be at least 1.');
   const log = createLog(settings.LOG_LEVEL ?? 'info');
-  const { close } = await openContext({ settings, log, storage: await openStorage(settings, log, { isServer: true }), isServer: true, runsJobs: true });
+  const { close } = await openContext({
+    settings,
+    log,
+    storage: await openStorage(settings, log, { isServer: true }),
+    isServer: true,
+    runsJobs: true,
+  });
   closeOnSignal(log, close);
   print(`${BRAND.name} worker is running`);
 }
