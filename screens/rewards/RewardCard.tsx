@@ -51,4 +51,5 @@ export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardP
   );
 }
 
-const FITS = { maxWidth: '100%' } as const;
+/** A long reason wraps beside the button, until the text is so large that the button goes below. */
+const FITS = { flexGrow: 1, flexBasis: '50%' } as const;

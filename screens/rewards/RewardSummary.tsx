@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { MediaImage } from '../../components/MediaImage';
 import { Row, Stack } from '../../components/Stack';
@@ -19,11 +20,12 @@ export function RewardSummary({ reward }: { reward: Reward }) {
   const { zone } = useMallsOf(reward.mallIds);
   const stock = reward.available > 0 ? t('rewards.left', { stock: reward.available }) : t('rewards.soldOut');
   const { minTier, perMemberLimit } = reward;
-  const limits = [minTier && t(`promos.tiers.${minTier}`), perMemberLimit && t('vouchers.perMember', { count: perMemberLimit })]
-    .filter(Boolean)
-    .join(' · ');
+  const until = t('rewards.until', { date: format.dateIn(lastChance(reward), zone) });
+  const facts = [stock, until];
+  if (minTier) facts.push(t(`promos.tiers.${minTier}`));
+  if (perMemberLimit) facts.push(t('vouchers.perMember', { count: perMemberLimit }));
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       {reward.imageKey ? (
         <MediaImage mediaKey={reward.imageKey} fallbackIcon={KIND_ICONS[reward.kind]} style={styles.picture} />
       ) : (
@@ -31,17 +33,19 @@ export function RewardSummary({ reward }: { reward: Reward }) {
       )}
       <Stack grow gap="xs">
         <Text variant="strong">{reward.title}</Text>
-        <Text variant="small" color="textSecondary">
-          {stock} · {t('rewards.until', { date: format.dateIn(lastChance(reward), zone) })}
-        </Text>
-        {limits ? (
-          <Text variant="small" color="textSecondary">
-            {limits}
-          </Text>
-        ) : null}
+        <View style={styles.facts}>
+          {facts.map(fact => (
+            <Text key={fact} variant="small" color="textSecondary">
+              {fact}
+            </Text>
+          ))}
+        </View>
       </Stack>
     </Row>
   );
 }
 
-const useStyles = makeStyles(({ radius }) => ({ picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radius.control } }));
+const useStyles = makeStyles(({ radius, spacing }) => ({
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radius.control },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+}));

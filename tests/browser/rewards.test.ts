@@ -54,6 +54,16 @@ test('acceptance check 7: Insufficient points', async () => {
   expect(await page.getByRole('button', { name: `Redeem: ${VOUCHER}` }).isDisabled()).toBe(true);
 });
 
+test('a member at the limit, or below the tier, is told why in place of the button', async () => {
+  const page = await openTab('Gifts', await memberWith(1_000));
+  await tap(page, 'Redeem: Payung');
+  await tap(page, 'Redeem for 450 points');
+  await tap(page, 'Done');
+  await expectText(page, 'You have already redeemed this');
+  await expectText(page, 'Earn 1,000 more points to reach Gold');
+  for (const name of ['Redeem: Payung', 'Redeem: Set cangkir']) expect(await page.getByRole('button', { name }).isDisabled()).toBe(true);
+});
+
 test('a draw entry needs a connection, and is bought once though its first reply is lost', async () => {
   const member = await memberWith(100);
   const page = await openTab('Draw entries', member);
@@ -92,9 +102,21 @@ test('staff add a reward, restock it while one is redeemed and the answer is los
   await reconnect();
   await page.getByLabel('Description').fill('For two');
   await tap(page, 'Save');
-  await tap(page, /Picnic mat\s*14 left/);
+  await tap(page, /Picnic mat\s*14 left.*1 per member/);
   await tap(page, 'Archive');
   await page.getByRole('dialog', { name: 'Archive this?' }).getByRole('button', { name: 'Archive' }).click();
   await expectText(page, /^Archived$/);
   expect(await rewardNamed('Picnic mat')).toBeUndefined();
+});
+
+test("moving a draw reward's end in the editor moves the draw", async () => {
+  const [startsAt, endsAt] = ['2020-01-01T00:00:00Z', '2150-01-01T05:00:59Z'];
+  const entry = { kind: 'draw_entry', title: 'Bicycle', mallIds: [DEMO_MALL], costPoints: 1, stock: 1, startsAt, endsAt };
+  await staff.post('/staff/rewards', entry);
+  const page = await site.open('/app/staff/rewards', { as: staff });
+  await tap(page, 'Bicycle');
+  await page.getByLabel('Ends: date').fill('2150-02-01');
+  await tap(page, 'Save');
+  await expectText(page, /^Saved$/);
+  expect(await rewardNamed('Bicycle')).toMatchObject({ draw: { closesAt: '2150-02-01T05:00:59.000Z' } });
 });

@@ -224,20 +224,34 @@ describeOnPostgres('a PostgreSQL database in the released schema, upgraded by a 
   opensWhole(async () => openRestored(await places.onPostgres(), knownMigrations().slice(0, RELEASED_MIGRATION_COUNT)));
 });
 
-describeOnPostgres("a tenant's released promo", () => {
-  test("binds its voucher to that tenant, unless the voucher is not valid in the tenant's mall", async () => {
+describeOnPostgres('released records', () => {
+  /** What the query gives once the released data, with these rows added, has been upgraded. */
+  async function upgraded(added: string, query: string): Promise<unknown[]> {
     const place = await places.onPostgres();
     const released = await openPlace(place, []);
     await restoreBackup(released, RELEASED_BACKUP, { migrations: knownMigrations().slice(0, RELEASED_MIGRATION_COUNT) });
-    await released.connection.executeSql(`
+    await released.connection.executeSql(added).finally(() => released.connection.close());
+    const { connection } = await openPlace(place);
+    return (await connection.executeSql(query).finally(() => connection.close())).rows;
+  }
+
+  test("a tenant's promo binds its voucher to that tenant, unless the voucher is not valid in the tenant's mall", async () => {
+    const added = `
       insert into voucher_templates (id, mall_ids, title, terms, per_member_limit, total_limit, valid_days, created_at)
       select id, array[id], id, '', 1, 1, 1, now() from malls;
       insert into promos (id, mall_ids, title, body, member_only, starts_at, ends_at, tenant_id, voucher_template_id, created_at)
-      select id, '{mall-a,mall-b}', id, '', true, now(), now() + '1 day', 'tenant-a', id, now() from malls`);
-    await released.connection.close();
+      select id, '{mall-a,mall-b}', id, '', true, now(), now() + '1 day', 'tenant-a', id, now() from malls`;
+    expect(await upgraded(added, `select id from promos where not binds_voucher`)).toEqual([{ id: 'mall-b' }]);
+  });
 
-    const { connection } = await openPlace(place);
-    const { rows } = await connection.executeSql(`select id from promos where not binds_voucher`).finally(() => connection.close());
-    expect(rows).toEqual([{ id: 'mall-b' }]);
+  test('a template that was made for a reward takes its new title, and one that staff chose or changed keeps its own', async () => {
+    const added = `
+      insert into voucher_templates (id, mall_ids, title, terms, per_member_limit, total_limit, valid_days, created_at)
+      select id, '{mall-a}', 'Old', '', most, 10000000, 30, now() from (values ('made', 10000), ('changed', 10000), ('chosen', 5)) t(id, most);
+      insert into audit_log (action, target_id, at) values ('voucher_template.update', 'changed', now());
+      insert into rewards (id, kind, mall_ids, title, cost_points, stock, supplied, starts_at, ends_at, voucher_template_id)
+      select id, 'voucher', mall_ids, 'New', 1, 1, 1, now(), now() + '1 day', id from voucher_templates where title = 'Old'`;
+    const following = await upgraded(added, `select id, reward_id from voucher_templates where title = 'New'`);
+    expect(following).toEqual([{ id: 'made', reward_id: 'made' }]);
   });
 });
