@@ -8,7 +8,7 @@ import { useScreenSize } from '../contexts/useScreenSize';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
 import { moveReaderTo } from './overlay/readerFocus';
-import { TapGuard } from './TapGuard';
+import { TapGuard, useTapGuard } from './TapGuard';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -34,6 +34,12 @@ function Title({ children }: { children: string }) {
       {children}
     </Text>
   );
+}
+
+/** The second half of the double tap that opened the sheet doesn't close it. */
+function Backdrop({ onClose }: Pick<SheetProps, 'onClose'>) {
+  const { isGuarded, prolong } = useTapGuard();
+  return <Pressable aria-hidden tabIndex={-1} onPress={isGuarded ? prolong : onClose} style={StyleSheet.absoluteFill} />;
 }
 
 /** A bottom sheet on a phone, and a dialog on a larger screen. It waits out of sight while a link has put another screen over its own. */
@@ -63,7 +69,7 @@ export function Sheet({ isOpen, title, onClose, children, header, footer, isCent
             </View>
           )}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onClose={onClose} />
       </View>
     </Overlay>
   );

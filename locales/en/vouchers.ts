@@ -11,7 +11,7 @@ export const vouchers = {
   qrCode: 'QR code of the voucher',
   showToCashier: 'Show this to the cashier before you pay.',
   showToStaff: 'Show this to the staff to use it or pick it up.',
-  desk: 'Customer service',
+  desk: 'Customer Service',
   validUntil: 'Valid until',
   value: 'Value',
   minSpend: 'Minimum spend',

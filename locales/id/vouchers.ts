@@ -13,7 +13,7 @@ export const vouchers: typeof english = {
   qrCode: 'Kode QR voucher',
   showToCashier: 'Tunjukkan kepada kasir sebelum membayar.',
   showToStaff: 'Tunjukkan kepada staf saat memakai atau mengambilnya.',
-  desk: 'Layanan pelanggan',
+  desk: 'Layanan Pelanggan',
   validUntil: 'Berlaku hingga',
   value: 'Nilai',
   minSpend: 'Minimal belanja',

@@ -32,7 +32,12 @@ export function StaffTicketPane({ id }: { id: string }) {
             </Card>
             <LinkedRecord ticket={ticket} onOpen={{ receipt: receiptId => navigation.navigate('ReviewDesk', { id: receiptId }) }} />
             <Conversation ticket={ticket} side="staff" memberName={ticket.memberName} />
-            <ReplyForm id={id} side="staff" reply={answer} whileEmpty={ticket.status !== 'closed' && <CloseTicket ticket={ticket} />} />
+            <ReplyForm
+              ticket={ticket}
+              side="staff"
+              reply={answer}
+              whileEmpty={ticket.status !== 'closed' && <CloseTicket ticket={ticket} />}
+            />
           </>
         )}
       </ResourceView>

@@ -9,12 +9,12 @@ import { useMall } from '../../hooks/malls/useMall';
 
 const TONES = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
 
-export function TicketHeading({ ticket, isStaff }: { ticket: Ticket; isStaff: boolean }) {
+export function TicketHeading({ ticket, isStaff, name }: { ticket: Ticket; isStaff: boolean; name?: string }) {
   const { t } = useTranslation();
   const topic = t(`support.topic.${ticket.topic}`);
   return (
     <Row justify="space-between" wrap>
-      <Text variant="strong">{isStaff && ticket.memberName ? `${ticket.memberName} · ${topic}` : topic}</Text>
+      <Text variant="strong">{name ? `${name} · ${topic}` : topic}</Text>
       <StatusBadge label={t(`support.${isStaff ? 'queue' : 'status'}.${ticket.status}`)} tone={TONES[ticket.status]} />
     </Row>
   );
@@ -33,7 +33,7 @@ export function TicketCard({ ticket, isStaff = false, ...card }: TicketCardProps
   return (
     <Card {...card}>
       <Stack gap="xs">
-        <TicketHeading ticket={ticket} isStaff={isStaff} />
+        <TicketHeading ticket={ticket} isStaff={isStaff} name={isStaff ? ticket.memberName : undefined} />
         <Text variant="small" numberOfLines={2}>
           {ticket.messages[ticket.messages.length - 1]?.text}
         </Text>

@@ -26,7 +26,7 @@ export function TicketDetailScreen({ route, navigation }: ScreenProps<'TicketDet
               }}
             />
             <Conversation ticket={ticket} side="member" memberName={t('support.you')} />
-            <ReplyForm key={ticket.id} id={ticket.id} side="member" reply={reply} />
+            <ReplyForm key={ticket.id} ticket={ticket} side="member" reply={reply} />
           </>
         )}
       </ResourceView>

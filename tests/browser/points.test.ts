@@ -56,6 +56,7 @@ test('a Gold member filters the history and opens its rows, the schedule and the
   await screenshot(page, 'points-expiry');
   await page.goto('/app/dashboard');
   await expectText(page, 'Spending by category');
+  await expectText(page, /^Since \d+ \w+ \d{4}$/);
   await screenshot(page, 'points-dashboard');
   await tap(page, /^Table/);
   expect(await page.getByRole('rowheader').count()).toBe(12);

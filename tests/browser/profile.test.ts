@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { watchForCode } from '../support/httpClient';
 import { publishOffer } from '../support/offers';
 import { until } from '../support/program';
-import { DEMO_MALL, expectText, hide, setUpSite, tap } from './harness';
+import { DEMO_MALL, expectText, hide, loseTouchAfter, setUpSite, tap } from './harness';
 
 const site = setUpSite();
 
@@ -64,8 +64,10 @@ test('a member opens a ticket, staff answer and close it, a reply reopens it, an
   await desk.waitForURL('**/staff/tickets/*');
   await desk.goBack();
   await tap(desk, /Ticket Writer · /);
+  const restoreTouch = await loseTouchAfter(desk, '**/messages');
   await tap(desk, 'Send');
   await tap(desk, 'Close ticket');
+  await restoreTouch();
   await tap(desk, 'Close and notify');
   await expectText(desk, 'This ticket is closed.');
   expect(await desk.getByLabel('Your reply').inputValue()).toBe('');
@@ -84,7 +86,7 @@ test('staff send news, which a member reads in the inbox', async () => {
   const desk = await site.open('/app/staff/news', { as: await site.signIn('staff@example.com') });
   await desk.getByLabel('Title (Bahasa Indonesia)').fill('Kabar baik');
   await desk.getByLabel('Message (Bahasa Indonesia)').fill('Poin ganda');
-  await tap(desk, 'Send news');
+  await desk.getByRole('button', { name: 'Send news' }).dblclick();
   await expectText(desk, 'Everyone gets it in Indonesian.');
   await tap(desk, 'Send now');
   await expectText(await site.open('/app/inbox', { as: member }), 'Kabar baik');

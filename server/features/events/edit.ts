@@ -6,7 +6,7 @@ import type { Staff } from '../../platform/access/Staff';
 import { audit } from '../../platform/audit/audit';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
-import { endsBeforeStart, invalidField } from '../../platform/refusals/Refusal';
+import { endsBeforeStart, invalidField, refusal } from '../../platform/refusals/Refusal';
 import { refuseIfStale } from '../../platform/refusals/stale';
 import { planOf } from '../malls/queries';
 import { announceEventJob } from './announce';
@@ -27,7 +27,9 @@ async function checkedRow(tx: Database, draft: Draft, before?: EventRow): Promis
 }
 
 async function lockEvent(tx: Database, staff: Staff, id: string): Promise<EventRow> {
-  return staff.requireFirst(await selectEvents(tx, eq(events.id, id)).for('no key update'));
+  const [event] = await selectEvents(tx, eq(events.id, id)).for('no key update');
+  if (!event) throw refusal(404, 'not_found.event');
+  return staff.require(event);
 }
 
 const whenAndWhere = ({ startsAt, endsAt, mallId, locationText }: EventRow) => JSON.stringify([startsAt, endsAt, mallId, locationText]);

@@ -48,6 +48,10 @@ test("a guest sees a mall's schedule in order, without archived and long-past ev
   expect((await server.guest.get(`/events?mallId=${WIB_MALL}`)).body).toEqual({ items: [past, coming], nextCursor: null });
   expect((await server.guest.get(`/events/${coming.id}`)).body).toEqual(coming);
   expect((await server.guest.get(`/events/${archived.id}`)).status).toBe(404);
+  expect((await staff.patch(`/staff/events/${archived.id}`, { title: 'Late' })).body).toMatchObject({
+    code: 'not_found',
+    reason: expect.stringContaining('archived'),
+  });
 });
 
 test('recommendations follow interests and the preference, in any mall; a major event adds the rest, once', async () => {
