@@ -9,6 +9,12 @@ beforeAll(async () => {
   manager = await site.signIn('staff.one@example.com');
 });
 
+async function collected(member: HttpMember, title: string) {
+  const period = { startsAt: new Date(Date.now() - 60_000).toISOString(), endsAt: new Date(Date.now() + 3_600_000).toISOString() };
+  const promo = await addOffer(manager, { title }, { mallIds: [DEMO_MALL], ...period });
+  return (await member.post(`/promos/${promo.id}/collect`)).body;
+}
+
 test('a manager hires a cashier, who opens on the scanner, uses a voucher, sees nothing else, and is revoked', async () => {
   const office = await site.open('/app/staff/team', { as: manager });
   await tap(office, 'Add staff');
@@ -20,10 +26,8 @@ test('a manager hires a cashier, who opens on the scanner, uses a voucher, sees 
   await tap(office, 'Save');
   await expectText(office, 'Cashier · Kopi Lereng Senja');
 
-  const period = { startsAt: new Date(Date.now() - 60_000).toISOString(), endsAt: new Date(Date.now() + 3_600_000).toISOString() };
-  const promo = await addOffer(manager, { title: 'Free coffee' }, { mallIds: [DEMO_MALL], ...period });
   const member = await site.newMember();
-  const { code } = (await member.post(`/promos/${promo.id}/collect`)).body;
+  const { code } = await collected(member, 'Free coffee');
   const cashier = await site.signIn('cashier@example.org');
   await cashier.patch('/me', { name: 'Test Cashier' });
 
@@ -47,6 +51,20 @@ test('a manager hires a cashier, who opens on the scanner, uses a voucher, sees 
   await office.getByRole('button', { name: 'Revoke this role' }).last().click();
   await expectText(office, 'Role revoked');
   expect((await cashier.get('/me')).body.role).toBe('member');
+});
+
+test('the desk hands a parking voucher over at customer service', async () => {
+  const member = await site.newMember();
+  const { id, code } = await collected(member, 'Free parking');
+  const phone = await site.open(`/app/vouchers/${id}`, { as: member });
+  await expectText(phone, 'Show this to the staff to use it or pick it up.');
+  const desk = await site.open('/app/staff/redeem', { as: manager });
+  await tap(desk, /^Tenant or customer service/);
+  await tap(desk, /^Customer Service/, 'radio');
+  await desk.getByLabel('Voucher code').fill(code);
+  await desk.keyboard.press('Enter');
+  await tap(desk, 'Use voucher');
+  await expectText(phone, 'At Customer Service on');
 });
 
 test('a large adjustment and a move wait, and a colleague confirms the one and declines the other', async () => {

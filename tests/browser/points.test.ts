@@ -28,6 +28,10 @@ test('members who were imported while the server ran find their points and their
   await screenshot(page, 'points-imported');
   await tap(page, /Opening balance/);
   await expectText(page, '5,400 points');
+  await page.goto('/app/dashboard');
+  await expectText(page, 'Counting toward your tier');
+  expect(await page.locator('body').innerText()).toMatch(/Points earned\s+0\s/);
+  expect(await page.getByText('Points by month').count()).toBe(0);
 
   const tierOnly = await site.open('/app/points', { as: await site.signIn('renee@example.com'), language: 'id', themeMode: 'dark' });
   await tap(tierOnly, /Saldo awal/);
