@@ -63,7 +63,7 @@ test('a Gold member filters the history and opens its rows, the schedule and the
   await expectText(page, /^Since \d+ \w+ \d{4}$/);
   await screenshot(page, 'points-dashboard');
   await tap(page, /^Table/);
-  expect(await page.getByRole('rowheader').count()).toBe(12);
+  expect(await page.getByRole('rowheader').count()).toBe(13);
 });
 
 test('a Platinum member sees the top tier, and a pending receipt settles without a touch', async () => {

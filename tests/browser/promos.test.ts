@@ -29,6 +29,7 @@ const storedOn = (page: Page) => page.evaluate(() => JSON.stringify({ ...localSt
 async function openCounter(tenant: string, cameraFile?: string): Promise<Page> {
   const page = await site.open('/app/staff/redeem', { as: staff, cameraFile });
   await tap(page, /^Tenant/);
+  await page.getByPlaceholder('Search').fill(tenant);
   await tap(page, tenant, 'radio');
   return page;
 }

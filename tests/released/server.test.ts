@@ -45,7 +45,7 @@ async function openRestored(place: Place, migrations = knownMigrations()): Promi
 
 /**
  * Leaves out what is answered otherwise on purpose: a reworded reason, whose code stands for it, the mall that every ledger row now has,
- * which of several vouchers a promo shows, and the words of a plain offer for a higher tier.
+ * which of several vouchers a promo shows, the part of a month that now opens the dashboard's chart, and the words of a plain offer for a higher tier.
  */
 const comparable = (body: object): object =>
   JSON.parse(JSON.stringify(body), (_key, value) => {
@@ -53,6 +53,7 @@ const comparable = (body: object): object =>
     if (value?.balanceAfter !== undefined && value.mallId === null) delete value.mallId;
     if (value?.collected > 1) delete value.voucherId;
     if (value?.offer === null && value.minTier) delete value.body;
+    if (value?.categories && value.months) value.months.unshift({});
     return value;
   });
 
