@@ -48,7 +48,6 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: async () => undefined,
   dismissAllNotificationsAsync: async () => undefined,
 }));
-jest.mock('@react-native-community/netinfo', () => ({ configure: () => undefined, addEventListener: () => undefined }));
 for (const unused of ['expo-auth-session', 'expo-image-manipulator', 'expo-web-browser']) jest.mock(unused, () => ({}));
 
 /** React Native's FormData sends the file that an object with a `uri` names. */
