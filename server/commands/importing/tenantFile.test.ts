@@ -116,6 +116,7 @@ describe('hours', () => {
     ['Buka|Tutup', '10.00-22.00|Senin', 'unknown hours'],
     ['Jam|Minggu', '10-22|-', 'unknown hours "-"'],
     ['Senin-Jumat|Sabtu|Minggu', '10-22||', 'may mean closed or merged'],
+    ['Senin|Selasa|Rabu|Sabtu', '10-22|||9-23', 'may mean closed or merged'],
     ['Jam|Buka|Tutup', '10-22|9|22', 'two different hours for Sunday'],
     ['Sabtu', 'Minggu 10-22', 'a day that their column is not for'],
     ['Jam|Hari Libur', '10-22|9-23', 'holidays cannot have hours of their own'],
@@ -183,6 +184,11 @@ describe('floors and units', () => {
     expect(await sitesOf(['1;7', '1;1.1'], { nodes: unitsOn('1', '07', '1.10') })).toEqual(['1;07', '1;1.10']);
     await expect(sitesOf(['1;01-Jan', '1;2027-01-02'])).rejects.toThrow('Rows 2, 3: Excel has turned the unit into a date');
   });
+});
+
+test('a vacant unit is no tenant, also with a category and the name of its last shop', async () => {
+  const rows = ['Kosong (ex Roti)', 'VACANT - ex. Teh', 'Unit kosong', 'Kosong Delapan'].map((name, index) => `${name};kids;1;10${index}`);
+  expect(await linesOf(['name;category;floor;unit', ...rows].join('\n'))).toMatchObject([{ name: 'Kosong Delapan' }]);
 });
 
 test('titles may give the category, and an unknown one ends the last', async () => {

@@ -30,7 +30,10 @@ function readRules(cells: TenantCells, words: WordMap): HoursRule[] {
   if (!texts.some(({ text }) => text)) return [];
   const hasUsual = texts.some(({ days, text }) => text && days === EVERY_DAY);
   const ownDays = texts.filter(({ days }) => days !== EVERY_DAY);
-  if (!hasUsual && ownDays.some(({ days }) => days.length > 1) && ownDays.some(({ text, isDash }) => !text && !isDash))
+  const empty = ownDays.filter(({ text, isDash }) => !text && !isDash).map(({ days }) => days);
+  // Among single days an empty one is closed, unless Monday's hours seem to run on over the next days' cells.
+  const isMondayAlone = cells['hours 1'] && empty.includes('2') && empty.includes('3');
+  if (!hasUsual && empty.length > 0 && (isMondayAlone || ownDays.some(({ days }) => days.length > 1)))
     throw new Problem('a cell of hours is empty, which may mean closed or merged. Write "closed" or the hours in it');
 
   return texts.flatMap(({ days, text, isDash }) => {

@@ -5,7 +5,9 @@ import type { WordMap } from './WordMap';
 import { createLookup, joined, NOTHING, plain, TOTAL } from './words';
 
 const VACANT = joined(['', 'unit'], ['kosong', 'vacant', 'available', 'tersedia', 'disewakan', 'for lease', 'coming soon', 'segera hadir']);
-const isVacant = createLookup({ vacant: VACANT });
+const vacancyIn = createLookup({ vacant: VACANT });
+/** Also with the last tenant's name, as in `Kosong (ex Toko Lama)`. */
+const isVacant = (text: string) => vacancyIn(text.replace(/\s(\(|[-–] |(ex|eks)\b).*/is, '')) !== undefined;
 
 export const statusIn = createLookup({
   active: ['aktif', 'buka', 'open', 'beroperasi', 'operasional', 'operating', 'terisi', 'tersewa', 'occupied'],
@@ -34,7 +36,7 @@ function sectionTitleOf(row: TenantSheetRow): string | undefined {
 }
 
 function namesNoShop({ name = '', floor: _floor, unit = '', status = '', ...details }: TenantCells): boolean {
-  if (name) return NOTHING.test(name) || isVacant(name) !== undefined;
+  if (name) return NOTHING.test(name) || isVacant(name);
   // Signatures under the list fall in any column, but hold no unit's number.
   return (
     !/\d/.test(unit) || statusIn(status) === 'inactive' || Object.values(details).every((cell = '') => NOTHING.test(cell) || isVacant(cell))
