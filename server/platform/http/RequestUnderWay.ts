@@ -64,8 +64,12 @@ export class RequestUnderWay implements Occupant {
     if (this.phase !== 'handled') this.leave();
   }
 
+  isHeld(): boolean {
+    return this.endWait !== undefined && this.seat !== undefined && !this.hasClientLeft;
+  }
+
   isStalled(): boolean {
-    if (this.endWait) return true;
+    if (this.isHeld()) return true;
     if (this.phase === 'arriving') return hasBody(this.request) && !this.request.raw.complete;
     return this.phase === 'answered' && this.reply.raw.headersSent;
   }

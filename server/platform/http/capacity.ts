@@ -7,7 +7,7 @@ import { busy, RequestUnderWay } from './RequestUnderWay';
 const KB = 1024;
 export const MAX_REQUESTS = 2_000;
 export const MAX_UPLOADS = 500;
-export const MAX_HELD = 4_000;
+const MAX_HELD = 4_000;
 /** A few devices, and a day's claims that went up at once. */
 export const MAX_HELD_BY_MEMBER = 16;
 const HELD_WEIGHT = 16 * KB;
@@ -37,9 +37,8 @@ export interface Capacity {
 
 interface Connection {
   open: Set<RequestUnderWay>;
-  /** Gives up its place for as long as a held request, which has a place of its own, stands for it. */
-  stepOut(): void;
-  stepIn(): void;
+  /** It takes a place, except while a held request, which has one of its own, stands for it. */
+  reseat(): void;
 }
 
 function limitConnections(app: FastifyInstance, room: Room): WeakMap<object, Connection> {
@@ -49,15 +48,17 @@ function limitConnections(app: FastifyInstance, room: Room): WeakMap<object, Con
     const open = new Set<RequestUnderWay>();
     const connection = { isStalled: () => open.size === 0, evict: () => void socket.destroy() };
     const holder = { name: networkOf(socket.remoteAddress ?? ''), share: 1 };
-    const stepIn = () => void (socket.destroyed || connections.hold(connection, holder) || socket.destroy());
-    const stepOut = () => connections.release(connection);
-    bySocket.set(socket, { open, stepIn, stepOut });
+    function reseat(): void {
+      if (socket.destroyed || [...open].some(request => request.isHeld())) connections.release(connection);
+      else if (!connections.hold(connection, holder)) socket.destroy();
+    }
+    bySocket.set(socket, { open, reseat });
     socket.once('close', () => {
-      stepOut();
+      connections.release(connection);
       // An answer that waits behind another on its connection is never closed itself.
       for (const request of open) request.close();
     });
-    stepIn();
+    reseat();
   });
   return bySocket;
 }
@@ -93,8 +94,12 @@ export function limitCapacity(app: FastifyInstance, rooms = ROOMS): Capacity {
     hold(request, endWait) {
       const connection = connections.get(request.raw.socket);
       const share = (MAX_HELD_BY_MEMBER * rooms.held.leastWeight) / rooms.held.capacity;
-      const isHeld = underWay.get(request)?.waitIn(held, share, () => (connection?.stepIn(), endWait())) ?? false;
-      if (isHeld) connection?.stepOut();
+      const end = () => {
+        connection?.reseat();
+        endWait();
+      };
+      const isHeld = underWay.get(request)?.waitIn(held, share, end) ?? false;
+      connection?.reseat();
       return isHeld;
     },
   };
