@@ -151,7 +151,7 @@ describe('a long answer', () => {
     server.app.inject({ url, headers: { authorization: `Bearer ${who.token}`, ...headers } });
 
   beforeEach(async () => {
-    for (let n = 0; n < 8; n++) await Promise.all([tell(member, `news ${n}`), tell(staff, `news ${n}`)]);
+    for (let n = 0; n < 12; n++) await Promise.all([tell(member, `news ${n}`), tell(staff, `news ${n}`)]);
   });
 
   test('is gzipped for those who take that, and a short one never', async () => {
@@ -164,7 +164,8 @@ describe('a long answer', () => {
 
   test('is 304 only for the same account, language and content', async () => {
     const known = { 'if-none-match': (await fetchAs(member, '/me/notifications')).headers.etag };
-    const statusFor = async (who: MemberClient, headers = {}) => (await fetchAs(who, '/me/notifications', { ...known, ...headers })).statusCode;
+    const statusFor = async (who: MemberClient, headers = {}) =>
+      (await fetchAs(who, '/me/notifications', { ...known, ...headers })).statusCode;
     expect(await fetchAs(member, '/me/notifications', known)).toMatchObject({ statusCode: 304, body: '' });
     expect([await statusFor(staff), await statusFor(member, { 'accept-language': 'id' })]).toEqual([200, 200]);
     await member.post('/me/notifications/read');
@@ -176,7 +177,7 @@ describe('a long answer', () => {
   test("is not compressed if it holds a voucher's code or a token", async () => {
     const offer = await addOffer(staff, { terms: 'One cup. '.repeat(200) });
     const { id } = (await collect(member, offer)).body;
-    for (let n = 0; n < 5; n++) await member.post('/me/push-token', { token: String(n).repeat(300) });
+    for (let n = 0; n < 8; n++) await member.post('/me/push-token', { token: String(n).repeat(300) });
     for (const url of ['/me/vouchers', `/me/vouchers/${id}`, '/me']) {
       const { headers } = await fetchAs(member, url, { 'accept-encoding': 'gzip' });
       expect([url, typeof headers.etag, headers['content-encoding']]).toEqual([url, 'string', undefined]);

@@ -3,9 +3,9 @@ import { gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Route } from '../../../domain/api/endpoint';
 
-/** A smaller answer fits one packet as it is, so sparing its bytes would only cost time. */
-const LEAST_LENGTH = 1_400;
-/** Within a tenth of the default level's size, in half its time. */
+/** Sparing the bytes of a shorter answer, such as the points card's, would save a packet at most. */
+const LEAST_LENGTH = 2_000;
+/** A fast one, since it runs on the event loop. */
 const GZIP_LEVEL = 3;
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
