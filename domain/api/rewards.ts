@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { drawEntrySchema, redeemedSchema, rewardChangesSchema, rewardInputSchema, rewardSchema } from '../rewards/reward';
+import {
+  drawEntrySchema,
+  reachedLimitSchema,
+  redeemedSchema,
+  rewardChangesSchema,
+  rewardInputSchema,
+  rewardSchema,
+} from '../rewards/reward';
 import { endpoint } from './endpoint';
 import { doneSchema, idParams, listOf, mallQuery, pageQuery } from './schemas';
 
@@ -7,10 +14,17 @@ export const rewardsApi = {
   list: endpoint({
     method: 'GET',
     path: '/rewards',
-    access: 'optional',
-    summary: 'The rewards on offer now, sold out or not, cheapest first, in one page, with the limits that the caller has reached',
+    access: 'public',
+    summary: 'The rewards on offer now, sold out or not, cheapest first, in one page',
     query: mallQuery,
     response: listOf(rewardSchema),
+  }),
+  reachedLimits: endpoint({
+    method: 'GET',
+    path: '/me/reward-limits',
+    access: 'member',
+    summary: 'The rewards on offer of which the member has had as many as one member may, in one page',
+    response: listOf(reachedLimitSchema),
   }),
   redeem: endpoint({
     method: 'POST',

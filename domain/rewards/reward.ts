@@ -26,10 +26,6 @@ export const rewardSchema = z.object({
   costPoints: z.int(),
   perMemberLimit: z.int().nullable().default(null),
   minTier: z.enum(TIERS).nullable().default(null),
-  /** The limit per member that the caller has reached: the reward's, or its voucher template's. */
-  reachedLimit: z.int().nullable().default(null),
-  /** Points that the caller must still earn to reach `minTier`. */
-  pointsNeeded: z.int().default(0),
   stock: z.int(),
   /** The stock, or what is left of its voucher template where that is less. */
   available: z.int(),
@@ -41,6 +37,9 @@ export const rewardSchema = z.object({
   draw: drawSchema.nullable(),
 });
 export type Reward = z.infer<typeof rewardSchema>;
+
+/** A limit per member that is used up: the reward's, or its voucher template's. */
+export const reachedLimitSchema = z.object({ rewardId: z.string(), limit: z.int() });
 
 export const drawEntrySchema = z.object({
   id: z.string(),

@@ -4,6 +4,7 @@ import { useAction } from '../data/useAction';
 import { usePagedResource } from '../data/useResource';
 
 export const useRewards = (mallId: string) => usePagedResource(rewardsApi.list, { query: { mallId } });
+export const useReachedLimits = (isSignedIn: boolean) => usePagedResource(rewardsApi.reachedLimits, isSignedIn ? {} : null).items;
 export const useDrawEntries = () => usePagedResource(rewardsApi.entries, { query: {} });
 
 export const useRedeemReward = () =>

@@ -14,8 +14,8 @@ import { useMallsOf } from '../../hooks/malls/useMallsOf';
 import { useRedeemReward } from '../../hooks/rewards/useRewards';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Conditions } from '../vouchers/Conditions';
-import { obstacleTo } from './obstacle';
 import { RewardSummary } from './RewardSummary';
+import { useObstacles } from './useObstacles';
 
 interface RedeemSheetProps {
   reward: Reward;
@@ -61,6 +61,7 @@ export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
   const format = useFormat();
   const { zone } = useMallsOf(reward.mallIds);
   const isOnline = useIsOnline();
+  const obstacle = useObstacles()(reward);
   const { run, isPending, error, reset } = useRedeemReward();
   const [redeemed, setRedeemed] = useState<Redeemed>();
   useEffect(reset, [reset, isOnline]);
@@ -68,7 +69,6 @@ export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
 
   const { id, costPoints, draw, template } = reward;
   const redeem = async () => setRedeemed((await run({ params: { id }, query: { costPoints } })).data);
-  const obstacle = obstacleTo(t, reward, balance);
   const terms = [...new Set([reward.description, template?.terms])].filter(Boolean).join('\n');
   const note = draw
     ? t('rewards.confirm.draw_entry', { name: draw.name, time: format.dateTime(draw.closesAt, zone) })

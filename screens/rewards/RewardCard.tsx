@@ -5,22 +5,18 @@ import { Divider } from '../../components/Divider';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Reward } from '../../domain/rewards/reward';
-import { obstacleTo } from './obstacle';
 import { RewardSummary } from './RewardSummary';
 
 interface RewardCardProps {
   reward: Reward;
-  /** Undefined for a guest. */
-  balance: number | undefined;
+  obstacle: string | null;
   /** For a reason that the screen gives. */
   isBlocked: boolean;
   onRedeem: () => void;
 }
 
-export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardProps) {
+export function RewardCard({ reward, obstacle, isBlocked, onRedeem }: RewardCardProps) {
   const { t } = useTranslation();
-  const isSoldOut = reward.available === 0;
-  const obstacle = isSoldOut || balance === undefined ? null : obstacleTo(t, reward, balance);
   return (
     <Card>
       <RewardSummary reward={reward} />
@@ -43,7 +39,7 @@ export function RewardCard({ reward, balance, isBlocked, onRedeem }: RewardCardP
           size="small"
           label={t('rewards.redeem')}
           accessibilityLabel={`${t('rewards.redeem')}: ${reward.title}`}
-          isDisabled={isBlocked || isSoldOut || obstacle !== null}
+          isDisabled={isBlocked || reward.available === 0 || obstacle !== null}
           onPress={onRedeem}
         />
       </Row>

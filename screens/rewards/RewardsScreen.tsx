@@ -18,11 +18,13 @@ import { SuspensionNotice } from '../account/SuspensionNotice';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardCard } from './RewardCard';
 import { KIND_ICONS } from './RewardSummary';
+import { useObstacles } from './useObstacles';
 
 export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
   const { t } = useTranslation();
   const { member, isSignedIn, isSuspended, signIn } = useSession();
   const rewards = { ...useRewards(useMall().mall.id), ...useRefreshAll() };
+  const obstacleTo = useObstacles();
   const now = useNow();
   const [kind, setKind] = useState<RewardKind>('gift');
   const [chosen, setChosen] = useState<Reward | null>(null);
@@ -49,7 +51,12 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
         items={rewards.items.filter(reward => reward.kind === kind && !isOver(reward, now))}
         keyOf={reward => reward.id}
         renderItem={reward => (
-          <RewardCard reward={reward} balance={balance} isBlocked={isSuspended} onRedeem={isSignedIn ? () => setChosen(reward) : signIn} />
+          <RewardCard
+            reward={reward}
+            obstacle={obstacleTo(reward)}
+            isBlocked={isSuspended}
+            onRedeem={isSignedIn ? () => setChosen(reward) : signIn}
+          />
         )}
         header={header}
         intro={isSuspended ? <SuspensionNotice /> : isSignedIn ? myEntries : <GuestCard />}

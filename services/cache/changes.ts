@@ -20,7 +20,7 @@ import { invalidate } from './resources';
 
 /** A promo shows its tenant, its voucher, what the member has collected and the points that its tier still needs. */
 const promoViews = [promosApi.list, promosApi.get, promosApi.prospects];
-const rewardLists = [rewardsApi.list, staffRewardsApi.list];
+const rewardLists = [rewardsApi.list, rewardsApi.reachedLimits, staffRewardsApi.list];
 /** The dashboard and what deleting the account would lose: both count points and vouchers. */
 const holdings = [pointsApi.dashboard, profileApi.deletionLosses];
 const memberLedgers = [pointsApi.findMembers, pointsApi.member, pointsApi.memberHistory, reviewApi.get];

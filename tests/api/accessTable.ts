@@ -194,7 +194,8 @@ export const ACCESS_TABLE: Record<string, Rule> = {
   'GET /staff/reports/vouchers': staffOfItsMall('reports.read'),
   'GET /staff/reports/audit': staffOfItsMall('audit.read'),
 
-  'GET /rewards': GUESTS_TOO,
+  'GET /rewards': ANYONE,
+  'GET /me/reward-limits': ANY_MEMBER,
   'POST /rewards/{id}/redeem': ANY_MEMBER,
   'GET /me/draw-entries': ANY_MEMBER,
   'GET /staff/rewards': staffOfAnyMall('rewards.edit'),

@@ -16,7 +16,7 @@ export const ofPerson = (column: SQLWrapper, memberId: SQLWrapper | string): SQL
 export const isPersonSuspended = (memberId: SQLWrapper | string): SQL<boolean> =>
   sql`exists (select from suspensions stopped where ${ofPerson(sql`stopped.member_id`, memberId)})`;
 
-export const suspended = () => refusal(403, 'suspended');
+const suspended = () => refusal(403, 'suspended');
 
 // The member's row comes first, as everywhere, and then their links in one order. No other account's row is taken.
 const lock = statement<{ memberId: string }, { isDeleted: boolean; isSuspended: boolean }>(

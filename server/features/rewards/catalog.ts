@@ -1,42 +1,44 @@
 import { and, arrayContains, desc, eq, getTableColumns, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
-import { pointsToTier } from '../../../domain/points/tiers';
 import { isOver } from '../../../domain/rewards/reward';
 import type { Staff } from '../../platform/access/Staff';
-import { type Context, todayOf } from '../../platform/context/Context';
+import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
 import { heldBy, offerColumns } from '../vouchers/offers';
 import { voucherTemplates } from '../vouchers/tables';
-import { reachedLimit, tierPoints } from './standing';
+import { reachedLimit } from './reachedLimit';
 import { draws, rewards } from './tables';
 
-function selectRewards(db: Database, ctx: Context, condition: SQL | undefined, memberId: string | null = null) {
-  const { title, terms, mallIds, valueIdr, minSpendIdr, validDays, lastDay, totalLimit, issued, perMemberLimit, rewardId } =
-    voucherTemplates;
+function selectRewards(db: Database, ctx: Context, condition: SQL | undefined) {
+  const { title, terms, mallIds, valueIdr, minSpendIdr, validDays, lastDay, totalLimit, issued, rewardId } = voucherTemplates;
   const { tenantNames, isClosed } = offerColumns(ctx.now().toISOString());
   const available = sql<number>`case when ${isClosed} then 0 else least(${rewards.stock}, ${totalLimit} - ${issued}) end`;
   const template = { title, terms, mallIds, valueIdr, minSpendIdr, validDays, lastDay, tenantNames, rewardId };
-  const member = sql`${memberId}`;
-  const ofTemplate = sql`case when ${perMemberLimit} <= ${heldBy(member)} then ${perMemberLimit} end`;
-  const standing = {
-    reachedLimit: sql<number | null>`least(${reachedLimit(member)}, ${ofTemplate})`,
-    earned: tierPoints(member, todayOf(ctx)),
-  };
   return db
-    .select({ ...getTableColumns(rewards), ...standing, available, template, draw: draws })
+    .select({ ...getTableColumns(rewards), available, template, draw: draws })
     .from(rewards)
     .leftJoin(voucherTemplates, eq(voucherTemplates.id, rewards.voucherTemplateId))
     .leftJoin(draws, eq(draws.id, rewards.drawId))
     .where(and(isNull(rewards.archivedAt), condition));
 }
 
-export async function listRewards(ctx: Context, memberId: string | undefined, mallId: string | undefined) {
+const isRunning = (now: Date) => and(lte(rewards.startsAt, now), gte(rewards.endsAt, now));
+
+export async function listRewards(ctx: Context, mallId: string | undefined) {
   const now = ctx.now();
-  const onOffer = and(lte(rewards.startsAt, now), gte(rewards.endsAt, now), mallId ? arrayContains(rewards.mallIds, [mallId]) : undefined);
-  const rows = await selectRewards(ctx.db, ctx, onOffer, memberId).orderBy(rewards.costPoints, rewards.title);
-  const { tierThresholds } = ctx.programme.limits;
-  return rows
-    .filter(reward => !isOver(reward, now))
-    .map(reward => ({ ...reward, pointsNeeded: memberId ? pointsToTier(reward.minTier ?? 'silver', reward.earned, tierThresholds) : 0 }));
+  const onOffer = and(isRunning(now), mallId ? arrayContains(rewards.mallIds, [mallId]) : undefined);
+  const rows = await selectRewards(ctx.db, ctx, onOffer).orderBy(rewards.costPoints, rewards.title);
+  return rows.filter(reward => !isOver(reward, now));
+}
+
+export async function listReachedLimits({ db, now }: Context, memberId: string) {
+  const { perMemberLimit } = voucherTemplates;
+  const ofTemplate = sql`case when ${perMemberLimit} <= ${heldBy(sql`${memberId}`)} then ${perMemberLimit} end`;
+  const rows = await db
+    .select({ rewardId: rewards.id, limit: sql<number>`coalesce(least(${reachedLimit(memberId)}, ${ofTemplate}), 0)` })
+    .from(rewards)
+    .leftJoin(voucherTemplates, eq(voucherTemplates.id, rewards.voucherTemplateId))
+    .where(and(isNull(rewards.archivedAt), isRunning(now())));
+  return rows.filter(({ limit }) => limit > 0);
 }
 
 export const listStaffRewards = (ctx: Context, staff: Staff) =>

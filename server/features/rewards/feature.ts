@@ -1,7 +1,7 @@
 import { rewardsApi, staffRewardsApi } from '../../../domain/api/rewards';
 import type { Feature } from '../../platform/host/Feature';
 import { wholeList } from '../../platform/http/cursor';
-import { listRewards, listStaffRewards } from './catalog';
+import { listReachedLimits, listRewards, listStaffRewards } from './catalog';
 import { archiveReward, createReward, updateReward } from './edit';
 import { listEntries, voidEntries } from './entries';
 import { numbered, redeemReward } from './redeem';
@@ -10,7 +10,8 @@ import { verifyRewards } from './verify';
 
 export const rewardsFeature: Feature = {
   routes(router, ctx) {
-    router.handle(rewardsApi.list, async ({ caller, query }) => wholeList(await listRewards(ctx, caller?.id, query.mallId)));
+    router.handle(rewardsApi.list, async ({ query }) => wholeList(await listRewards(ctx, query.mallId)));
+    router.handle(rewardsApi.reachedLimits, async ({ caller }) => wholeList(await listReachedLimits(ctx, caller.id)));
     router.handle(rewardsApi.redeem, async ({ caller, params, query, transact }) =>
       numbered(ctx.db, await transact(tx => redeemReward(tx, ctx, caller.id, params.id, query.costPoints)))
     );

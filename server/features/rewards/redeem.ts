@@ -9,16 +9,19 @@ import { onViolationOf, together, withCommit } from '../../platform/database/pip
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
 import { lockActivePerson } from '../members/person';
 import { postSpending } from '../points/ledger';
+import { earnedOn } from '../points/standing';
 import { draftFromTemplate, issueDrafted, issuePickUpVoucher } from '../vouchers/issue';
-import { reachedLimit, tierPoints } from './standing';
+import { reachedLimit } from './reachedLimit';
 
 const value = sql.placeholder;
 
-type Terms = 'id' | 'mallIds' | 'title' | 'description' | 'costPoints' | 'stock' | 'startsAt' | 'endsAt' | 'minTier' | 'reachedLimit';
+type Terms = 'id' | 'mallIds' | 'title' | 'description' | 'costPoints' | 'stock' | 'startsAt' | 'endsAt' | 'minTier';
 
 interface Offered extends Pick<Reward, Terms | 'voucherTemplateId' | 'draw'> {
   /** In whose books the redemption stands: the member's chosen mall if it offers the reward, or else the first that does. */
   mallId: string;
+  reachedLimit: number | null;
+  /** The member's, where the reward asks for a tier. */
   tierPoints: number;
 }
 
@@ -29,7 +32,8 @@ const readReward = statement<{ id: string; memberId: string; today: string }, Of
     to_json(starts_at) as "startsAt", to_json(ends_at) as "endsAt", voucher_template_id as "voucherTemplateId",
     (select json_build_object('id', d.id, 'name', name, 'closesAt', closes_at) from draws d where d.id = rewards.draw_id) as draw,
     coalesce((select mall_id from members where id = ${value('memberId')} and mall_id = any(rewards.mall_ids)), mall_ids[1]) as "mallId",
-    ${reachedLimit(value('memberId'))} as "reachedLimit", ${tierPoints(value('memberId'), value('today'))} as "tierPoints"
+    ${reachedLimit(value('memberId'))} as "reachedLimit",
+    case when min_tier is null then 0 else (select ${earnedOn(value('today'))} from members where id = ${value('memberId')})::int end as "tierPoints"
   from rewards where id = ${value('id')} and archived_at is null`
 );
 
