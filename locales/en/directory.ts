@@ -13,7 +13,7 @@ export const directory = {
   gone: { title: 'This tenant is no longer listed', message: 'The directory has everyone who is here now.' },
   showOnMap: 'Show on map',
   notOnPlan: 'This place is not on the floor plan.',
-  mall: { address: 'Address', phone: 'Phone', call: 'Call {{phone}}' },
+  mall: { address: 'Address', phone: 'Phone' },
   hours: {
     title: 'Opening hours',
     open: 'Open',

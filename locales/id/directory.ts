@@ -15,7 +15,7 @@ export const directory: typeof en = {
   gone: { title: 'Tenant ini sudah tidak terdaftar', message: 'Lihat tenant yang ada saat ini di direktori.' },
   showOnMap: 'Lihat di denah',
   notOnPlan: 'Tempat ini tidak ada di denah.',
-  mall: { address: 'Alamat', phone: 'Telepon', call: 'Telepon {{phone}}' },
+  mall: { address: 'Alamat', phone: 'Telepon' },
   hours: {
     title: 'Jam buka',
     open: 'Buka',

@@ -33,7 +33,6 @@ export function MallInfoScreen() {
               icon="call"
               title={t('directory.mall.phone')}
               subtitle={phone}
-              aria-label={t('directory.mall.call', { phone })}
               onPress={() => open(`tel:${phone.replace(/[^\d+]/g, '')}`)}
             />
           </>
