@@ -149,6 +149,7 @@ describe('deletion', () => {
     expect((await member.post('/me/deletion')).body).toMatchObject({ deletionRequestedAt: server.now.toISOString(), pushTokens: [] });
     expect((await member.get('/me')).status).toBe(401);
     await server.runNightly();
+    expect((await staff.post(`/staff/receipts/${approved.id}/reverse`, { reason: 'Ms Zetasari has left' }, key('g'))).status).toBe(200);
 
     expect((await everythingStored()).match(/.{0,40}(zetasari|81277770001|1988-02-29).{0,40}/gi)).toBeNull();
     expect([await server.ctx.media.get(approved.imageKey), await server.ctx.media.get(rejected.imageKey)]).toEqual([null, null]);
