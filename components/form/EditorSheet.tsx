@@ -8,7 +8,7 @@ import { problemIn } from './busyFields';
 import { FormSheet } from './FormSheet';
 import { useOnEdit } from './useOnEdit';
 
-type Write = Promise<{ error?: { message: string } }>;
+type Write = Promise<{ error?: { message: string; code?: string | null } }>;
 
 interface EditorSheetProps<Values extends FieldValues, Output> {
   title: string;
@@ -39,7 +39,7 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
     const outcome = await write;
     setIsWriting(false);
     setIsAskingToArchive(false);
-    if (outcome.error) return setError(outcome.error);
+    if (outcome.error) return setError(outcome.error.code === 'not_found' ? { message: t('common.editor.gone') } : outcome.error);
     toast({ message, tone: 'success' });
     onClose();
   }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { categorySchema } from '../common/category';
 import { estimateInputSchema, promoChangesSchema, promoInputSchema, promoSchema, staffPromoSchema } from '../promos/promo';
 import { prospectsSchema } from '../promos/prospects';
@@ -99,6 +100,7 @@ export const staffPromosApi = {
     method: 'DELETE',
     path: '/staff/promos/:id',
     summary: 'Archive a promo, which hides it from everyone. Its vouchers stay valid. One that had not ended pays no more bonuses',
+    query: z.object({ unlessRunning: flagSchema.optional() }),
     response: doneSchema,
   }),
   results: endpoint({

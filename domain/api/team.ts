@@ -19,8 +19,8 @@ export const teamApi = {
     ...byManager,
     method: 'POST',
     path: '/staff/grants',
-    summary: 'Give an address a role in a mall, in place of any that it has there. A new address is registered',
-    body: z.object({ ...contactSchema.shape, ...roleChoiceSchema.shape, mallId: idSchema }),
+    summary: 'Give an address a role in a mall, in place of any that it has there unless `onlyIfNew`. A new address is registered',
+    body: z.object({ ...contactSchema.shape, ...roleChoiceSchema.shape, mallId: idSchema, onlyIfNew: z.boolean().optional() }),
     response: teamMemberSchema,
   }),
   change: endpoint({

@@ -171,6 +171,31 @@ test('a form that is still open says that its write went through, and holds back
   expect([(await send('b')).error?.kind, (await send('b')).ok, carriedOut]).toEqual(['doneEarlier', true, ['a', 'b']]);
 });
 
+test.each([
+  ['before the refusal arrives', null, true],
+  ['by the refresh that follows the refusal', 0, true],
+  ['after its refusal could be read', 2_000, false],
+])('when a form is closed %s, it is a toast that tells or not', async (_when, afterMs, isToasted) => {
+  let send: () => Promise<unknown>;
+  function Form() {
+    const { run } = useAction(write);
+    send = () => run({ body: { reason: 'no' } });
+    return null;
+  }
+  const app = (isOpen: boolean) => (
+    <ToastProvider>
+      {isOpen && <Form />}
+      <ToastHost />
+    </ToastProvider>
+  );
+  render(app(true));
+  if (afterMs === null) screen.rerender(app(false));
+  await act(() => send());
+  await act(() => jest.advanceTimersByTimeAsync(afterMs ?? 0));
+  screen.rerender(app(false));
+  expect(screen.queryByText('Because no') !== null).toBe(isToasted);
+});
+
 test('nothing is said of a write that is older than the server remembers', async () => {
   mishaps = ['timeout', 'never arrives'];
   await openForm()();

@@ -4,6 +4,7 @@ import { ApiError, asApiError } from '../../services/api/ApiError';
 import { callOnce, type LastTry, type WriteOptions } from '../../services/api/callOnce';
 import { onLateAnswer } from '../../services/api/openWrites';
 import { invalidate } from '../../services/cache/resources';
+import { useUnreadFailure } from './useUnreadFailure';
 
 export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error: ApiError };
 
@@ -23,18 +24,24 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
   const lastTry = useRef<LastTry>({}).current;
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
+  const { watchFailure, forgetFailure } = useUnreadFailure();
 
   useEffect(
     () =>
       onLateAnswer(({ key }, { outcome }) => {
-        if (key === lastTry.write?.key) setError(outcome === 'done' ? new ApiError('done') : null);
+        if (key === lastTry.write?.key) setError(shown => (shown && outcome === 'done' ? new ApiError('done') : null));
       }),
     [lastTry]
   );
 
+  const reset = useCallback(() => {
+    setError(null);
+    forgetFailure();
+  }, [forgetFailure]);
+
   async function perform(id: string, input: EndpointInput<E>, options?: WriteOptions): Promise<Result> {
     setIsPending(true);
-    setError(null);
+    reset();
     const outcome = await callOnce(endpoint, input, options, lastTry).then(
       (data): Result => ({ ok: true, data }),
       (failure): Result => ({ ok: false, error: asApiError(failure) })
@@ -43,7 +50,8 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
     setIsPending(running.size > 0);
     if (outcome.ok) onSuccess?.(outcome.data, input);
     else setError(outcome.error);
-    void invalidate(...invalidates);
+    const refreshed = invalidate(...invalidates);
+    if (outcome.error && !outcome.error.mayBeDone) watchFailure(outcome.error.message, refreshed);
     return outcome;
   }
 
@@ -54,6 +62,5 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
     return outcome;
   }
 
-  const reset = useCallback(() => setError(null), []);
   return { run, isPending, error, reset };
 }

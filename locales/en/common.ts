@@ -53,7 +53,7 @@ export const common = {
     unexpected: 'The server could not be reached. If this Wi-Fi has a login page, open it first.',
     cancelled: 'Cancelled.',
     unknown: 'No answer came, so this may have gone through. Check your connection and try again. It won’t be done twice.',
-    done: 'This went through. Press the button again to see the result. It won’t be done twice.',
+    done: 'This went through. Sending it again won’t do it twice.',
     doneEarlier: 'Your earlier attempt went through after all, so this one was not sent.',
   },
   late: {
@@ -81,6 +81,7 @@ export const common = {
     archive: 'Archive',
     archiveQuestion: 'Archive this?',
     archived: 'Archived',
+    gone: 'This is no longer there. A colleague may have just removed it.',
   },
   dateTime: { date: '{{label}}: date', time: '{{label}}: time ({{zone}})' },
   zoom: { in: 'Zoom in', out: 'Zoom out' },

@@ -208,12 +208,12 @@ export const promos = {
     budgetGone: 'Its budget is spent. Raise it to pay bonuses again.',
   },
   steps: {
+    changed: 'A colleague has just changed this promo. Look it over first.',
     publish: {
       action: 'Publish',
       question: 'Publish this promo?',
       message: 'It appears at its start time, and members are notified then.',
       done: 'Promo published',
-      changed: 'A colleague has just changed this promo. Look it over before you publish it.',
     },
     withdraw: {
       action: 'Back to draft',

@@ -54,7 +54,7 @@ export const common: typeof en.common = {
     unexpected: 'Server tidak dapat dihubungi. Jika Wi-Fi ini punya halaman login, buka dulu halaman itu.',
     cancelled: 'Dibatalkan.',
     unknown: 'Belum ada jawaban, jadi ini mungkin sudah berhasil. Periksa koneksi, lalu coba lagi. Tidak akan diproses dua kali.',
-    done: 'Ini sudah berhasil. Tekan tombolnya lagi untuk melihat hasilnya. Tidak akan diproses dua kali.',
+    done: 'Ini sudah berhasil. Jika dikirim lagi, tidak akan diproses dua kali.',
     doneEarlier: 'Percobaan sebelumnya ternyata berhasil, jadi yang ini tidak dikirim.',
   },
   late: {
@@ -82,6 +82,7 @@ export const common: typeof en.common = {
     archive: 'Arsipkan',
     archiveQuestion: 'Arsipkan ini?',
     archived: 'Diarsipkan',
+    gone: 'Data ini sudah tidak ada. Mungkin rekan Anda baru saja menghapusnya.',
   },
   dateTime: { date: '{{label}}: tanggal', time: '{{label}}: jam ({{zone}})' },
   zoom: { in: 'Perbesar', out: 'Perkecil' },

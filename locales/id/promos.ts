@@ -210,12 +210,12 @@ export const promos: typeof english = {
     budgetGone: 'Anggarannya sudah habis. Naikkan agar bonus diberikan lagi.',
   },
   steps: {
+    changed: 'Rekan Anda baru saja mengubah promo ini. Periksa dulu perubahannya.',
     publish: {
       action: 'Terbitkan',
       question: 'Terbitkan promo ini?',
       message: 'Promo tampil pada waktu mulainya, dan member diberi tahu saat itu.',
       done: 'Promo diterbitkan',
-      changed: 'Rekan Anda baru saja mengubah promo ini. Periksa dulu sebelum menerbitkannya.',
     },
     withdraw: {
       action: 'Jadikan draf',

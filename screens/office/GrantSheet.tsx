@@ -36,7 +36,7 @@ export function GrantSheet({ grant, onClose }: { grant?: TeamMember; onClose: ()
 
   function save({ address, mallId, ...choice }: z.output<typeof formSchema>) {
     if (grant) return guard(was => change.run({ params: { id: grant.id }, body: { ...choice, was } }));
-    return hire.run({ body: { ...contactOf(address), ...choice, mallId } });
+    return hire.run({ body: { ...contactOf(address), ...choice, mallId, onlyIfNew: true } });
   }
 
   const removal = grant && {

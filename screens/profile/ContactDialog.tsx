@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asSentence } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Input } from '../../components/form/Input';
@@ -38,15 +39,17 @@ export function ContactDialog({ channel, onClose }: { channel: 'email' | 'phone'
         onPress: () => confirm(requestId),
       }
     : { label: t('profile.contact.send'), isDisabled: !address.trim(), isLoading: request.isPending, onPress: sendCode };
+  const { error } = requestId ? confirmation : request;
+  const refusal = error?.isRefusal ? asSentence(error.message) : undefined;
   return (
-    <ConfirmDialog isOpen title={t(`profile.${channel}`)} confirm={action} onClose={onClose}>
+    <ConfirmDialog isOpen title={t(`profile.${channel}`)} confirm={action} error={refusal ? null : error} onClose={onClose}>
       {requestId ? (
         <>
           <Input
             key="code"
             label={t('profile.contact.code')}
             hint={t('profile.contact.sentTo', { address })}
-            error={confirmation.error?.message}
+            error={refusal}
             value={code}
             onChangeText={setCode}
             inputMode="numeric"
@@ -60,7 +63,7 @@ export function ContactDialog({ channel, onClose }: { channel: 'email' | 'phone'
           {...KEYPADS[channel]}
           label={t(`profile.contact.${channel}`)}
           hint={t('profile.contact.hint')}
-          error={request.error?.message}
+          error={refusal}
           value={address}
           onChangeText={setAddress}
           autoCapitalize="none"

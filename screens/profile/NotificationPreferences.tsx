@@ -1,24 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Toggle } from '../../components/form/Toggle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useToast } from '../../contexts/ToastContext';
 import { type NotifPrefs, notifPrefsSchema } from '../../domain/members/member';
 import { useUpdateMember } from '../../hooks/account/useMember';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 
 export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   const { t } = useTranslation();
+  const toast = useToast();
   const update = useUpdateMember();
   // A switch moves at once, and moves back if the save fails.
   const [saving, setSaving] = useState<Partial<NotifPrefs>>({});
 
   async function change(preference: keyof NotifPrefs, isOn: boolean) {
     setSaving(others => ({ ...others, [preference]: isOn }));
-    await update.run({ body: { notifPrefs: { [preference]: isOn } } });
+    const { error } = await update.run({ body: { notifPrefs: { [preference]: isOn } } });
+    if (error) toast({ message: error.message, tone: 'error' });
     setSaving(others => ({ ...others, [preference]: undefined }));
   }
 
@@ -39,7 +41,6 @@ export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
           {t('profile.alwaysSent')}
         </Text>
       </Card>
-      <ErrorBanner error={update.error} />
     </Stack>
   );
 }

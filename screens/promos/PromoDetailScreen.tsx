@@ -24,7 +24,9 @@ export function PromoDetailScreen({ route, navigation }: ScreenProps<'PromoDetai
   const { run, isPending, error, reset } = useCollect();
   const now = useNow(1_000);
   const isOnline = useIsOnline();
-  useEffect(reset, [reset, id, isOnline, isSignedIn]);
+  // Once the count shows a voucher whose answer was lost, the next tap is for another.
+  const occasion = String(resource.data?.offer?.collected);
+  useEffect(reset, [reset, id, isOnline, isSignedIn, occasion]);
 
   if (resource.error?.isFinal) {
     const browse = { label: t('promos.missing.action'), onPress: () => navigation.navigate('Tabs', { screen: 'Promos' }, { pop: true }) };
@@ -41,7 +43,7 @@ export function PromoDetailScreen({ route, navigation }: ScreenProps<'PromoDetai
 
   async function collect() {
     if (!isSignedIn) return signIn();
-    if ((await run({ params: { id } })).ok) toast({ message: t('promos.collect.done'), tone: 'success' });
+    if ((await run({ params: { id } }, { occasion })).ok) toast({ message: t('promos.collect.done'), tone: 'success' });
   }
 
   const promo = resource.data;

@@ -11,6 +11,7 @@ export function ForgetDialog({ tillId, onClose }: { tillId: string; onClose: () 
   async function forget() {
     const { ok, error } = await forgetting.run({ params: { id: tillId } });
     if (!ok && error.status !== 404) return;
+    forgetting.reset();
     toast(ok ? { message: t('tills.forget.done') } : { message: t('tills.forget.gone'), tone: 'info' });
     onClose();
   }

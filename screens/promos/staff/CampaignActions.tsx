@@ -36,11 +36,16 @@ export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo;
     return t(step === 'end' && earning ? 'promos.steps.end.pays' : `promos.steps.${step}.message`);
   }
 
-  async function take(step: Step) {
+  function send(step: Step) {
     const params = { id };
-    const { ok } = await (step === 'end' || step === 'archive'
-      ? actions[step].run({ params })
-      : update.run({ params, body: step === 'publish' ? { status: 'published', was: promo } : { status: 'draft' } }));
+    if (step === 'end') return actions.end.run({ params });
+    if (step === 'archive') return actions.archive.run({ params, query: { unlessRunning: true } });
+    // A stop is urgent, whatever a colleague has changed.
+    return update.run({ params, body: { status: step === 'publish' ? 'published' : 'draft', was: step === 'stop' ? undefined : promo } });
+  }
+
+  async function take(step: Step) {
+    const { ok } = await send(step);
     if (!ok) return;
     setAsked(null);
     toast({ message: t(`promos.steps.${step}.done`), tone: 'success' });
@@ -75,7 +80,7 @@ export function CampaignActions({ promo, now, onArchived }: { promo: StaffPromo;
             isLoading: actions[asked].isPending,
             onPress: () => take(asked),
           }}
-          error={actions[asked].error?.code === 'changed_meanwhile' ? { message: t('promos.steps.publish.changed') } : actions[asked].error}
+          error={actions[asked].error?.code === 'changed_meanwhile' ? { message: t('promos.steps.changed') } : actions[asked].error}
           onClose={() => setAsked(null)}
         />
       )}

@@ -93,8 +93,9 @@ export async function endPromo(tx: Database, ctx: Context, staff: Staff, id: str
   return getStaffPromo(tx, staff, id);
 }
 
-export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string) {
+export async function archivePromo(tx: Database, ctx: Context, staff: Staff, id: string, { unlessRunning = false } = {}) {
   const promo = await lockPromo(tx, staff, id);
+  if (unlessRunning && promo.status === 'published' && !hasEnded(promo, ctx.now())) throw refusal(409, 'changed_meanwhile', ['status'], []);
   if (paysLateClaims(promo, ctx.now(), ctx.programme.limits)) throw refusal(409, 'still_pays');
   // One that has run its course still pays on the claims that wait for staff.
   const status = hasEnded(promo, ctx.now()) ? promo.status : 'draft';

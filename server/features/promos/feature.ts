@@ -40,7 +40,9 @@ export const promosFeature: Feature = {
       transact(tx => updatePromo(tx, ctx, caller, params.id, body))
     );
     router.handle(staffPromosApi.end, ({ caller, params, transact }) => transact(tx => endPromo(tx, ctx, caller, params.id)));
-    router.handle(staffPromosApi.archive, ({ caller, params, transact }) => transact(tx => archivePromo(tx, ctx, caller, params.id)));
+    router.handle(staffPromosApi.archive, ({ caller, params, query, transact }) =>
+      transact(tx => archivePromo(tx, ctx, caller, params.id, query))
+    );
     router.handle(vouchersApi.undo, ({ caller, body, transact }) => transact(tx => undoUseIfEarned(tx, ctx, caller, body)));
   },
   jobs: [announceJob],

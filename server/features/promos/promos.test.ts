@@ -243,6 +243,14 @@ describe("a save from before a colleague's change", () => {
 });
 
 describe('editing', () => {
+  it('does not archive a draft that a colleague has published meanwhile', async () => {
+    const { id } = await addPromo(staff);
+    const archive = () => staff.send('DELETE', `/staff/promos/${id}?unlessRunning=true`);
+    expect((await archive()).body.code).toBe('changed_meanwhile');
+    await staff.patch(`/staff/promos/${id}`, { status: 'draft' });
+    expect((await archive()).status).toBe(200);
+  });
+
   it('runs a promo from draft to archive, with each step in the audit log', async () => {
     const { id } = await addOffer(staff, {}, { status: 'draft', featured: true, startsAt: START.toISOString() });
     const path = `/staff/promos/${id}`;

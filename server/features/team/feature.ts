@@ -7,7 +7,7 @@ import { refuseIfStale } from '../../platform/refusals/stale';
 import { contactFrom } from '../members/contact';
 import { findOrRegister } from '../members/register';
 import { grants } from '../members/tables';
-import { listTeam, removeGrant, setGrant, takeGrant } from './grants';
+import { listTeam, removeGrant, requireFreeSeat, setGrant, takeGrant } from './grants';
 
 export const teamFeature: Feature = {
   routes(router, ctx) {
@@ -15,7 +15,9 @@ export const teamFeature: Feature = {
     router.handle(teamApi.grant, ({ caller, body, transact }) =>
       transact(async tx => {
         const member = await findOrRegister({ ...ctx, db: tx }, contactFrom(body), caller.language);
-        return setGrant(tx, ctx, caller, { memberId: member.id, mallId: body.mallId }, body);
+        const seat = { memberId: member.id, mallId: body.mallId };
+        if (body.onlyIfNew) await requireFreeSeat(tx, seat);
+        return setGrant(tx, ctx, caller, seat, body);
       })
     );
     router.handle(teamApi.change, ({ caller, params, body, transact }) =>

@@ -77,6 +77,10 @@ export async function setGrant(tx: Database, ctx: Context, staff: Staff | null, 
   return single(await listTeam(tx, isSeat(seat)));
 }
 
+export async function requireFreeSeat(tx: Database, seat: Seat): Promise<void> {
+  if (await tx.$count(grants, isSeat(seat))) throw refusal(409, 'already_staff');
+}
+
 export async function removeGrant(tx: Database, ctx: Context, staff: Staff | null, seat: Seat): Promise<void> {
   await keepAManager(tx, staff, seat);
   await endLapsedSessions(tx, seat.memberId, ctx.now());

@@ -35,9 +35,10 @@ test('a manager hires, changes and revokes, and each takes effect on the next re
   expect((await manager.patch(`/staff/grants/${id}`, { role: 'desk' })).status).toBe(404);
 });
 
-test('hiring an address again replaces its role', async () => {
+test('hiring an address again replaces its role, unless it was meant to be new', async () => {
   await hire({ ...CASHIER, email: 'twice@example.org' });
   await hire({ email: 'Twice@Example.org', role: 'auditor', tenantId: WIB_CAFE });
+  expect((await hire({ email: 'twice@example.org', role: 'desk', onlyIfNew: true })).body.code).toBe('already_staff');
   expect((await team()).filter(({ memberId }) => memberId !== manager.id)).toMatchObject([{ role: 'auditor', tenantId: null }]);
 });
 
