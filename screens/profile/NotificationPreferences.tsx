@@ -4,8 +4,10 @@ import { Card } from '../../components/Card';
 import { Toggle } from '../../components/form/Toggle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
+import { TapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
+import { useIsShown } from '../../contexts/useIsShown';
 import { type NotifPrefs, notifPrefsSchema } from '../../domain/members/member';
 import { useUpdateMember } from '../../hooks/account/useMember';
 import { PermissionBanner } from '../notifications/PermissionBanner';
@@ -13,6 +15,7 @@ import { PermissionBanner } from '../notifications/PermissionBanner';
 export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const isShown = useIsShown();
   const update = useUpdateMember();
   // A switch moves at once, and moves back if the save fails.
   const [saving, setSaving] = useState<Partial<NotifPrefs>>({});
@@ -28,19 +31,22 @@ export function NotificationPreferences({ saved }: { saved: NotifPrefs }) {
     <Stack gap="sm">
       <SectionHeader title={t('profile.notifications')} />
       <PermissionBanner />
-      <Card>
-        {notifPrefsSchema.keyof().options.map(preference => (
-          <Toggle
-            key={preference}
-            label={t(`profile.prefs.${preference}`)}
-            value={saving[preference] ?? saved[preference]}
-            onChange={isOn => change(preference, isOn)}
-          />
-        ))}
-        <Text variant="small" color="textSecondary">
-          {t('profile.alwaysSent')}
-        </Text>
-      </Card>
+      {/* The profile form's Save button stands over these. */}
+      <TapGuard resetKey={isShown}>
+        <Card>
+          {notifPrefsSchema.keyof().options.map(preference => (
+            <Toggle
+              key={preference}
+              label={t(`profile.prefs.${preference}`)}
+              value={saving[preference] ?? saved[preference]}
+              onChange={isOn => change(preference, isOn)}
+            />
+          ))}
+          <Text variant="small" color="textSecondary">
+            {t('profile.alwaysSent')}
+          </Text>
+        </Card>
+      </TapGuard>
     </Stack>
   );
 }

@@ -15,6 +15,9 @@ test('acceptance check 12: Preferences', async () => {
 
   const promoId = await publishOffer(staff, DEMO_MALL, 'Diskon kilat');
   await expectText(keenPage, /: Diskon kilat$/);
+  const toast = (await keenPage.getByRole('status').filter({ hasText: 'Diskon kilat' }).boundingBox())!;
+  const bell = (await keenPage.getByRole('button', { name: /Notifications, \d+ unread/ }).boundingBox())!;
+  expect(toast.y).toBeGreaterThanOrEqual(bell.y + bell.height);
   await tap(keenPage, /Notifications, \d+ unread/);
   await tap(keenPage, /Diskon kilat/);
   await expectText(keenPage, 'Collect voucher');
