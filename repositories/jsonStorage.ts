@@ -7,6 +7,7 @@ export const jsonStorage = {
       .then(row => (row === null ? null : (JSON.parse(row) as Value)))
       .catch(() => null),
   has: async (key: string) => (await AsyncStorage.getItem(key)) !== null,
+  keysUnder: async (prefix: string) => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix)),
   write: (key: string, value: unknown) => AsyncStorage.setItem(key, JSON.stringify(value)),
   remove: (key: string) => AsyncStorage.removeItem(key),
 };

@@ -14,7 +14,7 @@ async function load(): Promise<void> {
   } catch (error) {
     log.warn("An earlier installation's secrets could not be removed", error);
   }
-  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession(), restoreOpenWrites(), restoreReplyDrafts()]);
+  await Promise.all([restorePreferences(), restoreServerClock(), restoreSession().then(restoreOpenWrites), restoreReplyDrafts()]);
 }
 
 /** Loads the session and preferences, once. The app awaits it at start-up, and so must a background task. */

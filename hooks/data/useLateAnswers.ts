@@ -40,7 +40,8 @@ export function useLateAnswers(): void {
       return toast({ message: t('profile.deletion.done') });
     }
     const what = t(`common.late.what.${NAMES[write.route] ?? 'change'}`);
-    const message = t(`common.late.${outcome}`, { what, time: format.dateTime(new Date(write.sentAt), timeZone), reason });
+    const time = write.route ? format.dateTime(new Date(write.sentAt), timeZone) : t('common.late.beforeUpdate');
+    const message = t(`common.late.${outcome}`, { what, time, reason });
     toast({ message, tone: outcome === 'done' ? 'success' : 'error', mustBeRead: true });
     void invalidateWatched();
   });

@@ -60,6 +60,7 @@ export const common = {
     done: '{{what}} ({{time}}) went through.',
     refused: '{{what}} ({{time}}) was refused: {{reason}}',
     dropped: '{{what}} ({{time}}) did not go through. Nothing was changed.',
+    beforeUpdate: 'before the app was updated',
     what: { redemption: 'Your redemption', collection: 'Collecting your voucher', message: 'Your message', change: 'Your change' },
   },
   release: { ready: 'A new version is ready.', start: 'Reload' },

@@ -61,6 +61,7 @@ export const common: typeof en.common = {
     done: '{{what}} ({{time}}) berhasil.',
     refused: '{{what}} ({{time}}) ditolak: {{reason}}',
     dropped: '{{what}} ({{time}}) tidak sampai. Tidak ada yang berubah.',
+    beforeUpdate: 'sebelum aplikasi diperbarui',
     what: { redemption: 'Penukaran Anda', collection: 'Pengambilan voucher Anda', message: 'Pesan Anda', change: 'Perubahan Anda' },
   },
   release: { ready: 'Versi baru sudah siap.', start: 'Muat ulang' },

@@ -59,8 +59,9 @@ export async function callOnce<E extends Endpoint>(
     return { answer };
   }
 
-  const request = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify([endpoint.method, endpoint.path, input, occasion]));
-  const earlier = [lastTry.write, ...unattendedWrites()].find(write => write?.request === request && write.memberId === memberId);
+  const parts = [memberId, endpoint.method, endpoint.path, input, ...(occasion === undefined ? [] : [occasion])];
+  const request = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(parts));
+  const earlier = [lastTry.write, ...unattendedWrites()].find(write => write?.request === request);
   const recovered = earlier && (await holding(earlier, () => recover(earlier)));
   if (recovered) return recovered.answer;
 

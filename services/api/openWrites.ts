@@ -15,7 +15,7 @@ export interface OpenWrite {
   /** Its Idempotency-Key. */
   key: string;
   memberId: string;
-  /** The endpoint's path, and that path filled in. */
+  /** The endpoint's path, and that path filled in. Both are empty for a write that 0.1.0 sent. */
   route: string;
   target: string;
   /** A digest, which a retry shares. */
@@ -26,6 +26,7 @@ export interface OpenWrite {
 }
 
 const ROW = 'openWrites';
+const RELEASED_ROWS = 'idempotency/';
 
 export const openWrites = createStore<{ writes: OpenWrite[] }>(() => ({ writes: [] }));
 
@@ -46,8 +47,22 @@ export const closeWrite = (write: OpenWrite) => keep(({ key }) => key !== write.
 
 onSignOut(memberId => void keep(write => write.memberId !== memberId));
 
+/** 0.1.0 kept a row for each, with the request's digest as its name and nothing but the key in it. */
+async function takeOverReleasedRows(memberId: string): Promise<void> {
+  for (const row of await jsonStorage.keysUnder(RELEASED_ROWS)) {
+    const key = await jsonStorage.read<string>(row);
+    const unknowns = { route: '', target: '', sentAt: serverNow().getTime(), wasOffline: true };
+    if (key) await openWrite({ ...unknowns, key, memberId, request: row.slice(RELEASED_ROWS.length) });
+    await jsonStorage.remove(row);
+  }
+}
+
+/** After the session has been restored. */
 export async function restoreOpenWrites(): Promise<void> {
   openWrites.setState({ writes: (await jsonStorage.read<OpenWrite[]>(ROW)) ?? [] });
+  const { memberId, expiredMemberId } = session.getState();
+  const owner = memberId ?? expiredMemberId;
+  if (owner) await takeOverReleasedRows(owner).catch(error => log.warn('Earlier open writes could not be read', error));
 }
 
 /** The signed-in member's, of which no call is waiting to hear. */
