@@ -45,7 +45,7 @@ export const cacheRows = {
 
   remove: (matches: (key: string) => boolean) =>
     inTurn(async () => {
-      const rows = (await AsyncStorage.getAllKeys()).filter(row => row.startsWith(PREFIX) && matches(row.slice(PREFIX.length)));
+      const rows = (await jsonStorage.keysUnder(PREFIX)).filter(row => matches(row.slice(PREFIX.length)));
       for (const row of rows) await AsyncStorage.removeItem(row);
       await jsonStorage.write(
         INDEX,

@@ -43,11 +43,9 @@ const queuePrefix = (memberId: string) => `${PREFIX}${memberId}/queued/`;
 const queuedKey = ({ memberId, id }: QueuedClaim) => queuePrefix(memberId) + id;
 const draftKey = (memberId: string) => `${PREFIX}${memberId}/draft`;
 
-const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
-
 /** Rejects when storage fails, so that a failure is never taken for an empty queue. One damaged row doesn't hold up the rest. */
 async function rowsUnder<Row>(prefix: string): Promise<Row[]> {
-  const keys = await keysUnder(prefix);
+  const keys = await jsonStorage.keysUnder(prefix);
   const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   return rows.flatMap(([key, text]) => {
     try {
@@ -79,7 +77,7 @@ export const claimRows = {
   photoIds: async () => (await rowsUnder<KeptClaim>(PREFIX)).map(({ photo }) => photo.id),
 
   async removeAllOf(memberId: string): Promise<void> {
-    for (const key of await keysUnder(`${PREFIX}${memberId}/`)) await jsonStorage.remove(key);
+    for (const key of await jsonStorage.keysUnder(`${PREFIX}${memberId}/`)) await jsonStorage.remove(key);
   },
 
   watch: (onChange: () => void) => watchRows(PREFIX, onChange),
