@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
+import type { NotificationTarget } from '../../domain/notifications/notification';
+import { type Change, renewAfter } from '../../services/cache/changes';
 import { invalidateWatched } from '../../services/cache/resources';
 import { isInForeground } from '../../services/device/connectivity';
 import { keepCheckingInBackground, RUNS_WHILE_HIDDEN } from '../../services/push/backgroundCheck';
@@ -14,6 +16,13 @@ import { useSession } from '../account/useSession';
 import { useVouchers } from '../vouchers/useVouchers';
 import { useOpenNotification } from './useInbox';
 import { useNotificationPermission } from './useNotificationPermission';
+
+/** These reach thousands of apps at once, so each fetches only what they are about. Any other may have changed anything. */
+const CHANGES_OF: Partial<Record<NotificationTarget, Change[]>> = {
+  promo: ['promos'],
+  event: ['events'],
+  news: ['confirmations', 'memberLedgers'],
+};
 
 const warn = (error: unknown) => log.warn('Notifications could not be set up', error);
 
@@ -35,7 +44,8 @@ export function usePushes(): void {
   const open = useEffectEvent(useOpenNotification());
   const show = useEffectEvent((push: Push) => {
     if (!isInForeground()) return void showInTray(push);
-    void invalidateWatched();
+    const changes = CHANGES_OF[push.targetType];
+    void (changes ? renewAfter(...changes) : invalidateWatched());
     // The claim screens tell of a receipt's decision themselves.
     if (push.targetType !== 'receipt')
       toast({ message: push.title, action: { label: t('notifications.open'), onPress: () => open(push) } });
