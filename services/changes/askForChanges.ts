@@ -1,4 +1,4 @@
-import { changesApi, MAX_HOLD_SECONDS, PULSE_MS, type Topic } from '../../domain/api/changes';
+import { changesApi, MAX_HOLD_SECONDS, MEMBER_TOPICS, PULSE_MS, type Topic } from '../../domain/api/changes';
 import { callApi } from '../api/callApi';
 
 const SILENCE_MS = PULSE_MS + 4_000;
@@ -14,7 +14,7 @@ export interface Outcome {
   changed: Topic[];
   /** Left out after a failure, so that the next answer names every topic. */
   cursor?: string;
-  /** It has taken its time or brought news, so asking again at once is no burden. */
+  /** Asking again at once is no burden to the server. */
   canRepeat: boolean;
 }
 
@@ -35,7 +35,10 @@ export async function askForChanges({ topics, since, mayHold, signal }: Question
   try {
     const query = { topics: topics.join(), since, wait };
     const answer = await callApi(changesApi.since, { query }, { isUnattended: true, signal: request.signal, onPulse });
-    return { ...answer, canRepeat: mayHold && (answer.changed.length > 0 || Date.now() - askedAt > wait * 1_000 - PULSE_MS) };
+    const isCutShort = answer.changed.length === 0 && Date.now() - askedAt < wait * 1_000 - PULSE_MS;
+    // Thousands may be fetching the same announcement, and go first. Staff's topics have no time to spare for that.
+    const mayBeInCrowd = answer.changed.join() === 'inbox' && since !== undefined && topics.length <= MEMBER_TOPICS.length;
+    return { ...answer, canRepeat: mayHold && !isCutShort && !mayBeInCrowd };
   } catch {
     return { changed: [], canRepeat: request.signal.aborted };
   } finally {

@@ -58,6 +58,15 @@ test('all followers share one request, which only a staff topic replaces, and ea
   expect([heard, queries()]).toEqual([['inbox', 'vouchers'], [{ topics: 'inbox,vouchers,claims,tickets,reviews', wait: '600' }]]);
 });
 
+test('after an announcement the next request waits a little, and continues from its cursor', async () => {
+  await start('inbox');
+  await answer(['inbox', 'vouchers']);
+  await answer(['inbox']);
+  expect([heard.length, open.length]).toEqual([2, 0]);
+  await pass(12_000);
+  expect(queries()).toMatchObject([{ since: 'after-2' }]);
+});
+
 test('a request lives while it has a pulse, and is replaced within 15 seconds of losing it', async () => {
   await start('inbox');
   await answer(['inbox']);

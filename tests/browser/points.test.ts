@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { packagePath } from '../../server/platform/paths';
 import { runProgram } from '../support/program';
+import { sampleClaim } from '../support/sampleClaim';
 import { DESKTOP, expectText, screenshot, setUpSite, shownText, tap } from './harness';
 
 const site = setUpSite();
@@ -67,7 +68,9 @@ test('a Gold member filters the history and opens its rows, the schedule and the
 });
 
 test('a Platinum member sees the top tier, and a pending receipt settles without a touch', async () => {
-  const page = await site.open('/app/', { as: await site.signIn('member@example.com'), language: 'id', themeMode: 'dark' });
+  const member = await site.newMember();
+  const { fields, photo } = await sampleClaim(member);
+  const page = await site.open('/app/', { as: member, language: 'id', themeMode: 'dark' });
   // Platinum takes Rp50 million of receipts, so the server's answers are altered on their way.
   let isPending = true;
   await page.route(/\/me\/points/, async route => {
@@ -81,6 +84,7 @@ test('a Platinum member sees the top tier, and a pending receipt settles without
   await screenshot(page, 'points-platinum');
   const historyRenewed = page.waitForRequest(/\/me\/history/);
   isPending = false;
+  await member.upload('/receipts', fields, photo);
   await shownText(page, 'menunggu pemeriksaan').waitFor({ state: 'hidden' });
   await historyRenewed;
 });

@@ -115,6 +115,7 @@ test('a claim that is waited for is answered when it is decided, and not to a se
   const waitAs = (who: MemberClient) => held(() => who.get(`/me/receipts/${id}?wait=20`));
   const [stayed, left, leftChanges] = [await waitAs(member), await waitAs(leaving), await holdChanges(leaving)];
   await leaving.post('/auth/sign-out');
+  await tell(member);
   await server.runJobs();
   expect((await stayed.answer).body.status).toBe('auto_approved');
   expect([(await left.answer).status, (await leftChanges.answer).status]).toEqual([401, 401]);

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { Language } from '../../../domain/common/language';
 import { noticeIn } from '../../../locales/server/notices';
 import type { Caller } from '../../platform/access/Caller';
@@ -19,14 +19,15 @@ export const worded = (row: typeof notifications.$inferSelect, language: Languag
 });
 
 export async function inboxOf({ db }: Context, { id: memberId, language }: Caller, { cursor, limit }: { cursor?: string; limit: number }) {
+  const unread = db.$count(notifications, unreadOf(memberId));
   const rows = await db
-    .select()
+    .select({ ...getTableColumns(notifications), unreadCount: unread })
     .from(notifications)
     .where(and(eq(notifications.memberId, memberId), pastCursor(cursor, notifications.sentAt, notifications.id)))
     .orderBy(desc(notifications.sentAt), desc(notifications.id))
     .limit(limit + 1);
   const items = rows.map(row => worded(row, language));
-  return { ...pageOf(items, limit, row => [row.sentAt, row.id]), unreadCount: await db.$count(notifications, unreadOf(memberId)) };
+  return { ...pageOf(items, limit, row => [row.sentAt, row.id]), unreadCount: rows[0]?.unreadCount ?? (await unread) };
 }
 
 export async function readNotification({ db, now }: Context, { id: memberId, language }: Caller, id: string) {

@@ -7,7 +7,10 @@ export interface Interest extends Pick<Listener, 'keys' | 'isUrgent'> {
   seconds: number;
   /** A change of this key wakes no sooner than this after the watch began, which bounds what a busy key costs. */
   gapMsOf?(key: string): number;
-  /** Whether this key may change for thousands at once, and can wait a few seconds then. */
+  /**
+   * Whether this key may change for thousands at once, who are then woken in turn. Their callers are not looked up again,
+   * so `keys` must hold the one that tells of a change in the caller's access.
+   */
   isCrowded?(key: string): boolean;
 }
 
@@ -42,12 +45,12 @@ export class Watch {
 
   /** Nothing that is committed during the work is missed. */
   async during<Result>(work: (watch: Watch) => Promise<Result>): Promise<Result> {
-    const { keys, isUrgent, seconds } = this.interest;
+    const { keys, isUrgent, isCrowded, seconds } = this.interest;
     if (seconds === 0) return work(this);
     const stop = await this.feed.listen({
       keys,
       isUrgent,
-      hear: key => this.hear(key),
+      hear: key => this.hear(key, isCrowded?.(key) && !this.heard.has(key) ? this.feed.takeTurn() : 0),
       loseTrack: () => this.loseTrack(this.feed.takeTurn()),
     });
     return work(this).finally(stop);
@@ -57,7 +60,7 @@ export class Watch {
   async catchUp(since: string | undefined): Promise<void> {
     const { keys, isComplete, cursor } = await changesSince(this.db, since, this.interest.keys);
     [this.cursor, this.feedCursor] = [cursor, this.feed.cursor];
-    if (isComplete) keys.forEach(key => this.hear(key));
+    if (isComplete) keys.forEach(key => this.hear(key, 0));
     else this.loseTrack(0);
   }
 
@@ -71,7 +74,8 @@ export class Watch {
     const keys = this.hasLostTrack ? this.interest.keys : [...this.heard];
     this.heard.clear();
     [this.hasLostTrack, this.dueAt] = [false, Infinity];
-    if (keys.length > 0 && this.interest.seconds > 0) await this.waiter.confirm();
+    const { seconds, isCrowded } = this.interest;
+    if (seconds > 0 && keys.some(key => !isCrowded?.(key))) await this.waiter.confirm();
     return keys;
   }
 
@@ -81,11 +85,10 @@ export class Watch {
     this.wakeIn(0);
   }
 
-  private hear(key: string): void {
+  private hear(key: string, turnMs: number): void {
     if (this.heard.has(key)) return;
-    const { gapMsOf, isCrowded } = this.interest;
     this.heard.add(key);
-    this.wakeIn(isCrowded?.(key) ? this.feed.takeTurn() : this.startedAt + (gapMsOf?.(key) ?? 0) - performance.now());
+    this.wakeIn(Math.max(turnMs, this.startedAt + (this.interest.gapMsOf?.(key) ?? 0) - performance.now()));
   }
 
   private loseTrack(afterMs: number): void {

@@ -40,7 +40,7 @@ export type JsonCall<E extends Endpoint> = Call<E> & {
   transact<Done = Answer<E>>(work: (tx: Database) => Promise<Done | Refusal>): Promise<Done>;
   /** As `transact`, after a step that can't be inside a transaction, such as sending a code. A repeat skips that step too. */
   transactAfter<Ready>(prepare: () => Promise<Ready>, work: (tx: Database, ready: Ready) => Promise<Answer<E>>): Promise<Answer<E>>;
-  /** Does work that may wait for changes, made on any node. Whenever it is woken, the caller's access is checked again. */
+  /** Does work that may wait for changes, made on any node. A caller who has lost access meanwhile is refused. */
   watching: Watching;
 };
 
