@@ -6,6 +6,8 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 
 export interface DatabaseConnection {
   db: Database;
+  /** As the embedded database has: no other node uses it, and a query waits for the transaction under way. */
+  hasOneConnection?: true;
   /** Runs SQL as text, for pg-boss. Without values it may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Runs set-up work while no other node runs any: nodes that start together would deadlock on creating tables. */

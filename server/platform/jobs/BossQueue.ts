@@ -11,6 +11,8 @@ import type { Job } from './Job';
 import { carriedJobs } from './tables';
 
 const POLL_MS = 500;
+/** With no other node, only retries and commands' jobs are left to find. */
+const LONE_POLL_MS = 2_000;
 const UPKEEP_MS = 10_000;
 /** A run that its process has not renewed for this long counts as dead. */
 const LEASE_SECONDS = 30;
@@ -53,7 +55,8 @@ export class BossQueue implements JobQueue {
   private constructor(
     private readonly boss: PgBoss,
     private readonly db: Database,
-    private readonly jobs: Job<never>[]
+    private readonly jobs: Job<never>[],
+    private readonly hasOneConnection: boolean
   ) {}
 
   static async open(connection: DatabaseConnection, jobs: Job<never>[], log: Logger): Promise<BossQueue> {
@@ -70,11 +73,13 @@ export class BossQueue implements JobQueue {
       await boss.start();
       for (const { name } of jobs) await boss.createQueue(name);
     });
-    return new BossQueue(boss, connection.db, jobs);
+    return new BossQueue(boss, connection.db, jobs, connection.hasOneConnection ?? false);
   }
 
   async enqueue<Data extends object>(tx: Database, job: Pick<JobKind<Data>, 'name' | 'run'>, data: Data): Promise<void> {
     await this.boss.send(job.name, data, { ...SENDING, db: within(tx) });
+    // The worker's query waits for the commit.
+    if (this.hasOneConnection) this.wakeUps.emit(job.name);
   }
 
   wake(job: JobKind<never>): void {
@@ -152,7 +157,8 @@ export class BossQueue implements JobQueue {
   startWorking(ctx: Context): void {
     const onError = (err: unknown) => ctx.log.error({ err }, 'job queue failed');
     this.workers = this.jobs.flatMap(job => Array.from({ length: job.concurrency?.(ctx) ?? 1 }, () => this.work(ctx, job)));
-    this.stops = [every(POLL_MS, () => this.wakeForDueJobs(), onError), every(UPKEEP_MS, () => this.upkeep(), onError)];
+    const pollMs = this.hasOneConnection ? LONE_POLL_MS : POLL_MS;
+    this.stops = [every(pollMs, () => this.wakeForDueJobs(), onError), every(UPKEEP_MS, () => this.upkeep(), onError)];
   }
 
   /** Runs every job that is due, and the jobs that those enqueue, without workers. */
