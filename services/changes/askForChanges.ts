@@ -14,9 +14,14 @@ export interface Outcome {
   changed: Topic[];
   /** Left out after a failure, so that the next answer names every topic. */
   cursor?: string;
-  /** Asking again at once is no burden to the server. */
-  canRepeat: boolean;
+  /** Before asking again, as a share of the time within which followers must hear. */
+  pauseShare: number;
 }
+
+// Of random length, so that apps which were answered together don't return together.
+const pauseBetween = (least: number, most: number) => least + (most - least) * Math.random();
+const pauseToRetry = () => pauseBetween(0.4, 0.8);
+const pauseForCrowd = () => pauseBetween(0.7, 0.9);
 
 /** It never rejects. A connection that has lost its pulse is given up, since a network may drop one without a word. */
 export async function askForChanges({ topics, since, mayHold, signal }: Question): Promise<Outcome> {
@@ -38,9 +43,9 @@ export async function askForChanges({ topics, since, mayHold, signal }: Question
     const isCutShort = answer.changed.length === 0 && Date.now() - askedAt < wait * 1_000 - PULSE_MS;
     // Thousands may be fetching the same announcement, and go first. Staff's topics have no time to spare for that.
     const mayBeInCrowd = answer.changed.join() === 'inbox' && since !== undefined && topics.length <= MEMBER_TOPICS.length;
-    return { ...answer, canRepeat: mayHold && !isCutShort && !mayBeInCrowd };
+    return { ...answer, pauseShare: !mayHold || isCutShort ? pauseToRetry() : mayBeInCrowd ? pauseForCrowd() : 0 };
   } catch {
-    return { changed: [], canRepeat: request.signal.aborted };
+    return { changed: [], pauseShare: request.signal.aborted ? 0 : pauseToRetry() };
   } finally {
     signal.removeEventListener('abort', giveUp);
     clearTimeout(silence);

@@ -35,11 +35,10 @@ const shortestWithinMs = () => Math.min(USUAL_WITHIN_MS, ...listening().map(({ w
 /** A member's own topics seldom change, so they are always asked about, and a new screen needs no new request. */
 const wantedTopics = () => [...new Set([...(isInForeground() ? MEMBER_TOPICS : []), ...listening().map(({ topic }) => topic)])];
 
-/** Of random length, so that the apps of a server that has stopped don't all return at once. */
-function pause(own: Chain): Promise<void> {
+function pause(own: Chain, share: number): Promise<void> {
   const withinMs = shortestWithinMs();
   return new Promise<void>(resolve => {
-    const timer = setTimeout(resolve, withinMs * (0.4 + 0.4 * Math.random()));
+    const timer = setTimeout(resolve, withinMs * share);
     own.pause = { withinMs, end: () => resolve(clearTimeout(timer)) };
   }).finally(() => (own.pause = undefined));
 }
@@ -55,7 +54,8 @@ async function run(own: Chain): Promise<void> {
     if (signal.aborted) return;
     since = outcome?.cursor;
     for (const follower of listening()) if (outcome?.changed.includes(follower.topic)) follower.onChange();
-    if (!outcome?.canRepeat) await pause(own);
+    const { pauseShare = 1 } = outcome ?? {};
+    if (pauseShare > 0) await pause(own, pauseShare);
   }
 }
 
