@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './Database';
 import { migrateOnOpening, type Migration } from './migrations';
+import { SharingPool } from './SharingPool';
 import { SHARE_SERVING_LOCK } from './servingLock';
 
 const SET_UP_LOCK = 7_201;
@@ -63,7 +64,7 @@ export function openPostgres(
   { migrations, isServer }: { migrations?: Migration[]; isServer?: boolean } = {}
 ): Promise<DatabaseConnection> {
   let deadlineMs: number | undefined;
-  const pool = new pg.Pool({
+  const pool = new SharingPool({
     connectionString,
     pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
