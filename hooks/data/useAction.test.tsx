@@ -7,7 +7,7 @@ import { notificationsApi } from '../../domain/api/notifications';
 import { doneSchema } from '../../domain/api/schemas';
 import { DAY_MS } from '../../domain/common/time';
 import { i18n } from '../../locales/i18n';
-import { openWrites, restoreOpenWrites } from '../../services/api/openWrites';
+import { closeWrite, openWrites, restoreOpenWrites } from '../../services/api/openWrites';
 import { connectivity } from '../../services/device/connectivity';
 import { endSession, session, startSession } from '../../services/session/session';
 import { fakeApi, refusal, type Reply } from '../../tests/app/fakeApi';
@@ -209,6 +209,32 @@ test('a deletion whose answer is lost signs out as one that was answered does', 
   mishaps = ['timeout'];
   expect(await act(() => result.current.run())).toBe(true);
   expect(session.getState()).toEqual({ token: null, memberId: null, expiredMemberId: null });
+});
+
+test('a deletion that never left the phone is not taken for done when the session ends otherwise', async () => {
+  connectivity.setState({ isOnline: false });
+  const { result } = renderHook(useRequestDeletion);
+  mishaps = ['never arrives', 'never arrives'];
+  await act(() => result.current.run());
+  connectivity.setState({ isOnline: true });
+  fakeApi(() => refusal(401, 'sign_in_required'));
+  await restart();
+  expect(screen.queryByText(/erased/)).toBeNull();
+  expect(session.getState().expiredMemberId).toBe('ani');
+  await Promise.all(openWrites.getState().writes.map(closeWrite));
+});
+
+test("a tab that was opened earlier retries another's write, and does not repeat it", async () => {
+  mishaps = ['timeout', 'never arrives'];
+  expect(await openForm()()).toBe('unknown');
+  openWrites.setState({ writes: [] });
+  expect([await openForm()(), carriedOut]).toEqual(['ok', ['a']]);
+});
+
+test("the next customer's voucher is not held back for the one before", async () => {
+  const send = openForm();
+  mishaps = ['timeout', 'never arrives'];
+  expect([await send('a', 'scan 1'), await send('b', 'scan 2'), carriedOut]).toEqual(['unknown', 'ok', ['a', 'b']]);
 });
 
 test('a harmless write is simply sent again', async () => {

@@ -4,7 +4,7 @@ import { connectivity } from '../device/connectivity';
 import { session } from '../session/session';
 import { ApiError, asApiError } from './ApiError';
 import { callApi, type CallOptions, pathFor } from './callApi';
-import { closeWrite, fateOf, keysInHand, type OpenWrite, openWrite, settleWrites, unattendedWrites } from './openWrites';
+import { closeWrite, fateOf, keysInHand, loadOpenWrites, type OpenWrite, openWrite, settleWrites, unattendedWrites } from './openWrites';
 import { serverNow } from './serverClock';
 
 export interface WriteOptions extends Omit<CallOptions, 'idempotencyKey'> {
@@ -61,6 +61,7 @@ export async function callOnce<E extends Endpoint>(
 
   const parts = [memberId, endpoint.method, endpoint.path, input, ...(occasion === undefined ? [] : [occasion])];
   const request = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(parts));
+  await loadOpenWrites();
   const earlier = [lastTry.write, ...unattendedWrites()].find(write => write?.request === request);
   const recovered = earlier && (await holding(earlier, () => recover(earlier)));
   if (recovered) return recovered.answer;
@@ -71,7 +72,8 @@ export async function callOnce<E extends Endpoint>(
   const edited = occasion === undefined && lastTry.write?.target === target ? lastTry.write : undefined;
   if (edited && (await fateOf(edited)).outcome === 'done') doneEarlier.push(edited);
   lastTry.write = undefined;
-  if (endpoint.method === 'POST' && doneEarlier.some(write => write.target === target)) throw new ApiError('doneEarlier');
+  const mayRepeatOne = endpoint.method === 'POST' && occasion === undefined;
+  if (mayRepeatOne && doneEarlier.some(write => write.target === target)) throw new ApiError('doneEarlier');
 
   const wasOffline = !connectivity.getState().isOnline;
   const write = { key: randomUUID(), memberId, route: endpoint.path, target, request, sentAt: serverNow().getTime(), wasOffline };

@@ -25,7 +25,8 @@ export interface OpenWrite {
   wasOffline: boolean;
 }
 
-const ROW = 'openWrites';
+/** A row each, since a browser's tabs share them. */
+const ROWS = 'open-writes/';
 const RELEASED_ROWS = 'idempotency/';
 
 export const openWrites = createStore<{ writes: OpenWrite[] }>(() => ({ writes: [] }));
@@ -35,17 +36,34 @@ export const keysInHand = new Set<string>();
 
 const events = new EventEmitter<{ late: [write: OpenWrite, fate: Fate] }>();
 
-async function keep(isKept: (write: OpenWrite) => boolean, ...added: OpenWrite[]): Promise<void> {
-  const writes = [...openWrites.getState().writes.filter(isKept), ...added];
-  openWrites.setState({ writes });
-  const stored = writes.length > 0 ? jsonStorage.write(ROW, writes) : jsonStorage.remove(ROW);
-  await stored.catch(error => log.warn('Open writes could not be stored', error));
+const warn = (error: unknown) => log.warn('Open writes could not be kept in storage', error);
+const allBut = (key: string) => openWrites.getState().writes.filter(write => write.key !== key);
+
+/** Their rows may outlast them for a moment. */
+const closedKeys = new Set<string>();
+
+export async function openWrite(write: OpenWrite): Promise<void> {
+  openWrites.setState({ writes: [...allBut(write.key), write] });
+  await jsonStorage.write(ROWS + write.key, write).catch(warn);
 }
 
-export const openWrite = (write: OpenWrite) => keep(({ key }) => key !== write.key, write);
-export const closeWrite = (write: OpenWrite) => keep(({ key }) => key !== write.key);
+export async function closeWrite({ key }: OpenWrite): Promise<void> {
+  closedKeys.add(key);
+  openWrites.setState({ writes: allBut(key) });
+  await jsonStorage.remove(ROWS + key).catch(warn);
+}
 
-onSignOut(memberId => void keep(write => write.memberId !== memberId));
+onSignOut(memberId => openWrites.getState().writes.forEach(write => write.memberId === memberId && void closeWrite(write)));
+
+/** Takes in those of an earlier run, or of another tab. */
+export async function loadOpenWrites(): Promise<void> {
+  for (const row of (await jsonStorage.keysUnder(ROWS).catch(warn)) ?? []) {
+    const write = await jsonStorage.read<OpenWrite>(row);
+    const { writes } = openWrites.getState();
+    if (write && !closedKeys.has(write.key) && !writes.some(({ key }) => key === write.key))
+      openWrites.setState({ writes: [...writes, write] });
+  }
+}
 
 /** 0.1.0 kept a row for each, with the request's digest as its name and nothing but the key in it. */
 async function takeOverReleasedRows(memberId: string): Promise<void> {
@@ -59,10 +77,10 @@ async function takeOverReleasedRows(memberId: string): Promise<void> {
 
 /** After the session has been restored. */
 export async function restoreOpenWrites(): Promise<void> {
-  openWrites.setState({ writes: (await jsonStorage.read<OpenWrite[]>(ROW)) ?? [] });
+  await loadOpenWrites();
   const { memberId, expiredMemberId } = session.getState();
   const owner = memberId ?? expiredMemberId;
-  if (owner) await takeOverReleasedRows(owner).catch(error => log.warn('Earlier open writes could not be read', error));
+  if (owner) await takeOverReleasedRows(owner).catch(warn);
 }
 
 /** The signed-in member's, of which no call is waiting to hear. */
@@ -70,10 +88,11 @@ export const unattendedWrites = () =>
   openWrites.getState().writes.filter(({ memberId, key }) => memberId === session.getState().memberId && !keysInHand.has(key));
 
 /** Asks the API, after which the write can no longer happen if it has not. It rejects with an ApiError. */
-export function fateOf({ key, route }: OpenWrite, isUnattended = false): Promise<Fate> {
+export function fateOf({ key, route, wasOffline }: OpenWrite, isUnattended = false): Promise<Fate> {
   return callApi(systemApi.settle, { params: { key } }, { isUnattended }).catch((error: unknown) => {
-    // A deletion ends the session that would ask about it.
-    if (route === profileApi.requestDeletion.path && asApiError(error).code === 'sign_in_required') return { outcome: 'done' };
+    // A deletion ends the session that would ask about it. Later on, so may anything else.
+    const isFreshDeletion = route === profileApi.requestDeletion.path && !wasOffline && !isUnattended;
+    if (isFreshDeletion && asApiError(error).code === 'sign_in_required') return { outcome: 'done' };
     throw error;
   });
 }

@@ -22,6 +22,8 @@ onSignOut(
   () => void Promise.all([jsonStorage.remove(RAISED_KEY), tray.clear()]).catch(error => log.warn('The tray was not cleared', error))
 );
 
+const idsOf = (inbox?: Inbox) => inbox?.items.map(({ id }) => id).join();
+
 async function raiseNew(): Promise<void> {
   const { memberId } = session.getState();
   if (!memberId) return;
@@ -30,7 +32,7 @@ async function raiseNew(): Promise<void> {
   const known = await jsonStorage.read<string[]>(RAISED_KEY);
   if (session.getState().memberId !== memberId) return;
   // Also when another tab has raised what is new.
-  if (!shown() || shown()?.items[0]?.id !== inbox.items[0]?.id) setResource(notificationsApi.inbox, INBOX_INPUT, inbox);
+  if (idsOf(shown()) !== idsOf(inbox)) setResource(notificationsApi.inbox, INBOX_INPUT, inbox);
   const arrived = inbox.items.filter(({ id }) => !known?.includes(id));
   if (known && arrived.length === 0) return;
 

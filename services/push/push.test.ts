@@ -1,9 +1,11 @@
+import { notificationsApi } from '../../domain/api/notifications';
 import { DAY_MS } from '../../domain/common/time';
 import type { Voucher } from '../../domain/vouchers/voucher';
 import { phone, resetPhone } from '../../tests/app/fakeNotifications';
 import { callApi } from '../api/callApi';
+import { entryAt, keyFor } from '../cache/entries';
 import { endSession, startSession } from '../session/session';
-import { checkInbox, registerDevice, showInTray } from './feed';
+import { checkInbox, INBOX_INPUT, registerDevice, showInTray } from './feed';
 import { localGateway } from './localGateway';
 import { scheduleVoucherReminders } from './voucherReminders';
 
@@ -65,4 +67,13 @@ test('of two lists that come at once, only the later is scheduled', async () => 
   const lists = [['a', 'b', 'c'], ['b']].map(ids => ids.map(id => voucher(id, 'active', 10)));
   await Promise.all(lists.map(list => scheduleVoucherReminders(list, 0)));
   expect([...phone.scheduled.keys()]).toEqual(['voucher-b']);
+});
+
+test('news that sorts below the latest notification reaches the inbox on screen', async () => {
+  for (const ids of [['receipt'], ['receipt', 'news']]) {
+    inboxHolds(...ids.map(id => notice(id)));
+    await checkInbox();
+  }
+  const { pages } = entryAt(keyFor(notificationsApi.inbox, INBOX_INPUT, 'member')!);
+  expect(pages).toMatchObject([{ items: [{ id: 'receipt' }, { id: 'news' }] }]);
 });

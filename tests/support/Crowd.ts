@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { MAX_IMAGE_BYTES } from '../../domain/api/media';
-import { MAX_REQUESTS, MAX_UPLOADS } from '../../server/platform/http/capacity';
+import { MAX_HELD_BY_MEMBER, MAX_REQUESTS, MAX_UPLOADS } from '../../server/platform/http/capacity';
 import { anyPhoto } from '../api/fixtures';
 import { noisyPhoto } from './costlyImages';
 import { type FormFields, httpClient, type HttpMember, signInOverHttp } from './httpClient';
@@ -47,6 +47,16 @@ export class Crowd {
   async leavePhotosUnread(member: HttpMember, count: number): Promise<void> {
     const { imageKey } = (await this.claim(member, await noisyPhoto())).body;
     await this.stall(count / PIPELINED, requestHead(`GET /media/${imageKey}`, signedBy(member)).repeat(PIPELINED));
+  }
+
+  /** As many members as it takes wait for changes, each request with headers of this size. */
+  async holdRequests(count: number, bytes: number): Promise<void> {
+    for (let held = 0; held < count; held += MAX_HELD_BY_MEMBER) {
+      const member = await signInOverHttp(this.server, `${randomUUID()}@example.org`);
+      const { cursor } = (await member.get('/me/changes')).body;
+      const headers = { ...signedBy(member), x: 'a'.repeat(bytes) };
+      await this.stall(MAX_HELD_BY_MEMBER, requestHead(`GET /me/changes?since=${cursor}&wait=600`, headers));
+    }
   }
 
   /** One client stalls more requests and uploads than the node has places for. Returns the statuses that a rush then gets, each once. */

@@ -17,15 +17,16 @@ export const mallKey = (table: Table, mallId: string | null) => `${getTableName(
 export const accessKey = (memberId: string) => `access:${memberId}`;
 
 const unseenKeys = statement<
-  { notBegun: number | null; underWay: number[]; among: string[] | null },
+  { madeAt: number; notBegun: number | null; underWay: number[]; among: string[] | null },
   { seconds: number; snapshot: string; keys: string[] }
 >(
   'unseen_keys',
   sql`
   select floor(extract(epoch from now()))::float8 as seconds, pg_current_snapshot()::text as snapshot, array(
     select distinct key from change_log, unnest(keys) key
-    where (xid >= ${sql.placeholder('notBegun')}::bigint or xid = any(${sql.placeholder('underWay')}::bigint[]))
-      and coalesce(key = any(${sql.placeholder('among')}::text[]), true)
+    where abs(floor(extract(epoch from now())) - ${sql.placeholder('madeAt')}::bigint) <= ${sql.raw(String(CURSOR_LIFE_SECONDS))}
+      and (xid >= ${sql.placeholder('notBegun')}::bigint or xid = any(${sql.placeholder('underWay')}::bigint[]))
+      and coalesce(keys && ${sql.placeholder('among')}::text[], true) and coalesce(key = any(${sql.placeholder('among')}::text[]), true)
   ) as keys`
 );
 
@@ -39,7 +40,7 @@ export interface Changes {
 /** The keys that were committed since a cursor was made, on any node. */
 export async function changesSince(db: Database, cursor = '', among: string[] | null = null): Promise<Changes> {
   const [madeAt = 0, notBegun = null, ...underWay] = CURSOR.test(cursor) ? cursor.split('.').map(Number) : [];
-  const { seconds, snapshot, keys } = single(await unseenKeys(db, { notBegun, underWay, among }));
+  const { seconds, snapshot, keys } = single(await unseenKeys(db, { madeAt, notBegun, underWay, among }));
   const transactions = snapshot.split(/\D/).filter(Boolean).slice(1);
   const isComplete = Math.abs(seconds - madeAt) <= CURSOR_LIFE_SECONDS && Number(notBegun) <= Number(transactions[0]);
   return { keys, isComplete, cursor: [seconds, ...transactions].join('.') };

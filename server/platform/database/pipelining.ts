@@ -4,14 +4,21 @@ import type { Database } from './Database';
 
 const sentIn = new WeakMap<Database, Promise<unknown>[]>();
 
+/**
+ * For a transaction whose first statement may share a round trip with its `begin`. That statement must be harmless by itself, since it
+ * is committed if PostgreSQL is told to cancel just the `begin`.
+ */
+export const HASTY = { accessMode: 'read write' } as const;
+export const HASTY_BEGIN = `begin ${HASTY.accessMode}`;
+
 /** A transaction whose last statements may travel `withCommit`. If one of them fails, all is undone and its error is thrown. */
-export async function inTransaction<Result>(db: Database, work: (tx: Database) => Promise<Result>): Promise<Result> {
+export async function inTransaction<Result>(db: Database, work: (tx: Database) => Promise<Result>, manner?: typeof HASTY): Promise<Result> {
   const sent: Promise<unknown>[] = [];
   try {
     return await db.transaction(tx => {
       sentIn.set(tx, sent);
       return work(tx);
-    });
+    }, manner);
   } finally {
     // After an error the database takes a commit for a rollback, and says nothing.
     for (const answer of sent) await answer;

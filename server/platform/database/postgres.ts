@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './Database';
 import { migrateOnOpening, type Migration } from './migrations';
+import { HASTY_BEGIN } from './pipelining';
 import { SharingPool } from './SharingPool';
 import { SHARE_SERVING_LOCK } from './servingLock';
 
@@ -38,10 +39,11 @@ function clientWithDeadline(deadlineMs: () => number | undefined) {
       stream.cork();
       process.nextTick(() => stream.uncork());
       const answer = Reflect.apply(super.query, this, args) as Promise<unknown>;
-      if (!(args[0] as Partial<pg.QueryConfig>).text?.startsWith('begin')) return answer as never;
-      // It travels with the transaction's first statement. Drizzle would also keep a connection whose `begin` failed for ever.
-      answer.catch((error: Error) => stream.destroy(error));
-      return Promise.resolve() as never;
+      const { text = '' } = args[0] as Partial<pg.QueryConfig>;
+      if (!text.startsWith('begin')) return answer as never;
+      // Drizzle never gives back a connection whose `begin` failed, so the next statement is left to fail instead.
+      const begun = answer.catch((error: Error) => stream.destroy(error));
+      return (text === HASTY_BEGIN ? Promise.resolve() : begun) as never;
     }
   };
 }

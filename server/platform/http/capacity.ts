@@ -6,8 +6,8 @@ import { busy, RequestUnderWay } from './RequestUnderWay';
 
 const KB = 1024;
 export const MAX_REQUESTS = 2_000;
-export const MAX_UPLOADS = 500;
-const MAX_HELD = 4_000;
+export const MAX_UPLOADS = 400;
+export const MAX_HELD = 3_000;
 /** A few devices, and a day's claims that went up at once. */
 export const MAX_HELD_BY_MEMBER = 16;
 const HELD_WEIGHT = 16 * KB;
@@ -15,9 +15,10 @@ const MAX_PIPELINED = 10;
 
 export type Rooms = Record<'connections' | 'requests' | 'uploads' | 'held', Room>;
 
+/** With all of them full, the process stays under 1 GB, which `npm run bench -- memory` checks. */
 const ROOMS: Rooms = {
-  connections: { capacity: 5_000, leastWeight: 1, patienceMs: 0 },
-  requests: { capacity: MAX_REQUESTS * 48 * KB, leastWeight: 48 * KB, patienceMs: 0 },
+  connections: { capacity: 4_000, leastWeight: 1, patienceMs: 0 },
+  requests: { capacity: MAX_REQUESTS * 32 * KB, leastWeight: 32 * KB, patienceMs: 0 },
   // An honest photo takes its time on one bar of signal.
   uploads: { capacity: MAX_UPLOADS * 256 * KB, leastWeight: 256 * KB, patienceMs: 10_000 },
   held: { capacity: MAX_HELD * HELD_WEIGHT, leastWeight: HELD_WEIGHT, patienceMs: Infinity },

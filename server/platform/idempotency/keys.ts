@@ -10,12 +10,13 @@ import { idempotencyKeys } from './tables';
 
 /** Claims the key as a write would, which waits for a request that is under way and shuts out one that is still to come. */
 export async function settleKey(ctx: Context, memberId: string, key: string, language: Language): Promise<Fate> {
-  await runIdempotently(ctx, { memberId, key, request: 'settle' }, () => Promise.reject(refusal(409, 'dropped'))).catch(
-    (error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-    }
+  const drop = () => Promise.reject(refusal(409, 'dropped'));
+  const claimed = await runIdempotently(ctx, { memberId, key, request: 'settle' }, drop).catch((error: unknown) =>
+    error instanceof Refusal ? error : Promise.reject(error)
   );
   const answer = await answerGivenTo(ctx.db, memberId, key);
+  // Past the day's refusals the key stays free, so the write could still happen.
+  if (answer === undefined && claimed.code === 'dropped') throw refusal(429, 'too_many_requests', 60).with({ retryAfterSeconds: 3_600 });
   if (!(answer instanceof Refusal)) return { outcome: answer === undefined ? 'dropped' : 'done' };
   return answer.code === 'dropped' ? { outcome: 'dropped' } : { outcome: 'refused', reason: answer.reasons[language] };
 }

@@ -3,7 +3,7 @@ import { addMs, DAY_MS } from '../../../domain/common/time';
 import type { Context } from '../context/Context';
 import { type Database, single } from '../database/Database';
 import { statement } from '../database/statement';
-import { inTransaction, withCommit } from '../database/pipelining';
+import { HASTY, inTransaction, withCommit } from '../database/pipelining';
 import { invalidField, refusal, Refusal } from '../refusals/Refusal';
 import { sha256 } from '../secrets';
 import { idempotencyKeys, type StoredAnswer } from './tables';
@@ -74,17 +74,21 @@ async function firstOutcome(ctx: Context, memberId: string, key: string, request
   const requestHash = sha256(JSON.stringify(hashable(request)));
 
   const attempt = (produce: typeof work) =>
-    inTransaction(ctx.db, async tx => {
-      // A concurrent repeat waits here until the first one commits.
-      const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
-      if (claimed.length === 0) {
-        const first = single(await tx.select().from(idempotencyKeys).where(keyOf(memberId, key)));
-        return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : refusal(422, 'idempotency_key_reused');
-      }
-      const outcome = await produce(tx);
-      await withCommit(tx, storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) }));
-      return outcome;
-    });
+    inTransaction(
+      ctx.db,
+      async tx => {
+        // A concurrent repeat waits here until the first one commits.
+        const claimed = await claimKey(tx, { memberId, key, requestHash, at: ctx.now().toISOString() });
+        if (claimed.length === 0) {
+          const first = single(await tx.select().from(idempotencyKeys).where(keyOf(memberId, key)));
+          return first.requestHash === requestHash && first.answer ? fromStored(first.answer) : refusal(422, 'idempotency_key_reused');
+        }
+        const outcome = await produce(tx);
+        await withCommit(tx, storeAnswer(tx, { memberId, key, answer: JSON.stringify(toStored(outcome)) }));
+        return outcome;
+      },
+      HASTY
+    );
 
   return attempt(work).catch(async (error: unknown) =>
     isFinal(error) && (await mayKeepRefusal(ctx, memberId)) ? attempt(async () => error) : Promise.reject(error)
