@@ -1,7 +1,7 @@
 import type { EndpointInput } from '../../domain/api/endpoint';
 import { mediaApi } from '../../domain/api/media';
 import { i18n } from '../../locales/i18n';
-import { callApi } from '../api/callApi';
+import { callOnce } from '../api/callOnce';
 import { pickFromGallery } from '../photos/gallery';
 import { HeicError } from '../photos/HeicError';
 import { prepareArtwork } from './prepareArtwork';
@@ -18,5 +18,5 @@ export async function uploadFromGallery(kind: UploadKind, onUploadProgress: (fra
   if (!picked) return null;
   onUploadProgress(0);
   const { image, discard } = await prepareArtwork(picked).catch(failAsUnreadable);
-  return (await callApi(mediaApi.upload, { body: { kind } }, { image, onUploadProgress }).finally(discard)).key;
+  return (await callOnce(mediaApi.upload, { body: { kind } }, { image, onUploadProgress }).finally(discard)).key;
 }

@@ -50,6 +50,13 @@ describe('a write whose answer was lost', () => {
       expect(outcome).toBe((await member.get('/me')).body.name === key ? 'done' : 'dropped');
     }
   });
+
+  test('is not reported as dropped when its key cannot be used up', async () => {
+    const member = await server.addMember();
+    await server.ctx.db.execute(sql`
+      insert into idempotency_keys select ${member.id}::uuid, n::text, '', '{"refusal": {}}', ${server.now.toISOString()}::timestamptz from generate_series(1, 200) n`);
+    expect(await settle(member, 'late')).toMatchObject({ code: 'too_many_requests' });
+  });
 });
 
 test("a member's save does not undo the desk's correction", async () => {
