@@ -74,6 +74,9 @@ test('staff decide no correction before they have seen it, and the member puts t
   const { id, amountIdr, printedIdr } = await overclaim(member);
   const desk = await site.open(`/app/staff/review?id=${id}`, { as: staff });
   await expectText(desk, formatRupiah(amountIdr));
+  // The desk must not hear of the correction before the tap.
+  const decisionSent = desk.waitForRequest('**/approve');
+  await desk.route(`**/staff/receipts/${id}`, route => decisionSent.then(() => route.continue()));
   await member.post(`/me/receipts/${id}/correct`, { amountIdr: 9_000_000 });
   await member.get(`/me/receipts/${id}?wait=20`);
 

@@ -40,7 +40,7 @@ export class WordMap {
   }
 
   /** As `find`, with a Problem that says how to map an unknown word to one of the `choices`. */
-  require<Meaning>(kind: string, cell: string | undefined, read: Read<Meaning>, choices: readonly string[]): Meaning {
+  meaningOf<Meaning>(kind: string, cell: string | undefined, read: Read<Meaning>, choices: readonly string[]): Meaning {
     if (cell === undefined) throw new Problem(missingColumn([kind]));
     const text = plain(cell);
     if (!text) throw new Problem(`${kind} is empty. Write it in each row, also where cells are merged`);

@@ -31,7 +31,7 @@ export function createSiteReader({ floors, nodes }: MallLayout, words: WordMap):
     const text = plain(cells.floor);
     const ofUnit = floorsOfUnit(unit);
     if (!text && ofUnit[0] && ofUnit.length === 1) return ofUnit[0];
-    const floor = words.require('floor', cells.floor, findFloor, floors);
+    const floor = words.meaningOf('floor', cells.floor, findFloor, floors);
     const isCertain = !isFloorFromAbove && (text === floor || words.given(text, findFloor));
     if (isCertain || ofUnit.length === 0 || ofUnit.includes(floor)) return floor;
     const remedy = isFloorFromAbove ? "Write the floor in the row's own cell" : `Correct it, or add ${mapOption(text, 'FLOOR')}`;

@@ -27,8 +27,8 @@ export function createTenantReader(layout: MallLayout, words: WordMap) {
       if (FORMULA_ERROR.test(cell)) causes.add(column, `a cell holds the formula error ${cell}`);
       if (DAMAGED.test(cell)) causes.add(column, 'a cell has damaged characters');
     }
-    if (filled(cells.status)) causes.attempt('status', () => words.require('status', cells.status, statusIn, ['active', 'inactive']));
-    const category = causes.attempt('category', () => words.require('category', cells.category, categoryIn, CATEGORIES));
+    if (filled(cells.status)) causes.attempt('status', () => words.meaningOf('status', cells.status, statusIn, ['active', 'inactive']));
+    const category = causes.attempt('category', () => words.meaningOf('category', cells.category, categoryIn, CATEGORIES));
     const site = causes.attempt('site', () => readSite(row));
     const week = causes.attempt('hours', () => readHours(cells, words));
     const companies = cells.company?.split('\n').filter(name => !isNoCompany(name)) ?? [];

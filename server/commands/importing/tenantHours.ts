@@ -39,7 +39,7 @@ function readRules(cells: TenantCells, words: WordMap): HoursRule[] {
   return texts.flatMap(({ days, text, isDash }) => {
     // Beside usual hours, a dash may mean "as usual" as well.
     const said = isDash && days !== EVERY_DAY ? (hasUsual ? '-' : 'closed') : text;
-    return (said ? words.require('hours', said, rulesIn, HOURS_EXAMPLES) : []).map(rule => {
+    return (said ? words.meaningOf('hours', said, rulesIn, HOURS_EXAMPLES) : []).map(rule => {
       if (rule.days === EVERY_DAY) return { ...rule, days };
       if ([...rule.days].every(day => days.includes(day))) return rule;
       throw new Problem(`hours ${quoted(text)} name a day that their column is not for`);
@@ -51,7 +51,7 @@ function readRules(cells: TenantCells, words: WordMap): HoursRule[] {
 function readClosedDays(cells: TenantCells, words: WordMap): string[] {
   if (rulesIn(textOf(cells['closed days'])))
     throw new Problem(`holidays cannot have hours of their own. Add ${mapOption('HEADING', IGNORE)} for their column`);
-  const read = (cell?: string) => textOf(cell) && words.require('days', cell, daysIn, ['Monday', 'Mon-Sat', 'daily']);
+  const read = (cell?: string) => textOf(cell) && words.meaningOf('days', cell, daysIn, ['Monday', 'Mon-Sat', 'daily']);
   const [open, closed] = [read(cells['open days']) || EVERY_DAY, read(cells['closed days'])];
   return WEEKDAYS.filter(day => !open.includes(day) || closed.includes(day));
 }
