@@ -4,6 +4,7 @@ import { addLinks } from '../../features/members/personLinks';
 import { postOpenings, registerWithOpenings } from '../../features/points/ledger';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
+import { violatedBy } from '../../platform/database/violations';
 import type { MemberPlan } from './planMembers';
 import { refuse } from './problems';
 import { inSteps, type OnProgress, ROWS_PER_STEP } from './steps';
@@ -11,8 +12,7 @@ import { inSteps, type OnProgress, ROWS_PER_STEP } from './steps';
 const ADDRESS_INDEXES = ['members_email_unique', 'members_phone_unique'];
 
 function explainTakenAddress(error: Error): never {
-  const { constraint = '' } = (error.cause ?? {}) as { constraint?: string };
-  if (!ADDRESS_INDEXES.includes(constraint)) throw error;
+  if (!ADDRESS_INDEXES.includes(violatedBy(error) ?? '')) throw error;
   return refuse(['Someone in the file registered while it was being imported. Run the import again.']);
 }
 

@@ -2,14 +2,13 @@ import { duplicateKey } from '../../../domain/claims/claim';
 import type { Corrections } from '../../../domain/claims/correction';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
+import { violatedBy } from '../../platform/database/violations';
 import type { Refusal } from '../../platform/refusals/Refusal';
 import { changeClaim } from './decisions';
 import { namedReceipt, tenantAndMall } from './queries';
 import { announceFreedNumber } from './refusedDuplicates';
 import { brokenRule, claimRefusal, duplicateRefusal, holderOf } from './rules';
 import type { ClaimedFields, ReceiptRow } from './tables';
-
-const UNIQUE_VIOLATION = '23505';
 
 /** A claim's four fields before and after these corrections, and the names of those that differ. */
 export function compareFields(receipt: ReceiptRow, corrections: Corrections) {
@@ -50,7 +49,7 @@ export async function changeFields(
   try {
     await tx.transaction(savepoint => changeClaim(savepoint, receipt.id, changes));
   } catch (error) {
-    if ((error as { cause?: { code?: string } }).cause?.code === UNIQUE_VIOLATION) return duplicateRefusal(receipt);
+    if (violatedBy(error) === 'receipts_number_held') return duplicateRefusal(receipt);
     throw error;
   }
   await announceFreedNumber(tx, ctx, before);

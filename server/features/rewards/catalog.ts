@@ -3,7 +3,7 @@ import { isOver } from '../../../domain/rewards/reward';
 import type { Staff } from '../../platform/access/Staff';
 import type { Context } from '../../platform/context/Context';
 import { type Database, single } from '../../platform/database/Database';
-import { heldBy, offerColumns } from '../vouchers/offers';
+import { isAtLimit, offerColumns } from '../vouchers/offers';
 import { voucherTemplates } from '../vouchers/tables';
 import { reachedLimit } from './reachedLimit';
 import { draws, rewards } from './tables';
@@ -31,8 +31,7 @@ export async function listRewards(ctx: Context, mallId: string | undefined) {
 }
 
 export async function listReachedLimits({ db, now }: Context, memberId: string) {
-  const { perMemberLimit } = voucherTemplates;
-  const ofTemplate = sql`case when ${perMemberLimit} <= ${heldBy(sql`${memberId}`)} then ${perMemberLimit} end`;
+  const ofTemplate = sql`case when ${isAtLimit(sql`${memberId}`)} then ${voucherTemplates.perMemberLimit} end`;
   const rows = await db
     .select({ rewardId: rewards.id, limit: sql<number>`coalesce(least(${reachedLimit(memberId)}, ${ofTemplate}), 0)` })
     .from(rewards)

@@ -4,10 +4,11 @@ import { addMs, DAY_MS, type Instant } from '../../../domain/common/time';
 import { CODE_ALPHABET, CODE_LENGTH, REMINDER_LEAD_MS, type VoucherSource } from '../../../domain/vouchers/voucher';
 import type { Context } from '../../platform/context/Context';
 import type { Database } from '../../platform/database/Database';
+import { withCommit } from '../../platform/database/pipelining';
 import { statement } from '../../platform/database/statement';
-import { onViolationOf, withCommit } from '../../platform/database/pipelining';
+import { onViolationOf } from '../../platform/database/violations';
 import { firstOrNotFound, refusal, Refusal } from '../../platform/refusals/Refusal';
-import { heldBy, offerColumns } from './offers';
+import { isAtLimit, offerColumns } from './offers';
 import type { VoucherRow } from './tables';
 import { type PresentedVoucher, presentVoucher } from './wallet';
 
@@ -96,7 +97,7 @@ const readTemplate = statement<
   sql`
   select title, terms, mall_ids as "mallIds", ${offer.tenantIds} as "tenantIds", ${offer.tenantNames} as "tenantNames",
     value_idr as "valueIdr", min_spend_idr as "minSpendIdr", valid_days as "validDays", to_json(valid_until) as "validUntil",
-    issued >= total_limit as "isGone", ${offer.isClosed} as "isClosed", ${heldBy(value('memberId'))} >= per_member_limit as "isAtLimit"
+    issued >= total_limit as "isGone", ${offer.isClosed} as "isClosed", ${isAtLimit(value('memberId'))} as "isAtLimit"
   from voucher_templates where id = ${value('templateId')}`
 );
 

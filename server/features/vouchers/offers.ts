@@ -33,3 +33,5 @@ export function offerColumns(now: SQLWrapper | string, boundTenantId: SQLWrapper
 /** How many of a template's vouchers count toward a person's limit. */
 export const heldBy = (memberId: SQLWrapper) => sql<number>`(select count(*)::int from vouchers held
   where ${ofPerson(sql`held.member_id`, memberId)} and held.template_id = voucher_templates.id and held.voided_at is null)`;
+
+export const isAtLimit = (memberId: SQLWrapper) => sql<boolean>`${heldBy(memberId)} >= voucher_templates.per_member_limit`;

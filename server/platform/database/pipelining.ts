@@ -36,10 +36,6 @@ export async function withCommit(tx: Database, answer: Promise<unknown>): Promis
   answer.catch(() => undefined);
 }
 
-/** For `catch`: turns the violation of this constraint into that error. */
-export const onViolationOf = (constraint: string, instead: () => Error) => (error: { cause?: { constraint?: string } }) =>
-  Promise.reject(error.cause?.constraint === constraint ? instead() : error);
-
 /** Two steps that share their round trips. Unlike `Promise.all` it outwaits both, so that neither goes on after the transaction has ended. */
 export async function together<First, Second>(first: Promise<First>, second: Promise<Second>): Promise<[First, Second]> {
   await Promise.allSettled([first, second]);
