@@ -15,11 +15,11 @@ import { useRedeemReward } from '../../hooks/rewards/useRewards';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Conditions } from '../vouchers/Conditions';
 import { RewardSummary } from './RewardSummary';
-import { useObstacles } from './useObstacles';
 
 interface RedeemSheetProps {
   reward: Reward;
   balance: number;
+  obstacle: string | null;
   onClose: () => void;
 }
 
@@ -27,7 +27,7 @@ function PointsRow({ label, count }: { label: string; count: number }) {
   return <DetailRow label={label}>{useTranslation().t('common.points', { count })}</DetailRow>;
 }
 
-function RedeemedSheet({ reward, redeemed, onClose }: Omit<RedeemSheetProps, 'balance'> & { redeemed: Redeemed }) {
+function RedeemedSheet({ reward, redeemed, onClose }: Pick<RedeemSheetProps, 'reward' | 'onClose'> & { redeemed: Redeemed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isEntry = redeemed.kind === 'draw_entry';
@@ -56,12 +56,11 @@ function RedeemedSheet({ reward, redeemed, onClose }: Omit<RedeemSheetProps, 'ba
   );
 }
 
-export function RedeemSheet({ reward, balance, onClose }: RedeemSheetProps) {
+export function RedeemSheet({ reward, balance, obstacle, onClose }: RedeemSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { zone } = useMallsOf(reward.mallIds);
   const isOnline = useIsOnline();
-  const obstacle = useObstacles()(reward);
   const { run, isPending, error, reset } = useRedeemReward();
   const [redeemed, setRedeemed] = useState<Redeemed>();
   useEffect(reset, [reset, isOnline]);

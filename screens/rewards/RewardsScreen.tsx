@@ -28,6 +28,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
   const now = useNow();
   const [kind, setKind] = useState<RewardKind>('gift');
   const [chosen, setChosen] = useState<Reward | null>(null);
+  const current = chosen && (rewards.items.find(({ id }) => id === chosen.id) ?? chosen);
   const balance = member?.pointsBalance;
 
   const tabs = REWARD_KINDS.map(value => ({ value, label: t(`rewards.tabs.${value}`) }));
@@ -62,12 +63,8 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
         intro={isSuspended ? <SuspensionNotice /> : isSignedIn ? myEntries : <GuestCard />}
         empty={{ icon: KIND_ICONS[kind], title: t('rewards.empty.title'), message: t('rewards.empty.message') }}
       />
-      {chosen && balance !== undefined && (
-        <RedeemSheet
-          reward={rewards.items.find(({ id }) => id === chosen.id) ?? chosen}
-          balance={balance}
-          onClose={() => setChosen(null)}
-        />
+      {current && balance !== undefined && (
+        <RedeemSheet reward={current} obstacle={obstacleTo(current)} balance={balance} onClose={() => setChosen(null)} />
       )}
     </>
   );
