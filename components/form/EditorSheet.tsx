@@ -8,7 +8,8 @@ import { problemIn } from './busyFields';
 import { FormSheet } from './FormSheet';
 import { useOnEdit } from './useOnEdit';
 
-type Write = Promise<{ error?: { message: string; code?: string | null } }>;
+type Failure = { message: string; code?: string | null };
+type Write = Promise<{ error?: Failure; later?: Promise<Failure | null> }>;
 
 interface EditorSheetProps<Values extends FieldValues, Output> {
   title: string;
@@ -30,7 +31,7 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isAskingToArchive, setIsAskingToArchive] = useState(false);
   const [isWriting, setIsWriting] = useState(false);
-  const [error, setError] = useState<{ message: string } | null>(null);
+  const [error, setError] = useState<Failure | null>(null);
   useOnEdit(form, () => setError(null));
 
   async function finish(write: Write, message: string) {
@@ -39,6 +40,7 @@ export function EditorSheet<Values extends FieldValues, Output>(props: EditorShe
     const outcome = await write;
     setIsWriting(false);
     setIsAskingToArchive(false);
+    void outcome.later?.then(known => setError(shown => (shown === outcome.error ? known : shown)));
     if (outcome.error) return setError(outcome.error.code === 'not_found' ? { message: t('common.editor.gone') } : outcome.error);
     toast({ message, tone: 'success' });
     onClose();

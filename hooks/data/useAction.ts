@@ -6,7 +6,15 @@ import { onLateAnswer } from '../../services/api/openWrites';
 import { invalidate } from '../../services/cache/resources';
 import { useUnreadFailure } from './useUnreadFailure';
 
-export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error: ApiError };
+interface Failure {
+  ok: false;
+  data?: undefined;
+  error: ApiError;
+  /** What to show instead, once the fate of an unanswered write is known. */
+  later: Promise<ApiError | null>;
+}
+
+export type Outcome<Data> = { ok: true; data: Data; error?: undefined } | Failure;
 
 interface ActionOptions<E extends Endpoint> {
   /** Fetched again afterwards, also after a failure: a refusal often means that the screen was out of date. */
@@ -22,6 +30,7 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
   type Result = Outcome<EndpointResponse<E>>;
   const running = useRef(new Map<string, Promise<Result>>()).current;
   const lastTry = useRef<LastTry>({}).current;
+  const tellLater = useRef<(known: ApiError | null) => void>(undefined);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
   const { watchFailure, forgetFailure } = useUnreadFailure();
@@ -29,7 +38,10 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
   useEffect(
     () =>
       onLateAnswer(({ key }, { outcome }) => {
-        if (key === lastTry.write?.key) setError(shown => (shown && outcome === 'done' ? new ApiError('done') : null));
+        if (key !== lastTry.write?.key) return;
+        const known = outcome === 'done' ? new ApiError('done') : null;
+        setError(shown => shown && known);
+        tellLater.current?.(known);
       }),
     [lastTry]
   );
@@ -44,7 +56,7 @@ export function useAction<E extends Endpoint>(endpoint: E, { invalidates = [], o
     reset();
     const outcome = await callOnce(endpoint, input, options, lastTry).then(
       (data): Result => ({ ok: true, data }),
-      (failure): Result => ({ ok: false, error: asApiError(failure) })
+      (failure): Result => ({ ok: false, error: asApiError(failure), later: new Promise(resolve => (tellLater.current = resolve)) })
     );
     running.delete(id);
     setIsPending(running.size > 0);

@@ -100,6 +100,7 @@ test('staff add a reward, restock it while one is redeemed and the answer is los
   await tap(page, 'Save');
   await expectText(page, 'may have gone through');
   await reconnect();
+  await expectText(page, 'This went through.');
   await page.getByLabel('Description').fill('For two');
   await tap(page, 'Save');
   await tap(page, /Picnic mat\s*14 left.*1 per member/);
