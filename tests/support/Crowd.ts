@@ -26,8 +26,8 @@ export class Crowd {
     this.fields = (await sampleClaim(this.members[0]!)).fields;
   }
 
-  claim(member: HttpMember, image: Buffer) {
-    return member.upload('/receipts', { ...this.fields, receiptNo: randomUUID() }, image);
+  claim(member: HttpMember, image: Buffer, fields?: FormFields) {
+    return member.upload('/receipts', { ...this.fields, receiptNo: randomUUID(), ...fields }, image);
   }
 
   stallHeaders(count: number, bytes: number): Promise<void> {
