@@ -4,6 +4,7 @@ import { mapOption, missingColumn, type WordMap } from './WordMap';
 import { plain } from './words';
 
 const MAX_TITLE_ROWS = 20;
+const MAX_HEADER_ROWS = 3;
 /** As in `Tgl Lahir (dd/mm/yyyy)`. Other words in brackets can change what a heading means. */
 const FORMAT_HINT = /\(([dmyhbt]+[-/.:][-/.:dmyhbt]+|wajib|opsional|required|optional)\)/i;
 /** The meaning, for `--map`, of a column that is not to be read. */
@@ -19,7 +20,7 @@ export interface HeaderForm<Column extends string> {
 
 export interface Header<Column extends string> {
   grid: Grid;
-  /** Its one or two rows, and the number of the last. */
+  /** Its rows, and the number of the last. */
   rows: string[][];
   lastRow: number;
   headings: string[];
@@ -36,22 +37,22 @@ function stacked(upper: string[], lower: string[]): string[] {
   });
 }
 
-/** Each row near the top, alone and under the row above it, unless that is a title. */
+/** Each row near the top, alone and under the rows above it, up to a title. */
 function candidatesIn<Column extends string>(grid: Grid, form: HeaderForm<Column>, words: WordMap): Header<Column>[] {
   const read = (heading: string) => form.columnOf(heading) ?? form.columnOf(heading.replace(FORMAT_HINT, ''));
   const given = (heading = '') => words.given(heading, meaning => (meaning === IGNORE ? IGNORE : read(meaning)));
-  const headerOf = (rows: string[][], lastRow: number, texts: string[]): Header<Column> => {
-    const headings = texts.map((text, position) => plain(text) || `column ${position + 1}`);
-    const lower = rows[1] ?? [];
-    const named = headings.map((heading, position) => given(heading) ?? read(heading) ?? read(lower[position] ?? ''));
+  const headerOf = (rows: string[][], lastRow: number): Header<Column> => {
+    const headings = rows.reduce(stacked).map((text, position) => plain(text) || `column ${position + 1}`);
+    const lowest = (position: number) => rows.map(row => plain(row[position])).findLast(Boolean) ?? '';
+    const named = headings.map((heading, position) => given(heading) ?? read(heading) ?? read(lowest(position)));
     const isSpare = headings.map(heading => !given(heading) && form.isSpare?.(heading));
     const settled = new Set(named.filter((_, position) => !isSpare[position]));
     const columns = named.map((column, position) => (isSpare[position] && settled.has(column) ? undefined : column));
     return { grid, rows, lastRow, headings, columns };
   };
-  return grid.top(MAX_TITLE_ROWS).flatMap((row, index, top) => {
-    const [single, upper = []] = [headerOf([row], index + 1, row), top[index - 1]];
-    return upper.filter(plain).length > 1 ? [single, headerOf([upper, row], index + 1, stacked(upper, row))] : [single];
+  return grid.top(MAX_TITLE_ROWS).flatMap((_, index, top) => {
+    const stacks = Array.from({ length: Math.min(MAX_HEADER_ROWS, index + 1) }, (_, above) => top.slice(index - above, index + 1));
+    return stacks.filter(rows => rows.slice(0, -1).every(row => row.filter(plain).length > 1)).map(rows => headerOf(rows, index + 1));
   });
 }
 

@@ -127,6 +127,11 @@ describe('hours', () => {
     ['Keterangan', 'Tutup permanen', 'the column "Keterangan" is unknown'],
   ])('under %s, %s is refused: %s', (headings, cells, cause) => expect(read(listWith(headings, cells))).rejects.toThrow(cause));
 
+  test('may stand under a header of three rows', async () => {
+    const header = 'Nama;Kategori;Lokasi;;Jam Operasional;;;\n;;Lantai;Unit;Senin-Jumat;;Sabtu-Minggu;\n;;;;Buka;Tutup;Buka;Tutup';
+    expect((await linesOf(`${header}\nA;kids;1;101;10:00;22:00;09:00;23:00`)).map(weekOf)).toEqual(['10-22 . . . . 09-23 .']);
+  });
+
   test('an unknown column can be mapped or ignored', async () => {
     const list = listWith('Jadwal|Ramadan', '10.00-22.00|12.00-23.00');
     expect((await linesOf(list, { map: ['Jadwal=hours', 'Ramadan=ignore'] })).map(weekOf)).toEqual(['10-22 . . . . . .']);
