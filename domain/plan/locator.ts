@@ -23,13 +23,23 @@ export const placeKey = (floor: string, name: string) => `${floor}\n${spellingKe
 
 /** A slash needs a whole number before it, since `GF/03` is one unit. */
 const SEPARATOR = /[,;&+]|\s(?:and|dan)\s|(?<=\d\d[a-z]?)\s*\//i;
-const LAST_NUMBER = /\d+[a-z]?$/i;
+const LAST_NUMBER = /\d{1,9}[a-z]?$/i;
 const BARE_NUMBER = /^\d+[a-z]?$/i;
+const RANGE = /^(.{0,20}?)(\d{1,4}) *(?:s[./]d\.?|sampai|to) *\1?(\d+)$/i;
+const MAX_RANGE = 30;
+
+/** Each unit of `GF-03 s/d GF-06`. Any other text is one name. */
+function spelledOut(text: string): string[] {
+  const [, prefix = '', first = '', last] = RANGE.exec(text) ?? [];
+  const count = Number(last) - Number(first) + 1;
+  if (!(count > 1 && count <= MAX_RANGE)) return [text];
+  return Array.from({ length: count }, (_, step) => prefix + String(Number(first) + step).padStart(first.length, '0'));
+}
 
 /** The places that a unit text lists: `GF-03, GF-04`, `GF-03 & 04` and `GF-03/04` are the same two. */
 export function namesIn(unit: string): string[] {
   const names: string[] = [];
-  for (const part of unit.split(SEPARATOR).map(text => text.trim())) {
+  for (const part of unit.split(SEPARATOR).flatMap(text => spelledOut(text.trim()))) {
     const previous = names.at(-1) ?? '';
     if (part) names.push(BARE_NUMBER.test(part) && LAST_NUMBER.test(previous) ? previous.replace(LAST_NUMBER, part) : part);
   }
