@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors, spacing, radius, size }) => ({
   },
   dialog: { maxWidth: size.dialog, borderRadius: radius.card, paddingBottom: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs, paddingTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   part: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

@@ -26,4 +26,7 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps) {
   );
 }
 
-const useStyles = makeStyles(({ size }) => ({ target: { minHeight: size.touch, minWidth: size.touch }, pressed: { opacity: 0.65 } }));
+const useStyles = makeStyles(({ size }) => ({
+  target: { minHeight: size.touch, minWidth: size.touch, userSelect: 'none' },
+  pressed: { opacity: 0.65 },
+}));
