@@ -17,10 +17,10 @@ export type Rooms = Record<'connections' | 'requests' | 'uploads' | 'held', Room
 
 /** With all of them full, the process stays under 1 GB, which `npm run bench -- memory` checks. */
 const ROOMS: Rooms = {
-  connections: { capacity: 4_000, leastWeight: 1, patienceMs: 0 },
-  requests: { capacity: MAX_REQUESTS * 32 * KB, leastWeight: 32 * KB, patienceMs: 0 },
+  connections: { capacity: 3_000, leastWeight: 1, patienceMs: 0 },
+  requests: { capacity: MAX_REQUESTS * 20 * KB, leastWeight: 20 * KB, patienceMs: 0 },
   // An honest photo takes its time on one bar of signal.
-  uploads: { capacity: MAX_UPLOADS * 256 * KB, leastWeight: 256 * KB, patienceMs: 10_000 },
+  uploads: { capacity: MAX_UPLOADS * 192 * KB, leastWeight: 192 * KB, patienceMs: 10_000 },
   held: { capacity: MAX_HELD * HELD_WEIGHT, leastWeight: HELD_WEIGHT, patienceMs: Infinity },
 };
 
