@@ -23,7 +23,7 @@ function App() {
 
 const refused = (reason: string, details = {}): Outcome => ({ refusal: new ApiError({ code: 'refused', reason, ...details }, 409) });
 
-test('of several claims that upload together, each that needs the member is told in turn', () => {
+test('of several claims that upload together, each that needs the member is told in turn', async () => {
   jest.useFakeTimers();
   render(<App />, { wrapper: ToastProvider });
   const tell = jest.mocked(startClaims).mock.lastCall![0];
@@ -35,6 +35,8 @@ test('of several claims that upload together, each that needs the member is told
     { receipt: receiptOf() },
   ];
   outcomes.forEach((outcome, place) => act(() => tell({ tenantName: `Shop ${place}` } as QueuedClaim, outcome)));
+  // The icons' font arrives.
+  await act(async () => undefined);
 
   expect(screen.getByText('Your receipt from Shop 0 was not accepted: too old')).toBeOnTheScreen();
   expect(screen.getByText('+5 points from Shop 1')).toBeOnTheScreen();
