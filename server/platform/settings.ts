@@ -82,7 +82,10 @@ const settingsSchema = z
     READERS: wholeNumber(0, 64).default(1),
     DISK_RESERVE_MB: wholeNumber(0, 1_000_000).default(256),
     QUERY_TIMEOUT_SECONDS: wholeNumber(1, 3_600).default(20),
-    METRICS_TOKEN: z.string().regex(/^\S{16,}$/, 'must be at least 16 characters, without spaces').optional(),
+    METRICS_TOKEN: z
+      .string()
+      .regex(/^\S{16,}$/, 'must be at least 16 characters, without spaces')
+      .optional(),
     LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, { path: ['MAIL_FROM'], error: 'must be set beside SMTP_URL' })

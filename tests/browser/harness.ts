@@ -162,10 +162,13 @@ export async function loseTouchAfter(page: Page, url: string | RegExp): Promise<
 }
 /** Headless Chromium shows every tab, so the page is only told that it is hidden. */
 export const hide = (page: Page, isHidden = true) =>
-  page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, isHidden ? 'hidden' : 'visible');
+  page.evaluate(
+    value => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isHidden ? 'hidden' : 'visible'
+  );
 
 /** Saves a picture to look at, in tests/browser/output. */
 export async function screenshot(page: Page, name: string): Promise<string> {

@@ -100,11 +100,7 @@ export async function enqueueAnnouncements(ctx: Context): Promise<void> {
   const now = ctx.now();
   const begun = await ctx.db.transaction(async tx => {
     // One that is paying a bonus is left to the next sweep, which keeps the two from waiting for each other.
-    const due = tx
-      .select({ id: promos.id })
-      .from(promos)
-      .where(toAnnounce(ctx))
-      .for('no key update', { skipLocked: true });
+    const due = tx.select({ id: promos.id }).from(promos).where(toAnnounce(ctx)).for('no key update', { skipLocked: true });
     const marked = await tx.update(promos).set({ announcedAt: now }).where(inArray(promos.id, due)).returning({ promoId: promos.id });
     for (const data of marked) await ctx.jobs.enqueue(tx, announceJob, data);
     return marked;

@@ -23,7 +23,15 @@ export async function claimMetrics({ db, now }: Context): Promise<Metric[]> {
   );
   return [
     { name: 'claims_checked', help: 'Claims of the last 24 hours that have been read', samples: [{ value: checked }] },
-    { name: 'claims_auto_approved_ratio', help: 'The share of them approved automatically', samples: checked ? [{ value: automatic / checked }] : [] },
-    { name: 'review_age_seconds', help: 'How long the oldest claim in review has waited', samples: [{ value: oldest ? (+now() - +oldest) / 1_000 : 0 }] },
+    {
+      name: 'claims_auto_approved_ratio',
+      help: 'The share of them approved automatically',
+      samples: checked ? [{ value: automatic / checked }] : [],
+    },
+    {
+      name: 'review_age_seconds',
+      help: 'How long the oldest claim in review has waited',
+      samples: [{ value: oldest ? (+now() - +oldest) / 1_000 : 0 }],
+    },
   ];
 }

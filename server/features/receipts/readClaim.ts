@@ -91,11 +91,7 @@ export const hasStuckClaims = (ctx: Context) => anyRow(receipts, isStuck(ctx));
 
 /** A claim whose job was lost, as after a restore, gets one more. If that also comes to nothing, staff get the claim. */
 export async function rescueStuckClaims(ctx: Context): Promise<void> {
-  const stuck = await ctx.db
-    .select()
-    .from(receipts)
-    .where(isStuck(ctx))
-    .limit(100);
+  const stuck = await ctx.db.select().from(receipts).where(isStuck(ctx)).limit(100);
   for (const receipt of stuck) {
     if (receipt.requeuedAt) {
       const photo = receipt.imageKey ? await ctx.media.get(receipt.imageKey).catch(() => null) : null;
