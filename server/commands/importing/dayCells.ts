@@ -37,8 +37,19 @@ function wordsOf(text: string): string[] {
   return words.match(/\S+/g) ?? [];
 }
 
-/** The days of `Senin s/d Jumat`, `Sat & Sun` or `Weekend`. It gives '' for no word of meaning, and nothing for an unknown one. */
+const LISTED = /[a-z.] *[,;&+/] *[a-z]|\b(dan|and)\b/i;
+
+/** `Senin Jumat` and `mon_fri` may be two days, or all from the one to the other. */
+function mayLackDash(text: string): boolean {
+  const words = wordsOf(text);
+  const [first, last] = words.map(daysNamed);
+  if (words.length !== 2 || first?.length !== 1 || last?.length !== 1 || LISTED.test(text)) return false;
+  return (Number(first) + 1) % WEEKDAYS.length !== Number(last);
+}
+
+/** The days of `Senin s/d Jumat`, `Sat & Sun` or `Weekend`. It gives '' for no word of meaning, and nothing when they are unclear. */
 export function daysIn(text: string): string | undefined {
+  if (mayLackDash(text)) return undefined;
   const words = wordsOf(text);
   let days = '';
   for (const [index, word] of words.entries()) {
@@ -50,3 +61,6 @@ export function daysIn(text: string): string | undefined {
   }
   return WEEKDAYS.filter(day => days.includes(day)).join('');
 }
+
+/** No list has a column for Monday and Friday alone, and exports drop a heading's dash. */
+export const daysInHeading = (text: string) => daysIn(mayLackDash(text) ? wordsOf(text).join('-') : text);

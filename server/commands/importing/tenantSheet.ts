@@ -1,5 +1,5 @@
 import { MAX_TENANTS_PER_MALL } from '../../../domain/malls/tenant';
-import { AND_HOLIDAYS, daysIn, EVERY_DAY } from './dayCells';
+import { AND_HOLIDAYS, daysInHeading, EVERY_DAY } from './dayCells';
 import { ZONE } from './hoursCells';
 import { readSheet, type SheetOptions, type SheetRow } from './sheet';
 import { createLookup, joined } from './words';
@@ -57,7 +57,7 @@ const CLOSE_WORD = /\b(tutup|closes?|closing(?= time))\b/i;
 function hoursColumnOf(heading: string): HoursColumn | undefined {
   const text = heading.replace(AND_HOLIDAYS, '').replace(ZONE, '').replaceAll('_', ' ');
   const rest = text.replace(OPEN_WORD, '').replace(CLOSE_WORD, '').replace(HOURS_WORD, '');
-  const days = daysIn(rest.replace(/^[\s\-–]+/, ''));
+  const days = daysInHeading(rest.replace(/^[\s\-–]+/, ''));
   if (days === undefined || (days === '' && rest === text)) return undefined;
   const [opens, closes] = [OPEN_WORD.test(text), CLOSE_WORD.test(text)];
   return `${opens === closes ? 'hours' : opens ? 'open' : 'close'} ${days || EVERY_DAY}`;
