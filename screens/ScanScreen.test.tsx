@@ -5,10 +5,11 @@ import type { Prefill } from '../domain/claims/reading';
 import type { Receipt } from '../domain/claims/receipt';
 import { prefillFromPage } from '../reader/prefill';
 import { cacheRows } from '../repositories/cacheRows';
+import { claimRows } from '../repositories/claimRows';
 import { restoreServerClock, serverClock } from '../services/api/serverClock';
 import { dropEntries } from '../services/cache/entries';
 import { invalidateWatched } from '../services/cache/resources';
-import { draftFromPicture } from '../services/claims/draft';
+import { draftFromPicture, drafts, loadDraft } from '../services/claims/draft';
 import { forgetClaimsOf, startClaims } from '../services/claims/startClaims';
 import { stopWatching } from '../services/claims/submission';
 import { readReceipt } from '../services/reading/receiptReading';
@@ -161,6 +162,18 @@ test('what the member types while reading runs is never overwritten, even a fiel
   expect(screen.getByLabelText('Total (Rp)')).toHaveDisplayValue('120.000');
   expect(screen.getByLabelText('Receipt number')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Tenant: Kedai Barat')).toBeOnTheScreen();
+});
+
+test("a reading that another tab finished first is not stored again, over that tab's later entries", async () => {
+  let finish: (prefill: Prefill) => void;
+  await openForm(new Promise<Prefill>(resolve => (finish = resolve)));
+  const readElsewhere = { ...drafts.getState().draft!, reading: { mallId: 'west', prefill: CLEAN } };
+  await claimRows.writeDraft(readElsewhere);
+  await act(loadDraft);
+  await claimRows.writeDraft({ ...readElsewhere, values: { ...readElsewhere.values, tenantId: 'bank' }, edited: ['tenantId'] });
+  finish!(CLEAN);
+  await runPendingWork();
+  expect((await claimRows.readDraft(readElsewhere.memberId))?.values.tenantId).toBe('bank');
 });
 
 test('doubtful and unread fields are flagged until they are entered, and an unread date stays empty', async () => {

@@ -19,6 +19,7 @@ export async function readDraft(photo: KeptPhoto, mallId: string, tenants: Known
   latest = undefined;
 
   const { draft } = drafts.getState();
-  if (draft?.photo.id !== photo.id) return;
+  // Another tab may have read it meanwhile, and have entries that this one has not heard of yet.
+  if (draft?.photo.id !== photo.id || draft.reading?.mallId === mallId) return;
   saveDraft({ ...draft, values: prefill ? withReading(draft.values, draft.edited, prefill) : draft.values, reading: { mallId, prefill } });
 }
