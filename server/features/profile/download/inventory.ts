@@ -1,8 +1,4 @@
 // What a member's download holds of each table and column. A test fails until every one in the database has its place here.
-import { eq, getTableColumns } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Language } from '../../../../domain/common/language';
-import type { Database } from '../../../platform/database/Database';
 import { lastUses, sessions } from '../../auth/tables';
 import { grants, members, suspensions } from '../../members/tables';
 import { eventReminders } from '../../events/tables';
@@ -15,38 +11,7 @@ import { receipts } from '../../receipts/tables';
 import { drawEntries } from '../../rewards/tables';
 import { tickets } from '../../support/tables';
 import { vouchers } from '../../vouchers/tables';
-
-export interface Section {
-  table: PgTable;
-  /** Every column that it gives or withholds. */
-  placed: string[];
-  read(db: Database, memberId: string, language: Language): Promise<object[]>;
-}
-
-interface Parts<Row> {
-  given: (keyof Row & string)[];
-  withheld?: (keyof Row & string)[];
-  orderBy?: PgColumn;
-  /** Fields in place of a withheld column that is partly the member's. */
-  derived?(row: Row, language: Language): object;
-}
-
-function section<Table extends PgTable>(table: Table, owner: PgColumn, parts: Parts<Table['$inferSelect']>): Section {
-  const { given, withheld = [], orderBy = owner, derived } = parts;
-  const ownerKey = Object.entries(getTableColumns(table)).find(([, column]) => column === owner)?.[0];
-  return {
-    table,
-    placed: [...new Set([...given, ...withheld, String(ownerKey)])],
-    async read(db, memberId, language) {
-      const rows: Table['$inferSelect'][] = await db
-        .select()
-        .from(table as PgTable)
-        .where(eq(owner, memberId))
-        .orderBy(orderBy);
-      return rows.map(row => ({ ...Object.fromEntries(given.map(key => [key, row[key]])), ...derived?.(row, language) }));
-    },
-  };
-}
+import { section } from './section';
 
 export const SECTIONS = {
   account: section(members, members.id, {
