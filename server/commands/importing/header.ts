@@ -43,7 +43,8 @@ function candidatesIn<Column extends string>(grid: Grid, form: HeaderForm<Column
   const given = (heading = '') => words.given(heading, meaning => (meaning === IGNORE ? IGNORE : read(meaning)));
   const headerOf = (rows: string[][], lastRow: number): Header<Column> => {
     const headings = rows.reduce(stacked).map((text, position) => plain(text) || `column ${position + 1}`);
-    const lowest = (position: number) => rows.map(row => plain(row[position])).findLast(Boolean) ?? '';
+    const [, ...lower] = rows;
+    const lowest = (position: number) => lower.map(row => plain(row[position])).findLast(Boolean) ?? '';
     const named = headings.map((heading, position) => given(heading) ?? read(heading) ?? read(lowest(position)));
     const isSpare = headings.map(heading => !given(heading) && form.isSpare?.(heading));
     const settled = new Set(named.filter((_, position) => !isSpare[position]));
