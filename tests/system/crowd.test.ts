@@ -1,5 +1,5 @@
-import { readdirSync } from 'node:fs';
 import { MAX_IMAGE_BYTES } from '../../domain/api/media';
+import { filesUnder } from '../../scripts/filesUnder';
 import { anyPhoto } from '../api/fixtures';
 import { noisyPhoto, progressiveJpeg } from '../support/costlyImages';
 import { Crowd } from '../support/Crowd';
@@ -52,7 +52,7 @@ const CAP_MB = 1_000;
 
   test("and stores 30 rows and no photo of one member's 60 refused claims", async () => {
     const [member, image] = [crowd.members[1]!, await noisyPhoto()];
-    const photos = () => readdirSync(folder.path, { recursive: true }).filter(name => /receipt-.*\.jpg$/.test(String(name))).length;
+    const photos = () => filesUnder(folder.path).filter(name => /receipt-.*\.jpg$/.test(name)).length;
     const before = photos();
     await underCap(async () => {
       for (let sent = 0; sent < 60; sent += 6)
